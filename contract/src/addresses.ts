@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { byId, id, lat, listOf, lng, note, nothing, text, type Point } from './common';
+import { metresBetween } from './geometry';
+import { signedIn, type RouteTable } from './route';
+
+/** Where a courier goes. `note` holds the directions. */
+export const doorInput = z.object({
+  text: text(200).min(1),
+  lat,
+  lng,
+  placeId: text(100).default(''),
+  note: note.default(''),
+  building: text(40).default(''),
+  floor: text(20).default(''),
+  flat: text(20).default(''),
+});
+export type DoorInput = z.input<typeof doorInput>;
+
+export const door = z.object({
+  text: z.string(),
+  lat,
+  lng,
+  note: z.string(),
+  building: z.string(),
+  floor: z.string(),
+  flat: z.string(),
+});
+export type Door = z.infer<typeof door>;
+
+export const addressInput = doorInput.extend({ label: text(40).min(1) });
+export const address = door.extend({ id, label: z.string(), placeId: z.string() });
+export type Address = z.infer<typeof address>;
+
+export interface DeliveryArea extends Point {
+  radiusKm: number;
+}
+
+export function deliversTo(area: DeliveryArea, spot: Point): boolean {
+  return metresBetween(area, spot) <= area.radiusKm * 1000;
+}
+
+/** Of the addresses within the restaurant's radius of both the restaurant and the device, the nearest to the device. */
+export function autoSelectedAddress<Saved extends Point>(
+  saved: readonly Saved[],
+  area: DeliveryArea,
+  device: Point,
+): Saved | undefined {
+  return saved
+    .filter((each) => deliversTo(area, each) && deliversTo({ ...device, radiusKm: area.radiusKm }, each))
+    .sort((a, b) => metresBetween(a, device) - metresBetween(b, device))[0];
+}
+
+export const addressRoutes = {
+  'GET /addresses': { summary: 'My saved addresses', roles: signedIn, response: listOf(address) },
+  'POST /addresses': {
+    summary: 'Save an address',
+    roles: signedIn,
+    body: addressInput,
+    response: address,
+    creates: true,
+  },
+  'PUT /addresses/:id': {
+    summary: 'Replace an address. Orders keep their own copy.',
+    roles: signedIn,
+    params: byId,
+    body: addressInput,
+    response: address,
+  },
+  'DELETE /addresses/:id': { summary: 'Delete an address', roles: signedIn, params: byId, response: nothing },
+} as const satisfies RouteTable;
+
+export const addressProblems = { too_many_addresses: 409 } as const;

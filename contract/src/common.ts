@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { limits } from './limits';
+
+export const id = z.uuid();
+export const byId = z.object({ id });
+export const nothing = z.object({});
+export const instant = z.iso.datetime();
+export const kurus = z.int().min(0).max(limits.amountKurus);
+
+export const lat = z.number().min(-90).max(90);
+export const lng = z.number().min(-180).max(180);
+export const point = z.object({ lat, lng });
+export type Point = z.infer<typeof point>;
+
+/** A number in a query string. `z.coerce` alone would read an empty value as 0. */
+export function queryNumber(schema: z.ZodNumber): z.ZodType<number, string | number> {
+  return z
+    .union([z.string().trim().min(1), z.number()])
+    .transform(Number)
+    .pipe(schema);
+}
+
+/** Typed text: composed, trimmed, and free of the control characters and broken pairs that PostgreSQL refuses. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite((value) => value.normalize('NFC').replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, ''))
+    .trim()
+    .max(maxLength);
+}
+
+export const note = text(limits.noteLength);
+
+export const paging = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: queryNumber(z.int().min(1).max(100)).default(20),
+});
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export interface List<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

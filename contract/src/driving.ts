@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { picture } from './art';
+import { byId, id, instant, lat, listOf, lng, nothing, paging, point } from './common';
+import { coarsePlace, jobKind } from './jobs';
+import { driverOrder } from './orders';
+import { driverRide } from './rides';
+import type { RouteTable } from './route';
+
+export const driverStatus = z.enum(['draft', 'submitted', 'interview', 'test', 'approved', 'rejected']);
+export type DriverStatus = z.infer<typeof driverStatus>;
+
+/** Why a driver cannot go online. */
+export const driverBar = z.enum(['not_approved', 'suspended', 'documents']);
+export type DriverBar = z.infer<typeof driverBar>;
+
+export const offer = z.object({
+  id,
+  jobId: id,
+  kind: jobKind,
+  expiresAt: instant,
+  restaurant: picture.extend({ name: z.string() }).nullable(),
+  /** Exact for a restaurant, coarse for a person. */
+  pickup: coarsePlace,
+  drop: coarsePlace,
+  /** Both are rounded, and measured between the points above. */
+  toPickupM: z.int(),
+  distanceM: z.int(),
+  earningsKurus: z.int(),
+  cashToCollectKurus: z.int(),
+});
+export type Offer = z.infer<typeof offer>;
+
+export const driverJob = z.discriminatedUnion('kind', [driverOrder, driverRide]);
+export type DriverJob = z.infer<typeof driverJob>;
+
+export const driverHome = z.object({
+  status: driverStatus,
+  online: z.boolean(),
+  barredBy: driverBar.nullable(),
+  /** Null shows as "New". */
+  ratingAvg: z.number().nullable(),
+  lastFixAt: instant.nullable(),
+  today: z.object({ earningsKurus: z.int(), rides: z.int(), deliveries: z.int() }),
+  offer: offer.nullable(),
+  /** The running job, or an ended one whose cash is not yet confirmed. */
+  job: driverJob.nullable(),
+});
+export type DriverHome = z.infer<typeof driverHome>;
+
+const asDriver = { roles: ['driver'] } as const;
+
+export const drivingRoutes = {
+  'GET /driver/me': { ...asDriver, summary: "My status, today's earnings, live offer and job", response: driverHome },
+  'GET /driver/jobs': {
+    ...asDriver,
+    summary: 'My past jobs, newest first',
+    query: paging,
+    response: listOf(driverJob),
+  },
+  'POST /driver/online': {
+    ...asDriver,
+    summary: 'Go online or offline',
+    body: z.object({ online: z.boolean(), lat: lat.optional(), lng: lng.optional() }),
+    response: driverHome,
+  },
+  'POST /driver/location': { ...asDriver, summary: 'A fix sent from the background', body: point, response: nothing },
+  'POST /driver/offers/:id/accept': {
+    ...asDriver,
+    summary: 'The same as `offer.accept` on the socket',
+    params: byId,
+    response: driverHome,
+  },
+  'POST /driver/offers/:id/decline': {
+    ...asDriver,
+    summary: 'The same as `offer.decline` on the socket',
+    params: byId,
+    response: driverHome,
+  },
+  'POST /jobs/:id/hand-back': {
+    ...asDriver,
+    summary: 'Give a job back before pickup',
+    params: byId,
+    response: driverHome,
+  },
+  'POST /jobs/:id/cash-collected': { ...asDriver, summary: 'I have the cash', params: byId, response: driverJob },
+  'POST /jobs/:id/not-paid': { ...asDriver, summary: 'The customer did not pay', params: byId, response: driverJob },
+} as const satisfies RouteTable;
+
+export const drivingProblems = { driver_barred: 403, offer_expired: 409 } as const;

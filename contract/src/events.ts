@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { applicationEvents } from './applications';
+import { callEvents } from './calls';
+import { byId, id, nothing, point } from './common';
+import { deskEvents } from './desk';
+import { offer } from './driving';
+import { fix, party } from './jobs';
+import { orderStatus } from './orders';
+import { partnerEvents } from './partner';
+import { rideStatus } from './rides';
+import { supportEvents } from './support';
+
+/** A hint that a job changed: fetch it, unless the version you hold is as new. `action` is the step that was taken. */
+const jobChange = z.object({ id, code: z.string(), version: z.int(), audience: party, action: z.string() });
+
+/** What the server sends on `/ws`, as `{event, data}`. Each schema is an allow-list. */
+export const serverEvents = {
+  'order.status': jobChange.extend({ status: orderStatus }),
+  'ride.status': jobChange.extend({ status: rideStatus }),
+  'driver.location': fix.extend({ jobId: id }),
+  'offer.new': offer,
+  'offer.expired': byId,
+  pong: nothing,
+  ...partnerEvents,
+  ...applicationEvents,
+  ...supportEvents,
+  ...callEvents,
+  ...deskEvents,
+};
+export type ServerEvent = keyof typeof serverEvents;
+export type ServerEventData<Name extends ServerEvent> = z.infer<(typeof serverEvents)[Name]>;
+export type ServerFrame = { [Name in ServerEvent]: { event: Name; data: ServerEventData<Name> } }[ServerEvent];
+
+export const clientEvents = { 'driver.location': point, 'offer.accept': byId, 'offer.decline': byId, ping: nothing };
+export type ClientEvent = keyof typeof clientEvents;
+export type ClientEventData<Name extends ClientEvent> = z.infer<(typeof clientEvents)[Name]>;

@@ -1,0 +1,5 @@
+import type { RouteTable } from './route';
+
+export const feedbackRoutes = {} as const satisfies RouteTable;
+
+export const feedbackProblems = {} as const;

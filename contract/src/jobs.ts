@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { id, instant, lat, lng, paging } from './common';
+
+export const jobKind = z.enum(['order', 'ride']);
+export type JobKind = z.infer<typeof jobKind>;
+
+export const party = z.enum(['customer', 'driver', 'restaurant']);
+export type Party = z.infer<typeof party>;
+
+export const actor = z.enum([...party.options, 'agent', 'system']);
+export type Actor = z.infer<typeof actor>;
+
+/** Why a job is in front of an agent. */
+export const attention = z.enum([
+  'no_courier',
+  'driver_silent',
+  'driver_suspended',
+  'customer_unreachable',
+  'hand_backs',
+  'overdue',
+  'finished_far_away',
+  'fare_review',
+]);
+export type Attention = z.infer<typeof attention>;
+
+export const fix = z.object({ lat, lng, at: instant });
+export type Fix = z.infer<typeof fix>;
+
+/** Whom the viewer may call now. `until` moves ahead while the job runs. */
+export const callOption = z.object({ to: party, until: instant });
+export type CallOption = z.infer<typeof callOption>;
+
+export const jobBase = z.object({
+  id,
+  /** Shown to every side, in place of the customer's name. */
+  code: z.string(),
+  version: z.int(),
+  createdAt: instant,
+  endedAt: instant.nullable(),
+  calls: z.array(callOption),
+});
+
+/** A place as a driver sees it before the door is theirs to know: named by the map, and snapped to a coarse grid. */
+export const coarsePlace = z.object({ street: z.string(), neighbourhood: z.string(), lat, lng });
+export type CoarsePlace = z.infer<typeof coarsePlace>;
+
+/** A driver as their customer sees them. Plate and photo go when the call window closes. */
+export const driverCard = z.object({
+  firstName: z.string(),
+  plate: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  position: fix.nullable(),
+});
+export type DriverCard = z.infer<typeof driverCard>;
+
+/** What a driver sees of any job of theirs. */
+export const driverJobBase = jobBase.extend({
+  audience: z.literal('driver'),
+  /** Where it goes: all that stays once the job has ended. */
+  neighbourhood: z.string(),
+  earningsKurus: z.int(),
+  /** 0 means "collect nothing". */
+  cashToCollectKurus: z.int(),
+  /** From when the driver may report that nobody came. */
+  waitEndsAt: instant.nullable(),
+  /** The call centre is looking into it. */
+  withAgent: z.boolean(),
+});
+
+export const jobFilter = paging.extend({ state: z.enum(['running', 'ended']).optional() });
+
+export const jobProblems = { wrong_step: 409, wait_longer: 409 } as const;

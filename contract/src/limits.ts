@@ -1,0 +1,26 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+/** Past these, a request is refused. */
+export const limits = {
+  jsonBytes: 64 * KB,
+  socketFrameBytes: 4 * KB,
+  socketFramesPerSecond: 10,
+  photoBytes: 15 * MB,
+  photoPixels: 50_000_000,
+  menuFileBytes: 5 * MB,
+  menuFileUnpackedBytes: 50 * MB,
+  menuFileRows: 5000,
+  basketLines: 100,
+  lineQuantity: 99,
+  amountKurus: 100_000_000,
+  noteLength: 500,
+  ticketMessageLength: 5000,
+  searchLength: 200,
+  addresses: 50,
+  codesPerQuarterHour: 5,
+  codesPerDay: 10,
+  codeTries: 5,
+  unfinishedCashOrders: 3,
+  callsPerPersonAndJob: 10,
+} as const;

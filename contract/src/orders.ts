@@ -1,0 +1,190 @@
+import { z } from 'zod';
+import { door, doorInput } from './addresses';
+import { picture } from './art';
+import { basketLine, pricedLine, totals } from './basket';
+import { byId, id, instant, kurus, lat, listOf, lng, note, point } from './common';
+import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
+import { limits } from './limits';
+import { receiptPayment } from './payments';
+import { policy } from './policy';
+import { signedIn, type RouteTable } from './route';
+
+export const orderSteps = ['placed', 'accepted', 'preparing', 'picked_up', 'arriving', 'delivered'] as const;
+export const orderStatus = z.enum([...orderSteps, 'rejected', 'cancelled']);
+export type OrderStatus = z.infer<typeof orderStatus>;
+
+export const kitchenReason = z.enum(['too_busy', 'sold_out', 'closing', 'other']);
+export const orderEndReason = z.enum([...kitchenReason.options, 'unanswered', 'customer', 'no_courier', 'agent']);
+export type OrderEndReason = z.infer<typeof orderEndReason>;
+
+export const wishes = z.object({
+  dontRing: z.boolean().default(false),
+  /** Card orders only. */
+  leaveAtDoor: z.boolean().default(false),
+  noCutlery: z.boolean().default(false),
+  /** Cash orders only: the note that the courier should bring change for. */
+  payingWithKurus: kurus.nullable().default(null),
+});
+export type Wishes = z.infer<typeof wishes>;
+
+export const orderLine = pricedLine.extend({ removed: z.boolean() });
+export type OrderLine = z.infer<typeof orderLine>;
+
+const orderProgress = {
+  kind: z.literal('order'),
+  status: orderStatus,
+  /** When the food should be ready, delays included. */
+  foodDueAt: instant.nullable(),
+  readyAt: instant.nullable(),
+};
+
+const orderContents = jobBase.extend(orderProgress).extend({
+  ...totals.shape,
+  items: z.array(orderLine),
+  /** For the kitchen. */
+  note: z.string(),
+  /** When an unanswered order is rejected by itself. */
+  answerBy: instant,
+  delayMinutes: z.int(),
+  endReason: orderEndReason.nullable(),
+});
+
+export const customerOrder = orderContents.extend({
+  ...receiptPayment.shape,
+  audience: z.literal('customer'),
+  restaurantId: id,
+  restaurant: picture.extend({ name: z.string(), lat, lng, radiusKm: z.number() }),
+  addressId: id.nullable(),
+  address: door,
+  wishes,
+  /** When each step was reached. */
+  steps: z.array(z.object({ status: orderStatus, at: instant })),
+  etaAt: instant.nullable(),
+  driver: driverCard.nullable(),
+  /** The first round of the courier search found nobody. */
+  courierLate: z.boolean(),
+  canCancel: z.boolean(),
+  /** Set while the pin may be moved: where it was first put. */
+  pinOrigin: point.nullable(),
+});
+export type CustomerOrder = z.infer<typeof customerOrder>;
+
+export const restaurantOrder = orderContents.extend({
+  audience: z.literal('restaurant'),
+  noCutlery: z.boolean(),
+  acceptedAt: instant.nullable(),
+  /** Null with no courier yet, and after pickup. 0 means at the door. */
+  courierMinutes: z.int().nullable(),
+  /** Cancelled by someone else, and ringing until the kitchen acknowledges it. */
+  needsAcknowledgement: z.boolean(),
+});
+export type RestaurantOrder = z.infer<typeof restaurantOrder>;
+
+export const driverOrder = driverJobBase.extend(orderProgress).extend({
+  restaurant: picture.extend({ name: z.string(), area: z.string(), lat, lng }),
+  itemCount: z.int(),
+  /** Until the job ends. */
+  dropArea: coarsePlace.nullable(),
+  /** From pickup until the job ends. */
+  door: door.extend(wishes.omit({ noCutlery: true }).shape).nullable(),
+});
+export type DriverOrder = z.infer<typeof driverOrder>;
+
+export const orderView = z.discriminatedUnion('audience', [customerOrder, restaurantOrder, driverOrder]);
+export type OrderView = z.infer<typeof orderView>;
+
+export const checkout = z
+  .object({
+    restaurantId: id,
+    addressId: id.optional(),
+    address: doorInput.optional(),
+    paymentMethodId: id,
+    items: z.array(basketLine).min(1).max(limits.basketLines),
+    /** The total that the customer was shown. */
+    totalKurus: kurus,
+    note: note.default(''),
+    wishes: wishes.prefault({}),
+  })
+  .refine((body) => (body.addressId === undefined) !== (body.address === undefined), {
+    path: ['address'],
+    error: 'Give either addressId or address',
+  });
+export type Checkout = z.infer<typeof checkout>;
+
+const step = { params: byId, response: orderView } as const;
+const kitchenStep = { ...step, roles: ['partner'] } as const;
+const courierStep = { ...step, roles: ['driver'] } as const;
+const withReason = z.object({ reason: kitchenReason.default('other') });
+
+export const orderRoutes = {
+  'POST /orders': {
+    summary: 'Place an order. If the menu changed, 409 `basket_changed` carries `basket`, priced as it is now.',
+    roles: signedIn,
+    body: checkout,
+    response: customerOrder,
+    creates: true,
+  },
+  'GET /orders': {
+    summary: "My orders, newest first, in my role's view unless `as=customer`",
+    roles: signedIn,
+    query: jobFilter.extend({ as: z.literal('customer').optional() }),
+    response: listOf(orderView),
+  },
+  'GET /orders/:id': { ...step, summary: 'My view of an order', roles: signedIn },
+  'GET /orders/:id/courier-view': {
+    summary: 'For the customer: exactly what a courier sees of this order now',
+    roles: signedIn,
+    params: byId,
+    response: driverOrder,
+  },
+  'GET /partner/board': {
+    summary: "Every order that the kitchen still has to act on, oldest first, and the day's totals",
+    roles: ['partner'],
+    response: z.object({
+      orders: z.array(restaurantOrder),
+      today: z.object({ delivered: z.int(), salesKurus: z.int(), lost: z.int() }),
+    }),
+  },
+  'POST /orders/:id/accept': {
+    ...kitchenStep,
+    summary: 'Accept, with a preparation time',
+    body: z.object({ preparationMinutes: z.int().min(1).max(120).default(policy.orders.preparationMinutes) }),
+  },
+  'POST /orders/:id/reject': { ...kitchenStep, summary: 'Reject a new order', body: withReason },
+  'POST /orders/:id/ready': { ...kitchenStep, summary: 'The food is ready' },
+  'POST /orders/:id/delay': {
+    ...kitchenStep,
+    summary: 'Set the whole delay so far, so that repeating the request adds nothing',
+    body: z.object({ delayMinutes: z.int().min(1).max(120) }),
+  },
+  'POST /orders/:id/remove-line': {
+    ...kitchenStep,
+    summary: 'Remove a sold-out line, by its index in `items`',
+    body: z.object({ index: z.int().min(0).max(limits.basketLines) }),
+  },
+  'POST /orders/:id/acknowledge': { ...kitchenStep, summary: 'The kitchen has seen the cancellation' },
+  'POST /orders/:id/pickup': { ...courierStep, summary: 'The courier has the food' },
+  'POST /orders/:id/arriving': { ...courierStep, summary: 'The courier is nearly there' },
+  'POST /orders/:id/deliver': { ...courierStep, summary: 'The food is handed over' },
+  'POST /orders/:id/unreachable': { ...courierStep, summary: 'Nobody came to the door: hand the case to an agent' },
+  'POST /orders/:id/cancel': {
+    ...step,
+    summary: 'Cancel, as the customer or (with a reason) the restaurant',
+    roles: signedIn,
+    body: withReason,
+  },
+  'POST /orders/:id/move-pin': { ...step, summary: 'Move the delivery pin', roles: signedIn, body: point },
+} as const satisfies RouteTable;
+
+export const orderProblems = {
+  basket_changed: 409,
+  restaurant_closed: 409,
+  address_gone: 409,
+  too_many_cash_orders: 409,
+  last_line: 409,
+  below_minimum: 422,
+  outside_radius: 422,
+  leave_at_door_needs_card: 422,
+  banknote_too_small: 422,
+  pin_too_far: 422,
+} as const;

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { byId, id, instant, listOf, nothing, text } from './common';
+import { signedIn, type RouteTable } from './route';
+
+export const paymentKind = z.enum(['cash', 'card']);
+export type PaymentKind = z.infer<typeof paymentKind>;
+
+export const paymentStatus = z.enum(['pending', 'paid', 'failed', 'cash_due']);
+export type PaymentStatus = z.infer<typeof paymentStatus>;
+
+export const paymentMethod = z.object({ id, kind: paymentKind, last4: z.string().nullable(), isDefault: z.boolean() });
+export type PaymentMethod = z.infer<typeof paymentMethod>;
+
+/** What a receipt says about the money. `releasedAt` is when a hold was released or a charge refunded. */
+export const receiptPayment = z.object({
+  paymentMethodId: id,
+  paymentStatus,
+  payment: z.object({ kind: paymentKind, last4: z.string().nullable(), releasedAt: instant.nullable() }),
+});
+export type ReceiptPayment = z.infer<typeof receiptPayment>;
+
+export const paymentRoutes = {
+  'GET /payment-methods': {
+    summary: 'My payment methods; cash is always among them',
+    roles: signedIn,
+    response: listOf(paymentMethod).extend({ cardsAccepted: z.boolean() }),
+  },
+  'POST /payment-methods/card-form': {
+    summary: "The address of the gateway's card form, which ends by opening `returnUrl` with `?cardToken=`",
+    roles: signedIn,
+    body: z.object({ returnUrl: z.url().max(500), language: z.enum(['tr', 'en']).default('tr') }),
+    response: z.object({ url: z.string() }),
+  },
+  'POST /payment-methods': {
+    summary: "Save the card that the gateway's form gave a token for",
+    roles: signedIn,
+    body: z.object({ cardToken: text(200).min(1) }),
+    response: paymentMethod,
+    creates: true,
+  },
+  'POST /payment-methods/:id/default': {
+    summary: 'Make it my default',
+    roles: signedIn,
+    params: byId,
+    response: nothing,
+  },
+  'DELETE /payment-methods/:id': { summary: 'Delete a card', roles: signedIn, params: byId, response: nothing },
+} as const satisfies RouteTable;
+
+export const paymentProblems = {
+  card_declined: 402,
+  card_unknown: 422,
+  cards_not_accepted: 409,
+  cash_not_allowed: 409,
+  payment_method_gone: 409,
+  payment_expired: 409,
+  payment_unavailable: 502,
+} as const;

@@ -1,0 +1,45 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The service's figures, in one place. */
+export const policy = {
+  timeZone: 'Europe/Istanbul',
+  accounts: { codeLifeMs: 5 * MINUTE, sessionLifeMs: 90 * DAY, recycledAfterMs: 274 * DAY },
+  orders: {
+    minimumKurus: 5000,
+    deliveryFeeKurus: 1500,
+    freeDeliveryFromKurus: 25_000,
+    courierEarningsKurus: 1500,
+    answerWithinMs: 5 * MINUTE,
+    preparingAfterMs: 30 * SECOND,
+    preparationMinutes: 10,
+    searchLeadMs: 10 * MINUTE,
+    searchGivesUpMs: 15 * MINUTE,
+    arrivingWithinM: 300,
+    pinMoveM: 300,
+    farAddressM: 500,
+  },
+  rides: {
+    baseKurus: 2500,
+    perKmKurus: 900,
+    perMinuteKurus: 100,
+    minimumKurus: 4500,
+    refareAbovePercent: 120,
+    reviewAboveTimes: 2,
+  },
+  matching: { radiusM: 5000, seenWithinMs: 60 * SECOND, offerMs: 20 * SECOND, roundMs: 3 * MINUTE },
+  jobs: {
+    locationEveryMs: 5 * SECOND,
+    silenceMs: 3 * MINUTE,
+    doorWaitMs: 5 * MINUTE,
+    overdueMs: 90 * MINUTE,
+    finishedWithinM: 500,
+    coarseGridM: 250,
+    handBacksPerDay: 3,
+    refetchMs: 15 * SECOND,
+  },
+  calls: { afterCompletionMs: 30 * MINUTE },
+  feedback: { windowMs: 7 * DAY, escalatesAtStars: 2 },
+} as const;

@@ -1,0 +1,5 @@
+import type { RouteTable } from './route';
+
+export const privacyRoutes = {} as const satisfies RouteTable;
+
+export const privacyProblems = {} as const;

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { foodArt, picture } from './art';
+import { byId, id, instant, kurus, lat, listOf, lng, nothing, paging, text } from './common';
+import { queryPoint } from './geo';
+import { limits } from './limits';
+import { signedIn, type RouteTable } from './route';
+
+export const category = z.enum([
+  'kebab',
+  'coffee',
+  'burger',
+  'pide',
+  'pizza',
+  'home_cooking',
+  'breakfast',
+  'seafood',
+  'dessert',
+  'healthy',
+]);
+export type Category = z.infer<typeof category>;
+
+export const allergen = z.enum([
+  'gluten',
+  'milk',
+  'egg',
+  'nuts',
+  'peanut',
+  'sesame',
+  'soy',
+  'fish',
+  'crustaceans',
+  'molluscs',
+  'mustard',
+  'celery',
+  'lupin',
+  'sulphites',
+]);
+export type Allergen = z.infer<typeof allergen>;
+
+export const optionGroup = z.object({
+  id,
+  name: z.string(),
+  min: z.int(),
+  max: z.int(),
+  options: z.array(z.object({ id, name: z.string(), priceKurus: kurus })),
+});
+export type OptionGroup = z.infer<typeof optionGroup>;
+
+export const menuItem = picture.extend({
+  id,
+  section: z.string(),
+  name: z.string(),
+  description: z.string(),
+  priceKurus: kurus,
+  available: z.boolean(),
+  allergens: z.array(allergen),
+  optionGroups: z.array(optionGroup),
+});
+export type MenuItem = z.infer<typeof menuItem>;
+
+export const restaurant = picture.extend({
+  id,
+  name: z.string(),
+  category,
+  /** Street and neighbourhood. */
+  area: z.string(),
+  lat,
+  lng,
+  radiusKm: z.number(),
+  open: z.boolean(),
+  /** While closed: when it opens next, or null if that is not known. */
+  opensAt: instant.nullable(),
+  /** Set when the request gave a position. */
+  distanceM: z.int().nullable(),
+  etaMinutes: z.object({ from: z.int(), to: z.int() }).nullable(),
+  favourite: z.boolean(),
+  /** Illustrations from its menu, to set around `art` on the cover. */
+  coverArt: z.array(foodArt),
+});
+export type Restaurant = z.infer<typeof restaurant>;
+
+/** `matchedDishes` names a few dishes that the search text matched. */
+export const listedRestaurant = restaurant.extend({ matchedDishes: z.array(z.string()) });
+export type ListedRestaurant = z.infer<typeof listedRestaurant>;
+
+export const restaurantPage = restaurant.extend({ menu: z.array(menuItem) });
+export type RestaurantPage = z.infer<typeof restaurantPage>;
+
+export const restaurantSort = z.enum(['nearest', 'fastest', 'name']);
+
+export const restaurantRoutes = {
+  'GET /restaurants': {
+    summary: 'Open restaurants that deliver to a point. `q` searches their names and dishes.',
+    roles: signedIn,
+    query: paging.extend(queryPoint.shape).extend({
+      q: text(limits.searchLength).optional(),
+      category: category.optional(),
+      sort: restaurantSort.default('nearest'),
+      favourites: z.stringbool().optional(),
+    }),
+    response: listOf(listedRestaurant),
+  },
+  'GET /restaurants/:id': {
+    summary: 'A restaurant, open or not, with its menu in order',
+    roles: signedIn,
+    params: byId,
+    query: queryPoint.partial(),
+    response: restaurantPage,
+  },
+  'PUT /favourites/:id': { summary: 'Mark a favourite restaurant', roles: signedIn, params: byId, response: nothing },
+  'DELETE /favourites/:id': { summary: 'Unmark a favourite', roles: signedIn, params: byId, response: nothing },
+} as const satisfies RouteTable;

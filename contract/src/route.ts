@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+export const roles = ['customer', 'driver', 'partner', 'agent'] as const;
+export type Role = (typeof roles)[number];
+
+/** Every account can order, so a customer's routes are open to all four roles. */
+export const signedIn = roles;
+
+export type RouteKey = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+
+export interface RouteSpec {
+  summary: string;
+  roles: readonly Role[] | 'public';
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** The request is multipart, with one part named `file` of at most this many bytes. */
+  uploadBytes?: number;
+  /** The view is an allow-list: a field it does not name never leaves the server. A media type means raw bytes. */
+  response: z.ZodType | `${string}/${string}`;
+  /** Answers 201 and honours `Idempotency-Key`. */
+  creates?: true;
+}
+
+export type RouteTable = Record<RouteKey, RouteSpec>;

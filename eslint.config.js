@@ -1,0 +1,31 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', '**/*.config.ts'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/']),
+  js.configs.recommended,
+  { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  {
+    files: ['**/*.{js,mjs,cjs}'],
+    languageOptions: { globals: { process: 'readonly', console: 'readonly', URL: 'readonly' } },
+  },
+  { files: tests, extends: [typescript.configs.recommended], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/no-confusing-void-expression': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['mobile/**', 'server/src/**'], ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
+);
