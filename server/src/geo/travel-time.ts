@@ -1,0 +1,30 @@
+import { TZDate } from '@date-fns/tz';
+import type { Point } from '@moto/contract/common';
+import { metresBetween } from '@moto/contract/geometry';
+import { policy } from '@moto/contract/policy';
+
+/** A motorcycle's door-to-door average on empty city streets. */
+const FREE_FLOW_KMH = 32;
+/** How much longer city roads are than the straight line. */
+const DETOUR = 1.35;
+
+/** Each step holds from its hour until the next: the share of the free-flow speed that traffic leaves. */
+const weekday = { 0: 1, 6: 0.85, 7: 0.65, 8: 0.55, 9: 0.65, 10: 0.75, 16: 0.65, 17: 0.55, 20: 0.75, 22: 0.9 };
+const weekend = { 0: 1, 9: 0.85, 12: 0.7, 21: 0.85 };
+
+function trafficShare(at: Date): number {
+  const local = new TZDate(at, policy.timeZone);
+  const steps = local.getDay() === 0 || local.getDay() === 6 ? weekend : weekday;
+  const hour = local.getHours();
+  return Object.entries(steps).findLast(([from]) => Number(from) <= hour)?.[1] ?? 1;
+}
+
+/** Seconds to ride that far in the traffic of that hour. */
+export function rideS(metres: number, departAt: Date): number {
+  return Math.round(metres / ((FREE_FLOW_KMH / 3.6) * trafficShare(departAt)));
+}
+
+/** A quick estimate from the straight line, for lists where a route for each row would cost too much. */
+export function estimatedRideS(from: Point, to: Point, departAt: Date): number {
+  return rideS(metresBetween(from, to) * DETOUR, departAt);
+}
