@@ -12,6 +12,16 @@ export function metresBetween(a: Point, b: Point): number {
   return ((2 * Math.asin(Math.min(1, Math.sqrt(chord))) * 180) / Math.PI) * METRES_PER_DEGREE;
 }
 
+export function nearestOf<Item extends Point>(items: Iterable<Item>, to: Point, withinM = Infinity): Item | undefined {
+  let best: Item | undefined;
+  let bestM = withinM;
+  for (const item of items) {
+    const metres = metresBetween(to, item);
+    if (metres < bestM) [best, bestM] = [item, metres];
+  }
+  return best;
+}
+
 export function shifted(from: Point, northM: number, eastM: number): Point {
   return {
     lat: from.lat + northM / METRES_PER_DEGREE,

@@ -14,6 +14,8 @@ export interface Entry extends Point {
   aliases?: string[];
   neighbourhood: string;
   district: string;
+  /** The street that a place is on. */
+  street?: string;
   /** A street's known house numbers. */
   doors?: Door[];
 }

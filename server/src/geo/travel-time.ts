@@ -19,9 +19,14 @@ function trafficShare(at: Date): number {
   return Object.entries(steps).findLast(([from]) => Number(from) <= hour)?.[1] ?? 1;
 }
 
+/** What a ride of that many seconds on empty streets takes at that hour. */
+export function inTraffic(freeFlowS: number, departAt: Date): number {
+  return Math.round(freeFlowS / trafficShare(departAt));
+}
+
 /** Seconds to ride that far in the traffic of that hour. */
 export function rideS(metres: number, departAt: Date): number {
-  return Math.round(metres / ((FREE_FLOW_KMH / 3.6) * trafficShare(departAt)));
+  return inTraffic(metres / (FREE_FLOW_KMH / 3.6), departAt);
 }
 
 /** A quick estimate from the straight line, for lists where a route for each row would cost too much. */

@@ -10,7 +10,7 @@ export interface Row {
   entry: Entry;
   wordCount: number;
   types: number;
-  /** Rows in the same neighbourhood of the same district share this number. */
+  /** Rows with the same street, neighbourhood and district share this number. */
   area: number;
 }
 
@@ -42,12 +42,13 @@ export function catalogueOf(entries: readonly Entry[]): Catalogue {
   const areas = new Map<string, number[]>();
   const areaNumbers = new Map<string, number>();
 
-  function areaOf({ neighbourhood, district }: Entry): number {
-    const key = `${neighbourhood},${district}`;
+  function areaOf({ street = '', neighbourhood, district }: Entry): number {
+    const key = `${street},${neighbourhood},${district}`;
     const known = areaNumbers.get(key);
     if (known !== undefined) return known;
     const area = areaNumbers.size;
-    for (const [term] of [neighbourhood, district].flatMap((name) => termsOf(wordsOf(name)))) post(areas, term, area);
+    for (const [term] of [street, neighbourhood, district].flatMap((name) => termsOf(wordsOf(name))))
+      post(areas, term, area);
     areaNumbers.set(key, area);
     return area;
   }

@@ -1,0 +1,83 @@
+import type { Point } from '@moto/contract/common';
+import { metresBetween, nearestOf, shifted } from '@moto/contract/geometry';
+import type { Entry } from '../../entry';
+import { areaNamer, NEIGHBOURHOOD_LEVEL, type AreaNames } from '../areas';
+import type { Ground, MapData } from '../map-data';
+import { MapError } from '../map-error';
+import { nearestLineIn, segmentsOf } from '../segments';
+import { boxOf, middleOf, type Box } from '../shapes';
+import { readExtract, type Extract } from './extract';
+import { landOf } from './land';
+import type { OnProgress } from './progress';
+import { streetsOf } from './streets';
+import { tilesOf } from './tiles';
+
+const MAX_SPAN_KM = 400;
+/** The web map is drawn this far beyond the last road. */
+const MARGIN_M = 10_000;
+const ON_STREET_M = 100;
+
+function boxAround(roads: Point[][], file: string): Box {
+  if (roads.length === 0) throw new MapError(`${file} has no roads. It may be cut off, or not a city's extract.`);
+  const { west, south, east, north } = boxOf(roads);
+  const [low, high] = [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+  if (metresBetween(low, high) > MAX_SPAN_KM * 1000) {
+    throw new MapError(`${file} spans over ${MAX_SPAN_KM} km. Cut your city out of it with "osmium extract".`);
+  }
+  return boxOf([[shifted(low, -MARGIN_M, -MARGIN_M), shifted(high, MARGIN_M, MARGIN_M)]]);
+}
+
+/** A point on a road, where the roads are thickest. */
+function centreOf(roads: Point[][]): Point {
+  const starts = roads.flatMap((line) => line.slice(0, 1));
+  const median = (axis: keyof Point): number =>
+    Float64Array.from(starts, (start) => start[axis]).sort()[starts.length >> 1] ?? 0;
+  const middle = { lat: median('lat'), lng: median('lng') };
+  return nearestOf(starts, middle) ?? middle;
+}
+
+function areaEntries({ boundaries, settlements }: Extract, areaAt: (point: Point) => AreaNames): Entry[] {
+  const outlined = boundaries.map(({ name, level, polygons }) => {
+    const [outline] = polygons.reduce((largest, other) => (other[0].length > largest[0].length ? other : largest));
+    const at = middleOf(outline);
+    const area =
+      level < NEIGHBOURHOOD_LEVEL ? { neighbourhood: '', district: name } : { ...areaAt(at), neighbourhood: name };
+    return { name, ...at, ...area };
+  });
+  const points = settlements
+    .map((settlement) => ({ ...settlement, ...areaAt(settlement) }))
+    .filter(({ name, district }) => !outlined.some((other) => other.name === name && other.district === district));
+  return [...outlined, ...points].map((area, index) => ({ ...area, id: `area-${index}`, kind: 'area' }));
+}
+
+export async function buildMapData(file: string, onProgress: OnProgress): Promise<MapData> {
+  onProgress('reading', 0);
+  const extract = await readExtract(file, (share) => onProgress('reading', share));
+  const roads = extract.roads.filter((road) => road.class !== 'path').map(({ line }) => line);
+  const box = boxAround(roads, file);
+  const centre = centreOf(roads);
+
+  onProgress('addresses', 0);
+  const areaAt = areaNamer(extract);
+  const { entries: streetEntries, lines } = streetsOf(extract, areaAt);
+  const streets = { segments: segmentsOf(lines.map(({ line }) => line)), entries: lines.map(({ entry }) => entry) };
+  const nearestStreet = nearestLineIn(streets.segments, centre);
+  const grounds: Ground[] = [];
+  const places = extract.places.map(({ ground, ...place }) => {
+    const street = streets.entries[nearestStreet(place, ON_STREET_M)?.line ?? -1]?.name;
+    const entry: Entry = { ...place, ...areaAt(place), kind: 'place', street };
+    if (ground) grounds.push({ ...ground, entry });
+    return entry;
+  });
+  const entries = [...streetEntries, ...places, ...areaEntries(extract, areaAt)];
+  onProgress('addresses', 1);
+
+  onProgress('tiles', 0);
+  const land = landOf(extract, box);
+  const tiles = tilesOf({ extract, land, entries, box }, (share) => onProgress('tiles', share));
+  const areas = { boundaries: extract.boundaries, settlements: extract.settlements };
+  return { centre, entries, areas, land, grounds, roads: segmentsOf(roads), streets, tiles };
+}

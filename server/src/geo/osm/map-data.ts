@@ -1,0 +1,34 @@
+import type { Point } from '@moto/contract/common';
+import type { Entry } from '../entry';
+import type { Areas } from './areas';
+import type { Segments } from './segments';
+import type { Shape } from './shapes';
+
+/** Raise it when `MapData` or the way it is built changes, so that maps are imported again. */
+export const MAP_FORMAT = 1;
+
+export const MIN_ZOOM = 6;
+/** Clients magnify these tiles for closer views. */
+export const MAX_ZOOM = 14;
+
+export const tileKey = (z: number, x: number, y: number): string => `${z}/${x}/${y}`;
+
+/** A park, campus or the like: what people inside it name instead of a street. */
+export interface Ground extends Shape {
+  entry: Entry;
+}
+
+/** All that an import makes, apart from Valhalla's own files. */
+export interface MapData {
+  centre: Point;
+  entries: Entry[];
+  areas: Areas;
+  land: Shape;
+  grounds: Ground[];
+  /** The roads that a motorcycle can ride. */
+  roads: Segments;
+  /** The roads that a door can be on, and the entry of each. */
+  streets: { segments: Segments; entries: Entry[] };
+  /** Gzipped vector tiles, by `tileKey`. */
+  tiles: Map<string, Uint8Array>;
+}

@@ -1,0 +1,2 @@
+/** A fault that the operator can put right. Its message says how. */
+export class MapError extends Error {}
