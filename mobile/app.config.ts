@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+const LABEL = 'Moto';
+const BRAND = '#F7CA21';
+const appId = process.env.MOTO_APP_ID ?? 'org.example.moto';
+
+const config: ExpoConfig = {
+  name: LABEL,
+  slug: 'moto',
+  scheme: 'moto',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  locales: { tr: './i18n/permissions.tr.json' },
+  ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: { package: appId, adaptiveIcon: { foregroundImage: './assets/splash.png', backgroundColor: BRAND } },
+  web: { favicon: './assets/icon.png', output: 'single', themeColor: BRAND },
+  experiments: { baseUrl: '/app' },
+  extra: { serverUrl: process.env.MOTO_SERVER_URL },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 280, backgroundColor: BRAND }],
+    ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: `${LABEL} uses your location to bring your order or your ride to where you are.`,
+        locationAlwaysAndWhenInUsePermission: `While you are online as a driver, ${LABEL} shares your position so that jobs reach you.`,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: `${LABEL} uses the camera to photograph your documents or dishes.`,
+        photosPermission: `${LABEL} uploads only the pictures that you choose.`,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: process.env.MOTO_MAPS_KEY, iosGoogleMapsApiKey: process.env.MOTO_MAPS_KEY },
+    ],
+  ],
+};
+
+// Notifications are local, but expo-notifications always asks for the push entitlement.
+export default withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});

@@ -1,0 +1,36 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { startTexts } from '@/i18n/start';
+import { restorePositionByHand } from '@/services/location';
+import { watchNetwork } from '@/services/network';
+import { queryClient } from '@/services/queryClient';
+import { restoreSession } from '@/services/session';
+import { preparePage } from './page';
+import { Providers } from './Providers';
+import { Root } from './Root';
+
+void SplashScreen.preventAutoHideAsync();
+void Ionicons.loadFont();
+preparePage();
+watchNetwork();
+
+export function App(): ReactNode {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void Promise.all([startTexts(), restoreSession(), restorePositionByHand()]).then(() => {
+      setReady(true);
+      SplashScreen.hide();
+    });
+  }, []);
+  return (
+    <QueryClientProvider client={queryClient}>
+      {ready && (
+        <Providers>
+          <Root />
+        </Providers>
+      )}
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Role } from '@moto/contract/route';
+import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { Suspense, useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { colors } from '@/component/common';
+import { lazyPart } from '@/component/feature';
+import { appName } from '@/environment/settings';
+import { navigationRef } from '@/services/navigation';
+import { useMe } from '@/store/store';
+import { DrawerContent } from './DrawerContent';
+import { desks, everyonesScreens, featuresOf } from './features';
+import { linkingFor } from './linking';
+import { ScreenStack } from './ScreenStack';
+import { useLiveUpdates } from './useLiveUpdates';
+
+const Drawer = createDrawerNavigator();
+const Home = { component: lazyPart(() => import('./CustomerNavigator')) };
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white, primary: colors.ink } };
+const documentTitle = { formatter: () => appName };
+
+function MainStack(): ReactNode {
+  const desk = desks[useMe().role];
+  return <ScreenStack screens={{ ...(desk && { Desk: { component: desk.Navigator } }), Home, ...everyonesScreens }} />;
+}
+
+/** One drawer, for every role, around one stack. */
+export function MainNavigator({ token, role }: { token: string; role: Role }): ReactNode {
+  useLiveUpdates(token, role);
+  const linking = useMemo(() => linkingFor(role), [role]);
+  const options: DrawerNavigationOptions = {
+    headerShown: false,
+    drawerType: 'front',
+    // The edge belongs to the back gesture.
+    swipeEdgeWidth: 0,
+    drawerStyle: {
+      width: Math.min(useWindowDimensions().width * 0.8, 340),
+      borderTopRightRadius: 28,
+      borderBottomRightRadius: 28,
+    },
+  };
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Drawer.Navigator
+        screenOptions={options}
+        drawerContent={({ navigation }) => <DrawerContent close={() => navigation.closeDrawer()} />}
+      >
+        <Drawer.Screen name="Main" component={MainStack} />
+      </Drawer.Navigator>
+      {featuresOf(role).map(
+        ({ Resident }, index) =>
+          Resident && (
+            <Suspense key={index}>
+              <Resident />
+            </Suspense>
+          ),
+      )}
+    </NavigationContainer>
+  );
+}

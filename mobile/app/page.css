@@ -1,0 +1,11 @@
+body [dir='auto'],
+body input,
+body textarea {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, sans-serif;
+}
+
+/* A field shows focus by its border. */
+body input,
+body textarea {
+  outline: none;
+}

@@ -1,0 +1,2 @@
+/** A phone has no page to prepare. */
+export function preparePage(): void {}

@@ -1,0 +1,33 @@
+import type { Role } from '@moto/contract/route';
+import { useEffect } from 'react';
+import { presentNotice } from '@/services/notifications';
+import { socketPushChannel } from '@/services/push';
+import { useApiQuery } from '@/services/queries';
+import { invalidate } from '@/services/queryClient';
+import { updateProfile } from '@/services/session';
+import { connectSocket, serverFrames } from '@/services/socket';
+import { featuresOf } from './features';
+
+/** Keeps the socket open, applies each feature's rules to its events, and follows changes to the user's role. */
+export function useLiveUpdates(token: string, role: Role): void {
+  // The server knows a socket by the role that it connected with.
+  useEffect(() => connectSocket(token), [token, role]);
+
+  useEffect(() => {
+    const features = featuresOf(role);
+    const push = socketPushChannel(features.map(({ notices }) => notices ?? {}));
+    void push.register();
+    const subscriptions = [
+      push.onMessage(presentNotice),
+      serverFrames.subscribe(
+        ({ event }) => void invalidate(...new Set(features.flatMap(({ refetch }) => refetch?.[event] ?? []))),
+      ),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [role]);
+
+  const me = useApiQuery('GET /me', {}).data;
+  useEffect(() => {
+    if (me) void updateProfile(me);
+  }, [me]);
+}

@@ -1,0 +1,11 @@
+declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.css';

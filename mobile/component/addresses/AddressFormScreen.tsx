@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryView, Screen } from '@/component/common';
+import type { ScreenProps } from '@/services/navigation';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { DoorEditor } from './DoorEditor';
+
+export default function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactNode {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const saved = useApiQuery('GET /addresses', {});
+  const creating = useApiMutation('POST /addresses', { invalidates: ['GET /addresses'], inlineError: true });
+  const replacing = useApiMutation('PUT /addresses/:id', { invalidates: ['GET /addresses'], inlineError: true });
+  const address = saved.data?.items.find((each) => each.id === id);
+  const title = t(id ? 'addresses.edit' : 'addresses.add');
+
+  if (id && !address) {
+    return (
+      <Screen title={title}>
+        <QueryView query={saved}>{() => <EmptyState art="map" title={t('problems.not_found')} />}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <DoorEditor
+      title={title}
+      submitLabel={t('addresses.save')}
+      initial={address}
+      error={creating.error ?? replacing.error}
+      onSubmit={(body) => (id ? replacing.mutateAsync({ params: { id }, body }) : creating.mutateAsync({ body }))}
+    />
+  );
+}

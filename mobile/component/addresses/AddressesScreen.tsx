@@ -1,0 +1,82 @@
+import type { Address } from '@moto/contract/addresses';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Card,
+  confirm,
+  EmptyState,
+  FloatingPlus,
+  IconButton,
+  ListRow,
+  QueryView,
+  Screen,
+  Text,
+} from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { addressDetails, addressIcon, addressTitle } from './wording';
+
+function AddressCard({ address }: { address: Address }): ReactNode {
+  const { t } = useTranslation();
+  const { id, label, note } = address;
+  const deleting = useApiMutation('DELETE /addresses/:id', { invalidates: ['GET /addresses'] });
+  const remove = async (): Promise<void> => {
+    const question = {
+      title: t('addresses.deleteTitle', { label }),
+      body: t('addresses.deleteBody'),
+      confirmLabel: t('common.delete'),
+    };
+    if (await confirm({ ...question, danger: true })) deleting.mutate({ params: { id } });
+  };
+  return (
+    <Card className="gap-2">
+      <ListRow
+        icon={addressIcon(address)}
+        iconTone="soft"
+        title={addressTitle(address)}
+        subtitle={addressDetails(address)}
+        trailing={
+          <View className="flex-row gap-1">
+            <IconButton
+              icon="create-outline"
+              label={t('addresses.editNamed', { label })}
+              onPress={() => goTo('AddressForm', { id })}
+            />
+            <IconButton
+              icon="trash-outline"
+              label={t('addresses.deleteNamed', { label })}
+              disabled={deleting.isPending}
+              onPress={remove}
+            />
+          </View>
+        }
+      />
+      {note ? <Text variant="small">“{note}”</Text> : null}
+    </Card>
+  );
+}
+
+export default function AddressesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const saved = useApiQuery('GET /addresses', {});
+  const add = { label: t('addresses.add'), onPress: () => goTo('AddressForm') };
+  return (
+    <Screen title={t('addresses.title')} floating={Boolean(saved.data?.items.length) && <FloatingPlus {...add} />}>
+      <QueryView query={saved}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              art="house"
+              title={t('addresses.empty')}
+              body={t('addresses.emptyBody')}
+              action={{ ...add, icon: 'add' }}
+            />
+          ) : (
+            items.map((address) => <AddressCard key={address.id} address={address} />)
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

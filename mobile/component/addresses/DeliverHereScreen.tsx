@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { chooseDelivery } from '@/services/deliveryChoice';
+import type { ScreenProps } from '@/services/navigation';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { DoorEditor, type EditedDoor } from './DoorEditor';
+import { useDeliveryAddress } from './useDeliveryAddress';
+
+export default function DeliverHereScreen({ route }: ScreenProps<'DeliverHere'>): ReactNode {
+  const { t } = useTranslation();
+  const { restaurantId, start } = route.params ?? {};
+  const restaurant = useApiQuery('GET /restaurants/:id', restaurantId ? { params: { id: restaurantId } } : null).data;
+  const { address } = useDeliveryAddress();
+  const saving = useApiMutation('POST /addresses', { invalidates: ['GET /addresses'], inlineError: true });
+
+  const deliver = async (door: EditedDoor, save: boolean): Promise<void> => {
+    const { label, ...pin } = door;
+    chooseDelivery(save ? { addressId: (await saving.mutateAsync({ body: door })).id } : { pin });
+  };
+  return (
+    <DoorEditor
+      savingOptional
+      title={t('addresses.myLocation')}
+      submitLabel={t('addresses.deliverHere')}
+      initial={start === 'chosen' && address ? address : undefined}
+      startWithSearch={start === 'search'}
+      reach={restaurant}
+      error={saving.error}
+      onSubmit={deliver}
+    />
+  );
+}

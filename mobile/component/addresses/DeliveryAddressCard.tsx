@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, Card, ErrorLine, LinkButton, ListRow, Text } from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { formatDistance } from '@/utils/format';
+import { DeliveryPicker, type DeliveringRestaurant } from './DeliveryPicker';
+import { useDeliveryAddress } from './useDeliveryAddress';
+import { addressDetails, addressIcon, addressTitle } from './wording';
+
+interface Props {
+  restaurant: DeliveringRestaurant;
+  /** For checkout: a bare row with the door's details, to go in a card of the caller's. */
+  detailed?: boolean;
+}
+
+/** The address with its Change button, the far-away hint, or the picker when there is no address yet. */
+export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { address, farM, outOfReach } = useDeliveryAddress(restaurant);
+  const [picking, setPicking] = useState(false);
+  const pick = (): void => setPicking(true);
+  const deliverHere = (): void => goTo('DeliverHere', { restaurantId: restaurant.id });
+
+  const row = address && (
+    <ListRow
+      icon={addressIcon(address)}
+      iconTone={detailed ? 'soft' : 'white'}
+      label={detailed ? undefined : t('addresses.deliveringTo')}
+      title={addressTitle(address)}
+      subtitle={detailed ? addressDetails(address) : undefined}
+      trailing={<LinkButton label={t('common.change')} name={t('addresses.change')} onPress={pick} />}
+    />
+  );
+  return (
+    <View className="gap-2">
+      {!row && (
+        <Card tone="live" className="gap-2">
+          <Text variant="strong">{t('addresses.where')}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Button small icon="navigate" label={t('addresses.myLocation')} onPress={deliverHere} />
+            <LinkButton label={t('addresses.elsewhere')} onPress={pick} />
+          </View>
+        </Card>
+      )}
+      {row && (detailed ? row : <View className="rounded-card bg-field py-2 pl-2.5 pr-4">{row}</View>)}
+      {outOfReach && <ErrorLine message={t('problems.outside_radius')} />}
+      {farM !== null && (
+        <Banner
+          icon="walk"
+          title={t('addresses.far', { distance: formatDistance(farM) })}
+          trailing={<LinkButton label={t('addresses.hereInstead')} onPress={deliverHere} className="max-w-[50%]" />}
+        />
+      )}
+      {picking && <DeliveryPicker restaurant={restaurant} onClose={() => setPicking(false)} />}
+    </View>
+  );
+}

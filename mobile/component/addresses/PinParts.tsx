@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, ErrorLine, IconDisc, LinkButton, StatusChip, Text } from '@/component/common';
+import { AreaCircle, CentrePin, MapView } from '@/component/map';
+import { POOR_ACCURACY_M, useDeviceLocation } from '@/services/location';
+import { formatDistance } from '@/utils/format';
+import type { Pin } from './usePin';
+
+/** The pin stays in the middle while the map moves under it. */
+export function PinMap({ pin, hint, children }: { pin: Pin; hint: string; children?: ReactNode }): ReactNode {
+  const { fix } = useDeviceLocation();
+  const zoom = (pin.accuracyM ?? 0) > POOR_ACCURACY_M ? 14.5 : 16.5;
+  return (
+    <MapView
+      camera={pin.point && { centre: pin.point, zoom }}
+      cameraKey={pin.jumps}
+      onMoved={pin.dragTo}
+      onRecentre={pin.toDevice}
+      centrePin={<CentrePin hint={hint} />}
+    >
+      {fix && <AreaCircle centre={fix} radiusM={fix.accuracyM} />}
+      {children}
+    </MapView>
+  );
+}
+
+/** The street under the pin, how sure the device is, and why the pin will not do, if it will not. */
+export function PinSummary({ pin, problem }: { pin: Pin; problem?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { place, point, accuracyM, error } = pin;
+  const poor = (accuracyM ?? 0) > POOR_ACCURACY_M;
+  const waiting = t(!point ? 'addresses.noPin' : error ? 'addresses.unnamed' : 'addresses.naming');
+  return (
+    <View className="gap-2">
+      <View aria-live="polite" className="min-h-12 flex-row items-center gap-3">
+        <IconDisc icon="location" tone="soft" size={46} />
+        <View className="flex-1">
+          <Text variant={place ? 'heading' : 'text'} color={place ? 'ink' : 'body'}>
+            {place?.title ?? waiting}
+          </Text>
+          {place?.area ? <Text variant="small">{place.area}</Text> : null}
+        </View>
+        {accuracyM !== undefined && (
+          <StatusChip
+            icon="locate"
+            tone={poor ? 'danger' : 'success'}
+            label={t('addresses.within', { distance: formatDistance(accuracyM) })}
+          />
+        )}
+      </View>
+      {poor && <Banner icon="hand-left" title={t('addresses.poorPin')} />}
+      <ErrorLine error={error} message={problem} />
+      {error?.code === 'network' && <LinkButton label={t('common.retry')} onPress={pin.retry} />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Point } from '@moto/contract/common';
+import type { Place } from '@moto/contract/geo';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Sheet } from '@/component/common';
+import { PinMap, PinSummary } from './PinParts';
+import { usePin } from './usePin';
+
+interface Props {
+  title: string;
+  confirmLabel: string;
+  /** Where the pin starts. Without it, on the device. */
+  initial?: Point | null;
+  /** Why the pin may not go there, if it may not. */
+  problemAt?: (point: Point) => string | undefined;
+  busy?: boolean;
+  onPick: (place: Place) => void;
+  onClose: () => void;
+  /** More for the map: the circle that the pin must stay in, say. */
+  children?: ReactNode;
+}
+
+/** A sheet for putting a pin on the map. The caller closes it after `onPick`. */
+export function PinPicker({
+  title,
+  confirmLabel,
+  initial,
+  problemAt,
+  busy,
+  onPick,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const pin = usePin(initial);
+  const { place, point } = pin;
+  const problem = point ? problemAt?.(point) : undefined;
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={confirmLabel}
+          busy={busy}
+          disabled={!place || Boolean(problem)}
+          onPress={() => place && onPick(place)}
+        />
+      }
+    >
+      <View className="-mx-5" style={{ height: height * 0.48 }}>
+        <PinMap pin={pin} hint={t('addresses.dragMap')}>
+          {children}
+        </PinMap>
+      </View>
+      <PinSummary pin={pin} problem={problem} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Address } from '@moto/contract/addresses';
+import type { Point } from '@moto/contract/common';
+import type { Place } from '@moto/contract/geo';
+import { metresBetween } from '@moto/contract/geometry';
+import { limits } from '@moto/contract/limits';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ListRow, QueryView, SearchField, Sheet, Skeleton, Text } from '@/component/common';
+import { deviceLocation } from '@/services/location';
+import { useApiQuery } from '@/services/queries';
+import { formatDistance } from '@/utils/format';
+import { useDebounced } from '@/utils/useDebounced';
+import { PinPicker } from './PinPicker';
+import { addressIcon, placeOf } from './wording';
+
+interface Props {
+  title: string;
+  /** Results are sorted from here, and the pin starts here. Without it, from the device. */
+  near?: Point | null;
+  /** Only the search, for a screen that has a map of its own. */
+  searchOnly?: boolean;
+  onPick: (place: Place) => void;
+  onClose: () => void;
+}
+
+function Results({ q, from, onPick }: { q: string; from: Point | null; onPick: Props['onPick'] }): ReactNode {
+  const { t } = useTranslation();
+  const found = useApiQuery(
+    'GET /geo/search',
+    { query: { q, lat: from?.lat, lng: from?.lng } },
+    { placeholderData: keepPreviousData },
+  );
+  return (
+    <QueryView query={found} skeleton={<Skeleton rows={4} height={44} />}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState art="search" title={t('addresses.nothingFound')} body={t('addresses.nothingFoundBody')} />
+        ) : (
+          items.map((place) => (
+            <ListRow
+              key={place.placeId}
+              icon="location-outline"
+              title={place.title}
+              subtitle={place.area}
+              trailing={from && <Text variant="caption">{formatDistance(metresBetween(from, place))}</Text>}
+              onPress={() => onPick(place)}
+            />
+          ))
+        )
+      }
+    </QueryView>
+  );
+}
+
+/** A sheet for finding a place: by search, among saved addresses, or on the map. The caller closes it after `onPick`. */
+export function PlacePicker({ title, near, searchOnly, onPick, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [from] = useState(() => near ?? deviceLocation.get().fix);
+  const [typed, setTyped] = useState('');
+  const [onMap, setOnMap] = useState(false);
+  const q = useDebounced(typed.trim());
+  const saved: Address[] = useApiQuery('GET /addresses', searchOnly ? null : {}).data?.items ?? [];
+
+  if (onMap) {
+    return (
+      <PinPicker
+        title={title}
+        confirmLabel={t('addresses.usePlace')}
+        initial={near}
+        onPick={onPick}
+        onClose={() => setOnMap(false)}
+      />
+    );
+  }
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <SearchField
+        autoFocus
+        label={t('addresses.searchField')}
+        maxLength={limits.searchLength}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <ListRow
+        icon="map"
+        iconTone="brand"
+        title={t('addresses.onMap')}
+        onPress={searchOnly ? onClose : () => setOnMap(true)}
+      />
+      {q ? (
+        <Results q={q} from={from} onPick={onPick} />
+      ) : (
+        saved.map((address) => (
+          <ListRow
+            key={address.id}
+            icon={addressIcon(address)}
+            iconTone="soft"
+            title={address.label}
+            subtitle={address.text}
+            onPress={() => onPick(placeOf(address))}
+          />
+        ))
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Door } from '@moto/contract/addresses';
+import type { Place } from '@moto/contract/geo';
+import { t } from 'i18next';
+import type { IconName } from '@/component/common';
+
+type Named = Pick<Door, 'text'> & { label?: string | null };
+
+/** An address's text is `street, neighbourhood, district`. */
+function splitText(text: string): { title: string; area: string } {
+  const [title = '', ...rest] = text.split(', ');
+  return { title, area: rest.join(', ') };
+}
+
+/** "Home · Şair Nefi Sokağı" */
+export function addressTitle({ label, text }: Named): string {
+  return [label, splitText(text).title].filter(Boolean).join(' · ');
+}
+
+/** "No. 14, floor 3, flat 7 · Caferağa, Kadıköy" */
+export function addressDetails(door: Door): string {
+  const parts = (['building', 'floor', 'flat'] as const).filter((part) => door[part]);
+  const inside = parts.map((part) => t(`addresses.short.${part}`, { value: door[part] })).join(', ');
+  return [inside, splitText(door.text).area].filter(Boolean).join(' · ');
+}
+
+export function addressIcon({ label }: Named): IconName {
+  if (/^(home|ev|evim)$/i.test(label ?? '')) return 'home';
+  return /^(work|office|[iİ]ş|ofis)$/i.test(label ?? '') ? 'briefcase' : 'location';
+}
+
+export function placeOf({ placeId, text, lat, lng }: Omit<Place, 'title' | 'area'>): Place {
+  return { placeId, text, lat, lng, ...splitText(text) };
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Banner, Button, confirm, Screen } from '@/component/common';
+import { goBack } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { endSession } from '@/services/session';
+import { useMe } from '@/store/store';
+import { NameForm } from './NameForm';
+
+export default function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { firstName, role } = useMe();
+  const leaving = useApiMutation('POST /auth/sign-out', { onSuccess: endSession });
+  const label = t('auth.signOutEverywhere');
+  const signOutEverywhere = async (): Promise<void> => {
+    const sure = await confirm({
+      title: label,
+      body: t('auth.signOutEverywhereBody'),
+      confirmLabel: t('auth.signOut'),
+      danger: true,
+    });
+    if (sure) leaving.mutate({ body: { everywhere: true } });
+  };
+  return (
+    <Screen
+      title={t('auth.profile')}
+      footer={<Button variant="danger" label={label} busy={leaving.isPending} onPress={signOutEverywhere} />}
+    >
+      <View className="items-center py-4">
+        <Avatar name={firstName} size={96} />
+      </View>
+      <NameForm firstName={firstName ?? ''} submitLabel={t('common.save')} onSaved={goBack} />
+      <Banner
+        icon="shield-checkmark"
+        title={t(role === 'driver' ? 'auth.nameShownToCustomers' : 'auth.nameBody')}
+        className="mt-2"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { screen, type Feature } from '@/component/feature';
+
+export type AuthScreens = {
+  Profile: undefined;
+};
+
+export const auth: Feature<AuthScreens> = {
+  screens: { Profile: screen('profile', () => import('./ProfileScreen')) },
+};

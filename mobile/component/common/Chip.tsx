@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Art, type ArtName } from './Pictures';
+import { Text } from './Text';
+import { colors, type Color } from './theme';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  iconAfter?: IconName;
+  art?: ArtName;
+  /** White with a border, in place of grey. */
+  outlined?: boolean;
+  name?: string;
+  className?: string;
+}
+
+/** A choice that can be tapped. Black when selected. */
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  iconAfter,
+  art,
+  outlined,
+  name,
+  className = '',
+}: ChipProps): ReactNode {
+  const color = selected ? 'white' : 'ink';
+  const resting = outlined ? 'border-line bg-white' : 'border-field bg-field';
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      aria-label={name}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${className}`}
+    >
+      <View
+        className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${
+          selected ? 'border-ink bg-ink' : resting
+        }`}
+      >
+        {art && <Art name={art} size={24} />}
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="smallStrong" color={color} className="shrink">
+          {label}
+        </Text>
+        {iconAfter && <Icon name={iconAfter} size={14} color={color} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** Chips that scroll sideways, out to the edges of a padded screen. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-5 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-5"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const tones = {
+  brand: ['brand-soft', 'ink'],
+  success: ['success-soft', 'success'],
+  danger: ['danger-soft', 'danger-deep'],
+  neutral: ['field', 'ink'],
+  info: ['secondary', 'ink'],
+  dark: ['ink', 'white'],
+  white: ['white', 'ink'],
+} satisfies Record<string, [ground: Color, text: Color]>;
+
+export type StatusTone = keyof typeof tones;
+
+interface StatusProps {
+  label: string;
+  tone?: StatusTone;
+  icon?: IconName;
+  className?: string;
+}
+
+/** A word that only informs. In a column, add `self-start`. */
+export function StatusChip({ label, tone = 'brand', icon, className = '' }: StatusProps): ReactNode {
+  const [ground, color] = tones[tone];
+  return (
+    <View
+      className={`flex-row items-center gap-1 rounded-full px-2.5 py-[5px] ${className}`}
+      style={{ backgroundColor: colors[ground] }}
+    >
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <Text variant="captionStrong" color={color} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function CountBadge({ count, size = 22 }: { count: number | string; size?: number }): ReactNode {
+  return (
+    <View
+      className="items-center justify-center rounded-full bg-ink px-1.5"
+      style={{ minWidth: size, minHeight: size }}
+    >
+      <Text variant={size > 24 ? 'smallStrong' : 'captionStrong'} color="white">
+        {count}
+      </Text>
+    </View>
+  );
+}

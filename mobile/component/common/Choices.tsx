@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface SwitchProps {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+  /** On a night card. */
+  dark?: boolean;
+  className?: string;
+}
+
+export function SwitchRow(props: SwitchProps): ReactNode {
+  const { label, hint, icon, leading, value, onChange, disabled, dark, className = '' } = props;
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={`min-h-11 flex-row items-center gap-3 active:opacity-70 ${disabled ? 'opacity-50' : ''} ${className}`}
+    >
+      {leading ?? (icon && <Icon name={icon} color={dark ? 'white' : 'ink'} />)}
+      <View className="shrink grow">
+        <Text variant={hint ? 'strong' : 'text'} color={dark ? 'white' : 'ink'}>
+          {label}
+        </Text>
+        {hint && (
+          <Text variant="small" color={dark ? 'night-text' : 'body'}>
+            {hint}
+          </Text>
+        )}
+      </View>
+      <View className={`w-[50px] rounded-full p-[3px] ${value ? 'items-end bg-brand' : 'items-start bg-disabled'}`}>
+        <View className={`h-6 w-6 rounded-full ${value ? 'bg-ink' : 'bg-white'}`} />
+      </View>
+    </Pressable>
+  );
+}
+
+interface ChoiceProps {
+  kind: 'radio' | 'checkbox';
+  label: string;
+  /** At the far end: a price, say. */
+  detail?: string;
+  checked: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function ChoiceRow({ kind, label, detail, checked, onPress, disabled, className = '' }: ChoiceProps): ReactNode {
+  const mark =
+    kind === 'radio' ? <View className="h-2.5 w-2.5 rounded-full bg-ink" /> : <Icon name="checkmark-sharp" size={16} />;
+  return (
+    <Pressable
+      role={kind}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-11 flex-row items-center gap-3 active:opacity-60 ${disabled ? 'opacity-50' : ''} ${className}`}
+    >
+      <View
+        className={`h-6 w-6 items-center justify-center border-[1.5px] ${kind === 'radio' ? 'rounded-full' : 'rounded-[7px]'} ${
+          checked ? 'border-brand bg-brand' : 'border-line bg-white'
+        }`}
+      >
+        {checked && mark}
+      </View>
+      <Text variant={checked ? 'strong' : 'text'} className="shrink grow">
+        {label}
+      </Text>
+      {detail && <Text variant="small">{detail}</Text>}
+    </Pressable>
+  );
+}
+
+interface StepperProps {
+  /** What is being counted, for a screen reader. */
+  name: string;
+  value: number;
+  onChange: (value: number) => void;
+  /** With 0, the minus turns into a bin at 1. */
+  min?: number;
+  max: number;
+  large?: boolean;
+}
+
+export function Stepper({ name, value, onChange, min = 1, max, large }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const step = (to: number, icon: IconName, label: string): ReactNode => (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={to < min || to > max}
+      onPress={() => onChange(to)}
+      className="h-11 w-11 items-center justify-center active:opacity-50"
+    >
+      <Icon name={icon} size={18} color={to < min || to > max ? 'line' : 'ink'} />
+    </Pressable>
+  );
+  return (
+    <View className={`flex-row items-center rounded-full bg-field ${large ? 'min-h-[54px] px-1' : ''}`}>
+      {step(value - 1, value === 1 && min === 0 ? 'trash-outline' : 'remove', t('common.fewer', { name }))}
+      <Text variant="strong" aria-live="polite" className="min-w-4 text-center">
+        {value}
+      </Text>
+      {step(value + 1, 'add', t('common.more', { name }))}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, IconDisc, type DiscTone, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A small blue line above the title: "Pickup". */
+  label?: string;
+  icon?: IconName;
+  iconTone?: DiscTone;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** In place of the chevron that a pressable row gets. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, subtitle, label, icon, iconTone, leading, trailing, onPress, disabled, className = '' } = props;
+  const row = `min-h-11 flex-row items-center gap-3 ${disabled ? 'opacity-50' : ''} ${className}`;
+  const content = (
+    <>
+      {leading ?? (icon && <IconDisc icon={icon} tone={iconTone} />)}
+      <View className="flex-1">
+        {label && <Text variant="label">{label}</Text>}
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="hint" />)}
+    </>
+  );
+  return onPress ? (
+    <Pressable role="button" disabled={disabled} onPress={onPress} className={`${row} active:opacity-60`}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={row}>{content}</View>
+  );
+}
+
+/** "Subtotal … ₺240,00". */
+export function ValueRow({ label, value, total }: { label: string; value: string; total?: boolean }): ReactNode {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${value}`}
+      className="flex-row items-center justify-between gap-4"
+    >
+      <Text variant={total ? 'heading' : 'text'} color={total ? 'ink' : 'body'} className="shrink">
+        {label}
+      </Text>
+      <Text variant={total ? 'title' : 'text'} className="shrink text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function SectionTitle({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
+  return (
+    <View className="flex-row items-center justify-between gap-3">
+      <Text role="heading" aria-level={2} variant="heading" className="shrink">
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import ContentLoader, { Rect } from 'react-content-loader/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { errorMessage, problemCode } from '@/services/errors';
+import { Button, type ButtonProps } from './Button';
+import { Art, type ArtName } from './Pictures';
+import { Text } from './Text';
+import { colors } from './theme';
+
+export interface EmptyProps {
+  art: ArtName;
+  title: string;
+  body?: string;
+  action?: ButtonProps;
+}
+
+/** A picture, a sentence, and what to do next. */
+export function EmptyState({ art, title, body, action }: EmptyProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
+      <View className="mb-2 h-32 w-32 items-center justify-center rounded-full bg-brand-wash">
+        <Art name={art} size={80} />
+      </View>
+      <Text role="heading" aria-level={2} variant="heading" className="text-center">
+        {title}
+      </Text>
+      {body && (
+        <Text color="body" className="max-w-[340px] text-center">
+          {body}
+        </Text>
+      )}
+      {action && <Button className="mt-3 min-w-[200px]" {...action} />}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+  const { t } = useTranslation();
+  const offline = problemCode(error) === 'network';
+  return (
+    <EmptyState
+      art={offline ? 'offline' : 'warning'}
+      title={t(offline ? 'common.offlineTitle' : 'common.errorTitle')}
+      body={errorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+/** One picture, one bold line, and room for a pill: delivered, ride finished, application sent. */
+export function SuccessView({
+  art = 'party',
+  title,
+  body,
+  children,
+}: Omit<EmptyProps, 'art' | 'action'> & { art?: ArtName; children?: ReactNode }): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-3 py-6">
+      <View className="mb-3 rounded-full bg-brand-wash p-5">
+        <View className="rounded-full bg-brand-soft p-7">
+          <Art name={art} size={104} />
+        </View>
+      </View>
+      <Text role="heading" variant="title" className="text-center">
+        {title}
+      </Text>
+      {body && (
+        <Text color="body" className="max-w-[340px] text-center">
+          {body}
+        </Text>
+      )}
+      {children && <View className="mt-3 gap-3 self-stretch">{children}</View>}
+    </View>
+  );
+}
+
+/** Grey cards where the real ones will be. */
+export function Skeleton({ rows = 3, height = 84 }: { rows?: number; height?: number }): ReactNode {
+  const { t } = useTranslation();
+  const pitch = height + 12;
+  return (
+    <View role="progressbar" aria-label={t('common.loading')}>
+      <ContentLoader
+        width="100%"
+        height={rows * pitch}
+        backgroundColor={colors.field}
+        foregroundColor={colors.hairline}
+      >
+        {Array.from({ length: rows }, (_, row) => (
+          <Rect key={row} transform={`translate(0 ${row * pitch})`} width="100%" height={height} rx={20} />
+        ))}
+      </ContentLoader>
+    </View>
+  );
+}
+
+export function Spinner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="grow items-center justify-center p-4">
+      <ActivityIndicator aria-label={t('common.loading')} />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { CountBadge } from './Chip';
+import { Text } from './Text';
+
+interface Props<Key> {
+  tabs: readonly { key: Key; label: string; count?: number | string }[];
+  value: Key;
+  onChange: (key: Key) => void;
+  className?: string;
+}
+
+/** Underlined tabs with black count discs. */
+export function CountTabs<Key extends string>({ tabs, value, onChange, className = '' }: Props<Key>): ReactNode {
+  return (
+    <View role="tablist" className={`flex-row border-b border-hairline ${className}`}>
+      {tabs.map(({ key, label, count }) => (
+        <Pressable
+          key={key}
+          role="tab"
+          aria-selected={key === value}
+          onPress={() => onChange(key)}
+          className={`min-h-12 flex-1 flex-row items-center justify-center gap-2 border-b-[3px] active:opacity-60 ${
+            key === value ? 'border-brand' : 'border-transparent'
+          }`}
+        >
+          <Text variant="strong" color={key === value ? 'ink' : 'body'} className="shrink">
+            {label}
+          </Text>
+          {count !== undefined && <CountBadge count={count} />}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+/** A grey pill whose chosen part is black. */
+export function Segmented<Key extends string>({ tabs, value, onChange, className = '' }: Props<Key>): ReactNode {
+  return (
+    <View role="tablist" className={`flex-row rounded-full bg-field ${className}`}>
+      {tabs.map(({ key, label }) => (
+        <Pressable
+          key={key}
+          role="tab"
+          aria-selected={key === value}
+          onPress={() => onChange(key)}
+          className="min-h-11 shrink grow p-[3px] active:opacity-60"
+        >
+          <View
+            className={`grow items-center justify-center rounded-full px-4 ${key === value ? 'bg-ink' : 'bg-field'}`}
+          >
+            <Text variant="smallStrong" color={key === value ? 'white' : 'body'}>
+              {label}
+            </Text>
+          </View>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

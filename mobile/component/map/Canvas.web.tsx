@@ -1,0 +1,133 @@
+import type { MapOptions } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/component/common';
+import { CLOSEST_FIT_ZOOM, DEFAULT_ZOOM, FIT_MARGIN, type Camera, type CanvasProps } from './types';
+import { useMapInfo } from './useMapInfo';
+import { LiveMap, loadMapLibre, lngLat, type Loaded } from './web/maplibre';
+import { styleFor } from './web/style';
+
+export { AreaCircle, Pin, RouteLine } from './web/shapes';
+
+function show({ map, library }: Loaded, camera: Camera, animate: boolean): void {
+  if ('centre' in camera) {
+    map.easeTo({ center: lngLat(camera.centre), zoom: camera.zoom ?? DEFAULT_ZOOM, animate });
+    return;
+  }
+  const bounds = camera.fit.reduce((all, point) => all.extend(lngLat(point)), new library.LngLatBounds());
+  const { top = 0, bottom = 0 } = map.getPadding();
+  const room = Math.min(map.getContainer().clientHeight - top - bottom, map.getContainer().clientWidth);
+  if (room > 0)
+    map.fitBounds(bounds, {
+      padding: Math.min(FIT_MARGIN, room / 4),
+      maxZoom: CLOSEST_FIT_ZOOM,
+      animate,
+      linear: true,
+    });
+}
+
+const flatMap = {
+  dragRotate: false,
+  touchPitch: false,
+  attributionControl: false,
+  minZoom: 9,
+  maxZoom: 19,
+} satisfies Partial<MapOptions>;
+
+export function Canvas({
+  initialCamera,
+  camera,
+  cameraKey,
+  insets,
+  interactive,
+  onGrab,
+  onMoved,
+  children,
+}: CanvasProps): ReactNode {
+  const { t } = useTranslation();
+  const info = useMapInfo();
+  const container = useRef<HTMLDivElement>(null);
+  const [loaded, setLoaded] = useState<Loaded>();
+
+  const grabbed = useEffectEvent(onGrab);
+  const moved = useEffectEvent(onMoved);
+  const follow = useEffectEvent((target: Loaded, animate: boolean) => camera && show(target, camera, animate));
+  const open = useEffectEvent(
+    (library: Loaded['library'], element: HTMLElement, style: MapOptions['style']): Loaded => {
+      const map = new library.Map({
+        ...flatMap,
+        container: element,
+        style,
+        interactive,
+        locale: { 'Map.Title': t('common.map') },
+      });
+      map.touchZoomRotate.disableRotation();
+      map.keyboard.disableRotation();
+      map.setPadding({ ...insets, left: 0, right: 0 });
+      show({ map, library }, initialCamera, false);
+      return { map, library };
+    },
+  );
+
+  const style = info && JSON.stringify(styleFor(info, t('common.sea')));
+  useEffect(() => {
+    if (!style) return;
+    let opened: Loaded | undefined;
+    let wanted = true;
+    void loadMapLibre().then((library) => {
+      if (!wanted || !container.current) return;
+      const made = (opened = open(library, container.current, JSON.parse(style) as MapOptions['style']));
+      let byUser = false;
+      made.map.on('movestart', ({ originalEvent }) => {
+        if (!originalEvent) return;
+        byUser = true;
+        grabbed();
+      });
+      made.map.on('moveend', () => {
+        const { lat, lng } = made.map.getCenter();
+        if (byUser) moved({ lat, lng });
+        byUser = false;
+      });
+      made.map.on('resize', () => follow(made, false));
+      // A tile that fails to load leaves a gap and is asked for again. Unheard, it would also be logged.
+      made.map.on('error', () => undefined);
+      made.map.once('style.load', () => setLoaded(made));
+    });
+    return () => {
+      wanted = false;
+      setLoaded(undefined);
+      opened?.map.remove();
+    };
+  }, [style]);
+
+  useEffect(() => {
+    loaded?.map.setPadding({ top: insets.top, bottom: insets.bottom, left: 0, right: 0 });
+  }, [loaded, insets.top, insets.bottom]);
+
+  const view = JSON.stringify(camera);
+  useEffect(() => {
+    if (loaded) follow(loaded, true);
+  }, [loaded, view, cameraKey, insets.top]);
+
+  return (
+    <>
+      <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
+      {loaded && <LiveMap value={loaded}>{children}</LiveMap>}
+      {info?.tiles && (
+        <View className="absolute left-2 rounded-md bg-white/80 px-1.5 py-0.5" style={{ bottom: insets.bottom + 8 }}>
+          <a
+            href="https://www.openstreetmap.org/copyright"
+            target="_blank"
+            rel="noreferrer"
+            style={{ display: 'flex' }}
+          >
+            <Text variant="tiny" color="body">
+              © OpenStreetMap
+            </Text>
+          </a>
+        </View>
+      )}
+    </>
+  );
+}

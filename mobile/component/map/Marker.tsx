@@ -1,0 +1,95 @@
+import type { Point } from '@moto/contract/common';
+import { between } from '@moto/contract/geometry';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { floating, IconDisc, Text, type DiscTone, type IconName } from '@/component/common';
+import { Pin } from './Canvas';
+import { glide } from './glide';
+import type { PinProps } from './types';
+
+function useGlide({ lat, lng }: Point, durationMs: number): Point {
+  const [shown, setShown] = useState({ lat, lng });
+  const last = useRef(shown);
+  useEffect(() => {
+    const from = last.current;
+    if (from.lat === lat && from.lng === lng) return;
+    return glide(durationMs, (share) => {
+      last.current = between(from, { lat, lng }, share);
+      setShown(last.current);
+    });
+  }, [lat, lng, durationMs]);
+  return shown;
+}
+
+export function MapLabel({ text }: { text: string }): ReactNode {
+  return (
+    <View className="rounded-full bg-ink px-3 py-1.5" style={floating}>
+      <Text variant="captionStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+interface MarkerProps extends PinProps {
+  /** A black pill under the marker. */
+  label?: string;
+  /** For a screen reader. */
+  name?: string;
+  /** Moves to a new `at` over this long, in a straight line. */
+  glideMs?: number;
+}
+
+/** Any view, centred on a point. */
+export function Marker({ at, layer, label, name, glideMs = 0, children }: MarkerProps): ReactNode {
+  const shown = useGlide(at, glideMs);
+  return (
+    <Pin at={glideMs ? shown : at} layer={layer}>
+      {/* Android clips a marker to its box, so the label is inside it and a spacer keeps the marker centred. */}
+      <View role={name ? 'img' : undefined} aria-label={name} className="items-center p-1.5">
+        {label && <View className="h-8" />}
+        {children}
+        {label && (
+          <View className="h-8 justify-end">
+            <MapLabel text={label} />
+          </View>
+        )}
+      </View>
+    </Pin>
+  );
+}
+
+/** An icon in a ringed disc. `halo` is for whoever is moving. */
+export function MarkerDisc({
+  icon,
+  tone = 'dark',
+  halo,
+}: {
+  icon: IconName;
+  tone?: DiscTone;
+  halo?: boolean;
+}): ReactNode {
+  return (
+    <View className={`rounded-full ${halo ? 'bg-brand/30 p-2.5' : ''}`}>
+      <View className="rounded-full bg-white p-[3px]" style={floating}>
+        <IconDisc icon={icon} tone={tone} size={halo ? 40 : 32} />
+      </View>
+    </View>
+  );
+}
+
+/** For `MapView`'s `centrePin`. Its tip marks the middle of the map. */
+export function CentrePin({ hint }: { hint?: string }): ReactNode {
+  return (
+    <View className="h-0 w-full">
+      <View className="absolute inset-x-0 -bottom-0.5 items-center">
+        {hint && <MapLabel text={hint} />}
+        <View className="mt-2 h-11 w-11 items-center justify-center rounded-full border-[3px] border-ink bg-brand">
+          <View className="h-3 w-3 rounded-full bg-ink" />
+        </View>
+        <View className="h-5 w-[3px] bg-ink" />
+        <View className="-mt-0.5 h-1 w-3 rounded-full bg-ink/40" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+export { AreaCircle, RouteLine } from './Canvas';
+export * from './DeviceMarker';
+export * from './DriverMarker';
+export type { FollowedDriver } from './followDriver';
+export * from './MapView';
+export * from './Marker';
+export type { Camera } from './types';

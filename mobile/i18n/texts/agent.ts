@@ -1,0 +1,9 @@
+export const en = {
+  title: 'Call centre',
+  problems: {},
+};
+
+export const tr: typeof en = {
+  title: 'Çağrı merkezi',
+  problems: {},
+};

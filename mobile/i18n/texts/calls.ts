@@ -1,0 +1,9 @@
+export const en = {
+  title: 'Call',
+  problems: {},
+};
+
+export const tr: typeof en = {
+  title: 'Ara',
+  problems: {},
+};

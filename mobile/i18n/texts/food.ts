@@ -1,0 +1,9 @@
+export const en = {
+  title: 'Food',
+  problems: {},
+};
+
+export const tr: typeof en = {
+  title: 'Yemek',
+  problems: {},
+};

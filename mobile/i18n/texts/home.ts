@@ -1,0 +1,53 @@
+export const en = {
+  title: 'Home',
+  order: 'Order food or a ride',
+  ride: 'Ride',
+  food: 'Food',
+  drive: 'Drive with {{app}}',
+  driveBody: 'Ride your own hours',
+  apply: 'Apply',
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    day: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+    night: 'Hello, {{name}}',
+  },
+  location: {
+    locating: 'Finding your location…',
+    denied: 'Location permission is off',
+    not_found: 'Location not found',
+    poor: 'Your location is approximate',
+    poorBody: 'It may be off by {{distance}}.',
+    outside: 'The demo town is Kadıköy, Istanbul',
+    useDemoSpot: 'Put me in Kadıköy',
+    search: 'Search address',
+  },
+  problems: {},
+};
+
+export const tr: typeof en = {
+  title: 'Ana sayfa',
+  order: 'Yemek ya da yolculuk',
+  ride: 'Yolculuk',
+  food: 'Yemek',
+  drive: '{{app}} sürücüsü olun',
+  driveBody: 'Saatlerinizi siz seçin',
+  apply: 'Başvur',
+  greeting: {
+    morning: 'Günaydın, {{name}}',
+    day: 'İyi günler, {{name}}',
+    evening: 'İyi akşamlar, {{name}}',
+    night: 'İyi geceler, {{name}}',
+  },
+  location: {
+    locating: 'Konumunuz bulunuyor…',
+    denied: 'Konum izni kapalı',
+    not_found: 'Konum bulunamadı',
+    poor: 'Konumunuz yaklaşık',
+    poorBody: '{{distance}} kadar sapabilir.',
+    outside: 'Demo, İstanbul Kadıköy’de geçiyor',
+    useDemoSpot: 'Kadıköy’e git',
+    search: 'Adres ara',
+  },
+  problems: {},
+};

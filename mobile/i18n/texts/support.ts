@@ -1,0 +1,9 @@
+export const en = {
+  title: 'Support',
+  problems: {},
+};
+
+export const tr: typeof en = {
+  title: 'Destek',
+  problems: {},
+};

@@ -1,0 +1,27 @@
+import { SECOND } from '@moto/contract/policy';
+import { useEffect, useState } from 'react';
+
+let offsetMs = 0;
+
+export function setServerTime(now: string): void {
+  offsetMs = Date.parse(now) - Date.now();
+}
+
+/** The server's time. Deadlines are the server's, and a phone's clock may be minutes off. */
+export function serverNow(): number {
+  return Date.now() + offsetMs;
+}
+
+/** The server's time, redrawing the caller at each tick. */
+export function useNow(everyMs = SECOND): number {
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(serverNow()), everyMs);
+    return () => clearInterval(timer);
+  }, [everyMs]);
+  return now;
+}
+
+export function useSecondsLeft(deadline: string): number {
+  return Math.max(0, Math.ceil((Date.parse(deadline) - useNow()) / SECOND));
+}

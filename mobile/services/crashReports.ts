@@ -1,0 +1,33 @@
+import type { ErrorEvent } from '@sentry/react-native';
+import { store } from '@/store/store';
+
+let sentry: typeof import('./sentry') | undefined;
+
+/** An allow-list. A message can quote a number or a coordinate, so its digits go. */
+export function scrubbed(event: ErrorEvent): ErrorEvent {
+  const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
+  const values = event.exception?.values?.map(({ type, value, stacktrace, mechanism }) => ({
+    type,
+    value: value?.replace(/\d/g, '#'),
+    stacktrace,
+    mechanism,
+  }));
+  const kept = { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta };
+  return { ...kept, exception: { values }, user: { id: store.getState().session.user?.id } };
+}
+
+/** Sentry is not even loaded until the operator has given the server an address for it. */
+export async function startCrashReports(dsn: string): Promise<void> {
+  sentry = await import('./sentry');
+  sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    beforeSend: scrubbed,
+  });
+}
+
+export function reportCrash(error: unknown): void {
+  sentry?.captureException(error);
+}

@@ -1,0 +1,88 @@
+import type { Point } from '@moto/contract/common';
+import { metresBetween } from '@moto/contract/geometry';
+import { SECOND } from '@moto/contract/policy';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { observable, useObservable } from '@/utils/observable';
+import { readJson } from './accountStorage';
+import { offerLocationSettings, watchReadings, type LocationFailure, type Reading } from './locationSource';
+import { secrets } from './secrets';
+
+const GIVE_UP_MS = 10 * SECOND;
+/** A fix that moved less is the same fix, so that GPS jitter redraws nothing. */
+const JITTER_M = 3;
+export const POOR_ACCURACY_M = 100;
+const BY_HAND_KEY = 'position';
+
+export interface DeviceLocation {
+  status: 'locating' | 'found' | LocationFailure;
+  fix: Reading | null;
+  /** Set on the map in the demo. It stands in for the device's own fix. */
+  byHand: boolean;
+}
+
+const locating: DeviceLocation = { status: 'locating', fix: null, byHand: false };
+export const deviceLocation = observable(locating);
+let stopWatching: (() => void) | undefined;
+let users = 0;
+
+function onReading(fix: Reading): void {
+  const last = deviceLocation.get().fix;
+  const same = last && metresBetween(last, fix) < JITTER_M && Math.abs(last.accuracyM - fix.accuracyM) < JITTER_M;
+  if (!same) deviceLocation.set({ status: 'found', fix, byHand: false });
+}
+
+function onFailure(status: LocationFailure): void {
+  if (status === 'denied' || deviceLocation.get().status === 'locating') deviceLocation.set({ ...locating, status });
+}
+
+function stop(): void {
+  stopWatching?.();
+  stopWatching = undefined;
+}
+
+function watch(): void {
+  stop();
+  if (deviceLocation.get().byHand) return;
+  const giveUp = setTimeout(() => onFailure('not_found'), GIVE_UP_MS);
+  const unwatch = watchReadings(onReading, onFailure);
+  stopWatching = () => {
+    clearTimeout(giveUp);
+    unwatch();
+  };
+}
+
+// Someone sent to the settings to switch location on comes back expecting it to work.
+focusManager.subscribe((focused) => {
+  if (focused && users > 0 && deviceLocation.get().status === 'not_found') watch();
+});
+
+/** Asks the device again, and drops a position set by hand. */
+export async function retryLocation(): Promise<void> {
+  deviceLocation.set(locating);
+  await Promise.all([secrets.removeItem(BY_HAND_KEY), offerLocationSettings()]);
+  watch();
+}
+
+/** For the demo only. */
+export function setPositionByHand({ lat, lng }: Point): void {
+  stop();
+  deviceLocation.set({ status: 'found', fix: { lat, lng, accuracyM: 15 }, byHand: true });
+  void secrets.setItem(BY_HAND_KEY, JSON.stringify({ lat, lng }));
+}
+
+export async function restorePositionByHand(): Promise<void> {
+  const saved = (await readJson(secrets, BY_HAND_KEY)) as Point | undefined;
+  if (saved) setPositionByHand(saved);
+}
+
+/** The device is watched while any caller is mounted. The first one brings up the permission prompt. */
+export function useDeviceLocation(): DeviceLocation {
+  useEffect(() => {
+    if (++users === 1) watch();
+    return () => {
+      if (--users === 0) stop();
+    };
+  }, []);
+  return useObservable(deviceLocation);
+}

@@ -1,0 +1,103 @@
+import type { List } from '@moto/contract/common';
+import type { RequestOf, ResponseOf, Route } from '@moto/contract/routes';
+import {
+  hashKey,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { api, type Call } from './api';
+import type { ApiError } from './errors';
+import { invalidate } from './queryClient';
+import { showError } from './toast';
+
+export type ApiQuery<Data> = UseQueryResult<Data, ApiError>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[], ApiError>;
+export type ApiMutation<Key extends Route> = UseMutationResult<ResponseOf<Key>, ApiError, Call<Key>>;
+
+type QueryOptions<Key extends Route, Data> = Omit<
+  UseQueryOptions<ResponseOf<Key>, ApiError, Data>,
+  'queryKey' | 'queryFn' | 'enabled'
+> & { enabled?: boolean };
+type ItemOf<Key extends Route> = ResponseOf<Key> extends List<infer Item> ? Item : never;
+
+/** `api`, for callers whose route is still a type parameter. */
+const call = api as <Key extends Route>(route: Key, request: unknown) => Promise<ResponseOf<Key>>;
+
+/** A null request waits: pass it while a parameter is not yet known. */
+export function useApiQuery<Key extends Route, Data = ResponseOf<Key>>(
+  route: Key,
+  request: RequestOf<Key> | null,
+  { enabled = true, ...options }: QueryOptions<Key, Data> = {},
+): ApiQuery<Data> {
+  return useQuery({
+    queryKey: [route, request],
+    queryFn: ({ signal }) => call(route, { ...request, signal }),
+    enabled: enabled && request !== null,
+    ...options,
+  });
+}
+
+function itemsOfPages<Item>({ pages }: InfiniteData<List<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** For a route that answers `{items, nextCursor}`. `data` holds the items of every page so far. */
+export function usePagedQuery<Key extends Route>(
+  route: Key,
+  request: RequestOf<Key> | null,
+  { keepPrevious = false, ...options }: { refetchInterval?: number; staleTime?: number; keepPrevious?: boolean } = {},
+): PagedQuery<ItemOf<Key>> {
+  return useInfiniteQuery({
+    queryKey: [route, request, 'pages'],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const query = { ...(request as { query?: object }).query, cursor };
+      return (await call(route, { ...request, query, signal })) as List<ItemOf<Key>>;
+    },
+    enabled: request !== null,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: itemsOfPages,
+    placeholderData: (previous) => (keepPrevious ? previous : undefined),
+    ...options,
+  });
+}
+
+interface MutationOptions<Key extends Route> {
+  /** Refetched once the server has answered, with a refusal too: a refusal often means that we were out of date. */
+  invalidates?: Route[];
+  /** The caller shows `error` itself, in place of the toast. */
+  inlineError?: boolean;
+  onSuccess?: (data: ResponseOf<Key>, request: Call<Key>) => unknown;
+  onError?: (error: ApiError, request: Call<Key>) => unknown;
+}
+
+/** Sending the same request again after no answer reuses its Idempotency-Key, so nothing is created twice. */
+export function useApiMutation<Key extends Route>(route: Key, options: MutationOptions<Key> = {}): ApiMutation<Key> {
+  const unanswered = useRef(new Map<string, string>());
+  return useMutation<ResponseOf<Key>, ApiError, Call<Key>>({
+    mutationFn: (request) => {
+      const hash = hashKey([request]);
+      const idempotencyKey = unanswered.current.get(hash) ?? randomUUID();
+      unanswered.current.set(hash, idempotencyKey);
+      return call(route, { idempotencyKey, ...request });
+    },
+    onSuccess: (data, request) => options.onSuccess?.(data, request),
+    onError: (error, request) => {
+      if (!options.inlineError && error.status !== 401) showError(error);
+      return options.onError?.(error, request);
+    },
+    onSettled: async (_data, error, request) => {
+      if (error?.code === 'network') return;
+      unanswered.current.delete(hashKey([request]));
+      await invalidate(...(options.invalidates ?? []));
+    },
+  });
+}

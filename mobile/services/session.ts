@@ -1,0 +1,46 @@
+import type { Me } from '@moto/contract/accounts';
+import { restoreBasket } from '@/store/basketStorage';
+import { profileChanged, signedIn, signedOut, type Credentials } from '@/store/session';
+import { store } from '@/store/store';
+import { readJson, wipeAccountStorage } from './accountStorage';
+import { forgetLink } from './currentLink';
+import { restoreDelivery } from './deliveryChoice';
+import { queryClient } from './queryClient';
+import { secrets } from './secrets';
+
+const KEY = 'session';
+
+async function enter(credentials: Credentials): Promise<void> {
+  await Promise.all([restoreBasket(credentials.user.id), restoreDelivery(credentials.user.id)]);
+  store.dispatch(signedIn(credentials));
+}
+
+/** At start-up, and in a background task. Needs no network. */
+export async function restoreSession(): Promise<void> {
+  if (store.getState().session.restored) return;
+  const saved = (await readJson(secrets, KEY)) as Credentials | undefined;
+  if (saved) await enter(saved);
+  else store.dispatch(signedOut());
+}
+
+export async function startSession(credentials: Credentials): Promise<void> {
+  await secrets.setItem(KEY, JSON.stringify(credentials));
+  await enter(credentials);
+}
+
+export async function updateProfile(user: Me): Promise<void> {
+  const { token, user: current } = store.getState().session;
+  if (current?.id !== user.id) return;
+  store.dispatch(profileChanged(user));
+  await secrets.setItem(KEY, JSON.stringify({ token, user }));
+}
+
+/** Returns to Sign-in and leaves nothing of the account on this device. Does not tell the server. */
+export async function endSession(): Promise<void> {
+  const { user } = store.getState().session;
+  if (!user) return;
+  store.dispatch(signedOut());
+  queryClient.clear();
+  forgetLink();
+  await Promise.all([secrets.removeItem(KEY), wipeAccountStorage(user.id)]);
+}
