@@ -42,6 +42,5 @@ export const accountProblems = {
   code_expired: 400,
   too_many_codes: 429,
   name_has_contact_details: 400,
-  account_suspended: 403,
   role_taken: 409,
 } as const;

@@ -4,10 +4,13 @@ import { byId, id, instant, lat, listOf, lng, nothing, paging, point } from './c
 import { coarsePlace, jobKind } from './jobs';
 import { driverOrder } from './orders';
 import { driverRide } from './rides';
-import type { RouteTable } from './route';
+import { signedIn, type RouteTable } from './route';
 
 export const driverStatus = z.enum(['draft', 'submitted', 'interview', 'test', 'approved', 'rejected']);
 export type DriverStatus = z.infer<typeof driverStatus>;
+
+export const documentType = z.enum(['licence', 'registration', 'identity', 'insurance', 'criminal_record']);
+export type DocumentType = z.infer<typeof documentType>;
 
 /** Why a driver cannot go online. */
 export const driverBar = z.enum(['not_approved', 'suspended', 'documents']);
@@ -83,6 +86,12 @@ export const drivingRoutes = {
     response: driverHome,
   },
   'POST /jobs/:id/cash-collected': { ...asDriver, summary: 'I have the cash', params: byId, response: driverJob },
+  'GET /jobs/:id/portrait': {
+    summary: "The driver's photo, for this job's customer until the call window closes",
+    roles: signedIn,
+    params: byId,
+    response: 'image/webp',
+  },
   'POST /jobs/:id/not-paid': { ...asDriver, summary: 'The customer did not pay', params: byId, response: driverJob },
 } as const satisfies RouteTable;
 

@@ -20,6 +20,10 @@ export const serverEvents = {
   'driver.location': fix.extend({ jobId: id }),
   'offer.new': offer,
   'offer.expired': byId,
+  /** Something in `GET /driver/me` changed that the driver did not do themselves. */
+  'driver.changed': nothing,
+  /** Something in `GET /me` changed, such as the role. */
+  'account.changed': nothing,
   pong: nothing,
   ...partnerEvents,
   ...applicationEvents,

@@ -179,7 +179,6 @@ export const orderRoutes = {
 export const orderProblems = {
   basket_changed: 409,
   restaurant_closed: 409,
-  address_gone: 409,
   too_many_cash_orders: 409,
   last_line: 409,
   below_minimum: 422,

@@ -52,7 +52,6 @@ export const paymentProblems = {
   card_unknown: 422,
   cards_not_accepted: 409,
   cash_not_allowed: 409,
-  payment_method_gone: 409,
   payment_expired: 409,
   payment_unavailable: 502,
 } as const;

@@ -1,0 +1,39 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Platform } from '../../platform/platform';
+import { phoneNumbers } from './tables';
+
+type Use = (typeof phoneNumbers.$inferSelect)['use'];
+
+export function phoneHash(s: Platform, number: string): string {
+  return s.cipher.hash('phone', number);
+}
+
+/** Until the transaction ends, other work on this number waits. */
+export async function lockNumber(tx: Platform, number: string): Promise<void> {
+  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${phoneHash(tx, number)}))`);
+}
+
+/** Who holds an E.164 number; the latest, where there are several. */
+export async function ownerOfNumber(s: Platform, number: string, use: Use): Promise<string | undefined> {
+  const [row] = await s.db
+    .select({ ownerId: phoneNumbers.ownerId })
+    .from(phoneNumbers)
+    .where(and(eq(phoneNumbers.hash, phoneHash(s, number)), eq(phoneNumbers.use, use)))
+    .orderBy(desc(phoneNumbers.changedAt))
+    .limit(1);
+  return row?.ownerId;
+}
+
+export async function storeNumber(s: Platform, ownerId: string, number: string, use: Use): Promise<void> {
+  const row = { use, hash: phoneHash(s, number), sealed: s.cipher.seal(number), changedAt: s.clock.now() };
+  await s.db
+    .insert(phoneNumbers)
+    .values({ ownerId, ...row })
+    .onConflictDoUpdate({ target: phoneNumbers.ownerId, set: row });
+}
+
+/** Erases the number. Returns its keyed hash, under which a suspension or a debt can outlive the account. */
+export async function eraseNumber(s: Platform, ownerId: string): Promise<string | undefined> {
+  const [row] = await s.db.delete(phoneNumbers).where(eq(phoneNumbers.ownerId, ownerId)).returning();
+  return row?.hash;
+}

@@ -1,0 +1,59 @@
+import { ParseError, parsePhoneNumberWithError, validatePhoneNumberLength } from 'libphonenumber-js/max';
+import type { CountryCode, PhoneNumberType, PhoneNumber } from 'libphonenumber-js/max';
+import { Problem } from '../../platform/problem';
+
+export interface Phone {
+  /** E.164. */
+  number: string;
+  country: CountryCode;
+}
+
+/** The first is where a number with no country code belongs. */
+export type Countries = readonly [CountryCode, ...CountryCode[]];
+
+const mobile: readonly PhoneNumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+const mobileOrLandline: readonly PhoneNumberType[] = [...mobile, 'FIXED_LINE'];
+
+function read(cleaned: string, defaultCountry: CountryCode): PhoneNumber {
+  try {
+    return parsePhoneNumberWithError(cleaned, { defaultCountry, extract: false });
+  } catch (error) {
+    if (!(error instanceof ParseError)) throw error;
+    const length = validatePhoneNumberLength(cleaned, defaultCountry);
+    if (length === 'TOO_SHORT') throw new Problem('phone_too_short');
+    throw new Problem(length === 'TOO_LONG' ? 'phone_too_long' : 'phone_not_a_number');
+  }
+}
+
+/** Validity is judged by the number's kind, so a wrong length is told apart by the country's own mobile length. */
+function whyInvalid(phone: PhoneNumber): Problem {
+  const digits = phone.nationalNumber.replace(/^0/, '').length;
+  const expected = phone.countryCallingCode === '90' ? 10 : undefined;
+  const length = validatePhoneNumberLength(phone.number);
+  if (expected ? digits < expected : length === 'TOO_SHORT') return new Problem('phone_too_short');
+  if (expected ? digits > expected : length === 'TOO_LONG') return new Problem('phone_too_long');
+  return new Problem('phone_not_a_number');
+}
+
+function parse(typed: string, countries: Countries, kinds: readonly PhoneNumberType[]): Phone {
+  // A contact card wraps a number in invisible direction marks, and some people put the code in brackets.
+  const cleaned = typed
+    .normalize('NFKC')
+    .replace(/[\p{Cf}()]/gu, '')
+    .trim();
+  const phone = read(cleaned, countries[0]);
+  if (!phone.isValid() || phone.ext) throw whyInvalid(phone);
+  if (!phone.country || !countries.includes(phone.country)) throw new Problem('phone_country_not_served');
+  if (!kinds.some((kind) => kind === phone.getType())) throw new Problem('phone_not_mobile');
+  return { number: phone.number, country: phone.country };
+}
+
+/** One result however it was typed, or a problem naming the cause. */
+export function parseMobile(typed: string, countries: Countries): Phone {
+  return parse(typed, countries, mobile);
+}
+
+/** A restaurant's line may be a landline, but never a premium number. */
+export function parseLine(typed: string, countries: Countries): Phone {
+  return parse(typed, countries, mobileOrLandline);
+}

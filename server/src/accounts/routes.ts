@@ -1,0 +1,35 @@
+import { HOUR, MINUTE } from '@moto/contract/policy';
+import type { Host } from '../platform/host';
+import { accountFor, rename, userById } from './accounts';
+import { forgetOldCodes, redeemCode, sendCode } from './codes';
+import { parseMobile } from './phones/parse';
+import type { AccountServices } from './services';
+import { endSessions, forgetExpiredSessions, startSession } from './sessions';
+
+/** Loose, because a carrier puts thousands of phones behind one address. */
+const PER_ADDRESS = { max: 300, timeWindow: MINUTE };
+
+export function registerAccounts({ api, due }: Host, s: AccountServices): void {
+  const limited = s.codeSender === 'on-screen' ? {} : { rateLimit: PER_ADDRESS };
+
+  api.route('POST /auth/otp', ({ body }) => sendCode(s, parseMobile(body.phone, s.countries)), limited);
+  api.route(
+    'POST /auth/verify',
+    async ({ body }) => {
+      const phone = parseMobile(body.phone, s.countries);
+      await redeemCode(s, phone, body.code);
+      const user = await accountFor(s, phone.number);
+      return { token: await startSession(s, user.id), user };
+    },
+    limited,
+  );
+  api.route('POST /auth/sign-out', async ({ caller, body }) => {
+    await endSessions(s, caller.id, body.everywhere ? undefined : caller.sessionHash);
+    return {};
+  });
+  api.route('GET /me', ({ caller }) => userById(s, caller.id));
+  api.route('PATCH /me', ({ caller, body }) => rename(s, caller.id, body.firstName));
+
+  due.every('accounts.forget-codes', HOUR, () => forgetOldCodes(s));
+  due.every('accounts.forget-sessions', HOUR, () => forgetExpiredSessions(s));
+}

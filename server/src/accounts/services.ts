@@ -1,0 +1,16 @@
+import type { Platform } from '../platform/platform';
+import type { Countries } from './phones/parse';
+
+export interface CodeSender {
+  send(number: string, code: string): Promise<void>;
+}
+
+export interface AccountServices extends Platform {
+  /** The countries that the service texts and dials. */
+  countries: Countries;
+  /** `on-screen` is the demo's: the answer carries the code, and sending has no limits. */
+  codeSender: CodeSender | 'on-screen';
+  codesPerCountryAndHour: number;
+  /** Runs in the transaction that makes an account, with the keyed hash of its number. */
+  onAccountCreated: (tx: Platform, userId: string, phoneHash: string) => Promise<void>;
+}

@@ -1,0 +1,42 @@
+import { roles } from '@moto/contract/route';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../platform/database/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  firstName: text(),
+  role: text({ enum: roles }).notNull().default('customer'),
+  /** Bars driving. Ordering stays open. */
+  suspended: boolean().notNull().default(false),
+  /** After "not paid", until an agent lifts it. */
+  cashBarred: boolean().notNull().default(false),
+  createdAt: moment().notNull(),
+  lastSeenAt: moment().notNull(),
+});
+export type User = typeof users.$inferSelect;
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Kept for a day after use, since the limits on sending count them. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    phoneHash: text().notNull(),
+    country: text().notNull(),
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.phoneHash, table.id), index().on(table.country, table.createdAt)],
+);

@@ -1,0 +1,45 @@
+import type { Address } from '@moto/contract/addresses';
+import { limits } from '@moto/contract/limits';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { lockUser } from '../accounts/accounts';
+import { transact, type Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { addresses } from './tables';
+
+const owned = (userId: string, id: string): SQL | undefined => and(eq(addresses.userId, userId), eq(addresses.id, id));
+
+async function load(s: Platform, where: SQL | undefined): Promise<Address[]> {
+  const rows = await s.db.select().from(addresses).where(where).orderBy(addresses.seq);
+  return rows.map(({ id, sealed }) => ({ id, ...s.cipher.open(sealed) }));
+}
+
+export function addressesOf(s: Platform, userId: string): Promise<Address[]> {
+  return load(s, eq(addresses.userId, userId));
+}
+
+export async function findAddress(s: Platform, userId: string, id: string): Promise<Address | undefined> {
+  return (await load(s, owned(userId, id)))[0];
+}
+
+export async function addAddress(s: Platform, userId: string, { id, ...fields }: Address): Promise<Address> {
+  await transact(s, async (tx) => {
+    await lockUser(tx, userId);
+    const saved = await tx.db.$count(addresses, eq(addresses.userId, userId));
+    if (saved >= limits.addresses) throw new Problem('too_many_addresses');
+    await tx.db.insert(addresses).values({ id, userId, sealed: tx.cipher.seal(fields) });
+  });
+  return { id, ...fields };
+}
+
+export async function replaceAddress(s: Platform, userId: string, { id, ...fields }: Address): Promise<Address> {
+  const [row] = await s.db
+    .update(addresses)
+    .set({ sealed: s.cipher.seal(fields) })
+    .where(owned(userId, id))
+    .returning();
+  return { id: found(row).id, ...fields };
+}
+
+export async function deleteAddress(s: Platform, userId: string, id: string): Promise<void> {
+  found((await s.db.delete(addresses).where(owned(userId, id)).returning())[0]);
+}

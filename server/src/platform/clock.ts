@@ -1,0 +1,13 @@
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export function after(moment: Date, ms: number): Date {
+  return new Date(moment.getTime() + ms);
+}
+
+export function isoOrNull(moment: Date | null | undefined): string | null {
+  return moment?.toISOString() ?? null;
+}

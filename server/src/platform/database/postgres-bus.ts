@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { createBatcher } from '../batcher';
+import { createLocalBus, GAP, type Bus } from '../bus';
+
+/** A NOTIFY payload must stay under 8,000 bytes. */
+const PAYLOAD_BYTES = 7900;
+const GATHER_MS = 5;
+const RECONNECT_MS = 500;
+
+/** Each payload is the sender's name and then one `topic message` a line. Messages are JSON, so they hold no newline. */
+function pack(sender: string, lines: string[]): string[] {
+  const payloads: string[][] = [];
+  let room = 0;
+  for (const line of lines) {
+    const size = Buffer.byteLength(line) + 1;
+    if (size > room) {
+      // The index keeps two payloads apart: PostgreSQL folds equal ones within a statement.
+      payloads.push([`${sender} ${payloads.length}`]);
+      room = PAYLOAD_BYTES;
+    }
+    payloads.at(-1)?.push(line);
+    room -= size;
+  }
+  return payloads.map((payload) => payload.join('\n'));
+}
+
+/** Delivers in this process at once, and to the others in batches, outside any write's transaction. */
+export async function openPostgresBus(pool: pg.Pool, log: Logger): Promise<Bus & { close(): Promise<void> }> {
+  const local = createLocalBus();
+  const sender = randomUUID();
+  let listener: pg.Client;
+  let closed = false;
+  let sending = Promise.resolve();
+
+  const send = createBatcher<string>(async (lines) => {
+    await pool.query(`select pg_notify('moto', payload) from unnest($1::text[]) payload`, [pack(sender, lines)]);
+    await sleep(GATHER_MS);
+  });
+
+  function receive({ payload = '' }: pg.Notification): void {
+    if (payload.startsWith(sender)) return;
+    for (const line of payload.split('\n').slice(1)) {
+      const space = line.indexOf(' ');
+      local.publish(line.slice(0, space), line.slice(space + 1));
+    }
+  }
+
+  async function listen(): Promise<void> {
+    listener = new pg.Client({ connectionString: pool.options.connectionString, keepAlive: true });
+    listener.on('notification', receive).on('error', (err) => log.warn({ err }, 'event listener lost'));
+    listener.once('end', () => void sleep(RECONNECT_MS, undefined, { ref: false }).then(listenAgain));
+    await listener.connect();
+    await listener.query('listen moto');
+  }
+
+  async function listenAgain(): Promise<void> {
+    if (closed) return;
+    await listen().then(
+      () => local.publish(GAP, ''),
+      () => listener.end(),
+    );
+  }
+
+  await listen();
+  return {
+    subscribe: (topic, onMessage) => local.subscribe(topic, onMessage),
+    publish(topic, message) {
+      local.publish(topic, message);
+      if (closed) return;
+      sending = send(`${topic} ${message}`).catch((err: unknown) => log.warn({ err }, 'events not sent'));
+    },
+    async close() {
+      closed = true;
+      await sending;
+      await listener.end();
+    },
+  };
+}

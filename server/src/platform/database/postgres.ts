@@ -1,0 +1,39 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { SetupError } from '../setup-error';
+import type { Store } from './database';
+import { migrations } from './migrations';
+import { openPostgresBus } from './postgres-bus';
+
+/** Under a lock, so that processes starting together migrate once. */
+async function migrateOnce(connectionString: string): Promise<void> {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000 });
+  await client.connect().catch((cause: unknown) => {
+    throw new SetupError(`Cannot reach the database in DATABASE_URL: ${String(cause)}`);
+  });
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    await migrate(drizzle({ client }), migrations);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
+  await migrateOnce(connectionString);
+  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
+  // Without listeners, a connection that breaks between two queries would end the process.
+  const report = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('error', report).on('connect', (client) => client.on('error', report));
+  const bus = await openPostgresBus(pool, log);
+  return {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    bus,
+    async close() {
+      await bus.close();
+      await pool.end();
+    },
+  };
+}

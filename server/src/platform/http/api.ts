@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { problem } from '@moto/contract/problems';
+import type { RouteSpec } from '@moto/contract/route';
+import { routes, type ParsedRequestOf, type ResponseOf, type Route, type Routes } from '@moto/contract/routes';
+import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Platform } from '../platform';
+import { found, Problem } from '../problem';
+import type { Authenticate, Caller } from './caller';
+import { createOnce } from './idempotency';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | undefined;
+  }
+}
+
+export type ApiRequest<Key extends Route> = ParsedRequestOf<Key> & {
+  caller: Routes[Key]['roles'] extends 'public' ? undefined : Caller;
+  file: Routes[Key] extends { uploadBytes: number } ? { name: string; bytes: Buffer } : undefined;
+  /** For setting headers. The body is what the handler returns. */
+  reply: FastifyReply;
+};
+
+type Handler<Key extends Route> = (request: ApiRequest<Key>) => ResponseOf<Key> | Promise<ResponseOf<Key>>;
+type CreatingRoute = { [Key in Route]: Routes[Key] extends { creates: true } ? Key : never }[Route];
+
+interface CreatingHandlers<Key extends Route> {
+  /** Must store the new thing under `id`, as its primary key. */
+  create(request: ApiRequest<Key>, id: string): Promise<ResponseOf<Key>>;
+  /** Today's view of the thing with this id, if it came to exist. */
+  replay(request: ApiRequest<Key>, id: string): Promise<ResponseOf<Key> | undefined>;
+}
+
+const idempotencyHeader = z.looseObject({ 'idempotency-key': z.string().min(1).max(200).optional() });
+
+function schemaOf(spec: RouteSpec): FastifySchema {
+  const answer =
+    typeof spec.response === 'string' ? { content: { [spec.response]: { schema: z.file() } } } : spec.response;
+  return {
+    summary: spec.summary,
+    description: `Roles: ${[spec.roles].flat().join(', ')}.`,
+    security: spec.roles === 'public' ? [] : [{ session: [] }],
+    response: { [spec.creates ? 201 : 200]: answer, default: problem },
+    ...(spec.params && { params: spec.params }),
+    ...(spec.query && { querystring: spec.query }),
+    ...(spec.body && { body: spec.body }),
+    ...(spec.creates && { headers: idempotencyHeader }),
+    ...(spec.uploadBytes && { consumes: ['multipart/form-data'] }),
+  };
+}
+
+async function uploadOf(request: FastifyRequest, fileSize: number): Promise<{ name: string; bytes: Buffer }> {
+  try {
+    const part = found(await request.file({ limits: { fileSize, files: 1, parts: 10 } }), 'invalid_request');
+    return { name: part.filename, bytes: await part.toBuffer() };
+  } catch (error) {
+    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    throw new Problem(tooLarge ? 'too_large' : 'invalid_request');
+  }
+}
+
+/** The only way to add an API route: its roles, input and view all come from the contract. */
+export class Api {
+  constructor(
+    private readonly http: FastifyInstance,
+    private readonly s: Platform,
+    private readonly authenticate: Authenticate,
+  ) {
+    http.decorateRequest('caller');
+  }
+
+  route<Key extends Exclude<Route, CreatingRoute>>(
+    key: Key,
+    handler: Handler<Key>,
+    config?: FastifyContextConfig,
+  ): void {
+    this.add(key, handler, config);
+  }
+
+  creates<Key extends CreatingRoute>(key: Key, handlers: CreatingHandlers<Key>): void {
+    this.add(key, (request) => {
+      const { caller, headers, params, body } = request.reply.request;
+      const header = headers['idempotency-key'];
+      request.reply.code(201);
+      if (typeof header !== 'string') return handlers.create(request, randomUUID());
+      return createOnce(this.s, [caller?.id, key, header].join(' '), [params, body], {
+        create: (id) => handlers.create(request, id),
+        replay: (id) => handlers.replay(request, id),
+      });
+    });
+  }
+
+  private add<Key extends Route>(key: Key, handler: Handler<Key>, config?: FastifyContextConfig): void {
+    const spec: RouteSpec = routes[key];
+    const [method = '', url = ''] = key.split(' ');
+    this.http.route({
+      method,
+      url,
+      schema: schemaOf(spec),
+      config: { ...config, declared: true },
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        request.caller = await this.admit(request, spec);
+      },
+      preValidation: (request, _reply, done) => {
+        request.body ??= {};
+        done();
+      },
+      handler: async (request, reply) => {
+        const { caller, params, query, body } = request;
+        const file = spec.uploadBytes === undefined ? undefined : await uploadOf(request, spec.uploadBytes);
+        const answer = await handler({ caller, params, query, body, file, reply } as unknown as ApiRequest<Key>);
+        if (typeof spec.response === 'string') reply.type(spec.response);
+        return answer;
+      },
+    });
+  }
+
+  private async admit(request: FastifyRequest, { roles }: RouteSpec): Promise<Caller | undefined> {
+    if (roles === 'public') return undefined;
+    const token = found(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1], 'not_signed_in');
+    const caller = found(await this.authenticate(token), 'not_signed_in');
+    if (!roles.includes(caller.role)) throw new Problem('forbidden');
+    return caller;
+  }
+}

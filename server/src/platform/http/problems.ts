@@ -1,0 +1,28 @@
+import type { FastifyError, FastifyReply } from 'fastify';
+import { Problem } from '../problem';
+
+/** Fastify's own messages quote the request, so only their status is used. */
+function problemFor(error: FastifyError): Problem | undefined {
+  if (error instanceof Problem) return error;
+  if (error.validation) {
+    const fields = error.validation.slice(0, 10).map(({ instancePath, message = '' }) => ({
+      path: instancePath.slice(1).replaceAll('/', '.'),
+      message,
+    }));
+    return new Problem('invalid_request', { fields });
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Problem('too_large');
+  if (statusCode === 429) return new Problem('too_many_requests');
+  return statusCode < 500 ? new Problem('invalid_request') : undefined;
+}
+
+export function sendProblem(reply: FastifyReply, { body }: Problem): void {
+  void reply.code(body.status).type('application/problem+json').send(body);
+}
+
+export function sendError(error: FastifyError, _request: unknown, reply: FastifyReply): void {
+  const known = problemFor(error);
+  if (!known) reply.log.error({ err: error, route: reply.request.routeOptions.url }, 'request failed');
+  sendProblem(reply, known ?? new Problem('server_error'));
+}

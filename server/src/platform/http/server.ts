@@ -1,0 +1,91 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { limits } from '@moto/contract/limits';
+import { SOCKET_PROTOCOL } from '@moto/contract/socket';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { Problem } from '../problem';
+import { sendError, sendProblem } from './problems';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    declared?: true;
+  }
+}
+
+/** Marks a route outside the contract, which answers everyone alike and holds nobody's data. */
+export const publicPage = { config: { declared: true }, schema: { hide: true } } as const;
+
+export interface HttpSettings {
+  /** The addresses of proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+  sentryDsn: string | null;
+}
+
+/** A step's body is optional, and some clients still label the empty body as JSON. */
+function acceptEmptyJson(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) => {
+    if (body === '') done(null, {});
+    else void parseJson(request, body, done);
+  });
+}
+
+export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSettings): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.jsonBytes,
+    trustProxy: settings.trustedProxies,
+    requestTimeout: 120_000,
+    frameworkErrors: sendError,
+  });
+  http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError).setNotFoundHandler((_request, reply) => sendProblem(reply, new Problem('not_found')));
+  acceptEmptyJson(http);
+
+  http.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.declared) throw new Error(`${String(method)} ${url} declares no roles and no view in the contract`);
+  });
+  // The route's pattern, never its address: a query string holds coordinates and search text.
+  http.addHook('onResponse', ({ method, routeOptions, caller }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime), userId: caller?.id });
+    done();
+  });
+
+  await http.register(helmet, {
+    // A card provider's form opens in a pop-up, which needs its opener to hand the token back.
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'", 'data:', 'blob:'],
+        scriptSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        connectSrc: ["'self'", 'data:', 'blob:', ...(settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [])],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await http.register(rateLimit, { global: false });
+  await http.register(multipart);
+  await http.register(websocket, {
+    options: { maxPayload: limits.socketFrameBytes, handleProtocols: () => SOCKET_PROTOCOL },
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Moto', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  http.get('/openapi.json', publicPage, () => http.swagger());
+  return http;
+}

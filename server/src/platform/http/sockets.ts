@@ -1,0 +1,117 @@
+import type { WebSocket } from '@fastify/websocket';
+import { clientEvents, type ClientEvent, type ClientEventData } from '@moto/contract/events';
+import { limits } from '@moto/contract/limits';
+import { SECOND } from '@moto/contract/policy';
+import type { Role } from '@moto/contract/route';
+import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT } from '@moto/contract/socket';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { GAP } from '../bus';
+import { eventsOf, sessionsOf } from '../events';
+import type { Platform } from '../platform';
+import { Problem } from '../problem';
+import type { Authenticate, Caller } from './caller';
+import { publicPage } from './server';
+
+const HEARTBEAT_MS = 30 * SECOND;
+/** A reader this far behind is dropped; it catches up over HTTP when it returns. */
+const BACKLOG_BYTES = 256 * 1024;
+const BAD_FRAME = 1007;
+const TOO_FAST = 1008;
+const RECONNECT = 1012;
+
+const frameShape = z.object({
+  event: z.enum(Object.keys(clientEvents) as ClientEvent[]),
+  data: z.unknown().optional(),
+});
+
+function readFrame(bytes: Buffer): { event: ClientEvent; data: unknown } | undefined {
+  try {
+    const { event, data = {} } = frameShape.parse(JSON.parse(bytes.toString()));
+    return { event, data: clientEvents[event].parse(data) };
+  } catch {
+    return undefined;
+  }
+}
+
+function tokenOf(request: FastifyRequest): string {
+  const offered = request.headers['sec-websocket-protocol']?.split(',').map((protocol) => protocol.trim());
+  return offered?.find((protocol) => protocol !== SOCKET_PROTOCOL) ?? '';
+}
+
+/** `/ws`. Nobody subscribes to anything: a socket hears what is told to its user. */
+export class Sockets {
+  private readonly handlers = new Map<ClientEvent, (caller: Caller, data: unknown) => Promise<unknown> | undefined>();
+  private readonly unanswered = new WeakSet<WebSocket>();
+
+  constructor(
+    http: FastifyInstance,
+    private readonly s: Platform,
+    private readonly authenticate: Authenticate,
+  ) {
+    const onRequest = async (request: FastifyRequest): Promise<void> => {
+      request.caller = await authenticate(tokenOf(request));
+    };
+    http.get('/ws', { ...publicPage, websocket: true, onRequest }, (socket, request) => {
+      // A browser cannot read the status of a refused handshake, but it can read a close code.
+      if (request.caller) this.serve(socket, request.caller, tokenOf(request));
+      else socket.close(SOCKET_SIGNED_OUT);
+    });
+
+    const { clients } = http.websocketServer;
+    const heartbeat = setInterval(() => clients.forEach((socket) => this.probe(socket)), HEARTBEAT_MS).unref();
+    const stopWatching = s.bus.subscribe(GAP, () => clients.forEach((socket) => socket.close(RECONNECT)));
+    http.addHook('onClose', () => {
+      clearInterval(heartbeat);
+      stopWatching();
+    });
+  }
+
+  on<Name extends ClientEvent>(
+    event: Name,
+    role: Role,
+    handler: (caller: Caller, data: ClientEventData<Name>) => Promise<unknown>,
+  ): void {
+    this.handlers.set(event, (caller, data) =>
+      caller.role === role ? handler(caller, data as ClientEventData<Name>) : undefined,
+    );
+  }
+
+  private probe(socket: WebSocket): void {
+    if (this.unanswered.has(socket)) return socket.terminate();
+    this.unanswered.add(socket);
+    socket.ping();
+  }
+
+  private serve(socket: WebSocket, signedIn: Caller, token: string): void {
+    let caller = signedIn;
+    let second = { startedAt: 0, frames: 0 };
+    const report = (err: unknown): void => {
+      if (!(err instanceof Problem)) this.s.log.error({ err, userId: caller.id }, 'socket event failed');
+    };
+    const send = (frame: string): void => {
+      if (socket.bufferedAmount > BACKLOG_BYTES) socket.terminate();
+      else socket.send(frame);
+    };
+    const recheck = async (): Promise<void> => {
+      const current = await this.authenticate(token);
+      if (current) caller = current;
+      else socket.close(SOCKET_SIGNED_OUT);
+    };
+    const subscriptions = [
+      this.s.bus.subscribe(eventsOf(caller.id), send),
+      this.s.bus.subscribe(sessionsOf(caller.id), () => void recheck().catch(report)),
+    ];
+    socket.on('close', () => subscriptions.forEach((stop) => stop()));
+    socket.on('pong', () => this.unanswered.delete(socket));
+    socket.on('message', (bytes: Buffer) => {
+      if (socket.readyState !== socket.OPEN) return;
+      if (performance.now() - second.startedAt >= SECOND) second = { startedAt: performance.now(), frames: 0 };
+      if (++second.frames > limits.socketFramesPerSecond) return socket.close(TOO_FAST, 'too many frames');
+      const frame = readFrame(bytes);
+      if (!frame) return socket.close(BAD_FRAME, 'not a known event');
+      if (frame.event === 'ping') return send('{"event":"pong","data":{}}');
+      this.handlers.get(frame.event)?.(caller, frame.data)?.catch(report);
+    });
+  }
+}

@@ -1,0 +1,38 @@
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, moment } from './database/columns';
+
+/** One row, written at the first start. */
+export const installation = pgTable('installation', {
+  only: boolean().primaryKey().default(true),
+  keyCheck: text().notNull(),
+  demo: boolean().notNull(),
+});
+
+export const dueWork = pgTable(
+  'due_work',
+  {
+    task: text().notNull(),
+    subject: text().notNull(),
+    runAt: moment().notNull(),
+    attempts: integer().notNull().default(0),
+    lease: uuid(),
+  },
+  (table) => [primaryKey({ columns: [table.task, table.subject] }), index().on(table.runAt)],
+);
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    /** A keyed hash of the user, the route and the header. */
+    key: text().primaryKey(),
+    requestHash: text().notNull(),
+    resultId: uuid().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.createdAt)],
+);
+
+export const pictures = pgTable('pictures', {
+  id: uuid().primaryKey().defaultRandom(),
+  sealedWebp: bytes().notNull(),
+});
