@@ -1,0 +1,121 @@
+import type { DemoTown } from '@moto/contract/demo';
+import { HOUR } from '@moto/contract/policy';
+import { sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+import { registerAccounts } from './accounts/routes';
+import type { AccountServices } from './accounts/services';
+import { createAuthenticator } from './accounts/sessions';
+import { registerAddresses } from './addresses/routes';
+import { registerCalls } from './calls/routes';
+import { followJobWithCalls } from './calls/sessions';
+import type { CallSettings } from './calls/settings';
+import { alertAgents } from './desk/alerts';
+import { registerDesk } from './desk/routes';
+import { followJobWithDispatch } from './dispatch/engagements';
+import { registerDispatch } from './dispatch/routes';
+import { registerApplications } from './drivers/application/routes';
+import { registerDrivers } from './drivers/routes';
+import { registerFeedback } from './feedback/routes';
+import type { Geo } from './geo/geo';
+import { registerGeo } from './geo/routes';
+import { noticeArrivals } from './orders/courier';
+import { orderDispatch } from './orders/dispatching';
+import { registerOrders } from './orders/routes';
+import type { OrderServices } from './orders/services';
+import type { CardGateway } from './payments/gateway';
+import { followJobWithMoney } from './payments/outcomes';
+import { registerPayments } from './payments/routes';
+import { createCipher } from './platform/cipher';
+import type { Clock } from './platform/clock';
+import type { Store } from './platform/database/database';
+import { DueWorker } from './platform/due-work';
+import type { Host } from './platform/host';
+import { Api } from './platform/http/api';
+import { forgetOldKeys } from './platform/http/idempotency';
+import { createHttpServer, type HttpSettings } from './platform/http/server';
+import { Sockets } from './platform/http/sockets';
+import { checkInstallation } from './platform/installation';
+import { registerPrivacy } from './privacy/routes';
+import { restoreStanding } from './privacy/standing';
+import { registerRestaurants } from './restaurants/routes';
+import { rideDispatch } from './rides/dispatching';
+import { recordTracks } from './rides/meter';
+import { registerRides } from './rides/routes';
+import { registerSupport } from './support/routes';
+
+export interface AppOptions
+  extends HttpSettings, Pick<AccountServices, 'countries' | 'codeSender' | 'codesPerCountryAndHour'> {
+  store: Store;
+  /** Encrypts what the database holds of people. It is never stored there. */
+  key: string;
+  clock: Clock;
+  log: Logger;
+  geo: Geo;
+  gateway: CardGateway | undefined;
+  calls: CallSettings;
+  demo: DemoTown | null;
+}
+
+export type Services = AccountServices & OrderServices & { calls: CallSettings };
+
+export interface App extends Host {
+  services: Services;
+}
+
+function createServices(options: AppOptions): Services {
+  const { store, key, clock, log, geo, gateway, calls, countries, codeSender, codesPerCountryAndHour } = options;
+  return {
+    ...{ db: store.db, bus: store.bus, cipher: createCipher(key), clock, log },
+    ...{ geo, gateway, calls, countries, codeSender, codesPerCountryAndHour },
+    onAccountCreated: restoreStanding,
+    // Money first: dispatch frees a driver only when no cash is left to confirm.
+    jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, alertAgents],
+    jobKinds: { order: orderDispatch, ride: rideDispatch },
+  };
+}
+
+/** Wires every feature. The caller listens, starts due work, and closes the store after `http`. */
+export async function buildApp(options: AppOptions): Promise<App> {
+  const s = createServices(options);
+  await checkInstallation(s, options.demo !== null);
+
+  const http = await createHttpServer(s.log, options);
+  const authenticate = createAuthenticator(s);
+  const host: Host = {
+    http,
+    api: new Api(http, s, authenticate),
+    sockets: new Sockets(http, s, authenticate),
+    due: new DueWorker(s),
+  };
+
+  host.api.route('GET /health', async () => {
+    await s.db.execute(sql`select 1`);
+    return { ok: true as const };
+  });
+  host.api.route('GET /service', () => ({
+    now: s.clock.now().toISOString(),
+    demo: options.demo,
+    sentryDsn: options.sentryDsn,
+  }));
+  host.due.every('platform.forget-idempotency-keys', HOUR, () => forgetOldKeys(s));
+
+  registerAccounts(host, s);
+  registerGeo(host, s);
+  registerAddresses(host, s);
+  registerRestaurants(host, s);
+  registerDrivers(host, s, [(fixes) => noticeArrivals(s, fixes), (fixes) => recordTracks(s, fixes)]);
+  registerApplications(host, s);
+  registerSupport(host, s);
+  registerPayments(host, s);
+  registerCalls(host, s);
+  registerFeedback(host, s);
+  registerDispatch(host, s);
+  registerOrders(host, s);
+  registerRides(host, s);
+  registerDesk(host, s);
+  registerPrivacy(host, s);
+
+  await host.due.scheduleSweeps();
+  http.addHook('onClose', () => host.due.stop());
+  return { ...host, services: s };
+}

@@ -1,0 +1,4 @@
+import type { Host } from '../platform/host';
+import type { Platform } from '../platform/platform';
+
+export const registerCalls: (host: Host, s: Platform) => void = () => undefined;

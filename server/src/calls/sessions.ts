@@ -1,0 +1,3 @@
+import type { JobListener } from '../jobs/services';
+
+export const followJobWithCalls: JobListener = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { JobListener } from '../jobs/services';
+
+export const alertAgents: JobListener = () => Promise.resolve();

@@ -1,0 +1,65 @@
+import type { Point } from '@moto/contract/common';
+import { metresBetween } from '@moto/contract/geometry';
+import { policy } from '@moto/contract/policy';
+import { and, eq, gte, inArray, isNull, ne, notExists, notInArray, sql, type SQL } from 'drizzle-orm';
+import { barOnDriver } from '../drivers/eligibility';
+import { drivers } from '../drivers/tables';
+import { driverBlocks } from '../feedback/tables';
+import type { Job } from '../jobs/tables';
+import { after } from '../platform/clock';
+import { nearestTo, projected, roughlyWithin } from '../platform/database/nearness';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { engagements, type Search } from './tables';
+
+/** More than one, since another search may engage the nearest a moment before this one does. */
+const CANDIDATES = 8;
+
+const position = projected({ lat: drivers.lastLat, lng: drivers.lastLng });
+
+export interface Candidate extends Point {
+  driverId: string;
+}
+
+function allowedOn(s: Platform, job: Job): SQL | undefined {
+  const customerId = found(job.customerId);
+  const blocked = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, drivers.userId));
+  return and(
+    sql`${drivers.online}`,
+    ne(drivers.userId, customerId),
+    isNull(barOnDriver(s.clock.now())),
+    notExists(s.db.select().from(driverBlocks).where(blocked)),
+  );
+}
+
+export async function mayTake(s: Platform, driverId: string, job: Job): Promise<boolean> {
+  return (await s.db.$count(drivers, and(eq(drivers.userId, driverId), allowedOn(s, job)))) > 0;
+}
+
+async function nearestFree(s: Platform, job: Job, among: SQL): Promise<Candidate[]> {
+  const { pickup } = s.cipher.open(job.places);
+  const { radiusM, seenWithinMs } = policy.matching;
+  const rows = await s.db
+    .select({ driverId: drivers.userId, lat: sql<number>`${drivers.lastLat}`, lng: sql<number>`${drivers.lastLng}` })
+    .from(drivers)
+    .where(
+      and(
+        roughlyWithin(position, pickup, radiusM),
+        gte(drivers.lastSeenAt, after(s.clock.now(), -seenWithinMs)),
+        notExists(s.db.select().from(engagements).where(eq(engagements.driverId, drivers.userId))),
+        allowedOn(s, job),
+        among,
+      ),
+    )
+    .orderBy(nearestTo(position, pickup))
+    .limit(CANDIDATES);
+  return rows.filter((driver) => metresBetween(driver, pickup) <= radiusM);
+}
+
+/** Whom to ask next, in order. */
+export async function candidatesFor(s: Platform, job: Job, { declined, timedOut }: Search): Promise<Candidate[]> {
+  const unasked = await nearestFree(s, job, notInArray(drivers.userId, [...declined, ...timedOut]));
+  if (unasked.length > 0 || timedOut.length === 0) return unasked;
+  const again = await nearestFree(s, job, inArray(drivers.userId, timedOut));
+  return again.sort((a, b) => timedOut.indexOf(a.driverId) - timedOut.indexOf(b.driverId));
+}

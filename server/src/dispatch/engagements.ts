@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import type { JobListener } from '../jobs/services';
+import { cashToCollect, withPayments } from '../payments/views';
+import { onlyRow } from '../platform/database/database';
+import { tell } from '../platform/events';
+import type { Platform } from '../platform/platform';
+import { engagements, searches, type Engagement } from './tables';
+
+export async function engagementBy(
+  s: Platform,
+  key: 'driverId' | 'jobId' | 'offerId',
+  value: string,
+): Promise<Engagement | undefined> {
+  return (await s.db.select().from(engagements).where(eq(engagements[key], value)))[0];
+}
+
+/** Frees whoever the job engages. To a driver with an offer, every reason looks the same: it expired. */
+export async function disengage(tx: Platform, jobId: string): Promise<void> {
+  const [ended] = await tx.db.delete(engagements).where(eq(engagements.jobId, jobId)).returning();
+  if (ended?.offer) tell(tx, ended.driverId, 'offer.expired', { id: ended.offerId });
+}
+
+/** A job that ends stops its search and frees its driver, once any cash is accounted for. */
+export const followJobWithDispatch: JobListener = async (tx, job, before) => {
+  if (before.driverId && !job.driverId) return disengage(tx, job.id);
+  if (!job.endedAt || (before.endedAt && !job.paysCash)) return;
+  if (!job.driverId) await tx.db.delete(searches).where(eq(searches.jobId, job.id));
+  const cashToConfirm = job.paysCash && cashToCollect(job, onlyRow(await withPayments(tx, [{ job }])).payments) > 0;
+  if (!cashToConfirm) await disengage(tx, job.id);
+};

@@ -1,0 +1,38 @@
+import { policy } from '@moto/contract/policy';
+import { and, eq, gte } from 'drizzle-orm';
+import { flagJob, type Author } from '../jobs/changes';
+import { lockJob } from '../jobs/jobs';
+import { wrongStep } from '../jobs/steps';
+import type { Job } from '../jobs/tables';
+import { startOfCityDay } from '../platform/local-time';
+import { transact } from '../platform/platform';
+import { Problem } from '../platform/problem';
+import { startSearch } from './search';
+import type { DispatchServices } from './services';
+import { handBacks } from './tables';
+
+/** Takes a job that has not started from its driver, and looks for another. The caller holds the job's lock. */
+export async function reassignJob(tx: DispatchServices, job: Job, author: Author): Promise<Job> {
+  if (!job.driverId || job.startedAt || job.endedAt) throw wrongStep(job);
+  const released = await tx.jobKinds[job.kind].unassign(tx, job, author);
+  await startSearch(tx, released, [job.driverId]);
+  return released;
+}
+
+export async function handBack(s: DispatchServices, driverId: string, jobId: string): Promise<void> {
+  await transact(s, async (tx) => {
+    const job = await lockJob(tx, jobId);
+    if (job.driverId !== driverId) {
+      if (job.timeline.some((entry) => entry.action === 'unassign' && entry.userId === driverId)) return;
+      throw new Problem('not_found');
+    }
+    const released = await reassignJob(tx, job, { by: 'driver', userId: driverId });
+    const now = tx.clock.now();
+    await tx.db.insert(handBacks).values({ driverId, at: now });
+    const today = await tx.db.$count(
+      handBacks,
+      and(eq(handBacks.driverId, driverId), gte(handBacks.at, startOfCityDay(now))),
+    );
+    if (today >= policy.jobs.handBacksPerDay) await flagJob(tx, released, 'hand_backs');
+  });
+}

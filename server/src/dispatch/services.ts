@@ -1,0 +1,24 @@
+import type { DriverJob, Offer } from '@moto/contract/driving';
+import type { JobKind } from '@moto/contract/jobs';
+import type { SQL } from 'drizzle-orm';
+import type { Author } from '../jobs/changes';
+import type { JobServices } from '../jobs/services';
+import type { Job } from '../jobs/tables';
+import type { Platform } from '../platform/platform';
+
+/** All that dispatch needs from a kind of job. Each step is called with the job's lock held. */
+export interface Dispatchable {
+  /** How long a search goes on, in rounds of three minutes. */
+  searchMs: number;
+  offerDetails(tx: Platform, job: Job): Promise<Pick<Offer, 'restaurant'>>;
+  assign(tx: JobServices, job: Job, driverId: string): Promise<Job>;
+  /** Throws `wrong_step` when it is too late. */
+  unassign(tx: JobServices, job: Job, author: Author): Promise<Job>;
+  roundFoundNobody?(tx: JobServices, job: Job): Promise<Job>;
+  giveUp(tx: JobServices, job: Job): Promise<Job>;
+  driverViews(s: Platform, whichJobs: SQL | undefined): Promise<DriverJob[]>;
+}
+
+export interface DispatchServices extends JobServices {
+  jobKinds: Record<JobKind, Dispatchable>;
+}

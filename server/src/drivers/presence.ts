@@ -1,0 +1,45 @@
+import type { Point } from '@moto/contract/common';
+import type { DriverBar } from '@moto/contract/driving';
+import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import { tell } from '../platform/events';
+import type { Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { barOnDriver } from './eligibility';
+import { drivers, type Driver } from './tables';
+
+export async function driverById(s: Platform, userId: string): Promise<Driver & { barredBy: DriverBar | null }> {
+  const [driver] = await s.db
+    .select({ ...getTableColumns(drivers), barredBy: barOnDriver(s.clock.now()) })
+    .from(drivers)
+    .where(eq(drivers.userId, userId));
+  return found(driver);
+}
+
+export function lastPosition(driver: Driver | null): (Point & { at: Date }) | undefined {
+  if (!driver?.lastSeenAt || driver.lastLat === null || driver.lastLng === null) return undefined;
+  return { lat: driver.lastLat, lng: driver.lastLng, at: driver.lastSeenAt };
+}
+
+/** The fix is written before the answer, so a request made right after it can find this driver. */
+export async function goOnline(s: Platform, userId: string, at: Point | undefined): Promise<void> {
+  if ((await driverById(s, userId)).barredBy) throw new Problem('driver_barred');
+  const fix = at && { lastLat: at.lat, lastLng: at.lng, lastSeenAt: s.clock.now() };
+  await s.db
+    .update(drivers)
+    .set({ online: true, ...fix })
+    .where(eq(drivers.userId, userId));
+}
+
+export async function goOffline(s: Platform, userId: string): Promise<void> {
+  await s.db.update(drivers).set({ online: false }).where(eq(drivers.userId, userId));
+}
+
+/** Matching never offers them anything; this makes their own switch say so. */
+export async function forceBarredOffline(s: Platform): Promise<void> {
+  const barred = await s.db
+    .update(drivers)
+    .set({ online: false })
+    .where(and(eq(drivers.online, true), isNotNull(barOnDriver(s.clock.now()))))
+    .returning({ userId: drivers.userId });
+  for (const { userId } of barred) tell(s, userId, 'driver.changed', {});
+}

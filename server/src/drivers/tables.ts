@@ -1,0 +1,31 @@
+import type { DriverStatus } from '@moto/contract/driving';
+import { sql } from 'drizzle-orm';
+import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { moment } from '../platform/database/columns';
+import { projected } from '../platform/database/nearness';
+import { pictures } from '../platform/tables';
+
+export const drivers = pgTable(
+  'drivers',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    status: text().$type<DriverStatus>().notNull().default('draft'),
+    plate: text(),
+    portraitId: uuid().references(() => pictures.id, { onDelete: 'set null' }),
+    /** The published average, which lags the ratings so that no single one can be told. */
+    ratingAvg: doublePrecision(),
+    online: boolean().notNull().default(false),
+    lastLat: doublePrecision(),
+    lastLng: doublePrecision(),
+    lastSeenAt: moment(),
+  },
+  () => [
+    index('online_drivers')
+      .using('gist', projected({ lat: sql`last_lat`, lng: sql`last_lng` }))
+      .where(sql`online`),
+  ],
+);
+export type Driver = typeof drivers.$inferSelect;

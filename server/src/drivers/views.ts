@@ -1,0 +1,37 @@
+import type { DriverCard } from '@moto/contract/jobs';
+import { eq } from 'drizzle-orm';
+import { contactEndsAt, customerSeesPosition } from '../jobs/contact';
+import { findJob } from '../jobs/jobs';
+import type { Job } from '../jobs/tables';
+import { readPicture } from '../platform/pictures';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { lastPosition } from './presence';
+import { drivers, type Driver } from './tables';
+
+export interface DriverOnJob {
+  job: Job;
+  driver: Driver | null;
+  driverName: string | null;
+}
+
+/** What a customer sees of their driver. */
+export function driverCard({ job, driver, driverName }: DriverOnJob, now: Date): DriverCard | null {
+  if (!driver) return null;
+  const inContact = contactEndsAt(job, now) !== undefined;
+  const position = customerSeesPosition(job) ? lastPosition(driver) : undefined;
+  return {
+    firstName: driverName ?? '',
+    plate: inContact ? driver.plate : null,
+    // The address is the job's, so it is no stable handle on the driver. Its query changes when the driver does.
+    photoUrl: inContact && driver.portraitId ? `/jobs/${job.id}/portrait?v=${job.assignedAt?.getTime() ?? 0}` : null,
+    position: position ? { ...position, at: position.at.toISOString() } : null,
+  };
+}
+
+export async function portraitFor(s: Platform, customerId: string, jobId: string): Promise<Buffer> {
+  const job = found(await findJob(s, jobId));
+  const driverId = found(job.customerId === customerId && contactEndsAt(job, s.clock.now()) ? job.driverId : null);
+  const [driver] = await s.db.select().from(drivers).where(eq(drivers.userId, driverId));
+  return readPicture(s, found(driver?.portraitId));
+}

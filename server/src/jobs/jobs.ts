@@ -1,0 +1,89 @@
+import { randomInt } from 'node:crypto';
+import type { Point } from '@moto/contract/common';
+import type { ServerEventData } from '@moto/contract/events';
+import { snappedToGrid } from '@moto/contract/geometry';
+import { party, type CoarsePlace, type Party } from '@moto/contract/jobs';
+import { policy } from '@moto/contract/policy';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { GeoServices } from '../geo/geo';
+import { tell } from '../platform/events';
+import { cursorId, type Page } from '../platform/paging';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { jobs, type Job } from './tables';
+
+/** No letter or digit that is easily misread or misheard for another, and no vowel, so a code spells nothing. */
+const CODE_LETTERS = 'BCDFGHJKLMNPRSTVYZ';
+const CODE_DIGITS = '23456789';
+
+const partyKey = { customer: 'customerId', driver: 'driverId', restaurant: 'partnerId' } as const;
+
+function newCode(): string {
+  const pick = (from: string): string => from.charAt(randomInt(from.length));
+  return [CODE_LETTERS, CODE_DIGITS, CODE_LETTERS, CODE_DIGITS].map(pick).join('');
+}
+
+export function userOf(job: Job, side: Party): string | null {
+  return job[partyKey[side]];
+}
+
+/** The sides that a user holds in a job. A partner who orders from their own kitchen holds two. */
+export function sidesOf(job: Job, userId: string): Party[] {
+  return party.options.filter((side) => userOf(job, side) === userId);
+}
+
+export async function findJob(s: Platform, id: string): Promise<Job | undefined> {
+  return (await s.db.select().from(jobs).where(eq(jobs.id, id)))[0];
+}
+
+/** Every change to a job and to what hangs on it (offers, money, calls) takes this lock first. */
+export async function lockJob(tx: Platform, id: string): Promise<Job> {
+  const [job] = await tx.db.select().from(jobs).where(eq(jobs.id, id)).for('no key update');
+  return found(job);
+}
+
+/** One page of the jobs where a user holds that side. Order by `jobs.seq`, descending. */
+export function jobsOf(userId: string, side: Party, page: Page & { state?: 'running' | 'ended' | undefined }): SQL {
+  const cursor = cursorId(page);
+  const mine = eq(jobs[partyKey[side]], userId);
+  const state = page.state && (page.state === 'running' ? isNull(jobs.endedAt) : isNotNull(jobs.endedAt));
+  const older = cursor ? sql`${jobs.seq} < (select seq from jobs where id = ${cursor} and ${mine})` : undefined;
+  return and(mine, state, older) ?? mine;
+}
+
+/** Named by the map, never by what the customer typed. */
+export function coarsePlaceAt({ geo }: GeoServices, exact: Point): CoarsePlace {
+  const { street, neighbourhood } = found(geo.locality(exact), 'off_map');
+  return { street, neighbourhood, ...snappedToGrid(exact, policy.jobs.coarseGridM) };
+}
+
+export function announce(s: Platform, job: Job, action: string, sides: readonly Party[]): void {
+  const { id, code, version, status } = job;
+  for (const audience of sides) {
+    const userId = userOf(job, audience);
+    const data = { id, code, version, status, action, audience } as ServerEventData<`${Job['kind']}.status`>;
+    if (userId) tell(s, userId, `${job.kind}.status`, data);
+  }
+}
+
+type NewJob = Omit<typeof jobs.$inferInsert, 'code' | 'version' | 'timeline' | 'createdAt'> & { customerId: string };
+
+export async function createJob(tx: Platform, fields: NewJob): Promise<Job> {
+  const createdAt = tx.clock.now();
+  const { status, customerId } = fields;
+  const entry = { action: 'request', status, by: 'customer', userId: customerId, at: createdAt.toISOString() } as const;
+  const [job] = await tx.db
+    .insert(jobs)
+    .values({ ...fields, code: newCode(), version: 1, createdAt, timeline: [entry] })
+    .onConflictDoNothing({ target: [jobs.partnerId, jobs.code], where: sql`ended_at is null` })
+    .returning();
+  if (!job) return createJob(tx, fields);
+  announce(tx, job, entry.action, party.options);
+  return job;
+}
+
+/** The latest time that each status was entered. */
+export function stepTimes<Status extends Job['status']>(job: Job): { status: Status; at: string }[] {
+  const entered = job.timeline.filter((entry, index) => entry.status !== job.timeline[index - 1]?.status);
+  return [...new Map(entered.map(({ status, at }) => [status, { status: status as Status, at }])).values()];
+}

@@ -1,0 +1,70 @@
+import type { Actor, JobKind, Party } from '@moto/contract/jobs';
+import { transact } from '../platform/platform';
+import { Problem } from '../platform/problem';
+import { changeJob, type Author, type JobFields } from './changes';
+import { lockJob, sidesOf } from './jobs';
+import type { JobServices } from './services';
+import type { Job, JobStatus } from './tables';
+
+export interface StepRule<Status extends JobStatus> {
+  /** Who may take the step, and from which statuses. */
+  from: Partial<Record<Actor, readonly Status[]>>;
+  to?: Status;
+  ends?: 'completed' | 'abandoned';
+  tell?: readonly Party[];
+}
+
+/** A user acts as the side they hold in the job. An agent or the system says so. */
+export type Taker = { userId: string } | Author;
+
+/** The step's own checks and writes. It returns the job fields to set, or `unchanged` when it was already done. */
+type Effect<Services> = (tx: Services, job: Job, by: Actor) => Outcome | Promise<Outcome>;
+type Outcome = JobFields | 'unchanged';
+
+type Transition<Action extends string> = <Services extends JobServices>(
+  s: Services,
+  jobId: string,
+  action: Action,
+  taker: Taker,
+  effect?: Effect<Services>,
+) => Promise<Job>;
+
+export function wrongStep({ status, version }: Job): Problem {
+  return new Problem('wrong_step', { current: { status, version } });
+}
+
+function actorsOf(job: Job, taker: Taker, rule: StepRule<JobStatus>): Actor[] {
+  const held = 'by' in taker ? [taker.by] : sidesOf(job, taker.userId);
+  if (held.length === 0) throw new Problem('not_found');
+  const allowed = held.filter((actor) => actor in rule.from);
+  if (allowed.length === 0) throw new Problem('forbidden');
+  return allowed;
+}
+
+/**
+ * Makes the transition function of one kind of job. Someone repeating their own finished step gets the job as it is,
+ * and the loser of a race gets `wrong_step`. A timer that finds the job has moved on does nothing.
+ */
+export function transitionOf<Action extends string>(
+  kind: JobKind,
+  rules: Record<Action, StepRule<JobStatus>>,
+): Transition<Action> {
+  return (s, jobId, action, taker, effect) =>
+    transact(s, async (tx) => {
+      const job = await lockJob(tx, jobId);
+      if (job.kind !== kind) throw new Problem('not_found');
+      const rule = rules[action];
+      const actors = actorsOf(job, taker, rule);
+      const by = actors.find((actor) => rule.from[actor]?.includes(job.status));
+      if (!by) {
+        const repeated = job.timeline.some((entry) => entry.action === action && entry.userId === taker.userId);
+        if (repeated || actors.includes('system')) return job;
+        throw wrongStep(job);
+      }
+      const own = (await effect?.(tx, job, by)) ?? {};
+      if (own === 'unchanged') return job;
+      const ending = rule.ends && { endedAt: tx.clock.now(), completed: rule.ends === 'completed', attention: null };
+      const fields = { status: rule.to ?? job.status, ...ending, ...own };
+      return changeJob(tx, job, { action, author: { ...taker, by }, fields, tell: rule.tell });
+    });
+}

@@ -1,0 +1,124 @@
+import { deliversTo, type Door } from '@moto/contract/addresses';
+import { priceBasket, type PricedBasket } from '@moto/contract/basket';
+import { limits } from '@moto/contract/limits';
+import type { Checkout, CustomerOrder, Wishes } from '@moto/contract/orders';
+import type { PaymentKind } from '@moto/contract/payments';
+import { policy } from '@moto/contract/policy';
+import { withoutContactDetails } from '@moto/contract/text-filter';
+import { and, eq, isNull } from 'drizzle-orm';
+import { findAddress } from '../addresses/addresses';
+import { estimatedRideS } from '../geo/travel-time';
+import { coarsePlaceAt, createJob } from '../jobs/jobs';
+import { jobs } from '../jobs/tables';
+import { withPayment } from '../payments/holds';
+import { findMethod } from '../payments/methods';
+import { onlyRow } from '../platform/database/database';
+import { schedule } from '../platform/due-work';
+import type { Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { menuItemsById } from '../restaurants/menu';
+import { isOpen } from '../restaurants/opening';
+import { restaurantById } from '../restaurants/restaurants';
+import { answerBy } from './kitchen';
+import { orderTasks, type OrderServices } from './services';
+import { orders } from './tables';
+import { customerView } from './views';
+
+/** Field by field, so that a saved address's label and id never reach the courier. */
+function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): Door {
+  const clean = withoutContactDetails;
+  return {
+    lat,
+    lng,
+    text: clean(text),
+    note: clean(note),
+    building: clean(building),
+    floor: clean(floor),
+    flat: clean(flat),
+  };
+}
+
+async function priceAsShown(s: Platform, { restaurantId, items, totalKurus }: Checkout): Promise<PricedBasket> {
+  const menu = await menuItemsById(
+    s,
+    restaurantId,
+    items.map((line) => line.menuItemId),
+  );
+  const basket = priceBasket(
+    menu,
+    items.map((line) => ({ ...line, note: withoutContactDetails(line.note) })),
+  );
+  if (basket.dropped.length > 0 || basket.totalKurus !== totalKurus) throw new Problem('basket_changed', { basket });
+  if (basket.subtotalKurus < policy.orders.minimumKurus) throw new Problem('below_minimum');
+  return basket;
+}
+
+function wishesFor(kind: PaymentKind, { wishes, totalKurus }: Checkout): Wishes {
+  if (kind === 'card') return { ...wishes, payingWithKurus: null };
+  if (wishes.leaveAtDoor) throw new Problem('leave_at_door_needs_card');
+  if ((wishes.payingWithKurus ?? totalKurus) < totalKurus) throw new Problem('banknote_too_small');
+  return wishes;
+}
+
+/** `withPayment` holds the customer's row for a cash job, so two orders at once cannot both slip under the limit. */
+async function enforceCashLimit(tx: Platform, customerId: string): Promise<void> {
+  const unfinished = await tx.db.$count(
+    jobs,
+    and(eq(jobs.customerId, customerId), eq(jobs.kind, 'order'), eq(jobs.paysCash, true), isNull(jobs.endedAt)),
+  );
+  if (unfinished >= limits.unfinishedCashOrders) throw new Problem('too_many_cash_orders');
+}
+
+/** Everything that can be refused is checked before the card is touched. */
+export async function placeOrder(
+  s: OrderServices,
+  customerId: string,
+  id: string,
+  request: Checkout,
+): Promise<CustomerOrder> {
+  const now = s.clock.now();
+  const restaurant = await restaurantById(s, request.restaurantId);
+  if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
+  const chosen = request.addressId ? await findAddress(s, customerId, request.addressId) : request.address;
+  const drop = doorForCourier(found(chosen));
+  if (!deliversTo(restaurant, drop)) throw new Problem('outside_radius');
+  const dropArea = coarsePlaceAt(s, drop);
+  const basket = await priceAsShown(s, request);
+  const method = found(await findMethod(s, customerId, request.paymentMethodId));
+  const wishes = wishesFor(method.kind, request);
+
+  return withPayment(s, { jobId: id, method, amountKurus: basket.totalKurus }, async (tx, payment) => {
+    if (method.kind === 'cash') await enforceCashLimit(tx, customerId);
+    const { lat, lng, name, street, neighbourhood } = restaurant;
+    const job = await createJob(tx, {
+      id,
+      kind: 'order',
+      status: 'placed',
+      customerId,
+      partnerId: restaurant.partnerId,
+      places: tx.cipher.seal({ pickup: { lat, lng, text: name }, drop }),
+      pickupArea: { lat, lng, street, neighbourhood },
+      dropArea,
+      amountKurus: basket.totalKurus,
+      earningsKurus: policy.orders.courierEarningsKurus,
+      paysCash: method.kind === 'cash',
+    });
+    const inserted = await tx.db
+      .insert(orders)
+      .values({
+        id,
+        restaurantId: restaurant.id,
+        addressId: request.addressId,
+        items: basket.items.map((line) => ({ ...line, removed: false })),
+        subtotalKurus: basket.subtotalKurus,
+        deliveryFeeKurus: basket.deliveryFeeKurus,
+        note: withoutContactDetails(request.note),
+        wishes,
+        roadS: Math.round(estimatedRideS(restaurant, drop, now)),
+      })
+      .returning();
+    await schedule(tx, orderTasks.unanswered, id, answerBy(job));
+    const order = onlyRow(inserted);
+    return customerView(tx, { job, order, restaurant, payments: [payment], driver: null, driverName: null });
+  });
+}

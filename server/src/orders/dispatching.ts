@@ -1,0 +1,32 @@
+import { policy } from '@moto/contract/policy';
+import { assignedTo, unassigned } from '../dispatch/assignment';
+import { startSearch } from '../dispatch/search';
+import type { Dispatchable, DispatchServices } from '../dispatch/services';
+import { bySystem } from '../jobs/changes';
+import { lockJob } from '../jobs/jobs';
+import { transact } from '../platform/platform';
+import { restaurantSummary } from '../restaurants/views';
+import { cancelOrder } from './cancellation';
+import { loadOrder, loadOrders } from './queries';
+import { stepOrder } from './steps';
+import { courierView } from './views';
+
+export function findCourier(s: DispatchServices, id: string): Promise<void> {
+  return transact(s, async (tx) => startSearch(tx, await lockJob(tx, id)));
+}
+
+export const orderDispatch: Dispatchable = {
+  searchMs: policy.orders.searchGivesUpMs,
+  offerDetails: async (tx, job) => ({ restaurant: restaurantSummary((await loadOrder(tx, job.id)).restaurant) }),
+  assign: (s, { id }, userId) =>
+    stepOrder(s, id, 'assign', { by: 'driver', userId }, ({ job }) => ({ job: assignedTo(s, job, userId) })),
+  unassign: (s, { id }, author) => stepOrder(s, id, 'unassign', author, () => ({ job: unassigned })),
+  roundFoundNobody: (s, { id }) =>
+    stepOrder(s, id, 'courier_late', bySystem, ({ job, order }) =>
+      order.courierLate && job.attention
+        ? 'unchanged'
+        : { order: { courierLate: true }, job: { attention: 'no_courier' } },
+    ),
+  giveUp: (s, { id }) => cancelOrder(s, id, bySystem),
+  driverViews: async (s, whichJobs) => (await loadOrders(s, whichJobs)).map((row) => courierView(s, row)),
+};

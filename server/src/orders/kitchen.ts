@@ -1,0 +1,83 @@
+import { totalsOf } from '@moto/contract/basket';
+import type { OrderEndReason } from '@moto/contract/orders';
+import { MINUTE, policy } from '@moto/contract/policy';
+import { bySystem } from '../jobs/changes';
+import { wrongStep, type Taker } from '../jobs/steps';
+import type { Job } from '../jobs/tables';
+import { after } from '../platform/clock';
+import { schedule } from '../platform/due-work';
+import type { Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { noteOrderAnswered, noteOrderUnanswered } from '../restaurants/opening';
+import { roadSeconds } from './road-time';
+import { orderTasks, type OrderServices } from './services';
+import { stepOrder } from './steps';
+
+export function answerBy(job: Job): Date {
+  return after(job.createdAt, policy.orders.answerWithinMs);
+}
+
+function planCourierSearch(tx: Platform, id: string, foodDueAt: Date): Promise<void> {
+  return schedule(tx, orderTasks.findCourier, id, after(foodDueAt, -policy.orders.searchLeadMs));
+}
+
+export function accept(s: OrderServices, id: string, taker: Taker, preparationMinutes: number): Promise<Job> {
+  return stepOrder(s, id, 'accept', taker, async ({ tx, job, order }) => {
+    const now = tx.clock.now();
+    // The timer may be a moment behind, or the server may just have come back.
+    if (now >= answerBy(job)) throw wrongStep(job);
+    const foodDueAt = after(now, preparationMinutes * MINUTE);
+    await noteOrderAnswered(tx, order.restaurantId);
+    await schedule(tx, orderTasks.preparing, id, after(now, policy.orders.preparingAfterMs));
+    await planCourierSearch(tx, id, foodDueAt);
+    return { order: { foodDueAt, roadS: await roadSeconds(tx, tx.cipher.open(job.places), foodDueAt) } };
+  });
+}
+
+export function reject(s: OrderServices, id: string, taker: Taker, endReason: OrderEndReason): Promise<Job> {
+  return stepOrder(s, id, 'reject', taker, async ({ tx, order, by }) => {
+    await (by === 'system' ? noteOrderUnanswered : noteOrderAnswered)(tx, order.restaurantId);
+    return { order: { endReason } };
+  });
+}
+
+export function rejectUnanswered(s: OrderServices, id: string): Promise<Job> {
+  return reject(s, id, bySystem, 'unanswered');
+}
+
+export function markReady(s: OrderServices, id: string, taker: Taker): Promise<Job> {
+  return stepOrder(s, id, 'ready', taker, async ({ tx, order }) => {
+    if (order.readyAt) return 'unchanged';
+    await schedule(tx, orderTasks.findCourier, id);
+    return { order: { readyAt: tx.clock.now() } };
+  });
+}
+
+export function delay(s: OrderServices, id: string, taker: Taker, delayMinutes: number): Promise<Job> {
+  return stepOrder(s, id, 'delay', taker, async ({ tx, job, order }) => {
+    if (delayMinutes <= order.delayMinutes) return 'unchanged';
+    if (order.readyAt) throw wrongStep(job);
+    // A kitchen that is late already means "this much more from now".
+    const from = new Date(Math.max(+found(order.foodDueAt), +tx.clock.now()));
+    const foodDueAt = after(from, (delayMinutes - order.delayMinutes) * MINUTE);
+    await planCourierSearch(tx, id, foodDueAt);
+    return { order: { delayMinutes, foodDueAt } };
+  });
+}
+
+export function removeLine(s: OrderServices, id: string, taker: Taker, index: number): Promise<Job> {
+  return stepOrder(s, id, 'remove_line', taker, ({ order }) => {
+    if (found(order.items[index]).removed) return 'unchanged';
+    const items = order.items.map((line, at) => (at === index ? { ...line, removed: true } : line));
+    const left = items.filter((line) => !line.removed);
+    if (left.length === 0) throw new Problem('last_line');
+    const { totalKurus, ...amounts } = totalsOf(left, order.deliveryFeeKurus);
+    return { order: { items, ...amounts }, job: { amountKurus: totalKurus } };
+  });
+}
+
+export function acknowledge(s: OrderServices, id: string, taker: Taker): Promise<Job> {
+  return stepOrder(s, id, 'acknowledge', taker, ({ order }) =>
+    order.needsAcknowledgement ? { order: { needsAcknowledgement: false } } : 'unchanged',
+  );
+}

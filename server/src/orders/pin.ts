@@ -1,0 +1,36 @@
+import { deliversTo } from '@moto/contract/addresses';
+import type { Point } from '@moto/contract/common';
+import { metresBetween } from '@moto/contract/geometry';
+import { policy } from '@moto/contract/policy';
+import { coarsePlaceAt } from '../jobs/jobs';
+import type { Taker } from '../jobs/steps';
+import type { Job, JobPlaces } from '../jobs/tables';
+import { found, Problem } from '../platform/problem';
+import { restaurantById } from '../restaurants/restaurants';
+import { roadSeconds } from './road-time';
+import type { OrderServices } from './services';
+import { stepOrder } from './steps';
+
+/** Nearer than this it is the same door, better marked, and the address line stays as the customer had it. */
+const SAME_DOOR_M = 40;
+
+export function pinOrigin({ drop, firstDrop }: JobPlaces): Point {
+  return firstDrop ?? { lat: drop.lat, lng: drop.lng };
+}
+
+export function movePin(s: OrderServices, id: string, taker: Taker, to: Point): Promise<Job> {
+  return stepOrder(s, id, 'move_pin', taker, async ({ tx, job, order }) => {
+    const before = tx.cipher.open(job.places);
+    const movedM = metresBetween(before.drop, to);
+    if (movedM === 0) return 'unchanged';
+    const firstDrop = pinOrigin(before);
+    if (metresBetween(firstDrop, to) > policy.orders.pinMoveM) throw new Problem('pin_too_far');
+    if (!deliversTo(await restaurantById(tx, order.restaurantId), to)) throw new Problem('outside_radius');
+    const text = movedM < SAME_DOOR_M ? before.drop.text : found(tx.geo.reverse(to), 'off_map').text;
+    const places = { ...before, firstDrop, drop: { ...before.drop, ...to, text } };
+    return {
+      job: { places: tx.cipher.seal(places), dropArea: coarsePlaceAt(tx, to) },
+      order: { roadS: await roadSeconds(tx, places, tx.clock.now()) },
+    };
+  });
+}

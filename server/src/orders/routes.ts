@@ -1,0 +1,92 @@
+import type { Party } from '@moto/contract/jobs';
+import type { OrderView } from '@moto/contract/orders';
+import type { Role } from '@moto/contract/route';
+import { eq } from 'drizzle-orm';
+import { bySystem } from '../jobs/changes';
+import { jobsOf, sidesOf } from '../jobs/jobs';
+import type { Taker } from '../jobs/steps';
+import { jobs, type Job } from '../jobs/tables';
+import type { Host } from '../platform/host';
+import type { ApiRequest } from '../platform/http/api';
+import { pageOf } from '../platform/paging';
+import { found, Problem } from '../platform/problem';
+import { cancelOrder } from './cancellation';
+import { placeOrder } from './checkout';
+import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
+import { findCourier } from './dispatching';
+import { accept, acknowledge, delay, markReady, reject, rejectUnanswered, removeLine } from './kitchen';
+import { movePin } from './pin';
+import { loadBoard, loadOrder, loadOrders, totalsToday } from './queries';
+import { orderTasks, type OrderServices } from './services';
+import { stepOrder } from './steps';
+import { courierView, customerView, orderViews, restaurantView } from './views';
+
+const sideOfRole: Record<Role, Party> = {
+  customer: 'customer',
+  driver: 'driver',
+  partner: 'restaurant',
+  agent: 'customer',
+};
+
+type StepRoute = Parameters<Host['api']['route']>[0] & `POST /orders/:id/${string}`;
+
+export function registerOrders({ api, due }: Host, s: OrderServices): void {
+  /** Someone who holds two sides gets the preferred one, and otherwise the customer's. */
+  async function viewFor(userId: string, id: string, preferred?: Party): Promise<OrderView> {
+    const row = await loadOrder(s, id);
+    const sides = sidesOf(row.job, userId);
+    return orderViews[found(sides.find((side) => side === preferred) ?? sides[0])](s, row);
+  }
+
+  function step<Key extends StepRoute>(
+    key: Key,
+    take: (id: string, taker: Taker, request: ApiRequest<Key>) => Promise<Job>,
+    answerAs?: Party,
+  ): void {
+    api.route<StepRoute>(key, async (request) => {
+      const { caller, params } = request;
+      await take(params.id, { userId: caller.id }, request as ApiRequest<Key>);
+      return viewFor(caller.id, params.id, answerAs);
+    });
+  }
+
+  api.creates('POST /orders', {
+    create: ({ caller, body }, id) => placeOrder(s, caller.id, id, body),
+    replay: async (_request, id) => (await loadOrders(s, eq(jobs.id, id))).map((row) => customerView(s, row))[0],
+  });
+  api.route('GET /orders', async ({ caller, query }) => {
+    const side = query.as ?? sideOfRole[caller.role];
+    const rows = await loadOrders(s, jobsOf(caller.id, side, query), query.limit + 1);
+    return pageOf(
+      rows.map((row) => orderViews[side](s, row)),
+      query,
+    );
+  });
+  api.route('GET /orders/:id', ({ caller, params }) => viewFor(caller.id, params.id));
+  api.route('GET /orders/:id/courier-view', async ({ caller, params }) => {
+    const row = await loadOrder(s, params.id);
+    if (row.job.customerId !== caller.id) throw new Problem('not_found');
+    return courierView(s, row);
+  });
+  api.route('GET /partner/board', async ({ caller }) => ({
+    orders: (await loadBoard(s, caller.id)).map((row) => restaurantView(s, row)),
+    today: await totalsToday(s, caller.id),
+  }));
+
+  step('POST /orders/:id/accept', (id, by, { body }) => accept(s, id, by, body.preparationMinutes), 'restaurant');
+  step('POST /orders/:id/reject', (id, by, { body }) => reject(s, id, by, body.reason), 'restaurant');
+  step('POST /orders/:id/ready', (id, by) => markReady(s, id, by), 'restaurant');
+  step('POST /orders/:id/delay', (id, by, { body }) => delay(s, id, by, body.delayMinutes), 'restaurant');
+  step('POST /orders/:id/remove-line', (id, by, { body }) => removeLine(s, id, by, body.index), 'restaurant');
+  step('POST /orders/:id/acknowledge', (id, by) => acknowledge(s, id, by), 'restaurant');
+  step('POST /orders/:id/pickup', (id, by) => pickUp(s, id, by));
+  step('POST /orders/:id/arriving', (id, by) => markArriving(s, id, by));
+  step('POST /orders/:id/deliver', (id, by) => deliver(s, id, by));
+  step('POST /orders/:id/unreachable', (id, by) => reportUnreachable(s, id, by));
+  step('POST /orders/:id/cancel', (id, by, { body }) => cancelOrder(s, id, by, body.reason));
+  step('POST /orders/:id/move-pin', (id, by, { body }) => movePin(s, id, by, body));
+
+  due.on(orderTasks.unanswered, (id) => rejectUnanswered(s, id));
+  due.on(orderTasks.preparing, (id) => stepOrder(s, id, 'prepare', bySystem));
+  due.on(orderTasks.findCourier, (id) => findCourier(s, id));
+}

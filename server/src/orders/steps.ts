@@ -1,0 +1,69 @@
+import type { Actor } from '@moto/contract/jobs';
+import type { OrderStatus } from '@moto/contract/orders';
+import { eq } from 'drizzle-orm';
+import type { JobFields } from '../jobs/changes';
+import type { JobServices } from '../jobs/services';
+import { transitionOf, type StepRule, type Taker } from '../jobs/steps';
+import type { Job } from '../jobs/tables';
+import { onlyRow } from '../platform/database/database';
+import { orders, type Order } from './tables';
+
+const inKitchen = ['accepted', 'preparing'] as const;
+const beforePickup = ['placed', ...inKitchen] as const;
+const onTheRoad = ['picked_up', 'arriving'] as const;
+
+/** Every way in which an order can change. */
+export const orderRules = {
+  accept: { from: { restaurant: ['placed'] }, to: 'accepted' },
+  reject: { from: { restaurant: ['placed'], system: ['placed'] }, to: 'rejected', ends: 'abandoned' },
+  prepare: { from: { system: ['accepted'] }, to: 'preparing' },
+  ready: { from: { restaurant: inKitchen }, to: 'preparing' },
+  delay: { from: { restaurant: inKitchen } },
+  remove_line: { from: { restaurant: beforePickup } },
+  move_pin: { from: { customer: [...beforePickup, 'picked_up'] }, tell: ['customer', 'driver'] },
+  assign: { from: { driver: inKitchen } },
+  unassign: { from: { driver: inKitchen, agent: inKitchen, system: inKitchen } },
+  courier_late: { from: { system: inKitchen } },
+  pickup: { from: { driver: inKitchen }, to: 'picked_up' },
+  arriving: { from: { driver: ['picked_up'] }, to: 'arriving' },
+  unreachable: { from: { driver: ['arriving'] }, tell: ['customer', 'driver'] },
+  deliver: { from: { driver: onTheRoad }, to: 'delivered', ends: 'completed' },
+  cancel: {
+    from: {
+      customer: beforePickup,
+      restaurant: beforePickup,
+      system: inKitchen,
+      agent: [...beforePickup, ...onTheRoad],
+    },
+    to: 'cancelled',
+    ends: 'abandoned',
+  },
+  acknowledge: { from: { restaurant: ['cancelled'] }, tell: ['restaurant'] },
+} as const satisfies Record<string, StepRule<OrderStatus>>;
+
+const transition = transitionOf('order', orderRules);
+
+interface Writes {
+  job?: JobFields;
+  order?: Partial<Order>;
+}
+
+type Decision = Writes | 'unchanged';
+
+/** Takes one step of `orderRules`. `decide` runs under the lock, and says what else the step writes. */
+export function stepOrder<Services extends JobServices>(
+  s: Services,
+  id: string,
+  action: keyof typeof orderRules,
+  taker: Taker,
+  decide?: (now: { tx: Services; job: Job; order: Order; by: Actor }) => Decision | Promise<Decision>,
+): Promise<Job> {
+  return transition(s, id, action, taker, async (tx, job, by) => {
+    if (!decide) return {};
+    const order = onlyRow(await tx.db.select().from(orders).where(eq(orders.id, id)));
+    const writes = await decide({ tx, job, order, by });
+    if (writes === 'unchanged') return writes;
+    if (writes.order) await tx.db.update(orders).set(writes.order).where(eq(orders.id, id));
+    return writes.job ?? {};
+  });
+}

@@ -1,0 +1,40 @@
+import type { OrderEndReason, OrderLine, Wishes } from '@moto/contract/orders';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { jobs } from '../jobs/tables';
+import { moment } from '../platform/database/columns';
+import { restaurants } from '../restaurants/tables';
+
+/** What an order has beyond its job. Written only under the job's lock. */
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => jobs.id),
+    restaurantId: uuid()
+      .notNull()
+      .references(() => restaurants.id),
+    addressId: uuid(),
+    /** A snapshot, so that a changed or deleted dish leaves the receipt whole. */
+    items: jsonb().$type<OrderLine[]>().notNull(),
+    subtotalKurus: integer().notNull(),
+    deliveryFeeKurus: integer().notNull(),
+    note: text().notNull(),
+    wishes: jsonb().$type<Wishes>().notNull(),
+    /** From the restaurant to the door: a guess until it is accepted, then along the roads. */
+    roadS: integer().notNull(),
+    foodDueAt: moment(),
+    readyAt: moment(),
+    delayMinutes: integer().notNull().default(0),
+    courierLate: boolean().notNull().default(false),
+    endReason: text().$type<OrderEndReason>(),
+    needsAcknowledgement: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('orders_ringing')
+      .on(table.restaurantId)
+      .where(sql`needs_acknowledgement`),
+  ],
+);
+export type Order = typeof orders.$inferSelect;

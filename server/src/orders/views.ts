@@ -1,0 +1,91 @@
+import type { Party } from '@moto/contract/jobs';
+import type { CustomerOrder, DriverOrder, OrderStatus, OrderView, RestaurantOrder } from '@moto/contract/orders';
+import { MINUTE } from '@moto/contract/policy';
+import { driverJobBaseView, jobBaseView } from '../dispatch/views';
+import { driverCard } from '../drivers/views';
+import { stepTimes } from '../jobs/jobs';
+import { receiptPayment } from '../payments/views';
+import { isoOrNull } from '../platform/clock';
+import type { Platform } from '../platform/platform';
+import { restaurantSummary } from '../restaurants/views';
+import { customerMayCancel } from './cancellation';
+import { courierAwayMs, etaAt } from './eta';
+import { answerBy } from './kitchen';
+import { pinOrigin } from './pin';
+import type { OrderRow } from './queries';
+import { orderRules } from './steps';
+
+type Progress = Pick<OrderView, 'kind' | 'status' | 'foodDueAt' | 'readyAt'>;
+type Contents = Omit<Pick<CustomerOrder, keyof CustomerOrder & keyof RestaurantOrder>, 'audience'>;
+
+function progress({ job, order }: OrderRow): Progress {
+  const status = job.status as OrderStatus;
+  return { kind: 'order', status, foodDueAt: isoOrNull(order.foodDueAt), readyAt: isoOrNull(order.readyAt) };
+}
+
+function contents(row: OrderRow, side: Party, now: Date): Contents {
+  const { items, subtotalKurus, deliveryFeeKurus, note, delayMinutes, endReason } = row.order;
+  return {
+    ...jobBaseView(row.job, side, now),
+    ...progress(row),
+    items,
+    subtotalKurus,
+    deliveryFeeKurus,
+    totalKurus: row.job.amountKurus,
+    note,
+    answerBy: answerBy(row.job).toISOString(),
+    delayMinutes,
+    endReason,
+  };
+}
+
+export function customerView(s: Platform, row: OrderRow): CustomerOrder {
+  const { job, order } = row;
+  const now = s.clock.now();
+  const places = s.cipher.open(job.places);
+  const pinMoves = orderRules.move_pin.from.customer.some((status) => status === job.status);
+  return {
+    ...contents(row, 'customer', now),
+    ...receiptPayment(row.payments),
+    audience: 'customer',
+    restaurantId: order.restaurantId,
+    restaurant: restaurantSummary(row.restaurant),
+    addressId: order.addressId,
+    address: places.drop,
+    wishes: order.wishes,
+    steps: stepTimes(job),
+    etaAt: isoOrNull(etaAt(row, now)),
+    driver: driverCard(row, now),
+    courierLate: order.courierLate && !job.driverId && !job.endedAt,
+    canCancel: customerMayCancel(job, order),
+    pinOrigin: pinMoves ? pinOrigin(places) : null,
+  };
+}
+
+export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
+  const now = s.clock.now();
+  const awayMs = courierAwayMs(row, now);
+  return {
+    ...contents(row, 'restaurant', now),
+    audience: 'restaurant',
+    noCutlery: row.order.wishes.noCutlery,
+    acceptedAt: stepTimes(row.job).find(({ status }) => status === 'accepted')?.at ?? null,
+    courierMinutes: awayMs === undefined ? null : Math.ceil(awayMs / MINUTE),
+    needsAcknowledgement: row.order.needsAcknowledgement,
+  };
+}
+
+/** The door appears at pickup, so that accepting and handing back reveals none, and goes when the job ends. */
+export function courierView(s: Platform, row: OrderRow): DriverOrder {
+  const { job, order } = row;
+  return {
+    ...driverJobBaseView(job, row.payments, s.clock.now()),
+    ...progress(row),
+    restaurant: restaurantSummary(row.restaurant),
+    itemCount: order.items.reduce((count, line) => count + (line.removed ? 0 : line.qty), 0),
+    dropArea: job.endedAt ? null : job.dropArea,
+    door: job.startedAt && !job.endedAt ? { ...s.cipher.open(job.places).drop, ...order.wishes } : null,
+  };
+}
+
+export const orderViews = { customer: customerView, restaurant: restaurantView, driver: courierView };

@@ -1,0 +1,89 @@
+import { MINUTE } from '@moto/contract/policy';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { lockUser } from '../accounts/accounts';
+import { after } from '../platform/clock';
+import { onlyRow } from '../platform/database/database';
+import { schedule } from '../platform/due-work';
+import { transact, type Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import type { PaymentServices } from './services';
+import { SETTLE } from './settlement';
+import { payments, type Method, type Payment } from './tables';
+
+/** Far longer than a request lives. */
+const ORPHANED_AFTER_MS = 2 * MINUTE;
+
+interface Charge {
+  jobId: string;
+  method: Method;
+  amountKurus: number;
+}
+
+function newPayment(s: Platform, { jobId, method, amountKurus }: Charge): Omit<typeof payments.$inferInsert, 'state'> {
+  const { id: methodId, kind, last4, cardToken } = method;
+  return { reference: jobId, jobId, methodId, kind, last4, cardToken, amountKurus, createdAt: s.clock.now() };
+}
+
+/** Undefined when the attempt has already been claimed by its job or by the sweep. */
+async function closeAttempt(s: Platform, reference: string, outcome: Partial<Payment>): Promise<Payment | undefined> {
+  const open = and(eq(payments.reference, reference), eq(payments.state, 'attempted'));
+  return (await s.db.update(payments).set(outcome).where(open).returning())[0];
+}
+
+/** The attempt is on record before the gateway is asked, so no crash can leave a hold that we do not know of. */
+async function placeHold(s: PaymentServices, charge: Charge): Promise<string> {
+  const gateway = found(s.gateway, 'cards_not_accepted');
+  const attempt = onlyRow(
+    await s.db
+      .insert(payments)
+      .values({ ...newPayment(s, charge), state: 'attempted' })
+      .onConflictDoUpdate({ target: payments.reference, set: { reference: sql`excluded.reference` } })
+      .returning(),
+  );
+  if (attempt.state === 'declined') throw new Problem('card_declined');
+  if (attempt.state !== 'attempted' || attempt.amountKurus !== charge.amountKurus) throw new Problem('payment_expired');
+  const token = s.cipher.open(found(attempt.cardToken));
+  const hold = await gateway.authorize(attempt.amountKurus, token, attempt.reference).catch((err: unknown) => {
+    s.log.warn({ err }, 'the card gateway did not answer');
+    throw new Problem('payment_unavailable');
+  });
+  if (hold !== 'declined') return hold.id;
+  await closeAttempt(s, attempt.reference, { state: 'declined' });
+  throw new Problem('card_declined');
+}
+
+/**
+ * Secures the money, then runs `createJob` in the transaction that claims it. The gateway is called outside that
+ * transaction. If it fails, the attempt stays open, and `releaseOrphanedHolds` gives the hold back.
+ */
+export async function withPayment<Services extends PaymentServices, Result>(
+  s: Services,
+  charge: Charge,
+  createJob: (tx: Services, payment: Payment) => Promise<Result>,
+): Promise<Result> {
+  if (charge.method.kind === 'cash') {
+    return transact(s, async (tx) => {
+      if ((await lockUser(tx, charge.method.userId)).cashBarred) throw new Problem('cash_not_allowed');
+      const due = await tx.db
+        .insert(payments)
+        .values({ ...newPayment(tx, charge), state: 'due' })
+        .returning();
+      return createJob(tx, onlyRow(due));
+    });
+  }
+  const holdId = await placeHold(s, charge);
+  return transact(s, async (tx) =>
+    createJob(tx, found(await closeAttempt(tx, charge.jobId, { state: 'held', holdId }), 'payment_expired')),
+  );
+}
+
+export async function releaseOrphanedHolds(s: Platform): Promise<void> {
+  await transact(s, async (tx) => {
+    const orphans = await tx.db
+      .update(payments)
+      .set({ state: 'releasing' })
+      .where(and(eq(payments.state, 'attempted'), lt(payments.createdAt, after(tx.clock.now(), -ORPHANED_AFTER_MS))))
+      .returning({ reference: payments.reference });
+    for (const { reference } of orphans) await schedule(tx, SETTLE, reference);
+  });
+}

@@ -1,0 +1,3 @@
+import type { AccountServices } from '../accounts/services';
+
+export const restoreStanding: AccountServices['onAccountCreated'] = () => Promise.resolve();

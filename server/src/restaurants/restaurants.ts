@@ -1,0 +1,36 @@
+import type { Point } from '@moto/contract/common';
+import type { Category } from '@moto/contract/restaurants';
+import { eq } from 'drizzle-orm';
+import { grantRole } from '../accounts/accounts';
+import type { GeoServices } from '../geo/geo';
+import { onlyRow } from '../platform/database/database';
+import { transact, type Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { restaurants, type RestaurantRow } from './tables';
+
+export interface NewRestaurant extends Point {
+  id?: string;
+  partnerId: string;
+  name: string;
+  category: Category;
+  radiusKm: number;
+}
+
+export async function restaurantById(s: Platform, id: string): Promise<RestaurantRow> {
+  const [restaurant] = await s.db.select().from(restaurants).where(eq(restaurants.id, id));
+  return found(restaurant);
+}
+
+/** Also makes the account a partner. */
+export async function addRestaurant(s: Platform & GeoServices, fields: NewRestaurant): Promise<RestaurantRow> {
+  const locality = found(s.geo.locality(fields), 'off_map');
+  return transact(s, async (tx) => {
+    await grantRole(tx, fields.partnerId, 'partner');
+    return onlyRow(
+      await tx.db
+        .insert(restaurants)
+        .values({ ...fields, ...locality })
+        .returning(),
+    );
+  });
+}

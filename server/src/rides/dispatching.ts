@@ -1,0 +1,16 @@
+import { policy } from '@moto/contract/policy';
+import { assignedTo, unassigned } from '../dispatch/assignment';
+import type { Dispatchable } from '../dispatch/services';
+import { bySystem } from '../jobs/changes';
+import { loadRides } from './queries';
+import { stepRide } from './steps';
+import { driverView } from './views';
+
+export const rideDispatch: Dispatchable = {
+  searchMs: policy.matching.roundMs,
+  offerDetails: () => Promise.resolve({ restaurant: null }),
+  assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, job, userId)),
+  unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned),
+  giveUp: (s, job) => stepRide(s, job.id, 'give_up', bySystem),
+  driverViews: async (s, whichJobs) => (await loadRides(s, whichJobs)).map((row) => driverView(s, row)),
+};

@@ -1,0 +1,60 @@
+import { finalFareKurus } from '@moto/contract/fares';
+import { policy, SECOND } from '@moto/contract/policy';
+import { eq } from 'drizzle-orm';
+import { attentionAtFinish } from '../dispatch/assignment';
+import type { JobFix } from '../drivers/fixes';
+import type { Author } from '../jobs/changes';
+import type { JobServices } from '../jobs/services';
+import { wrongStep, type Taker } from '../jobs/steps';
+import type { Job } from '../jobs/tables';
+import { paymentStatusOf } from '../payments/views';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { loadRide } from './queries';
+import type { RideServices } from './services';
+import { stepRide } from './steps';
+import { rides, trackPoints } from './tables';
+
+export async function recordTracks(s: Platform, fixes: JobFix[]): Promise<void> {
+  const points = fixes
+    .filter(({ job }) => job.status === 'on_trip')
+    .map(({ job, fix: { lat, lng, at } }) => ({ jobId: job.id, at, point: s.cipher.seal({ lat, lng }) }));
+  if (points.length > 0) await s.db.insert(trackPoints).values(points);
+}
+
+/** Nothing above twice the estimate is charged until an agent approves it. */
+export function completeRide(s: RideServices, id: string, taker: Taker): Promise<Job> {
+  return stepRide(s, id, 'complete', taker, async (tx, job) => {
+    const { ride } = await loadRide(tx, id);
+    const track = await tx.db.select().from(trackPoints).where(eq(trackPoints.jobId, id)).orderBy(trackPoints.at);
+    const actual = {
+      distanceM: Math.round(await tx.geo.trackMetres(track.map(({ point }) => tx.cipher.open(point)))),
+      durationS: Math.round((+tx.clock.now() - +found(job.startedAt)) / SECOND),
+    };
+    const meteredKurus = finalFareKurus(ride, actual);
+    const fareKurus = Math.min(meteredKurus, ride.estimateKurus * policy.rides.reviewAboveTimes);
+    const needsReview = meteredKurus > fareKurus;
+    if (meteredKurus !== ride.estimateKurus) {
+      await tx.db
+        .update(rides)
+        .set({ ...actual, meteredKurus: needsReview ? meteredKurus : null })
+        .where(eq(rides.id, id));
+    }
+    const attention = needsReview ? 'fare_review' : await attentionAtFinish(tx, job);
+    return { amountKurus: fareKurus, earningsKurus: fareKurus, attention };
+  });
+}
+
+/** Charges the part that was held back. That needs a card that paid, or cash that has not yet changed hands. */
+export function approveFare(s: JobServices, id: string, agent: Author): Promise<Job> {
+  return stepRide(s, id, 'approve_fare', agent, async (tx, job) => {
+    const { ride, payments } = await loadRide(tx, id);
+    if (ride.meteredKurus === null) return 'unchanged';
+    const chargeable = job.paysCash
+      ? paymentStatusOf(payments) === 'cash_due'
+      : payments.every(({ state }) => state === 'capturing' || state === 'captured');
+    if (!chargeable) throw wrongStep(job);
+    await tx.db.update(rides).set({ meteredKurus: null }).where(eq(rides.id, id));
+    return { amountKurus: ride.meteredKurus, earningsKurus: ride.meteredKurus, attention: null };
+  });
+}

@@ -1,0 +1,74 @@
+import type { Point } from '@moto/contract/common';
+import { fareKurusFor } from '@moto/contract/fares';
+import type { RoadRoute } from '@moto/contract/geo';
+import { metresBetween } from '@moto/contract/geometry';
+import type { RideEnds } from '@moto/contract/rides';
+import { and, eq, isNull } from 'drizzle-orm';
+import { lockUser } from '../accounts/accounts';
+import { startSearch } from '../dispatch/search';
+import { coarsePlaceAt, createJob } from '../jobs/jobs';
+import { jobs } from '../jobs/tables';
+import { withPayment } from '../payments/holds';
+import { findMethod } from '../payments/methods';
+import type { Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import type { RideServices } from './services';
+import { rides } from './tables';
+
+const SHORTEST_RIDE_M = 50;
+
+type Named = Point & { text: string };
+
+function namedEnds({ geo }: RideServices, ends: RideEnds): { pickup: Named; drop: Named } {
+  const named = (lat: number, lng: number): Named => ({
+    lat,
+    lng,
+    text: found(geo.reverse({ lat, lng }), 'off_map').text,
+  });
+  return { pickup: named(ends.pickupLat, ends.pickupLng), drop: named(ends.dropLat, ends.dropLng) };
+}
+
+export async function estimateRide(s: RideServices, ends: RideEnds): Promise<RoadRoute & { fareKurus: number }> {
+  const { pickup, drop } = namedEnds(s, ends);
+  if (metresBetween(pickup, drop) < SHORTEST_RIDE_M) throw new Problem('ride_too_short');
+  const route = found(await s.geo.route(pickup, drop, s.clock.now()), 'no_route');
+  return { ...route, fareKurus: fareKurusFor(route) };
+}
+
+async function refuseSecondRide(s: Platform, customerId: string): Promise<void> {
+  const running = and(eq(jobs.customerId, customerId), eq(jobs.kind, 'ride'), isNull(jobs.endedAt));
+  if ((await s.db.$count(jobs, running)) > 0) throw new Problem('ride_under_way');
+}
+
+export async function requestRide(
+  s: RideServices,
+  customerId: string,
+  id: string,
+  request: RideEnds & { paymentMethodId: string; fareKurus?: number | undefined },
+): Promise<void> {
+  const { fareKurus, distanceM, durationS } = await estimateRide(s, request);
+  if (fareKurus > (request.fareKurus ?? fareKurus)) throw new Problem('fare_changed');
+  const method = found(await findMethod(s, customerId, request.paymentMethodId));
+  const { pickup, drop } = namedEnds(s, request);
+  // Once before the card is touched, and again under the lock for two requests at once.
+  await refuseSecondRide(s, customerId);
+
+  await withPayment(s, { jobId: id, method, amountKurus: fareKurus }, async (tx) => {
+    await lockUser(tx, customerId);
+    await refuseSecondRide(tx, customerId);
+    const job = await createJob(tx, {
+      id,
+      kind: 'ride',
+      status: 'searching',
+      customerId,
+      places: tx.cipher.seal({ pickup, drop: { ...drop, note: '', building: '', floor: '', flat: '' } }),
+      pickupArea: coarsePlaceAt(tx, pickup),
+      dropArea: coarsePlaceAt(tx, drop),
+      amountKurus: fareKurus,
+      earningsKurus: fareKurus,
+      paysCash: method.kind === 'cash',
+    });
+    await tx.db.insert(rides).values({ id, estimateKurus: fareKurus, distanceM, durationS });
+    await startSearch(tx, job);
+  });
+}

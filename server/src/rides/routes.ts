@@ -1,0 +1,50 @@
+import type { RideView } from '@moto/contract/rides';
+import { eq } from 'drizzle-orm';
+import { jobsOf, sidesOf } from '../jobs/jobs';
+import { jobs } from '../jobs/tables';
+import type { Host } from '../platform/host';
+import { pageOf } from '../platform/paging';
+import { found } from '../platform/problem';
+import { completeRide } from './meter';
+import { loadRide, loadRides } from './queries';
+import { estimateRide, requestRide } from './request';
+import type { RideServices } from './services';
+import { arrive, cancelRide, startTrip } from './steps';
+import { driverView, passengerView } from './views';
+
+const steps = [
+  ['POST /rides/:id/arrive', arrive],
+  ['POST /rides/:id/start', startTrip],
+  ['POST /rides/:id/complete', completeRide],
+  ['POST /rides/:id/cancel', cancelRide],
+] as const;
+
+export function registerRides({ api }: Host, s: RideServices): void {
+  async function viewFor(userId: string, id: string): Promise<RideView> {
+    const row = await loadRide(s, id);
+    return found(sidesOf(row.job, userId)[0]) === 'customer' ? passengerView(s, row) : driverView(s, row);
+  }
+
+  api.route('POST /rides/estimate', ({ body }) => estimateRide(s, body));
+  api.creates('POST /rides', {
+    async create({ caller, body }, id) {
+      await requestRide(s, caller.id, id, body);
+      return passengerView(s, await loadRide(s, id));
+    },
+    replay: async (_request, id) => (await loadRides(s, eq(jobs.id, id))).map((row) => passengerView(s, row))[0],
+  });
+  api.route('GET /rides', async ({ caller, query }) => {
+    const rows = await loadRides(s, jobsOf(caller.id, 'customer', query), query.limit + 1);
+    return pageOf(
+      rows.map((row) => passengerView(s, row)),
+      query,
+    );
+  });
+  api.route('GET /rides/:id', ({ caller, params }) => viewFor(caller.id, params.id));
+  for (const [route, take] of steps) {
+    api.route(route, async ({ caller, params }) => {
+      await take(s, params.id, { userId: caller.id });
+      return viewFor(caller.id, params.id);
+    });
+  }
+}

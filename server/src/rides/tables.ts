@@ -1,0 +1,34 @@
+import type { Point } from '@moto/contract/common';
+import type { RideEndReason } from '@moto/contract/rides';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { jobs } from '../jobs/tables';
+import type { Sealed } from '../platform/cipher';
+import { bytes, moment } from '../platform/database/columns';
+
+/** What a ride has beyond its job. Written only under the job's lock. */
+export const rides = pgTable('rides', {
+  id: uuid()
+    .primaryKey()
+    .references(() => jobs.id),
+  estimateKurus: integer().notNull(),
+  /** The trip that the fare is for: the estimate, unless a detour replaced it. */
+  distanceM: integer().notNull(),
+  durationS: integer().notNull(),
+  /** The whole fare, while part of it waits for an agent's decision. */
+  meteredKurus: integer(),
+  endReason: text().$type<RideEndReason>(),
+});
+export type Ride = typeof rides.$inferSelect;
+
+/** The driver's fixes during a trip, for measuring it. */
+export const trackPoints = pgTable(
+  'track_points',
+  {
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    at: moment().notNull(),
+    point: bytes().$type<Sealed<Point>>().notNull(),
+  },
+  (table) => [index().on(table.jobId, table.at)],
+);

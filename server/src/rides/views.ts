@@ -1,0 +1,47 @@
+import type { CustomerRide, DriverRide, RideStatus } from '@moto/contract/rides';
+import { driverJobBaseView, jobBaseView } from '../dispatch/views';
+import { driverCard } from '../drivers/views';
+import { stepTimes } from '../jobs/jobs';
+import { receiptPayment } from '../payments/views';
+import type { Platform } from '../platform/platform';
+import type { RideRow } from './queries';
+import { rideRules } from './steps';
+
+export function passengerView(s: Platform, row: RideRow): CustomerRide {
+  const { job, ride } = row;
+  const now = s.clock.now();
+  const { pickup, drop } = s.cipher.open(job.places);
+  return {
+    ...jobBaseView(job, 'customer', now),
+    ...receiptPayment(row.payments),
+    audience: 'customer',
+    kind: 'ride',
+    status: job.status as RideStatus,
+    pickupLat: pickup.lat,
+    pickupLng: pickup.lng,
+    pickupText: pickup.text,
+    dropLat: drop.lat,
+    dropLng: drop.lng,
+    dropText: drop.text,
+    fareKurus: job.amountKurus,
+    estimateKurus: ride.estimateKurus,
+    distanceM: ride.distanceM,
+    durationS: ride.durationS,
+    steps: stepTimes(job),
+    driver: driverCard(row, now),
+    canCancel: rideRules.cancel.from.customer.some((status) => status === job.status),
+    endReason: ride.endReason,
+  };
+}
+
+export function driverView(s: Platform, { job, payments }: RideRow): DriverRide {
+  const places = job.endedAt ? undefined : s.cipher.open(job.places);
+  return {
+    ...driverJobBaseView(job, payments, s.clock.now()),
+    kind: 'ride',
+    status: job.status as RideStatus,
+    pickup: places?.pickup ?? null,
+    dropArea: places ? job.dropArea : null,
+    drop: places && job.startedAt ? places.drop : null,
+  };
+}

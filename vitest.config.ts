@@ -1,0 +1,30 @@
+import { defineConfig } from 'vitest/config';
+
+const server = {
+  include: ['server/src/**/*.test.ts'],
+  setupFiles: ['server/src/testing/after-each.ts'],
+  // Files share their process's modules and database, which saves seconds a file.
+  isolate: false,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 30_000 } },
+};
+
+export default defineConfig({
+  test: {
+    globalSetup: ['server/src/testing/with-postgres.ts'],
+    projects: [
+      { test: { name: 'contract', include: ['contract/src/**/*.test.ts'], isolate: false } },
+      { test: { ...server, name: 'postgres' } },
+      {
+        test: {
+          ...server,
+          name: 'pglite',
+          env: { TEST_DATABASE: 'pglite' },
+          // These either use no database, or need several connections or a long run.
+          exclude: ['server/src/geo/**', '**/*.postgres.test.ts'],
+        },
+      },
+    ],
+  },
+});
