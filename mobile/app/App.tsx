@@ -7,13 +7,11 @@ import { restorePositionByHand } from '@/services/location';
 import { watchNetwork } from '@/services/network';
 import { queryClient } from '@/services/queryClient';
 import { restoreSession } from '@/services/session';
-import { preparePage } from './page';
 import { Providers } from './Providers';
 import { Root } from './Root';
 
 void SplashScreen.preventAutoHideAsync();
 void Ionicons.loadFont();
-preparePage();
 watchNetwork();
 
 export function App(): ReactNode {

@@ -1,30 +1,27 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { colors, ConfirmHost } from '@/component/common';
 import { Toasts } from '@/component/common/Toasts';
 import { store } from '@/store/store';
+import { Host } from './host';
 
-const paperTheme = {
-  ...MD3LightTheme,
+const paperColors = {
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.ink,
     primaryContainer: colors.brand,
-    surface: colors.white,
-    surfaceVariant: colors.field,
-    outline: colors.line,
     outlineVariant: colors.hairline,
     error: colors.danger,
   },
 };
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {
+  // Paper's default with our colours. Importing the default by name would bundle all of Paper.
+  const paperTheme = useTheme(paperColors);
   return (
-    <GestureHandlerRootView>
+    <Host>
       <SafeAreaProvider>
         <StoreProvider store={store}>
           <ThemeProvider theme={paperTheme}>
@@ -35,6 +32,6 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
           </ThemeProvider>
         </StoreProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </Host>
   );
 }

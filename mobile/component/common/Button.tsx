@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { CountBadge } from './Chip';
 import { Icon, type IconName } from './Icon';
+import { ActivityIndicator } from './loaders';
 import { Text } from './Text';
 import { colors, type Color } from './theme';
 

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { Art, type ArtName } from './Pictures';
 import { Text } from './Text';
 import { colors } from './theme';
@@ -81,5 +82,9 @@ export function StatTile({ value, label, art, className = '' }: StatProps): Reac
 }
 
 export function Divider({ className = '' }: { className?: string }): ReactNode {
-  return <View className={`h-px bg-hairline ${className}`} />;
+  return (
+    <View className={className}>
+      <PaperDivider bold />
+    </View>
+  );
 }

@@ -6,7 +6,7 @@ import { Header, type HeaderProps } from './Header';
 import { AboveKeyboard, Footer } from './Screen';
 import { floating } from './theme';
 
-const HEADER_HEIGHT = 60;
+export const HEADER_HEIGHT = 60;
 const OVERLAY_HEIGHT = 56;
 /** How far the sheet's round corners reach over the map. */
 export const SHEET_OVERLAP = 24;

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import ContentLoader, { Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { errorMessage, problemCode } from '@/services/errors';
 import { Button, type ButtonProps } from './Button';
+import { ActivityIndicator, ContentLoader, Rect } from './loaders';
 import { Art, type ArtName } from './Pictures';
 import { Text } from './Text';
 import { colors } from './theme';
@@ -100,7 +99,7 @@ export function Spinner(): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center p-4">
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <ActivityIndicator color={colors.ink} aria-label={t('common.loading')} />
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as Host } from 'react-native-gesture-handler';

@@ -1,2 +1,0 @@
-/** A phone has no page to prepare. */
-export function preparePage(): void {}
