@@ -35,6 +35,8 @@ const latCommaLng = z
   .pipe(z.tuple([queryNumber(lat), queryNumber(lng)]))
   .transform(([lat, lng]) => ({ lat, lng }));
 
+const tileNumber = queryNumber(z.int().min(0));
+
 export const geoRoutes = {
   'GET /geo/search': {
     summary: 'Find streets and places, nearest first',
@@ -50,6 +52,12 @@ export const geoRoutes = {
     response: roadRoute,
   },
   'GET /geo/map': { summary: 'What the web map should draw', roles: 'public', response: mapInfo },
+  'GET /geo/tiles/:z/:x/:y': {
+    summary: 'A vector tile of the web map; empty where there is only sea',
+    roles: 'public',
+    params: z.object({ z: tileNumber, x: tileNumber, y: tileNumber }),
+    response: 'application/vnd.mapbox-vector-tile',
+  },
 } as const satisfies RouteTable;
 
 export const geoProblems = { off_map: 422, no_route: 422 } as const;

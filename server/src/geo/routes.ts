@@ -1,16 +1,26 @@
+import { DAY, SECOND } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import type { GeoServices } from './geo';
 
+const TILE_LIFE_MS = 30 * DAY;
+
 export function registerGeo({ api }: Host, { geo, clock }: Platform & GeoServices): void {
   api.route('GET /geo/search', ({ query: { q, lat, lng } }) =>
     wholeList(geo.search(q, lat === undefined || lng === undefined ? undefined : { lat, lng })),
   );
   api.route('GET /geo/reverse', ({ query }) => found(geo.reverse(query), 'off_map'));
-  api.route('GET /geo/route', async ({ query }) =>
-    found(await geo.route(query.from, query.to, clock.now()), 'no_route'),
-  );
+  api.route('GET /geo/route', async ({ query: { from, to } }) => {
+    for (const end of [from, to]) found(geo.locality(end), 'off_map');
+    return found(await geo.route(from, to, clock.now()), 'no_route');
+  });
   api.route('GET /geo/map', () => geo.info);
+  api.route('GET /geo/tiles/:z/:x/:y', ({ params: { z, x, y }, reply }) => {
+    reply.header('cache-control', `public, max-age=${TILE_LIFE_MS / SECOND}, immutable`);
+    const tile = geo.tile(z, x, y);
+    if (tile) reply.header('content-encoding', 'gzip');
+    return tile ?? new Uint8Array();
+  });
 }

@@ -27,7 +27,7 @@ export interface MapData {
   grounds: Ground[];
   /** The roads that a motorcycle can ride. */
   roads: Segments;
-  /** The roads that a door can be on, and the entry of each. */
+  /** The roads that a door can be on. A segment's line number is its place in `entries`. */
   streets: { segments: Segments; entries: Entry[] };
   /** Gzipped vector tiles, by `tileKey`. */
   tiles: Map<string, Uint8Array>;

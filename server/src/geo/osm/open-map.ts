@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { deserialize } from 'node:v8';
+import { SetupError } from '../../platform/setup-error';
 import type { Geo } from '../geo';
 import { createSearch } from '../search/search';
 import { createLocator } from './locator';
 import { MAP_FORMAT, MAX_ZOOM, MIN_ZOOM, tileKey, type MapData } from './map-data';
-import { MapError } from './map-error';
 import { dataFileIn, graphDirIn, readManifest } from './map-folder';
 import { createRouter } from './router';
 import { actorFor } from './valhalla';
@@ -15,7 +15,7 @@ export async function openMap(mapDir: string): Promise<Geo | undefined> {
   const manifest = await readManifest(mapDir);
   if (!manifest) return undefined;
   if (manifest.format !== MAP_FORMAT) {
-    throw new MapError(`The map in ${mapDir} was imported by another version. Run "moto map import FILE" again.`);
+    throw new SetupError(`The map in ${mapDir} was imported by another version. Run "moto map import FILE" again.`);
   }
   const importDir = resolve(mapDir, manifest.folder);
   const map = deserialize(await readFile(dataFileIn(importDir))) as MapData;

@@ -1,7 +1,6 @@
 import type { Point } from '@moto/contract/common';
 import { METRES_PER_DEGREE } from '@moto/contract/geometry';
 import Flatbush from 'flatbush';
-import { edgesOf } from './shapes';
 
 /** The straight pieces of many lines, packed flat because a city has millions. */
 export interface Segments {
@@ -11,17 +10,18 @@ export interface Segments {
   lines: Uint32Array;
 }
 
-export function segmentsOf(lines: readonly (readonly Point[])[]): Segments {
-  const count = lines.reduce((sum, line) => sum + line.length - 1, 0);
-  const segments = { ends: new Float32Array(count * 4), lines: new Uint32Array(count) };
-  let at = 0;
-  for (const [number, line] of lines.entries()) {
-    for (const [from, to] of edgesOf(line)) {
-      segments.ends.set([from.lat, from.lng, to.lat, to.lng], at * 4);
-      segments.lines[at++] = number;
-    }
+export class SegmentList {
+  private readonly ends: number[] = [];
+  private readonly lines: number[] = [];
+
+  add([from, to]: [Point, Point], line = 0): void {
+    this.ends.push(from.lat, from.lng, to.lat, to.lng);
+    this.lines.push(line);
   }
-  return segments;
+
+  packed(): Segments {
+    return { ends: Float32Array.from(this.ends), lines: Uint32Array.from(this.lines) };
+  }
 }
 
 export type NearestLine = (point: Point, withinM: number) => { line: number; metres: number } | undefined;

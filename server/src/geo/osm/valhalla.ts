@@ -4,7 +4,7 @@ import { availableParallelism } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Actor } from '@valhallajs/valhallajs';
-import { MapError } from './map-error';
+import { SetupError } from '../../platform/setup-error';
 
 const MB = 1024 * 1024;
 const MAX_BUILD_THREADS = 4;
@@ -77,7 +77,7 @@ export async function loadValhalla(): Promise<typeof import('@valhallajs/valhall
   try {
     return await import('@valhallajs/valhallajs');
   } catch (cause) {
-    throw new MapError(
+    throw new SetupError(
       'Maps need the optional package @valhallajs/valhallajs, which could not be loaded. ' +
         'It runs on Linux and Apple silicon; install again without --omit=optional.',
       { cause },
@@ -91,7 +91,7 @@ export async function buildGraph(file: string, graphDir: string): Promise<void> 
   const builder = join(packageDir, process.platform, process.arch, 'valhalla_build_tiles');
   await promisify(execFile)(builder, ['--inline-config', JSON.stringify(configFor(graphDir)), file]).catch(
     (cause: unknown) => {
-      throw new MapError(`Valhalla could not build routes from ${file}. Is the disk or the memory full?`, { cause });
+      throw new SetupError(`Valhalla could not build routes from ${file}. Is the disk or the memory full?`, { cause });
     },
   );
 }

@@ -7,6 +7,8 @@ export interface QueryWord {
   text: string;
   /** The street types that it may stand for. */
   types: number;
+  /** It is one of their usual spellings. */
+  isType: boolean;
   /** A result need not account for it: a bare number, the city, a building's name. */
   optional: boolean;
   /** It stands right before `Mah.` */
@@ -48,10 +50,12 @@ export function parseQuery(typed: string): Query {
   const texts = wordsOf(rest).slice(0, MAX_WORDS);
   const words = texts.map((text, index): QueryWord => {
     const next = texts[index + 1] ?? '';
-    const unfinished = !next && (!isNumber(text) || index === 0);
+    const isType = texts.length > 1 && typeBySpelling.has(text);
+    const unfinished = !next && !isType && (index === 0 || !isNumber(text));
     return {
       text,
       types: texts.length > 1 ? typesOf(text, unfinished) : 0,
+      isType,
       optional: isNumber(text) || fillers.has(text) || buildingWords.has(next),
       namesNeighbourhood: typeBySpelling.get(next) === NEIGHBOURHOOD_TYPE,
       unfinished,

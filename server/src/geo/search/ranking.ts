@@ -1,8 +1,10 @@
 import type { Point } from '@moto/contract/common';
-import { metresBetween } from '@moto/contract/geometry';
-import { NAME_WORDS, type Catalogue, type Row } from './catalogue';
+import { METRES_PER_DEGREE } from '@moto/contract/geometry';
+import type { Entry } from '../entry';
+import type { Catalogue } from './catalogue';
+import type { Hits } from './hits';
 import type { QueryWord } from './query';
-import { NEIGHBOURHOOD_TYPE, typeBySpelling } from './words';
+import { NEIGHBOURHOOD_TYPE } from './words';
 
 /** The cheapest result comes first. A typo costs 1. */
 const cost = {
@@ -12,102 +14,91 @@ const cost = {
   unexplainedWord: 3,
   unusedOptionalWord: 0.4,
   untypedNameWord: 0.45,
+  untypedStreetType: 0.1,
+  alias: 0.3,
   perDoublingOfDistance: 0.22,
-  notAnArea: 0.1,
 };
 
 export interface Candidate {
-  row: Row;
-  /** What each query word costs as a word of the name. */
-  wordCosts: number[];
-  /** The name's words that were typed, as bits. */
-  typed: number;
+  entry: Entry;
   cost: number;
+  /** The query's words that are not in the name. */
+  otherWords: QueryWord[];
 }
 
-const severalBits = (bits: number): boolean => (bits & (bits - 1)) !== 0;
+/** A query word, with what it costs where it is not in the name. */
+interface PricedWord {
+  word: QueryWord;
+  index: number;
+  byArea: Float32Array;
+  leftOver: number;
+}
+
 const bitCount = (bits: number): number => (bits === 0 ? 0 : 1 + bitCount(bits & (bits - 1)));
 
-function candidatesFor({ names, rows }: Catalogue, words: QueryWord[]): Iterable<Candidate> {
-  const candidates = new Map<number, Candidate>();
-  function note(posting: number, wordIndex: number, wordCost: number, mayStart: boolean): void {
-    const rowNumber = posting >>> NAME_WORDS;
-    let candidate = candidates.get(rowNumber);
-    if (!candidate) {
-      const row = rows[rowNumber];
-      if (!row || !mayStart) return;
-      candidate = { row, wordCosts: words.map(() => Infinity), typed: 0, cost: 0 };
-      candidates.set(rowNumber, candidate);
-    }
-    candidate.typed |= posting % (1 << NAME_WORDS);
-    candidate.wordCosts[wordIndex] = Math.min(candidate.wordCosts[wordIndex] ?? Infinity, wordCost);
-  }
-
-  for (const [index, word] of words.entries()) {
-    for (const match of names.matches(word)) {
-      // The first letters of a later word begin too many names to say anything by themselves.
-      const mayStart = match.whole || index === 0 || word.text.length > 2;
-      for (const posting of match.postings) {
-        if (match.whole || !severalBits(posting % (1 << NAME_WORDS))) note(posting, index, match.cost, mayStart);
-      }
-    }
-    const next = words[index + 1];
-    for (const posting of next ? names.exactly(word.text + next.text) : []) {
-      note(posting, index, 0, true);
-      note(posting, index + 1, 0, true);
-    }
-  }
-  return candidates.values();
+function leftOverCost({ isType, types, optional }: QueryWord): number {
+  if (isType) return types === NEIGHBOURHOOD_TYPE ? cost.wordInArea : cost.otherStreetType;
+  return optional ? cost.unusedOptionalWord : cost.unexplainedWord;
 }
 
-/** For each query word, what it costs as the name of each area. */
-function areaCostsFor({ areas, areaCount }: Catalogue, words: QueryWord[]): Float32Array[] {
+function priced({ areas, areaCount }: Catalogue, words: QueryWord[]): PricedWord[] {
   return words.map((word, index) => {
-    const costs = new Float32Array(areaCount).fill(Infinity);
+    const byArea = new Float32Array(areaCount).fill(Infinity);
     const joined = [`${words[index - 1]?.text ?? ' '}${word.text}`, `${word.text}${words[index + 1]?.text ?? ' '}`];
-    const matches = [...areas.matches(word), ...joined.map((text) => ({ postings: areas.exactly(text), cost: 0 }))];
-    for (const match of matches) {
-      for (const area of match.postings) costs[area] = Math.min(costs[area] ?? Infinity, match.cost + cost.wordInArea);
+    for (const match of [...areas.matches(word), { lists: joined.map((text) => areas.exactly(text)), cost: 0 }]) {
+      for (const postings of match.lists) {
+        for (const area of postings) byArea[area] = Math.min(byArea[area] ?? Infinity, match.cost + cost.wordInArea);
+      }
     }
-    return costs;
+    return { word, index, byArea, leftOver: leftOverCost(word) };
   });
 }
 
-/** What a word costs where neither the name nor the area has it. */
-function leftOverCost(word: QueryWord, row: Row): number {
-  const type = typeBySpelling.get(word.text);
-  if (word.types & row.types) return 0;
-  if (type === NEIGHBOURHOOD_TYPE) return cost.wordInArea;
-  if (type) return cost.otherStreetType;
-  return word.optional ? cost.unusedOptionalWord : cost.unexplainedWord;
-}
-
-function textCost({ row, wordCosts, typed }: Candidate, words: QueryWord[], areaCosts: Float32Array[]): number {
-  let total = Math.sqrt(row.wordCount - bitCount(typed)) * cost.untypedNameWord;
+/** Infinite where more of the query is unexplained than explained. */
+function textCost(catalogue: Catalogue, hits: Hits, hit: number, words: PricedWord[]): number {
+  const row = hits.rowNumber(hit);
+  const types = catalogue.types[row] ?? 0;
+  const area = catalogue.areaNumbers[row] ?? 0;
+  const untypedWords = Math.max(0, (catalogue.wordCounts[row] ?? 0) - bitCount(hits.typedWords(hit)));
+  let total = Math.sqrt(untypedWords) * cost.untypedNameWord + (catalogue.isAlias[row] ? cost.alias : 0);
+  let untypedTypes = types & ~NEIGHBOURHOOD_TYPE;
   let explained = 0;
-  for (const [index, word] of words.entries()) {
-    const misread = word.namesNeighbourhood && row.entry.kind !== 'area' ? cost.neighbourhoodAsName : 0;
-    const found = Math.min((wordCosts[index] ?? Infinity) + misread, areaCosts[index]?.[row.area] ?? Infinity);
-    const wordCost = Math.min(found, leftOverCost(word, row));
+  for (const { word, index, byArea, leftOver } of words) {
+    const misread = word.namesNeighbourhood && types !== NEIGHBOURHOOD_TYPE ? cost.neighbourhoodAsName : 0;
+    const found = Math.min(hits.wordCost(hit, index) + misread, byArea[area] ?? Infinity);
+    const wordCost = word.types & types ? 0 : Math.min(found, leftOver);
     if (wordCost === cost.unexplainedWord) explained--;
-    else if (found < Infinity && !word.optional) explained++;
+    else if (found < Infinity && !word.optional && !word.isType) explained++;
     total += wordCost;
+    untypedTypes &= ~word.types;
   }
-  return explained < 0 ? Infinity : total + (row.entry.kind === 'area' ? 0 : cost.notAnArea);
+  return explained < 0 ? Infinity : total + bitCount(untypedTypes) * cost.untypedStreetType;
 }
 
-/** The `count` cheapest candidates, in order. */
-export function ranked(catalogue: Catalogue, words: QueryWord[], near: Point, count: number): Candidate[] {
-  const areaCosts = areaCostsFor(catalogue, words);
-  const best: Candidate[] = [];
-  for (const candidate of candidatesFor(catalogue, words)) {
-    const bar = best[count - 1]?.cost ?? Infinity;
-    candidate.cost = textCost(candidate, words, areaCosts);
-    if (candidate.cost >= bar) continue;
-    candidate.cost += Math.log2(1 + metresBetween(near, candidate.row.entry) / 1000) * cost.perDoublingOfDistance;
-    if (candidate.cost >= bar) continue;
-    best.splice(best.findLastIndex((other) => other.cost <= candidate.cost) + 1, 0, candidate);
+function distanceCoster({ lats, lngs }: Catalogue, near: Point): (row: number) => number {
+  const lngScale = Math.cos((near.lat * Math.PI) / 180);
+  return (row) => {
+    const degrees = Math.sqrt(((lats[row] ?? 0) - near.lat) ** 2 + (((lngs[row] ?? 0) - near.lng) * lngScale) ** 2);
+    return Math.log2(1 + (degrees * METRES_PER_DEGREE) / 1000) * cost.perDoublingOfDistance;
+  };
+}
+
+/** The `count` cheapest of the hits that were collected for the words, in order. */
+export function ranked(catalogue: Catalogue, hits: Hits, words: QueryWord[], near: Point, count: number): Candidate[] {
+  const pricedWords = priced(catalogue, words);
+  const distanceCost = distanceCoster(catalogue, near);
+  const best: { hit: number; cost: number }[] = [];
+  let bar = Infinity;
+  for (let hit = 0; hit < hits.count; hit++) {
+    const text = textCost(catalogue, hits, hit, pricedWords);
+    const total = text < bar ? text + distanceCost(hits.rowNumber(hit)) : Infinity;
+    if (total >= bar) continue;
+    best.splice(best.findLastIndex((other) => other.cost <= total) + 1, 0, { hit, cost: total });
     best.length = Math.min(best.length, count);
+    bar = best[count - 1]?.cost ?? Infinity;
   }
-  return best;
+  return best.flatMap(({ hit, cost }) => {
+    const entry = catalogue.rows[hits.rowNumber(hit)];
+    return entry ? { entry, cost, otherWords: words.filter((_, index) => hits.wordCost(hit, index) === Infinity) } : [];
+  });
 }

@@ -1,5 +1,5 @@
 import type { QueryWord } from './query';
-import { isNumber, oneTypoFrom, typeBySpelling } from './words';
+import { isNumber, oneTypoFrom } from './words';
 
 /** What each way of matching a word adds to a result's cost. */
 const cost = { exact: 0, begun: 0.3, typo: 1, begunWithTypo: 1.4 };
@@ -7,47 +7,43 @@ const cost = { exact: 0, begun: 0.3, typo: 1, begunWithTypo: 1.4 };
 const TYPO_FROM_LETTERS = 3;
 const BEGUN_TYPO_FROM_LETTERS = 5;
 
-export interface Match<Posting> {
-  postings: readonly Posting[];
+type Postings = readonly number[];
+
+export interface Match {
+  lists: Postings[];
   cost: number;
+  /** The whole word was typed. */
   whole: boolean;
 }
 
 /** Words, and where each occurs. */
-export class Vocabulary<Posting> {
+export class Vocabulary {
   private readonly sorted: string[];
+  private readonly sortedPostings: Postings[];
 
-  constructor(private readonly postings: ReadonlyMap<string, readonly Posting[]>) {
+  constructor(private readonly postings: ReadonlyMap<string, Postings>) {
     this.sorted = [...postings.keys()].sort();
+    this.sortedPostings = this.sorted.map((term) => this.exactly(term));
   }
 
-  exactly(text: string): readonly Posting[] {
+  exactly(text: string): Postings {
     return this.postings.get(text) ?? [];
   }
 
-  matches({ text, unfinished }: QueryWord): Match<Posting>[] {
-    const found: Match<Posting>[] = [];
-    const add = (terms: Iterable<string>, cost: number, whole: boolean): void => {
-      for (const term of terms) {
-        const postings = this.postings.get(term);
-        if (postings) found.push({ postings, cost, whole });
-      }
-    };
-    add([text], cost.exact, true);
-    if (unfinished) add(this.longerThan(text), cost.begun, false);
-    if (text.length < TYPO_FROM_LETTERS || isNumber(text) || typeBySpelling.has(text)) return found;
-
-    const spellings = oneTypoFrom(text);
-    const nothingBegunSo = found.length === 0;
-    add(spellings, cost.typo, true);
-    if (unfinished && nothingBegunSo && text.length >= BEGUN_TYPO_FROM_LETTERS) {
-      for (const spelling of spellings) add(this.longerThan(spelling), cost.begunWithTypo, false);
-    }
-    return found;
+  matches({ text, unfinished, isType }: QueryWord): Match[] {
+    const begun = unfinished ? this.longerThan(text) : [];
+    const typos = text.length < TYPO_FROM_LETTERS || isNumber(text) || isType ? [] : [...oneTypoFrom(text)];
+    const lost = unfinished && text.length >= BEGUN_TYPO_FROM_LETTERS && begun.length === 0 && !this.postings.has(text);
+    return [
+      { lists: [this.exactly(text)], cost: cost.exact, whole: true },
+      { lists: begun, cost: cost.begun, whole: false },
+      { lists: typos.map((typo) => this.exactly(typo)), cost: cost.typo, whole: true },
+      { lists: lost ? typos.flatMap((typo) => this.longerThan(typo)) : [], cost: cost.begunWithTypo, whole: false },
+    ];
   }
 
-  private longerThan(start: string): string[] {
-    return this.sorted.slice(this.firstAfter(start), this.firstAfter(`${start}\uffff`));
+  private longerThan(start: string): Postings[] {
+    return this.sortedPostings.slice(this.firstAfter(start), this.firstAfter(`${start}\uffff`));
   }
 
   private firstAfter(text: string): number {

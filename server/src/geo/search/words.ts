@@ -37,6 +37,12 @@ export function nameParts(name: string): { words: string[]; types: number } {
   return { words, types };
 }
 
+/** The same for `Faik Bey Sk.` and `Faikbey Sokağı`. */
+export function nameKey(name: string): string {
+  const { words, types } = nameParts(name);
+  return `${words.join('')} ${types}`;
+}
+
 const letters = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Every spelling with one letter dropped, added, changed, or swapped with the next. */

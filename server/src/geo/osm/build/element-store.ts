@@ -1,5 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import { MapError } from '../map-error';
+import { SetupError } from '../../../platform/setup-error';
 
 const PAGE = 1 << 16;
 const UNITS_PER_DEGREE = 1e7;
@@ -28,7 +28,7 @@ class Ids extends Column {
   }
 
   override push(id: number): void {
-    if (id < this.at(this.length - 1)) throw new MapError('The file is not in order. Sort it with "osmium sort".');
+    if (id < this.at(this.length - 1)) throw new SetupError('The file is not in order. Sort it with "osmium sort".');
     super.push(id);
   }
 

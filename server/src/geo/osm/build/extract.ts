@@ -16,7 +16,8 @@ export interface Named {
 export interface Road extends Named {
   class: tagged.RoadClass;
   takesAddresses: boolean;
-  line: Point[];
+  /** Read from the packed store each time, because a city's roads as objects would fill the memory. */
+  line: () => Point[];
 }
 
 /** What a delivery service needs of an OpenStreetMap file. */
@@ -38,14 +39,12 @@ function namesOf({ type, id }: OsmElement, tags: Tags): Named {
 
 const withoutMahallesi = (name: string): string => name.replace(/ (Mahallesi|Mah\.|Mh\.)$/i, '');
 
-function takeLine(extract: Extract, element: OsmElement, tags: Tags, outlines: Outlines): void {
+function takeWay(extract: Extract, named: Named, tags: Tags, line: () => Point[]): void {
   const roadClass = tagged.roadClassOf(tags);
-  if (tags.natural === 'coastline') extract.coast.push(...outlines('outer'));
-  if (!roadClass) return;
-  const [line = []] = outlines('outer');
-  if (line.length < 2) return;
-  const takesAddresses = tagged.takesAddresses(tags);
-  extract.roads.push({ ...namesOf(element, tags), class: roadClass, takesAddresses, line });
+  if (tags.natural === 'coastline') extract.coast.push(line());
+  if (roadClass && line().length > 1) {
+    extract.roads.push({ ...named, class: roadClass, takesAddresses: tagged.takesAddresses(tags), line });
+  }
 }
 
 function takeArea(extract: Extract, tags: Tags, outlines: Outlines): void {
@@ -101,7 +100,8 @@ export async function readExtract(file: string, onShare: (share: number) => void
       if (element.type === 'way') store.addWay(element.id, element.refs);
       if (!element.tags) continue;
       const outlines = outlinesOf(element, store);
-      if (element.type === 'way') takeLine(extract, element, element.tags, outlines);
+      if (element.type === 'way')
+        takeWay(extract, namesOf(element, element.tags), element.tags, store.lineOf.bind(store, element.id));
       if (element.type !== 'node') takeArea(extract, element.tags, outlines);
       takeSpot(extract, element, element.tags, outlines);
     }

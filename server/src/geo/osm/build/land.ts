@@ -55,7 +55,7 @@ function landInsideNeighbourhoods({ boundaries, water, green }: Extract): Shape 
 export function landOf(extract: Extract, box: Box): Shape {
   function holdsTheRoads(land: Shape): boolean {
     const landAt = shapeIndex([land]);
-    const atSea = extract.roads.filter(({ line: [start] }) => start && landAt(start).length === 0);
+    const atSea = extract.roads.filter(({ line }) => line().slice(0, 1).flatMap(landAt).length === 0);
     return atSea.length <= extract.roads.length * ROADS_AT_SEA;
   }
   const sources = [landInsideCoast(extract, box), landInsideNeighbourhoods(extract)];

@@ -1,13 +1,14 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween, nearestOf, shifted } from '@moto/contract/geometry';
+import { SetupError } from '../../../platform/setup-error';
 import type { Entry } from '../../entry';
 import { areaNamer, NEIGHBOURHOOD_LEVEL, type AreaNames } from '../areas';
 import type { Ground, MapData } from '../map-data';
-import { MapError } from '../map-error';
-import { nearestLineIn, segmentsOf } from '../segments';
-import { boxOf, middleOf, type Box } from '../shapes';
-import { readExtract, type Extract } from './extract';
+import { nearestLineIn, SegmentList, type Segments } from '../segments';
+import { boxOf, edgesOf, middleOf, type Box } from '../shapes';
+import { readExtract, type Extract, type Road } from './extract';
 import { landOf } from './land';
+import { drawingsOf } from './layers';
 import type { OnProgress } from './progress';
 import { streetsOf } from './streets';
 import { tilesOf } from './tiles';
@@ -17,22 +18,32 @@ const MAX_SPAN_KM = 400;
 const MARGIN_M = 10_000;
 const ON_STREET_M = 100;
 
-function boxAround(roads: Point[][], file: string): Box {
-  if (roads.length === 0) throw new MapError(`${file} has no roads. It may be cut off, or not a city's extract.`);
-  const { west, south, east, north } = boxOf(roads);
+function* linesOf(roads: Road[]): Generator<Point[]> {
+  for (const { line } of roads) yield line();
+}
+
+function segmentsOf(roads: Road[]): Segments {
+  const segments = new SegmentList();
+  for (const line of linesOf(roads)) for (const edge of edgesOf(line)) segments.add(edge);
+  return segments.packed();
+}
+
+function boxAround(roads: Road[], file: string): Box {
+  if (roads.length === 0) throw new SetupError(`${file} has no roads. It may be cut off, or not a city's extract.`);
+  const { west, south, east, north } = boxOf(linesOf(roads));
   const [low, high] = [
     { lat: south, lng: west },
     { lat: north, lng: east },
   ];
   if (metresBetween(low, high) > MAX_SPAN_KM * 1000) {
-    throw new MapError(`${file} spans over ${MAX_SPAN_KM} km. Cut your city out of it with "osmium extract".`);
+    throw new SetupError(`${file} spans over ${MAX_SPAN_KM} km. Cut your city out of it with "osmium extract".`);
   }
   return boxOf([[shifted(low, -MARGIN_M, -MARGIN_M), shifted(high, MARGIN_M, MARGIN_M)]]);
 }
 
 /** A point on a road, where the roads are thickest. */
-function centreOf(roads: Point[][]): Point {
-  const starts = roads.flatMap((line) => line.slice(0, 1));
+function centreOf(roads: Road[]): Point {
+  const starts = roads.flatMap(({ line }) => line().slice(0, 1));
   const median = (axis: keyof Point): number =>
     Float64Array.from(starts, (start) => start[axis]).sort()[starts.length >> 1] ?? 0;
   const middle = { lat: median('lat'), lng: median('lng') };
@@ -56,14 +67,13 @@ function areaEntries({ boundaries, settlements }: Extract, areaAt: (point: Point
 export async function buildMapData(file: string, onProgress: OnProgress): Promise<MapData> {
   onProgress('reading', 0);
   const extract = await readExtract(file, (share) => onProgress('reading', share));
-  const roads = extract.roads.filter((road) => road.class !== 'path').map(({ line }) => line);
+  const roads = extract.roads.filter((road) => road.class !== 'path');
   const box = boxAround(roads, file);
   const centre = centreOf(roads);
 
   onProgress('addresses', 0);
   const areaAt = areaNamer(extract);
-  const { entries: streetEntries, lines } = streetsOf(extract, areaAt);
-  const streets = { segments: segmentsOf(lines.map(({ line }) => line)), entries: lines.map(({ entry }) => entry) };
+  const streets = streetsOf(extract, areaAt);
   const nearestStreet = nearestLineIn(streets.segments, centre);
   const grounds: Ground[] = [];
   const places = extract.places.map(({ ground, ...place }) => {
@@ -72,12 +82,12 @@ export async function buildMapData(file: string, onProgress: OnProgress): Promis
     if (ground) grounds.push({ ...ground, entry });
     return entry;
   });
-  const entries = [...streetEntries, ...places, ...areaEntries(extract, areaAt)];
+  const entries = [...streets.entries, ...places, ...areaEntries(extract, areaAt)];
   onProgress('addresses', 1);
 
   onProgress('tiles', 0);
   const land = landOf(extract, box);
-  const tiles = tilesOf({ extract, land, entries, box }, (share) => onProgress('tiles', share));
+  const tiles = tilesOf(drawingsOf(extract, land, entries), box, (share) => onProgress('tiles', share));
   const areas = { boundaries: extract.boundaries, settlements: extract.settlements };
   return { centre, entries, areas, land, grounds, roads: segmentsOf(roads), streets, tiles };
 }

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { MapError } from '../map-error';
+import { SetupError } from '../../../platform/setup-error';
 
 const MB = 1024 * 1024;
 /** A city's file is well under this. A country's would run out of memory after many minutes. */
@@ -19,15 +19,16 @@ export type OsmElement = { id: number; tags?: Tags } & (
 
 export async function checkMapFile(file: string): Promise<void> {
   const found = await stat(file).catch(() => undefined);
-  if (!found?.isFile()) throw new MapError(`There is no file at ${file}.`);
-  const opening = await buffer(createReadStream(file, { end: 31 }));
-  if (!opening.includes('OSMHeader')) {
-    throw new MapError(
+  if (!found?.isFile()) throw new SetupError(`There is no file at ${file}.`);
+  // Every such file names its first block at the same place.
+  const opening = await buffer(createReadStream(file, { start: 6, end: 14 }));
+  if (opening.toString() !== 'OSMHeader') {
+    throw new SetupError(
       `${file} is not an .osm.pbf file. Download the PBF form of the extract, or convert it with "osmium cat".`,
     );
   }
   if (found.size > MAX_FILE_MB * MB) {
-    throw new MapError(`${file} is over ${MAX_FILE_MB} MB. Cut your city out of it with "osmium extract".`);
+    throw new SetupError(`${file} is over ${MAX_FILE_MB} MB. Cut your city out of it with "osmium extract".`);
   }
 }
 
@@ -46,6 +47,6 @@ export async function* elementsIn(file: string, onShare: (share: number) => void
     }
     await finished(parser.end().resume());
   } catch (cause) {
-    throw new MapError(`${file} is cut off or damaged. Download it again.`, { cause });
+    throw new SetupError(`${file} is cut off or damaged. Download it again.`, { cause });
   }
 }

@@ -1,0 +1,71 @@
+import { metresBetween } from '@moto/contract/geometry';
+import { beforeAll, describe, expect, it } from 'vitest';
+import type { Geo } from '../geo';
+import { noisyTrack } from '../testing/noisy-track';
+import { seeded } from '../testing/random';
+import { istanbulFile, monacoFile, realMaps, recordedSearches, unmistakableStreets } from '../testing/real-maps';
+import { scratchFolder } from '../testing/scratch';
+import { rankOf, shareWithin, typedSearches } from '../testing/typed-searches';
+import { pathMetres } from '../track';
+
+const IMPORT_TIMEOUT_MS = 180_000;
+const { mapOf } = scratchFolder();
+const night = new Date('2027-01-06T02:00+03:00');
+
+describe.skipIf(!realMaps)('central Istanbul', () => {
+  const [moda, besiktas] = [
+    { lat: 40.9848, lng: 29.0268 },
+    { lat: 41.0435, lng: 29.0055 },
+  ];
+  let geo: Geo;
+  beforeAll(async () => {
+    geo = await mapOf(istanbulFile);
+  }, IMPORT_TIMEOUT_MS);
+
+  it.each([
+    ['recorded', async () => recordedSearches()],
+    ['generated', async () => typedSearches(await unmistakableStreets(istanbulFile), 1100, seeded(7))],
+  ])('puts the street first in 95 of 100 %s searches, and in the top five in 99', async (_, searches) => {
+    const ranks = (await searches()).map((typed) => rankOf(geo.search(typed.query, typed.near), typed));
+    expect(shareWithin(ranks, 1)).toBeGreaterThanOrEqual(0.95);
+    expect(shareWithin(ranks, 5)).toBeGreaterThanOrEqual(0.99);
+  });
+
+  it('crosses the Bosphorus by the bridge', async () => {
+    const { points, distanceM } = (await geo.route(moda, besiktas, night))!;
+    expect(Math.min(...points.map((point) => metresBetween(point, { lat: 41.0455, lng: 29.0345 })))).toBeLessThan(600);
+    expect(distanceM).toBeGreaterThan(2 * metresBetween(moda, besiktas));
+  });
+
+  it('serves the parks and the shore, but not the water', async () => {
+    expect(geo.locality({ lat: 41.0492, lng: 29.0152 })?.neighbourhood).toBe('Yıldız');
+    expect(geo.locality({ lat: 40.9791, lng: 29.0252 })?.neighbourhood).toBe('Caferağa');
+    expect(await geo.route(moda, { lat: 41.031, lng: 29.01 }, night)).toBeUndefined();
+  });
+
+  it('measures a slow, noisy ride to within a twentieth', async () => {
+    const { points } = (await geo.route(moda, { lat: 41.0025, lng: 29.0443 }, night))!;
+    const track = noisyTrack(points, { kmh: 15, noiseM: 12 }, seeded(5));
+    expect(pathMetres(track) / pathMetres(points)).toBeGreaterThan(1.3);
+    expect((await geo.trackMetres(track)) / pathMetres(points)).toBeCloseTo(1, 1);
+  });
+});
+
+describe.skipIf(!realMaps)('Monaco', () => {
+  let geo: Geo;
+  beforeAll(async () => {
+    geo = await mapOf(monacoFile);
+  }, IMPORT_TIMEOUT_MS);
+
+  it('finds a house number and a named café, and a route between them', async () => {
+    const [house] = geo.search('62 bd du jardin exotique');
+    const [cafe] = geo.search('café de paris');
+    expect(geo.reverse(house!)?.text).toBe('Boulevard du Jardin Exotique No: 62, Jardin Exotique, Monaco');
+    expect(cafe?.text).toBe('Cafe de Paris, Monte-Carlo, Monaco');
+    expect((await geo.route(house!, cafe!, night))?.distanceM).toBeGreaterThan(metresBetween(house!, cafe!));
+  });
+
+  it('knows the sea from a coastline that the extract cuts off', () => {
+    expect(geo.reverse({ lat: 43.733, lng: 7.433 })).toBeUndefined();
+  });
+});
