@@ -7,6 +7,6 @@ export async function keepSignedIn(page: Page, user: TestUser) {
   await page.addInitScript((value) => {
     if (sessionStorage.getItem('test.signed-in')) return;
     sessionStorage.setItem('test.signed-in', 'yes');
-    sessionStorage.setItem('moto.session', value);
+    sessionStorage.setItem('session', value);
   }, session);
 }
