@@ -1,4 +1,5 @@
 import './global.css';
+import './environment/zod';
 import { registerRootComponent } from 'expo';
 import { App } from './app/App';
 

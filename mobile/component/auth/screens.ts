@@ -6,4 +6,5 @@ export type AuthScreens = {
 
 export const auth: Feature<AuthScreens> = {
   screens: { Profile: screen('profile', () => import('./ProfileScreen')) },
+  refetch: { 'account.changed': ['GET /me'] },
 };

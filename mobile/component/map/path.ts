@@ -33,7 +33,7 @@ export function locateOn(path: Path, spot: Point): { alongM: number; offM: numbe
 /** The part of a path between two distances along it. */
 export function stretchOf(path: Path, fromM: number, toM: number): Path {
   let walked = 0;
-  const corners = path.filter((point, index) => {
+  const corners = path.slice(0, -1).filter((point, index) => {
     walked += metresBetween(path[index - 1] ?? point, point);
     return walked > fromM && walked < toM;
   });

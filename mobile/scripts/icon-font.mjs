@@ -1,0 +1,22 @@
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import subsetFont from 'subset-font';
+import { appFolder, resolve } from './expo.mjs';
+
+const vendor = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+
+/** The whole icon font is 211 KB gzipped. The web gets only the glyphs whose names are quoted in our source. */
+export async function writeTrimmedIconFont() {
+  const glyphs = JSON.parse(readFileSync(resolve(`${vendor}/glyphmaps/Ionicons.json`), 'utf8'));
+  const used = ['app', 'component']
+    .flatMap((folder) =>
+      readdirSync(join(appFolder, folder), { recursive: true }).map((file) => join(appFolder, folder, file)),
+    )
+    .filter((file) => /\.tsx?$/.test(file))
+    .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [])
+    .filter((word) => Object.hasOwn(glyphs, word))
+    .map((name) => String.fromCodePoint(glyphs[name]));
+  const font = await subsetFont(readFileSync(resolve(`${vendor}/Fonts/Ionicons.ttf`)), used.join(''));
+  mkdirSync(join(appFolder, 'assets/dist'), { recursive: true });
+  writeFileSync(join(appFolder, 'assets/dist/Ionicons.ttf'), font);
+}
