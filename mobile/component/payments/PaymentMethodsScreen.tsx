@@ -1,12 +1,91 @@
+import type { PaymentMethod } from '@moto/contract/payments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '@/component/common';
+import { View } from 'react-native';
+import {
+  Art,
+  Banner,
+  Button,
+  Card,
+  confirm,
+  Footnote,
+  IconButton,
+  LinkButton,
+  ListRow,
+  QueryView,
+  Screen,
+  StatusChip,
+} from '@/component/common';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { showToast } from '@/services/toast';
+import { useAddCard } from './useAddCard';
+import { methodName } from './wording';
+
+function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
+  const { t } = useTranslation();
+  const name = methodName(method);
+  const params = { id: method.id };
+  const preferring = useApiMutation('POST /payment-methods/:id/default', { invalidates: ['GET /payment-methods'] });
+  const deleting = useApiMutation('DELETE /payment-methods/:id', { invalidates: ['GET /payment-methods'] });
+  const remove = async (): Promise<void> => {
+    const question = { title: t('payments.deleteTitle', { name }), body: t('payments.deleteBody') };
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), danger: true })) deleting.mutate({ params });
+  };
+  return (
+    <Card tone={method.isDefault ? 'live' : 'quiet'} testID="payment-method">
+      <ListRow
+        leading={<Art name={method.kind} size={44} />}
+        title={name}
+        subtitle={t(`payments.hint.${method.kind}`)}
+        trailing={
+          method.kind === 'card' && (
+            <IconButton
+              icon="trash-outline"
+              label={t('payments.deleteNamed', { name })}
+              disabled={deleting.isPending}
+              onPress={remove}
+            />
+          )
+        }
+      />
+      <View className="-mb-2 ml-14 min-h-11 flex-row items-center">
+        {method.isDefault ? (
+          <StatusChip tone="dark" icon="checkmark" label={t('payments.default')} />
+        ) : (
+          <LinkButton
+            label={t('payments.makeDefault')}
+            name={t('payments.makeDefaultNamed', { name })}
+            disabled={preferring.isPending}
+            onPress={() => preferring.mutate({ params })}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
 
 export default function PaymentMethodsScreen(): ReactNode {
   const { t } = useTranslation();
+  const methods = useApiQuery('GET /payment-methods', {});
+  const adding = useAddCard(() => showToast({ title: t('payments.added'), tone: 'success' }));
+  const footer = methods.data?.cardsAccepted && (
+    <>
+      <Footnote icon="lock-closed" text={t('payments.safe')} />
+      <Button icon="add" label={t('payments.add')} busy={adding.isPending} onPress={() => adding.mutate()} />
+    </>
+  );
   return (
-    <Screen title={t('payments.title')}>
-      <Skeleton />
+    <Screen title={t('payments.title')} footer={footer}>
+      <QueryView query={methods}>
+        {({ items, cardsAccepted }) => (
+          <>
+            {items.map((method) => (
+              <MethodCard key={method.id} method={method} />
+            ))}
+            {!cardsAccepted && <Banner tone="neutral" icon="card-outline" title={t('problems.cards_not_accepted')} />}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

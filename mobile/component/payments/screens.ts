@@ -1,4 +1,8 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { screen, type Feature } from '@/component/feature';
+
+// On the web, the card form ends by loading the app in its pop-up, which must hand the token to the page that opened it.
+maybeCompleteAuthSession();
 
 export type PaymentsScreens = {
   PaymentMethods: undefined;

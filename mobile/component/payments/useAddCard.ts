@@ -1,0 +1,33 @@
+import type { PaymentMethod } from '@moto/contract/payments';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { createURL, parse } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { t } from 'i18next';
+import { serverUrl } from '@/environment/server';
+import { webBase } from '@/environment/settings';
+import { currentLanguage } from '@/i18n/language';
+import { api } from '@/services/api';
+import { problemCode } from '@/services/errors';
+import { invalidate } from '@/services/queryClient';
+import { showError, showToast } from '@/services/toast';
+
+/** The number is typed into the gateway's own form, and only its token comes back. Null if the form was closed. */
+async function addCard(): Promise<PaymentMethod | null> {
+  const returnUrl = createURL(`${webBase}/card-return`);
+  const form = await api('POST /payment-methods/card-form', { body: { returnUrl, language: currentLanguage() } });
+  const outcome = await openAuthSessionAsync(new URL(form.url, serverUrl).href, returnUrl);
+  const cardToken = outcome.type === 'success' && parse(outcome.url).queryParams?.cardToken;
+  if (typeof cardToken !== 'string') return null;
+  const card = await api('POST /payment-methods', { body: { cardToken } });
+  await invalidate('GET /payment-methods');
+  return card;
+}
+
+export function useAddCard(onAdded: (card: PaymentMethod) => void): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: addCard,
+    onSuccess: (card) => card && onAdded(card),
+    onError: (error) =>
+      problemCode(error) ? showError(error) : showToast({ title: t('payments.formBlocked'), tone: 'error' }),
+  });
+}
