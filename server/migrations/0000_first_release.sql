@@ -82,10 +82,26 @@ CREATE TABLE "drivers" (
 );
 --> statement-breakpoint
 CREATE TABLE "driver_blocks" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
 	"customer_id" uuid NOT NULL,
-	"driver_id" uuid NOT NULL,
+	"driver_id" uuid,
+	"driver_phone_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"customer_id" uuid,
+	"driver_id" uuid,
+	"stars" integer,
+	"comment" "bytea" NOT NULL,
+	"block_driver" boolean NOT NULL,
+	"escalated" boolean NOT NULL,
+	"ticket_id" uuid,
+	"published" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "driver_blocks_customer_id_driver_id_pk" PRIMARY KEY("customer_id","driver_id")
+	CONSTRAINT "ratings_jobId_unique" UNIQUE("job_id")
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (
@@ -256,8 +272,13 @@ ALTER TABLE "driver_documents" ADD CONSTRAINT "driver_documents_driver_id_driver
 ALTER TABLE "driver_documents" ADD CONSTRAINT "driver_documents_picture_id_pictures_id_fk" FOREIGN KEY ("picture_id") REFERENCES "public"."pictures"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_portrait_id_pictures_id_fk" FOREIGN KEY ("portrait_id") REFERENCES "public"."pictures"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +300,13 @@ CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--
 CREATE INDEX "hand_backs_driver_id_at_index" ON "hand_backs" USING btree ("driver_id","at");--> statement-breakpoint
 CREATE INDEX "driver_documents_driver_id_index" ON "driver_documents" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "online_drivers" ON "drivers" USING gist (point(last_lng, degrees(asinh(tan(radians(last_lat)))))) WHERE online;--> statement-breakpoint
+CREATE UNIQUE INDEX "driver_blocks_customer_id_driver_id_index" ON "driver_blocks" USING btree ("customer_id","driver_id");--> statement-breakpoint
+CREATE INDEX "driver_blocks_driver_id_index" ON "driver_blocks" USING btree ("driver_id");--> statement-breakpoint
+CREATE INDEX "driver_blocks_driver_phone_hash_index" ON "driver_blocks" USING btree ("driver_phone_hash");--> statement-breakpoint
+CREATE INDEX "ratings_customer_id_index" ON "ratings" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "ratings_driver_id_index" ON "ratings" USING btree ("driver_id");--> statement-breakpoint
+CREATE INDEX "ratings_ticket_id_index" ON "ratings" USING btree ("ticket_id");--> statement-breakpoint
+CREATE INDEX "unpublished_ratings" ON "ratings" USING btree ("driver_id") WHERE stars is not null and not published;--> statement-breakpoint
 CREATE INDEX "jobs_customer_id_seq_index" ON "jobs" USING btree ("customer_id","seq");--> statement-breakpoint
 CREATE INDEX "jobs_driver_id_seq_index" ON "jobs" USING btree ("driver_id","seq");--> statement-breakpoint
 CREATE INDEX "jobs_partner_id_seq_index" ON "jobs" USING btree ("partner_id","seq");--> statement-breakpoint

@@ -9,4 +9,5 @@ export const feedback: Feature<FeedbackScreens> = {
   screens: {
     Feedback: screen('feedback/:kind/:jobId', () => import('./FeedbackScreen')),
   },
+  refetch: { 'order.status': ['GET /ratings/due'], 'ride.status': ['GET /ratings/due'] },
 };

@@ -1,17 +1,59 @@
-import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { moment } from '../platform/database/columns';
+import { jobs } from '../jobs/tables';
+import type { Sealed } from '../platform/cipher';
+import { bytes, moment } from '../platform/database/columns';
+import { tickets } from '../support/tables';
+
+/** The stars outlive their author's account: taking them out would move the average, and so show what they were. */
+export const ratings = pgTable(
+  'ratings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    jobId: uuid()
+      .notNull()
+      .unique()
+      .references(() => jobs.id),
+    customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Null for a block alone. */
+    stars: integer(),
+    comment: bytes().$type<Sealed<string>>().notNull(),
+    blockDriver: boolean().notNull(),
+    escalated: boolean().notNull(),
+    ticketId: uuid().references(() => tickets.id, { onDelete: 'set null' }),
+    /** It counts in the driver's published average. */
+    published: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.customerId),
+    index().on(table.driverId),
+    index().on(table.ticketId),
+    index('unpublished_ratings')
+      .on(table.driverId)
+      .where(sql`stars is not null and not published`),
+  ],
+);
 
 export const driverBlocks = pgTable(
   'driver_blocks',
   {
+    jobId: uuid()
+      .primaryKey()
+      .references(() => jobs.id),
     customerId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    driverId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** While the driver has no account: the keyed hash of their number, so that signing up again sheds no block. */
+    driverPhoneHash: text(),
     createdAt: moment().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.customerId, table.driverId] })],
+  (table) => [
+    uniqueIndex().on(table.customerId, table.driverId),
+    index().on(table.driverId),
+    index().on(table.driverPhoneHash),
+  ],
 );

@@ -1,0 +1,85 @@
+import type { JobFeedback, Rating, RatingInput } from '@moto/contract/feedback';
+import { policy } from '@moto/contract/policy';
+import { and, desc, eq, gte, isNotNull, notExists, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { drivers } from '../drivers/tables';
+import { driverCard } from '../drivers/views';
+import { lockJob } from '../jobs/jobs';
+import { jobs, type Job } from '../jobs/tables';
+import { after, isoOrNull } from '../platform/clock';
+import { onlyRow } from '../platform/database/database';
+import { transact, type Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { openCase } from '../support/cases';
+import { driverBlocks, ratings } from './tables';
+
+/** With `jobId`, at most that one. */
+export function jobsToRate(s: Platform, customerId: string, jobId?: string): Promise<{ id: string }[]> {
+  return s.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(
+      and(
+        eq(jobs.customerId, customerId),
+        jobId ? eq(jobs.id, jobId) : undefined,
+        eq(jobs.completed, true),
+        isNotNull(jobs.driverId),
+        gte(jobs.endedAt, after(s.clock.now(), -policy.feedback.windowMs)),
+        notExists(s.db.select().from(ratings).where(eq(ratings.jobId, jobs.id))),
+      ),
+    )
+    .orderBy(desc(jobs.seq));
+}
+
+async function stateOf(s: Platform, customerId: string, job: Job): Promise<JobFeedback['state']> {
+  if (job.customerId !== customerId) throw new Problem('not_found');
+  if ((await jobsToRate(s, customerId, job.id)).length > 0) return 'due';
+  return (await s.db.$count(ratings, eq(ratings.jobId, job.id))) > 0 ? 'given' : 'closed';
+}
+
+export async function feedbackOn(s: Platform, customerId: string, jobId: string): Promise<JobFeedback> {
+  const [row] = await s.db
+    .select({ job: jobs, driver: drivers, driverName: users.firstName })
+    .from(jobs)
+    .leftJoin(drivers, eq(drivers.userId, jobs.driverId))
+    .leftJoin(users, eq(users.id, jobs.driverId))
+    .where(eq(jobs.id, jobId));
+  const { job } = found(row);
+  const state = await stateOf(s, customerId, job);
+  return { state, code: job.code, endedAt: isoOrNull(job.endedAt), driver: driverCard(found(row), s.clock.now()) };
+}
+
+/** The ratings that a customer gave, newest first. */
+export async function ratingsBy(s: Platform, customerId: string, where?: SQL): Promise<Rating[]> {
+  const rows = await s.db
+    .select({ rating: ratings, jobType: jobs.kind })
+    .from(ratings)
+    .innerJoin(jobs, eq(jobs.id, ratings.jobId))
+    .where(and(eq(ratings.customerId, customerId), where))
+    .orderBy(desc(jobs.seq));
+  return rows.map(({ rating, jobType }) => ({
+    ...rating,
+    jobType,
+    comment: s.cipher.open(rating.comment),
+    createdAt: rating.createdAt.toISOString(),
+  }));
+}
+
+/** It leaves the job itself alone: a new version or an event would tell the driver that something was said. */
+export function rate(s: Platform, customerId: string, id: string, input: RatingInput): Promise<Rating> {
+  return transact(s, async (tx) => {
+    const { jobId, stars, comment, blockDriver } = input;
+    const job = await lockJob(tx, jobId);
+    const state = await stateOf(tx, customerId, job);
+    if (state !== 'due') throw new Problem(state === 'given' ? 'already_rated' : 'feedback_closed');
+
+    const escalated = stars !== undefined && stars <= policy.feedback.escalatesAtStars;
+    const ticketId = escalated ? await openCase(tx, job, 'low_rating') : null;
+    const about = { jobId, customerId, driverId: job.driverId, createdAt: tx.clock.now() };
+    await tx.db
+      .insert(ratings)
+      .values({ ...about, id, stars, comment: tx.cipher.seal(comment), blockDriver, escalated, ticketId });
+    if (blockDriver) await tx.db.insert(driverBlocks).values(about).onConflictDoNothing();
+    return onlyRow(await ratingsBy(tx, customerId, eq(ratings.id, id)));
+  });
+}
