@@ -34,8 +34,8 @@ function AddressCard({ address }: { address: Address }): ReactNode {
       <ListRow
         icon={addressIcon(address)}
         iconTone="soft"
-        title={addressTitle(address)}
-        subtitle={addressDetails(address)}
+        title={label}
+        subtitle={addressTitle({ text: address.text })}
         trailing={
           <View className="flex-row gap-1">
             <IconButton
@@ -52,6 +52,7 @@ function AddressCard({ address }: { address: Address }): ReactNode {
           </View>
         }
       />
+      <Text variant="small">{addressDetails(address)}</Text>
       {note ? <Text variant="small">“{note}”</Text> : null}
     </Card>
   );

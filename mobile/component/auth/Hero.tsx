@@ -60,7 +60,7 @@ export function Hero(): ReactNode {
         className="mt-3 min-h-24 grow items-center self-stretch overflow-hidden"
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        {room > 0 && <Scene scale={Math.min(1.15, room / SCENE.height)} />}
+        {room > 0 && <Scene scale={Math.min(1.05, room / SCENE.height)} />}
       </View>
     </View>
   );

@@ -33,7 +33,7 @@ export function HomeFrame({ list, deliverTo, onSearch = searchForAddress, marker
   const centre = chosen ? address : (fix ?? address);
   const Frame = list ? ListSheet : MapScreen;
   const map = (
-    <MapView camera={centre && { centre, zoom: 14.5 }} cameraKey={address?.lat}>
+    <MapView camera={centre && { centre, zoom: 14 }} cameraKey={address?.lat}>
       {markers}
       <DeviceMarker />
       {deliverTo && address && (
@@ -47,7 +47,7 @@ export function HomeFrame({ list, deliverTo, onSearch = searchForAddress, marker
     // The tab bar already keeps clear of the home bar.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <Frame left="menu" title={useGreeting()} map={map} overlay={deliverTo && <DeliverToChip />}>
-        {!chosen && <LocationBanner onSearch={onSearch} className={list ? 'mx-5 mb-1' : ''} />}
+        {!chosen && <LocationBanner onSearch={onSearch} className={list ? 'mx-5 mb-2' : ''} />}
         {children}
       </Frame>
     </SafeAreaInsetsContext>

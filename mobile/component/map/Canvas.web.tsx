@@ -70,14 +70,14 @@ export function Canvas({
     },
   );
 
-  const style = info && JSON.stringify(styleFor(info, t('common.sea')));
+  const seaName = t('common.sea');
   useEffect(() => {
-    if (!style) return;
+    if (!info) return;
     let opened: Loaded | undefined;
     let wanted = true;
     void loadMapLibre().then((library) => {
       if (!wanted || !container.current) return;
-      const made = (opened = open(library, container.current, JSON.parse(style) as MapOptions['style']));
+      const made = (opened = open(library, container.current, styleFor(info, seaName)));
       let byUser = false;
       made.map.on('movestart', ({ originalEvent }) => {
         if (!originalEvent) return;
@@ -99,7 +99,7 @@ export function Canvas({
       setLoaded(undefined);
       opened?.map.remove();
     };
-  }, [style]);
+  }, [info, seaName]);
 
   useEffect(() => {
     loaded?.map.setPadding({ top: insets.top, bottom: insets.bottom, left: 0, right: 0 });
@@ -114,20 +114,17 @@ export function Canvas({
     <>
       <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
       {loaded && <LiveMap value={loaded}>{children}</LiveMap>}
-      {info?.tiles && (
-        <View className="absolute left-2 rounded-md bg-white/80 px-1.5 py-0.5" style={{ bottom: insets.bottom + 8 }}>
-          <a
-            href="https://www.openstreetmap.org/copyright"
-            target="_blank"
-            rel="noreferrer"
-            style={{ display: 'flex' }}
-          >
-            <Text variant="tiny" color="body">
+      <View className="absolute left-2 rounded-md bg-white/80 px-1.5 py-0.5" style={{ bottom: insets.bottom + 8 }}>
+        <Text variant="tiny" color="body">
+          {info?.tiles ? (
+            <a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">
               © OpenStreetMap
-            </Text>
-          </a>
-        </View>
-      )}
+            </a>
+          ) : (
+            t('common.sketchMap')
+          )}
+        </Text>
+      </View>
     </>
   );
 }

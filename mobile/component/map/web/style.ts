@@ -7,6 +7,7 @@ import type {
 } from 'maplibre-gl';
 import { colors } from '@/component/common';
 import { serverUrl } from '@/environment/server';
+import { blocksAround } from './blocks';
 import { sea, seaLabelAt } from './shoreline';
 
 type Label = Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'>;
@@ -35,13 +36,17 @@ const background = (color: string): LayerSpecification => ({
   paint: { 'background-color': color },
 });
 
-function roads(kind: string, widthAt12: number, widthAt18: number): LayerSpecification {
+interface Source {
+  source: string;
+  'source-layer'?: string;
+}
+
+function roads(source: Source, kind: string, widthAt12: number, widthAt18: number): LayerSpecification {
   const width: ExpressionSpecification = ['interpolate', ['exponential', 1.6], ['zoom'], 12, widthAt12, 18, widthAt18];
   return {
     id: `roads-${kind}`,
     type: 'line',
-    source: 'town',
-    'source-layer': 'roads',
+    ...source,
     filter: ['==', ['get', 'class'], kind],
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: { 'line-color': colors.white, 'line-width': width },
@@ -49,7 +54,7 @@ function roads(kind: string, widthAt12: number, widthAt18: number): LayerSpecifi
 }
 
 function streetMap({ path, minZoom, maxZoom }: NonNullable<MapInfo['tiles']>): StyleSpecification {
-  const from = (layer: string): { source: string; 'source-layer': string } => ({
+  const from = (layer: string): Source => ({
     source: 'town',
     'source-layer': layer,
   });
@@ -61,9 +66,9 @@ function streetMap({ path, minZoom, maxZoom }: NonNullable<MapInfo['tiles']>): S
       { id: 'land', type: 'fill', ...from('land'), paint: { 'fill-color': colors.land } },
       { id: 'parks', type: 'fill', ...from('parks'), paint: { 'fill-color': colors.park } },
       { id: 'water', type: 'fill', ...from('water'), paint: { 'fill-color': colors.sea } },
-      roads('path', 0.2, 5),
-      roads('minor', 0.6, 16),
-      roads('major', 1.8, 26),
+      roads(from('roads'), 'path', 0.2, 5),
+      roads(from('roads'), 'minor', 0.6, 16),
+      roads(from('roads'), 'major', 1.8, 26),
       { id: 'spots', ...from('spots'), minzoom: 16.5, ...label(10, { 'text-padding': 24, 'text-max-width': 7 }) },
       { id: 'street-names', ...from('roads'), minzoom: 14, ...label(11, { 'symbol-placement': 'line' }) },
       {
@@ -76,7 +81,7 @@ function streetMap({ path, minZoom, maxZoom }: NonNullable<MapInfo['tiles']>): S
   };
 }
 
-function sketchMap(places: MapInfo['places'], seaName: string): StyleSpecification {
+function sketchMap({ centre, places }: MapInfo, seaName: string): StyleSpecification {
   const point = (coordinates: number[], properties: object): GeoJSON.Feature => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates },
@@ -86,12 +91,15 @@ function sketchMap(places: MapInfo['places'], seaName: string): StyleSpecificati
   return {
     version: 8,
     sources: {
+      blocks: { type: 'geojson', data: blocksAround(centre) },
       sea: { type: 'geojson', data: sea },
       seaName: { type: 'geojson', data: point(seaLabelAt, { name: seaName }) },
       places: { type: 'geojson', data: { type: 'FeatureCollection', features } },
     },
     layers: [
       background(colors.land),
+      { ...roads({ source: 'blocks' }, 'minor', 0.3, 14), minzoom: 12.5 },
+      roads({ source: 'blocks' }, 'major', 1, 22),
       { id: 'sea', type: 'fill', source: 'sea', paint: { 'fill-color': colors.sea } },
       {
         id: 'shore',
@@ -126,6 +134,6 @@ function sketchMap(places: MapInfo['places'], seaName: string): StyleSpecificati
   };
 }
 
-export function styleFor({ tiles, places }: MapInfo, seaName: string): StyleSpecification {
-  return tiles ? streetMap(tiles) : sketchMap(places, seaName);
+export function styleFor(info: MapInfo, seaName: string): StyleSpecification {
+  return info.tiles ? streetMap(info.tiles) : sketchMap(info, seaName);
 }

@@ -1,0 +1,46 @@
+import { expect, test } from './support/test';
+
+test('Sign-in names bad input, keeps a pasted link and the language, and a 401 wipes the account', async ({
+  server,
+  open,
+}) => {
+  const page = await open(null, { path: 'addresses', language: 'tr' });
+  const button = (name: string) => page.getByRole('button', { name });
+  await expect(page.getByText('Hoş geldiniz')).toBeVisible();
+  await button('English').click();
+
+  for (const [typed, cause] of [
+    ['', 'Please fill this in'],
+    ['0532 000 00', 'too short'],
+    ['0216 345 67 89', 'Enter a mobile number'],
+    ['call me', 'isn’t a phone number'],
+  ] as const) {
+    await page.getByLabel('Phone number').fill(typed);
+    await button('Send code').click();
+    await expect(page.getByRole('alert')).toContainText(cause);
+  }
+  await page.getByLabel('Phone number').fill('+90 (532) 111-22-33');
+  await page.keyboard.press('Enter');
+  const code = (await page.getByText('Demo code').innerText()).slice(-6);
+  await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await button('Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('That code isn’t right');
+  await page.getByLabel('Six-digit code').fill(code);
+  await button('Sign in').click();
+  await page.getByLabel('First name').fill('Zeynep');
+  await button('Continue').click();
+  await expect(page.getByText('No saved addresses yet')).toBeVisible();
+
+  const elsewhere = await server.signIn('05321112233');
+  await elsewhere.call('POST /addresses', { body: { label: 'Gym', text: 'Spor Sokak', lat: 40.98, lng: 29.03 } });
+  await page.reload();
+  await expect(button('Edit Gym')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  const stored = () => page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+  await expect.poll(stored).toContain('Spor Sokak');
+
+  await elsewhere.call('POST /auth/sign-out', { body: { everywhere: true } });
+  await expect(button('Send code')).toBeVisible();
+  await expect.poll(stored).toBe(JSON.stringify([{ language: 'en' }, {}]));
+  await expect(page).toHaveURL(/\/app\/$/);
+});
