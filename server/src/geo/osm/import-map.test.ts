@@ -43,6 +43,14 @@ describe('importing a map', () => {
     expect(readdirSync(mapDir).filter((name) => name.startsWith('import-'))).toHaveLength(2);
   });
 
+  it('refuses a second import while one is under way', async () => {
+    const mapDir = newPath();
+    const imports = await Promise.allSettled([importMap(fileOf(town), mapDir), importMap(fileOf(town), mapDir)]);
+    const refusals = imports.flatMap((result) => (result.status === 'rejected' ? result.reason.message : []));
+    expect(refusals).toEqual([expect.stringContaining('Another import')]);
+    expect((await openMap(mapDir))?.search('kose')).toHaveLength(1);
+  });
+
   it('asks for a new import when the map is of another version', async () => {
     const mapDir = newPath();
     await importMap(fileOf(town), mapDir);

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -8,7 +8,7 @@ import { buildMapData } from './build/map-data';
 import { checkMapFile } from './build/pbf';
 import type { OnProgress } from './build/progress';
 import { MAP_FORMAT } from './map-data';
-import { dataFileIn, graphDirIn, IMPORT_PREFIX, putInUse, readManifest } from './map-folder';
+import { dataFileIn, graphDirIn, IMPORT_PREFIX, isUsable, putInUse, readManifest, whileLocked } from './map-folder';
 import { buildGraph, loadValhalla } from './valhalla';
 
 export interface ImportSummary {
@@ -34,6 +34,29 @@ async function writeMapData(file: string, importDir: string, onProgress: OnProgr
   return { streets: count('street'), houseNumbers, places: count('place'), areas: count('area') };
 }
 
+async function buildAndSwap(
+  file: string,
+  sourceHash: string,
+  mapDir: string,
+  onProgress: OnProgress,
+): Promise<ImportSummary> {
+  const folder = IMPORT_PREFIX + randomUUID();
+  const importDir = resolve(mapDir, folder);
+  await mkdir(importDir);
+  let summary: ImportSummary;
+  try {
+    summary = await writeMapData(file, importDir, onProgress);
+    onProgress('routes', 0);
+    await buildGraph(resolve(file), graphDirIn(importDir));
+    onProgress('routes', 1);
+  } catch (error) {
+    await rm(importDir, { recursive: true });
+    throw error;
+  }
+  await putInUse(mapDir, { format: MAP_FORMAT, folder, sourceHash });
+  return summary;
+}
+
 /** Builds a map from an `.osm.pbf` file beside the one in use, and swaps them only when all of it is written. */
 export async function importMap(
   file: string,
@@ -43,23 +66,7 @@ export async function importMap(
   await checkMapFile(file);
   const sourceHash = await hashOf(file);
   const current = await readManifest(mapDir);
-  const intact = current?.format === MAP_FORMAT && existsSync(dataFileIn(resolve(mapDir, current.folder)));
-  if (intact && current.sourceHash === sourceHash) return 'unchanged';
-
+  if (current?.sourceHash === sourceHash && isUsable(mapDir, current)) return 'unchanged';
   await loadValhalla();
-  const folder = IMPORT_PREFIX + randomUUID();
-  const importDir = resolve(mapDir, folder);
-  await mkdir(importDir, { recursive: true });
-  let summary: ImportSummary;
-  try {
-    summary = await writeMapData(file, importDir, onProgress);
-    onProgress('routes', 0);
-    await buildGraph(resolve(file), graphDirIn(importDir));
-    onProgress('routes', 1);
-  } catch (error) {
-    await rm(importDir, { recursive: true, force: true });
-    throw error;
-  }
-  await putInUse(mapDir, { format: MAP_FORMAT, folder, sourceHash });
-  return summary;
+  return whileLocked(mapDir, () => buildAndSwap(file, sourceHash, mapDir, onProgress));
 }

@@ -27,11 +27,16 @@ describe('searching an imported map', () => {
     ['huzur parki', 'Huzur Parkı, Yalı, Örnekkent', at(900, 1000)],
     ['bostan sk', 'Gül Sokağı, 19 Mayıs, Örnekkent', at(650, 1500)],
     ['lale sokak 19 mayis', 'Lale Sokağı, 19 Mayıs, Örnekkent', at(650, 2000)],
-    ['yali mah', 'Yalı, Örnekkent', at(990, 275)],
   ])('finds %j', (q, text, where) => {
     const [found] = geo.search(q, at(700, 0));
     expect(found?.text).toBe(text);
     expect(metresBetween(found!, where)).toBeLessThan(5);
+  });
+
+  it('finds a neighbourhood, on one of its streets', () => {
+    const [found] = geo.search('yali mah');
+    expect(found?.text).toBe('Yalı, Örnekkent');
+    expect(geo.locality(found!)).toEqual({ street: 'Çınar Sokağı', neighbourhood: 'Yalı' });
   });
 
   it('leaves out an area that the edge of the extract cut open', () => {

@@ -5,7 +5,7 @@ import type { Segments } from './segments';
 import type { Shape } from './shapes';
 
 /** Raise it when `MapData` or the way it is built changes, so that maps are imported again. */
-export const MAP_FORMAT = 1;
+export const MAP_FORMAT = 2;
 
 export const MIN_ZOOM = 6;
 /** Clients magnify these tiles for closer views. */

@@ -1,7 +1,10 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { tryLock } from 'fs-native-extensions';
 import { z } from 'zod';
+import { SetupError } from '../../platform/setup-error';
+import { MAP_FORMAT } from './map-data';
 
 /** Each import has a folder of its own. This file names the one in use, and is swapped by rename. */
 const MANIFEST = 'current.json';
@@ -16,6 +19,24 @@ export const graphDirIn = (importDir: string): string => join(importDir, 'routes
 export async function readManifest(mapDir: string): Promise<Manifest | undefined> {
   const file = join(mapDir, MANIFEST);
   return existsSync(file) ? manifest.parse(JSON.parse(await readFile(file, 'utf8'))) : undefined;
+}
+
+/** One import at a time, or each would clear away the other's folder. The lock ends with its process. */
+export async function whileLocked<Result>(mapDir: string, work: () => Promise<Result>): Promise<Result> {
+  await mkdir(mapDir, { recursive: true });
+  const lock = await open(join(mapDir, 'lock'), 'a');
+  try {
+    if (!tryLock(lock.fd)) throw new SetupError(`Another import into ${mapDir} is under way. Wait for it to finish.`);
+    return await work();
+  } finally {
+    await lock.close();
+  }
+}
+
+/** Whether this version can open the import. */
+export function isUsable(mapDir: string, { format, folder }: Manifest): boolean {
+  const importDir = join(mapDir, folder);
+  return format === MAP_FORMAT && existsSync(dataFileIn(importDir)) && existsSync(graphDirIn(importDir));
 }
 
 /** Keeps the import that it replaces, which a running server goes on reading until it is restarted. */

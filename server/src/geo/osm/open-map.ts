@@ -6,7 +6,7 @@ import type { Geo } from '../geo';
 import { createSearch } from '../search/search';
 import { createLocator } from './locator';
 import { MAP_FORMAT, MAX_ZOOM, MIN_ZOOM, tileKey, type MapData } from './map-data';
-import { dataFileIn, graphDirIn, readManifest } from './map-folder';
+import { dataFileIn, graphDirIn, isUsable, readManifest } from './map-folder';
 import { createRouter } from './router';
 import { actorFor } from './valhalla';
 
@@ -14,8 +14,10 @@ import { actorFor } from './valhalla';
 export async function openMap(mapDir: string): Promise<Geo | undefined> {
   const manifest = await readManifest(mapDir);
   if (!manifest) return undefined;
-  if (manifest.format !== MAP_FORMAT) {
-    throw new SetupError(`The map in ${mapDir} was imported by another version. Run "moto map import FILE" again.`);
+  if (!isUsable(mapDir, manifest)) {
+    throw new SetupError(
+      `The map in ${mapDir} is incomplete or from another version. Run "moto map import FILE" again.`,
+    );
   }
   const importDir = resolve(mapDir, manifest.folder);
   const map = deserialize(await readFile(dataFileIn(importDir))) as MapData;

@@ -4,7 +4,7 @@ import type { Areas } from '../areas';
 import { middleOf, type Polygon, type Shape } from '../shapes';
 import { ElementStore } from './element-store';
 import { elementsIn, type OsmElement, type Tags } from './pbf';
-import { polygonsOf } from './rings';
+import { chained, isClosed, polygonsOf } from './rings';
 import * as tagged from './tags';
 
 export interface Named {
@@ -54,7 +54,8 @@ function takeArea(extract: Extract, tags: Tags, outlines: Outlines): void {
   else if (tagged.isGreen(tags)) extract.green.push(...polygons());
   else if (level && tags.name) {
     const boundary = { name: withoutMahallesi(tags.name), level, polygons: polygons() };
-    if (boundary.polygons.length > 0) extract.boundaries.push(boundary);
+    // Of a boundary that the extract cuts open, only stray islets would be left.
+    if (boundary.polygons.length > 0 && chained(outlines('outer')).every(isClosed)) extract.boundaries.push(boundary);
   }
 }
 

@@ -2,11 +2,12 @@ import type { Point } from '@moto/contract/common';
 import { metresBetween, nearestOf, shifted } from '@moto/contract/geometry';
 import { SetupError } from '../../../platform/setup-error';
 import type { Entry } from '../../entry';
-import { areaNamer, NEIGHBOURHOOD_LEVEL, type AreaNames } from '../areas';
+import { areaNamer } from '../areas';
 import type { Ground, MapData } from '../map-data';
 import { nearestLineIn, SegmentList, type Segments } from '../segments';
-import { boxOf, edgesOf, middleOf, type Box } from '../shapes';
-import { readExtract, type Extract, type Road } from './extract';
+import { boxOf, edgesOf, type Box } from '../shapes';
+import { areaEntries } from './area-entries';
+import { readExtract, type Road } from './extract';
 import { landOf } from './land';
 import { drawingsOf } from './layers';
 import type { OnProgress } from './progress';
@@ -50,20 +51,6 @@ function centreOf(roads: Road[]): Point {
   return nearestOf(starts, middle) ?? middle;
 }
 
-function areaEntries({ boundaries, settlements }: Extract, areaAt: (point: Point) => AreaNames): Entry[] {
-  const outlined = boundaries.map(({ name, level, polygons }) => {
-    const [outline] = polygons.reduce((largest, other) => (other[0].length > largest[0].length ? other : largest));
-    const at = middleOf(outline);
-    const area =
-      level < NEIGHBOURHOOD_LEVEL ? { neighbourhood: '', district: name } : { ...areaAt(at), neighbourhood: name };
-    return { name, ...at, ...area };
-  });
-  const points = settlements
-    .map((settlement) => ({ ...settlement, ...areaAt(settlement) }))
-    .filter(({ name, district }) => !outlined.some((other) => other.name === name && other.district === district));
-  return [...outlined, ...points].map((area, index) => ({ ...area, id: `area-${index}`, kind: 'area' }));
-}
-
 export async function buildMapData(file: string, onProgress: OnProgress): Promise<MapData> {
   onProgress('reading', 0);
   const extract = await readExtract(file, (share) => onProgress('reading', share));
@@ -82,7 +69,7 @@ export async function buildMapData(file: string, onProgress: OnProgress): Promis
     if (ground) grounds.push({ ...ground, entry });
     return entry;
   });
-  const entries = [...streets.entries, ...places, ...areaEntries(extract, areaAt)];
+  const entries = [...streets.entries, ...places, ...areaEntries(extract, streets.entries, areaAt)];
   onProgress('addresses', 1);
 
   onProgress('tiles', 0);
