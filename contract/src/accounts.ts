@@ -41,6 +41,7 @@ export const accountProblems = {
   code_wrong: 400,
   code_expired: 400,
   too_many_codes: 429,
+  code_not_sent: 502,
   name_has_contact_details: 400,
   role_taken: 409,
 } as const;
