@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Sheet } from '@/component/common';
+import { errorMessage } from '@/services/errors';
+import { LineDetails } from './LineDetails';
+import { useSupportCall, type Call } from './useCall';
+
+interface Props {
+  call: Call;
+  /** The call already goes to the call centre, so a failure does not offer it. */
+  toSupport?: boolean;
+}
+
+/** What stays on the screen behind the dialler: the number, or why there is none. */
+export function CallSheet({ call, toSupport }: Props): ReactNode {
+  const { t } = useTranslation();
+  const support = useSupportCall();
+  const line = call.line ?? support.line;
+  const failure = support.failure ?? call.failure;
+  const close = (): void => [call, support].forEach((each) => each.close());
+
+  if (line) {
+    return (
+      <Sheet title={t('calls.title')} onClose={close}>
+        <LineDetails line={line} />
+      </Sheet>
+    );
+  }
+  if (!failure) return null;
+  const retry = (): void => {
+    support.close();
+    call.start();
+  };
+  return (
+    <Sheet title={t('calls.failed')} onClose={close}>
+      <Banner tone="danger" icon="alert-circle" title={errorMessage(failure)} />
+      {failure.code !== 'too_many_calls' && <Button icon="refresh" label={t('calls.retry')} onPress={retry} />}
+      {!toSupport && (
+        <Button
+          variant="secondary"
+          icon="headset"
+          label={t('calls.callSupport')}
+          busy={support.busy}
+          onPress={support.start}
+        />
+      )}
+    </Sheet>
+  );
+}
