@@ -37,6 +37,8 @@ export const allergen = z.enum([
 ]);
 export type Allergen = z.infer<typeof allergen>;
 
+export const MAX_RADIUS_KM = 20;
+
 export const optionGroup = z.object({
   id,
   name: z.string(),
@@ -106,6 +108,12 @@ export const restaurantRoutes = {
     params: byId,
     query: queryPoint.partial(),
     response: restaurantPage,
+  },
+  'GET /menu-photos/:id': {
+    summary: 'The photo of a dish or a restaurant, as a `photoUrl` names it',
+    roles: 'public',
+    params: byId,
+    response: 'image/webp',
   },
   'PUT /favourites/:id': { summary: 'Mark a favourite restaurant', roles: signedIn, params: byId, response: nothing },
   'DELETE /favourites/:id': { summary: 'Unmark a favourite', roles: signedIn, params: byId, response: nothing },

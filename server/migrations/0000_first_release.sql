@@ -208,16 +208,25 @@ CREATE TABLE "pictures" (
 	"sealed_webp" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"restaurant_id" uuid NOT NULL,
+	CONSTRAINT "favourites_user_id_restaurant_id_pk" PRIMARY KEY("user_id","restaurant_id")
+);
+--> statement-breakpoint
 CREATE TABLE "menu_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"restaurant_id" uuid NOT NULL,
 	"position" integer NOT NULL,
 	"section" text NOT NULL,
 	"name" text NOT NULL,
+	"folded_name" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"price_kurus" integer NOT NULL,
 	"available" boolean DEFAULT true NOT NULL,
+	"sold_out_until" timestamp (3) with time zone,
 	"art" text DEFAULT 'fork-and-knife-with-plate' NOT NULL,
+	"photo_id" uuid,
 	"allergens" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"option_groups" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
@@ -226,16 +235,23 @@ CREATE TABLE "restaurants" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"partner_id" uuid,
 	"name" text NOT NULL,
+	"folded_name" text NOT NULL,
 	"category" text NOT NULL,
 	"art" text DEFAULT 'fork-and-knife-with-plate' NOT NULL,
+	"cover_art" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"photo_id" uuid,
 	"street" text NOT NULL,
 	"neighbourhood" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"radius_km" double precision NOT NULL,
+	"preparation_minutes" integer DEFAULT 10 NOT NULL,
+	"hours" jsonb NOT NULL,
+	"open_minutes" "int4multirange" NOT NULL,
 	"switched_on" boolean DEFAULT true NOT NULL,
 	"paused_until" timestamp (3) with time zone,
 	"unanswered_in_a_row" integer DEFAULT 0 NOT NULL,
+	"menu_version" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "restaurants_partnerId_unique" UNIQUE("partner_id")
 );
 --> statement-breakpoint
@@ -285,6 +301,8 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_partner_id_users_id_fk" FOREIGN KEY ("pa
 ALTER TABLE "orders" ADD CONSTRAINT "orders_id_jobs_id_fk" FOREIGN KEY ("id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "restaurants" ADD CONSTRAINT "restaurants_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_id_jobs_id_fk" FOREIGN KEY ("id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,5 +340,9 @@ CREATE INDEX "payments_job_id_index" ON "payments" USING btree ("job_id");--> st
 CREATE INDEX "open_attempts" ON "payments" USING btree ("created_at") WHERE state = 'attempted';--> statement-breakpoint
 CREATE INDEX "due_work_run_at_index" ON "due_work" USING btree ("run_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "menu_items_restaurant_id_position_index" ON "menu_items" USING btree ("restaurant_id","position");--> statement-breakpoint
+CREATE INDEX "menu_items_restaurant_id_index" ON "menu_items" USING btree ("restaurant_id");--> statement-breakpoint
+CREATE INDEX "menu_items_photo_id_index" ON "menu_items" USING btree ("photo_id") WHERE "menu_items"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "restaurants_position_index" ON "restaurants" USING gist (point("lng", degrees(asinh(tan(radians("lat"))))));--> statement-breakpoint
+CREATE INDEX "restaurants_folded_name_index" ON "restaurants" USING btree ("folded_name");--> statement-breakpoint
+CREATE INDEX "restaurants_photo_id_index" ON "restaurants" USING btree ("photo_id") WHERE "restaurants"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "track_points_job_id_at_index" ON "track_points" USING btree ("job_id","at");

@@ -1,12 +1,35 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Platform } from '../platform/platform';
+import { firstOpenMoment, minuteOfWeek } from './hours';
 import { restaurants, type RestaurantRow } from './tables';
 
 const UNANSWERED_BEFORE_PAUSE = 2;
 
+/** Two orders in a row went unanswered, so nobody seems to be there. */
+export function isAway(restaurant: RestaurantRow): boolean {
+  return restaurant.unansweredInARow >= UNANSWERED_BEFORE_PAUSE;
+}
+
+/** `now` itself while it is open. Null when opening is up to the partner. */
+export function opensAt(restaurant: RestaurantRow, now: Date): Date | null {
+  const { switchedOn, partnerId, pausedUntil, hours } = restaurant;
+  if (!switchedOn || partnerId === null || isAway(restaurant)) return null;
+  return firstOpenMoment(hours, pausedUntil && pausedUntil > now ? pausedUntil : now);
+}
+
 export function isOpen(restaurant: RestaurantRow, now: Date): boolean {
-  const paused = restaurant.pausedUntil !== null && restaurant.pausedUntil > now;
-  return restaurant.switchedOn && !paused && restaurant.unansweredInARow < UNANSWERED_BEFORE_PAUSE;
+  return opensAt(restaurant, now) === now;
+}
+
+/** `isOpen`, for a query. */
+export function openAt(now: Date): SQL | undefined {
+  return and(
+    eq(restaurants.switchedOn, true),
+    isNotNull(restaurants.partnerId),
+    lt(restaurants.unansweredInARow, UNANSWERED_BEFORE_PAUSE),
+    or(isNull(restaurants.pausedUntil), lte(restaurants.pausedUntil, now)),
+    sql`${restaurants.openMinutes} @> ${minuteOfWeek(now)}::int`,
+  );
 }
 
 export async function noteOrderAnswered(s: Platform, id: string): Promise<void> {

@@ -1,4 +1,6 @@
+import type { FoodArt } from '@moto/contract/art';
 import type { Point } from '@moto/contract/common';
+import { roundTheClock, type OpeningRange } from '@moto/contract/hours';
 import type { Category } from '@moto/contract/restaurants';
 import { eq } from 'drizzle-orm';
 import { grantRole } from '../accounts/accounts';
@@ -6,6 +8,8 @@ import type { GeoServices } from '../geo/geo';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
 import { found } from '../platform/problem';
+import { asMultirange } from './hours';
+import { searchable } from './searchable';
 import { restaurants, type RestaurantRow } from './tables';
 
 export interface NewRestaurant extends Point {
@@ -14,6 +18,27 @@ export interface NewRestaurant extends Point {
   name: string;
   category: Category;
   radiusKm: number;
+  art?: FoodArt;
+  preparationMinutes?: number;
+  /** Round the clock, unless given. */
+  hours?: OpeningRange[];
+}
+
+const artOfCategory: Record<Category, FoodArt> = {
+  kebab: 'stuffed-flatbread',
+  coffee: 'hot-beverage',
+  burger: 'hamburger',
+  pide: 'flatbread',
+  pizza: 'pizza',
+  home_cooking: 'pot-of-food',
+  breakfast: 'cooking',
+  seafood: 'fish',
+  dessert: 'shortcake',
+  healthy: 'green-salad',
+};
+
+export function hoursColumns(hours: OpeningRange[]): Pick<RestaurantRow, 'hours' | 'openMinutes'> {
+  return { hours, openMinutes: asMultirange(hours) };
 }
 
 export async function restaurantById(s: Platform, id: string): Promise<RestaurantRow> {
@@ -29,7 +54,13 @@ export async function addRestaurant(s: Platform & GeoServices, fields: NewRestau
     return onlyRow(
       await tx.db
         .insert(restaurants)
-        .values({ ...fields, ...locality })
+        .values({
+          art: artOfCategory[fields.category],
+          ...fields,
+          ...locality,
+          ...hoursColumns(fields.hours ?? roundTheClock),
+          foldedName: searchable(fields.name),
+        })
         .returning(),
     );
   });

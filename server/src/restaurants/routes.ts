@@ -1,4 +1,32 @@
 import type { Host } from '../platform/host';
 import type { Platform } from '../platform/platform';
+import { markFavourite, unmarkFavourite } from './favourites';
+import { listRestaurants } from './list';
+import { createPageReader } from './page';
+import { readMenuPhoto } from './photos';
 
-export const registerRestaurants: (host: Host, s: Platform) => void = () => undefined;
+export function registerRestaurants({ api }: Host, s: Platform): void {
+  const readPage = createPageReader(s);
+
+  api.route('GET /restaurants', ({ caller, query }) => listRestaurants(s, caller.id, query));
+  api.route('GET /restaurants/:id', async ({ caller, params, query: { lat, lng }, reply }) => {
+    const to = lat === undefined || lng === undefined ? undefined : { lat, lng };
+    const { page, json } = await readPage(params.id, caller.id, to);
+    // The reader has passed it through the view already.
+    reply.type('application/json; charset=utf-8').serializer(() => json);
+    return page;
+  });
+  api.route('GET /menu-photos/:id', async ({ params, reply }) => {
+    const photo = await readMenuPhoto(s, params.id);
+    reply.header('cache-control', 'public, max-age=31536000, immutable');
+    return photo;
+  });
+  api.route('PUT /favourites/:id', async ({ caller, params }) => {
+    await markFavourite(s, caller.id, params.id);
+    return {};
+  });
+  api.route('DELETE /favourites/:id', async ({ caller, params }) => {
+    await unmarkFavourite(s, caller.id, params.id);
+    return {};
+  });
+}

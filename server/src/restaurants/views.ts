@@ -1,10 +1,65 @@
-import type { Restaurant } from '@moto/contract/restaurants';
-import type { RestaurantRow } from './tables';
+import type { Point } from '@moto/contract/common';
+import { metresBetween } from '@moto/contract/geometry';
+import type { MenuItem, Restaurant } from '@moto/contract/restaurants';
+import { estimatedRideS } from '../geo/travel-time';
+import { isoOrNull } from '../platform/clock';
+import { opensAt } from './opening';
+import type { MenuItemRow, RestaurantRow } from './tables';
+
+const ETA_STEP_MINUTES = 5;
+const ETA_SPREAD_MINUTES = 10;
+
+function photoUrlOf({ photoId }: { photoId: string | null }): string | null {
+  return photoId && `/menu-photos/${photoId}`;
+}
 
 /** What an order shows of its restaurant. */
 export function restaurantSummary(
   row: RestaurantRow,
 ): Pick<Restaurant, 'name' | 'art' | 'photoUrl' | 'area' | 'lat' | 'lng' | 'radiusKm'> {
   const { name, art, lat, lng, radiusKm } = row;
-  return { name, art, lat, lng, radiusKm, photoUrl: null, area: `${row.street}, ${row.neighbourhood}` };
+  const area = [row.street, row.neighbourhood].filter(Boolean).join(', ');
+  return { name, art, lat, lng, radiusKm, area, photoUrl: photoUrlOf(row) };
+}
+
+function etaMinutes(row: RestaurantRow, to: Point, now: Date): Restaurant['etaMinutes'] {
+  const minutes = row.preparationMinutes + estimatedRideS(row, to, now) / 60;
+  const from = Math.ceil(minutes / ETA_STEP_MINUTES) * ETA_STEP_MINUTES;
+  return { from, to: from + ETA_SPREAD_MINUTES };
+}
+
+export function restaurantView(row: RestaurantRow, favourite: boolean, now: Date, to: Point | undefined): Restaurant {
+  const opening = opensAt(row, now);
+  return {
+    ...restaurantSummary(row),
+    id: row.id,
+    category: row.category,
+    coverArt: row.coverArt,
+    open: opening === now,
+    opensAt: opening === now ? null : isoOrNull(opening),
+    distanceM: to ? Math.round(metresBetween(row, to)) : null,
+    etaMinutes: to ? etaMinutes(row, to, now) : null,
+    favourite,
+  };
+}
+
+export function isSoldOut({ soldOutUntil }: MenuItemRow, now: Date): boolean {
+  return soldOutUntil !== null && soldOutUntil > now;
+}
+
+export function menuItemView(row: MenuItemRow, now: Date): MenuItem {
+  const { id, section, name, description, priceKurus, art, allergens, optionGroups } = row;
+  const available = row.available && !isSoldOut(row, now);
+  return {
+    id,
+    section,
+    name,
+    description,
+    priceKurus,
+    available,
+    art,
+    photoUrl: photoUrlOf(row),
+    allergens,
+    optionGroups,
+  };
 }

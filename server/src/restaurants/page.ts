@@ -1,0 +1,57 @@
+import type { Point } from '@moto/contract/common';
+import { restaurant, restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
+import { eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { isFavouriteOf } from './favourites';
+import { menuRows } from './menu';
+import { restaurants, type RestaurantRow } from './tables';
+import { isSoldOut, menuItemView, restaurantView } from './views';
+
+const CACHE_CHARACTERS = 20_000_000;
+
+interface KeptMenu {
+  version: number;
+  /** When the first sold-out dish comes back. */
+  goodUntil: number;
+  items: MenuItem[];
+  json: string;
+}
+
+type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: string }>;
+
+/**
+ * The most read answer of all, so each process keeps menus ready as JSON. Every read still fetches the restaurant's
+ * row with its menu version, which makes a change on any process show at once.
+ */
+export function createPageReader(s: Platform): ReadPage {
+  const menus = new LRUCache<string, KeptMenu>({
+    maxSize: CACHE_CHARACTERS,
+    sizeCalculation: ({ json }) => json.length,
+  });
+  const lookUp = s.db
+    .select({ row: restaurants, favourite: isFavouriteOf(sql.placeholder('userId')) })
+    .from(restaurants)
+    .where(eq(restaurants.id, sql.placeholder('id')))
+    .prepare('restaurant_page');
+
+  async function menuOf({ id, menuVersion }: RestaurantRow, now: Date): Promise<KeptMenu> {
+    const kept = menus.get(id);
+    if (kept?.version === menuVersion && +now < kept.goodUntil) return kept;
+    const rows = await menuRows(s, id);
+    const items = restaurantPage.shape.menu.parse(rows.map((row) => menuItemView(row, now)));
+    const goodUntil = Math.min(...rows.filter((row) => isSoldOut(row, now)).map((row) => Number(row.soldOutUntil)));
+    const menu = { version: menuVersion, goodUntil, items, json: JSON.stringify(items) };
+    menus.set(id, menu);
+    return menu;
+  }
+
+  return async (id, userId, to) => {
+    const now = s.clock.now();
+    const { row, favourite } = found((await lookUp.execute({ id, userId }))[0]);
+    const head = restaurant.parse(restaurantView(row, favourite, now, to));
+    const menu = await menuOf(row, now);
+    return { page: { ...head, menu: menu.items }, json: `${JSON.stringify(head).slice(0, -1)},"menu":${menu.json}}` };
+  };
+}
