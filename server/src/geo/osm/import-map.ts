@@ -11,7 +11,7 @@ import { MAP_FORMAT } from './map-data';
 import { dataFileIn, graphDirIn, IMPORT_PREFIX, isUsable, putInUse, readManifest, whileLocked } from './map-folder';
 import { buildGraph, loadValhalla } from './valhalla';
 
-export interface ImportSummary {
+interface ImportSummary {
   streets: number;
   houseNumbers: number;
   places: number;

@@ -16,7 +16,7 @@ const DOOR_REACH_M = 15;
 
 const around = [-SHORE_SLACK_M, 0, SHORE_SLACK_M];
 
-export interface Locator extends Pick<Geo, 'reverse' | 'locality'> {
+interface Locator extends Pick<Geo, 'reverse' | 'locality'> {
   serves: (point: Point) => boolean;
 }
 

@@ -11,7 +11,7 @@ const MANIFEST = 'current.json';
 export const IMPORT_PREFIX = 'import-';
 
 const manifest = z.object({ format: z.int(), folder: z.string(), sourceHash: z.string() });
-export type Manifest = z.infer<typeof manifest>;
+type Manifest = z.infer<typeof manifest>;
 
 export const dataFileIn = (importDir: string): string => join(importDir, 'map.bin');
 export const graphDirIn = (importDir: string): string => join(importDir, 'routes');

@@ -24,7 +24,7 @@ export class SegmentList {
   }
 }
 
-export type NearestLine = (point: Point, withinM: number) => { line: number; metres: number } | undefined;
+type NearestLine = (point: Point, withinM: number) => { line: number; metres: number } | undefined;
 
 /** Works in metres on a plane, which is true enough across one city. */
 export function nearestLineIn({ ends, lines }: Segments, centre: Point): NearestLine {

@@ -9,7 +9,7 @@ const BEGUN_TYPO_FROM_LETTERS = 5;
 
 type Postings = readonly number[];
 
-export interface Match {
+interface Match {
   lists: Postings[];
   cost: number;
   /** The whole word was typed. */

@@ -3,7 +3,7 @@ import { pointAlong, shifted } from '@moto/contract/geometry';
 import { pathMetres } from '../track';
 import type { Random } from './random';
 
-export interface Riding {
+interface Riding {
   kmh: number;
   /** The standard deviation of a fix's error, on each axis. */
   noiseM: number;

@@ -12,7 +12,7 @@ export interface Street {
   at: Point;
 }
 
-export interface TypedSearch extends Street {
+interface TypedSearch extends Street {
   kind: string;
   query: string;
   near: Point;

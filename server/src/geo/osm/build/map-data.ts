@@ -15,6 +15,8 @@ import { streetsOf } from './streets';
 import { tilesOf } from './tiles';
 
 const MAX_SPAN_KM = 400;
+/** An extract may bring along a few far-off roads, as members of long routes and borders. */
+const STRAY_ROADS = 0.01;
 /** The web map is drawn this far beyond the last road. */
 const MARGIN_M = 10_000;
 const ON_STREET_M = 100;
@@ -29,16 +31,17 @@ function segmentsOf(roads: Road[]): Segments {
   return segments.packed();
 }
 
-function boxAround(roads: Road[], file: string): Box {
-  if (roads.length === 0) throw new SetupError(`${file} has no roads. It may be cut off, or not a city's extract.`);
-  const { west, south, east, north } = boxOf(linesOf(roads));
+function boxAround(roads: Road[], centre: Point, file: string): Box {
+  const inReach = (point: Point): boolean => metresBetween(centre, point) < (MAX_SPAN_KM * 1000) / 2;
+  const local = roads.filter(({ line }) => line().every(inReach));
+  if (local.length < roads.length * (1 - STRAY_ROADS)) {
+    throw new SetupError(`${file} spans over ${MAX_SPAN_KM} km. Cut your city out of it with "osmium extract".`);
+  }
+  const { west, south, east, north } = boxOf(linesOf(local));
   const [low, high] = [
     { lat: south, lng: west },
     { lat: north, lng: east },
   ];
-  if (metresBetween(low, high) > MAX_SPAN_KM * 1000) {
-    throw new SetupError(`${file} spans over ${MAX_SPAN_KM} km. Cut your city out of it with "osmium extract".`);
-  }
   return boxOf([[shifted(low, -MARGIN_M, -MARGIN_M), shifted(high, MARGIN_M, MARGIN_M)]]);
 }
 
@@ -55,8 +58,9 @@ export async function buildMapData(file: string, onProgress: OnProgress): Promis
   onProgress('reading', 0);
   const extract = await readExtract(file, (share) => onProgress('reading', share));
   const roads = extract.roads.filter((road) => road.class !== 'path');
-  const box = boxAround(roads, file);
+  if (roads.length === 0) throw new SetupError(`${file} has no roads. It may be cut off, or not a city's extract.`);
   const centre = centreOf(roads);
+  const box = boxAround(roads, centre, file);
 
   onProgress('addresses', 0);
   const areaAt = areaNamer(extract);
