@@ -1,0 +1,62 @@
+import { fold } from '../folding';
+
+/** From `start` up to, and without, `end`. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** Text as a reader takes it in: lower-case ASCII, whatever script, width or ornament it was typed in. */
+export interface PlainText {
+  text: string;
+  /** For each character of `text`, where it came from. */
+  sources: Span[];
+}
+
+/** Format marks, and the fillers that are letters or symbols by category but draw nothing. */
+const INVISIBLE = /[\p{Cf}\u115f\u1160\u3164\uffa0\u2800]/u;
+const DIGIT = /\p{Nd}/u;
+const LETTER = /\p{L}/u;
+const DASH = /[\p{Pd}\u2212]/u;
+/** Circled digits that Unicode does not decompose: each row counts from one to nine. */
+const CIRCLED_ROWS = ['⓵⓶⓷⓸⓹⓺⓻⓼⓽', '❶❷❸❹❺❻❼❽❾', '➀➁➂➃➄➅➆➇➈', '➊➋➌➍➎➏➐➑➒'];
+const CIRCLED_ZERO = '⓿';
+
+/** Unicode lays out every script's digits in rows of ten, from zero. */
+function digitValue(codePoint: number): number {
+  let first = codePoint;
+  while (DIGIT.test(String.fromCodePoint(first - 1))) first--;
+  return (codePoint - first) % 10;
+}
+
+function toAscii(character: string): string {
+  const codePoint = character.codePointAt(0) ?? 0;
+  if (codePoint < 128) return character;
+  if (INVISIBLE.test(character)) return '';
+  if (DIGIT.test(character)) return String(digitValue(codePoint));
+  if (character === CIRCLED_ZERO) return '0';
+  const row = CIRCLED_ROWS.find((each) => each.includes(character));
+  if (row) return String(row.indexOf(character) + 1);
+  if (DASH.test(character)) return '-';
+  return LETTER.test(character) ? 'x' : '*';
+}
+
+export function plainText(typed: string): PlainText {
+  const characters: string[] = [];
+  const sources: Span[] = [];
+  let at = 0;
+  for (const character of typed) {
+    const source = { start: at, end: (at += character.length) };
+    const plain = Array.from(fold(character), toAscii).join('').replace(/\s/g, ' ');
+    const previous = sources[sources.length - 1];
+    const addsNothing = plain === '' || (plain === ' ' && characters[characters.length - 1] === ' ');
+    if (addsNothing && previous) previous.end = source.end;
+    else {
+      for (const each of plain) {
+        characters.push(each);
+        sources.push(source);
+      }
+    }
+  }
+  return { text: characters.join(''), sources };
+}
