@@ -3,6 +3,5 @@ import { defineConfig } from 'tsdown';
 export default defineConfig({
   entry: { moto: 'server/src/cli/main.ts' },
   fixedExtension: false,
-  logLevel: 'warn',
   deps: { alwaysBundle: [/^@moto\//] },
 });

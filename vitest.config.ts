@@ -15,7 +15,7 @@ export default defineConfig({
     globalSetup: ['server/src/testing/with-postgres.ts'],
     projects: [
       { test: { name: 'contract', include: ['contract/src/**/*.test.ts'], isolate: false } },
-      { test: { ...server, name: 'postgres' } },
+      { test: { ...server, name: 'postgres', exclude: ['**/*.pglite.test.ts'] } },
       {
         test: {
           ...server,

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { Command, InvalidArgumentError } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import type { KitCards } from '../payments/gateway-kit';
 import { SetupError } from '../platform/setup-error';
 import type { DemoOptions } from './demo';
 
@@ -8,17 +9,47 @@ function port(value: string): number {
   return Number(value);
 }
 
+const dataFolder = new Option('--data <folder>', "where the map, and the demo's database and key, are kept")
+  .env('MOTO_DATA')
+  .default('data');
+
+// Each command is loaded when it is run, so that the others cost it no start-up time.
 const moto = new Command('moto').description('Food delivery and motorcycle rides');
 
 moto
   .command('demo')
   .description('run everything on stand-ins, with a sample town')
   .option('--port <number>', 'where to listen', port, 8080)
-  .option('--data <folder>', 'where to keep the database, key and map', 'data')
+  .addOption(dataFolder)
   .option('--map <file>', 'an OpenStreetMap .osm.pbf of Istanbul, for real streets')
   .option('--no-bots', 'no simulated kitchens or drivers')
   .option('--lan', 'let phones on the same network connect')
   .action(async (options: DemoOptions) => (await import('./demo')).demoCommand(options));
+
+moto
+  .command('serve')
+  .description('run the real service, with settings from the environment')
+  .addOption(dataFolder)
+  .action(async (options: { data: string }) => (await import('./serve')).serveCommand(options));
+
+moto
+  .command('map')
+  .description("the city's map")
+  .command('import <file>')
+  .description('build search, routes and tiles from an OpenStreetMap .osm.pbf')
+  .addOption(dataFolder)
+  .action(async (file: string, { data }: { data: string }) =>
+    (await import('./map-import')).importMapCommand(file, data),
+  );
+
+moto
+  .command('gateway')
+  .description('card payments')
+  .command('check <module>')
+  .description("test a CardGateway module against the provider's test cards")
+  .requiredOption('--working <token>', 'a card that always pays')
+  .requiredOption('--declining <token>', 'a card that always declines')
+  .action(async (file: string, cards: KitCards) => (await import('./gateway-check')).gatewayCheckCommand(file, cards));
 
 await moto.parseAsync().catch((error: unknown) => {
   if (!(error instanceof SetupError)) throw error;

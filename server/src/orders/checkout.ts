@@ -4,7 +4,7 @@ import { limits } from '@moto/contract/limits';
 import type { Checkout, CustomerOrder, Wishes } from '@moto/contract/orders';
 import type { PaymentKind } from '@moto/contract/payments';
 import { policy } from '@moto/contract/policy';
-import { withoutContactDetails } from '@moto/contract/text-filter';
+import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
 import { estimatedRideS } from '../geo/travel-time';
@@ -26,16 +26,7 @@ import { customerView } from './views';
 
 /** Field by field, so that a saved address's label and id never reach the courier. */
 function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): Door {
-  const clean = withoutContactDetails;
-  return {
-    lat,
-    lng,
-    text: clean(text),
-    note: clean(note),
-    building: clean(building),
-    floor: clean(floor),
-    flat: clean(flat),
-  };
+  return { lat, lng, ...fieldsWithoutContactDetails({ text, building, floor, flat, note }) };
 }
 
 async function priceAsShown(s: Platform, { restaurantId, items, totalKurus }: Checkout): Promise<PricedBasket> {

@@ -21,7 +21,12 @@ export async function startPostgres(settings = '-c fsync=off') {
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
   const run = (program: string, ...args: string[]) =>
-    execFileSync(join(bin, program), ['-D', folder, ...args], { ...user, cwd: folder, stdio: 'pipe' });
+    execFileSync(join(bin, program), ['-D', folder, ...args], {
+      ...user,
+      cwd: folder,
+      stdio: 'pipe',
+      encoding: 'utf8',
+    });
 
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200 ${settings}`;

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Platform } from '../../platform/platform';
 import { phoneNumbers } from './tables';
 
@@ -22,6 +22,15 @@ export async function ownerOfNumber(s: Platform, number: string, use: Use): Prom
     .orderBy(desc(phoneNumbers.changedAt))
     .limit(1);
   return row?.ownerId;
+}
+
+/** The keyed hashes of the numbers in use, by owner. */
+export async function hashesOf(s: Platform, ownerIds: readonly string[]): Promise<Map<string, string>> {
+  const rows = await s.db
+    .select({ ownerId: phoneNumbers.ownerId, hash: phoneNumbers.hash })
+    .from(phoneNumbers)
+    .where(and(inArray(phoneNumbers.ownerId, ownerIds), ne(phoneNumbers.use, 'retired')));
+  return new Map(rows.map(({ ownerId, hash }) => [ownerId, hash]));
 }
 
 export async function storeNumber(s: Platform, ownerId: string, number: string, use: Use): Promise<void> {

@@ -19,10 +19,15 @@ declare module 'fastify' {
 /** Marks a route outside the contract, which answers everyone alike and holds nobody's data. */
 export const publicPage = { config: { declared: true }, schema: { hide: true } } as const;
 
+/** An address gets more, because a carrier puts thousands of phones behind one. */
+const REQUESTS = { perUser: 200, perAddress: 5000, windowMs: 10_000 };
+
 export interface HttpSettings {
   /** The addresses of proxies whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   sentryDsn: string | null;
+  /** Off in the demo, where one person may play every part as fast as they like. */
+  limitsFloods: boolean;
 }
 
 /** A step's body is optional, and some clients still label the empty body as JSON. */
@@ -72,7 +77,15 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
       },
     },
   });
-  await http.register(rateLimit, { global: false });
+  await http.register(rateLimit, {
+    global: settings.limitsFloods,
+    // After the caller is known and before the body is read.
+    hook: 'preParsing',
+    keyGenerator: ({ caller, ip }) => caller?.id ?? ip,
+    max: ({ caller }) => (caller ? REQUESTS.perUser : REQUESTS.perAddress),
+    timeWindow: REQUESTS.windowMs,
+    cache: 50_000,
+  });
   await http.register(multipart);
   await http.register(websocket, {
     options: { maxPayload: limits.socketFrameBytes, handleProtocols: () => SOCKET_PROTOCOL },

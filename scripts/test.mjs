@@ -1,0 +1,81 @@
+// node scripts/test.mjs [SUITE [ARGUMENTS…]]: everything, or one suite with arguments for its runner.
+import { buildServer, buildWeb, install } from './lib/prepare.mjs';
+import { provide } from './lib/programs.mjs';
+import { run } from './lib/run.mjs';
+
+const browser = { needs: ['chromium'], built: true };
+
+/** Two lanes run side by side. Metro must not run twice at once, so all its users share the first. */
+const lanes = [
+  {
+    browser: { ...browser, command: 'playwright test' },
+    native: { command: 'npm run --silent check:native -w mobile' },
+  },
+  {
+    format: { command: 'prettier --check --log-level warn .' },
+    types: { command: 'tsc -p . && tsc -p mobile' },
+    lint: { command: 'eslint --max-warnings 0 .' },
+    walls: { command: 'depcruise contract/src server/src mobile' },
+    unused: { command: 'knip' },
+    server: { command: 'vitest run --project contract --project pglite' },
+    postgres: { needs: ['postgresql'], command: 'vitest run --project postgres' },
+    app: { command: 'npm test --silent -w mobile' },
+    calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
+    faults: {
+      needs: ['postgresql', 'kannel-extras'],
+      built: true,
+      command: 'vitest run -c e2e/faults/vitest.config.ts',
+    },
+  },
+];
+
+/** Parts of the suites above, to run alone. */
+const parts = {
+  acceptance: { ...browser, command: 'playwright test --grep "Acceptance [0-9]+:"' },
+  privacy: {
+    needs: ['chromium', 'postgresql'],
+    built: true,
+    command: 'vitest run privacy feedback text-filter && playwright test privacy feedback',
+  },
+};
+
+const [only, ...extra] = process.argv.slice(2);
+const known = Object.assign({}, ...lanes, parts);
+if (only && !known[only]) {
+  console.error(`There is no suite "${only}". Choose from: ${Object.keys(known).join(', ')}.`);
+  process.exit(1);
+}
+const chosen = only ? [{ [only]: known[only] }] : lanes;
+const suites = chosen.flatMap(Object.values);
+
+const [missing] = await Promise.all([provide([...new Set(suites.flatMap(({ needs = [] }) => needs))]), install()]);
+const built = suites.some((suite) => suite.built) ? buildServer().then(buildWeb) : undefined;
+const results = [];
+
+async function runLane(lane) {
+  for (const [name, suite] of Object.entries(lane)) {
+    const lacking = (suite.needs ?? []).filter((needed) => missing.includes(needed));
+    if (lacking.length > 0) {
+      results.push({ name, outcome: process.env.CI ? 'failed' : 'skipped', note: `install ${lacking.join(' and ')}` });
+      continue;
+    }
+    if (suite.built) await built;
+    const startedAt = Date.now();
+    const { ok, output } = await run([suite.command, ...extra].join(' '), { quiet: !only });
+    const result = {
+      name,
+      outcome: ok ? 'passed' : 'failed',
+      note: `${Math.round((Date.now() - startedAt) / 1000)} s`,
+    };
+    console.log(`\n▸ ${name} ${result.outcome} (${result.note})\n${output}`.trimEnd());
+    results.push(result);
+  }
+}
+
+await Promise.all(chosen.map(runLane));
+
+console.log();
+for (const { name, outcome, note } of results) console.log(`${name.padEnd(12)}${outcome.padEnd(9)}${note}`);
+const count = (outcome) => results.filter((result) => result.outcome === outcome).length;
+console.log(`suites: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`);
+process.exit(count('failed') > 0 ? 1 : 0);

@@ -1,0 +1,8 @@
+import { checkGateway, type KitCards } from '../payments/gateway-kit';
+import { loadGateway } from '../payments/gateway-module';
+
+export async function gatewayCheckCommand(file: string, cards: KitCards): Promise<void> {
+  const results = await checkGateway(await loadGateway(file), cards);
+  for (const { name, failure } of results) console.log(failure ? `FAIL  ${name}\n      ${failure}` : `ok    ${name}`);
+  process.exit(results.some(({ failure }) => failure) ? 1 : 0);
+}

@@ -1,0 +1,51 @@
+import { join } from 'node:path';
+import { createSmsSender } from '../accounts/sms';
+import { buildApp } from '../app';
+import { standInCalls } from '../calls/settings';
+import type { Geo } from '../geo/geo';
+import { openMap } from '../geo/osm/open-map';
+import { loadGateway } from '../payments/gateway-module';
+import { systemClock } from '../platform/clock';
+import { openPostgres } from '../platform/database/postgres';
+import { createMetricsServer } from '../platform/http/metrics';
+import { createLog } from '../platform/log';
+import { SetupError } from '../platform/setup-error';
+import { listen, serveBuiltApp, stopOnSignal } from './lifecycle';
+import { checkAll, readSettings, serviceSettings } from './settings';
+
+async function requireMap(data: string): Promise<Geo> {
+  const geo = await openMap(join(data, 'map'));
+  if (!geo) throw new SetupError(`There is no map in ${data}. Run "moto map import FILE --data ${data}".`);
+  return geo;
+}
+
+export async function serveCommand({ data }: { data: string }): Promise<void> {
+  const { settings, calls, geo, gateway } = await checkAll({
+    settings: () => readSettings(serviceSettings),
+    calls: () => standInCalls,
+    geo: () => requireMap(data),
+    gateway: () => (process.env.MOTO_CARD_GATEWAY ? loadGateway(process.env.MOTO_CARD_GATEWAY) : undefined),
+  });
+  const log = createLog(settings.LOG_LEVEL);
+  const store = await openPostgres(settings.DATABASE_URL, log);
+  const app = await buildApp({
+    ...{ store, log, geo, gateway, calls },
+    clock: systemClock,
+    key: settings.MOTO_KEY,
+    countries: settings.MOTO_COUNTRIES,
+    codeSender: createSmsSender(settings.MOTO_SMS_URL, log),
+    codesPerCountryAndHour: settings.MOTO_CODES_PER_HOUR,
+    trustedProxies: settings.MOTO_TRUSTED_PROXIES,
+    sentryDsn: settings.MOTO_SENTRY_DSN ?? null,
+    limitsFloods: true,
+    demo: null,
+  });
+  await serveBuiltApp(app.http);
+
+  const metrics = createMetricsServer(app.http, app.services);
+  if (settings.MOTO_METRICS_PORT !== undefined) await listen(metrics, '127.0.0.1', settings.MOTO_METRICS_PORT);
+  const port = await listen(app.http, settings.MOTO_HOST, settings.MOTO_PORT);
+  app.due.start();
+  stopOnSignal([() => app.http.close(), () => metrics.close(), () => store.close()]);
+  console.log(`Moto is serving on http://${settings.MOTO_HOST}:${port}/app/${gateway ? '' : ' (cash only)'}`);
+}

@@ -1,0 +1,36 @@
+import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { pathToFileURL } from 'node:url';
+import { SECOND } from '@moto/contract/policy';
+import { SetupError } from '../platform/setup-error';
+import type { CardGateway } from './gateway';
+
+const methods = ['authorize', 'capture', 'refund', 'cardFormUrl', 'describeCard'] as const;
+
+/** Two calls must fit in a lease of due work, and a checkout must end long before its hold counts as orphaned. */
+const ANSWER_WITHIN_MS = 12 * SECOND;
+
+async function inTime<Result>(call: Promise<Result>): Promise<Result> {
+  const answered = new AbortController();
+  const tooLate = sleep(ANSWER_WITHIN_MS, undefined, answered).then(() =>
+    Promise.reject(new Error('No answer in time')),
+  );
+  return Promise.race([call, tooLate]).finally(() => answered.abort());
+}
+
+/** Loads the operator's module, whose default export is a `CardGateway`. */
+export async function loadGateway(file: string): Promise<CardGateway> {
+  const module = (await import(pathToFileURL(resolve(file)).href).catch((error: unknown) => {
+    throw new SetupError(`The card gateway ${file} did not load: ${String(error)}`);
+  })) as { default?: Partial<CardGateway> };
+  const lacking = methods.filter((name) => typeof module.default?.[name] !== 'function');
+  if (lacking.length > 0) throw new SetupError(`The default export of ${file} lacks ${lacking.join(', ')}.`);
+  const gateway = module.default as CardGateway;
+  return {
+    authorize: async (...args) => inTime(gateway.authorize(...args)),
+    capture: async (...args) => inTime(gateway.capture(...args)),
+    refund: async (...args) => inTime(gateway.refund(...args)),
+    cardFormUrl: async (...args) => inTime(gateway.cardFormUrl(...args)),
+    describeCard: async (...args) => inTime(gateway.describeCard(...args)),
+  };
+}

@@ -1,0 +1,141 @@
+import { MINUTE } from '@moto/contract/policy';
+import { expect, test } from 'vitest';
+import { tickets } from '../support/tables';
+import { faultyGateway } from '../testing/gateway';
+import { checkoutBody, orderUpTo, placeOrder } from '../testing/journeys';
+import { spot, startServer } from '../testing/server';
+import { refusal } from '../testing/user';
+import { checkGateway } from './gateway-kit';
+import { testCards } from './sandbox/gateway';
+
+async function start() {
+  const { gateway, faults, books } = await faultyGateway();
+  const server = await startServer({ gateway });
+  return { server, gateway, faults, books, customer: await server.customer(), partner: await server.partner() };
+}
+
+test('cash is always there, a card can be the default, and deleting it strands no order', async () => {
+  const { server, customer, partner } = await start();
+  const defaults = async () => (await customer.call('GET /payment-methods')).items.filter((method) => method.isDefault);
+  expect(await defaults()).toEqual([{ id: customer.cashId, kind: 'cash', last4: null, isDefault: true }]);
+  await customer.call('POST /payment-methods/:id/default', { params: { id: customer.cardId } });
+  expect(await defaults()).toMatchObject([{ kind: 'card', last4: '4242' }]);
+  expect(
+    (await refusal(customer.call('DELETE /payment-methods/:id', { params: { id: customer.cashId } }))).status,
+  ).toBe(404);
+  expect((await refusal(customer.call('POST /payment-methods', { body: { cardToken: 'x' } }))).code).toBe(
+    'card_unknown',
+  );
+
+  const { params, driver } = await orderUpTo(server, 'picked_up', { customer, partner });
+  await customer.call('DELETE /payment-methods/:id', { params: { id: customer.cardId } });
+  expect(await defaults()).toMatchObject([{ kind: 'cash' }]);
+  await driver.call('POST /orders/:id/deliver', { params });
+  await server.advance();
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({
+    paymentStatus: 'paid',
+    payment: { last4: '4242' },
+  });
+});
+
+test('with no gateway the service takes cash only', async () => {
+  const customer = await (await startServer({ gateway: undefined })).customer();
+  expect(await customer.call('GET /payment-methods')).toMatchObject({
+    cardsAccepted: false,
+    items: [{ kind: 'cash' }],
+  });
+  const adding = customer.call('POST /payment-methods', { body: { cardToken: testCards.working.token } });
+  expect((await refusal(adding)).code).toBe('cards_not_accepted');
+});
+
+test("a declined card, or someone else's, makes no order", async () => {
+  const { server, books, customer, partner } = await start();
+  expect(await refusal(placeOrder(customer, partner, { paymentMethodId: customer.decliningCardId }))).toMatchObject({
+    status: 402,
+    code: 'card_declined',
+  });
+  expect(
+    (await refusal(placeOrder(customer, partner, { paymentMethodId: (await server.customer()).cardId }))).status,
+  ).toBe(404);
+  expect((await customer.call('GET /orders')).items).toEqual([]);
+  expect(await books()).toEqual([]);
+});
+
+test('a double tap, or a retry after the gateway timed out, gives one order and one hold', async () => {
+  const { server, faults, books, customer, partner } = await start();
+  const request = { body: checkoutBody(customer, partner), idempotencyKey: 'dinner' };
+  faults.authorize.push('after');
+  expect((await refusal(customer.call('POST /orders', request))).code).toBe('payment_unavailable');
+
+  const orders = await Promise.all([1, 2, 3, 4, 5].map(() => customer.call('POST /orders', request)));
+  await server.advance(3 * MINUTE);
+  expect(new Set(orders.map(({ id }) => id)).size).toBe(1);
+  expect((await customer.call('GET /orders')).items).toHaveLength(1);
+  expect(await books()).toMatchObject([{ amountKurus: 25_500, refunded: false }]);
+});
+
+test.each(['before', 'after'] as const)(
+  'a hold whose order never came to be is released (timeout %s)',
+  async (fault) => {
+    const { server, faults, books, customer, partner } = await start();
+    const request = { body: checkoutBody(customer, partner), idempotencyKey: 'dinner' };
+    faults.authorize.push(fault);
+    await refusal(customer.call('POST /orders', request));
+    await server.advance(3 * MINUTE);
+    expect(await books()).toMatchObject([{ capturedKurus: null, refunded: true }]);
+    expect((await refusal(customer.call('POST /orders', request))).code).toBe('payment_expired');
+  },
+);
+
+test('a capture is retried through timeouts, and takes the money once', async () => {
+  const { server, faults, books, customer, partner } = await start();
+  faults.capture.push('before', 'after');
+  const { params } = await orderUpTo(server, 'delivered', { customer, partner });
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'pending' });
+  for (let tries = 0; tries < 2; tries++) await server.advance(MINUTE);
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'paid' });
+  expect(await books()).toMatchObject([{ capturedKurus: 25_500, refunded: false }]);
+});
+
+test('a capture that keeps failing sets failed, frees the hold and opens a ticket; the order stays delivered', async () => {
+  const { server, faults, books, customer, partner } = await start();
+  faults.capture.push(...Array(20).fill('before'));
+  const { id, params } = await orderUpTo(server, 'delivered', { customer, partner });
+  for (let tries = 0; tries < 10; tries++) await server.advance(10 * MINUTE);
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({
+    status: 'delivered',
+    paymentStatus: 'failed',
+  });
+  expect(await books()).toMatchObject([{ refunded: true }]);
+  expect(await server.s.db.select().from(tickets)).toMatchObject([{ jobId: id, userId: customer.id }]);
+});
+
+test('"not paid" frees the driver, opens a ticket and bars that customer from cash', async () => {
+  const { server, customer, partner } = await start();
+  const { id, params, driver } = await orderUpTo(server, 'picked_up', { customer, partner, cash: true });
+  await driver.moveTo(spot);
+  await driver.call('POST /orders/:id/deliver', { params });
+  for (let taps = 0; taps < 2; taps++) await driver.call('POST /jobs/:id/not-paid', { params });
+
+  expect((await driver.call('GET /driver/me')).job).toBeNull();
+  expect((await refusal(driver.call('POST /jobs/:id/cash-collected', { params }))).code).toBe('wrong_step');
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'failed' });
+  expect(await server.s.db.select().from(tickets)).toMatchObject([{ jobId: id }]);
+  expect((await refusal(placeOrder(customer, partner, { paymentMethodId: customer.cashId }))).code).toBe(
+    'cash_not_allowed',
+  );
+  expect((await placeOrder(customer, partner)).status).toBe('placed');
+});
+
+test('the gateway kit passes the sandbox, and fails a gateway that ignores our reference', async () => {
+  const { gateway } = await start();
+  const cards = { working: testCards.working.token, declining: testCards.declining.token };
+  const failures = async (candidate: typeof gateway) =>
+    (await checkGateway(candidate, cards)).filter(({ failure }) => failure).map(({ name }) => name);
+  expect(await failures(gateway)).toEqual([]);
+  const forgetful = {
+    ...gateway,
+    authorize: (amount: number, token: string) => gateway.authorize(amount, token, crypto.randomUUID()),
+  };
+  expect(await failures(forgetful)).toContain('one reference gives one hold, even when asked twice at once');
+});

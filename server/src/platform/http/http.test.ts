@@ -1,0 +1,121 @@
+import { addressOf } from '@moto/contract/address-of';
+import { limits } from '@moto/contract/limits';
+import { DAY, HOUR } from '@moto/contract/policy';
+import { routes, type Route } from '@moto/contract/routes';
+import { expect, test } from 'vitest';
+import { door } from '../../testing/journeys';
+import { startServer } from '../../testing/server';
+import { refusal } from '../../testing/user';
+import { tell } from '../events';
+
+const address = { label: 'Ev', ...door };
+
+test('every route of the contract is served, and is in the OpenAPI document', async () => {
+  const server = await startServer();
+  const { paths } = (await (await fetch(`${server.url}/openapi.json`)).json()) as any;
+  const documented = Object.entries<object>(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`),
+  );
+  expect(documented.sort()).toEqual(Object.keys(routes).sort());
+  expect(paths['/orders'].post.requestBody.content['application/json'].schema.required).toContain('totalKurus');
+});
+
+test('a route that declares no roles and no view stops the start', async () => {
+  const start = startServer({ prepare: ({ http }) => void http.get('/users', () => []) });
+  await expect(start).rejects.toThrow('GET /users declares no roles');
+});
+
+test('bad input is an RFC 9457 problem that names the field and repeats nothing', async () => {
+  const server = await startServer();
+  const user = await server.signIn();
+  const post = (key: Route, body: string, type = 'application/json') =>
+    fetch(server.url + addressOf(key).path, {
+      method: 'POST',
+      body,
+      headers: { authorization: `Bearer ${user.token}`, 'content-type': type },
+    });
+
+  const invalid = await post('POST /addresses', JSON.stringify({ ...address, lat: 'secret' }));
+  expect(invalid.headers.get('content-type')).toContain('application/problem+json');
+  const problem = await invalid.text();
+  expect(JSON.parse(problem)).toMatchObject({ status: 400, code: 'invalid_request', fields: [{ path: 'lat' }] });
+  expect(problem).not.toContain('secret');
+
+  expect((await post('POST /addresses', '{"label":')).status).toBe(400);
+  expect((await post('POST /addresses', '<a/>', 'text/xml')).status).toBe(400);
+  expect((await post('POST /addresses', JSON.stringify({ note: 'x'.repeat(limits.jsonBytes) }))).status).toBe(413);
+  expect((await fetch(`${server.url}/orders/%E0%A4%A`)).status).toBe(400);
+  expect((await user.call('GET /addresses')).items).toEqual([]);
+  expect((await post('POST /auth/sign-out', '')).status).toBe(200);
+});
+
+test('an idempotency key gives one result, is scoped to its user, and lasts a day', async () => {
+  const server = await startServer();
+  const [user, other] = [await server.signIn(), await server.signIn()];
+  const request = { body: address, idempotencyKey: 'one' };
+  const saved = await Promise.all([1, 2, 3, 4].map(() => user.call('POST /addresses', request)));
+  const { id } = saved[0];
+  expect(saved.map((each) => each.id)).toEqual([id, id, id, id]);
+
+  await user.call('PUT /addresses/:id', { params: { id }, body: { ...address, label: 'İş' } });
+  expect(await user.call('POST /addresses', request)).toMatchObject({ id, label: 'İş' });
+  const changed = user.call('POST /addresses', { ...request, body: { ...address, flat: '9' } });
+  expect((await refusal(changed)).code).toBe('idempotency_key_reused');
+  expect((await other.call('POST /addresses', request)).id).not.toBe(id);
+
+  await server.advance(DAY + HOUR);
+  expect((await user.call('POST /addresses', request)).id).not.toBe(id);
+});
+
+test('a socket answers pings, and is closed for a broken, oversized or too frequent frame', async () => {
+  const user = await (await startServer()).signIn();
+  const closeCodeAfter = async (...frames: string[]) => {
+    const socket = await user.connect();
+    for (const frame of frames) socket.raw.send(frame);
+    return socket.closed;
+  };
+  const socket = await user.connect();
+  socket.send('ping');
+  expect(await socket.heard('pong')).toEqual([{}]);
+
+  for (const broken of [
+    '{',
+    'null',
+    '{"event":"constructor"}',
+    '{"event":"driver.location","data":{"lat":91,"lng":0}}',
+  ]) {
+    expect(await closeCodeAfter(broken), broken).toBe(1007);
+  }
+  expect([1006, 1009]).toContain(await closeCodeAfter('x'.repeat(limits.socketFrameBytes + 1)));
+  expect(await closeCodeAfter(...Array(200).fill('{"event":"ping"}'))).toBe(1008);
+});
+
+test('a socket that stops reading is dropped', async () => {
+  const server = await startServer();
+  const user = await server.signIn();
+  (await user.connect()).raw.pause();
+  const { clients } = server.app.http.websocketServer;
+  const change = {
+    id: user.id,
+    code: 'x'.repeat(4000),
+    version: 1,
+    audience: 'customer',
+    action: '',
+    status: 'placed',
+  } as const;
+  for (let sent = 0; sent < 10_000 && [...clients][0].readyState === 1; sent++)
+    tell(server.s, user.id, 'order.status', change);
+  await expect.poll(() => clients.size).toBe(0);
+});
+
+test("one user's flood is refused while others are served", async () => {
+  const server = await startServer({ limitsFloods: true });
+  const [flooder, neighbour] = [await server.signIn(), await server.signIn()];
+  let status = 200;
+  for (let rounds = 0; rounds < 100 && status === 200; rounds++) {
+    const answers = await Promise.all(Array.from({ length: 50 }, () => flooder.send('GET /me')));
+    status = Math.max(...answers.map((answer) => answer.status));
+  }
+  expect(status).toBe(429);
+  expect((await neighbour.send('GET /me')).status).toBe(200);
+});
