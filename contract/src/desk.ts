@@ -1,7 +1,229 @@
-import type { RouteTable } from './route';
+import { z } from 'zod';
+import { typedPhone } from './accounts';
+import { door } from './addresses';
+import { application, calendarDate, requirement, typedPlate } from './applications';
+import { byId, id, instant, lat, listOf, lng, note, nothing, paging, text } from './common';
+import { driverBar, driverStatus } from './driving';
+import { actor, attention, coarsePlace, party } from './jobs';
+import { limits } from './limits';
+import { orderStatus } from './orders';
+import { paymentStatus } from './payments';
+import { category, MAX_RADIUS_KM } from './restaurants';
+import { rideStatus } from './rides';
+import { roles, type RouteTable } from './route';
+import { messageInput, ticketMessage, ticketSummary, trip } from './support';
 
-export const deskRoutes = {} as const satisfies RouteTable;
+const name = z.string().nullable();
+const jobStatus = z.enum([...orderStatus.options, ...rideStatus.options]);
 
-export const deskProblems = {} as const;
+/** `id` is the application's: no view carries another user's id. */
+export const deskDriver = z.object({
+  id,
+  firstName: name,
+  plate: z.string().nullable(),
+  status: driverStatus,
+  suspended: z.boolean(),
+  barredBy: driverBar.nullable(),
+  ratingAvg: z.number().nullable(),
+  hasPortrait: z.boolean(),
+  pendingDocuments: z.int(),
+  submittedAt: instant.nullable(),
+});
+export type DeskDriver = z.infer<typeof deskDriver>;
 
-export const deskEvents = {} as const;
+export const deskApplication = deskDriver.extend({
+  ...application.pick({ documents: true, interview: true, testPassed: true, notes: true }).shape,
+  /** What stands in the way of approval. */
+  missing: z.array(requirement),
+});
+export type DeskApplication = z.infer<typeof deskApplication>;
+
+export const jobRemedy = z.enum(['reassign', 'cancel', 'refund', 'approve_fare', 'seen']);
+export type JobRemedy = z.infer<typeof jobRemedy>;
+
+export const deskJobSummary = trip.extend({
+  status: jobStatus,
+  attention: attention.nullable(),
+  pickup: coarsePlace,
+  drop: coarsePlace,
+});
+export type DeskJobSummary = z.infer<typeof deskJobSummary>;
+
+export const deskJob = deskJobSummary.extend({
+  customerName: name,
+  restaurantName: name,
+  /** Who has the job; or who gave it back, when that is why it is here. */
+  driver: deskDriver.nullable(),
+  items: z.array(z.object({ name: z.string(), qty: z.int() })),
+  amountKurus: z.int(),
+  /** The whole fare, while part of it waits for a decision. */
+  meteredKurus: z.int().nullable(),
+  paysCash: z.boolean(),
+  paymentStatus,
+  /** The card's money has gone back, or was never taken. */
+  released: z.boolean(),
+  timeline: z.array(z.object({ action: z.string(), by: actor, at: instant })),
+  /** What an agent can do to it now. */
+  remedies: z.array(jobRemedy),
+});
+export type DeskJob = z.infer<typeof deskJob>;
+
+export const doorDetails = z.object({ pickup: z.string(), drop: door });
+export type DoorDetails = z.infer<typeof doorDetails>;
+
+export const caseSummary = ticketSummary.extend({
+  rating: z.object({ stars: z.int().nullable(), comment: z.string(), blockDriver: z.boolean() }).nullable(),
+});
+export type CaseSummary = z.infer<typeof caseSummary>;
+
+export const deskCase = caseSummary.extend({
+  /** Null once the account is deleted. `side` is theirs in the related trip. */
+  owner: z.object({ firstName: name, role: z.enum(roles), side: party.nullable(), cashBarred: z.boolean() }).nullable(),
+  messages: z.array(ticketMessage.extend({ firstName: name })),
+});
+export type DeskCase = z.infer<typeof deskCase>;
+
+export const foundAccount = z.object({
+  account: z
+    .object({
+      firstName: name,
+      role: z.enum(roles),
+      createdAt: instant,
+      cashBarred: z.boolean(),
+      driver: deskDriver.nullable(),
+      trips: z.array(trip),
+      tickets: z.array(ticketSummary),
+    })
+    .nullable(),
+  /** The account that had this number before it sat idle. */
+  former: z.object({ firstName: name, lastSeenAt: instant }).nullable(),
+});
+export type FoundAccount = z.infer<typeof foundAccount>;
+
+export const caseFilter = z.enum(['all', 'ratings', 'tickets', 'closed']);
+export type CaseFilter = z.infer<typeof caseFilter>;
+
+export const driverFilter = z.enum(['waiting', 'approved', 'suspended', 'rejected']);
+export type DriverFilter = z.infer<typeof driverFilter>;
+
+export const deskCounts = z.object({ escalations: z.int(), ratings: z.int(), applications: z.int(), jobs: z.int() });
+export type DeskCounts = z.infer<typeof deskCounts>;
+
+export const documentReview = z.object({
+  verdict: z.enum(['ok', 'rejected']),
+  note: note.default(''),
+  /** Corrections, read from the document itself. */
+  expiresOn: calendarDate.optional(),
+  plate: typedPlate.optional(),
+});
+export type DocumentReview = z.infer<typeof documentReview>;
+
+/** In the city's time. */
+export const interviewInput = z.object({
+  date: calendarDate,
+  time: z.iso.time({ precision: -1 }),
+  place: text(200).default(''),
+});
+export type InterviewInput = z.infer<typeof interviewInput>;
+
+export const decisionInput = z.object({ decision: z.enum(['approved', 'rejected']), notes: note.default('') });
+export type DecisionInput = z.infer<typeof decisionInput>;
+
+export const phoneInput = z.object({ phone: typedPhone });
+
+export const restaurantInput = z.object({
+  name: text(80).min(1),
+  category,
+  radiusKm: z.number().min(0.5).max(MAX_RADIUS_KM),
+  lat,
+  lng,
+  partnerPhone: typedPhone,
+});
+export type RestaurantInput = z.infer<typeof restaurantInput>;
+
+const search = paging.extend({ q: text(limits.searchLength).default('') });
+
+const asAgent = { roles: ['agent'] } as const;
+const onCase = { ...asAgent, params: byId, response: deskCase } as const;
+const onJob = { ...asAgent, params: byId, response: deskJob } as const;
+const onDriver = { ...asAgent, params: byId, response: deskApplication } as const;
+const onNumber = { ...asAgent, body: phoneInput, response: foundAccount } as const;
+const photo = { ...asAgent, params: byId, response: 'image/webp' } as const;
+
+export const deskRoutes = {
+  'GET /desk/counts': { ...asAgent, summary: 'How much waits in each queue', response: deskCounts },
+
+  'GET /desk/cases': {
+    ...asAgent,
+    summary: "Escalations: low ratings and unclosed tickets, newest first. `q` is a reference or a job's code.",
+    query: search.extend({ filter: caseFilter.default('all') }),
+    response: listOf(caseSummary),
+  },
+  'GET /desk/cases/:id': { ...onCase, summary: 'A ticket, with its rating and thread' },
+  'POST /desk/cases/:id/reply': { ...onCase, summary: 'Answer a ticket', body: messageInput, creates: true },
+  'POST /desk/cases/:id/close': { ...onCase, summary: 'Close a ticket' },
+  'POST /desk/cases/:id/allow-cash': { ...onCase, summary: "Let the ticket's owner pay cash again" },
+
+  'GET /desk/jobs': {
+    ...asAgent,
+    summary: 'The jobs that need an agent, newest first',
+    query: paging,
+    response: listOf(deskJobSummary),
+  },
+  'GET /desk/jobs/:id': { ...onJob, summary: 'A job, with its timeline' },
+  'GET /desk/jobs/:id/door': { ...onJob, summary: "A job's exact ends. Each look is recorded.", response: doorDetails },
+  'POST /desk/jobs/:id/remedy': {
+    ...onJob,
+    summary: 'Reassign, cancel or refund a job, approve its fare, or mark it as seen',
+    body: z.object({ remedy: jobRemedy }),
+  },
+
+  'GET /desk/drivers': {
+    ...asAgent,
+    summary: 'Applications that wait (replaced documents too), or decided ones. `q` is a first name or a plate.',
+    query: search.extend({ filter: driverFilter.default('waiting') }),
+    response: listOf(deskDriver),
+  },
+  'GET /desk/drivers/:id': { ...onDriver, summary: 'An application, with the state of its documents' },
+  'GET /desk/drivers/:id/portrait': { ...photo, summary: "An applicant's portrait" },
+  'GET /desk/documents/:id/photo': { ...photo, summary: 'A document. Each look is recorded.' },
+  'POST /desk/documents/:id/review': { ...onDriver, summary: 'Approve or reject a document', body: documentReview },
+  'POST /desk/drivers/:id/interview': { ...onDriver, summary: 'Set or move the interview', body: interviewInput },
+  'POST /desk/drivers/:id/interview-passed': { ...onDriver, summary: 'Move on to the riding test' },
+  'POST /desk/drivers/:id/test': {
+    ...onDriver,
+    summary: 'Record the riding test, which may be taken again',
+    body: z.object({ passed: z.boolean() }),
+  },
+  'POST /desk/drivers/:id/decision': {
+    ...onDriver,
+    summary: 'Approve or reject. A refused approval names what is `missing`.',
+    body: decisionInput,
+  },
+  'POST /desk/drivers/:id/suspend': { ...onDriver, summary: 'Stop offers at once; a running job comes to the agents' },
+  'POST /desk/drivers/:id/lift': { ...onDriver, summary: 'Lift a suspension' },
+
+  'POST /desk/accounts/find': {
+    ...onNumber,
+    summary: "Find an account by a caller's number, which is never sent back",
+  },
+  'POST /desk/accounts/hand-back': { ...onNumber, summary: 'Give a number back to the account that it had before' },
+  'POST /desk/accounts/allow-cash': { ...onNumber, summary: 'Let this account pay cash again' },
+  'POST /desk/agents': { ...onNumber, summary: "Make this number's account an agent", response: nothing },
+  'POST /desk/restaurants': {
+    ...asAgent,
+    summary: "Add a restaurant, and make that number's account its partner",
+    body: restaurantInput,
+    response: z.object({ id, name: z.string() }),
+    creates: true,
+  },
+} as const satisfies RouteTable;
+
+export const deskProblems = { own_case: 403, interview_in_past: 400, approval_incomplete: 409 } as const;
+
+export const deskEvents = {
+  /** To agents: a queue or a thread changed. */
+  'desk.changed': nothing,
+  /** To agents: a job needs one. */
+  'desk.alert': z.object({ id, code: z.string(), attention }),
+} as const;

@@ -38,6 +38,14 @@ CREATE TABLE "addresses" (
 	"sealed" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "agent_actions" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "agent_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"agent_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "engagements" (
 	"driver_id" uuid PRIMARY KEY NOT NULL,
 	"job_id" uuid NOT NULL,
@@ -60,13 +68,29 @@ CREATE TABLE "searches" (
 	"timed_out" uuid[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "applications_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"driver_id" uuid NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"interview_at" timestamp (3) with time zone,
+	"interview_place" text DEFAULT '' NOT NULL,
+	"test_passed" boolean,
+	"notes" "bytea",
+	CONSTRAINT "applications_driverId_unique" UNIQUE("driver_id")
+);
+--> statement-breakpoint
 CREATE TABLE "driver_documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "driver_documents_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"driver_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"picture_id" uuid,
 	"status" text NOT NULL,
-	"expires_on" date
+	"expires_on" date,
+	"note" "bytea",
+	"consent_at" timestamp (3) with time zone,
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "drivers" (
@@ -270,11 +294,24 @@ CREATE TABLE "track_points" (
 	"point" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ticket_messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"ticket_id" uuid NOT NULL,
+	"sender" text NOT NULL,
+	"author_id" uuid,
+	"text" "bytea" NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "tickets_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid,
 	"job_id" uuid,
 	"category" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"unread" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -284,6 +321,7 @@ ALTER TABLE "engagements" ADD CONSTRAINT "engagements_driver_id_drivers_user_id_
 ALTER TABLE "engagements" ADD CONSTRAINT "engagements_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hand_backs" ADD CONSTRAINT "hand_backs_driver_id_drivers_user_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "searches" ADD CONSTRAINT "searches_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_driver_id_drivers_user_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_documents" ADD CONSTRAINT "driver_documents_driver_id_drivers_user_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_documents" ADD CONSTRAINT "driver_documents_picture_id_pictures_id_fk" FOREIGN KEY ("picture_id") REFERENCES "public"."pictures"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -307,6 +345,8 @@ ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_restaurant_id_restaurants_id
 ALTER TABLE "restaurants" ADD CONSTRAINT "restaurants_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_id_jobs_id_fk" FOREIGN KEY ("id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "track_points" ADD CONSTRAINT "track_points_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "phone_numbers_hash_index" ON "phone_numbers" USING btree ("hash");--> statement-breakpoint
@@ -315,6 +355,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sign_in_codes_phone_hash_id_index" ON "sign_in_codes" USING btree ("phone_hash","id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_country_created_at_index" ON "sign_in_codes" USING btree ("country","created_at");--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "agent_actions_subject_id_at_index" ON "agent_actions" USING btree ("subject_id","at");--> statement-breakpoint
+CREATE INDEX "agent_actions_agent_id_at_index" ON "agent_actions" USING btree ("agent_id","at");--> statement-breakpoint
 CREATE INDEX "hand_backs_driver_id_at_index" ON "hand_backs" USING btree ("driver_id","at");--> statement-breakpoint
 CREATE INDEX "driver_documents_driver_id_index" ON "driver_documents" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "online_drivers" ON "drivers" USING gist (point(last_lng, degrees(asinh(tan(radians(last_lat)))))) WHERE online;--> statement-breakpoint
@@ -345,4 +387,9 @@ CREATE INDEX "menu_items_photo_id_index" ON "menu_items" USING btree ("photo_id"
 CREATE INDEX "restaurants_position_index" ON "restaurants" USING gist (point("lng", degrees(asinh(tan(radians("lat"))))));--> statement-breakpoint
 CREATE INDEX "restaurants_folded_name_index" ON "restaurants" USING btree ("folded_name");--> statement-breakpoint
 CREATE INDEX "restaurants_photo_id_index" ON "restaurants" USING btree ("photo_id") WHERE "restaurants"."photo_id" is not null;--> statement-breakpoint
-CREATE INDEX "track_points_job_id_at_index" ON "track_points" USING btree ("job_id","at");
+CREATE INDEX "track_points_job_id_at_index" ON "track_points" USING btree ("job_id","at");--> statement-breakpoint
+CREATE INDEX "ticket_messages_ticket_id_seq_index" ON "ticket_messages" USING btree ("ticket_id","seq");--> statement-breakpoint
+CREATE INDEX "ticket_messages_author_id_at_index" ON "ticket_messages" USING btree ("author_id","at");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_seq_index" ON "tickets" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "tickets_job_id_index" ON "tickets" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "unclosed_tickets" ON "tickets" USING btree ("seq") WHERE status <> 'closed';

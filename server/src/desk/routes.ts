@@ -1,4 +1,26 @@
+import type { AccountServices } from '../accounts/services';
+import type { DispatchServices } from '../dispatch/services';
+import { drivers } from '../drivers/tables';
+import type { GeoServices } from '../geo/geo';
+import { jobs } from '../jobs/tables';
 import type { Host } from '../platform/host';
-import type { Platform } from '../platform/platform';
+import { registerAccountTools } from './account-routes';
+import { registerCases } from './case-routes';
+import { casesFor, countCases } from './cases';
+import { registerDriverFiles } from './driver-routes';
+import { driversFor } from './drivers';
+import { registerStuckJobs } from './job-routes';
+import { stuckJobsFor } from './jobs';
 
-export const registerDesk: (host: Host, s: Platform) => void = () => undefined;
+export function registerDesk(host: Host, s: AccountServices & DispatchServices & GeoServices): void {
+  host.api.route('GET /desk/counts', async ({ caller }) => ({
+    escalations: await countCases(s, casesFor(caller.id, 'all')),
+    ratings: await countCases(s, casesFor(caller.id, 'ratings')),
+    applications: await s.db.$count(drivers, driversFor(caller.id, 'waiting')),
+    jobs: await s.db.$count(jobs, stuckJobsFor(caller.id)),
+  }));
+  registerCases(host, s);
+  registerStuckJobs(host, s);
+  registerDriverFiles(host, s);
+  registerAccountTools(host, s);
+}

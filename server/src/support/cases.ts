@@ -1,14 +1,14 @@
+import type { CaseCause } from '@moto/contract/support';
+import { refreshDesks } from '../accounts/agents';
 import type { Job } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
 import type { Platform } from '../platform/platform';
 import { tickets } from './tables';
 
 /** Opens a ticket about a job, in its customer's name, and returns its id. */
-export async function openCase(
-  s: Platform,
-  job: Job,
-  category: 'payment_failed' | 'not_paid' | 'low_rating',
-): Promise<string> {
+export async function openCase(s: Platform, job: Job, category: CaseCause): Promise<string> {
   const ticket = { userId: job.customerId, jobId: job.id, category, createdAt: s.clock.now() };
-  return onlyRow(await s.db.insert(tickets).values(ticket).returning()).id;
+  const { id } = onlyRow(await s.db.insert(tickets).values(ticket).returning());
+  await refreshDesks(s);
+  return id;
 }

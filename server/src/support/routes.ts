@@ -1,4 +1,49 @@
+import type { Ticket } from '@moto/contract/support';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Host } from '../platform/host';
+import { pageOf, wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { tickets } from './tables';
+import { messageExists, openTicket, ownTicket, writeAsOwner } from './tickets';
+import { findTicket, latestTrips, ticketsAfter, ticketSummaries } from './views';
 
-export const registerSupport: (host: Host, s: Platform) => void = () => undefined;
+const inState = { active: ne(tickets.status, 'closed'), closed: eq(tickets.status, 'closed') };
+
+export function registerSupport({ api }: Host, s: Platform): void {
+  const view = async (userId: string, id: string): Promise<Ticket> => found(await findTicket(s, ownTicket(userId, id)));
+
+  api.route('GET /tickets', async ({ caller, query }) => {
+    const which = and(eq(tickets.userId, caller.id), query.state && inState[query.state], ticketsAfter(query));
+    return pageOf(await ticketSummaries(s, which, query.limit + 1), query);
+  });
+  api.route('GET /tickets/counts', async ({ caller }) => {
+    const count = (which: SQL): Promise<number> => s.db.$count(tickets, and(eq(tickets.userId, caller.id), which));
+    return {
+      active: await count(inState.active),
+      closed: await count(inState.closed),
+      unread: await count(eq(tickets.unread, true)),
+    };
+  });
+  api.route('GET /tickets/trips', async ({ caller }) => wholeList(await latestTrips(s, caller.id)));
+  api.creates('POST /tickets', {
+    async create({ caller, body }, id) {
+      await openTicket(s, caller.id, id, body);
+      return view(caller.id, id);
+    },
+    replay: ({ caller }, id) => findTicket(s, ownTicket(caller.id, id)),
+  });
+  api.route('GET /tickets/:id', ({ caller, params }) => view(caller.id, params.id));
+  api.creates('POST /tickets/:id/messages', {
+    async create({ caller, params, body }, id) {
+      await writeAsOwner(s, { id, ticketId: params.id, authorId: caller.id, text: body.text });
+      return view(caller.id, params.id);
+    },
+    replay: async ({ caller, params }, id) => ((await messageExists(s, id)) ? view(caller.id, params.id) : undefined),
+  });
+  api.route('POST /tickets/:id/read', async ({ caller, params }) => {
+    const [read] = await s.db.update(tickets).set({ unread: false }).where(ownTicket(caller.id, params.id)).returning();
+    found(read);
+    return {};
+  });
+}

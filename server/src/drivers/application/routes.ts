@@ -1,4 +1,36 @@
+import type { Application } from '@moto/contract/applications';
+import { HOUR } from '@moto/contract/policy';
 import type { Host } from '../../platform/host';
+import { readPicture } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
+import { found } from '../../platform/problem';
+import { addDocument, setPlate, setPortrait, submit } from './applying';
+import { purgeCriminalRecordScans } from './documents';
+import { applicationView, findFile } from './file';
 
-export const registerApplications: (host: Host, s: Platform) => void = () => undefined;
+export function registerApplications({ api, due }: Host, s: Platform): void {
+  async function viewAfter(userId: string, change?: Promise<void>): Promise<Application> {
+    await change;
+    return applicationView(s, await findFile(s, userId));
+  }
+
+  api.route('GET /application', ({ caller }) => viewAfter(caller.id));
+  api.route('POST /application/documents', ({ caller, query, file }) =>
+    viewAfter(caller.id, addDocument(s, caller.id, query, file.bytes)),
+  );
+  api.route('PUT /application/plate', ({ caller, body }) => viewAfter(caller.id, setPlate(s, caller.id, body.plate)));
+  api.route('POST /application/portrait', ({ caller, file }) =>
+    viewAfter(caller.id, setPortrait(s, caller.id, file.bytes)),
+  );
+  api.route('POST /application/submit', ({ caller }) => viewAfter(caller.id, submit(s, caller.id)));
+
+  api.route('GET /application/documents/:id/photo', async ({ caller, params }) => {
+    const document = (await findFile(s, caller.id))?.documents.find(({ id }) => id === params.id);
+    return readPicture(s, found(document?.pictureId));
+  });
+  api.route('GET /application/portrait', async ({ caller }) =>
+    readPicture(s, found((await findFile(s, caller.id))?.driver.portraitId)),
+  );
+
+  due.every('applications.purge-scans', HOUR, () => purgeCriminalRecordScans(s));
+}

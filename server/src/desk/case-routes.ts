@@ -1,0 +1,49 @@
+import type { DeskCase } from '@moto/contract/desk';
+import { and } from 'drizzle-orm';
+import type { Host } from '../platform/host';
+import { pageOf } from '../platform/paging';
+import { transact, type Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { closeTicket, messageExists, replyAsAgent } from '../support/tickets';
+import { ticketsAfter } from '../support/views';
+import { allowCash } from './accounts';
+import { admitToCase, casesFor, caseSummaries, caseView } from './cases';
+import { recordChange, recordOpening, type AgentRequest } from './record';
+
+export function registerCases({ api }: Host, s: Platform): void {
+  async function act(
+    { caller, params }: AgentRequest,
+    action: string,
+    work: (tx: Platform, ownerId: string | undefined) => Promise<void>,
+  ): Promise<DeskCase> {
+    await transact(s, async (tx) => {
+      await work(tx, (await admitToCase(tx, caller.id, params.id)).owner?.id);
+      await recordChange(tx, caller.id, `case.${action}`, params.id);
+    });
+    return caseView(s, caller.id, params.id);
+  }
+
+  api.route('GET /desk/cases', async ({ caller, query }) => {
+    const which = and(casesFor(caller.id, query.filter, query.q), ticketsAfter(query));
+    return pageOf(await caseSummaries(s, which, query.limit + 1), query);
+  });
+  api.route('GET /desk/cases/:id', async ({ caller, params }) => {
+    const view = await caseView(s, caller.id, params.id);
+    await recordOpening(s, caller.id, 'case.open', params.id);
+    return view;
+  });
+  api.creates('POST /desk/cases/:id/reply', {
+    create: ({ caller, params, body }, id) =>
+      act({ caller, params }, 'reply', (tx) =>
+        replyAsAgent(tx, { id, ticketId: params.id, authorId: caller.id, text: body.text }),
+      ),
+    replay: async ({ caller, params }, id) =>
+      (await messageExists(s, id)) ? caseView(s, caller.id, params.id) : undefined,
+  });
+  api.route('POST /desk/cases/:id/close', (request) =>
+    act(request, 'close', (tx) => closeTicket(tx, request.params.id)),
+  );
+  api.route('POST /desk/cases/:id/allow-cash', (request) =>
+    act(request, 'allow_cash', (tx, ownerId) => allowCash(tx, found(ownerId))),
+  );
+}

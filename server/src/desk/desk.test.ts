@@ -1,0 +1,178 @@
+import type { JobRemedy } from '@moto/contract/desk';
+import { MINUTE, policy } from '@moto/contract/policy';
+import { expect, test } from 'vitest';
+import { applicationUpTo } from '../testing/applicants';
+import { destination, door, offerTo, orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
+import { near, spot, startServer, type TestServer } from '../testing/server';
+import { refusal, type TestUser } from '../testing/user';
+import { addAgent } from './accounts';
+import { agentActions } from './tables';
+
+const apply = (agent: TestUser, id: string, remedy: JobRemedy) =>
+  agent.call('POST /desk/jobs/:id/remedy', { params: { id }, body: { remedy } });
+
+const recorded = async ({ s }: TestServer) =>
+  (await s.db.select().from(agentActions).orderBy(agentActions.id)).map(({ action }) => action);
+
+test('a low rating is a case with its comment, found by the code of its job', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { id, code, customer } = await rideUpTo(server, 'completed');
+  await customer.call('POST /ratings', {
+    body: { jobId: id, stars: 1, comment: 'Kırmızıda geçti', blockDriver: true },
+  });
+  const { reference } = await customer.call('POST /tickets', { body: { category: 'account', text: 'Merhaba' } });
+
+  const find = async (query: object) => (await agent.call('GET /desk/cases', { query })).items;
+  const rated = [{ category: 'low_rating', rating: { stars: 1, comment: 'Kırmızıda geçti', blockDriver: true } }];
+  expect(await find({ filter: 'ratings' })).toMatchObject(rated);
+  expect(await find({ q: `#${code.toLowerCase()}` })).toMatchObject(rated);
+  expect(await find({ q: reference })).toMatchObject([{ category: 'account', rating: null }]);
+  expect(await agent.call('GET /desk/counts')).toEqual({ escalations: 2, ratings: 1, applications: 0, jobs: 0 });
+});
+
+test('a suspension moves an offer on at once, and holds until it is lifted', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const next = await server.driver({ at: near(2000), firstName: 'Tolga' });
+  const { driver } = await rideUpTo(server, 'searching', {
+    driver: await server.driver({ at: spot, firstName: 'Işık' }),
+  });
+  await server.advance();
+  const [params] = (await agent.call('GET /desk/drivers', { query: { filter: 'approved', q: 'isik' } })).items;
+
+  await agent.call('POST /desk/drivers/:id/suspend', { params: params! });
+  await server.advance();
+  expect(await driver.call('GET /driver/me')).toMatchObject({ online: false, barredBy: 'suspended', offer: null });
+  expect(await offerTo(next)).not.toBeNull();
+  expect((await agent.call('GET /desk/drivers', { query: { filter: 'suspended' } })).items).toHaveLength(1);
+
+  await agent.call('POST /desk/drivers/:id/lift', { params: params! });
+  expect((await driver.call('GET /driver/me')).barredBy).toBeNull();
+  expect(await recorded(server)).toEqual(['driver.suspend', 'driver.lift']);
+});
+
+test("a suspended driver's running job comes to the agents, who give it to another", async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const socket = await agent.connect();
+  const { id, code, params, customer } = await rideUpTo(server, 'assigned');
+  const { driver } = await agent.call('GET /desk/jobs/:id', { params });
+  await agent.call('POST /desk/drivers/:id/suspend', { params: driver! });
+  expect(await socket.heard('desk.alert')).toEqual([{ id, code, attention: 'driver_suspended' }]);
+  expect((await agent.call('GET /desk/jobs/:id', { params })).remedies).toEqual(['reassign', 'cancel', 'seen']);
+
+  expect(await apply(agent, id, 'reassign')).toMatchObject({ status: 'searching', attention: null, driver: null });
+  await takeOffer(server, await server.driver({ at: near(500), firstName: 'Tolga' }));
+  expect(await customer.call('GET /rides/:id', { params })).toMatchObject({ driver: { firstName: 'Tolga' } });
+  expect(await recorded(server)).toEqual(['job.open', 'driver.suspend', 'job.reassign']);
+});
+
+test("a silent courier's order shows its door only on request, and cancelling it releases the hold", async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { id, params, customer, driver } = await orderUpTo(server, 'picked_up');
+  await server.advance(policy.jobs.silenceMs + MINUTE);
+  expect((await agent.call('GET /desk/jobs')).items).toMatchObject([{ id, attention: 'driver_silent' }]);
+  const shown = JSON.stringify(await agent.call('GET /desk/jobs/:id', { params }));
+  for (const secret of [door.note, String(door.lat), customer.id, driver.id]) expect(shown).not.toContain(secret);
+  for (const _ of [1, 2]) expect((await agent.call('GET /desk/jobs/:id/door', { params })).drop).toEqual(door);
+
+  expect((await refusal(apply(agent, id, 'reassign'))).code).toBe('wrong_step');
+  expect(await apply(agent, id, 'cancel')).toMatchObject({ status: 'cancelled', released: true, remedies: [] });
+  expect((await agent.call('GET /desk/jobs')).items).toEqual([]);
+  expect(await recorded(server)).toEqual(['job.open', 'job.door', 'job.door', 'job.cancel']);
+});
+
+test('a fare above twice the estimate is approved, and can then be refunded', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { id, params, fareKurus, driver } = await rideUpTo(server, 'on_trip');
+  for (const at of [spot, near(3000), near(6000), near(9000), near(6000, 3000), near(3000, 3000), destination]) {
+    await driver.moveTo(at);
+    await server.advance(2 * MINUTE);
+  }
+  await driver.call('POST /rides/:id/complete', { params });
+  const held = await agent.call('GET /desk/jobs/:id', { params });
+  expect(held).toMatchObject({ attention: 'fare_review', amountKurus: 2 * fareKurus });
+  expect(held.remedies).toEqual(['refund', 'approve_fare', 'seen']);
+
+  expect(await apply(agent, id, 'approve_fare')).toMatchObject({ amountKurus: held.meteredKurus, attention: null });
+  await server.advance();
+  expect(await apply(agent, id, 'refund')).toMatchObject({ released: true, remedies: [] });
+});
+
+test('a cash bar is lifted from its case', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { params, customer, driver } = await rideUpTo(server, 'on_trip', { cash: true });
+  await driver.call('POST /rides/:id/complete', { params });
+  await driver.call('POST /jobs/:id/not-paid', { params });
+  const again = () => rideUpTo(server, 'searching', { customer, driver, cash: true });
+  expect((await refusal(again())).code).toBe('cash_not_allowed');
+  expect(await apply(agent, params.id, 'seen')).toMatchObject({ attention: null, paymentStatus: 'failed' });
+
+  const [ticket] = (await agent.call('GET /desk/cases')).items;
+  expect((await agent.call('POST /desk/cases/:id/allow-cash', { params: ticket! })).owner?.cashBarred).toBe(false);
+  await again();
+});
+
+test('no agent handles a job, case, application or account of their own', async () => {
+  const server = await startServer();
+  const { applicant: own, agent: other, params: file, documentOf } = await applicationUpTo(server, 'submitted');
+  const customer = await server.customer({ phone: own.phone });
+  const { id, params, driver } = await orderUpTo(server, 'picked_up', { customer });
+  await server.advance(policy.jobs.silenceMs + MINUTE);
+  const ticket = await driver.call('POST /tickets', { body: { category: 'other', text: 'Kapı açılmadı', jobId: id } });
+  await addAgent(server.s, own.phone);
+
+  expect(await other.call('GET /desk/counts')).toEqual({ escalations: 1, ratings: 0, applications: 1, jobs: 1 });
+  expect(await own.call('GET /desk/counts')).toEqual({ escalations: 0, ratings: 0, applications: 0, jobs: 0 });
+  for (const attempt of [
+    () => own.call('GET /desk/cases/:id', { params: ticket }),
+    () => own.call('POST /desk/cases/:id/close', { params: ticket }),
+    () => own.call('GET /desk/jobs/:id/door', { params }),
+    () => apply(own, id, 'cancel'),
+    () => own.call('POST /desk/documents/:id/review', { params: documentOf('licence'), body: { verdict: 'ok' } }),
+    () => own.call('POST /desk/drivers/:id/lift', { params: file }),
+    () => own.call('POST /desk/accounts/allow-cash', { body: { phone: own.phone } }),
+  ])
+    expect((await refusal(attempt())).code).toBe('own_case');
+
+  await other.call('GET /desk/documents/:id/photo', { params: documentOf('licence') });
+  expect(await recorded(server)).toEqual(['document.look']);
+});
+
+test('a number finds its account without coming back, and a recycled one is handed back', async () => {
+  const server = await startServer();
+  const first = await server.signIn('0532 000 00 01', 'Defne');
+  await server.advance(policy.accounts.recycledAfterMs);
+  await server.signIn('0532 000 00 01', 'Yeni');
+  const agent = await server.agent();
+  const body = { phone: '+90 (532) 000-00-01' };
+
+  const result = await agent.call('POST /desk/accounts/find', { body });
+  expect(result).toMatchObject({ account: { firstName: 'Yeni' }, former: { firstName: 'Defne' } });
+  expect(JSON.stringify(result)).not.toContain('532');
+  await agent.call('POST /desk/accounts/hand-back', { body });
+  expect((await server.signIn('5320000001')).id).toBe(first.id);
+  const unknown = await agent.call('POST /desk/accounts/find', { body: { phone: '0532 000 00 09' } });
+  expect(unknown).toEqual({ account: null, former: null });
+  expect(await recorded(server)).toEqual(['account.find', 'account.hand_back', 'account.find']);
+});
+
+test('agents add agents, and restaurants with their partners, one working role to an account', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const restaurant = { name: 'Yeni Fırın', category: 'kebab', radiusKm: 3, ...spot } as const;
+  const add = (partnerPhone: string) => agent.call('POST /desk/restaurants', { body: { ...restaurant, partnerPhone } });
+  await agent.call('POST /desk/agents', { body: { phone: '0532 000 00 02' } });
+  await add('0532 000 00 03');
+
+  expect((await (await server.signIn('5320000002')).call('GET /me')).role).toBe('agent');
+  expect((await (await server.signIn('5320000003')).call('GET /me')).role).toBe('partner');
+  expect((await refusal(add('0532 000 00 03'))).code).toBe('role_taken');
+  expect((await refusal(agent.call('POST /desk/agents', { body: { phone: '5320000003' } }))).code).toBe('role_taken');
+  expect((await refusal(add('0216 345 67 89'))).code).toBe('phone_not_mobile');
+  expect(await recorded(server)).toEqual(['account.make_agent', 'restaurant.add']);
+});

@@ -1,0 +1,80 @@
+import type { DeskApplication } from '@moto/contract/desk';
+import { and } from 'drizzle-orm';
+import { findFile, lockFile, requireStatus, type DriverFile } from '../drivers/application/file';
+import { decide, passInterview, recordTest, reviewDocument, scheduleInterview } from '../drivers/application/review';
+import { applications, driverDocuments } from '../drivers/application/tables';
+import type { JobServices } from '../jobs/services';
+import { tell } from '../platform/events';
+import type { Host } from '../platform/host';
+import { pageOf } from '../platform/paging';
+import { readPicture } from '../platform/pictures';
+import { transact } from '../platform/platform';
+import { found } from '../platform/problem';
+import { admitToFile, driversAfter, driversFor, driverSummaries, fileView, setSuspended, suspend } from './drivers';
+import { record, recordChange, recordOpening, type AgentRequest } from './record';
+
+export function registerDriverFiles({ api }: Host, s: JobServices): void {
+  async function act(
+    { caller, params }: AgentRequest,
+    action: `${'driver' | 'document'}.${string}`,
+    work: (tx: JobServices, file: DriverFile) => Promise<void>,
+  ): Promise<DeskApplication> {
+    const table = action.startsWith('document') ? driverDocuments : applications;
+    const userId = await admitToFile(s, caller.id, table, params.id);
+    await transact(s, async (tx) => {
+      await work(tx, await lockFile(tx, userId));
+      await recordChange(tx, caller.id, action, params.id);
+      const onStanding = action === 'driver.suspend' || action === 'driver.lift';
+      if (!onStanding) tell(tx, userId, 'application.changed', {});
+      tell(tx, userId, 'driver.changed', {});
+    });
+    return fileView(s, userId);
+  }
+
+  api.route('GET /desk/drivers', async ({ caller, query }) => {
+    const which = and(driversFor(caller.id, query.filter, query.q), driversAfter(query));
+    return pageOf(await driverSummaries(s, which, query.limit + 1), query);
+  });
+  api.route('GET /desk/drivers/:id', async ({ caller, params }) => {
+    const userId = await admitToFile(s, caller.id, applications, params.id);
+    await recordOpening(s, caller.id, 'driver.open', params.id);
+    return fileView(s, userId);
+  });
+  api.route('GET /desk/drivers/:id/portrait', async ({ caller, params }) => {
+    const file = await findFile(s, await admitToFile(s, caller.id, applications, params.id));
+    const portrait = await readPicture(s, found(file?.driver.portraitId));
+    await recordOpening(s, caller.id, 'driver.portrait', params.id);
+    return portrait;
+  });
+  api.route('GET /desk/documents/:id/photo', async ({ caller, params }) => {
+    const file = await findFile(s, await admitToFile(s, caller.id, driverDocuments, params.id));
+    const photo = await readPicture(s, found(file?.documents.find(({ id }) => id === params.id)?.pictureId));
+    await record(s, caller.id, 'document.look', params.id);
+    return photo;
+  });
+
+  api.route('POST /desk/documents/:id/review', ({ body, ...request }) =>
+    act(request, `document.${body.verdict}`, (tx, file) => reviewDocument(tx, file, request.params.id, body)),
+  );
+  api.route('POST /desk/drivers/:id/interview', ({ body, ...request }) =>
+    act(request, 'driver.interview', (tx, file) => scheduleInterview(tx, file, body)),
+  );
+  api.route('POST /desk/drivers/:id/interview-passed', (request) =>
+    act(request, 'driver.interview_passed', passInterview),
+  );
+  api.route('POST /desk/drivers/:id/test', ({ body: { passed }, ...request }) =>
+    act(request, `driver.test_${passed ? 'passed' : 'failed'}`, (tx, file) => recordTest(tx, file, passed)),
+  );
+  api.route('POST /desk/drivers/:id/decision', ({ body, ...request }) =>
+    act(request, `driver.${body.decision}`, (tx, file) => decide(tx, file, body)),
+  );
+  api.route('POST /desk/drivers/:id/suspend', (request) =>
+    act(request, 'driver.suspend', (tx, file) => {
+      requireStatus(file, 'approved');
+      return suspend(tx, file.driver.userId, request.caller.id);
+    }),
+  );
+  api.route('POST /desk/drivers/:id/lift', (request) =>
+    act(request, 'driver.lift', (tx, { driver }) => setSuspended(tx, driver.userId, false)),
+  );
+}

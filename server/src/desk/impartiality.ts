@@ -1,0 +1,18 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { jobs, type Job } from '../jobs/tables';
+import { Problem } from '../platform/problem';
+
+// No agent handles an application, job or case that they are part of: their queues leave it out, and asking is refused.
+
+export function requireOutsider(agentId: string, ...involved: (string | null | undefined)[]): void {
+  if (involved.includes(agentId)) throw new Problem('own_case');
+}
+
+export function partiesOf(job: Job | null): (string | null)[] {
+  return job ? [job.customerId, job.driverId, job.partnerId] : [];
+}
+
+/** Also true of the empty side of an outer join. */
+export function jobOfOthers(agentId: string): SQL {
+  return sql`(${agentId} in (${jobs.customerId}, ${jobs.driverId}, ${jobs.partnerId})) is not true`;
+}

@@ -1,0 +1,39 @@
+import type { DispatchServices } from '../dispatch/services';
+import { findJob, lockJob } from '../jobs/jobs';
+import type { Job } from '../jobs/tables';
+import type { Host } from '../platform/host';
+import { pageOf } from '../platform/paging';
+import { transact } from '../platform/platform';
+import { found } from '../platform/problem';
+import { partiesOf, requireOutsider } from './impartiality';
+import { jobView, remedies, stuckJobs } from './jobs';
+import { record, recordChange, recordOpening, type AgentRequest } from './record';
+
+export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
+  async function admit({ caller, params }: AgentRequest): Promise<Job> {
+    const job = found(await findJob(s, params.id));
+    requireOutsider(caller.id, ...partiesOf(job));
+    return job;
+  }
+
+  api.route('GET /desk/jobs', async ({ caller, query }) => pageOf(await stuckJobs(s, caller.id, query), query));
+  api.route('GET /desk/jobs/:id', async (request) => {
+    const job = await admit(request);
+    await recordOpening(s, request.caller.id, 'job.open', job.id);
+    return jobView(s, job);
+  });
+  api.route('GET /desk/jobs/:id/door', async (request) => {
+    const job = await admit(request);
+    await record(s, request.caller.id, 'job.door', job.id);
+    const { pickup, drop } = s.cipher.open(job.places);
+    return { pickup: pickup.text, drop };
+  });
+  api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body: { remedy } }) => {
+    await admit({ caller, params });
+    const job = await transact(s, async (tx) => {
+      await recordChange(tx, caller.id, `job.${remedy}`, params.id);
+      return remedies[remedy](tx, await lockJob(tx, params.id), { by: 'agent', userId: caller.id });
+    });
+    return jobView(s, job);
+  });
+}

@@ -1,0 +1,96 @@
+import { jobRemedy, type DeskJob, type DeskJobSummary, type JobRemedy } from '@moto/contract/desk';
+import { and, desc, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { userById } from '../accounts/accounts';
+import { reassignJob } from '../dispatch/hand-backs';
+import type { DispatchServices } from '../dispatch/services';
+import { flagJob, type Author } from '../jobs/changes';
+import { jobs, type Job } from '../jobs/tables';
+import { cancelOrder } from '../orders/cancellation';
+import { loadOrder } from '../orders/queries';
+import { refundJob } from '../payments/outcomes';
+import type { Payment } from '../payments/tables';
+import { paymentStatusOf } from '../payments/views';
+import { cursorId, type Page } from '../platform/paging';
+import type { Platform } from '../platform/platform';
+import { approveFare } from '../rides/meter';
+import { loadRide } from '../rides/queries';
+import { cancelRide } from '../rides/steps';
+import { tripOf } from '../support/views';
+import { driverSummary } from './drivers';
+import { jobOfOthers } from './impartiality';
+
+/** Each is called with the job's lock held, and refuses when it no longer applies. */
+export const remedies: Record<JobRemedy, (tx: DispatchServices, job: Job, agent: Author) => Promise<Job>> = {
+  reassign: reassignJob,
+  cancel: (tx, job, agent) => (job.kind === 'order' ? cancelOrder : cancelRide)(tx, job.id, agent),
+  refund: refundJob,
+  approve_fare: (tx, job, agent) => approveFare(tx, job.id, agent),
+  seen: async (tx, job, agent) => (job.attention ? flagJob(tx, job, null, agent) : job),
+};
+
+function remediesOffered(job: Job, payments: Payment[], meteredKurus: number | null): JobRemedy[] {
+  const charged = payments.map(({ state }) => state === 'capturing' || state === 'captured');
+  const chargeable = job.paysCash ? paymentStatusOf(payments) === 'cash_due' : charged.every(Boolean);
+  const applies: Record<JobRemedy, boolean> = {
+    reassign: job.driverId !== null && !job.startedAt && !job.endedAt,
+    cancel: !job.endedAt,
+    refund: charged.some(Boolean),
+    approve_fare: meteredKurus !== null && chargeable,
+    seen: job.attention !== null,
+  };
+  return jobRemedy.options.filter((remedy) => applies[remedy]);
+}
+
+function summaryOf(job: Job): DeskJobSummary {
+  return { ...tripOf(job), status: job.status, attention: job.attention, pickup: job.pickupArea, drop: job.dropArea };
+}
+
+export function stuckJobsFor(agentId: string): SQL | undefined {
+  return and(isNotNull(jobs.attention), jobOfOthers(agentId));
+}
+
+export async function stuckJobs(s: Platform, agentId: string, page: Page): Promise<DeskJobSummary[]> {
+  const cursor = cursorId(page);
+  const older = cursor ? sql`${jobs.seq} < (select seq from jobs last where last.id = ${cursor})` : undefined;
+  const which = and(stuckJobsFor(agentId), older);
+  return (
+    await s.db
+      .select()
+      .from(jobs)
+      .where(which)
+      .orderBy(desc(jobs.seq))
+      .limit(page.limit + 1)
+  ).map(summaryOf);
+}
+
+type Particulars = Pick<DeskJob, 'restaurantName' | 'items' | 'meteredKurus'> & { payments: Payment[] };
+
+async function particularsOf(s: Platform, job: Job): Promise<Particulars> {
+  if (job.kind === 'ride') {
+    const { ride, payments } = await loadRide(s, job.id);
+    return { payments, meteredKurus: ride.meteredKurus, restaurantName: null, items: [] };
+  }
+  const { order, restaurant, payments } = await loadOrder(s, job.id);
+  const items = order.items.filter((line) => !line.removed).map((line) => ({ name: line.nameSnapshot, qty: line.qty }));
+  return { payments, meteredKurus: null, restaurantName: restaurant.name, items };
+}
+
+function driverInQuestion({ attention, driverId, timeline }: Job): string | null | undefined {
+  if (attention !== 'hand_backs') return driverId;
+  const flaggedAt = timeline.findLastIndex(({ action }) => action === 'attention:hand_backs');
+  return timeline.slice(0, flaggedAt).findLast(({ action }) => action === 'unassign')?.userId;
+}
+
+export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
+  const { payments, ...particulars } = await particularsOf(s, job);
+  return {
+    ...summaryOf(job),
+    ...particulars,
+    ...{ amountKurus: job.amountKurus, paysCash: job.paysCash, timeline: job.timeline },
+    customerName: job.customerId && (await userById(s, job.customerId)).firstName,
+    driver: await driverSummary(s, driverInQuestion(job)),
+    paymentStatus: paymentStatusOf(payments),
+    released: payments.every(({ state }) => state === 'releasing' || state === 'released' || state === 'void'),
+    remedies: remediesOffered(job, payments, particulars.meteredKurus),
+  };
+}

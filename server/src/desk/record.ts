@@ -1,0 +1,36 @@
+import { HOUR } from '@moto/contract/policy';
+import { and, eq, gt } from 'drizzle-orm';
+import { refreshDesks } from '../accounts/agents';
+import { after } from '../platform/clock';
+import type { Caller } from '../platform/http/caller';
+import type { Platform } from '../platform/platform';
+import { agentActions } from './tables';
+
+/** An agent's request about one thing. */
+export interface AgentRequest {
+  caller: Caller;
+  params: { id: string };
+}
+
+type Action = `${'case' | 'job' | 'driver' | 'document' | 'account' | 'restaurant'}.${string}`;
+
+export async function record(s: Platform, agentId: string, action: Action, subjectId: string | null): Promise<void> {
+  await s.db.insert(agentActions).values({ agentId, action, subjectId, at: s.clock.now() });
+}
+
+/** Call it in the transaction that makes the change, so that neither stands without the other. */
+export async function recordChange(tx: Platform, agentId: string, action: Action, subjectId: string): Promise<void> {
+  await record(tx, agentId, action, subjectId);
+  await refreshDesks(tx);
+}
+
+/** An open screen fetches its subject again and again, so this is written at most once an hour. */
+export async function recordOpening(s: Platform, agentId: string, action: Action, subjectId: string): Promise<void> {
+  const lately = and(
+    eq(agentActions.subjectId, subjectId),
+    eq(agentActions.agentId, agentId),
+    eq(agentActions.action, action),
+    gt(agentActions.at, after(s.clock.now(), -HOUR)),
+  );
+  if ((await s.db.$count(agentActions, lately)) === 0) await record(s, agentId, action, subjectId);
+}

@@ -1,0 +1,16 @@
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../platform/database/columns';
+
+/** What each agent did and looked at. No foreign keys: the record outlives both the agent and the subject. */
+export const agentActions = pgTable(
+  'agent_actions',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    agentId: uuid().notNull(),
+    action: text().notNull(),
+    /** A ticket, job, application, document, restaurant or account. Null for a number that matched none. */
+    subjectId: uuid(),
+    at: moment().notNull(),
+  },
+  (table) => [index().on(table.subjectId, table.at), index().on(table.agentId, table.at)],
+);

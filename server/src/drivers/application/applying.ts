@@ -1,0 +1,80 @@
+import { expiringDocuments } from '@moto/contract/applications';
+import type { ParsedRequestOf } from '@moto/contract/routes';
+import { refreshDesks } from '../../accounts/agents';
+import { cleanPicture, deletePictures, storePicture } from '../../platform/pictures';
+import { transact, type Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import { drivers } from '../tables';
+import { discardDocuments } from './documents';
+import { hasExpired, lockFile, missingToSubmit, requireStatus, updateApplication, updateDriver } from './file';
+import type { DriverFile } from './file';
+import { parsePlate } from './plate';
+import { applications, driverDocuments } from './tables';
+
+/** Small print stays legible at this size. */
+const DOCUMENT_SIDE = 2000;
+const PORTRAIT_SIDE = 512;
+
+type DocumentInput = ParsedRequestOf<'POST /application/documents'>['query'];
+
+/** The first thing that someone adds begins their application. */
+function editFile(s: Platform, userId: string, edit: (tx: Platform, file: DriverFile) => Promise<void>): Promise<void> {
+  return transact(s, async (tx) => {
+    await tx.db.insert(drivers).values({ userId }).onConflictDoNothing();
+    await tx.db.insert(applications).values({ driverId: userId }).onConflictDoNothing();
+    await edit(tx, await lockFile(tx, userId));
+  });
+}
+
+export async function addDocument(
+  s: Platform,
+  userId: string,
+  input: DocumentInput,
+  upload: Uint8Array,
+): Promise<void> {
+  const { type, expiresOn = null } = input;
+  const needsConsent = type === 'criminal_record';
+  if (needsConsent && !input.consent) throw new Problem('consent_needed');
+  if (expiringDocuments.includes(type) && !expiresOn) throw new Problem('expiry_needed');
+  if (hasExpired(s, expiresOn)) throw new Problem('document_expired');
+  const webp = await cleanPicture(upload, DOCUMENT_SIDE);
+  await editFile(s, userId, async (tx, { driver, documents }) => {
+    const superseded = documents.filter((row) => row.type === type && row.status !== 'ok');
+    await discardDocuments(tx, superseded);
+    const [pictureId, consentAt] = [await storePicture(tx, webp), needsConsent ? tx.clock.now() : null];
+    await tx.db
+      .insert(driverDocuments)
+      .values({ driverId: userId, type, status: 'pending', expiresOn, pictureId, consentAt });
+    if (driver.status !== 'draft') await refreshDesks(tx);
+  });
+}
+
+/** Customers know their driver by plate and portrait, so neither changes once agents have them. */
+export function setPlate(s: Platform, userId: string, typed: string): Promise<void> {
+  return editFile(s, userId, (tx, file) => {
+    requireStatus(file, 'draft', 'rejected');
+    return updateDriver(tx, file, { plate: parsePlate(typed) });
+  });
+}
+
+export async function setPortrait(s: Platform, userId: string, upload: Uint8Array): Promise<void> {
+  const webp = await cleanPicture(upload, PORTRAIT_SIDE);
+  await editFile(s, userId, async (tx, file) => {
+    requireStatus(file, 'draft', 'rejected');
+    await updateDriver(tx, file, { portraitId: await storePicture(tx, webp) });
+    if (file.driver.portraitId) await deletePictures(tx, [file.driver.portraitId]);
+  });
+}
+
+/** Someone who was rejected may apply again, and then takes the interview and the test again. */
+export function submit(s: Platform, userId: string): Promise<void> {
+  return editFile(s, userId, async (tx, file) => {
+    if (file.driver.status === 'submitted') return;
+    requireStatus(file, 'draft', 'rejected');
+    const missing = missingToSubmit(tx, file);
+    if (missing.length > 0) throw new Problem('application_incomplete', { missing });
+    await updateDriver(tx, file, { status: 'submitted' });
+    await updateApplication(tx, file, { submittedAt: tx.clock.now(), interviewAt: null, testPassed: null });
+    await refreshDesks(tx);
+  });
+}

@@ -1,0 +1,74 @@
+import { TZDate } from '@date-fns/tz';
+import type { DecisionInput, DocumentReview, InterviewInput } from '@moto/contract/desk';
+import { policy } from '@moto/contract/policy';
+import { withoutContactDetails } from '@moto/contract/text-filter';
+import { and, eq, isNull } from 'drizzle-orm';
+import { grantRole } from '../../accounts/accounts';
+import type { Platform } from '../../platform/platform';
+import { found, Problem } from '../../platform/problem';
+import { discardDocuments } from './documents';
+import { hasExpired, missingToApprove, requireStatus, updateApplication, updateDriver, type DriverFile } from './file';
+import { parsePlate } from './plate';
+import { driverDocuments } from './tables';
+
+// An agent's steps. Each is called with the file's lock held.
+
+export const underReview = ['submitted', 'interview', 'test'] as const;
+
+export async function reviewDocument(
+  tx: Platform,
+  file: DriverFile,
+  id: string,
+  review: DocumentReview,
+): Promise<void> {
+  requireStatus(file, ...underReview, 'approved');
+  const document = found(file.documents.find((row) => row.id === id));
+  const expiresOn = review.expiresOn ?? document.expiresOn;
+  if (review.verdict === 'ok') {
+    if (hasExpired(tx, expiresOn)) throw new Problem('document_expired');
+    const replaced = file.documents.filter((row) => row.type === document.type && row.seq < document.seq);
+    await discardDocuments(tx, replaced);
+    if (review.plate) await updateDriver(tx, file, { plate: parsePlate(review.plate) });
+  }
+  const note = review.verdict === 'rejected' ? tx.cipher.seal(withoutContactDetails(review.note)) : null;
+  const decidedAt = document.decidedAt ?? (file.driver.status === 'approved' ? tx.clock.now() : null);
+  await tx.db
+    .update(driverDocuments)
+    .set({ status: review.verdict, expiresOn, note, decidedAt })
+    .where(eq(driverDocuments.id, id));
+}
+
+export async function scheduleInterview(tx: Platform, file: DriverFile, input: InterviewInput): Promise<void> {
+  requireStatus(file, 'submitted', 'interview');
+  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = `${input.date}-${input.time}`.split(/[-:]/).map(Number);
+  const interviewAt = new Date(+new TZDate(year, month - 1, day, hour, minute, policy.timeZone));
+  if (interviewAt < tx.clock.now()) throw new Problem('interview_in_past');
+  await updateDriver(tx, file, { status: 'interview' });
+  await updateApplication(tx, file, { interviewAt, interviewPlace: withoutContactDetails(input.place) });
+}
+
+export function passInterview(tx: Platform, file: DriverFile): Promise<void> {
+  requireStatus(file, 'interview', 'test');
+  return updateDriver(tx, file, { status: 'test' });
+}
+
+export function recordTest(tx: Platform, file: DriverFile, testPassed: boolean): Promise<void> {
+  requireStatus(file, 'test');
+  return updateApplication(tx, file, { testPassed });
+}
+
+export async function decide(tx: Platform, file: DriverFile, { decision, notes }: DecisionInput): Promise<void> {
+  if (file.driver.status === decision) return;
+  requireStatus(file, ...underReview);
+  if (decision === 'approved') {
+    const missing = missingToApprove(tx, file);
+    if (missing.length > 0) throw new Problem('approval_incomplete', { missing });
+    await grantRole(tx, file.driver.userId, 'driver');
+  }
+  await updateDriver(tx, file, { status: decision });
+  await updateApplication(tx, file, { notes: tx.cipher.seal(withoutContactDetails(notes)) });
+  await tx.db
+    .update(driverDocuments)
+    .set({ decidedAt: tx.clock.now() })
+    .where(and(eq(driverDocuments.driverId, file.driver.userId), isNull(driverDocuments.decidedAt)));
+}

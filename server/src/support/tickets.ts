@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR } from '@moto/contract/policy';
+import type { TicketInput, TicketMessage } from '@moto/contract/support';
+import { withoutContactDetails } from '@moto/contract/text-filter';
+import { and, eq, gt } from 'drizzle-orm';
+import { lockUser } from '../accounts/accounts';
+import { refreshDesks } from '../accounts/agents';
+import { findJob, sidesOf } from '../jobs/jobs';
+import { after } from '../platform/clock';
+import { onlyRow } from '../platform/database/database';
+import { tell } from '../platform/events';
+import { transact, type Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { ticketMessages, tickets, type TicketRow } from './tables';
+
+export const MESSAGES_PER_HOUR = 30;
+
+interface NewMessage {
+  id: string;
+  ticketId: string;
+  authorId: string;
+  text: string;
+}
+
+async function change(tx: Platform, id: string, fields: Partial<TicketRow>): Promise<void> {
+  const { userId, status } = onlyRow(await tx.db.update(tickets).set(fields).where(eq(tickets.id, id)).returning());
+  if (userId && status !== 'open') tell(tx, userId, 'ticket.changed', { id, status });
+  await refreshDesks(tx);
+}
+
+/** Both directions are filtered: an agent may learn no number, and may pass none on. */
+async function append(tx: Platform, from: TicketMessage['from'], message: NewMessage): Promise<void> {
+  const text = tx.cipher.seal(withoutContactDetails(message.text));
+  await change(tx, message.ticketId, { status: from === 'agent' ? 'answered' : 'open', unread: from === 'agent' });
+  await tx.db.insert(ticketMessages).values({ ...message, from, text, at: tx.clock.now() });
+}
+
+export function ownTicket(userId: string, id: string): ReturnType<typeof and> {
+  return and(eq(tickets.id, id), eq(tickets.userId, userId));
+}
+
+export function writeAsOwner(s: Platform, message: NewMessage): Promise<void> {
+  return transact(s, async (tx) => {
+    await lockUser(tx, message.authorId);
+    if ((await tx.db.$count(tickets, ownTicket(message.authorId, message.ticketId))) === 0)
+      throw new Problem('not_found');
+    const lately = and(
+      eq(ticketMessages.authorId, message.authorId),
+      eq(ticketMessages.from, 'user'),
+      gt(ticketMessages.at, after(tx.clock.now(), -HOUR)),
+    );
+    if ((await tx.db.$count(ticketMessages, lately)) >= MESSAGES_PER_HOUR) throw new Problem('too_many_requests');
+    await append(tx, 'user', message);
+  });
+}
+
+export function openTicket(s: Platform, userId: string, id: string, { text, ...about }: TicketInput): Promise<void> {
+  return transact(s, async (tx) => {
+    if (about.jobId) found(sidesOf(found(await findJob(tx, about.jobId)), userId)[0]);
+    await tx.db.insert(tickets).values({ ...about, id, userId, createdAt: tx.clock.now() });
+    await writeAsOwner(tx, { id: randomUUID(), ticketId: id, authorId: userId, text });
+  });
+}
+
+export function replyAsAgent(tx: Platform, message: NewMessage): Promise<void> {
+  return append(tx, 'agent', message);
+}
+
+export function closeTicket(tx: Platform, id: string): Promise<void> {
+  return change(tx, id, { status: 'closed' });
+}
+
+export async function messageExists(s: Platform, id: string): Promise<boolean> {
+  return (await s.db.$count(ticketMessages, eq(ticketMessages.id, id))) > 0;
+}
