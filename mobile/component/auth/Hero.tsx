@@ -8,6 +8,7 @@ import { appName } from '@/environment/settings';
 
 /** The scene is drawn on this grid, and scaled to the room there is. */
 const SCENE = { width: 390, height: 310 };
+const LARGEST = 1.9;
 
 const skyline = `M-200 310V262h60v-14h50v20h40v-26h50v12h18v-58l2.5-26 2.5 26v44h9a30 30 0 0 1 27-32v-10h2v10a30 30 0 0 1 27 32h8v-44l2.5-26 2.5 26v66h40v-16h70v14h50v-22h38v18h22v-58h-3l15-42 15 42h-3v50h20v-14h25v22h60v-18h50v24h90V310z`;
 
@@ -47,7 +48,7 @@ function Scene({ scale }: { scale: number }): ReactNode {
 export function Hero(): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const [room, setRoom] = useState(0);
+  const [scale, setScale] = useState(0);
   return (
     <View className="grow items-center" style={{ paddingTop: top + 32 }}>
       <Text variant="display" maxFontSizeMultiplier={1} style={{ fontSize: 56, lineHeight: 62, letterSpacing: -2.5 }}>
@@ -58,9 +59,11 @@ export function Hero(): ReactNode {
       </Text>
       <View
         className="mt-3 min-h-24 grow items-center self-stretch overflow-hidden"
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setScale(Math.min(layout.width / SCENE.width, layout.height / SCENE.height, LARGEST))
+        }
       >
-        {room > 0 && <Scene scale={Math.min(1.05, room / SCENE.height)} />}
+        {scale > 0 && <Scene scale={scale} />}
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, Footnote, LinkButton, NightGradient, Text } from '@/component/common';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
 import { useAppSelector } from '@/store/store';
+import { useWide } from '@/utils/useWide';
 import { CodeForm, justSent, type SentCode } from './CodeForm';
 import { Hero } from './Hero';
 import { NameForm } from './NameForm';
@@ -69,6 +70,7 @@ function Steps(): ReactNode {
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
   const other = currentLanguage() === 'tr' ? 'en' : 'tr';
   return (
     <View className="flex-1 bg-brand">
@@ -76,11 +78,11 @@ export default function SignInScreen(): ReactNode {
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="w-full max-w-[480px] grow self-center"
+          contentContainerClassName={wide ? 'grow flex-row' : 'grow'}
         >
           <Hero />
           <View
-            className="gap-3 overflow-hidden rounded-t-sheet bg-night-deep px-6 pt-7"
+            className={`gap-3 overflow-hidden bg-night-deep pt-7 ${wide ? 'w-[480px] justify-center px-12' : 'rounded-t-sheet px-6'}`}
             style={{ paddingBottom: Math.max(bottom, 4) }}
           >
             <NightGradient />
