@@ -12,6 +12,8 @@ export interface StepRule<Status extends JobStatus> {
   to?: Status;
   ends?: 'completed' | 'abandoned';
   tell?: readonly Party[];
+  /** It can be taken many times, each with something new, so an earlier one does not make a late one a repeat. */
+  recurs?: true;
 }
 
 /** A user acts as the side they hold in the job. An agent or the system says so. */
@@ -58,7 +60,7 @@ export function transitionOf<Action extends string>(
       const by = actors.find((actor) => rule.from[actor]?.includes(job.status));
       if (!by) {
         const repeated = job.timeline.some((entry) => entry.action === action && entry.userId === taker.userId);
-        if (repeated || actors.includes('system')) return job;
+        if ((repeated && !rule.recurs) || actors.includes('system')) return job;
         throw wrongStep(job);
       }
       const own = (await effect?.(tx, job, by)) ?? {};

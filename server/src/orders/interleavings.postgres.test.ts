@@ -1,0 +1,174 @@
+import { MINUTE, SECOND } from '@moto/contract/policy';
+import type { Route } from '@moto/contract/routes';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { engagements, searches } from '../dispatch/tables';
+import { jobs } from '../jobs/tables';
+import { faultyGateway } from '../testing/gateway';
+import { checkoutBody } from '../testing/journeys';
+import { near, startServer, type Courier } from '../testing/server';
+
+const ORDERS = Number(process.env.MODEL_ORDERS ?? 200);
+const AT_ONCE = 20;
+const ROUNDS = 12;
+
+/** The rules' own account of an order, written apart from the server's table. */
+const mayFollow: Record<string, string[]> = {
+  placed: ['accepted', 'rejected', 'cancelled'],
+  accepted: ['preparing', 'picked_up', 'cancelled'],
+  preparing: ['picked_up', 'cancelled'],
+  picked_up: ['arriving', 'delivered'],
+  arriving: ['delivered'],
+  delivered: [],
+  rejected: [],
+  cancelled: [],
+};
+
+const weighted = <Value>(...choices: [number, Value][]) =>
+  fc.oneof(...choices.map(([weight, value]) => ({ weight, arbitrary: fc.constant(value) })));
+const exactly = <Value>(length: number, item: fc.Arbitrary<Value>) =>
+  fc.array(item, { minLength: length, maxLength: length });
+
+const orderMove = weighted<string>(
+  [12, 'kitchen accept'],
+  [4, 'kitchen ready'],
+  [1, 'kitchen delay'],
+  [3, 'kitchen remove-line'],
+  [1, 'kitchen reject'],
+  [1, 'kitchen cancel'],
+  [1, 'customer cancel'],
+  [2, 'customer move-pin'],
+  [2, 'customer retry'],
+  [12, 'nothing'],
+);
+const courierMove = weighted<string>([10, 'next'], [1, 'refuse'], [1, 'skip ahead'], [1, 'nothing']);
+const fault = fc.tuple(fc.constantFrom('authorize', 'capture', 'refund'), fc.constantFrom('before', 'after'));
+
+const evening = fc.record({
+  orders: exactly(
+    AT_ONCE,
+    fc.record({
+      cash: fc.boolean(),
+      quantities: fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 3 }),
+    }),
+  ),
+  firstFaults: fc.array(fc.constantFrom('before', 'after'), { maxLength: 6 }),
+  rounds: exactly(
+    ROUNDS,
+    fc.record({
+      moves: exactly(AT_ONCE, fc.tuple(orderMove, orderMove, fc.nat(2))),
+      couriers: exactly(AT_ONCE / 2, fc.tuple(courierMove, courierMove)),
+      faults: fc.array(fault, { maxLength: 3 }),
+      waitMs: weighted([12, 2 * SECOND], [4, 21 * SECOND], [1, 3 * MINUTE]),
+    }),
+  ),
+});
+
+async function courierTurn(courier: Courier, moves: string[]) {
+  await courier.moveTo(near(400));
+  const { offer, job } = await courier.call('GET /driver/me');
+  const next = job?.endedAt
+    ? 'POST /jobs/:id/cash-collected'
+    : job?.status.match(/picked_up|arriving/)
+      ? 'POST /orders/:id/deliver'
+      : 'POST /orders/:id/pickup';
+  const routes: Record<string, Route> = offer
+    ? { next: 'POST /driver/offers/:id/accept', refuse: 'POST /driver/offers/:id/decline' }
+    : { next, refuse: 'POST /jobs/:id/hand-back', 'skip ahead': 'POST /orders/:id/deliver' };
+  const id = (offer ?? job)?.id;
+  return Promise.all(
+    moves.filter((move) => id && routes[move]).map((move) => courier.send(routes[move], { params: { id } })),
+  );
+}
+
+const plans = fc.sample(evening, { numRuns: Math.ceil(ORDERS / AT_ONCE), unbiased: true });
+const endings = new Set<string>();
+
+test.each(plans)(
+  'evening %#: whatever races, totals add up, holds end once, and no order is left adrift',
+  async (plan) => {
+    const { gateway, faults, books } = await faultyGateway();
+    const server = await startServer({ gateway });
+    const kitchen = await server.partner();
+    const couriers = await Promise.all(plan.rounds[0].couriers.map(() => server.driver({ at: near(400) })));
+    const checkouts = await Promise.all(
+      plan.orders.map(async ({ cash, quantities }) => {
+        const customer = await server.customer();
+        const items = quantities.map((qty, line) => ({ menuItemId: kitchen.menu[line].id, qty }));
+        const body = checkoutBody(customer, kitchen, {
+          items,
+          paymentMethodId: cash ? customer.cashId : customer.cardId,
+        });
+        const order = { customer, id: undefined as string | undefined, place };
+        async function place() {
+          const answer = await customer.send('POST /orders', { body, idempotencyKey: 'tonight' });
+          if (answer.ok) order.id = ((await answer.clone().json()) as any).id;
+          return answer;
+        }
+        return order;
+      }),
+    );
+
+    faults.authorize.push(...plan.firstFaults);
+    const answers = await Promise.all(checkouts.map(({ place }) => place()));
+    for (const round of plan.rounds) {
+      for (const [call, when] of round.faults) faults[call].push(when);
+      const moves = round.moves.flatMap(([first, second, index], at) =>
+        [first, second].map((move) => {
+          const { customer, id, place } = checkouts[at];
+          const [who, step] = move.split(' ');
+          if (!id || step === 'retry') return step ? place() : [];
+          if (!step) return [];
+          const body = { index, delayMinutes: index + 1, ...near(index * 100) };
+          return (who === 'kitchen' ? kitchen : customer).send(`POST /orders/:id/${step}` as Route, {
+            params: { id },
+            body,
+          });
+        }),
+      );
+      const turns = couriers.map((courier, at) => courierTurn(courier, round.couriers[at]));
+      const [, ...raced] = await Promise.all([server.advance(round.waitMs), ...moves, ...turns]);
+      answers.push(...raced.flat());
+    }
+    // Everyone goes home. The deadlines, and then the gateway's recovery, must finish the rest.
+    for (let step = 0; step < 6; step++) await server.advance(16 * MINUTE);
+    for (const queued of Object.values(faults)) queued.length = 0;
+    await server.advance(16 * MINUTE);
+
+    expect(answers.filter(({ status }) => status === 500)).toEqual([]);
+    const all = await server.s.db.select().from(jobs);
+    const holds = await books();
+    expect(all.map(({ id }) => id).sort()).toEqual(checkouts.flatMap(({ id }) => id ?? []).sort());
+    for (const job of all) {
+      const { customer } = checkouts.find(({ id }) => id === job.id)!;
+      const order: any = await customer.call('GET /orders/:id', { params: { id: job.id } });
+      endings.add(order.status);
+
+      const statuses = job.timeline.map(({ status }) => status).filter((status, at, list) => status !== list[at - 1]);
+      statuses.slice(1).forEach((status, at) => expect(mayFollow[statuses[at]]).toContain(status));
+      expect(job.version).toBe(job.timeline.length);
+      expect(mayFollow[order.status].length === 0 || job.attention !== null, `adrift in ${order.status}`).toBe(true);
+
+      const kept = order.items.filter((line: any) => !line.removed);
+      expect(order.subtotalKurus).toBe(
+        kept.reduce((sum: number, line: any) => sum + line.unitPriceKurus * line.qty, 0),
+      );
+      expect(order.totalKurus).toBe(order.subtotalKurus + order.deliveryFeeKurus);
+
+      const paid = order.status === 'delivered' && order.paymentStatus !== 'failed';
+      const hold = paid ? { capturedKurus: order.totalKurus, refunded: false } : { refunded: job.endedAt !== null };
+      expect(holds.filter(({ reference }) => reference === job.id)).toMatchObject(job.paysCash ? [] : [hold]);
+    }
+    const orphans = holds.filter(({ reference }) => !all.some(({ id }) => id === reference));
+    expect(orphans.filter(({ refunded }) => !refunded)).toEqual([]);
+    expect(await server.s.db.select().from(searches)).toEqual([]);
+    for (const { jobId } of await server.s.db.select().from(engagements)) {
+      const job = all.find(({ id }) => id === jobId)!;
+      expect(job.endedAt === null || (job.completed && job.paysCash), 'a driver is held by nothing').toBe(true);
+    }
+  },
+);
+
+test('the evenings reached every ending', () => {
+  expect([...endings]).toEqual(expect.arrayContaining(['delivered', 'rejected', 'cancelled']));
+});
