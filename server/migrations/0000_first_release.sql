@@ -354,6 +354,7 @@ CREATE UNIQUE INDEX "one_account_per_number" ON "phone_numbers" USING btree ("ha
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_phone_hash_id_index" ON "sign_in_codes" USING btree ("phone_hash","id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_country_created_at_index" ON "sign_in_codes" USING btree ("country","created_at");--> statement-breakpoint
+CREATE INDEX "agents" ON "users" USING btree ("id") WHERE role = 'agent';--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "agent_actions_subject_id_at_index" ON "agent_actions" USING btree ("subject_id","at");--> statement-breakpoint
 CREATE INDEX "agent_actions_agent_id_at_index" ON "agent_actions" USING btree ("agent_id","at");--> statement-breakpoint

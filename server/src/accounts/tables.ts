@@ -1,18 +1,27 @@
 import { roles } from '@moto/contract/route';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../platform/database/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  firstName: text(),
-  role: text({ enum: roles }).notNull().default('customer'),
-  /** Bars driving. Ordering stays open. */
-  suspended: boolean().notNull().default(false),
-  /** After "not paid", until an agent lifts it. */
-  cashBarred: boolean().notNull().default(false),
-  createdAt: moment().notNull(),
-  lastSeenAt: moment().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    firstName: text(),
+    role: text({ enum: roles }).notNull().default('customer'),
+    /** Bars driving. Ordering stays open. */
+    suspended: boolean().notNull().default(false),
+    /** After "not paid", until an agent lifts it. */
+    cashBarred: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+    lastSeenAt: moment().notNull(),
+  },
+  (table) => [
+    index('agents')
+      .on(table.id)
+      .where(sql`role = 'agent'`),
+  ],
+);
 export type User = typeof users.$inferSelect;
 
 export const sessions = pgTable(
