@@ -4,16 +4,23 @@ import { store } from './store';
 
 const KEY = 'basket';
 /** Raise it when `Basket` changes shape: a basket saved by an older app is then dropped. */
-const VERSION = 1;
+const VERSION = 2;
 
 let saved = store.getState().basket;
+let writing = Promise.resolve();
 
 store.subscribe(() => {
   const { basket, session } = store.getState();
   if (basket === saved) return;
   saved = basket;
-  if (session.user) void accountStorage(session.user.id).setItem(KEY, JSON.stringify({ version: VERSION, basket }));
+  if (session.user)
+    writing = accountStorage(session.user.id).setItem(KEY, JSON.stringify({ version: VERSION, basket }));
 });
+
+/** Resolves once the basket as it is now would survive a restart. A full disk must not stop an order. */
+export function basketSaved(): Promise<void> {
+  return writing.catch(() => undefined);
+}
 
 /** Runs before the account's first screen shows. */
 export async function restoreBasket(userId: string): Promise<void> {

@@ -1,12 +1,80 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '@/component/common';
+import { Banner, confirm, EmptyState, IconButton, LinkButton, Screen } from '@/component/common';
+import { goHome, goTo, isShowing, type ScreenProps } from '@/services/navigation';
+import { basketEmptied, checkoutChanged, type BasketRestaurant } from '@/store/basket';
+import { useAppDispatch, useAppSelector } from '@/store/store';
+import { nextGoal } from './basket/goal';
+import { BasketLines } from './checkout/BasketLines';
+import { DeliveryCard } from './checkout/DeliveryCard';
+import { PaymentCard } from './checkout/PaymentCard';
+import { PlaceOrder } from './checkout/PlaceOrder';
+import { useCheckout } from './checkout/useCheckout';
+import { ClosedBanner } from './ClosedBanner';
+import { KitchenNote } from './KitchenNote';
+import { Totals } from './Totals';
 
-export default function CheckoutScreen(): ReactNode {
+/** Back from the order leads Home, not to an empty basket. */
+function track({ id }: { id: string }): void {
+  if (!isShowing('Checkout')) return;
+  goHome('FoodTab');
+  goTo('OrderTracking', { id });
+}
+
+function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const note = useAppSelector((state) => state.basket.note);
+  const checkout = useCheckout(restaurant, track);
+  const { today, totals } = checkout;
+  const empty = async (): Promise<void> => {
+    const question = { title: t('food.basket.emptyTitle'), confirmLabel: t('food.basket.empty'), danger: true };
+    if (await confirm(question)) dispatch(basketEmptied());
+  };
   return (
-    <Screen title={t('food.title')}>
-      <Skeleton />
+    <Screen
+      title={t('food.checkout.title')}
+      right={
+        <IconButton
+          icon="trash-outline"
+          label={t('food.basket.empty')}
+          disabled={checkout.placing.busy}
+          onPress={empty}
+        />
+      }
+      footer={<PlaceOrder checkout={checkout} />}
+    >
+      {today && <ClosedBanner restaurant={today} />}
+      <BasketLines today={today} />
+      <DeliveryCard restaurant={restaurant} checkout={checkout} />
+      <PaymentCard checkout={checkout} />
+      <Totals amounts={totals} />
+      <Banner
+        icon="scooter"
+        title={nextGoal(totals.subtotalKurus).text}
+        trailing={<LinkButton label={t('food.basket.addItems')} onPress={onAddItems} />}
+      />
+      <KitchenNote about="order" value={note} onChange={(text) => dispatch(checkoutChanged({ note: text }))} />
+    </Screen>
+  );
+}
+
+export default function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactNode {
+  const { t } = useTranslation();
+  const restaurant = useAppSelector((state) => state.basket.restaurant);
+  if (restaurant) {
+    return (
+      <FilledBasket restaurant={restaurant} onAddItems={() => navigation.popTo('Restaurant', { id: restaurant.id })} />
+    );
+  }
+  return (
+    <Screen title={t('food.checkout.title')}>
+      <EmptyState
+        art="basket"
+        title={t('food.basket.isEmpty')}
+        body={t('food.basket.isEmptyBody')}
+        action={{ label: t('food.browse'), onPress: () => goHome('FoodTab') }}
+      />
     </Screen>
   );
 }

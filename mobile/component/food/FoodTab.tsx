@@ -1,11 +1,72 @@
 import type { ReactNode } from 'react';
-import { Skeleton } from '@/component/common';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { EmptyState, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
 import { HomeFrame } from '@/component/home/HomeFrame';
+import { goTo } from '@/services/navigation';
+import { BasketButton } from './basket/BasketButton';
+import { ListFilters, SortButton } from './list/ListFilters';
+import { OrderAgain } from './list/OrderAgain';
+import { RestaurantCard } from './list/RestaurantCard';
+import { RunningOrders } from './list/RunningOrders';
+import { useRestaurantList, type RestaurantList } from './list/useRestaurantList';
+import { RestaurantMarker } from './RestaurantMarker';
+
+const MARKERS = 8;
+
+const chooseAddress = (): void => goTo('DeliverHere', { start: 'search' });
+
+function useEmptyList({ filters, narrowed, change }: RestaurantList): EmptyProps {
+  const { t } = useTranslation();
+  const showAll = { label: t('food.list.showAll'), onPress: () => change({ text: '', shelf: 'all' }) };
+  if (filters.shelf === 'favourites' && !filters.text) {
+    return { art: 'heart', title: t('food.list.noFavourites'), body: t('food.list.noFavouritesBody'), action: showAll };
+  }
+  const title = t('food.list.empty');
+  return narrowed
+    ? { art: 'search', title, body: t('food.list.noMatch'), action: showAll }
+    : {
+        art: 'map',
+        title,
+        body: t('food.list.emptyBody'),
+        action: { label: t('food.list.elsewhere'), onPress: chooseAddress },
+      };
+}
 
 export default function FoodTab(): ReactNode {
+  const { t } = useTranslation();
+  const list = useRestaurantList();
+  const empty = useEmptyList(list);
+  const markers = list.restaurants.data
+    ?.slice(0, MARKERS)
+    .map((each) => <RestaurantMarker key={each.id} restaurant={each} />);
+  const header = (
+    <View className="-mb-2 gap-2">
+      <RunningOrders />
+      <ListFilters {...list} />
+      {!list.narrowed && <OrderAgain />}
+      <SectionTitle title={t('food.list.open')} trailing={<SortButton {...list} />} />
+    </View>
+  );
   return (
-    <HomeFrame list deliverTo>
-      <Skeleton rows={2} />
+    <HomeFrame list deliverTo markers={markers}>
+      {list.nowhere ? (
+        <ScrollView contentContainerClassName="grow gap-2 px-5 pb-20 pt-2">
+          <RunningOrders />
+          <EmptyState art="pin" title={t('food.list.nowhere')} body={t('food.list.nowhereBody')} />
+        </ScrollView>
+      ) : (
+        <PagedList
+          query={list.restaurants}
+          header={header}
+          empty={empty}
+          skeleton={<Skeleton rows={2} height={164} />}
+          renderItem={(restaurant) => <RestaurantCard restaurant={restaurant} />}
+        />
+      )}
+      <View pointerEvents="box-none" className="absolute inset-x-5 bottom-3">
+        <BasketButton />
+      </View>
     </HomeFrame>
   );
 }

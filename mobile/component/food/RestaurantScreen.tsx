@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '@/component/common';
+import { ErrorState, Screen, Skeleton } from '@/component/common';
+import type { ScreenProps } from '@/services/navigation';
+import { useAppSelector } from '@/store/store';
+import { BasketButton } from './basket/BasketButton';
+import { Menu } from './menu/Menu';
+import { useRestaurant } from './useRestaurant';
 
-export default function RestaurantScreen(): ReactNode {
-  const { t } = useTranslation();
+export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
+  const { id } = route.params;
+  const { data: restaurant, error, refetch } = useRestaurant(id);
+  const inBasket = useAppSelector((state) => state.basket.restaurant?.id === id);
+  if (!restaurant)
+    return <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rows={6} />}</Screen>;
   return (
-    <Screen title={t('food.title')}>
-      <Skeleton />
+    <Screen header={null} scroll={false} footer={inBasket && <BasketButton withGoal />}>
+      <Menu key={id} restaurant={restaurant} />
     </Screen>
   );
 }

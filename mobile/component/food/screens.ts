@@ -1,4 +1,5 @@
 import { screen, type Feature } from '@/component/feature';
+import { orderNotice } from './notices';
 
 export type FoodScreens = {
   Restaurant: { id: string };
@@ -13,4 +14,5 @@ export const food: Feature<FoodScreens> = {
     OrderTracking: screen('orders/:id', () => import('./OrderTrackingScreen')),
   },
   refetch: { 'order.status': ['GET /orders', 'GET /orders/:id'] },
+  notices: { 'order.status': orderNotice },
 };

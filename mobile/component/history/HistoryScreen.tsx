@@ -1,12 +1,61 @@
-import type { ReactNode } from 'react';
+import type { JobKind } from '@moto/contract/jobs';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '@/component/common';
+import { CountTabs, PagedList, Screen, Skeleton } from '@/component/common';
+import { isOwn } from '@/component/food/useOwnOrders';
+import { goHome } from '@/services/navigation';
+import { usePagedQuery } from '@/services/queries';
+import { JobCard } from './JobCard';
+
+const skeleton = <Skeleton rows={4} height={130} />;
+
+function Orders(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={usePagedQuery('GET /orders', { query: { as: 'customer' } })}
+      renderItem={(order) => <>{isOwn(order) && <JobCard job={order} />}</>}
+      skeleton={skeleton}
+      empty={{
+        art: 'receipt',
+        title: t('history.noOrders'),
+        body: t('history.emptyBody'),
+        action: { label: t('food.browse'), onPress: () => goHome('FoodTab') },
+      }}
+    />
+  );
+}
+
+function Rides(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={usePagedQuery('GET /rides', { query: {} })}
+      renderItem={(ride) => <JobCard job={ride} />}
+      skeleton={skeleton}
+      empty={{
+        art: 'motorcycle',
+        title: t('history.noRides'),
+        body: t('history.emptyBody'),
+        action: { label: t('history.bookRide'), onPress: () => goHome('RideTab') },
+      }}
+    />
+  );
+}
 
 export default function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
+  const [kind, setKind] = useState<JobKind>('order');
+  // The web build fetches each screen on first use, which would be too late once the connection is gone.
+  useEffect(() => void Promise.allSettled([import('./OrderReceiptScreen'), import('./RideReceiptScreen')]), []);
+  const tabs = [
+    { key: 'order', label: t('history.orders') },
+    { key: 'ride', label: t('history.rides') },
+  ] as const;
   return (
-    <Screen title={t('history.title')}>
-      <Skeleton />
+    <Screen title={t('history.title')} scroll={false}>
+      <CountTabs tabs={tabs} value={kind} onChange={setKind} className="mx-5 mb-1" />
+      {kind === 'order' ? <Orders /> : <Rides />}
     </Screen>
   );
 }

@@ -1,0 +1,21 @@
+import type { Restaurant } from '@moto/contract/restaurants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/component/common';
+import { useApiMutation } from '@/services/queries';
+
+export function FavouriteButton({ restaurant: { id, name, favourite } }: { restaurant: Restaurant }): ReactNode {
+  const { t } = useTranslation();
+  const toggling = useApiMutation(favourite ? 'DELETE /favourites/:id' : 'PUT /favourites/:id', {
+    invalidates: ['GET /restaurants', 'GET /restaurants/:id'],
+  });
+  return (
+    <IconButton
+      icon={favourite ? 'heart' : 'heart-outline'}
+      tone={favourite ? 'danger' : 'white'}
+      label={t(favourite ? 'food.unfavourite' : 'food.favourite', { name })}
+      disabled={toggling.isPending}
+      onPress={() => toggling.mutate({ params: { id } })}
+    />
+  );
+}

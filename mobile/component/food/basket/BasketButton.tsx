@@ -1,0 +1,40 @@
+import { totalsOf } from '@moto/contract/basket';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Icon, ProgressBar, Text } from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { useAppSelector } from '@/store/store';
+import { formatMoney } from '@/utils/format';
+import { nextGoal } from './goal';
+import { dishCount } from './lines';
+
+/** Draws nothing while the basket is empty. `withGoal` adds how far it is to the minimum or to free delivery. */
+export function BasketButton({ withGoal }: { withGoal?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const lines = useAppSelector((state) => state.basket.lines);
+  if (lines.length === 0) return null;
+  const { subtotalKurus } = totalsOf(lines);
+  const goal = nextGoal(subtotalKurus);
+  return (
+    <>
+      {withGoal && (
+        <View className="gap-1.5">
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="scooter" size={18} />
+            <Text variant="smallStrong" aria-live="polite" className="shrink">
+              {goal.text}
+            </Text>
+          </View>
+          <ProgressBar share={goal.share} />
+        </View>
+      )}
+      <Button
+        label={t('food.basket.view')}
+        count={dishCount(lines)}
+        amount={formatMoney(subtotalKurus)}
+        onPress={() => goTo('Checkout')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { limits } from '@moto/contract/limits';
+import type { RestaurantPage } from '@moto/contract/restaurants';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Card, DishPicture, StatusChip, Stepper, Text } from '@/component/common';
+import { lineChanged, lineKey, type ShownLine } from '@/store/basket';
+import { useAppDispatch, useAppSelector } from '@/store/store';
+import { formatMoney } from '@/utils/format';
+import { DishSheet } from '../menu/DishSheet';
+import { etaRange, lineDetails } from '../wording';
+
+function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [editing, setEditing] = useState(false);
+  const { nameSnapshot: name, qty, unitPriceKurus } = line;
+  const item = today?.menu.find(({ id }) => id === line.menuItemId);
+  const details = lineDetails(line);
+  const changeTo = (to: ShownLine): void => {
+    setEditing(false);
+    dispatch(lineChanged({ from: line, to }));
+  };
+  return (
+    <View testID="basket-line" className="flex-row items-center gap-2">
+      <Pressable
+        role="button"
+        accessibilityHint={t('common.edit')}
+        disabled={!item}
+        onPress={() => setEditing(true)}
+        className="flex-1 flex-row items-center gap-3 active:opacity-60"
+      >
+        <DishPicture picture={line.picture} size={52} />
+        <View className="flex-1">
+          <Text variant="strong">{name}</Text>
+          {details ? <Text variant="small">{details}</Text> : null}
+          <Text variant="smallStrong">
+            {qty} × {formatMoney(unitPriceKurus)}
+          </Text>
+        </View>
+      </Pressable>
+      <Stepper
+        name={name}
+        value={qty}
+        min={0}
+        max={limits.lineQuantity}
+        onChange={(to) => changeTo({ ...line, qty: to })}
+      />
+      {editing && item && <DishSheet item={item} editing={line} onDone={changeTo} onClose={() => setEditing(false)} />}
+    </View>
+  );
+}
+
+/** The basket's dishes. Tapping one opens its options again. */
+export function BasketLines({ today }: { today: RestaurantPage | undefined }): ReactNode {
+  const { restaurant, lines } = useAppSelector((state) => state.basket);
+  const eta = today?.open && etaRange(today);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center justify-between gap-2">
+        <Text role="heading" aria-level={2} variant="strong" className="shrink">
+          {restaurant?.name}
+        </Text>
+        {eta && <StatusChip icon="time-outline" label={eta} />}
+      </View>
+      {lines.map((line) => (
+        <Line key={lineKey(line)} line={line} today={today} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeliveryAddressCard } from '@/component/addresses/DeliveryAddressCard';
+import { Card, Divider, SwitchRow } from '@/component/common';
+import { wishesChanged, type BasketRestaurant } from '@/store/basket';
+import { useAppDispatch } from '@/store/store';
+import type { Checkout } from './useCheckout';
+
+const switches = [
+  ['dontRing', 'notifications-off-outline'],
+  ['leaveAtDoor', 'bag-handle-outline'],
+  ['noCutlery', 'restaurant-outline'],
+] as const;
+
+/** Where the food goes, and how it should be handed over. */
+export function DeliveryCard({
+  restaurant,
+  checkout,
+}: {
+  restaurant: BasketRestaurant;
+  checkout: Checkout;
+}): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Card bare className="px-3.5 pb-1.5 pt-3.5">
+      <DeliveryAddressCard detailed restaurant={checkout.today ?? restaurant} />
+      <Divider className="mb-1.5 mt-3" />
+      {switches.map(([wish, icon]) => {
+        const needsCard = wish === 'leaveAtDoor' && checkout.payment.method?.kind !== 'card';
+        return (
+          <SwitchRow
+            key={wish}
+            icon={icon}
+            label={t(needsCard ? 'food.wishes.leaveAtDoorByCard' : `food.wishes.${wish}`)}
+            disabled={needsCard}
+            value={checkout.wishes[wish]}
+            onChange={(value) => dispatch(wishesChanged({ [wish]: value }))}
+          />
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Chip, ListRow, Text } from '@/component/common';
+import { PaymentChip } from '@/component/payments/PaymentChip';
+import { wishesChanged } from '@/store/basket';
+import { useAppDispatch } from '@/store/store';
+import { formatNumber } from '@/utils/format';
+import { sumsToPayWith } from './cash';
+import type { Checkout } from './useCheckout';
+
+export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkout: Checkout }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sums = payment.method?.kind === 'cash' ? sumsToPayWith(totals.totalKurus) : [];
+  return (
+    <Card bare className="gap-1 px-3.5 py-2.5">
+      <ListRow icon="wallet" iconTone="soft" title={t('payments.label')} trailing={<PaymentChip choice={payment} />} />
+      {sums.length > 0 && (
+        <View
+          role="radiogroup"
+          aria-label={t('food.wishes.payingWith')}
+          className="flex-row flex-wrap items-center gap-x-1.5"
+        >
+          <Text variant="small" className="grow">
+            {t('food.wishes.payingWith')}
+          </Text>
+          {sums.map((sum) => (
+            <Chip
+              key={sum}
+              label={`₺${formatNumber(sum / 100)}`}
+              selected={sum === wishes.payingWithKurus}
+              onPress={() => dispatch(wishesChanged({ payingWithKurus: sum === wishes.payingWithKurus ? null : sum }))}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

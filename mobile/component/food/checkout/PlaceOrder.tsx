@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Banner, Button, ErrorLine, Footnote, LinkButton } from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { formatMoney } from '@/utils/format';
+import { describeChanges } from '../wording';
+import type { Checkout } from './useCheckout';
+
+/** Checkout's foot: the pill, with whatever the customer must know before tapping it. */
+export function PlaceOrder({ checkout }: { checkout: Checkout }): ReactNode {
+  const { t } = useTranslation();
+  const { changes, obstacle, placing, totals } = checkout;
+  if (changes.length > 0 && !placing.busy) {
+    return (
+      <>
+        <ScrollView className="max-h-48 grow-0">
+          <Banner
+            tone="danger"
+            icon="alert-circle"
+            title={t('food.changes.uncharged')}
+            body={describeChanges(changes)}
+          />
+        </ScrollView>
+        <Button variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />
+      </>
+    );
+  }
+  return (
+    <>
+      {placing.unconfirmed && (
+        <Banner
+          icon="help-circle"
+          title={t('food.checkout.unconfirmed.title')}
+          body={t(`food.checkout.unconfirmed.${placing.unconfirmed}`)}
+          trailing={
+            placing.unconfirmed === 'changed' && (
+              <LinkButton label={t('history.title')} onPress={() => goTo('History')} />
+            )
+          }
+        />
+      )}
+      {obstacle ? <Footnote text={t(`food.checkout.obstacles.${obstacle}`)} /> : <ErrorLine error={placing.error} />}
+      <Button
+        label={t('food.checkout.place')}
+        amount={formatMoney(totals.totalKurus)}
+        busy={placing.busy}
+        disabled={obstacle !== undefined}
+        onPress={placing.place}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { totalsOf, type Totals } from '@moto/contract/basket';
+import type { CustomerOrder, Wishes } from '@moto/contract/orders';
+import { policy } from '@moto/contract/policy';
+import type { RestaurantPage } from '@moto/contract/restaurants';
+import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
+import { usePaymentChoice, type PaymentChoice } from '@/component/payments/usePaymentChoice';
+import { useOnline } from '@/services/network';
+import { checkoutChanged, linesRepriced, type BasketRestaurant } from '@/store/basket';
+import { useAppDispatch, useAppSelector } from '@/store/store';
+import { asRequested, reprice, type MenuChange } from '../basket/lines';
+import { useRestaurant } from '../useRestaurant';
+import { wishesThatApply } from './cash';
+import { usePlaceOrder, type Placing } from './usePlaceOrder';
+
+export type Obstacle = 'offline' | 'closed' | 'minimum' | 'address' | 'payment';
+
+export interface Checkout {
+  /** The restaurant as it is now. Undefined while it loads, and offline after a restart. */
+  today: RestaurantPage | undefined;
+  totals: Totals;
+  wishes: Wishes;
+  payment: PaymentChoice;
+  /** How the menu differs from the basket. Nothing can be ordered until the customer accepts them. */
+  changes: MenuChange[];
+  acceptChanges: () => void;
+  obstacle: Obstacle | undefined;
+  placing: Placing;
+}
+
+export function useCheckout(restaurant: BasketRestaurant, onPlaced: (order: CustomerOrder) => void): Checkout {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const basket = useAppSelector((state) => state.basket);
+  const { data: today } = useRestaurant(restaurant.id);
+  const { forOrder } = useDeliveryAddress(today ?? restaurant);
+  const payment = usePaymentChoice([
+    basket.paymentMethodId,
+    (paymentMethodId) => dispatch(checkoutChanged({ paymentMethodId })),
+  ]);
+
+  const { method } = payment;
+  const totals = totalsOf(basket.lines);
+  const wishes = wishesThatApply(basket.wishes, method?.kind, totals.totalKurus);
+  const contents = { items: basket.lines.map(asRequested), totalKurus: totals.totalKurus, note: basket.note, wishes };
+  const placing = usePlaceOrder(
+    forOrder && method ? { restaurantId: restaurant.id, paymentMethodId: method.id, ...forOrder, ...contents } : null,
+    onPlaced,
+  );
+
+  // An attempt that may have gone through is repeated as it was, whatever the restaurant has done since.
+  const current = placing.unconfirmed === 'same' ? undefined : today;
+  const repriced = current && reprice(current.menu, basket.lines);
+  const obstacles: [Obstacle, boolean][] = [
+    ['offline', !online],
+    ['closed', current?.open === false],
+    ['minimum', totals.subtotalKurus < policy.orders.minimumKurus],
+    ['address', !forOrder],
+    ['payment', !method],
+  ];
+  return {
+    today,
+    totals,
+    wishes,
+    payment,
+    changes: repriced?.changes ?? [],
+    acceptChanges: () => repriced && dispatch(linesRepriced(repriced.lines)),
+    obstacle: obstacles.find(([, applies]) => applies)?.[0],
+    placing,
+  };
+}

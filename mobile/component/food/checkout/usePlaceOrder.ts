@@ -1,0 +1,60 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { RequestOf } from '@moto/contract/routes';
+import { hashKey, useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { api } from '@/services/api';
+import type { ApiError } from '@/services/errors';
+import { invalidate, setCached } from '@/services/queryClient';
+import { basketEmptied, checkoutChanged } from '@/store/basket';
+import { basketSaved } from '@/store/basketStorage';
+import { store, useAppSelector } from '@/store/store';
+
+export type OrderRequest = RequestOf<'POST /orders'>['body'];
+
+export interface Placing {
+  place: () => void;
+  busy: boolean;
+  /** Why this very request failed. It goes when the customer changes anything. */
+  error: ApiError | null;
+  /** An earlier try got no verdict, so its order may exist. `same` when sending this request would only repeat it. */
+  unconfirmed: 'same' | 'changed' | null;
+}
+
+/** Only then is it certain that the attempt made no order. A rate limit answers before the attempt is looked up. */
+const isRefusal = ({ status }: ApiError): boolean => status >= 400 && status < 500 && status !== 429;
+
+/** The key is on the device before the request leaves, so a second tap, a retry or a restart repeats the same attempt. */
+async function send(body: OrderRequest): Promise<CustomerOrder> {
+  const request = hashKey([body]);
+  const earlier = store.getState().basket.attempt;
+  const attempt = earlier?.request === request ? earlier : { request, idempotencyKey: randomUUID() };
+  store.dispatch(checkoutChanged({ attempt }));
+  await basketSaved();
+  return api('POST /orders', { body, idempotencyKey: attempt.idempotencyKey });
+}
+
+/** `body` is null until there is all that an order needs. */
+export function usePlaceOrder(body: OrderRequest | null, onPlaced: (order: CustomerOrder) => void): Placing {
+  const attempt = useAppSelector((state) => state.basket.attempt);
+  const { mutate, isPending, error, variables } = useMutation<CustomerOrder, ApiError, OrderRequest>({
+    mutationFn: send,
+    onSuccess: (order) => {
+      setCached('GET /orders/:id', { params: { id: order.id } }, order);
+      onPlaced(order);
+      store.dispatch(basketEmptied());
+      void invalidate('GET /orders');
+    },
+    onError: async (failure) => {
+      if (!isRefusal(failure)) return;
+      store.dispatch(checkoutChanged({ attempt: null }));
+      await invalidate('GET /restaurants/:id', 'GET /addresses', 'GET /payment-methods');
+    },
+  });
+  const request = hashKey([body]);
+  return {
+    place: () => body && mutate(body),
+    busy: isPending,
+    error: hashKey([variables]) === request ? error : null,
+    unconfirmed: attempt && !isPending ? (attempt.request === request ? 'same' : 'changed') : null,
+  };
+}

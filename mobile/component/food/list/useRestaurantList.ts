@@ -1,0 +1,48 @@
+import { MINUTE } from '@moto/contract/policy';
+import type { Category, ListedRestaurant, restaurantSort } from '@moto/contract/restaurants';
+import { useState } from 'react';
+import type { z } from 'zod';
+import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
+import { usePagedQuery, type PagedQuery } from '@/services/queries';
+import { useDebounced } from '@/utils/useDebounced';
+
+export type Sort = z.infer<typeof restaurantSort>;
+
+export interface Filters {
+  text: string;
+  shelf: 'all' | 'favourites' | Category;
+  sort: Sort;
+}
+
+export interface RestaurantList {
+  filters: Filters;
+  change: (changes: Partial<Filters>) => void;
+  /** A search or a category is hiding some restaurants. */
+  narrowed: boolean;
+  /** There is neither an address nor a fix to look around. */
+  nowhere: boolean;
+  restaurants: PagedQuery<ListedRestaurant>;
+}
+
+export function useRestaurantList(): RestaurantList {
+  const { spot, loading } = useDeliveryAddress();
+  const [filters, setFilters] = useState<Filters>({ text: '', shelf: 'all', sort: 'nearest' });
+  const { shelf, sort } = filters;
+  const q = useDebounced(filters.text.trim());
+  const onShelf = shelf === 'favourites' ? { favourites: 'true' } : shelf !== 'all' && { category: shelf };
+  const restaurants = usePagedQuery(
+    'GET /restaurants',
+    spot && { query: { ...spot, sort, ...(q && { q }), ...onShelf } },
+    {
+      keepPrevious: true,
+      refetchInterval: MINUTE,
+    },
+  );
+  return {
+    filters,
+    change: (changes) => setFilters({ ...filters, ...changes }),
+    narrowed: q !== '' || shelf !== 'all',
+    nowhere: !spot && !loading,
+    restaurants,
+  };
+}

@@ -1,0 +1,88 @@
+import { priceLine } from '@moto/contract/basket';
+import type { MenuItem, RestaurantPage } from '@moto/contract/restaurants';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState, HEADER_HEIGHT, SectionTitle } from '@/component/common';
+import { addToBasket } from '../basket/addToBasket';
+import { shownLine } from '../basket/lines';
+import { DishRow } from './DishRow';
+import { DishSheet } from './DishSheet';
+import { MenuBar } from './MenuBar';
+import { RestaurantIntro } from './RestaurantIntro';
+import { isSection, menuRows, type MenuRow } from './rows';
+import { SectionTabs } from './SectionTabs';
+import { TABS_HEIGHT, useMenuScroll } from './useMenuScroll';
+
+/** A restaurant's page. Only the dishes in view are drawn, however long the menu. */
+export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode {
+  const { t } = useTranslation();
+  const barHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const [search, setSearch] = useState<string | null>(null);
+  const [openId, setOpenId] = useState<string>();
+  const rows = useMemo(() => menuRows(restaurant.menu, search ?? ''), [restaurant.menu, search]);
+  const list = useRef<FlashListRef<MenuRow>>(null);
+  const { pinned, section, onScroll, jumpTo } = useMenuScroll(list, rows, barHeight);
+
+  const open = useCallback((item: MenuItem) => setOpenId(item.id), []);
+  const addPlain = useCallback(
+    (item: MenuItem) => {
+      const line = priceLine(item, { menuItemId: item.id, qty: 1, optionIds: [], note: '' });
+      if (typeof line === 'string') setOpenId(item.id);
+      else void addToBasket(restaurant, shownLine(item, line));
+    },
+    [restaurant],
+  );
+  const searchFor = (text: string | null): void => {
+    setSearch(text);
+    list.current?.scrollToOffset({ offset: 0 });
+  };
+
+  const searching = search !== null;
+  const opened = restaurant.menu.find(({ id }) => id === openId);
+  const tabs = <SectionTabs sections={rows.filter(isSection)} value={section} onChange={jumpTo} />;
+  const header = searching ? (
+    <View style={{ height: barHeight }} />
+  ) : (
+    <>
+      <RestaurantIntro restaurant={restaurant} />
+      <View style={{ height: TABS_HEIGHT }}>{!pinned && tabs}</View>
+    </>
+  );
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={(row) => (isSection(row) ? `section:${row}` : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item: row }) =>
+          isSection(row) ? (
+            <View className="px-5 pt-4">
+              <SectionTitle title={row} />
+            </View>
+          ) : (
+            <DishRow item={row} onOpen={open} onAdd={addPlain} />
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyState art="search" title={t(searching ? 'food.menu.noMatch' : 'food.menu.empty')} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+      />
+      <MenuBar restaurant={restaurant} search={search} onSearch={searchFor} tabs={pinned && !searching && tabs} />
+      {opened && (
+        <DishSheet
+          item={opened}
+          onDone={async (line) => (await addToBasket(restaurant, line)) && setOpenId(undefined)}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
+  );
+}

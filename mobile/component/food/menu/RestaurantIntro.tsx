@@ -1,0 +1,49 @@
+import { policy } from '@moto/contract/policy';
+import type { Restaurant } from '@moto/contract/restaurants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeliveryAddressCard } from '@/component/addresses/DeliveryAddressCard';
+import { Cover, Icon, StatusChip, Text } from '@/component/common';
+import { formatMoney } from '@/utils/format';
+import { ClosedBanner } from '../ClosedBanner';
+import { etaRange } from '../wording';
+
+/** The top of a restaurant's page: its cover, its terms, and where the food would go. */
+export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const eta = restaurant.open && etaRange(restaurant);
+  const terms = t('food.menu.terms', {
+    fee: formatMoney(policy.orders.deliveryFeeKurus),
+    minimum: formatMoney(policy.orders.minimumKurus),
+  });
+  return (
+    <>
+      <Cover picture={restaurant} around={restaurant.coverArt} height={top + 180} />
+      <View className="-mt-4 gap-2.5 rounded-t-sheet bg-white px-5 pb-1 pt-4">
+        <View className="gap-0.5">
+          <Text role="heading" variant="title">
+            {restaurant.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1">
+            {eta && (
+              <>
+                <Icon name="time-outline" size={16} color="body" />
+                <Text variant="small">{eta} ·</Text>
+              </>
+            )}
+            <Icon name="scooter" size={16} color="body" />
+            <Text variant="small" className="shrink">
+              {terms}
+            </Text>
+          </View>
+        </View>
+        <StatusChip icon="pricetag" label={t('food.menu.samePrices')} className="self-start" />
+        <ClosedBanner restaurant={restaurant} />
+        <DeliveryAddressCard restaurant={restaurant} />
+      </View>
+    </>
+  );
+}

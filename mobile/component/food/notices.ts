@@ -1,0 +1,31 @@
+import type { ServerEventData } from '@moto/contract/events';
+import { t } from 'i18next';
+import { AppState } from 'react-native';
+import { goTo, isShowing } from '@/services/navigation';
+import type { Notice } from '@/services/toast';
+
+const newsworthy = [
+  'accept',
+  'reject',
+  'delay',
+  'remove_line',
+  'courier_late',
+  'pickup',
+  'arriving',
+  'unreachable',
+  'deliver',
+  'cancel',
+  'refund',
+] as const;
+
+export function orderNotice({ id, code, audience, action }: ServerEventData<'order.status'>): Notice | null {
+  const news = newsworthy.find((each) => each === action);
+  if (audience !== 'customer' || !news) return null;
+  // The tracking screen tells of every step but a courier left waiting at the door.
+  if (AppState.currentState === 'active' && isShowing('OrderTracking', id) && news !== 'unreachable') return null;
+  return {
+    title: t(`food.notices.${news}`),
+    body: t('food.notices.order', { code }),
+    open: () => goTo('OrderTracking', { id }),
+  };
+}

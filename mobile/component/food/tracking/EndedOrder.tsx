@@ -1,0 +1,51 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { Button, LinkButton, Screen, SuccessView } from '@/component/common';
+import { RateButton } from '@/component/feedback/RateButton';
+import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
+import { goHome, goTo } from '@/services/navigation';
+import { formatTime } from '@/utils/format';
+import { headline } from './progress';
+
+/** Delivered, rejected or cancelled: why, and what became of the money. */
+export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
+  const { t } = useTranslation();
+  const { id, restaurant, endReason, endedAt } = order;
+  const delivered = order.status === 'delivered';
+  const body = delivered
+    ? t('food.tracking.deliveredAt', { name: restaurant.name, time: formatTime(endedAt ?? order.createdAt) })
+    : t(`food.endReasons.${endReason ?? 'other'}`);
+  const footer = (
+    <>
+      {delivered && <RateButton jobId={id} kind="order" />}
+      <Button
+        variant={delivered ? 'secondary' : 'primary'}
+        label={t(delivered ? 'common.done' : 'food.browse')}
+        onPress={() => goHome('FoodTab')}
+      />
+    </>
+  );
+  return (
+    <Screen left="close" title={`#${order.code}`} footer={footer}>
+      <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
+        <PaymentOutcome job={order} amountKurus={order.totalKurus} />
+        <CallButton job={order} to="driver" variant="pill" label={t('food.tracking.callCourier')} />
+        <View className="flex-row justify-evenly">
+          <LinkButton
+            icon="receipt-outline"
+            label={t('history.receipt')}
+            onPress={() => goTo('OrderReceipt', { id })}
+          />
+          <LinkButton
+            icon="help-buoy-outline"
+            label={t('food.help')}
+            onPress={() => goTo('NewTicket', { jobId: id })}
+          />
+        </View>
+      </SuccessView>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { deliversTo } from '@moto/contract/addresses';
+import type { Point } from '@moto/contract/common';
+import { metresBetween } from '@moto/contract/geometry';
+import type { CustomerOrder } from '@moto/contract/orders';
+import { policy } from '@moto/contract/policy';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PinPicker } from '@/component/addresses/PinPicker';
+import { ActionDisc } from '@/component/common';
+import { AreaCircle } from '@/component/map';
+import { useApiMutation } from '@/services/queries';
+import { showToast } from '@/services/toast';
+import { formatDistance } from '@/utils/format';
+
+/** Draws nothing once the courier is arriving. */
+export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const moving = useApiMutation('POST /orders/:id/move-pin', {
+    invalidates: ['GET /orders/:id'],
+    onSuccess: () => {
+      setOpen(false);
+      showToast({ title: t('food.tracking.pinMoved'), tone: 'success' });
+    },
+  });
+  const { id, pinOrigin, address, restaurant } = order;
+  if (!pinOrigin) return null;
+
+  const { pinMoveM } = policy.orders;
+  const problemAt = (point: Point): string | undefined => {
+    if (metresBetween(pinOrigin, point) > pinMoveM)
+      return t('food.tracking.pinLimit', { distance: formatDistance(pinMoveM) });
+    return deliversTo(restaurant, point) ? undefined : t('problems.outside_radius');
+  };
+  return (
+    <>
+      <ActionDisc icon="location" label={t('food.tracking.movePin')} onPress={() => setOpen(true)} />
+      {open && (
+        <PinPicker
+          title={t('food.tracking.movePin')}
+          confirmLabel={t('addresses.deliverHere')}
+          initial={{ lat: address.lat, lng: address.lng }}
+          problemAt={problemAt}
+          busy={moving.isPending}
+          onPick={({ lat, lng }) => moving.mutate({ params: { id }, body: { lat, lng } })}
+          onClose={() => setOpen(false)}
+        >
+          <AreaCircle centre={pinOrigin} radiusM={pinMoveM} tone="ink" />
+        </PinPicker>
+      )}
+    </>
+  );
+}

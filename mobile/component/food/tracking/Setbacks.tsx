@@ -1,0 +1,30 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/component/common';
+import { formatDuration, formatMoney } from '@/utils/format';
+import { linesSummary } from '../wording';
+
+/** Whatever makes the order differ from the one that was placed. */
+export function Setbacks({ order }: { order: CustomerOrder }): ReactNode {
+  const { t } = useTranslation();
+  const removed = order.items.filter((line) => line.removed);
+  const inKitchen = order.status === 'accepted' || order.status === 'preparing';
+  return (
+    <>
+      {removed.length > 0 && (
+        <Banner
+          icon="remove-circle"
+          title={t('food.tracking.removed', { dishes: linesSummary(removed) })}
+          body={t('food.tracking.newTotal', { total: formatMoney(order.totalKurus) })}
+        />
+      )}
+      {order.delayMinutes > 0 && inKitchen && !order.readyAt && (
+        <Banner icon="time" title={t('food.tracking.delayed', { time: formatDuration(order.delayMinutes * 60) })} />
+      )}
+      {order.courierLate && (
+        <Banner icon="scooter" title={t('food.tracking.courierLate')} body={t('food.tracking.courierLateBody')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { orderSteps, type CustomerOrder } from '@moto/contract/orders';
+import { t } from 'i18next';
+
+export function stepIndex({ status }: CustomerOrder): number {
+  return orderSteps.findIndex((step) => step === status);
+}
+
+/** Where the order stands, in a few words: "Emre is on the way". */
+export function headline({ status, readyAt, driver }: CustomerOrder): string {
+  const stage = status === 'preparing' && readyAt ? 'ready' : status;
+  return t(`food.tracking.headlines.${stage}`, { name: driver?.firstName || t('food.tracking.yourCourier') });
+}

@@ -1,0 +1,57 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { addressTitle } from '@/component/addresses/wording';
+import { Button, Card, Text } from '@/component/common';
+import { RateButton } from '@/component/feedback/RateButton';
+import { useReorder } from '@/component/food/basket/useReorder';
+import { linesSummary } from '@/component/food/wording';
+import { goTo } from '@/services/navigation';
+import { setCached } from '@/services/queryClient';
+import { formatMoney } from '@/utils/format';
+import { amountOf, JobSummary, type OwnJob } from './JobSummary';
+
+/** The list already holds all of a receipt, so handing it over lets one open offline. */
+function open(job: OwnJob): void {
+  const params = { id: job.id };
+  if (job.kind === 'order') {
+    if (job.endedAt) setCached('GET /orders/:id', { params }, job);
+    goTo(job.endedAt ? 'OrderReceipt' : 'OrderTracking', params);
+  } else {
+    if (job.endedAt) setCached('GET /rides/:id', { params }, job);
+    goTo(job.endedAt ? 'RideReceipt' : 'RideTracking', params);
+  }
+}
+
+function ReorderButton({ order }: { order: CustomerOrder }): ReactNode {
+  const { t } = useTranslation();
+  return <Button small icon="refresh" label={t('food.reorder.label')} className="mt-3 grow" {...useReorder(order)} />;
+}
+
+export function JobCard({ job }: { job: OwnJob }): ReactNode {
+  const { t } = useTranslation();
+  const summary =
+    job.kind === 'order'
+      ? linesSummary(job.items.filter((line) => !line.removed))
+      : t('history.from', { place: addressTitle({ text: job.pickupText }) });
+  return (
+    <Card tone={job.endedAt ? 'quiet' : 'live'} testID="past-job">
+      <Pressable role="button" onPress={() => open(job)} className="gap-2.5 active:opacity-60">
+        <JobSummary job={job} />
+        <View className="flex-row items-center gap-3">
+          <Text variant="small" numberOfLines={2} className="flex-1">
+            {summary}
+          </Text>
+          <Text variant="strong">{formatMoney(amountOf(job))}</Text>
+        </View>
+      </Pressable>
+      {job.endedAt && (
+        <View className="flex-row flex-wrap gap-x-2">
+          <RateButton jobId={job.id} kind={job.kind} small variant="outline" className="mt-3 grow" />
+          {job.kind === 'order' && <ReorderButton order={job} />}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { CustomerRide } from '@moto/contract/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { addressTitle } from '@/component/addresses/wording';
+import { DishPicture, StatusChip, Text } from '@/component/common';
+import { formatDateTime } from '@/utils/format';
+
+export type OwnJob = CustomerOrder | CustomerRide;
+
+export const amountOf = (job: OwnJob): number => (job.kind === 'order' ? job.totalKurus : job.fareKurus);
+
+/** The head of a card in History and of a receipt: what it was, when, and how it ended. */
+export function JobSummary({ job }: { job: OwnJob }): ReactNode {
+  const { t } = useTranslation();
+  const isOrder = job.kind === 'order';
+  const fulfilled = job.status === 'delivered' || job.status === 'completed';
+  return (
+    <View className="flex-row items-center gap-3">
+      <DishPicture picture={isOrder ? job.restaurant : { art: 'motorcycle' }} size={48} />
+      <View className="flex-1">
+        <Text variant="strong">{isOrder ? job.restaurant.name : addressTitle({ text: job.dropText })}</Text>
+        <Text variant="caption">
+          #{job.code} · {formatDateTime(job.createdAt)}
+        </Text>
+      </View>
+      <StatusChip
+        tone={!job.endedAt ? 'dark' : fulfilled ? 'success' : 'danger'}
+        label={isOrder ? t(`food.statuses.${job.status}`) : t(`history.rideStatuses.${job.status}`)}
+        className="max-w-[40%]"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CallButton } from '@/component/calls/CallButton';
+import { Banner, Card, LinkButton } from '@/component/common';
+import { RateButton } from '@/component/feedback/RateButton';
+import { DriverCard } from '@/component/food/DriverCard';
+import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
+import { goTo } from '@/services/navigation';
+import { amountOf, JobSummary, type OwnJob } from './JobSummary';
+
+interface Props {
+  job: OwnJob;
+  /** Why it was not carried out, if it was not. */
+  endReason: string | null;
+  /** The itemised amounts. */
+  items: ReactNode;
+  /** Where it went. */
+  places: ReactNode;
+}
+
+/** What the receipts of orders and rides share. */
+export function Receipt({ job, endReason, items, places }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <JobSummary job={job} />
+      {endReason && <Banner tone="danger" icon="close-circle" title={endReason} />}
+      <Card className="gap-2.5">{items}</Card>
+      <PaymentOutcome job={job} amountKurus={amountOf(job)} />
+      <Card className="gap-2.5">{places}</Card>
+      {job.driver && <DriverCard driver={job.driver} label={t(`history.driver.${job.kind}`)} />}
+      <CallButton job={job} to="driver" variant="pill" />
+      {job.endedAt && <RateButton jobId={job.id} kind={job.kind} variant="outline" />}
+      <LinkButton
+        icon="help-buoy-outline"
+        label={t('history.help')}
+        onPress={() => goTo('NewTicket', { jobId: job.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { CustomerRide } from '@moto/contract/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider, ListRow, QueryView, Screen, Text, ValueRow } from '@/component/common';
+import { ownView } from '@/component/food/useOwnOrders';
+import type { ScreenProps } from '@/services/navigation';
+import { useApiQuery } from '@/services/queries';
+import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
+import { fareParts } from './fareParts';
+import { Receipt } from './Receipt';
+
+function Fare({ ride }: { ride: CustomerRide }): ReactNode {
+  const { t } = useTranslation();
+  const trip = { distance: formatDistance(ride.distanceM), time: formatDuration(ride.durationS) };
+  return (
+    <>
+      {fareParts(ride).map(([name, kurus]) => (
+        <ValueRow key={name} label={t(`history.fare.${name}`, trip)} value={formatMoney(kurus)} />
+      ))}
+      <Divider />
+      <ValueRow total label={t('food.total')} value={formatMoney(ride.fareKurus)} />
+      {ride.fareKurus > ride.estimateKurus && (
+        <Text variant="small">{t('history.fare.longer', { estimate: formatMoney(ride.estimateKurus) })}</Text>
+      )}
+    </>
+  );
+}
+
+export default function RideReceiptScreen({ route }: ScreenProps<'RideReceipt'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useApiQuery('GET /rides/:id', { params: { id: route.params.id } }, { select: ownView });
+  return (
+    <Screen title={t('history.receipt')}>
+      <QueryView query={query}>
+        {(ride) => {
+          const reason = ride.status === 'no_driver' ? ride.status : ride.endReason;
+          return (
+            <Receipt
+              job={ride}
+              endReason={reason && t(`history.rideEndReasons.${reason}`)}
+              items={<Fare ride={ride} />}
+              places={
+                <>
+                  <ListRow icon="radio-button-on" label={t('history.pickup')} title={ride.pickupText} />
+                  <ListRow icon="flag" iconTone="soft" label={t('history.destination')} title={ride.dropText} />
+                </>
+              }
+            />
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { CustomerRide } from '@moto/contract/rides';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { Art, Card, ListRow } from '@/component/common';
+import { formatDateTime, formatMoney } from '@/utils/format';
+import { methodName } from './wording';
+
+type Job = CustomerOrder | CustomerRide;
+
+function outcome({ status, endedAt, paymentStatus, payment }: Job): string {
+  const abandoned = endedAt !== null && status !== 'delivered' && status !== 'completed';
+  if (payment.kind === 'card' && payment.releasedAt) {
+    return t('payments.outcome.released', { when: formatDateTime(payment.releasedAt) });
+  }
+  if (abandoned) return t(payment.kind === 'card' ? 'payments.outcome.releasing' : 'payments.outcome.nothingDue');
+  if (paymentStatus === 'failed') return t('payments.outcome.failed');
+  if (payment.kind === 'cash')
+    return t(paymentStatus === 'paid' ? 'payments.outcome.cashPaid' : 'payments.outcome.cashDue');
+  if (paymentStatus === 'paid') return t('payments.outcome.charged');
+  return t(endedAt ? 'payments.outcome.charging' : 'payments.outcome.held');
+}
+
+/** How a ride or order is paid, and what has become of the money. */
+export function PaymentOutcome({ job, amountKurus }: { job: Job; amountKurus: number }): ReactNode {
+  return (
+    <Card tone={job.paymentStatus === 'failed' ? 'trouble' : 'grey'}>
+      <ListRow
+        leading={<Art name={job.payment.kind} size={40} />}
+        title={`${formatMoney(amountKurus)} · ${methodName(job.payment)}`}
+        subtitle={outcome(job)}
+      />
+    </Card>
+  );
+}
