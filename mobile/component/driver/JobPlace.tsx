@@ -1,0 +1,119 @@
+import type { DriverJob } from '@moto/contract/driving';
+import { metresBetween } from '@moto/contract/geometry';
+import type { DriverOrder } from '@moto/contract/orders';
+import type { DriverRide } from '@moto/contract/rides';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, DishPicture, ListRow, StatusChip, Text } from '@/component/common';
+import { formatDistance, formatMoney, formatTime } from '@/utils/format';
+import { isBeforeStart, type Stage } from './stages';
+import { areaName } from './wording';
+
+function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
+  const { t } = useTranslation();
+  const { restaurant, readyAt, foodDueAt, dropArea } = order;
+  return (
+    <Card className="gap-2.5">
+      <ListRow
+        leading={<DishPicture picture={restaurant} size={48} />}
+        title={restaurant.name}
+        subtitle={restaurant.area}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {readyAt ? (
+          <StatusChip tone="success" icon="checkmark-circle" label={t('driver.job.ready')} />
+        ) : (
+          foodDueAt && <StatusChip icon="time-outline" label={t('driver.job.dueAt', { time: formatTime(foodDueAt) })} />
+        )}
+        <StatusChip tone="neutral" label={t('driver.job.items', { count: order.itemCount })} />
+        {dropArea && <StatusChip tone="neutral" icon="flag" label={dropArea.neighbourhood} />}
+      </View>
+    </Card>
+  );
+}
+
+function DoorCard({ door }: { door: NonNullable<DriverOrder['door']> }): ReactNode {
+  const { t } = useTranslation();
+  // A notice is easy to miss on the road, so a move stays on the card.
+  const [firstSeen] = useState(door);
+  const movedM = metresBetween(firstSeen, door);
+  const parts = (['building', 'floor', 'flat'] as const).filter((part) => door[part]);
+  const wishes = [
+    door.dontRing && ({ icon: 'notifications-off-outline', label: t('driver.door.dontRing') } as const),
+    door.leaveAtDoor && ({ icon: 'home-outline', label: t('driver.door.leaveAtDoor') } as const),
+    door.payingWithKurus !== null &&
+      ({ icon: 'cash-outline', label: t('driver.door.payingWith', { note: formatMoney(door.payingWithKurus) }) } as const),
+  ].filter((wish) => wish !== false);
+  return (
+    <Card className="gap-2.5">
+      {movedM > 0 && (
+        <StatusChip
+          tone="dark"
+          icon="location"
+          label={t('driver.door.moved', { distance: formatDistance(movedM) })}
+          className="self-start"
+        />
+      )}
+      <Text variant="heading">{door.text}</Text>
+      {parts.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {parts.map((part) => (
+            <View
+              key={part}
+              className="shrink grow flex-row items-center justify-between gap-2 rounded-xl bg-field px-3 py-2"
+            >
+              <Text variant="label">{t(`driver.door.${part}`)}</Text>
+              <Text variant="heading" className="shrink">
+                {door[part]}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {door.note ? <Text color="body">“{door.note}”</Text> : null}
+      {wishes.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {wishes.map((wish) => (
+            <StatusChip key={wish.label} tone="info" {...wish} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function DropArea({ job, hint }: { job: DriverJob; hint: string }): ReactNode {
+  const { t } = useTranslation();
+  const title = job.dropArea ? areaName(job.dropArea) : job.neighbourhood;
+  return <ListRow icon="flag" iconTone="dark" label={t('rides.destination')} title={title} subtitle={hint} />;
+}
+
+function RideCard({ ride, started }: { ride: DriverRide; started: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-3">
+      {!started && ride.pickup && (
+        <ListRow icon="person" iconTone="brand" label={t('rides.pickup')} title={ride.pickup.text} />
+      )}
+      {ride.drop ? (
+        <ListRow icon="flag" iconTone="dark" label={t('rides.destination')} title={ride.drop.text} />
+      ) : (
+        <DropArea job={ride} hint={t(started ? 'driver.later.signal' : 'driver.later.ride')} />
+      )}
+    </Card>
+  );
+}
+
+/** Where to go now, in as much detail as the driver may know at this stage. */
+export function JobPlace({ job, stage }: { job: DriverJob; stage: Stage }): ReactNode {
+  const { t } = useTranslation();
+  if (job.kind === 'ride') return <RideCard ride={job} started={!isBeforeStart(stage)} />;
+  if (isBeforeStart(stage)) return <RestaurantCard order={job} />;
+  if (job.door) return <DoorCard door={job.door} />;
+  return (
+    <Card>
+      <DropArea job={job} hint={t('driver.later.signal')} />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { DriverHome } from '@moto/contract/driving';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, SwitchRow } from '@/component/common';
+import { useDeviceLocation } from '@/services/location';
+import { useApiMutation } from '@/services/queries';
+import { rememberHome } from './useDriverHome';
+
+function hintFor({ online, barredBy, job }: DriverHome, located: boolean): 'barred' | 'unlocated' | 'off' | 'busy' | 'on' {
+  if (barredBy) return 'barred';
+  if (!located) return 'unlocated';
+  if (!online) return 'off';
+  return job ? 'busy' : 'on';
+}
+
+export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
+  const { t } = useTranslation();
+  const { fix } = useDeviceLocation();
+  const change = useApiMutation('POST /driver/online', { onSuccess: rememberHome, invalidates: ['GET /driver/me'] });
+  const { online, barredBy } = home;
+  return (
+    <Card bare tone="night" className="px-4 py-2.5">
+      <SwitchRow
+        dark
+        label={t(online ? 'driver.home.online' : 'driver.home.offline')}
+        hint={t(`driver.home.hint.${hintFor(home, fix !== null)}`)}
+        leading={
+          <View className={`rounded-full p-1.5 ${online ? 'bg-online/25' : 'bg-night-field'}`}>
+            <View className={`h-2.5 w-2.5 rounded-full ${online ? 'bg-online' : 'bg-line'}`} />
+          </View>
+        }
+        value={online}
+        disabled={change.isPending || (!online && (barredBy !== null || !fix))}
+        onChange={(on) => change.mutate({ body: { online: on, lat: fix?.lat, lng: fix?.lng } })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { DriverJob } from '@moto/contract/driving';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { Card, DishPicture, ListRow, PagedList, Screen, StatusChip, Text } from '@/component/common';
+import { usePagedQuery } from '@/services/queries';
+import { formatDateTime, formatMoney } from '@/utils/format';
+import { wasCancelled } from './stages';
+import { rideArt } from './wording';
+
+function PastJob({ job }: { job: DriverJob }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ListRow
+        leading={<DishPicture picture={job.kind === 'order' ? job.restaurant : rideArt} size={52} />}
+        label={`${t(`driver.kind.${job.kind}`)} #${job.code}`}
+        title={job.neighbourhood}
+        subtitle={formatDateTime(job.endedAt ?? job.createdAt)}
+        trailing={
+          <View className="flex-row items-center gap-2">
+            {wasCancelled(job) ? (
+              <StatusChip tone="neutral" label={t('driver.past.cancelled')} />
+            ) : (
+              <Text variant="heading">{formatMoney(job.earningsKurus)}</Text>
+            )}
+            <CallButton job={job} to="customer" variant="icon" />
+          </View>
+        }
+      />
+    </Card>
+  );
+}
+
+export default function PastJobsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('driver.past.title')} scroll={false}>
+      <PagedList
+        query={usePagedQuery('GET /driver/jobs', {})}
+        renderItem={(job) => <PastJob job={job} />}
+        empty={{ art: 'scooter', title: t('driver.past.empty'), body: t('driver.past.emptyBody') }}
+      />
+    </Screen>
+  );
+}

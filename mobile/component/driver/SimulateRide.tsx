@@ -1,0 +1,56 @@
+import type { Point } from '@moto/contract/common';
+import { pointAlong } from '@moto/contract/geometry';
+import { SECOND } from '@moto/contract/policy';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionDisc } from '@/component/common';
+import { lengthOf, type Path } from '@/component/map/path';
+import { api } from '@/services/api';
+import { deviceLocation, setPositionByHand } from '@/services/location';
+import { useDemo } from '@/services/service';
+import { showError } from '@/services/toast';
+import { sendPosition } from './positions';
+
+const SLOWEST_M_PER_S = 60;
+const LONGEST_S = 25;
+
+/** Moves the device's fix along a path, a step a second. The steps are not stored: the last is a customer's door. */
+function ride(path: Path, onArrival: () => void): () => void {
+  const lengthM = lengthOf(path);
+  const stepM = Math.max(SLOWEST_M_PER_S, lengthM / LONGEST_S);
+  let riddenM = 0;
+  const timer = setInterval(() => {
+    riddenM += stepM;
+    deviceLocation.set({ status: 'found', fix: { ...pointAlong(path, riddenM), accuracyM: 15 }, byHand: true });
+    void sendPosition();
+    if (riddenM >= lengthM) onArrival();
+  }, SECOND);
+  return () => clearInterval(timer);
+}
+
+function Simulation({ to }: { to: Point }): ReactNode {
+  const { t } = useTranslation();
+  const [path, setPath] = useState<Path | null>(null);
+  useEffect(() => (path ? ride(path, () => setPath(null)) : undefined), [path]);
+
+  const start = async (): Promise<void> => {
+    const { fix, byHand } = deviceLocation.get();
+    if (!fix) return;
+    const query = { from: `${fix.lat},${fix.lng}`, to: `${to.lat},${to.lng}` };
+    const { points } = await api('GET /geo/route', { query });
+    if (!byHand) setPositionByHand(fix);
+    setPath([{ lat: fix.lat, lng: fix.lng }, ...points]);
+  };
+  return (
+    <ActionDisc
+      icon={path ? 'pause' : 'play'}
+      label={t(path ? 'driver.demo.stop' : 'driver.demo.simulate')}
+      onPress={() => (path ? setPath(null) : start().catch(showError))}
+    />
+  );
+}
+
+/** In the demo, rides the route for a driver who sits at a desk. A new destination ends the ride. */
+export function SimulateRide({ to }: { to: Point }): ReactNode {
+  return useDemo() && <Simulation key={`${to.lat},${to.lng}`} to={to} />;
+}

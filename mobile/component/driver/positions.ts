@@ -1,0 +1,30 @@
+import { policy } from '@moto/contract/policy';
+import { api } from '@/services/api';
+import { serverNow } from '@/services/clock';
+import { sendsFromBackground } from '@/services/driverBackground';
+import { outbox } from '@/services/driverSteps';
+import { deviceLocation } from '@/services/location';
+import { invalidate } from '@/services/queryClient';
+import { send } from '@/services/socket';
+import { observable } from '@/utils/observable';
+
+/** The server's word on our last fix is up to one poll old, so only a longer silence means trouble. */
+export const SILENT_AFTER_MS = policy.jobs.refetchMs + 3 * policy.jobs.locationEveryMs;
+
+/** When this run of the app began to share its position. Silence before that is not worth a warning. */
+export const sharingSince = observable<number | null>(null);
+
+/** Over the socket, unless it is down or, going by `lastFixAt`, swallows what it is given. */
+export async function sendPosition(lastFixAt?: string | null): Promise<void> {
+  const { fix } = deviceLocation.get();
+  // A fix that overtook a waiting "finish" would be measured as part of the trip.
+  if (!fix || outbox.get().steps.length > 0 || sendsFromBackground()) return;
+  const body = { lat: fix.lat, lng: fix.lng };
+  const unheard = lastFixAt && serverNow() - Date.parse(lastFixAt) > SILENT_AFTER_MS;
+  if (!unheard && send('driver.location', body)) return;
+  // `PositionWarning` tells the driver of a failure that lasts.
+  await api('POST /driver/location', { body }).then(
+    () => unheard && invalidate('GET /driver/me'),
+    () => undefined,
+  );
+}

@@ -1,0 +1,56 @@
+import type { Point } from '@moto/contract/common';
+import type { DriverJob } from '@moto/contract/driving';
+import type { Step, StepRoute } from '@/services/driverSteps';
+
+/** Each stage of a job, and the step that ends it. */
+export const stepOfStage = {
+  toRestaurant: 'POST /orders/:id/pickup',
+  toDoor: 'POST /orders/:id/arriving',
+  atDoor: 'POST /orders/:id/deliver',
+  toPassenger: 'POST /rides/:id/arrive',
+  atPickup: 'POST /rides/:id/start',
+  onTrip: 'POST /rides/:id/complete',
+  cash: 'POST /jobs/:id/cash-collected',
+} as const satisfies Record<string, StepRoute>;
+
+export type Stage = keyof typeof stepOfStage;
+
+const roadStages = {
+  order: ['toRestaurant', 'toDoor', 'atDoor'],
+  ride: ['toPassenger', 'atPickup', 'onTrip'],
+} as const;
+
+const stepsBehind: Partial<Record<DriverJob['status'], number>> = {
+  picked_up: 1,
+  arriving: 2,
+  delivered: 3,
+  arrived: 1,
+  on_trip: 2,
+  completed: 3,
+};
+
+export function wasCancelled({ endedAt, status }: DriverJob): boolean {
+  return endedAt !== null && status !== 'delivered' && status !== 'completed';
+}
+
+export function stagesOf(job: DriverJob): Stage[] {
+  return [...roadStages[job.kind], ...(job.cashToCollectKurus > 0 ? (['cash'] as const) : [])];
+}
+
+/** Where the driver stands, counting the steps that still wait for a signal. Undefined once nothing is left to do. */
+export function currentStage(job: DriverJob, waiting: Step[]): Stage | undefined {
+  const tapped = waiting.filter(({ jobId }) => jobId === job.id).map(({ route }) => route);
+  if (wasCancelled(job) || tapped.includes('POST /jobs/:id/not-paid')) return undefined;
+  const stages = stagesOf(job);
+  const pastTapped = stages.map((stage, index) => (tapped.includes(stepOfStage[stage]) ? index + 1 : 0));
+  return stages[Math.max(stepsBehind[job.status] ?? 0, ...pastTapped)];
+}
+
+export const isBeforeStart = (stage: Stage): boolean => ['toRestaurant', 'toPassenger', 'atPickup'].includes(stage);
+
+/** Where to ride now. Until the server has heard of the pickup, the destination is known only as an area. */
+export function targetOf(job: DriverJob, stage: Stage): Point | null {
+  if (stage === 'cash') return null;
+  if (job.kind === 'order') return isBeforeStart(stage) ? job.restaurant : (job.door ?? job.dropArea);
+  return isBeforeStart(stage) ? job.pickup : (job.drop ?? job.dropArea);
+}

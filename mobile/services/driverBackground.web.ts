@@ -1,0 +1,6 @@
+import type * as Phone from './driverBackground';
+
+// A page has no background task: its own timer goes on sending from a hidden tab.
+export const sendsFromBackground: typeof Phone.sendsFromBackground = () => false;
+export const startBackgroundPositions: typeof Phone.startBackgroundPositions = () => Promise.resolve();
+export const stopBackgroundPositions: typeof Phone.stopBackgroundPositions = () => Promise.resolve();

@@ -1,0 +1,89 @@
+import type { DriverJob } from '@moto/contract/driving';
+import { store } from '@/store/store';
+import { observable } from '@/utils/observable';
+import { accountStorage, readJson } from './accountStorage';
+import { api } from './api';
+import { ApiError } from './errors';
+import { invalidate, setCached } from './queryClient';
+import { showError } from './toast';
+
+export type StepRoute =
+  | `POST /orders/:id/${'pickup' | 'arriving' | 'deliver'}`
+  | `POST /rides/:id/${'arrive' | 'start' | 'complete'}`
+  | `POST /jobs/:id/${'cash-collected' | 'not-paid'}`;
+
+/** All that is stored of a job: no place, no door. */
+export interface Step {
+  route: StepRoute;
+  jobId: string;
+}
+
+export const jobRoutes = { order: 'GET /orders/:id', ride: 'GET /rides/:id' } as const;
+
+const KEY = 'steps';
+
+/** Steps that were tapped and not yet answered, oldest first. `stalled` once the first has failed to get through. */
+export const outbox = observable<{ steps: Step[]; stalled: boolean }>({ steps: [], stalled: false });
+
+let opened: { token: string; loading: Promise<void> } | undefined;
+let sending: Promise<void> | undefined;
+
+/** Reads the signed-in driver's steps from storage, once per session. */
+async function open(): Promise<string | undefined> {
+  const { token, user } = store.getState().session;
+  if (!token || !user) return undefined;
+  if (opened?.token !== token) {
+    const loading = readJson(accountStorage(user.id), KEY).then((saved) =>
+      outbox.set({ steps: Array.isArray(saved) ? (saved as Step[]) : [], stalled: false }),
+    );
+    opened = { token, loading };
+  }
+  await opened.loading;
+  return user.id;
+}
+
+function keep(userId: string, steps: Step[], stalled: boolean): Promise<void> {
+  outbox.set({ steps, stalled });
+  return accountStorage(userId).setItem(KEY, JSON.stringify(steps));
+}
+
+const isRefusal = (error: unknown): boolean =>
+  error instanceof ApiError && error.status >= 400 && error.status < 500 && error.status !== 429;
+
+async function sendInOrder(): Promise<void> {
+  for (;;) {
+    const userId = await open();
+    const [step] = outbox.get().steps;
+    if (!userId || !step) return;
+    const params = { id: step.jobId };
+    let left = (steps: Step[]): Step[] => steps.filter((each) => each !== step);
+    try {
+      // The server answers a repeat of a finished step with the job as it is, so a lost answer does no harm.
+      const job = (await api(step.route, { params })) as DriverJob;
+      setCached(jobRoutes[job.kind], { params }, job);
+    } catch (error) {
+      if (!isRefusal(error)) return outbox.set({ ...outbox.get(), stalled: true });
+      // The job was cancelled or taken away meanwhile, so its later steps are void too.
+      left = (steps) => steps.filter(({ jobId }) => jobId !== step.jobId);
+      showError(error);
+      void invalidate(jobRoutes.order, jobRoutes.ride);
+    }
+    await keep(userId, left(outbox.get().steps), false);
+    void invalidate('GET /driver/me', 'GET /driver/jobs');
+  }
+}
+
+/** Resolves when the outbox is empty, or its first step has failed again. */
+export function sendSteps(): Promise<void> {
+  sending ??= sendInOrder().finally(() => (sending = undefined));
+  return sending;
+}
+
+/** Stores the step before sending it, so that neither a dead zone nor a restart loses it. */
+export async function takeStep(step: Step): Promise<void> {
+  const userId = await open();
+  const { steps, stalled } = outbox.get();
+  if (!userId || steps.some(({ route, jobId }) => route === step.route && jobId === step.jobId)) return;
+  await keep(userId, [...steps, step], stalled);
+  await sendSteps();
+}
