@@ -43,7 +43,10 @@ function DoorCard({ door }: { door: NonNullable<DriverOrder['door']> }): ReactNo
     door.dontRing && ({ icon: 'notifications-off-outline', label: t('driver.door.dontRing') } as const),
     door.leaveAtDoor && ({ icon: 'home-outline', label: t('driver.door.leaveAtDoor') } as const),
     door.payingWithKurus !== null &&
-      ({ icon: 'cash-outline', label: t('driver.door.payingWith', { note: formatMoney(door.payingWithKurus) }) } as const),
+      ({
+        icon: 'cash-outline',
+        label: t('driver.door.payingWith', { note: formatMoney(door.payingWithKurus) }),
+      } as const),
   ].filter((wish) => wish !== false);
   return (
     <Card className="gap-2.5">

@@ -27,7 +27,9 @@ export function HandBack({ job }: { job: DriverJob }): ReactNode {
     });
     if (sure) handBack.mutate({ params: { id: job.id } });
   };
-  return <ActionDisc icon="arrow-undo" label={t('driver.handBack.label')} disabled={handBack.isPending} onPress={ask} />;
+  return (
+    <ActionDisc icon="arrow-undo" label={t('driver.handBack.label')} disabled={handBack.isPending} onPress={ask} />
+  );
 }
 
 const reports = { order: 'POST /orders/:id/unreachable', ride: 'POST /rides/:id/cancel' } as const;
@@ -50,5 +52,7 @@ export function NobodyCame({ job: { id, kind }, from }: { job: DriverJob; from: 
     });
     if (sure) report.mutate({ params: { id } });
   };
-  return <Button small variant="danger" label={t(`driver.nobody.${kind}.label`)} busy={report.isPending} onPress={ask} />;
+  return (
+    <Button small variant="danger" label={t(`driver.nobody.${kind}.label`)} busy={report.isPending} onPress={ask} />
+  );
 }

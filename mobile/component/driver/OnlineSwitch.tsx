@@ -7,7 +7,10 @@ import { useDeviceLocation } from '@/services/location';
 import { useApiMutation } from '@/services/queries';
 import { rememberHome } from './useDriverHome';
 
-function hintFor({ online, barredBy, job }: DriverHome, located: boolean): 'barred' | 'unlocated' | 'off' | 'busy' | 'on' {
+function hintFor(
+  { online, barredBy, job }: DriverHome,
+  located: boolean,
+): 'barred' | 'unlocated' | 'off' | 'busy' | 'on' {
   if (barredBy) return 'barred';
   if (!located) return 'unlocated';
   if (!online) return 'off';

@@ -1,4 +1,5 @@
 import type { DriverJob } from '@moto/contract/driving';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -63,6 +64,8 @@ function CashLine({ job }: { job: DriverJob }): ReactNode {
 
 export function RunningJob({ job, stage }: Props): ReactNode {
   const { t } = useTranslation();
+  // The phone is on the handlebars, out of a glove's reach.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const target = targetOf(job, stage);
   const navigate = (): Promise<void> | null =>
     target && openDirections(target).catch(() => showToast({ tone: 'error', title: t('driver.job.noNavigationApp') }));
@@ -78,7 +81,9 @@ export function RunningJob({ job, stage }: Props): ReactNode {
       <PositionWarning />
       <LocationBanner />
       <JobHeading job={job} stage={stage} />
-      {job.withAgent && <Banner icon="headset" title={t('driver.job.withAgent')} body={t('driver.job.withAgentBody')} />}
+      {job.withAgent && (
+        <Banner icon="headset" title={t('driver.job.withAgent')} body={t('driver.job.withAgentBody')} />
+      )}
       <JobPlace job={job} stage={stage} />
       <CashLine job={job} />
       <View className="flex-row justify-evenly">

@@ -1,12 +1,100 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '@/component/common';
+import { View } from 'react-native';
+import { PlacePicker } from '@/component/addresses/PlacePicker';
+import { Banner, Button, ErrorLine, Footnote, LinkButton, MapScreen, Skeleton } from '@/component/common';
+import { LocationBanner } from '@/component/home/LocationBanner';
+import { MapView, RouteLine } from '@/component/map';
+import { PaymentChip } from '@/component/payments/PaymentChip';
+import { usePaymentChoice } from '@/component/payments/usePaymentChoice';
+import { errorMessage } from '@/services/errors';
+import type { ScreenProps } from '@/services/navigation';
+import { useOnline } from '@/services/network';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { setCached } from '@/services/queryClient';
+import { EndMarker, EndRows } from './EndRows';
+import type { EndName } from './ends';
+import { FareCard, HowFaresWork } from './Fare';
+import { useRideEnds } from './useRideEnds';
 
-export default function RideRequestScreen(): ReactNode {
+export default function RideRequestScreen({ route, navigation }: ScreenProps<'RideRequest'>): ReactNode {
   const { t } = useTranslation();
+  const { pickup, destination, choose } = useRideEnds(route.params);
+  const [picking, setPicking] = useState<EndName | undefined>(route.params?.pick);
+  const payment = usePaymentChoice();
+  const online = useOnline();
+
+  const ends = pickup &&
+    destination && { pickupLat: pickup.lat, pickupLng: pickup.lng, dropLat: destination.lat, dropLng: destination.lng };
+  const estimate = useApiQuery('POST /rides/estimate', ends ? { body: ends } : null);
+  const request = useApiMutation('POST /rides', {
+    inlineError: true,
+    invalidates: ['GET /rides', 'POST /rides/estimate'],
+    onSuccess: (ride) => {
+      setCached('GET /rides/:id', { params: { id: ride.id } }, ride);
+      navigation.replace('RideTracking', { id: ride.id });
+    },
+  });
+  const trip = estimate.data;
+  const body = ends &&
+    trip &&
+    payment.method && { ...ends, fareKurus: trip.fareKurus, paymentMethodId: payment.method.id };
+  const known = [pickup, destination].filter((end) => end !== undefined);
+
   return (
-    <Screen title={t('rides.title')}>
-      <Skeleton />
-    </Screen>
+    <MapScreen
+      title={t('rides.title')}
+      map={
+        <MapView camera={{ fit: [...known, ...(trip?.points ?? [])] }} cameraKey={JSON.stringify(ends)}>
+          {trip && <RouteLine points={trip.points} />}
+          {pickup && <EndMarker name="pickup" at={pickup} />}
+          {destination && <EndMarker name="destination" at={destination} />}
+        </MapView>
+      }
+      footer={
+        <>
+          <ErrorLine error={request.error} className="justify-center" />
+          <Footnote text={t('rides.freeToCancel')} />
+          <Button
+            label={t('rides.request')}
+            busy={request.isPending}
+            disabled={!online || !body}
+            onPress={() => body && request.mutate({ body })}
+          />
+        </>
+      }
+    >
+      {!pickup && <LocationBanner onSearch={() => setPicking('pickup')} />}
+      <EndRows pickup={pickup} destination={destination} onPress={setPicking} />
+      {trip && <FareCard trip={trip} caption={t('rides.estimate')} />}
+      {!trip && ends && !estimate.error && <Skeleton rows={1} height={66} />}
+      {!trip && estimate.error && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={errorMessage(estimate.error)}
+          trailing={
+            estimate.error.status !== 422 && <LinkButton label={t('common.retry')} onPress={estimate.refetch} />
+          }
+        />
+      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <PaymentChip choice={payment} />
+        <HowFaresWork />
+      </View>
+      {picking && (
+        <PlacePicker
+          title={t(`rides.${picking}`)}
+          near={(picking === 'destination' ? destination : undefined) ?? pickup}
+          onPick={(place) => {
+            choose(picking, place);
+            request.reset();
+            setPicking(undefined);
+          }}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </MapScreen>
   );
 }

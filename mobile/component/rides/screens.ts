@@ -1,7 +1,9 @@
 import { screen, type Feature } from '@/component/feature';
+import { rideNotices } from './notices';
 
 export type RidesScreens = {
-  RideRequest: undefined;
+  /** `to` is a saved address, `again` an earlier ride to copy, and `pick` the search to open with. */
+  RideRequest: { to?: string; again?: string; pick?: 'pickup' | 'destination' } | undefined;
   RideTracking: { id: string };
 };
 
@@ -11,4 +13,5 @@ export const rides: Feature<RidesScreens> = {
     RideTracking: screen('rides/:id', () => import('./RideTrackingScreen')),
   },
   refetch: { 'ride.status': ['GET /rides', 'GET /rides/:id'] },
+  notices: rideNotices,
 };

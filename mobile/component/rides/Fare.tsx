@@ -1,0 +1,52 @@
+import type { Trip } from '@moto/contract/fares';
+import { policy } from '@moto/contract/policy';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Art, Card, LinkButton, ListRow, Sheet, Text, ValueRow } from '@/component/common';
+import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
+
+/** `caption` says what the amount is: an estimate, or how it is paid. */
+export function FareCard({ trip, caption }: { trip: Trip & { fareKurus: number }; caption: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card bare tone="live" className="px-3.5 py-2">
+      <ListRow
+        leading={<Art name="motorcycle" size={60} />}
+        title={t('rides.product')}
+        subtitle={`${formatDistance(trip.distanceM)} · ${formatDuration(trip.durationS)}`}
+        trailing={
+          <View className="shrink items-end">
+            <Text variant="title">{formatMoney(trip.fareKurus)}</Text>
+            <Text variant="label">{caption}</Text>
+          </View>
+        }
+      />
+    </Card>
+  );
+}
+
+const rates = ['baseKurus', 'perKmKurus', 'perMinuteKurus', 'minimumKurus'] as const;
+
+export function HowFaresWork(): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <LinkButton
+        icon="information-circle-outline"
+        color="body"
+        label={t('rides.fares.title')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={t('rides.fares.title')} onClose={() => setOpen(false)}>
+          {rates.map((rate) => (
+            <ValueRow key={rate} label={t(`rides.fares.${rate}`)} value={formatMoney(policy.rides[rate])} />
+          ))}
+          <Text color="body">{t('rides.fares.rule', { percent: policy.rides.refareAbovePercent - 100 })}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import type { CustomerRide } from '@moto/contract/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { ActionDisc, Button, confirm, Footnote, MapScreen, Text } from '@/component/common';
+import { ActivityIndicator } from '@/component/common/loaders';
+import { DriverCard } from '@/component/food/DriverCard';
+import {
+  AreaCircle,
+  DriverMarker,
+  MapView,
+  useDriverProgress,
+  useFollowedDriver,
+  type FollowedDriver,
+} from '@/component/map';
+import { methodName } from '@/component/payments/wording';
+import { goTo } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { formatDuration } from '@/utils/format';
+import { EndMarker, EndRows } from './EndRows';
+import { endsOf } from './ends';
+import { FareCard } from './Fare';
+
+function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver }): ReactNode {
+  const { t } = useTranslation();
+  const { etaS } = useDriverProgress(driver);
+  const { status } = ride;
+  const moving = status === 'assigned' || status === 'on_trip';
+  const eta = moving && etaS !== null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
+  const waiting = (status === 'searching' || status === 'arrived') && t(`rides.hint.${status}`);
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text role="heading" aria-level={2} aria-live="polite" variant={eta ? 'small' : 'title'}>
+          {t(`rides.status.${status}`)}
+        </Text>
+        {eta && <Text variant="title">{eta}</Text>}
+        {waiting && <Text variant="small">{waiting}</Text>}
+      </View>
+      {status === 'searching' ? (
+        <ActivityIndicator aria-hidden color="black" />
+      ) : (
+        <View className="items-center rounded-2xl bg-brand-soft px-3.5 py-2">
+          <Text variant="label">{t('rides.code')}</Text>
+          <Text variant="heading">#{ride.code}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function CancelButton({ ride }: { ride: CustomerRide }): ReactNode {
+  const { t } = useTranslation();
+  const cancel = useApiMutation('POST /rides/:id/cancel', { invalidates: ['GET /rides', 'GET /rides/:id'] });
+  const ask = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('rides.cancel.title'),
+      body: t('rides.cancel.body'),
+      confirmLabel: t('rides.cancel.confirm'),
+      cancelLabel: t('rides.cancel.keep'),
+      danger: true,
+    });
+    if (sure) cancel.mutate({ params: { id: ride.id } });
+  };
+  return (
+    <>
+      {!ride.canCancel && <Footnote text={t('rides.cancel.tooLate')} />}
+      <Button
+        variant="secondary"
+        label={t('rides.cancel.label')}
+        busy={cancel.isPending}
+        disabled={!ride.canCancel}
+        onPress={ask}
+      />
+    </>
+  );
+}
+
+export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
+  const { t } = useTranslation();
+  const { pickup, destination } = endsOf(ride);
+  const onTrip = ride.status === 'on_trip';
+  const position = ride.driver?.position;
+  const target = onTrip ? destination : pickup;
+  const driver = useFollowedDriver({ jobId: ride.id, position, to: ride.status === 'arrived' ? null : target });
+  return (
+    <MapScreen
+      title={t('rides.title')}
+      map={
+        <MapView camera={position ? { fit: [position, target] } : { centre: pickup }} cameraKey={ride.status}>
+          {ride.status === 'searching' && <AreaCircle centre={pickup} radiusM={180} />}
+          {!onTrip && <EndMarker name="pickup" at={pickup} />}
+          <EndMarker name="destination" at={destination} />
+          {ride.driver && <DriverMarker driver={driver} name={ride.driver.firstName} />}
+        </MapView>
+      }
+      footer={!onTrip && <CancelButton ride={ride} />}
+    >
+      <Headline ride={ride} driver={driver} />
+      {ride.driver ? (
+        <DriverCard driver={ride.driver} label={t('rides.yourDriver')} />
+      ) : (
+        <EndRows pickup={pickup} destination={destination} />
+      )}
+      <FareCard trip={ride} caption={methodName(ride.payment)} />
+      {ride.driver && (
+        <View className="flex-row justify-evenly">
+          <CallButton job={ride} to="driver" />
+          <ActionDisc icon="help-buoy" label={t('rides.help')} onPress={() => goTo('NewTicket', { jobId: ride.id })} />
+        </View>
+      )}
+    </MapScreen>
+  );
+}

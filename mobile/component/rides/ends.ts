@@ -1,0 +1,15 @@
+import type { Point } from '@moto/contract/common';
+import type { CustomerRide } from '@moto/contract/rides';
+
+export interface RideEnd extends Point {
+  text: string;
+}
+
+export type EndName = 'pickup' | 'destination';
+
+export function endsOf(ride: CustomerRide): Record<EndName, RideEnd> {
+  return {
+    pickup: { lat: ride.pickupLat, lng: ride.pickupLng, text: ride.pickupText },
+    destination: { lat: ride.dropLat, lng: ride.dropLng, text: ride.dropText },
+  };
+}
