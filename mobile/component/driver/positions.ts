@@ -23,8 +23,6 @@ export async function sendPosition(lastFixAt?: string | null): Promise<void> {
   const unheard = lastFixAt && serverNow() - Date.parse(lastFixAt) > SILENT_AFTER_MS;
   if (!unheard && send('driver.location', body)) return;
   // `PositionWarning` tells the driver of a failure that lasts.
-  await api('POST /driver/location', { body }).then(
-    () => unheard && invalidate('GET /driver/me'),
-    () => undefined,
-  );
+  const answer = await api('POST /driver/location', { body }).catch(() => null);
+  if (answer && unheard) await invalidate('GET /driver/me');
 }

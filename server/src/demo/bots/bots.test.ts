@@ -1,0 +1,109 @@
+import { metresBetween } from '@moto/contract/geometry';
+import { eq } from 'drizzle-orm';
+import { afterEach, expect, test } from 'vitest';
+import { drivers } from '../../drivers/tables';
+import { door, rideEnds } from '../../testing/journeys';
+import { near, spot, startServer } from '../../testing/server';
+import { cast } from '../cast';
+import { seedTown } from '../seed';
+import { startBots, watchForPeople, type Presence } from '.';
+
+const SPEED = 50;
+const patiently = { timeout: 60_000, interval: 25 };
+
+let bots: Awaited<ReturnType<typeof startBots>> | undefined;
+afterEach(() => bots?.stop());
+
+async function startTown({ keepData = false, speed = SPEED } = {}) {
+  let people!: Presence;
+  const server = await startServer({ live: true, keepData, prepare: (app) => (people = watchForPeople(app)) });
+  await seedTown(server.s);
+  const wake = async () => void (bots = await startBots(server.url, people, speed));
+  return { server, wake };
+}
+
+type Town = Awaited<ReturnType<typeof startTown>>;
+
+async function orderAWrap({ server }: Town) {
+  const customer = await server.customer();
+  const { items } = await customer.call('GET /restaurants', { query: spot });
+  const params = { id: items.find(({ name }) => name === cast.partners[0]!.restaurant.name)!.id };
+  const { menu } = await customer.call('GET /restaurants/:id', { params });
+  const dish = menu.find((item) => item.priceKurus === 12_000 && item.optionGroups.every(({ min }) => min === 0))!;
+  const basket = { items: [{ menuItemId: dish.id, qty: 1 }], totalKurus: 13_500 };
+  const socket = await customer.connect();
+  const { id } = await customer.call('POST /orders', {
+    body: { restaurantId: params.id, address: door, paymentMethodId: customer.cashId, ...basket },
+  });
+  return { socket, view: () => customer.call('GET /orders/:id', { params: { id } }) };
+}
+
+async function requestARide({ server }: Town) {
+  const customer = await server.customer();
+  const ride = await customer.call('POST /rides', { body: { ...rideEnds, paymentMethodId: customer.cardId } });
+  return { ...ride, customer, view: () => customer.call('GET /rides/:id', { params: { id: ride.id } }) };
+}
+
+test('simulated people carry a cash order through every step, and ride up to the door', async () => {
+  const town = await startTown();
+  await town.wake();
+  const { socket, view } = await orderAWrap(town);
+
+  const steps = ['placed', 'accepted', 'preparing', 'picked_up', 'arriving', 'delivered'].map((status) => ({ status }));
+  await expect.poll(view, patiently).toMatchObject({ steps, paymentStatus: 'paid' });
+  const awayM = (await socket.heard('driver.location')).map((fix) => Math.round(metresBetween(fix, door)));
+  expect(awayM).toEqual(awayM.toSorted((a, b) => b - a));
+  expect(awayM.at(-1)).toBe(0);
+});
+
+test('after a restart in mid-trip, the driver finishes the ride at the estimated fare', async () => {
+  const before = await startTown({ speed: 25 });
+  await before.wake();
+  const { id, fareKurus, customer, view } = await requestARide(before);
+  await expect.poll(async () => (await view()).status, patiently).toMatch(/on_trip|completed/);
+  await bots!.stop();
+  await before.server.close();
+
+  const after = await startTown({ keepData: true });
+  await after.wake();
+  const again = await after.server.signIn(customer.phone);
+  await expect
+    .poll(() => again.call('GET /rides/:id', { params: { id } }), patiently)
+    .toMatchObject({ status: 'completed', fareKurus });
+});
+
+test('a kitchen stands aside while a person has its board open, and returns when they sign out', async () => {
+  const town = await startTown();
+  const partner = await town.server.signIn(cast.partners[0]!.phone);
+  await partner.call('GET /partner/board');
+  await town.wake();
+  const order = await orderAWrap(town);
+
+  // A simulated driver's arrival takes several times as long as a kitchen's answer would.
+  const ride = await requestARide(town);
+  const rideWhileBoardIsOpen = async () => {
+    await partner.call('GET /partner/board');
+    return (await ride.view()).status;
+  };
+  await expect.poll(rideWhileBoardIsOpen, patiently).toMatch(/arrived|on_trip|completed/);
+  expect((await order.view()).status).toBe('placed');
+
+  await partner.call('POST /auth/sign-out');
+  await expect.poll(async () => (await order.view()).status, patiently).not.toBe('placed');
+});
+
+test('a person driving is asked before nearer simulated drivers, who take the job if the person declines', async () => {
+  const town = await startTown();
+  const person = await town.server.signIn(cast.drivers[1]!.phone);
+  await person.call('POST /driver/online', { body: { online: true, ...near(0, 4500) } });
+  await town.wake();
+  const everyone = cast.drivers.length + cast.fleet.length;
+  await expect.poll(() => town.server.s.db.$count(drivers, eq(drivers.online, true)), patiently).toBe(everyone);
+  const offer = async () => (await person.call('GET /driver/me')).offer;
+
+  const ride = await requestARide(town);
+  await expect.poll(offer, patiently).toMatchObject({ jobId: ride.id });
+  await person.call('POST /driver/offers/:id/decline', { params: { id: (await offer())!.id } });
+
+  await expect.poll(ride.view, patiently).toMatchObject({ driver: { firstName: expect.not.stringMatching('Tolga') } });
+});
