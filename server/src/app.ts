@@ -3,7 +3,7 @@ import { HOUR } from '@moto/contract/policy';
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { registerAccounts } from './accounts/routes';
-import type { AccountServices } from './accounts/services';
+import type { SignInServices } from './accounts/services';
 import { createAuthenticator } from './accounts/sessions';
 import { registerAddresses } from './addresses/routes';
 import { registerCalls } from './calls/routes';
@@ -44,7 +44,7 @@ import { registerRides } from './rides/routes';
 import { registerSupport } from './support/routes';
 
 export interface AppOptions
-  extends HttpSettings, Pick<AccountServices, 'countries' | 'codeSender' | 'codesPerCountryAndHour'> {
+  extends HttpSettings, Pick<SignInServices, 'countries' | 'codeSender' | 'codesPerCountryAndHour'> {
   store: Store;
   /** Encrypts what the database holds of people. It is never stored there. */
   key: string;
@@ -56,7 +56,7 @@ export interface AppOptions
   demo: DemoTown | null;
 }
 
-export type Services = AccountServices & OrderServices & { calls: CallSettings };
+export type Services = SignInServices & OrderServices & { calls: CallSettings };
 
 export interface App extends Host {
   services: Services;

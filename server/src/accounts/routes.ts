@@ -3,13 +3,13 @@ import type { Host } from '../platform/host';
 import { accountFor, rename, userById } from './accounts';
 import { forgetOldCodes, redeemCode, sendCode } from './codes';
 import { parseMobile } from './phones/parse';
-import type { AccountServices } from './services';
+import type { SignInServices } from './services';
 import { endSessions, forgetExpiredSessions, startSession } from './sessions';
 
 /** Loose, because a carrier puts thousands of phones behind one address. */
 const PER_ADDRESS = { max: 300, timeWindow: MINUTE };
 
-export function registerAccounts({ api, due }: Host, s: AccountServices): void {
+export function registerAccounts({ api, due }: Host, s: SignInServices): void {
   const limited = s.codeSender === 'on-screen' ? {} : { rateLimit: PER_ADDRESS };
 
   api.route('POST /auth/otp', ({ body }) => sendCode(s, parseMobile(body.phone, s.countries)), limited);

@@ -8,9 +8,12 @@ export interface CodeSender {
 export interface AccountServices extends Platform {
   /** The countries that the service texts and dials. */
   countries: Countries;
+  /** Runs in the transaction that makes an account, with the keyed hash of its number. */
+  onAccountCreated: (tx: Platform, userId: string, phoneHash: string) => Promise<void>;
+}
+
+export interface SignInServices extends AccountServices {
   /** `on-screen` is the demo's: the answer carries the code, and sending has no limits. */
   codeSender: CodeSender | 'on-screen';
   codesPerCountryAndHour: number;
-  /** Runs in the transaction that makes an account, with the keyed hash of its number. */
-  onAccountCreated: (tx: Platform, userId: string, phoneHash: string) => Promise<void>;
 }

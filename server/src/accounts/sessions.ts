@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, policy } from '@moto/contract/policy';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { after } from '../platform/clock';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { recheckSockets } from '../platform/events';
 import type { Authenticate } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
@@ -33,18 +34,19 @@ export async function forgetExpiredSessions(s: Platform): Promise<void> {
   await s.db.delete(sessions).where(lt(sessions.expiresAt, s.clock.now()));
 }
 
-/** A session that is in use is renewed, at most once a day. */
-export function createAuthenticator(s: Platform): Authenticate {
-  const lookUp = s.db
+const sessionByHash = prepared((db, $: Slots<{ sessionHash: string }>) =>
+  db
     .select({ id: users.id, role: users.role, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('sessionHash')))
-    .prepare('authenticate');
+    .where(eq(sessions.tokenHash, $.sessionHash)),
+);
 
+/** A session that is in use is renewed, at most once a day. */
+export function createAuthenticator(s: Platform): Authenticate {
   return async (token) => {
     const sessionHash = s.cipher.hash('session', token);
-    const [session] = await lookUp.execute({ sessionHash });
+    const [session] = await sessionByHash(s, { sessionHash });
     const now = s.clock.now();
     if (!session || session.expiresAt <= now) return undefined;
     const { expiresAt, ...user } = session;

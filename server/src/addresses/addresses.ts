@@ -1,24 +1,29 @@
 import type { Address } from '@moto/contract/addresses';
 import { limits } from '@moto/contract/limits';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import { addresses } from './tables';
 
-const owned = (userId: string, id: string): SQL | undefined => and(eq(addresses.userId, userId), eq(addresses.id, id));
+const owned = (userId: string | Placeholder, id: string | Placeholder): SQL | undefined =>
+  and(eq(addresses.userId, userId), eq(addresses.id, id));
 
-async function load(s: Platform, where: SQL | undefined): Promise<Address[]> {
-  const rows = await s.db.select().from(addresses).where(where).orderBy(addresses.seq);
+const ownAddress = prepared((db, $: Slots<{ userId: string; id: string }>) =>
+  db.select().from(addresses).where(owned($.userId, $.id)),
+);
+
+function opened(s: Platform, rows: (typeof addresses.$inferSelect)[]): Address[] {
   return rows.map(({ id, sealed }) => ({ id, ...s.cipher.open(sealed) }));
 }
 
-export function addressesOf(s: Platform, userId: string): Promise<Address[]> {
-  return load(s, eq(addresses.userId, userId));
+export async function addressesOf(s: Platform, userId: string): Promise<Address[]> {
+  return opened(s, await s.db.select().from(addresses).where(eq(addresses.userId, userId)).orderBy(addresses.seq));
 }
 
 export async function findAddress(s: Platform, userId: string, id: string): Promise<Address | undefined> {
-  return (await load(s, owned(userId, id)))[0];
+  return opened(s, await ownAddress(s, { userId, id }))[0];
 }
 
 export async function addAddress(s: Platform, userId: string, { id, ...fields }: Address): Promise<Address> {

@@ -33,6 +33,13 @@ moto
   .action(async (options: { data: string }) => (await import('./serve')).serveCommand(options));
 
 moto
+  .command('agent')
+  .description('call-centre agents')
+  .command('add <phone...>')
+  .description("make this number's account an agent")
+  .action(async (phone: string[]) => (await import('./agent-add')).agentAddCommand(phone.join(' ')));
+
+moto
   .command('map')
   .description("the city's map")
   .command('import <file>')

@@ -6,6 +6,7 @@ import { party, type CoarsePlace, type Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { GeoServices } from '../geo/geo';
+import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { tell } from '../platform/events';
 import { cursorId, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
@@ -32,13 +33,18 @@ export function sidesOf(job: Job, userId: string): Party[] {
   return party.options.filter((side) => userOf(job, side) === userId);
 }
 
+const jobById = prepared((db, $: Slots<{ id: string }>) => db.select().from(jobs).where(eq(jobs.id, $.id)));
+const lockedJobById = prepared((db, $: Slots<{ id: string }>) =>
+  db.select().from(jobs).where(eq(jobs.id, $.id)).for('no key update'),
+);
+
 export async function findJob(s: Platform, id: string): Promise<Job | undefined> {
-  return (await s.db.select().from(jobs).where(eq(jobs.id, id)))[0];
+  return (await jobById(s, { id }))[0];
 }
 
 /** Every change to a job and to what hangs on it (offers, money, calls) takes this lock first. */
 export async function lockJob(tx: Platform, id: string): Promise<Job> {
-  const [job] = await tx.db.select().from(jobs).where(eq(jobs.id, id)).for('no key update');
+  const [job] = await lockedJobById(tx, { id });
   return found(job);
 }
 
@@ -66,17 +72,34 @@ export function announce(s: Platform, job: Job, action: string, sides: readonly 
   }
 }
 
-type NewJob = Omit<typeof jobs.$inferInsert, 'code' | 'version' | 'timeline' | 'createdAt'> & { customerId: string };
+const givenAtCreation = [
+  'id',
+  'kind',
+  'status',
+  'customerId',
+  'places',
+  'pickupArea',
+  'dropArea',
+  'amountKurus',
+  'earningsKurus',
+  'paysCash',
+] as const;
+type NewJob = Pick<Job, (typeof givenAtCreation)[number]> & { customerId: string; partnerId?: string | null };
+
+/** Gives no row when the restaurant has a running order with that code. */
+const insertJob = prepared((db, $: Slots<NewJob & Pick<Job, 'code' | 'timeline' | 'createdAt'>>) =>
+  db
+    .insert(jobs)
+    .values({ ...pick($, ...givenAtCreation, 'partnerId', 'code', 'timeline', 'createdAt'), version: 1 })
+    .onConflictDoNothing({ target: [jobs.partnerId, jobs.code], where: sql`ended_at is null` })
+    .returning(),
+);
 
 export async function createJob(tx: Platform, fields: NewJob): Promise<Job> {
   const createdAt = tx.clock.now();
   const { status, customerId } = fields;
   const entry = { action: 'request', status, by: 'customer', userId: customerId, at: createdAt.toISOString() } as const;
-  const [job] = await tx.db
-    .insert(jobs)
-    .values({ ...fields, code: newCode(), version: 1, createdAt, timeline: [entry] })
-    .onConflictDoNothing({ target: [jobs.partnerId, jobs.code], where: sql`ended_at is null` })
-    .returning();
+  const [job] = await insertJob(tx, { partnerId: null, ...fields, code: newCode(), createdAt, timeline: [entry] });
   if (!job) return createJob(tx, fields);
   announce(tx, job, entry.action, party.options);
   return job;

@@ -13,6 +13,7 @@ import { jobs } from '../jobs/tables';
 import { withPayment } from '../payments/holds';
 import { findMethod } from '../payments/methods';
 import { onlyRow } from '../platform/database/database';
+import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { schedule } from '../platform/due-work';
 import type { Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
@@ -60,6 +61,26 @@ async function enforceCashLimit(tx: Platform, customerId: string): Promise<void>
   if (unfinished >= limits.unfinishedCashOrders) throw new Problem('too_many_cash_orders');
 }
 
+const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert>) =>
+  db
+    .insert(orders)
+    .values(
+      pick(
+        $,
+        'id',
+        'restaurantId',
+        'addressId',
+        'items',
+        'subtotalKurus',
+        'deliveryFeeKurus',
+        'note',
+        'wishes',
+        'roadS',
+      ),
+    )
+    .returning(),
+);
+
 /** Everything that can be refused is checked before the card is touched. */
 export async function placeOrder(
   s: OrderServices,
@@ -94,20 +115,17 @@ export async function placeOrder(
       earningsKurus: policy.orders.courierEarningsKurus,
       paysCash: method.kind === 'cash',
     });
-    const inserted = await tx.db
-      .insert(orders)
-      .values({
-        id,
-        restaurantId: restaurant.id,
-        addressId: request.addressId,
-        items: basket.items.map((line) => ({ ...line, removed: false })),
-        subtotalKurus: basket.subtotalKurus,
-        deliveryFeeKurus: basket.deliveryFeeKurus,
-        note: withoutContactDetails(request.note),
-        wishes,
-        roadS: Math.round(estimatedRideS(restaurant, drop, now)),
-      })
-      .returning();
+    const inserted = await insertOrder(tx, {
+      id,
+      restaurantId: restaurant.id,
+      addressId: request.addressId,
+      items: basket.items.map((line) => ({ ...line, removed: false })),
+      subtotalKurus: basket.subtotalKurus,
+      deliveryFeeKurus: basket.deliveryFeeKurus,
+      note: withoutContactDetails(request.note),
+      wishes,
+      roadS: Math.round(estimatedRideS(restaurant, drop, now)),
+    });
     await schedule(tx, orderTasks.unanswered, id, answerBy(job));
     const order = onlyRow(inserted);
     return customerView(tx, { job, order, restaurant, payments: [payment], driver: null, driverName: null });

@@ -3,12 +3,13 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
+import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import type { PaymentServices } from './services';
 import { SETTLE } from './settlement';
-import { payments, type Method, type Payment } from './tables';
+import { payments, type Method, type Payment, type PaymentState } from './tables';
 
 /** Far longer than a request lives. */
 const ORPHANED_AFTER_MS = 2 * MINUTE;
@@ -19,27 +20,40 @@ interface Charge {
   amountKurus: number;
 }
 
-function newPayment(s: Platform, { jobId, method, amountKurus }: Charge): Omit<typeof payments.$inferInsert, 'state'> {
-  const { id: methodId, kind, last4, cardToken } = method;
-  return { reference: jobId, jobId, methodId, kind, last4, cardToken, amountKurus, createdAt: s.clock.now() };
-}
+type NewPayment = Omit<Payment, 'reference' | 'captureKurus' | 'holdId' | 'failed' | 'releasedAt'>;
 
-/** Undefined when the attempt has already been claimed by its job or by the sweep. */
-async function closeAttempt(s: Platform, reference: string, outcome: Partial<Payment>): Promise<Payment | undefined> {
-  const open = and(eq(payments.reference, reference), eq(payments.state, 'attempted'));
-  return (await s.db.update(payments).set(outcome).where(open).returning())[0];
+/** A repeat gives the first attempt's row, which the empty update makes it return. */
+const insertPayment = prepared((db, $: Slots<NewPayment>) =>
+  db
+    .insert(payments)
+    .values({
+      ...pick($, 'jobId', 'methodId', 'kind', 'last4', 'cardToken', 'state', 'amountKurus', 'createdAt'),
+      reference: $.jobId,
+    })
+    .onConflictDoUpdate({ target: payments.reference, set: { reference: sql`excluded.reference` } })
+    .returning(),
+);
+
+/** Gives no row when the attempt has already been claimed by its job or by the sweep. */
+const closeAttempt = prepared((db, $: Slots<Pick<Payment, 'reference' | 'state' | 'holdId'>>) =>
+  db
+    .update(payments)
+    .set({ state: sql`${$.state}`, holdId: sql`${$.holdId}` })
+    .where(and(eq(payments.reference, $.reference), eq(payments.state, 'attempted')))
+    .returning(),
+);
+
+async function recordPayment(s: Platform, { method, ...charge }: Charge, state: PaymentState): Promise<Payment> {
+  const { id: methodId, kind, last4, cardToken } = method;
+  return onlyRow(
+    await insertPayment(s, { ...charge, methodId, kind, last4, cardToken, state, createdAt: s.clock.now() }),
+  );
 }
 
 /** The attempt is on record before the gateway is asked, so no crash can leave a hold that we do not know of. */
 async function placeHold(s: PaymentServices, charge: Charge): Promise<string> {
   const gateway = found(s.gateway, 'cards_not_accepted');
-  const attempt = onlyRow(
-    await s.db
-      .insert(payments)
-      .values({ ...newPayment(s, charge), state: 'attempted' })
-      .onConflictDoUpdate({ target: payments.reference, set: { reference: sql`excluded.reference` } })
-      .returning(),
-  );
+  const attempt = await recordPayment(s, charge, 'attempted');
   if (attempt.state === 'declined') throw new Problem('card_declined');
   if (attempt.state !== 'attempted' || attempt.amountKurus !== charge.amountKurus) throw new Problem('payment_expired');
   const token = s.cipher.open(found(attempt.cardToken));
@@ -48,7 +62,7 @@ async function placeHold(s: PaymentServices, charge: Charge): Promise<string> {
     throw new Problem('payment_unavailable');
   });
   if (hold !== 'declined') return hold.id;
-  await closeAttempt(s, attempt.reference, { state: 'declined' });
+  await closeAttempt(s, { reference: attempt.reference, state: 'declined', holdId: null });
   throw new Problem('card_declined');
 }
 
@@ -64,17 +78,14 @@ export async function withPayment<Services extends PaymentServices, Result>(
   if (charge.method.kind === 'cash') {
     return transact(s, async (tx) => {
       if ((await lockUser(tx, charge.method.userId)).cashBarred) throw new Problem('cash_not_allowed');
-      const due = await tx.db
-        .insert(payments)
-        .values({ ...newPayment(tx, charge), state: 'due' })
-        .returning();
-      return createJob(tx, onlyRow(due));
+      return createJob(tx, await recordPayment(tx, charge, 'due'));
     });
   }
   const holdId = await placeHold(s, charge);
-  return transact(s, async (tx) =>
-    createJob(tx, found(await closeAttempt(tx, charge.jobId, { state: 'held', holdId }), 'payment_expired')),
-  );
+  return transact(s, async (tx) => {
+    const [held] = await closeAttempt(tx, { reference: charge.jobId, state: 'held', holdId });
+    return createJob(tx, found(held, 'payment_expired'));
+  });
 }
 
 export async function releaseOrphanedHolds(s: Platform): Promise<void> {

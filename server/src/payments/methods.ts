@@ -1,13 +1,18 @@
 import type { PaymentMethod } from '@moto/contract/payments';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
 import { onlyRow } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import type { PaymentServices } from './services';
 import { paymentMethods, type Method } from './tables';
 
-const owned = (userId: string, id: string): SQL | undefined =>
+const owned = (userId: string | Placeholder, id: string | Placeholder): SQL | undefined =>
   and(eq(paymentMethods.userId, userId), eq(paymentMethods.id, id));
+
+const ownMethod = prepared((db, $: Slots<{ userId: string; id: string }>) =>
+  db.select().from(paymentMethods).where(owned($.userId, $.id)),
+);
 
 /** Cash first, then the cards in the order they were added. */
 export async function methodsOf(s: PaymentServices, userId: string): Promise<PaymentMethod[]> {
@@ -26,7 +31,7 @@ export async function methodsOf(s: PaymentServices, userId: string): Promise<Pay
 }
 
 export async function findMethod(s: Platform, userId: string, id: string): Promise<Method | undefined> {
-  return (await s.db.select().from(paymentMethods).where(owned(userId, id)))[0];
+  return (await ownMethod(s, { userId, id }))[0];
 }
 
 export async function addCard(s: PaymentServices, userId: string, token: string, id?: string): Promise<Method> {

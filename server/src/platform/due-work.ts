@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@moto/contract/policy';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { after } from './clock';
+import { pick, prepared, type Slots } from './database/prepared';
 import { afterCommit, type Platform } from './platform';
 import { dueWork } from './tables';
 
@@ -12,21 +13,28 @@ const LEASE_MS = 30 * SECOND;
 const LONGEST_BACKOFF_MS = 10 * MINUTE;
 const WAKE = 'due-work';
 
+type Work = typeof dueWork.$inferSelect;
+
 export type Task = `${string}.${string}`;
 
 /** It may run twice or late, so it must check the state it finds. If it throws, it is tried again with backoff. */
 export type TaskHandler = (subject: string, attempt: number) => Promise<unknown>;
 
+const upsert = prepared((db, $: Slots<Pick<Work, 'task' | 'subject' | 'runAt'>>) =>
+  db
+    .insert(dueWork)
+    .values(pick($, 'task', 'subject', 'runAt'))
+    .onConflictDoUpdate({
+      target: [dueWork.task, dueWork.subject],
+      set: { runAt: sql`excluded.run_at`, attempts: 0, lease: null },
+    }),
+);
+
 /** Asks for `task` to run on `subject` (usually a job's id), in place of any earlier request for the same pair. */
 export async function schedule(s: Platform, task: Task, subject: string, runAt = s.clock.now()): Promise<void> {
-  await s.db
-    .insert(dueWork)
-    .values({ task, subject, runAt })
-    .onConflictDoUpdate({ target: [dueWork.task, dueWork.subject], set: { runAt, attempts: 0, lease: null } });
+  await upsert(s, { task, subject, runAt });
   if (runAt <= s.clock.now()) afterCommit(s, () => s.bus.publish(WAKE, ''));
 }
-
-type Work = typeof dueWork.$inferSelect;
 
 export class DueWorker {
   private readonly handlers = new Map<string, TaskHandler>();

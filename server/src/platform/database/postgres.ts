@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
-import type { Store } from './database';
+import type { Database, Store } from './database';
 import { migrations } from './migrations';
 import { openPostgresBus } from './postgres-bus';
 
@@ -21,6 +21,31 @@ async function migrateOnce(connectionString: string): Promise<void> {
   }
 }
 
+/** Drizzle makes a new handle for every transaction. Ours keeps one per connection, so prepared statements last. */
+function databaseOn(pool: pg.Pool): Database {
+  const handleOn = (client: pg.Pool | pg.PoolClient): Database => drizzle({ client, casing: 'snake_case' });
+  const handles = new WeakMap<pg.PoolClient, Database>();
+
+  async function transaction<Result>(work: (tx: Database) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const handle = handles.get(client) ?? handleOn(client);
+    handles.set(client, handle);
+    let broken = false;
+    try {
+      await client.query('begin');
+      const result = await work(handle);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+  return Object.assign(handleOn(pool), { transaction });
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
   await migrateOnce(connectionString);
   const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
@@ -29,7 +54,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   pool.on('error', report).on('connect', (client) => client.on('error', report));
   const bus = await openPostgresBus(pool, log);
   return {
-    db: drizzle({ client: pool, casing: 'snake_case' }),
+    db: databaseOn(pool),
     bus,
     async close() {
       await bus.close();

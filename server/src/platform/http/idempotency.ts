@@ -3,6 +3,7 @@ import { DAY } from '@moto/contract/policy';
 import { lt, sql } from 'drizzle-orm';
 import { after } from '../clock';
 import { onlyRow } from '../database/database';
+import { pick, prepared, type Slots } from '../database/prepared';
 import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { idempotencyKeys } from '../tables';
@@ -13,6 +14,15 @@ export interface Creation<View> {
   /** Today's view of the thing with this id, if it came to exist. */
   replay(id: string): Promise<View | undefined>;
 }
+
+/** Gives the first claim's row, which the empty update makes it return. */
+const claimKey = prepared((db, $: Slots<typeof idempotencyKeys.$inferInsert>) =>
+  db
+    .insert(idempotencyKeys)
+    .values(pick($, 'key', 'requestHash', 'resultId', 'createdAt'))
+    .onConflictDoUpdate({ target: idempotencyKeys.key, set: { key: sql`excluded.key` } })
+    .returning({ requestHash: idempotencyKeys.requestHash, resultId: idempotencyKeys.resultId }),
+);
 
 /**
  * The key reserves the new thing's id before any work is done. Every repeat, even a concurrent one or one after a
@@ -30,13 +40,7 @@ export async function createOnce<View>(
     resultId: randomUUID(),
     createdAt: s.clock.now(),
   };
-  const { requestHash, resultId } = onlyRow(
-    await s.db
-      .insert(idempotencyKeys)
-      .values(claim)
-      .onConflictDoUpdate({ target: idempotencyKeys.key, set: { key: sql`excluded.key` } })
-      .returning(),
-  );
+  const { requestHash, resultId } = onlyRow(await claimKey(s, claim));
   if (requestHash !== claim.requestHash) throw new Problem('idempotency_key_reused');
   const earlier = resultId === claim.resultId ? undefined : await creation.replay(resultId);
   try {

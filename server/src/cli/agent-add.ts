@@ -1,0 +1,26 @@
+import { addAgent } from '../desk/accounts';
+import { createCipher } from '../platform/cipher';
+import { systemClock } from '../platform/clock';
+import { openPostgres } from '../platform/database/postgres';
+import { checkInstallation } from '../platform/installation';
+import { createLog } from '../platform/log';
+import { Problem } from '../platform/problem';
+import { SetupError } from '../platform/setup-error';
+import { restoreStanding } from '../privacy/standing';
+import { databaseSettings, readSettings } from './settings';
+
+export async function agentAddCommand(phone: string): Promise<void> {
+  const { DATABASE_URL, MOTO_KEY, MOTO_COUNTRIES } = readSettings(databaseSettings);
+  const log = createLog('warn');
+  const store = await openPostgres(DATABASE_URL, log);
+  const s = { db: store.db, bus: store.bus, log, cipher: createCipher(MOTO_KEY), clock: systemClock };
+  try {
+    await checkInstallation(s, false);
+    await addAgent({ ...s, countries: MOTO_COUNTRIES, onAccountCreated: restoreStanding }, phone);
+    console.log('Done. Signing in with that number now opens the call centre.');
+  } catch (error) {
+    throw error instanceof Problem ? new SetupError(`No agent was added: ${error.body.title}.`) : error;
+  } finally {
+    await store.close();
+  }
+}
