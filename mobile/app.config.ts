@@ -28,7 +28,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: `${LABEL} uses your location to bring your order or your ride to where you are.`,
         locationAlwaysAndWhenInUsePermission: `While you are online as a driver, ${LABEL} shares your position so that jobs reach you.`,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     [

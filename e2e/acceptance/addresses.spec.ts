@@ -25,6 +25,8 @@ test('Acceptance 1: a new customer has no addresses, and adding "Home" lists it'
   await test.step('editing asks before typed text is lost, and deleting asks too', async () => {
     await button('Edit Home').click();
     await page.getByLabel('Flat').fill('7');
+    await page.getByLabel('Directions for the courier').fill('Call 0532 000 00 01');
+    await expect(page.getByRole('status')).toContainText('Contact details will be removed');
     await button('Back').click();
     await button('Keep editing').click();
     await button('Save address').click();

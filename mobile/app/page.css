@@ -9,3 +9,9 @@ body input,
 body textarea {
   outline: none;
 }
+
+/* Tailwind's reset would override the colour that a field asks for. */
+body input::placeholder,
+body textarea::placeholder {
+  color: var(--placeholderTextColor);
+}

@@ -37,7 +37,7 @@ function generated(ending) {
 assert.doesNotMatch(generated('.entitlements'), /aps-environment/, 'Notifications are local: no push entitlement');
 assert.match(generated('/Info.plist'), /<string>location<\/string>/);
 const manifest = generated('main/AndroidManifest.xml');
-assert.match(manifest, /ACCESS_BACKGROUND_LOCATION/);
+assert.match(manifest, /FOREGROUND_SERVICE_LOCATION/);
 assert.ok(manifest.includes(process.env.MOTO_MAPS_KEY));
 assert.doesNotMatch(manifest, /RECORD_AUDIO"\/>/, 'Nothing records sound');
 

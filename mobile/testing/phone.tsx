@@ -35,6 +35,9 @@ const permission = async () => ({ granted: phone.location !== 'denied', canAskAg
 export const location = {
   Accuracy: {},
   ActivityType: {},
+  hasStartedLocationUpdatesAsync: async () => false,
+  async startLocationUpdatesAsync() {},
+  async stopLocationUpdatesAsync() {},
   getForegroundPermissionsAsync: permission,
   requestForegroundPermissionsAsync: permission,
   async watchPositionAsync(_: unknown, onFix: Listener) {

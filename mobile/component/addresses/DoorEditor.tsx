@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, Chip, ChoiceRow, ErrorLine, IconButton, MapScreen } from '@/component/common';
 import { FormField, useDiscardGuard, useSchemaForm } from '@/component/common/forms';
 import { LocationBanner } from '@/component/home/LocationBanner';
+import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { goBack } from '@/services/navigation';
 import { PinMap, PinSummary } from './PinParts';
 import { PlacePicker } from './PlacePicker';
@@ -52,7 +53,7 @@ export function DoorEditor({
     flat: initial?.flat ?? '',
     note: initial?.note ?? '',
   });
-  const label = useWatch({ control, name: 'label' });
+  const { label, building, floor, flat, note } = useWatch({ control });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   const { place, point } = pin;
@@ -117,6 +118,7 @@ export function DoorEditor({
         label={t('addresses.directions')}
         placeholder={t('addresses.directionsExample')}
       />
+      <ContactWarning text={[building, floor, flat, note].join(' ')} />
       {savingOptional && (
         <View className="flex-row flex-wrap items-center gap-x-2">
           <ChoiceRow

@@ -23,7 +23,9 @@ export function Avatar({ name, photoUrl, art, size = 52 }: AvatarProps): ReactNo
         {art ? (
           <Art name={art} size={size * 0.62} />
         ) : (
-          <Text variant={size >= 60 ? 'title' : 'heading'}>{Array.from(name ?? '')[0]?.toLocaleUpperCase('tr')}</Text>
+          <Text variant={size >= 90 ? 'display' : size >= 60 ? 'title' : 'heading'}>
+            {Array.from(name ?? '')[0]?.toLocaleUpperCase('tr')}
+          </Text>
         )}
         {photoUrl && <ServerImage path={photoUrl} />}
       </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/component/common';
 import { CLOSEST_FIT_ZOOM, DEFAULT_ZOOM, FIT_MARGIN, type Camera, type CanvasProps } from './types';
 import { useMapInfo } from './useMapInfo';
-import { LiveMap, loadMapLibre, lngLat, type Loaded } from './web/maplibre';
+import { LiveMap, lngLat, useMapLibre, type Loaded } from './web/maplibre';
 import { styleFor } from './web/style';
 
 export { AreaCircle, Pin, RouteLine } from './web/shapes';
@@ -35,6 +35,18 @@ const flatMap = {
   maxZoom: 19,
 } satisfies Partial<MapOptions>;
 
+/** Undefined in a browser without WebGL, where the rest of the screen must still work. */
+function openMap(library: Loaded['library'], options: MapOptions): Loaded | undefined {
+  try {
+    const map = new library.Map({ ...flatMap, ...options });
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    return { map, library };
+  } catch {
+    return undefined;
+  }
+}
+
 export function Canvas({
   initialCamera,
   camera,
@@ -47,59 +59,46 @@ export function Canvas({
 }: CanvasProps): ReactNode {
   const { t } = useTranslation();
   const info = useMapInfo();
+  const library = useMapLibre();
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<Loaded>();
 
   const grabbed = useEffectEvent(onGrab);
   const moved = useEffectEvent(onMoved);
   const follow = useEffectEvent((target: Loaded, animate: boolean) => camera && show(target, camera, animate));
-  const open = useEffectEvent(
-    (library: Loaded['library'], element: HTMLElement, style: MapOptions['style']): Loaded => {
-      const map = new library.Map({
-        ...flatMap,
-        container: element,
-        style,
-        interactive,
-        locale: { 'Map.Title': t('common.map') },
-      });
-      map.touchZoomRotate.disableRotation();
-      map.keyboard.disableRotation();
-      map.setPadding({ ...insets, left: 0, right: 0 });
-      show({ map, library }, initialCamera, false);
-      return { map, library };
-    },
-  );
+  const open = useEffectEvent((options: MapOptions): Loaded | undefined => {
+    const opened = library && openMap(library, { ...options, interactive, locale: { 'Map.Title': t('common.map') } });
+    opened?.map.setPadding({ ...insets, left: 0, right: 0 });
+    if (opened) show(opened, initialCamera, false);
+    return opened;
+  });
 
   const seaName = t('common.sea');
   useEffect(() => {
-    if (!info) return;
-    let opened: Loaded | undefined;
-    let wanted = true;
-    void loadMapLibre().then((library) => {
-      if (!wanted || !container.current) return;
-      const made = (opened = open(library, container.current, styleFor(info, seaName)));
-      let byUser = false;
-      made.map.on('movestart', ({ originalEvent }) => {
-        if (!originalEvent) return;
-        byUser = true;
-        grabbed();
-      });
-      made.map.on('moveend', () => {
-        const { lat, lng } = made.map.getCenter();
-        if (byUser) moved({ lat, lng });
-        byUser = false;
-      });
-      made.map.on('resize', () => follow(made, false));
-      // A tile that fails to load leaves a gap and is asked for again. Unheard, it would also be logged.
-      made.map.on('error', () => undefined);
-      made.map.once('style.load', () => setLoaded(made));
+    if (!info || !library || !container.current) return;
+    const opened = open({ container: container.current, style: styleFor(info, seaName) });
+    if (!opened) return;
+    const { map } = opened;
+    let byUser = false;
+    map.on('movestart', ({ originalEvent }) => {
+      if (!originalEvent) return;
+      byUser = true;
+      grabbed();
     });
+    map.on('moveend', () => {
+      const { lat, lng } = map.getCenter();
+      if (byUser) moved({ lat, lng });
+      byUser = false;
+    });
+    map.on('resize', () => follow(opened, false));
+    // A tile that fails to load leaves a gap and is asked for again. Unheard, it would also be logged.
+    map.on('error', () => undefined);
+    map.once('style.load', () => setLoaded(opened));
     return () => {
-      wanted = false;
       setLoaded(undefined);
-      opened?.map.remove();
+      map.remove();
     };
-  }, [info, seaName]);
+  }, [info, library, seaName]);
 
   useEffect(() => {
     loaded?.map.setPadding({ top: insets.top, bottom: insets.bottom, left: 0, right: 0 });

@@ -1,4 +1,5 @@
 import type { Point } from '@moto/contract/common';
+import { useQuery } from '@tanstack/react-query';
 import type * as MapLibre from 'maplibre-gl';
 import { createContext, use } from 'react';
 import { webBase } from '@/environment/settings';
@@ -9,10 +10,24 @@ export interface Loaded {
   map: MapLibre.Map;
 }
 
+let failures = 0;
+
 /** By the browser, not the bundler: scripts/build-web.mjs copies the library beside the app. */
-export function loadMapLibre(): Promise<typeof MapLibre> {
-  const address = `${webBase}/maplibre/maplibre-gl.mjs`;
-  return import(/* @metro-ignore */ address) as Promise<typeof MapLibre>;
+async function load(): Promise<Pick<Loaded, 'library'>> {
+  // A browser remembers a failed import, so each new try needs a new address.
+  const address = `${webBase}/maplibre/maplibre-gl.mjs?try=${failures}`;
+  try {
+    return { library: (await import(/* @metro-ignore */ address)) as typeof MapLibre };
+  } catch (error) {
+    failures++;
+    throw error;
+  }
+}
+
+/** A query, so that a load that failed offline is tried again when the connection returns. */
+export function useMapLibre(): typeof MapLibre | undefined {
+  return useQuery({ queryKey: ['maplibre'], queryFn: load, staleTime: Infinity, structuralSharing: false }).data
+    ?.library;
 }
 
 export const LiveMap = createContext<Loaded | null>(null);
