@@ -5,7 +5,7 @@ import { userOf } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 
-function callableUntil(job: Job, from: Party, to: Party, now: Date): Date | undefined {
+export function callableUntil(job: Job, from: Party, to: Party, now: Date): Date | undefined {
   if (!userOf(job, to) || userOf(job, to) === userOf(job, from)) return undefined;
   if (from !== 'restaurant' && to !== 'restaurant') return contactEndsAt(job, now);
   return job.endedAt ? undefined : after(now, policy.calls.afterCompletionMs);

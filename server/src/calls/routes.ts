@@ -1,4 +1,36 @@
+import { HOUR } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
-import type { Platform } from '../platform/platform';
+import { dutyOf, setDuty } from './duty';
+import { issuePin } from './pins';
+import { dismissMissedCall, missedCalls, purgeCalls } from './records';
+import { callAboutJob, callAboutTicket } from './requests';
+import type { CallServices } from './services';
+import { sessionView } from './sessions';
 
-export const registerCalls: (host: Host, s: Platform) => void = () => undefined;
+export function registerCalls({ api, due }: Host, s: CallServices): void {
+  api.route('POST /calls', async ({ caller, body }) =>
+    sessionView(s, await callAboutJob(s, caller.id, body.jobId, body.to)),
+  );
+  api.route('POST /calls/support', () => ({ proxyNumber: s.calls.centreNumber }));
+  api.route('POST /calls/tickets/:id', async ({ caller, params }) =>
+    sessionView(s, await callAboutTicket(s, caller.id, params.id)),
+  );
+  api.route('POST /calls/:id/pin', async ({ caller, params }) => {
+    const { pin, expiresAt } = await issuePin(s, caller.id, params.id);
+    return { pin, expiresAt: expiresAt.toISOString() };
+  });
+
+  api.route('GET /calls/missed', async ({ caller }) => ({ items: await missedCalls(s, caller.id), nextCursor: null }));
+  api.route('DELETE /calls/missed/:id', async ({ caller, params }) => {
+    await dismissMissedCall(s, caller.id, params.id);
+    return {};
+  });
+
+  api.route('GET /calls/duty', ({ caller }) => dutyOf(s, caller.id));
+  api.route('PUT /calls/duty', async ({ caller, body }) => {
+    await setDuty(s, caller.id, body.onDuty);
+    return dutyOf(s, caller.id);
+  });
+
+  due.every('calls.purge', HOUR, () => purgeCalls(s));
+}

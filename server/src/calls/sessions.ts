@@ -1,3 +1,73 @@
+import type { CallSession } from '@moto/contract/calls';
+import type { Party } from '@moto/contract/jobs';
+import { limits } from '@moto/contract/limits';
+import { policy } from '@moto/contract/policy';
+import { and, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { hashesOf } from '../accounts/phones/directory';
 import type { JobListener } from '../jobs/services';
+import { after } from '../platform/clock';
+import { onlyRow } from '../platform/database/database';
+import type { Platform } from '../platform/platform';
+import { callableUntil } from './options';
+import { callHolds, callRecords, callSessions, type Hold, type Session } from './tables';
 
-export const followJobWithCalls: JobListener = () => Promise.resolve();
+export interface HeldSession extends Session {
+  holds: Hold[];
+}
+
+export function isLive(s: Platform): SQL {
+  return sql`(${isNull(callSessions.endsAt)} or ${gt(callSessions.endsAt, s.clock.now())})`;
+}
+
+export async function liveSession(s: Platform, which: SQL | undefined): Promise<HeldSession | undefined> {
+  const rows = await s.db
+    .select({ session: callSessions, hold: callHolds })
+    .from(callSessions)
+    .innerJoin(callHolds, eq(callHolds.sessionId, callSessions.id))
+    .where(and(which, isLive(s)));
+  return rows[0] && { ...rows[0].session, holds: rows.map(({ hold }) => hold) };
+}
+
+/** False once a number has changed hands. Ringing the new one would show a proxy number that it cannot call back. */
+export async function stillHasItsPhones(s: Platform, { holds }: HeldSession): Promise<boolean> {
+  const owners = holds.map(({ ownerId }) => ownerId);
+  const current = await hashesOf(s, owners);
+  return holds.every(({ ownerId, phoneHash }) => current.get(ownerId) === phoneHash);
+}
+
+export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now()): Promise<void> {
+  await s.db
+    .update(callSessions)
+    .set({ endsAt })
+    .where(and(which, isLive(s)));
+}
+
+export function sessionView(s: Platform, { id, proxyNumber, endsAt }: Session): CallSession {
+  const expiresAt = endsAt ?? after(s.clock.now(), policy.calls.afterCompletionMs);
+  return { id, proxyNumber, expiresAt: expiresAt.toISOString() };
+}
+
+/** The limit spans all the sessions of a job. */
+export async function hasCallsLeft(s: Platform, { id, jobId }: Session, callerId: string): Promise<boolean> {
+  const { made } = onlyRow(
+    await s.db
+      .select({ made: count() })
+      .from(callRecords)
+      .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
+      .where(and(eq(callRecords.callerId, callerId), jobId ? eq(callSessions.jobId, jobId) : eq(callSessions.id, id))),
+  );
+  return made < limits.callsPerPersonAndJob;
+}
+
+/** Gives a job's sessions their end when the job ends or leaves its driver. */
+export const followJobWithCalls: JobListener = async (tx, job, before) => {
+  const driverLeft = before.driverId !== null && job.driverId !== before.driverId;
+  if (!driverLeft && (!job.endedAt || before.endedAt)) return;
+  const now = tx.clock.now();
+  for (const { id, sides } of await tx.db.select().from(callSessions).where(eq(callSessions.jobId, job.id))) {
+    const [one, other] = sides as [Party, Party];
+    const session = eq(callSessions.id, id);
+    if (driverLeft && sides.includes('driver')) await endSessions(tx, session);
+    else if (job.endedAt) await endSessions(tx, session, callableUntil(job, one, other, now));
+  }
+};

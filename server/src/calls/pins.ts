@@ -1,0 +1,61 @@
+import { randomInt } from 'node:crypto';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { after } from '../platform/clock';
+import { transact, type Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+import { callRules } from './rules';
+import { isLive } from './sessions';
+import { callHolds, callPins, callSessions, wrongPins, type Seat } from './tables';
+
+const hashOf = (s: Platform, proxyNumber: string, pin: string): string => s.cipher.hash('pin', `${proxyNumber} ${pin}`);
+
+/** Guesses at a number take turns, or a burst of them would all be tried before the tenth was counted. */
+async function lockPins(tx: Platform, proxyNumber: string): Promise<void> {
+  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`pins:${proxyNumber}`}))`);
+}
+
+export function issuePin(s: Platform, userId: string, sessionId: string): Promise<{ pin: string; expiresAt: Date }> {
+  return transact(s, async (tx) => {
+    const [row] = await tx.db
+      .select({ side: callHolds.side, proxyNumber: callHolds.proxyNumber, live: isLive(tx) })
+      .from(callHolds)
+      .innerJoin(callSessions, eq(callSessions.id, callHolds.sessionId))
+      .where(and(eq(callHolds.sessionId, sessionId), eq(callHolds.userId, userId)));
+    const { side, proxyNumber, live } = found(row);
+    if (!live) throw new Problem('call_not_allowed');
+
+    await lockPins(tx, proxyNumber);
+    await tx.db.delete(callPins).where(and(eq(callPins.sessionId, sessionId), eq(callPins.side, side)));
+    const expiresAt = after(tx.clock.now(), callRules.pinLifeMs);
+    for (;;) {
+      // It never starts with 0, which in the same menu asks for the call centre.
+      const pin = String(randomInt(100_000, 1_000_000));
+      const stored = await tx.db
+        .insert(callPins)
+        .values({ proxyNumber, pinHash: hashOf(tx, proxyNumber, pin), sessionId, side, expiresAt })
+        .onConflictDoNothing()
+        .returning();
+      if (stored.length > 0) return { pin, expiresAt };
+    }
+  });
+}
+
+/** Spends a PIN and says whose it was, or counts a wrong guess against the number. */
+export function redeemPin(s: Platform, proxyNumber: string, pin: string): Promise<Seat | undefined> {
+  return transact(s, async (tx) => {
+    await lockPins(tx, proxyNumber);
+    const now = tx.clock.now();
+    const onThisNumber = eq(callPins.proxyNumber, proxyNumber);
+    const [right] = await tx.db
+      .delete(callPins)
+      .where(and(onThisNumber, eq(callPins.pinHash, hashOf(tx, proxyNumber, pin)), gt(callPins.expiresAt, now)))
+      .returning();
+    if (right) return right;
+
+    await tx.db.insert(wrongPins).values({ proxyNumber, at: now });
+    const lately = and(eq(wrongPins.proxyNumber, proxyNumber), gt(wrongPins.at, after(now, -callRules.pinLifeMs)));
+    const wrong = await tx.db.$count(wrongPins, lately);
+    if (wrong >= callRules.wrongPinsToVoid) await tx.db.delete(callPins).where(onThisNumber);
+    return undefined;
+  });
+}

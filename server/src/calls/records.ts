@@ -1,0 +1,87 @@
+import type { MissedCall } from '@moto/contract/calls';
+import { HOUR } from '@moto/contract/policy';
+import { and, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { findJob } from '../jobs/jobs';
+import { jobs } from '../jobs/tables';
+import { after } from '../platform/clock';
+import { tell } from '../platform/events';
+import { transact, type Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { releaseRested } from './pool';
+import { callRules } from './rules';
+import { endSessions, isLive, liveSession, sessionView } from './sessions';
+import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
+
+type Ending = Required<Pick<typeof callRecords.$inferInsert, 'outcome' | 'seconds'>>;
+
+/** The bridge's report of how a call ended. A repeated report changes nothing. */
+export function recordEnd(s: Platform, callId: string, ending: Ending): Promise<void> {
+  return transact(s, async (tx) => {
+    const thisCall = eq(callRecords.id, callId);
+    const [call] = await tx.db
+      .update(callRecords)
+      .set(ending)
+      .where(and(thisCall, isNull(callRecords.outcome)))
+      .returning();
+    if (!call?.sessionId || !call.fromSide || !call.calleeId) return;
+
+    // Whatever this call's outcome, it takes the place of the session's earlier missed calls.
+    const outdated = await tx.db
+      .update(callRecords)
+      .set({ showsAsMissed: false })
+      .where(and(eq(callRecords.sessionId, call.sessionId), eq(callRecords.showsAsMissed, true)))
+      .returning();
+    for (const { calleeId } of outdated) if (calleeId) tell(tx, calleeId, 'call.returned', {});
+    if (ending.outcome === 'connected') return;
+
+    const session = await liveSession(tx, eq(callSessions.id, call.sessionId));
+    if (!session) return;
+    await tx.db.update(callRecords).set({ showsAsMissed: true }).where(thisCall);
+    const job = session.jobId ? await findJob(tx, session.jobId) : undefined;
+    tell(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });
+  });
+}
+
+export async function missedCalls(s: Platform, userId: string): Promise<MissedCall[]> {
+  const rows = await s.db
+    .select({ call: callRecords, session: callSessions, job: { kind: jobs.kind, code: jobs.code } })
+    .from(callRecords)
+    .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
+    .leftJoin(jobs, eq(jobs.id, callSessions.jobId))
+    .where(and(eq(callRecords.calleeId, userId), sql`${callRecords.showsAsMissed}`, isLive(s)))
+    .orderBy(desc(callRecords.startedAt));
+  return rows.map(({ call, session, job }) => ({
+    id: call.id,
+    at: call.startedAt.toISOString(),
+    from: found(call.fromSide),
+    job,
+    session: sessionView(s, session),
+  }));
+}
+
+export async function dismissMissedCall(s: Platform, userId: string, callId: string): Promise<void> {
+  const [call] = await s.db
+    .update(callRecords)
+    .set({ showsAsMissed: false })
+    .where(and(eq(callRecords.id, callId), eq(callRecords.calleeId, userId)))
+    .returning();
+  found(call);
+}
+
+/** For account deletion. Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
+export async function forgetCallsOf(tx: Platform, userId: string): Promise<void> {
+  const theirs = tx.db.select({ id: callHolds.sessionId }).from(callHolds).where(eq(callHolds.userId, userId));
+  await endSessions(tx, inArray(callSessions.id, theirs));
+  await tx.db.delete(callRecords).where(or(eq(callRecords.callerId, userId), eq(callRecords.calleeId, userId)));
+  await tx.db.delete(agentShifts).where(eq(agentShifts.agentId, userId));
+}
+
+export async function purgeCalls(s: Platform): Promise<void> {
+  const ago = (ms: number): Date => after(s.clock.now(), -ms);
+  await releaseRested(s);
+  await s.db.delete(callRecords).where(lt(callRecords.startedAt, ago(callRules.recordsKeptMs)));
+  await s.db.delete(callSessions).where(lt(callSessions.endsAt, ago(callRules.recordsKeptMs)));
+  await s.db.delete(callPins).where(lt(callPins.expiresAt, ago(0)));
+  await s.db.delete(wrongPins).where(lt(wrongPins.at, ago(callRules.pinLifeMs)));
+  await s.db.delete(callTallies).where(lt(callTallies.hour, ago(HOUR)));
+}

@@ -1,0 +1,51 @@
+import { HOUR } from '@moto/contract/policy';
+import { sql } from 'drizzle-orm';
+import { parseLine, type Phone } from '../../accounts/phones/parse';
+import { revealNumber } from '../../accounts/phones/reveal';
+import { onlyRow } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import type { CallServices } from '../services';
+import { callTallies } from '../tables';
+
+/** Tells the bridge to ring `number`, showing `shown`. It holds a real number, so it goes to the bridge alone. */
+export interface Dial {
+  callId: string;
+  number: string;
+  shown: string;
+  longestMs: number;
+}
+
+/** Someone's number, unless it is gone or the service no longer dials its country. */
+export async function diallableNumber(s: CallServices, ownerId: string): Promise<Phone | undefined> {
+  const number = await revealNumber(s, ownerId);
+  try {
+    return number === undefined ? undefined : parseLine(number, s.countries);
+  } catch (error) {
+    if (error instanceof Problem) return undefined;
+    throw error;
+  }
+}
+
+/** Counts one more under `key`, and says whether this clock hour's count is still within the ceiling. */
+export async function withinCeiling(s: Platform, key: string, ceiling: number): Promise<boolean> {
+  const hour = new Date(Math.floor(s.clock.now().getTime() / HOUR) * HOUR);
+  const { count } = onlyRow(
+    await s.db
+      .insert(callTallies)
+      .values({ key, hour, count: 1 })
+      .onConflictDoUpdate({
+        target: [callTallies.key, callTallies.hour],
+        set: { count: sql`${callTallies.count} + 1` },
+      })
+      .returning(),
+  );
+  return count <= ceiling;
+}
+
+/** The call centre is counted apart: anyone can ring it, and that must not use up the couriers' calls. */
+export async function mayDial(s: CallServices, { country }: Phone, kind: 'session' | 'centre'): Promise<boolean> {
+  const within = await withinCeiling(s, `${kind}:${country}`, s.calls.callsPerCountryAndHour);
+  if (!within) s.log.warn({ country, kind }, 'the hourly ceiling on calls is reached');
+  return within;
+}
