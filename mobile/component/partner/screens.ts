@@ -1,12 +1,44 @@
-import { screen, type Feature } from '@/component/feature';
+import type { ServerEventData } from '@moto/contract/events';
+import { t } from 'i18next';
+import { AppState } from 'react-native';
+import { lazyPart, screen, type Feature } from '@/component/feature';
+import { goToDesk, isShowing } from '@/services/navigation';
+import type { Notice } from '@/services/toast';
+import { useWaitingCount } from './queries';
 
 export type PartnerScreens = {
   PartnerHome: undefined;
+  PartnerMenu: undefined;
+  PartnerHistory: undefined;
+  PartnerSettings: undefined;
+  PartnerHours: undefined;
+  PartnerImport: undefined;
+  PartnerNewDish: undefined;
+  PartnerDish: { id: string };
 };
+
+function orderNotice({ audience, action, code }: ServerEventData<'order.status'>): Notice | null {
+  const watching = AppState.currentState === 'active' && isShowing('PartnerHome');
+  if (audience !== 'restaurant' || action !== 'request' || watching) return null;
+  return { title: t('partner.board.newOrder', { code }), open: () => goToDesk('PartnerHome') };
+}
 
 export const partner: Feature<PartnerScreens> = {
   screens: {
-    PartnerHome: screen('kitchen', () => import('./PartnerHomeScreen')),
+    PartnerHome: screen('kitchen', () => import('./board/BoardScreen')),
+    PartnerMenu: screen('kitchen/menu', () => import('./menu/MenuScreen')),
+    PartnerHistory: screen('kitchen/history', () => import('./board/PastOrdersScreen')),
+    PartnerSettings: screen('kitchen/settings', () => import('./settings/SettingsScreen')),
+    PartnerHours: screen('kitchen/hours', () => import('./settings/HoursScreen')),
+    PartnerImport: screen('kitchen/import', () => import('./importing/ImportScreen')),
+    PartnerNewDish: screen('kitchen/new-dish', () => import('./menu/DishScreen')),
+    PartnerDish: screen('kitchen/dishes/:id', () => import('./menu/DishScreen')),
   },
-  drawer: [{ screen: 'PartnerHome', icon: 'restaurant-outline', label: 'partner.title' }],
+  drawer: [
+    { screen: 'PartnerHome', icon: 'restaurant-outline', label: 'partner.title', useCount: useWaitingCount },
+    { screen: 'PartnerMenu', icon: 'book-outline', label: 'partner.menu.title' },
+  ],
+  refetch: { 'order.status': ['GET /partner/board', 'GET /partner/restaurant', 'GET /orders'] },
+  notices: { 'order.status': orderNotice },
+  Resident: lazyPart(() => import('./ringing/Ringer')),
 };

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import type { MenuItem } from '@moto/contract/restaurants';
-import { and, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
+import { guessArt } from './art-guess';
 import { searchable } from './searchable';
-import { menuItems, PLAIN_ART, restaurants, type MenuItemRow } from './tables';
+import { menuItems, PLAIN_ART, restaurants, type DishRow } from './tables';
 import { menuItemView } from './views';
 
 const COVER_PICTURES = 4;
@@ -11,7 +14,7 @@ const COVER_PICTURES = 4;
 export type NewMenuItem = Pick<MenuItem, 'section' | 'name' | 'priceKurus'> & Partial<Omit<MenuItem, 'photoUrl'>>;
 
 /** In the menu's order. A section stands where its first dish does, and holds all of its dishes. */
-export function menuRows(s: Platform, restaurantId: string): Promise<MenuItemRow[]> {
+export function menuRows(s: Platform, restaurantId: string): Promise<DishRow[]> {
   return s.db
     .select()
     .from(menuItems)
@@ -57,27 +60,47 @@ export function changeMenu<Result>(
   });
 }
 
+export function newDishRow(restaurantId: string, position: number, dish: NewMenuItem): DishRow {
+  return {
+    id: randomUUID(),
+    description: '',
+    available: true,
+    soldOutUntil: null,
+    art: guessArt(dish),
+    photoId: null,
+    allergens: [],
+    optionGroups: [],
+    ...dish,
+    restaurantId,
+    position,
+  };
+}
+
+export function nextPosition(menu: readonly DishRow[]): number {
+  return Math.max(-1, ...menu.map(({ position }) => position)) + 1;
+}
+
+const dishColumns = Object.entries(getTableColumns(menuItems));
+const fromExcluded = Object.fromEntries(
+  dishColumns.map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+);
+
+/** Adds or replaces whole rows, inside `changeMenu`. They travel as one JSON value, so thousands are one statement. */
+export async function writeDishes(tx: Platform, dishes: readonly DishRow[]): Promise<void> {
+  const fields = dishColumns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
+  const json = JSON.stringify(dishes.map((dish) => ({ ...dish, foldedName: searchable(dish.name) })));
+  await tx.db
+    .insert(menuItems)
+    .select(sql`select * from jsonb_to_recordset(${json}::text::jsonb) as dish(${sql.join(fields, sql`, `)})`)
+    .onConflictDoUpdate({ target: menuItems.id, set: fromExcluded });
+}
+
 /** Adds to the end of the menu. */
 export function addMenuItems(s: Platform, restaurantId: string, items: NewMenuItem[]): Promise<MenuItem[]> {
   return changeMenu(s, restaurantId, async (tx) => {
-    if (items.length === 0) return [];
-    const { last } = onlyRow(
-      await tx.db
-        .select({ last: max(menuItems.position) })
-        .from(menuItems)
-        .where(eq(menuItems.restaurantId, restaurantId)),
-    );
-    const rows = await tx.db
-      .insert(menuItems)
-      .values(
-        items.map((item, index) => ({
-          ...item,
-          restaurantId,
-          foldedName: searchable(item.name),
-          position: (last ?? -1) + 1 + index,
-        })),
-      )
-      .returning();
+    const first = nextPosition(await menuRows(tx, restaurantId));
+    const rows = items.map((item, index) => newDishRow(restaurantId, first + index, item));
+    await writeDishes(tx, rows);
     return rows.map((row) => menuItemView(row, tx.clock.now()));
   });
 }

@@ -1,11 +1,13 @@
+import type { AccountServices } from '../accounts/services';
 import type { Host } from '../platform/host';
-import type { Platform } from '../platform/platform';
 import { markFavourite, unmarkFavourite } from './favourites';
 import { listRestaurants } from './list';
 import { createPageReader } from './page';
+import { registerPartner } from './partner/routes';
 import { readMenuPhoto } from './photos';
 
-export function registerRestaurants({ api }: Host, s: Platform): void {
+export function registerRestaurants(host: Host, s: AccountServices): void {
+  const { api } = host;
   const readPage = createPageReader(s);
 
   api.route('GET /restaurants', ({ caller, query }) => listRestaurants(s, caller.id, query));
@@ -29,4 +31,5 @@ export function registerRestaurants({ api }: Host, s: Platform): void {
     await unmarkFavourite(s, caller.id, params.id);
     return {};
   });
+  registerPartner(host, s);
 }

@@ -48,6 +48,8 @@ export const restaurants = pgTable(
     switchedOn: boolean().notNull().default(true),
     pausedUntil: moment(),
     unansweredInARow: integer().notNull().default(0),
+    /** It takes calls on a number of its own, which is kept with all other numbers. */
+    hasLine: boolean().notNull().default(false),
     /** Rises with every change to the menu. */
     menuVersion: integer().notNull().default(0),
   },
@@ -81,7 +83,7 @@ export const menuItems = pgTable(
   },
   (table) => [index().on(table.restaurantId), index().on(table.photoId).where(isNotNull(table.photoId))],
 );
-export type MenuItemRow = typeof menuItems.$inferSelect;
+export type DishRow = Omit<typeof menuItems.$inferSelect, 'foldedName'>;
 
 export const favourites = pgTable(
   'favourites',
@@ -95,3 +97,12 @@ export const favourites = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.restaurantId] })],
 );
+
+/** One row for each percentage change, so that a repeated request finds the first. */
+export const repricings = pgTable('repricings', {
+  id: uuid().primaryKey(),
+  restaurantId: uuid()
+    .notNull()
+    .references(() => restaurants.id),
+  changed: integer().notNull(),
+});

@@ -1,10 +1,12 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
+import type { OwnDish } from '@moto/contract/menu-editing';
+import type { OwnRestaurant } from '@moto/contract/partner';
 import type { MenuItem, Restaurant } from '@moto/contract/restaurants';
 import { estimatedRideS } from '../geo/travel-time';
 import { isoOrNull } from '../platform/clock';
-import { opensAt } from './opening';
-import type { MenuItemRow, RestaurantRow } from './tables';
+import { isAway, opensAt } from './opening';
+import type { DishRow, RestaurantRow } from './tables';
 
 const ETA_STEP_MINUTES = 5;
 const ETA_SPREAD_MINUTES = 10;
@@ -43,11 +45,24 @@ export function restaurantView(row: RestaurantRow, favourite: boolean, now: Date
   };
 }
 
-export function isSoldOut({ soldOutUntil }: MenuItemRow, now: Date): boolean {
+export function ownRestaurantView(row: RestaurantRow, now: Date): OwnRestaurant {
+  const { switchedOn, hours, preparationMinutes, hasLine, pausedUntil } = row;
+  return {
+    ...restaurantView(row, false, now, undefined),
+    switchedOn,
+    hours,
+    preparationMinutes,
+    hasLine,
+    pausedUntil: pausedUntil && pausedUntil > now ? pausedUntil.toISOString() : null,
+    away: isAway(row),
+  };
+}
+
+export function isSoldOut({ soldOutUntil }: DishRow, now: Date): boolean {
   return soldOutUntil !== null && soldOutUntil > now;
 }
 
-export function menuItemView(row: MenuItemRow, now: Date): MenuItem {
+export function menuItemView(row: DishRow, now: Date): MenuItem {
   const { id, section, name, description, priceKurus, art, allergens, optionGroups } = row;
   const available = row.available && !isSoldOut(row, now);
   return {
@@ -62,4 +77,8 @@ export function menuItemView(row: MenuItemRow, now: Date): MenuItem {
     allergens,
     optionGroups,
   };
+}
+
+export function ownDishView(row: DishRow, now: Date): OwnDish {
+  return { ...menuItemView(row, now), available: row.available, soldOutToday: isSoldOut(row, now) };
 }

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, LinkButton } from '@/component/common';
+import { useApiMutation } from '@/services/queries';
+import { useObservable } from '@/utils/observable';
+import { changesRestaurant, useBoard, useOwnRestaurant, useWaitingCount } from './queries';
+import { soundBlocked, trySound } from './ringing/state';
+
+/** Each reason why the kitchen might miss an order. */
+export function DeskBanners(): ReactNode {
+  const { t } = useTranslation();
+  const silent = useObservable(soundBlocked);
+  const stale = useBoard().isRefetchError;
+  const away = useOwnRestaurant().data?.away;
+  const resume = useApiMutation('DELETE /partner/pause', changesRestaurant);
+  return (
+    <>
+      {silent && (
+        <Banner
+          tone="danger"
+          icon="volume-mute"
+          title={t('partner.sound.blocked')}
+          trailing={<LinkButton label={t('partner.sound.turnOn')} onPress={trySound} />}
+        />
+      )}
+      {stale && <Banner tone="danger" icon="cloud-offline" title={t('partner.board.stale')} />}
+      {away && (
+        <Banner tone="danger" icon="pause-circle" title={t('partner.away.title')} body={t('partner.away.body')}>
+          <Button
+            small
+            variant="dark"
+            label={t('partner.away.back')}
+            busy={resume.isPending}
+            onPress={() => resume.mutate({})}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}
+
+export function WaitingBanner({ onShow }: { onShow: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const count = useWaitingCount();
+  if (count === 0) return null;
+  return (
+    <Banner
+      icon="notifications"
+      title={t('partner.board.waiting', { count })}
+      trailing={<LinkButton label={t('partner.board.show')} onPress={onShow} />}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { OrderLine, RestaurantOrder } from '@moto/contract/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, StatusChip, Text } from '@/component/common';
+import { orderSummary } from '../wording';
+
+/** The code stands for the customer, whose name the kitchen never sees. */
+export function OrderHeading({ order, children }: { order: RestaurantOrder; children: ReactNode }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View>
+        <Text role="heading" aria-level={3} variant="title">
+          #{order.code}
+        </Text>
+        <Text variant="small">{orderSummary(order)}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function Line({ line, trailing }: { line: OrderLine; trailing?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const color = line.removed ? 'hint' : 'ink';
+  return (
+    <View className={`flex-row gap-2 ${trailing ? 'items-center' : 'items-start'}`}>
+      <Text variant="strong" color={color} className="min-w-7">
+        {line.qty}×
+      </Text>
+      <View className="flex-1">
+        <Text variant="strong" color={color} className={line.removed ? 'line-through' : ''}>
+          {line.nameSnapshot}
+        </Text>
+        {line.options.length > 0 && <Text variant="small">{line.options.map(({ name }) => name).join(' · ')}</Text>}
+        {line.note ? (
+          <Text variant="smallStrong" color="label">
+            “{line.note}”
+          </Text>
+        ) : null}
+      </View>
+      {line.removed ? <StatusChip tone="neutral" label={t('partner.board.removed')} /> : trailing}
+    </View>
+  );
+}
+
+export function OrderContents({ order }: { order: RestaurantOrder }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {order.items.map((line, index) => (
+        <Line key={index} line={line} />
+      ))}
+      {order.note ? (
+        <View className="flex-row gap-2 rounded-xl bg-field px-3 py-2">
+          <Icon name="create-outline" size={18} />
+          <Text variant="small" color="ink" className="flex-1">
+            “{order.note}”
+          </Text>
+        </View>
+      ) : null}
+      {order.noCutlery && (
+        <StatusChip tone="info" icon="restaurant" label={t('partner.board.noCutlery')} className="self-start" />
+      )}
+    </>
+  );
+}

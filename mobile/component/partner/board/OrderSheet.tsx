@@ -1,0 +1,95 @@
+import type { OrderLine, RestaurantOrder } from '@moto/contract/orders';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { Button, confirm, Footnote, LinkButton, Sheet, SwitchRow, Text } from '@/component/common';
+import { useApiMutation } from '@/services/queries';
+import { formatTime } from '@/utils/format';
+import { changesBoard, changesMenu } from '../queries';
+import { Line } from './OrderParts';
+import { ReasonSheet } from './ReasonSheet';
+
+const DELAY_MINUTES = [5, 10, 20];
+
+function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNode {
+  const { t } = useTranslation();
+  const delay = useApiMutation('POST /orders/:id/delay', changesBoard);
+  return (
+    <>
+      <Text variant="label">{t('partner.order.delay', { time: formatTime(due) })}</Text>
+      <View className="flex-row gap-2">
+        {DELAY_MINUTES.map((minutes) => (
+          <Button
+            key={minutes}
+            small
+            variant="outline"
+            label={`+${t('common.minutes', { minutes })}`}
+            disabled={delay.isPending}
+            onPress={() =>
+              delay.mutate({ params: { id: order.id }, body: { delayMinutes: order.delayMinutes + minutes } })
+            }
+            className="flex-1"
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function Lines({ order }: { order: RestaurantOrder }): ReactNode {
+  const { t } = useTranslation();
+  const [alsoOnMenu, setAlsoOnMenu] = useState(true);
+  const soldOut = useApiMutation('PATCH /partner/menu/items/:id', changesMenu);
+  const remove = useApiMutation('POST /orders/:id/remove-line', changesBoard);
+  const removable = order.items.filter((line) => !line.removed).length > 1;
+
+  async function askToRemove({ nameSnapshot: name, menuItemId }: OrderLine, index: number): Promise<void> {
+    const question = { title: t('partner.order.removeTitle', { name }), body: t('partner.order.removeBody') };
+    if (!(await confirm({ ...question, confirmLabel: t('partner.order.remove'), danger: true }))) return;
+    remove.mutate({ params: { id: order.id }, body: { index } });
+    if (alsoOnMenu) soldOut.mutate({ params: { id: menuItemId }, body: { soldOutToday: true } });
+  }
+
+  return (
+    <>
+      <Text variant="label">{t(removable ? 'partner.order.ranOut' : 'problems.last_line')}</Text>
+      {order.items.map((line, index) => (
+        <Line
+          key={index}
+          line={line}
+          trailing={
+            removable && (
+              <LinkButton
+                color="danger"
+                label={t('partner.order.remove')}
+                name={t('partner.order.removeNamed', { name: line.nameSnapshot })}
+                onPress={() => askToRemove(line, index)}
+              />
+            )
+          }
+        />
+      ))}
+      {removable && <SwitchRow label={t('partner.order.alsoOnMenu')} value={alsoOnMenu} onChange={setAlsoOnMenu} />}
+    </>
+  );
+}
+
+/** The rarer steps: a delay, a sold-out line, a call, a cancellation. */
+export function OrderSheet({ order, onClose }: { order: RestaurantOrder; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [cancelling, setCancelling] = useState(false);
+  const cancel = order.status !== 'placed' && (
+    <Button variant="danger" label={t('partner.ending.cancel')} onPress={() => setCancelling(true)} />
+  );
+  if (cancelling) return <ReasonSheet order={order} onClose={() => setCancelling(false)} />;
+  return (
+    <Sheet title={t('partner.order.title', { code: order.code })} onClose={onClose} footer={cancel}>
+      {order.foodDueAt && !order.readyAt && <Delay order={order} due={order.foodDueAt} />}
+      <Lines order={order} />
+      <CallButton job={order} to="customer" variant="pill" />
+      <CallButton job={order} to="driver" variant="pill" tone="secondary" />
+      {order.calls.length > 0 && <Footnote icon="lock-closed" text={t('partner.order.masked')} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import type { RestaurantOrder } from '@moto/contract/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, PagedList, StatusChip, Text } from '@/component/common';
+import { usePagedQuery } from '@/services/queries';
+import { formatDateTime } from '@/utils/format';
+import { DeskFrame } from '../DeskFrame';
+import { useBoard } from '../queries';
+import { DayTotals } from './DayTotals';
+import { OrderContents, OrderHeading } from './OrderParts';
+
+function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
+  const { t } = useTranslation();
+  const { status, endReason, endedAt } = order;
+  return (
+    <Card className="gap-2">
+      <OrderHeading order={order}>
+        <View className="items-end gap-1">
+          <StatusChip
+            tone={status === 'delivered' ? 'success' : endedAt ? 'danger' : 'brand'}
+            label={t(`partner.status.${status}`)}
+          />
+          <Text variant="caption">{formatDateTime(order.createdAt)}</Text>
+        </View>
+      </OrderHeading>
+      <OrderContents order={order} />
+      {endReason && <Text variant="small">{t(`partner.reasons.${endReason}`)}</Text>}
+    </Card>
+  );
+}
+
+/** Every order, so that one on the road, which has left the board, can still be looked up. */
+export default function PastOrdersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const orders = usePagedQuery('GET /orders', { query: {} });
+  const today = useBoard().data?.today;
+  return (
+    <DeskFrame tab="PartnerHistory">
+      <PagedList
+        query={orders}
+        header={
+          today && (
+            <Card tone="grey" bare>
+              <DayTotals today={today} />
+            </Card>
+          )
+        }
+        renderItem={(order) => (order.audience === 'restaurant' ? <PastOrder order={order} /> : <View />)}
+        empty={{ art: 'receipt', title: t('partner.history.empty'), body: t('partner.history.emptyBody') }}
+      />
+    </DeskFrame>
+  );
+}

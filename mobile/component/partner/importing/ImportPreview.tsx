@@ -1,0 +1,111 @@
+import type { ImportReport } from '@moto/contract/menu-editing';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Banner, Button, Card, ChoiceRow, ErrorLine, LinkButton, ListRow, Screen, Text } from '@/component/common';
+import type { PickedFile } from '@/services/files';
+import { goToDesk } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { showToast } from '@/services/toast';
+import { changesMenu } from '../queries';
+import { ChangeRow, CountTile, ProblemRow } from './PreviewRows';
+
+interface Props {
+  file: PickedFile;
+  report: ImportReport;
+  onChangeFile: () => void;
+}
+
+export function ImportPreview({
+  file,
+  report: { items, problems, notInFile, ignoredColumns },
+  onChangeFile,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [skipProblems, setSkipProblems] = useState(false);
+  const [hideOthers, setHideOthers] = useState(false);
+  const added = items.filter(({ action }) => action === 'add');
+  const changed = items.filter(({ action }) => action === 'change');
+  const count = added.length + changed.length;
+  const save = useApiMutation('POST /partner/menu/import', {
+    ...changesMenu,
+    inlineError: true,
+    onSuccess: () => {
+      showToast({ title: t('partner.importing.done'), tone: 'success' });
+      goToDesk('PartnerMenu');
+    },
+  });
+
+  const header = (
+    <View className="gap-2.5 pb-2">
+      <Card>
+        <ListRow
+          icon="document-text"
+          iconTone="soft"
+          title={file.name}
+          subtitle={t('partner.importing.rows', { count: items.length + problems.length })}
+          trailing={<LinkButton label={t('common.change')} onPress={onChangeFile} />}
+        />
+      </Card>
+      <View className="flex-row gap-1.5">
+        <CountTile kind="add" count={added.length} />
+        <CountTile kind="change" count={changed.length} />
+        <CountTile kind="keep" count={items.length - count} />
+        <CountTile kind="problems" count={problems.length} />
+      </View>
+      {ignoredColumns.length > 0 && (
+        <Banner tone="neutral" title={t('partner.importing.ignored', { columns: ignoredColumns.join(', ') })} />
+      )}
+      {notInFile > 0 && (
+        <ChoiceRow
+          kind="checkbox"
+          label={t('partner.importing.hideOthers', { count: notInFile })}
+          checked={hideOthers}
+          onPress={() => setHideOthers(!hideOthers)}
+        />
+      )}
+      {problems.length > 0 && (
+        <Text role="heading" aria-level={2} variant="heading">
+          {t('partner.importing.needFixing', { count: problems.length })}
+        </Text>
+      )}
+    </View>
+  );
+  const footer = (
+    <>
+      {problems.length > 0 && (
+        <ChoiceRow
+          kind="checkbox"
+          label={t('partner.importing.skip', { count: problems.length })}
+          checked={skipProblems}
+          onPress={() => setSkipProblems(!skipProblems)}
+        />
+      )}
+      <ErrorLine error={save.error} />
+      <Button
+        label={
+          count > 0
+            ? t('partner.importing.confirm', { count })
+            : t(hideOthers ? 'common.save' : 'partner.importing.nothing')
+        }
+        disabled={(problems.length > 0 && !skipProblems) || (count === 0 && !hideOthers)}
+        busy={save.isPending}
+        onPress={() =>
+          save.mutate({ file, query: { skipProblems: String(skipProblems), hideOthers: String(hideOthers) } })
+        }
+      />
+    </>
+  );
+  return (
+    <Screen title={t('partner.importing.title')} scroll={false} footer={footer}>
+      <FlatList
+        data={[...problems, ...changed, ...added]}
+        keyExtractor={({ sheet, row }) => `${sheet ?? ''} ${row}`}
+        renderItem={({ item }) => ('code' in item ? <ProblemRow problem={item} /> : <ChangeRow dish={item} />)}
+        ListHeaderComponent={header}
+        initialNumToRender={20}
+        contentContainerClassName="px-5 pb-4 pt-2"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { foodArt } from '@moto/contract/art';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, DishPicture, LinkButton, Sheet } from '@/component/common';
+import { pickPhoto } from '../pickPhoto';
+import type { DishForm } from './dishForm';
+import type { PhotoChoice } from './useDishEditor';
+
+const SIZE = 104;
+
+interface Props extends Pick<DishForm, 'control'> {
+  savedUrl: string | null | undefined;
+  photo: PhotoChoice;
+  onChange: (photo: PhotoChoice) => void;
+}
+
+/** A photo, or else one of the app's drawings. */
+export function DishPhoto({ control, savedUrl, photo, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const { value: art = 'fork-and-knife-with-plate', onChange: setArt } = useController({ control, name: 'art' }).field;
+  const photoUrl = photo === undefined ? savedUrl : null;
+  const hasPhoto = Boolean(photo ?? photoUrl);
+  return (
+    <View className="flex-row items-center gap-4">
+      {photo ? (
+        <Image source={photo.uri} accessibilityLabel="" style={{ width: SIZE, height: SIZE, borderRadius: SIZE / 4 }} />
+      ) : (
+        <DishPicture picture={{ art, photoUrl }} size={SIZE} />
+      )}
+      <View className="shrink items-start">
+        <Button
+          small
+          variant="outline"
+          icon="camera-outline"
+          label={t(hasPhoto ? 'partner.photo.change' : 'partner.photo.add')}
+          onPress={async () => onChange((await pickPhoto()) ?? photo)}
+        />
+        <LinkButton
+          label={t(hasPhoto ? 'partner.photo.remove' : 'partner.photo.drawing')}
+          onPress={() => (hasPhoto ? onChange(null) : setChoosing(true))}
+          className="px-2"
+        />
+      </View>
+      {choosing && (
+        <Sheet title={t('partner.photo.drawing')} onClose={() => setChoosing(false)}>
+          <View role="radiogroup" className="flex-row flex-wrap justify-center gap-1">
+            {foodArt.options.map((each, index) => (
+              <Pressable
+                key={each}
+                role="radio"
+                aria-checked={each === art}
+                aria-label={t('partner.photo.drawingNumber', { number: index + 1 })}
+                onPress={() => {
+                  setArt(each);
+                  setChoosing(false);
+                }}
+                className={`rounded-2xl border-2 p-0.5 active:opacity-60 ${each === art ? 'border-ink' : 'border-white'}`}
+              >
+                <DishPicture picture={{ art: each }} size={56} />
+              </Pressable>
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorLine, Sheet, Text } from '@/component/common';
+import { currentLanguage } from '@/i18n/language';
+import { download } from '@/services/api';
+
+type Format = 'xlsx' | 'csv';
+
+export function downloadMenu(format: Format): Promise<void> {
+  return download(`menu.${format}`, 'GET /partner/menu/export', { query: { format, language: currentLanguage() } });
+}
+
+export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const saving = useMutation({ mutationFn: downloadMenu, onSuccess: onClose });
+  return (
+    <Sheet title={t('partner.exporting.title')} onClose={onClose}>
+      <Text color="body">{t('partner.exporting.body')}</Text>
+      {(['xlsx', 'csv'] as const).map((format) => (
+        <Button
+          key={format}
+          variant={format === 'xlsx' ? 'primary' : 'secondary'}
+          label={t(`partner.exporting.${format}`)}
+          busy={saving.isPending && saving.variables === format}
+          onPress={() => saving.mutate(format)}
+        />
+      ))}
+      <ErrorLine error={saving.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,109 @@
+import type { OwnDish } from '@moto/contract/menu-editing';
+import type { OwnMenu } from '@moto/contract/partner';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Chip, ChipRow, EmptyState, IconButton, SearchField, SectionTitle } from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { changesMenu } from '../queries';
+import { sectionWords } from '../wording';
+import { DishRow, MoveButtons, SoldOutButton } from './DishRow';
+import { ExportSheet } from './ExportSheet';
+import { RenameSheet } from './RenameSheet';
+import { RepriceSheet } from './RepriceSheet';
+import { dishesMatching, sectionsOf } from './sections';
+
+type OpenSheet = 'export' | 'reprice' | { rename: string };
+
+export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [arranging, setArranging] = useState(false);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const reorder = useApiMutation('PUT /partner/menu/order', changesMenu);
+  const dishes = useMemo(() => dishesMatching(menu.items, arranging ? '' : search), [menu.items, search, arranging]);
+  const sections = useMemo(() => sectionsOf(dishes), [dishes]);
+  const close = (): void => setSheet(undefined);
+
+  function heading(section: string): ReactNode {
+    const at = sections.indexOf(section);
+    const name = sectionWords(section);
+    const control = arranging ? (
+      <MoveButtons
+        name={name}
+        own={section}
+        above={sections[at - 1]}
+        below={sections[at + 1]}
+        onMove={(order) => reorder.mutate({ body: { sections: order } })}
+      />
+    ) : (
+      <IconButton
+        icon="pencil"
+        label={t('partner.menu.rename', { name })}
+        onPress={() => setSheet({ rename: section })}
+      />
+    );
+    return (
+      <View className="pt-3">
+        <SectionTitle title={name} trailing={control} />
+      </View>
+    );
+  }
+
+  function row({ item: dish, index }: { item: OwnDish; index: number }): ReactElement {
+    const [above, below] = [dishes[index - 1], dishes[index + 1]].map((other) =>
+      other?.section === dish.section ? other.id : undefined,
+    );
+    return (
+      <>
+        {!above && heading(dish.section)}
+        <DishRow dish={dish}>
+          {arranging ? (
+            <MoveButtons
+              name={dish.name}
+              own={dish.id}
+              above={above}
+              below={below}
+              onMove={(itemIds) => reorder.mutate({ body: { itemIds } })}
+            />
+          ) : (
+            <SoldOutButton dish={dish} />
+          )}
+        </DishRow>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <View className="gap-2 px-5 pt-1">
+        {!arranging && <SearchField label={t('partner.menu.search')} value={search} onChangeText={setSearch} />}
+        <ChipRow>
+          <Chip icon="document-text-outline" label={t('partner.menu.import')} onPress={() => goTo('PartnerImport')} />
+          <Chip icon="trending-up" label={t('partner.reprice.chip')} onPress={() => setSheet('reprice')} />
+          <Chip
+            icon={arranging ? 'checkmark-sharp' : 'swap-vertical'}
+            outlined={arranging}
+            label={t(arranging ? 'common.done' : 'partner.menu.arrange')}
+            onPress={() => setArranging(!arranging)}
+          />
+          <Chip icon="download-outline" label={t('partner.menu.export')} onPress={() => setSheet('export')} />
+        </ChipRow>
+      </View>
+      <FlatList
+        data={dishes}
+        keyExtractor={({ id }) => id}
+        renderItem={row}
+        className="flex-1"
+        contentContainerClassName="grow px-5 pb-24"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={<EmptyState art="search" title={t('partner.menu.noMatch')} />}
+      />
+      {sheet === 'export' && <ExportSheet onClose={close} />}
+      {sheet === 'reprice' && <RepriceSheet menu={menu} onClose={close} />}
+      {typeof sheet === 'object' && <RenameSheet section={sheet.rename} onClose={close} />}
+    </>
+  );
+}

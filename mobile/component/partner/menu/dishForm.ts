@@ -1,0 +1,72 @@
+import { dishFields, menuName, type OwnDish } from '@moto/contract/menu-editing';
+import { asDishPrice, parsePrice, writePrice, type PriceFault } from '@moto/contract/menu-prices';
+import type { OptionGroup } from '@moto/contract/restaurants';
+import { t } from 'i18next';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { currentLanguage } from '@/i18n/language';
+
+function typedPrice(read: (typed: string) => number | PriceFault): z.ZodType<number, string> {
+  return z.string().transform((value, context) => {
+    const price = read(value);
+    if (typeof price === 'number') return price;
+    context.addIssue({ code: 'custom', message: t(`partner.faults.${price}`, { value }) });
+    return z.NEVER;
+  });
+}
+
+const option = z.object({
+  id: z.string().optional(),
+  name: menuName,
+  priceKurus: typedPrice((typed) => (typed.trim() ? parsePrice(typed) : 0)),
+});
+
+/** The contract's dish, with its prices as they are typed. */
+export const dishForm = dishFields.extend({
+  art: dishFields.shape.art.optional(),
+  priceKurus: typedPrice((typed) => asDishPrice(parsePrice(typed))),
+  optionGroups: z.array(
+    z
+      .object({ id: z.string().optional(), name: menuName, min: z.int(), max: z.int(), options: z.array(option) })
+      .transform((group) => ({ ...group, min: Math.min(group.min, group.options.length) })),
+  ),
+});
+export type TypedDish = z.input<typeof dishForm>;
+export type DishForm = UseFormReturn<TypedDish, unknown, z.output<typeof dishForm>>;
+type TypedGroup = TypedDish['optionGroups'][number];
+
+const priceText = (kurus: number): string => (kurus ? writePrice(kurus, currentLanguage() === 'tr' ? ',' : '.') : '');
+
+export const blankOption = { name: '', priceKurus: '' };
+export const blankGroup: TypedGroup = { name: '', min: 0, max: 1, options: [blankOption] };
+export const blankDish: TypedDish = {
+  section: '',
+  name: '',
+  description: '',
+  priceKurus: '',
+  available: true,
+  soldOutToday: false,
+  allergens: [],
+  optionGroups: [],
+};
+
+function typedGroup(group: OptionGroup): TypedGroup {
+  return { ...group, options: group.options.map((each) => ({ ...each, priceKurus: priceText(each.priceKurus) })) };
+}
+
+/** Without its ids, so that the copy gets its own. */
+export function copyOfGroup(group: OptionGroup): TypedGroup {
+  const { name, min, max, options } = typedGroup(group);
+  return { name, min, max, options: options.map(({ id, ...each }) => each) };
+}
+
+export function typedDish({ id, photoUrl, ...dish }: OwnDish): TypedDish {
+  return { ...dish, priceKurus: priceText(dish.priceKurus), optionGroups: dish.optionGroups.map(typedGroup) };
+}
+
+/** Everything typed that customers will read. */
+export function publicText({ section, name, description, optionGroups }: TypedDish): string {
+  const choices = optionGroups.flatMap((group) => [group, ...group.options]).map((each) => each.name);
+  // The word between them keeps the figures of two fields from reading as one phone number.
+  return [section, name, description, ...choices].join(', also, ');
+}

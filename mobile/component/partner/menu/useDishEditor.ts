@@ -1,0 +1,69 @@
+import type { OwnDish } from '@moto/contract/menu-editing';
+import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { confirm } from '@/component/common';
+import { useDiscardGuard, useSchemaForm } from '@/component/common/forms';
+import { api } from '@/services/api';
+import type { PickedFile } from '@/services/files';
+import { goToDesk } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { invalidate } from '@/services/queryClient';
+import { changesMenu } from '../queries';
+import { blankDish, dishForm, typedDish, type DishForm } from './dishForm';
+
+/** Undefined leaves the photo as it is, and null removes it. */
+export type PhotoChoice = PickedFile | null | undefined;
+
+interface DishEditor {
+  form: DishForm;
+  photo: PhotoChoice;
+  setPhoto: (photo: PhotoChoice) => void;
+  save: () => Promise<void>;
+  remove: () => Promise<void>;
+  saving: boolean;
+  error: unknown;
+}
+
+export function useDishEditor(dish: OwnDish | undefined): DishEditor {
+  const form = useSchemaForm(dishForm, dish ? typedDish(dish) : blankDish);
+  const [photo, setPhoto] = useState<PhotoChoice>();
+  // A new dish whose photo failed to upload exists already, so saving again changes it.
+  const [savedId, setSavedId] = useState(dish?.id);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || photo !== undefined);
+  const leave = (): void => {
+    allowLeaving();
+    goToDesk('PartnerMenu');
+  };
+  const add = useApiMutation('POST /partner/menu/items', { inlineError: true });
+  const deletion = useApiMutation('DELETE /partner/menu/items/:id', { ...changesMenu, onSuccess: leave });
+  const saving = useMutation({
+    mutationFn: async (body: ReturnType<typeof dishForm.parse>) => {
+      const { id } = await (savedId
+        ? api('PATCH /partner/menu/items/:id', { params: { id: savedId }, body })
+        : add.mutateAsync({ body }));
+      setSavedId(id);
+      if (photo) await api('PUT /partner/menu/items/:id/photo', { params: { id }, file: photo });
+      if (photo === null) await api('DELETE /partner/menu/items/:id/photo', { params: { id } });
+      await invalidate(...changesMenu.invalidates);
+    },
+    onSuccess: leave,
+  });
+
+  async function remove(): Promise<void> {
+    if (!dish) return;
+    const question = { title: t('partner.dish.deleteTitle', { name: dish.name }), body: t('partner.dish.deleteBody') };
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), danger: true }))
+      deletion.mutate({ params: { id: dish.id } });
+  }
+
+  return {
+    form,
+    photo,
+    setPhoto,
+    remove,
+    save: form.handleSubmit((body) => saving.mutate(body)),
+    saving: saving.isPending,
+    error: saving.error,
+  };
+}

@@ -1,0 +1,35 @@
+import { policy } from '@moto/contract/policy';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useApiQuery } from '@/services/queries';
+import { useObservable } from '@/utils/observable';
+import { useWaitingCount } from '../queries';
+import { useBell } from './bell';
+import { tryingSound } from './state';
+
+const polling = { refetchInterval: policy.jobs.refetchMs, refetchIntervalInBackground: true };
+
+/** A browser drops the lock whenever its tab is hidden, and may refuse it, which is no reason to stop. */
+function useAwakeScreen(wanted: boolean): void {
+  useEffect(() => {
+    if (!wanted) return;
+    const hold = (): void => void activateKeepAwakeAsync().catch(() => undefined);
+    hold();
+    const returns = AppState.addEventListener('change', (state) => state === 'active' && hold());
+    return () => {
+      returns.remove();
+      deactivateKeepAwake().catch(() => undefined);
+    };
+  }, [wanted]);
+}
+
+/** Rings for what the board holds, not for events: an answer from another tablet stops it, and a lost event cannot. */
+export default function Ringer(): null {
+  const board = useApiQuery('GET /partner/board', {}, polling).data;
+  const restaurant = useApiQuery('GET /partner/restaurant', {}, polling).data;
+  const trying = useObservable(tryingSound);
+  useBell(useWaitingCount() > 0 || trying);
+  useAwakeScreen(Boolean(restaurant?.switchedOn) || Boolean(board?.orders.length));
+  return null;
+}

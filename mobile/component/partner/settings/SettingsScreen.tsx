@@ -1,0 +1,105 @@
+import type { OwnRestaurant } from '@moto/contract/partner';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, Card, Cover, Divider, LinkButton, ListRow, QueryView, SwitchRow } from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { formatDistance } from '@/utils/format';
+import { DeskFrame } from '../DeskFrame';
+import { pickPhoto } from '../pickPhoto';
+import { PreparationChips } from '../PreparationChips';
+import { changesRestaurant, useOwnRestaurant } from '../queries';
+import { hoursSummary } from './hours';
+import { LineSheet } from './LineSheet';
+import { RadiusSheet } from './RadiusSheet';
+
+function CoverPhoto({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
+  const { t } = useTranslation();
+  const upload = useApiMutation('PUT /partner/photo', changesRestaurant);
+  const remove = useApiMutation('DELETE /partner/photo', changesRestaurant);
+  const choose = async (): Promise<void> => {
+    const file = await pickPhoto();
+    if (file) upload.mutate({ file });
+  };
+  return (
+    <Card bare>
+      <Cover picture={restaurant} around={restaurant.coverArt} height={130} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 p-3">
+        <Button
+          small
+          variant="outline"
+          icon="camera-outline"
+          label={t('partner.settings.cover')}
+          busy={upload.isPending}
+          onPress={choose}
+        />
+        {restaurant.photoUrl && <LinkButton label={t('partner.photo.remove')} onPress={() => remove.mutate({})} />}
+      </View>
+    </Card>
+  );
+}
+
+function Settings({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'radius' | 'line'>();
+  const change = useApiMutation('PATCH /partner/restaurant', changesRestaurant);
+  const { switchedOn, hours, radiusKm, hasLine, preparationMinutes } = restaurant;
+  const close = (): void => setSheet(undefined);
+  return (
+    <>
+      <Card tone="night">
+        <SwitchRow
+          dark
+          label={t('partner.settings.switch')}
+          hint={t(switchedOn ? 'partner.settings.onHint' : 'partner.settings.offHint')}
+          value={switchedOn}
+          onChange={(on) => change.mutate({ body: { switchedOn: on } })}
+        />
+      </Card>
+      <Card className="gap-3">
+        <ListRow
+          icon="time-outline"
+          title={t('partner.hours.title')}
+          subtitle={hoursSummary(hours)}
+          onPress={() => goTo('PartnerHours')}
+        />
+        <Divider />
+        <ListRow
+          icon="scooter"
+          title={t('partner.radius.title')}
+          subtitle={formatDistance(radiusKm * 1000)}
+          onPress={() => setSheet('radius')}
+        />
+        <Divider />
+        <ListRow
+          icon="call-outline"
+          title={t('partner.line.title')}
+          subtitle={t(hasLine ? 'partner.line.set' : 'partner.line.unset')}
+          onPress={() => setSheet('line')}
+        />
+      </Card>
+      <Card>
+        <PreparationChips
+          label={t('partner.settings.preparation')}
+          value={preparationMinutes}
+          onChange={(minutes) => change.mutate({ body: { preparationMinutes: minutes } })}
+        />
+      </Card>
+      <CoverPhoto restaurant={restaurant} />
+      {sheet === 'radius' && <RadiusSheet restaurant={restaurant} onClose={close} />}
+      {sheet === 'line' && <LineSheet hasLine={hasLine} onClose={close} />}
+    </>
+  );
+}
+
+export default function SettingsScreen(): ReactNode {
+  const restaurant = useOwnRestaurant();
+  return (
+    <DeskFrame tab="PartnerSettings">
+      <ScrollView contentContainerClassName="grow gap-3 px-4 pb-5 pt-1">
+        <QueryView query={restaurant}>{(data) => <Settings restaurant={data} />}</QueryView>
+      </ScrollView>
+    </DeskFrame>
+  );
+}

@@ -1,0 +1,22 @@
+import type { RestaurantOrder } from '@moto/contract/orders';
+import type { OwnRestaurant } from '@moto/contract/partner';
+import { t } from 'i18next';
+import { formatDateTime, formatMoney, formatTime } from '@/utils/format';
+
+export function openingWords({ open, switchedOn, away, pausedUntil, opensAt }: OwnRestaurant): string {
+  if (open) return t('partner.state.open');
+  if (!switchedOn) return t('partner.state.off');
+  if (away) return t('partner.state.away');
+  if (pausedUntil) return t('partner.state.paused', { time: formatTime(pausedUntil) });
+  return opensAt ? t('partner.state.opens', { time: formatDateTime(opensAt) }) : t('partner.state.noHours');
+}
+
+/** "2 items · ₺240,00": the food alone, since the delivery fee is not the restaurant's. */
+export function orderSummary({ items, subtotalKurus }: RestaurantOrder): string {
+  const count = items.reduce((sum, line) => sum + (line.removed ? 0 : line.qty), 0);
+  return `${t('partner.board.items', { count })} · ${formatMoney(subtotalKurus)}`;
+}
+
+export function sectionWords(section: string): string {
+  return section || t('partner.menu.noSection');
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { limits } from '@moto/contract/limits';
+import { nameKey, type DishChanges, type NewDish, type OptionGroupInput } from '@moto/contract/menu-editing';
+import { HOUR } from '@moto/contract/policy';
+import type { OptionGroup } from '@moto/contract/restaurants';
+import { withoutContactDetails } from '@moto/contract/text-filter';
+import { and, eq } from 'drizzle-orm';
+import { after } from '../../platform/clock';
+import { startOfCityDay } from '../../platform/local-time';
+import type { Platform } from '../../platform/platform';
+import { found, Problem } from '../../platform/problem';
+import { changeMenu, menuRows, newDishRow, nextPosition, writeDishes } from '../menu';
+import { replacePhoto } from '../photos';
+import { menuItems, type DishRow } from '../tables';
+
+/** Not midnight, or a dish that ran out at 23:30 would be back on sale in the middle of a night shift. */
+const KITCHEN_DAY_STARTS_MS = 5 * HOUR;
+
+function nextKitchenDay(now: Date): Date {
+  return after(startOfCityDay(after(now, -KITCHEN_DAY_STARTS_MS), 1), KITCHEN_DAY_STARTS_MS);
+}
+
+export function dishKey({ section, name }: { section: string; name: string }): string {
+  return `${nameKey(section)}\n${nameKey(name)}`;
+}
+
+/** The section as the menu already spells it, so that "ÇORBALAR" joins "Çorbalar". */
+export function sectionIn(menu: readonly DishRow[], typed: string): string {
+  const section = withoutContactDetails(typed);
+  const key = nameKey(section);
+  return menu.find((dish) => nameKey(dish.section) === key)?.section ?? section;
+}
+
+export async function findDish(s: Platform, restaurantId: string, id: string): Promise<DishRow | undefined> {
+  const [dish] = await s.db
+    .select()
+    .from(menuItems)
+    .where(and(eq(menuItems.restaurantId, restaurantId), eq(menuItems.id, id)));
+  return dish;
+}
+
+function groupOf({ id = randomUUID(), name, min, max, options }: OptionGroupInput): OptionGroup {
+  return {
+    id,
+    name: withoutContactDetails(name),
+    min,
+    max: Math.min(max, options.length),
+    options: options.map((option) => ({
+      id: option.id ?? randomUUID(),
+      name: withoutContactDetails(option.name),
+      priceKurus: option.priceKurus,
+    })),
+  };
+}
+
+function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[], now: Date): DishRow {
+  const { soldOutToday, optionGroups, ...plain } = changes;
+  const { name, description, section: typedSection, ...rest } = { ...dish, ...plain };
+  const section = sectionIn(others, typedSection);
+  const moved = section !== dish.section && others.some((other) => other.section === section);
+  return {
+    ...rest,
+    section,
+    name: withoutContactDetails(name),
+    description: withoutContactDetails(description),
+    ...(moved && { position: nextPosition(others) }),
+    ...(optionGroups && { optionGroups: optionGroups.map(groupOf) }),
+    ...(soldOutToday !== undefined && { soldOutUntil: soldOutToday ? nextKitchenDay(now) : null }),
+  };
+}
+
+function refuseNamesake(dish: DishRow, others: readonly DishRow[]): void {
+  const key = dishKey(dish);
+  if (others.some((other) => dishKey(other) === key)) throw new Problem('dish_exists');
+}
+
+export function addDish(s: Platform, restaurantId: string, id: string, fields: NewDish): Promise<DishRow> {
+  return changeMenu(s, restaurantId, async (tx) => {
+    const menu = await menuRows(tx, restaurantId);
+    if (menu.length >= limits.menuFileRows) throw new Problem('menu_full');
+    const { name, priceKurus, section = '' } = fields;
+    const blank = newDishRow(restaurantId, nextPosition(menu), { id, section, name, priceKurus });
+    const dish = withChanges(blank, fields, menu, tx.clock.now());
+    refuseNamesake(dish, menu);
+    await writeDishes(tx, [dish]);
+    return dish;
+  });
+}
+
+export function changeDish(s: Platform, restaurantId: string, id: string, changes: DishChanges): Promise<DishRow> {
+  return changeMenu(s, restaurantId, async (tx) => {
+    const menu = await menuRows(tx, restaurantId);
+    const others = menu.filter((dish) => dish.id !== id);
+    const before = found(menu.find((dish) => dish.id === id));
+    const dish = withChanges(before, changes, others, tx.clock.now());
+    if (dishKey(dish) !== dishKey(before)) refuseNamesake(dish, others);
+    await writeDishes(tx, [dish]);
+    return dish;
+  });
+}
+
+export function setDishPhoto(s: Platform, restaurantId: string, id: string, webp: Uint8Array | null): Promise<DishRow> {
+  return changeMenu(s, restaurantId, async (tx) => {
+    const before = found(await findDish(tx, restaurantId, id));
+    const dish = { ...before, photoId: await replacePhoto(tx, before.photoId, webp) };
+    await writeDishes(tx, [dish]);
+    return dish;
+  });
+}
+
+export function deleteDish(s: Platform, restaurantId: string, id: string): Promise<void> {
+  return changeMenu(s, restaurantId, async (tx) => {
+    await replacePhoto(tx, found(await findDish(tx, restaurantId, id)).photoId, null);
+    await tx.db.delete(menuItems).where(eq(menuItems.id, id));
+  });
+}

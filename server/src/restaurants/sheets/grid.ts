@@ -1,0 +1,17 @@
+import { oneLine } from '@moto/contract/menu-editing';
+
+/** Text files give only strings; a workbook also knows its numbers, dates and booleans. */
+export type Cell = string | number | boolean | Date | null;
+
+/** `rows[0]` is the spreadsheet's row 1: empty rows are kept, so that problems name the row that the owner sees. */
+export interface Grid {
+  name: string;
+  rows: Cell[][];
+  /** Indexes of rows where a quotation mark opens a cell and never closes it. */
+  openQuotes?: Set<number>;
+}
+
+export function textOf(cell: Cell | undefined): string {
+  if (cell instanceof Date) return Number.isNaN(+cell) ? '?' : cell.toISOString().slice(0, 10);
+  return oneLine(String(cell ?? ''));
+}

@@ -1,0 +1,89 @@
+import { importedField, nameKey, type ImportedDish, type ImportReport } from '@moto/contract/menu-editing';
+import { newDishRow, nextPosition } from '../menu';
+import { dishKey } from '../partner/dishes';
+import type { DishRow } from '../tables';
+import type { MenuFile } from './menu-file';
+import type { DishLine } from './rows';
+
+export interface ImportPlan {
+  report: ImportReport;
+  /** The added and the changed. */
+  writes: DishRow[];
+  notInFile: DishRow[];
+}
+
+function byName<Named extends { name: string }>(all: readonly Named[]): Map<string, Named[]> {
+  const groups = new Map<string, Named[]>();
+  for (const each of all) {
+    const key = nameKey(each.name);
+    const group = groups.get(key) ?? [];
+    group.push(each);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/**
+ * A row is the dish with its section and name. Failing that, it is the only dish of that name, if the file has no
+ * sections or holds most of the menu: in a short file, "Kaşarlı" under Tostlar is not the Kaşarlı of Pideler moved.
+ */
+function matcher(menu: DishRow[], lines: DishLine[]): (line: DishLine) => DishRow | 'unclear' | undefined {
+  const dishesByKey = new Map(menu.map((dish) => [dishKey(dish), dish]));
+  const dishesByName = byName(menu);
+  const linesByName = byName(lines);
+  const holdsMost = menu.filter(({ name }) => linesByName.has(nameKey(name))).length > menu.length / 2;
+  return ({ section, name }) => {
+    const namesakes = dishesByName.get(nameKey(name)) ?? [];
+    const onlyOne = namesakes.length === 1 && linesByName.get(nameKey(name))?.length === 1;
+    if (section !== undefined)
+      return dishesByKey.get(dishKey({ section, name })) ?? (holdsMost && onlyOne ? namesakes[0] : undefined);
+    return onlyOne || namesakes.length === 0 ? namesakes[0] : 'unclear';
+  };
+}
+
+function reported(line: DishLine, dish: DishRow, before: DishRow | undefined): ImportedDish {
+  const changes = importedField.options.filter((field) => before && String(before[field]) !== String(dish[field]));
+  const action = before ? (changes.length > 0 ? 'change' : 'keep') : 'add';
+  const { row, sheet, lostContactDetails } = line;
+  return { ...dish, row, sheet, lostContactDetails, action, changes, wasPriceKurus: before?.priceKurus ?? null };
+}
+
+/** What the file would do to the menu. A matched dish keeps its id, place, picture, photo and options. */
+export function planImport(restaurantId: string, menu: DishRow[], file: MenuFile): ImportPlan {
+  const match = matcher(menu, file.lines);
+  const spellings = new Map(menu.map(({ section }) => [nameKey(section), section]));
+  const firstPosition = nextPosition(menu);
+  const problems = [...file.problems];
+  const items: ImportedDish[] = [];
+  const writes: DishRow[] = [];
+  const matched = new Set<DishRow | undefined>();
+
+  for (const line of file.lines) {
+    const { row, sheet, name, priceKurus } = line;
+    const before = match(line);
+    if (before === 'unclear') {
+      problems.push({ row, sheet, name, code: 'section_needed', value: '' });
+      continue;
+    }
+    const typedSection = line.section ?? before?.section ?? '';
+    const section = spellings.get(nameKey(typedSection)) ?? typedSection;
+    spellings.set(nameKey(section), section);
+    const base = before ?? newDishRow(restaurantId, firstPosition + items.length, { section, name, priceKurus });
+    const { description = base.description, allergens = base.allergens, available = base.available } = line;
+    const dish = { ...base, section, name, priceKurus, description, allergens, available };
+    const item = reported(line, dish, before);
+    items.push(item);
+    matched.add(before);
+    if (item.action !== 'keep') writes.push(dish);
+  }
+
+  // A dish whose row has a problem is still in the file, and must not be taken off sale for it.
+  const troubled = byName(problems);
+  const notInFile = menu.filter((dish) => dish.available && !matched.has(dish) && !troubled.has(nameKey(dish.name)));
+  problems.sort((a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.row - b.row);
+  return {
+    report: { items, problems, notInFile: notInFile.length, ignoredColumns: file.ignoredColumns },
+    writes,
+    notInFile,
+  };
+}

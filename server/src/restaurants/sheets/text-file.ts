@@ -1,0 +1,44 @@
+import { limits } from '@moto/contract/limits';
+import { detect } from 'jschardet';
+import Papa from 'papaparse';
+import { Problem } from '../../platform/problem';
+import { withoutFormulaEscape } from './formulas';
+import type { Grid } from './grid';
+import { findHeadings, HEADING_WITHIN_ROWS } from './headings';
+
+const ENCODINGS = ['UTF-8', 'UTF-8-SIG', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'windows-1254'];
+const DELIMITERS = ['\t', ';', ',', '|'];
+/** Room for a blank line between any two dishes, and for the empty rows that Excel leaves at the end. */
+const MOST_LINES = 20 * limits.menuFileRows;
+
+function decode(bytes: Uint8Array): string {
+  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  if (!encoding) throw new Problem('menu_file_unreadable');
+  return new TextDecoder(encoding.replace(/-sig$/i, '')).decode(bytes);
+}
+
+function parse(text: string, delimiter: string, rows: number): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rows });
+}
+
+/** The one under which headings appear: counting marks goes wrong on decimal commas and on title rows. */
+function delimiterOf(text: string): string {
+  const hasHeadings = (delimiter: string): boolean =>
+    findHeadings(parse(text, delimiter, HEADING_WITHIN_ROWS).data) !== undefined;
+  return DELIMITERS.find(hasHeadings) ?? DELIMITERS.find((delimiter) => text.includes(delimiter)) ?? ',';
+}
+
+/** CSV, or cells pasted from a spreadsheet. */
+export function readTextFile(bytes: Uint8Array): Grid {
+  const text = decode(bytes)
+    .replace(/\r+\n?/g, '\n')
+    .replace(/^sep=.\n/i, '');
+  const delimiter = delimiterOf(text);
+  const { data, errors, meta } = parse(text, delimiter, MOST_LINES);
+  if (meta.truncated) throw new Problem('menu_file_too_many_rows');
+  return {
+    name: '',
+    rows: data.map((row) => row.map(withoutFormulaEscape)),
+    openQuotes: new Set(errors.flatMap(({ type, row }) => (type === 'Quotes' && row !== undefined ? row : []))),
+  };
+}
