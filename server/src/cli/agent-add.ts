@@ -1,3 +1,4 @@
+import { readEnvironment } from '../calls/environment';
 import { addAgent } from '../desk/accounts';
 import { createCipher } from '../platform/cipher';
 import { systemClock } from '../platform/clock';
@@ -7,10 +8,10 @@ import { createLog } from '../platform/log';
 import { Problem } from '../platform/problem';
 import { SetupError } from '../platform/setup-error';
 import { restoreStanding } from '../privacy/standing';
-import { databaseSettings, readSettings } from './settings';
+import { databaseVariables } from './settings';
 
 export async function agentAddCommand(phone: string): Promise<void> {
-  const { DATABASE_URL, MOTO_KEY, MOTO_COUNTRIES } = readSettings(databaseSettings);
+  const { DATABASE_URL, MOTO_KEY, MOTO_COUNTRIES } = readEnvironment(process.env, databaseVariables, () => []);
   const log = createLog('warn');
   const store = await openPostgres(DATABASE_URL, log);
   const s = { db: store.db, bus: store.bus, log, cipher: createCipher(MOTO_KEY), clock: systemClock };

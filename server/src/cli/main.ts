@@ -50,6 +50,19 @@ moto
   );
 
 moto
+  .command('calls')
+  .description('masked calls')
+  .command('config')
+  .description("write Asterisk's configuration from the settings")
+  .option('--out <folder>', 'where to write it (default: MOTO_ASTERISK_DIR, or /etc/moto/asterisk)')
+  .action(async (options: { out?: string }) => (await import('./calls-config')).callsConfigCommand(options));
+
+moto
+  .command('doctor')
+  .description('check the call bridge')
+  .action(async () => (await import('./doctor')).doctorCommand());
+
+moto
   .command('gateway')
   .description('card payments')
   .command('check <module>')

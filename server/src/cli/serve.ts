@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import { createSmsSender } from '../accounts/sms';
 import { buildApp } from '../app';
-import { standInCalls } from '../calls/settings';
+import { readEnvironment } from '../calls/environment';
+import { startCallRouter } from '../calls/router/listener';
+import { readCallSettings } from '../calls/settings';
 import type { Geo } from '../geo/geo';
 import { openMap } from '../geo/osm/open-map';
 import { loadGateway } from '../payments/gateway-module';
@@ -11,7 +13,7 @@ import { createMetricsServer } from '../platform/http/metrics';
 import { createLog } from '../platform/log';
 import { SetupError } from '../platform/setup-error';
 import { listen, serveBuiltApp, stopOnSignal } from './lifecycle';
-import { checkAll, readSettings, serviceSettings } from './settings';
+import { checkAll, serviceVariables } from './settings';
 
 async function requireMap(data: string): Promise<Geo> {
   const geo = await openMap(join(data, 'map'));
@@ -21,8 +23,8 @@ async function requireMap(data: string): Promise<Geo> {
 
 export async function serveCommand({ data }: { data: string }): Promise<void> {
   const { settings, calls, geo, gateway } = await checkAll({
-    settings: () => readSettings(serviceSettings),
-    calls: () => standInCalls,
+    settings: () => readEnvironment(process.env, serviceVariables, () => []),
+    calls: () => readCallSettings(process.env),
     geo: () => requireMap(data),
     gateway: () => (process.env.MOTO_CARD_GATEWAY ? loadGateway(process.env.MOTO_CARD_GATEWAY) : undefined),
   });
@@ -44,8 +46,9 @@ export async function serveCommand({ data }: { data: string }): Promise<void> {
 
   const metrics = createMetricsServer(app.http, app.services);
   if (settings.MOTO_METRICS_PORT !== undefined) await listen(metrics, '127.0.0.1', settings.MOTO_METRICS_PORT);
+  const router = await startCallRouter(app.services, calls);
   const port = await listen(app.http, settings.MOTO_HOST, settings.MOTO_PORT);
   app.due.start();
-  stopOnSignal([() => app.http.close(), () => metrics.close(), () => store.close()]);
+  stopOnSignal([() => app.http.close(), () => router.close(), () => metrics.close(), () => store.close()]);
   console.log(`Moto is serving on http://${settings.MOTO_HOST}:${port}/app/${gateway ? '' : ' (cash only)'}`);
 }
