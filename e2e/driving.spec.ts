@@ -18,10 +18,7 @@ test('a ride goes from request to cash collected, on the customer’s screen and
 
   const page = await open(customer, { path: 'ride' });
   await button(page, 'Where to?').click();
-  await page
-    .getByRole('dialog')
-    .getByLabel(/Search/)
-    .fill('caddebostan');
+  await page.getByRole('dialog').getByLabel('Street, place or neighbourhood').fill('caddebostan');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Caddebostan/ })
@@ -43,7 +40,7 @@ test('a ride goes from request to cash collected, on the customer’s screen and
 
   await moveDevice(phone, spot);
   await button(phone, 'I’m at the pickup').click();
-  await expect(page.getByText('Your driver is here')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your driver is here' })).toBeVisible();
   await expect(button(page, 'Cancel ride')).toBeDisabled();
   await expect(phone.getByText(ride!.dropText, { exact: true })).toBeHidden();
   await expect.poll(async () => (await customer.call('GET /rides')).items[0]!.driver?.position).toMatchObject(spot);
@@ -88,7 +85,7 @@ test('a courier follows a moved pin, and steps tapped in a dead zone are sent on
   expect(stored).toContain(id);
   for (const secret of [door.note, 'Moda', String(door.lat)]) expect(stored).not.toContain(secret);
 
-  await phone.goto('about:blank');
+  await phone.goto('/health');
   await phone.unroute(steps);
   await phone.goto('driver');
   await expect.poll(async () => (await driver.call('GET /driver/me')).job).toBeNull();

@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { store } from '@/store/store';
 import { api } from './api';
-import { sendSteps } from './driverSteps';
+import { outbox, sendSteps } from './driverSteps';
 import { presentNotice } from './notifications';
 import { restoreSession } from './session';
 import type { Notice } from './toast';
@@ -61,6 +61,7 @@ async function report({ coords, timestamp }: Location.LocationObject): Promise<v
   if (store.getState().session.user?.role !== 'driver') return stopBackgroundPositions();
   // Steps first: a fix that overtook a waiting "finish" would be measured as part of the trip.
   await sendSteps();
+  if (outbox.get().steps.length > 0) return noteFailure(timestamp);
   await api('POST /driver/location', { body: { lat: coords.latitude, lng: coords.longitude } }).then(
     () => (failing = undefined),
     () => noteFailure(timestamp),

@@ -84,7 +84,11 @@ function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome
           className="flex-1"
         />
         <Card bare tone="grey" onPress={() => goTo('Application')} className="flex-1">
-          <StatTile art="id-card" value={t('driver.home.documents')} label={t('driver.home.documentsHint')} />
+          <StatTile
+            art="id-card"
+            value={t(barredBy === 'documents' ? 'driver.home.renew' : 'driver.home.valid')}
+            label={t('driver.home.documents')}
+          />
         </Card>
       </View>
       <Card bare className="px-3.5 py-1.5">
@@ -98,7 +102,7 @@ export default function DriverHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const home = useDriverHome();
   const setPosition = useDemo() && (
-    <IconButton icon="pin" tone="white" label={t('addresses.setPosition')} onPress={() => goTo('DemoPosition')} />
+    <IconButton icon="location" tone="white" label={t('addresses.setPosition')} onPress={() => goTo('DemoPosition')} />
   );
   return (
     <MapScreen

@@ -5,6 +5,7 @@ import type { DriverRide } from '@moto/contract/rides';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
 import { Card, DishPicture, ListRow, StatusChip, Text } from '@/component/common';
 import { formatDistance, formatMoney, formatTime } from '@/utils/format';
 import { isBeforeStart, type Stage } from './stages';
@@ -19,6 +20,7 @@ function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
         leading={<DishPicture picture={restaurant} size={48} />}
         title={restaurant.name}
         subtitle={restaurant.area}
+        trailing={<CallButton job={order} to="restaurant" variant="icon" />}
       />
       <View className="flex-row flex-wrap gap-2">
         {readyAt ? (

@@ -15,9 +15,9 @@ function PastJob({ job }: { job: DriverJob }): ReactNode {
     <Card>
       <ListRow
         leading={<DishPicture picture={job.kind === 'order' ? job.restaurant : rideArt} size={52} />}
-        label={`${t(`driver.kind.${job.kind}`)} #${job.code}`}
-        title={job.neighbourhood}
-        subtitle={formatDateTime(job.endedAt ?? job.createdAt)}
+        label={t(`driver.kind.${job.kind}`)}
+        title={`#${job.code}`}
+        subtitle={`${job.neighbourhood}\n${formatDateTime(job.endedAt ?? job.createdAt)}`}
         trailing={
           <View className="flex-row items-center gap-2">
             {wasCancelled(job) ? (

@@ -87,14 +87,12 @@ export function RunningJob({ job, stage }: Props): ReactNode {
       <JobPlace job={job} stage={stage} />
       <CashLine job={job} />
       <View className="flex-row justify-evenly">
-        <CallButton job={job} to={stage === 'toRestaurant' ? 'restaurant' : 'customer'} variant="disc" />
+        <CallButton job={job} to="customer" />
+        {!isBeforeStart(stage) && <CallButton job={job} to="restaurant" label={t('driver.job.restaurant')} />}
         <ActionDisc icon="navigate" label={t('driver.job.navigate')} onPress={navigate} />
         {target && <SimulateRide to={target} />}
         {isBeforeStart(stage) && <HandBack job={job} />}
       </View>
-      {stage === 'toRestaurant' && (
-        <CallButton job={job} to="customer" variant="pill" label={t('driver.job.callCustomer')} />
-      )}
       {(stage === 'atDoor' || stage === 'atPickup') && job.waitEndsAt && !job.withAgent && (
         <NobodyCame job={job} from={job.waitEndsAt} />
       )}

@@ -7,6 +7,7 @@ import { Button, confirm } from '@/component/common';
 import { takeStep } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
+import { sendPosition } from './positions';
 import { stepOfStage, targetOf, type Stage } from './stages';
 
 /** Each step's button takes the place of the last, so the second half of a double tap must miss it. */
@@ -30,7 +31,10 @@ export function StepButton({ job, stage }: { job: DriverJob; stage: Stage }): Re
     return () => clearTimeout(timer);
   }, [stage]);
   const take = async (): Promise<void> => {
-    if (await meansToFinishHere(job, stage)) await takeStep({ route: stepOfStage[stage], jobId: job.id });
+    if (!(await meansToFinishHere(job, stage))) return;
+    // The server judges where a job ended by the last fix, which may be five seconds old.
+    void sendPosition();
+    await takeStep({ route: stepOfStage[stage], jobId: job.id });
   };
   return <Button label={t(`driver.step.${stage}`)} iconAfter="arrow-forward" busy={settled !== stage} onPress={take} />;
 }

@@ -2,12 +2,17 @@ import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/component/calls/CallButton';
-import { Banner, Button, EmptyState, Screen, SuccessView } from '@/component/common';
+import { Banner, Button, EmptyState, IconButton, Screen, SuccessView } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { methodName } from '@/component/payments/wording';
-import { goHome } from '@/services/navigation';
+import { goHome, goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { FareCard } from './Fare';
+
+function ReceiptButton({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  return <IconButton icon="receipt-outline" label={t('rides.receipt')} onPress={() => goTo('RideReceipt', { id })} />;
+}
 
 function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +20,7 @@ function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
   return (
     <Screen
       title={t('rides.title')}
+      right={<ReceiptButton id={ride.id} />}
       footer={
         <>
           <CallButton job={ride} to="driver" variant="pill" />
@@ -47,6 +53,7 @@ export function EndedRide({ ride, onAgain }: { ride: CustomerRide; onAgain: () =
   return (
     <Screen
       title={t('rides.title')}
+      right={<ReceiptButton id={ride.id} />}
       footer={
         <>
           <Button label={t('rides.again')} onPress={onAgain} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { ActionDisc, Button, confirm, Footnote, MapScreen, Text } from '@/component/common';
+import { ActionDisc, Button, colors, confirm, Footnote, MapScreen, Text } from '@/component/common';
 import { ActivityIndicator } from '@/component/common/loaders';
 import { DriverCard } from '@/component/food/DriverCard';
 import {
@@ -39,7 +39,7 @@ function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver
         {waiting && <Text variant="small">{waiting}</Text>}
       </View>
       {status === 'searching' ? (
-        <ActivityIndicator aria-hidden color="black" />
+        <ActivityIndicator aria-hidden color={colors.ink} />
       ) : (
         <View className="items-center rounded-2xl bg-brand-soft px-3.5 py-2">
           <Text variant="label">{t('rides.code')}</Text>

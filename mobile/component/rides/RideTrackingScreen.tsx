@@ -1,7 +1,6 @@
 import { policy } from '@moto/contract/policy';
 import type { CustomerRide } from '@moto/contract/rides';
 import { useIsFocused } from '@react-navigation/native';
-import { t as translate } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, QueryView, Screen } from '@/component/common';
@@ -14,12 +13,13 @@ import { LiveRide } from './LiveRide';
 
 /** A ride that completes before the customer's eyes leads to Feedback, unless a changed fare must be seen first. */
 function useCompletion(ride: CustomerRide | null | undefined, toFeedback: () => void): void {
+  const { t } = useTranslation();
   const [watched, setWatched] = useState(false);
   if (ride && !ride.endedAt && !watched) setWatched(true);
   const due = useIsFocused() && watched && ride?.status === 'completed' && ride.fareKurus === ride.estimateKurus;
   const leave = useEffectEvent(() => {
     if (ride?.paymentStatus === 'cash_due') {
-      showToast({ title: translate('rides.payCash', { fare: formatMoney(ride.fareKurus) }) });
+      showToast({ title: t('rides.payCash', { fare: formatMoney(ride.fareKurus) }) });
     }
     toFeedback();
   });

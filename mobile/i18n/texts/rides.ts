@@ -54,13 +54,14 @@ export const en = {
     free: 'You pay nothing.',
   },
   again: 'Request again',
+  receipt: 'Receipt',
   problems: {},
 };
 
 export const tr: typeof en = {
   title: 'Yolculuğunuz',
   pitch: 'Trafiğe takılmayın',
-  pitchBody: 'Şehrin her yerine motosikletle, en az {{minimum}}',
+  pitchBody: 'Motosikletle şehrin her yerine. En düşük ücret {{minimum}}',
   whereTo: 'Nereye?',
   rideTo: 'Yolculuk: {{place}}',
   underWay: 'Devam eden yolculuk',
@@ -76,7 +77,7 @@ export const tr: typeof en = {
     perKmKurus: 'Kilometre başına',
     perMinuteKurus: 'Dakika başına',
     minimumKurus: 'En düşük ücret',
-    rule: 'Trafik ne kadar yavaş olursa olsun tahmini ücreti ödersiniz. Ücret, yalnızca yol tahminden %{{percent}} oranından fazla uzarsa gerçek mesafe ve süreyle yeniden hesaplanır.',
+    rule: 'Trafik ne kadar yavaş olursa olsun tahmini ücreti ödersiniz. Ücret, yalnızca yol tahmini mesafeyi %{{percent}}’den fazla aşarsa gerçek mesafe ve süreyle yeniden hesaplanır.',
   },
   freeToCancel: 'Sürücünüz gelene kadar iptal ücretsiz',
   request: 'Sürücü çağır',
@@ -113,5 +114,6 @@ export const tr: typeof en = {
     free: 'Ücret ödemezsiniz.',
   },
   again: 'Yeniden çağır',
+  receipt: 'Makbuz',
   problems: {},
 };

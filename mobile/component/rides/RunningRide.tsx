@@ -1,0 +1,34 @@
+import { policy } from '@moto/contract/policy';
+import type { CustomerRide } from '@moto/contract/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, DishPicture, Icon, ListRow } from '@/component/common';
+import { goTo } from '@/services/navigation';
+import { useApiQuery } from '@/services/queries';
+
+/** A customer has at most one. */
+export function useRunningRide(): CustomerRide | undefined {
+  return useApiQuery(
+    'GET /rides',
+    { query: { state: 'running' } },
+    { refetchInterval: ({ state }) => (state.data?.items.length ? policy.jobs.refetchMs : false) },
+  ).data?.items[0];
+}
+
+/** The way back to a ride under way. Draws nothing without one. */
+export function RunningRide(): ReactNode {
+  const { t } = useTranslation();
+  const ride = useRunningRide();
+  if (!ride) return null;
+  return (
+    <Card tone="live" onPress={() => goTo('RideTracking', { id: ride.id })}>
+      <ListRow
+        leading={<DishPicture picture={{ art: 'motorcycle' }} size={56} />}
+        label={t('rides.underWay')}
+        title={t(`rides.status.${ride.status}`)}
+        subtitle={ride.dropText}
+        trailing={<Icon name="chevron-forward" size={18} />}
+      />
+    </Card>
+  );
+}
