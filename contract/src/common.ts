@@ -7,8 +7,10 @@ export const nothing = z.object({});
 export const instant = z.iso.datetime();
 export const kurus = z.int().min(0).max(limits.amountKurus);
 
-export const lat = z.number().min(-90).max(90);
-export const lng = z.number().min(-180).max(180);
+/** Less than a tenth of a millimetre is zero: PostgreSQL's geometry fails on numbers small enough to underflow. */
+const degrees = z.number().overwrite((value) => (Math.abs(value) < 1e-9 ? 0 : value));
+export const lat = degrees.min(-90).max(90);
+export const lng = degrees.min(-180).max(180);
 export const point = z.object({ lat, lng });
 export type Point = z.infer<typeof point>;
 

@@ -63,6 +63,20 @@ test('only drivers within 5 km and seen in the last 60 seconds are asked', async
   expect(await asked(stale, edge, beyond)).toEqual([false, false, false]);
 });
 
+test('a fix from anywhere on Earth is stored, and spoils no other in its batch', async () => {
+  const server = await startServer();
+  const [odd, sound] = [await server.driver({ at: near(0) }), await server.driver({ at: near(9000) })];
+  for (const [lat, lng] of [
+    [5e-324, 1e-200],
+    [90, 180],
+    [-90, -180],
+  ]) {
+    await Promise.all([odd.moveTo({ lat, lng }), sound.moveTo(near(100))]);
+  }
+  await request(server);
+  expect(await asked(odd, sound)).toEqual([false, true]);
+});
+
 test('the search runs the whole three minutes, and nobody can accept after "no drivers"', async () => {
   const server = await startServer();
   const { status } = await request(server);
