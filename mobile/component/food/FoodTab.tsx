@@ -42,7 +42,6 @@ export default function FoodTab(): ReactNode {
     .map((each) => <RestaurantMarker key={each.id} restaurant={each} />);
   const header = (
     <View className="-mb-2 gap-2">
-      <RunningOrders />
       <ListFilters {...list} />
       {!list.narrowed && <OrderAgain />}
       <SectionTitle title={t('food.list.open')} trailing={<SortButton {...list} />} />
@@ -50,9 +49,9 @@ export default function FoodTab(): ReactNode {
   );
   return (
     <HomeFrame list deliverTo markers={markers}>
+      <RunningOrders />
       {list.nowhere ? (
-        <ScrollView contentContainerClassName="grow gap-2 px-5 pb-20 pt-2">
-          <RunningOrders />
+        <ScrollView contentContainerClassName="grow px-5 pb-20 pt-2">
           <EmptyState art="pin" title={t('food.list.nowhere')} body={t('food.list.nowhereBody')} />
         </ScrollView>
       ) : (

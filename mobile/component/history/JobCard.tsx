@@ -26,7 +26,7 @@ function open(job: OwnJob): void {
 
 function ReorderButton({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
-  return <Button small icon="refresh" label={t('food.reorder.label')} className="mt-3 grow" {...useReorder(order)} />;
+  return <Button small label={t('food.reorder.label')} className="mt-3 grow" {...useReorder(order)} />;
 }
 
 export function JobCard({ job }: { job: OwnJob }): ReactNode {

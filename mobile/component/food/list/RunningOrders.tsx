@@ -1,29 +1,39 @@
-import { orderSteps } from '@moto/contract/orders';
+import { orderSteps, type CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Art, Card, Icon, ListRow, ProgressRing } from '@/component/common';
+import { View } from 'react-native';
+import { Art, Card, ChipRow, Icon, ListRow, ProgressRing } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
 import { headline, stepIndex } from '../tracking/progress';
 import { useOwnOrders } from '../useOwnOrders';
 
-/** A banner for each order under way. */
-export function RunningOrders(): ReactNode {
+function OrderBanner({ order, className }: { order: CustomerOrder; className: string }): ReactNode {
   const { t } = useTranslation();
-  return useOwnOrders('running').map((order) => (
-    <Card key={order.id} tone="live" onPress={() => goTo('OrderTracking', { id: order.id })}>
+  const { id, restaurant, etaAt } = order;
+  const eta = etaAt ? [t('food.tracking.around', { time: formatTime(etaAt) })] : [];
+  return (
+    <Card bare tone="live" onPress={() => goTo('OrderTracking', { id })} className={`px-3 py-2 ${className}`}>
       <ListRow
         leading={
-          <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={52}>
-            <Art name={order.restaurant.art} size={28} />
+          <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={48}>
+            <Art name={restaurant.art} size={26} />
           </ProgressRing>
         }
         title={headline(order)}
-        subtitle={[order.restaurant.name, order.etaAt && t('food.tracking.around', { time: formatTime(order.etaAt) })]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={[restaurant.name, ...eta].join(' · ')}
         trailing={<Icon name="chevron-forward" size={18} />}
       />
     </Card>
+  );
+}
+
+/** A banner for each order under way. Several stand side by side, to leave room for the list. */
+export function RunningOrders(): ReactNode {
+  const orders = useOwnOrders('running');
+  if (orders.length === 0) return null;
+  const banners = orders.map((order) => (
+    <OrderBanner key={order.id} order={order} className={orders.length > 1 ? 'w-[320px]' : 'w-full'} />
   ));
+  return <View className="px-5 pb-1 pt-1">{orders.length > 1 ? <ChipRow>{banners}</ChipRow> : banners}</View>;
 }

@@ -73,7 +73,7 @@ export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode 
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
       />
       <MenuBar restaurant={restaurant} search={search} onSearch={searchFor} tabs={pinned && !searching && tabs} />
       {opened && (

@@ -22,7 +22,7 @@ export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): Rea
   return (
     <>
       <Cover picture={restaurant} around={restaurant.coverArt} height={top + 180} />
-      <View className="-mt-4 gap-2.5 rounded-t-sheet bg-white px-5 pb-1 pt-4">
+      <View className="-mt-3 gap-2.5 rounded-t-card bg-white px-5 pb-1 pt-4">
         <View className="gap-0.5">
           <Text role="heading" variant="title">
             {restaurant.name}

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type RefObject } from 'react';
+import type { NativeScrollEvent } from 'react-native';
 import { isSection, type MenuRow } from './rows';
 
 export const TABS_HEIGHT = 48;
@@ -8,7 +9,7 @@ interface MenuScroll {
   /** The tabs have reached the top bar, and stay there. */
   pinned: boolean;
   section: string | undefined;
-  onScroll: (offset: number) => void;
+  onScroll: (event: NativeScrollEvent) => void;
   jumpTo: (section: string) => void;
 }
 
@@ -19,21 +20,26 @@ export function useMenuScroll(
   barHeight: number,
 ): MenuScroll {
   const [pinned, setPinned] = useState(false);
-  const [reached, setReached] = useState<string>();
+  const [reached, setReached] = useState('');
+  const [tapped, setTapped] = useState('');
+  const [atEnd, setAtEnd] = useState(true);
   const covered = barHeight + TABS_HEIGHT;
 
-  const onScroll = (offset: number): void => {
+  const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void => {
     const view = list.current;
     if (!view) return;
-    const edge = offset + covered - view.getFirstItemOffset() + 1;
+    const edge = contentOffset.y + covered - view.getFirstItemOffset() + 1;
     setPinned(edge >= 0);
-    setReached(rows.findLast((row, index): row is string => isSection(row) && (view.getLayout(index)?.y ?? 0) <= edge));
+    setReached(
+      rows.findLast((row, index): row is string => isSection(row) && (view.getLayout(index)?.y ?? 0) <= edge) ?? '',
+    );
+    setAtEnd(contentOffset.y + layoutMeasurement.height >= contentSize.height - TABS_HEIGHT);
   };
   const jumpTo = (section: string): void => {
-    // A short last section cannot reach the top, and is the chosen one all the same.
-    void list.current
-      ?.scrollToIndex({ index: rows.indexOf(section), viewOffset: -covered })
-      .then(() => setReached(section));
+    setTapped(section);
+    void list.current?.scrollToIndex({ index: rows.indexOf(section), viewOffset: -covered });
   };
-  return { pinned, section: reached ?? rows.find(isSection), onScroll, jumpTo };
+  // The last few sections cannot reach the top, so at the end of the list a tapped one counts as reached.
+  const section = atEnd && rows.indexOf(tapped) > rows.indexOf(reached) ? tapped : reached;
+  return { pinned, section: section || rows.find(isSection), onScroll, jumpTo };
 }

@@ -32,7 +32,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
     <Screen left="close" title={`#${order.code}`} footer={footer}>
       <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
         <PaymentOutcome job={order} amountKurus={order.totalKurus} />
-        <CallButton job={order} to="driver" variant="pill" label={t('food.tracking.callCourier')} />
+        <CallButton job={order} to="driver" variant="pill" tone="outline" label={t('food.tracking.callCourier')} />
         <View className="flex-row justify-evenly">
           <LinkButton
             icon="receipt-outline"

@@ -64,7 +64,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       <Steps order={order} />
       <Setbacks order={order} />
       {driver && <DriverCard driver={driver} label={t('food.tracking.yourCourier')} />}
-      <View className="flex-row items-start justify-evenly">
+      <View className="-mx-3 flex-row items-start justify-evenly gap-x-2">
         <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />
         <CallButton job={order} to="restaurant" label={t('food.tracking.callRestaurant')} />
         <MovePin order={order} />

@@ -45,7 +45,7 @@ export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
           onPick={({ lat, lng }) => moving.mutate({ params: { id }, body: { lat, lng } })}
           onClose={() => setOpen(false)}
         >
-          <AreaCircle centre={pinOrigin} radiusM={pinMoveM} tone="ink" />
+          <AreaCircle centre={pinOrigin} radiusM={pinMoveM} />
         </PinPicker>
       )}
     </>

@@ -1,0 +1,159 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import type { PaymentMethod } from '@moto/contract/payments';
+import type { RestaurantPage } from '@moto/contract/restaurants';
+import { act, screen } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { savedAddress } from '@/testing/fixtures';
+import { server } from '@/testing/network';
+import { KADIKOY } from '@/testing/phone';
+import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
+
+jest.mock('expo-web-browser', () => ({ maybeCompleteAuthSession() {}, openAuthSessionAsync: jest.fn() }));
+// A test has no layout pass, and the list draws nothing until it knows its size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  };
+});
+
+const now = new Date().toISOString();
+const picture = { art: 'burrito', photoUrl: null } as const;
+const home = savedAddress('Home', 100);
+const cash: PaymentMethod = { id: uuid(20), kind: 'cash', last4: null, isDefault: true };
+const card: PaymentMethod = { id: uuid(21), kind: 'card', last4: '4242', isDefault: false };
+const hot = { id: uuid(13), name: 'Acılı', priceKurus: 500 };
+
+const restaurant: RestaurantPage = {
+  ...picture,
+  ...KADIKOY,
+  id: uuid(10),
+  name: 'Deneme Dürüm',
+  category: 'kebab',
+  area: '',
+  radiusKm: 3,
+  open: true,
+  opensAt: null,
+  distanceM: 100,
+  etaMinutes: { from: 15, to: 25 },
+  favourite: false,
+  coverArt: [],
+  menu: [
+    {
+      ...picture,
+      id: uuid(11),
+      section: '',
+      name: 'Tavuk Dürüm',
+      description: '',
+      priceKurus: 12_000,
+      available: true,
+      allergens: ['gluten'],
+      optionGroups: [{ id: uuid(12), name: 'Acı', min: 1, max: 1, options: [hot] }],
+    },
+  ],
+};
+
+const placed: CustomerOrder = {
+  id: uuid(30),
+  kind: 'order',
+  audience: 'customer',
+  code: 'K7M4',
+  version: 1,
+  status: 'placed',
+  createdAt: now,
+  endedAt: null,
+  answerBy: now,
+  foodDueAt: null,
+  readyAt: null,
+  etaAt: now,
+  delayMinutes: 0,
+  endReason: null,
+  steps: [{ status: 'placed', at: now }],
+  calls: [],
+  restaurantId: restaurant.id,
+  restaurant,
+  addressId: home.id,
+  address: home,
+  pinOrigin: home,
+  note: '',
+  items: [
+    {
+      menuItemId: uuid(11),
+      nameSnapshot: 'Tavuk Dürüm',
+      unitPriceKurus: 12_500,
+      qty: 1,
+      options: [hot],
+      note: '',
+      removed: false,
+    },
+  ],
+  subtotalKurus: 12_500,
+  deliveryFeeKurus: 1500,
+  totalKurus: 14_000,
+  wishes: { dontRing: false, leaveAtDoor: false, noCutlery: false, payingWithKurus: null },
+  paymentMethodId: card.id,
+  paymentStatus: 'pending',
+  payment: { kind: 'card', last4: '4242', releasedAt: null },
+  driver: null,
+  courierLate: false,
+  canCancel: true,
+};
+
+function advance(action: string, order: CustomerOrder) {
+  Object.assign(server.answers, { 'GET /orders/:id': order, 'GET /orders': listOf(order) });
+  act(() => server.emit('order.status', { ...order, action }));
+}
+
+test('a dish goes from the list to its receipt, under one key until the server gives a verdict', async () => {
+  const methods = (...items: PaymentMethod[]) => ({ ...listOf(...items), cardsAccepted: true });
+  jest.mocked(openAuthSessionAsync).mockImplementation(async (_form, returnUrl) => {
+    server.answers['GET /payment-methods'] = methods(cash, card);
+    return { type: 'success', url: `${returnUrl}?cardToken=from-the-form` };
+  });
+  await renderApp({
+    answers: {
+      'GET /addresses': listOf(home),
+      'GET /restaurants': listOf({ ...restaurant, matchedDishes: [] }),
+      'GET /restaurants/:id': restaurant,
+      'GET /payment-methods': methods(cash),
+      'POST /payment-methods/card-form': { url: '/form' },
+      'POST /payment-methods': card,
+    },
+  });
+  await tap('Deneme Dürüm');
+  await tap('Add Tavuk Dürüm');
+  await tap(/Acılı/, 'radio');
+  await tap('Add');
+  await tap(/View basket/);
+  await tap('Payment: Cash');
+  await tap('Add a card');
+  await screen.findByRole('button', { name: 'Payment: Card •••• 4242' });
+  expect(jest.mocked(openAuthSessionAsync).mock.calls[0]?.[0]).toBe('http://moto.test/form');
+  expect(server.requestsTo('POST /payment-methods')[0]?.body).toEqual({ cardToken: 'from-the-form' });
+
+  const tries = [
+    ['card_declined', 'Card declined'],
+    ['payment_unavailable', /Card payments aren’t working/],
+    [placed, '#K7M4'],
+  ] as const;
+  for (const [answer, message] of tries) {
+    server.answers['POST /orders'] = answer;
+    await tap(/Place order/);
+    await screen.findByText(message);
+  }
+  const [declined, unsure, repeated] = server
+    .requestsTo('POST /orders')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(unsure).not.toBe(declined);
+  expect(repeated).toBe(unsure);
+
+  const driver = { firstName: 'Emre', plate: '34 MTO 218', photoUrl: null, position: { ...KADIKOY, at: now } };
+  advance('pickup', { ...placed, version: 2, status: 'picked_up', driver });
+  await screen.findByText('Emre is on the way');
+  advance('deliver', { ...placed, version: 3, status: 'delivered', endedAt: now, paymentStatus: 'paid' });
+  await tap('Receipt');
+  await screen.findByLabelText('Total ₺140.00');
+});
