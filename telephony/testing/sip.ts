@@ -65,7 +65,11 @@ export async function openLink(options: LinkOptions, receive: (message: SipMessa
     const send: Send = (message) => open && socket.send(message, bridgePort, '127.0.0.1');
     socket.on('message', (bytes) => receive(new SipMessage(bytes.toString('latin1'), send)));
     await once(socket.bind(port, host), 'listening');
-    return { send, close: () => void (socket.close(), (open = false)) };
+    const close = () => {
+      if (open) socket.close();
+      open = false;
+    };
+    return { send, close };
   }
 
   const sockets: net.Socket[] = [];

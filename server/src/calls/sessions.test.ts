@@ -1,0 +1,134 @@
+import { HOUR, MINUTE } from '@moto/contract/policy';
+import { expect, test } from 'vitest';
+import { storeNumber } from '../accounts/phones/directory';
+import { transact } from '../platform/platform';
+import { orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
+import { near, startServer } from '../testing/server';
+import { refusal } from '../testing/user';
+import { forgetCallsOf } from './records';
+import { standInCalls } from './settings';
+import { callRecords } from './tables';
+import { sessionOf, whoRings } from './testing/calling';
+
+const notAllowed = { status: 403, code: 'call_not_allowed' };
+const poolOf = (size: number) => ({ ...standInCalls, pool: standInCalls.pool.slice(0, size) });
+
+test('customer and driver share one session, from assignment until 30 minutes after completion', async () => {
+  const server = await startServer();
+  const { id, params, customer, driver, partner } = await orderUpTo(server, 'accepted');
+  expect(await refusal(sessionOf(customer, id))).toMatchObject(notAllowed);
+  expect(await refusal(sessionOf(driver, id))).toMatchObject({ status: 404 });
+
+  await takeOffer(server, driver);
+  const session = await sessionOf(customer, id);
+  expect(standInCalls.pool).toContain(session.proxyNumber);
+  expect(await sessionOf(driver, id)).toEqual(session);
+  await server.advance(MINUTE);
+  expect(Date.parse((await sessionOf(customer, id)).expiresAt)).toBe(Date.parse(session.expiresAt) + MINUTE);
+
+  const kitchen = await sessionOf(partner, id);
+  await driver.call('POST /orders/:id/pickup', { params });
+  await driver.call('POST /orders/:id/deliver', { params });
+  expect(await whoRings(server, partner.phone, kitchen.proxyNumber)).toBe('no-session');
+  expect(await refusal(sessionOf(customer, id, 'restaurant'))).toMatchObject(notAllowed);
+
+  await server.advance(30 * MINUTE - 1);
+  const [option] = (await customer.call('GET /orders/:id', { params })).calls;
+  expect(await sessionOf(customer, id)).toEqual({ ...session, expiresAt: option!.until });
+  expect(await whoRings(server, driver.phone, session.proxyNumber)).toBe(customer.phone);
+  await server.advance(1);
+  expect(await refusal(sessionOf(customer, id))).toMatchObject(notAllowed);
+  expect(await whoRings(server, driver.phone, session.proxyNumber)).toBe('no-session');
+});
+
+test('a cancellation, a hand-back and a deleted account each end the session at once', async () => {
+  const server = await startServer();
+  const cancelled = await rideUpTo(server, 'assigned');
+  const first = await sessionOf(cancelled.driver, cancelled.id);
+  await cancelled.customer.call('POST /rides/:id/cancel', { params: cancelled.params });
+  expect(await whoRings(server, cancelled.driver.phone, first.proxyNumber)).toBe('no-session');
+  expect(await refusal(sessionOf(cancelled.driver, cancelled.id))).toMatchObject(notAllowed);
+
+  const { id, params, customer, driver, partner } = await orderUpTo(server, 'assigned', { driver: cancelled.driver });
+  const [old, kitchen] = [await sessionOf(driver, id), await sessionOf(customer, id, 'restaurant')];
+  await driver.call('POST /jobs/:id/hand-back', { params });
+  expect(await refusal(sessionOf(driver, id))).toMatchObject(notAllowed);
+  const next = await server.driver({ at: near(700) });
+  await takeOffer(server, next);
+  const fresh = await sessionOf(customer, id);
+  expect(await whoRings(server, customer.phone, old.proxyNumber)).toBe('no-session');
+  expect(await whoRings(server, customer.phone, fresh.proxyNumber)).toBe(next.phone);
+  expect(await whoRings(server, customer.phone, kitchen.proxyNumber)).toBe(partner.phone);
+
+  await transact(server.s, (tx) => forgetCallsOf(tx, customer.id));
+  expect(await whoRings(server, next.phone, fresh.proxyNumber)).toBe('no-session');
+  expect(await server.s.db.$count(callRecords)).toBe(0);
+});
+
+test('a restaurant takes calls on its line, and calls from there or from its partner’s phone', async () => {
+  const server = await startServer();
+  const { id, customer, driver, partner } = await orderUpTo(server, 'assigned');
+  const [line, newLine] = ['+902160000001', '+902160000002'];
+  await storeNumber(server.s, partner.restaurant.id, line, 'line');
+  const toCustomer = (await sessionOf(partner, id)).proxyNumber;
+  const toDriver = (await sessionOf(partner, id, 'driver')).proxyNumber;
+  expect(await whoRings(server, customer.phone, toCustomer)).toBe(line);
+  expect(await whoRings(server, driver.phone, toDriver)).toBe(line);
+  expect(await whoRings(server, line, toDriver)).toBe(driver.phone);
+  expect(await whoRings(server, partner.phone, toCustomer)).toBe(customer.phone);
+  expect(await whoRings(server, driver.phone, toCustomer)).toBe('no-session');
+
+  await storeNumber(server.s, partner.restaurant.id, newLine, 'line');
+  expect(await whoRings(server, line, toCustomer)).toBe('no-session');
+  const moved = (await sessionOf(customer, id, 'restaurant')).proxyNumber;
+  expect(await whoRings(server, customer.phone, moved)).toBe(newLine);
+  expect(await whoRings(server, newLine, moved)).toBe(customer.phone);
+
+  await storeNumber(server.s, partner.restaurant.id, customer.phone, 'line');
+  expect(await refusal(sessionOf(customer, id, 'restaurant'))).toMatchObject(notAllowed);
+  expect(await refusal(sessionOf(customer, id, 'customer'))).toMatchObject(notAllowed);
+});
+
+test('a used number rests two hours; meanwhile the pool is exhausted and only the call centre is offered', async () => {
+  const server = await startServer({ calls: poolOf(1) });
+  const { id, driver } = await rideUpTo(server, 'completed');
+  const { proxyNumber } = await sessionOf(driver, id);
+  await server.advance(30 * MINUTE + 2 * HOUR - 1);
+  await driver.call('POST /driver/online', { body: { online: true, ...near(100) } });
+  const next = await rideUpTo(server, 'assigned', { driver });
+
+  expect(await refusal(sessionOf(next.customer, next.id))).toMatchObject({ status: 503, code: 'no_free_number' });
+  expect(await whoRings(server, driver.phone, proxyNumber)).toBe('no-session');
+  const centre = await next.customer.call('POST /calls/support');
+  expect(await whoRings(server, next.customer.phone, centre.proxyNumber)).toBe('centre');
+
+  await server.advance(1);
+  await sessionOf(next.customer, next.id);
+  expect(await whoRings(server, driver.phone, proxyNumber)).toBe(next.customer.phone);
+});
+
+test('each person has ten calls a job, over all its sessions', async () => {
+  const server = await startServer();
+  const { id, customer, driver, partner } = await orderUpTo(server, 'assigned');
+  const [toDriver, toKitchen] = [await sessionOf(customer, id), await sessionOf(customer, id, 'restaurant')];
+  for (let call = 0; call < 9; call++) {
+    expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe(driver.phone);
+  }
+  expect(await whoRings(server, customer.phone, toKitchen.proxyNumber)).toBe(partner.phone);
+  expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe('limit');
+  expect(await refusal(sessionOf(customer, id))).toMatchObject({ status: 429, code: 'too_many_calls' });
+  expect(await whoRings(server, driver.phone, toDriver.proxyNumber)).toBe(customer.phone);
+});
+
+test('only listed countries are dialled, and only up to the hourly ceiling', async () => {
+  const server = await startServer({ countries: ['TR', 'DE'], calls: { ...standInCalls, callsPerCountryAndHour: 1 } });
+  const customer = await server.customer({ phone: '+4915112345678' });
+  const { id, driver } = await rideUpTo(server, 'on_trip', { customer });
+  const { proxyNumber } = await sessionOf(customer, id);
+  expect(await whoRings({ s: { ...server.s, countries: ['TR'] } }, driver.phone, proxyNumber)).toBe('no-session');
+  expect(await whoRings(server, driver.phone, proxyNumber)).toBe(customer.phone);
+  expect(await whoRings(server, driver.phone, proxyNumber)).toBe('limit');
+  expect(await whoRings(server, customer.phone, proxyNumber)).toBe(driver.phone);
+  await server.advance(HOUR);
+  expect(await whoRings(server, driver.phone, proxyNumber)).toBe(customer.phone);
+});

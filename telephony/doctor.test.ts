@@ -1,0 +1,47 @@
+import { appendFileSync, writeFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { doctorCommand } from '../server/src/cli/doctor';
+import { startServer } from '../server/src/testing/server';
+import { startBridge } from './testing/bridge';
+import { cannotCall } from './testing/flows';
+import { asteriskProgram } from './testing/install';
+
+describe.skipIf(cannotCall)('moto doctor', () => {
+  test('passes a sound bridge, and names each thing that breaks', async () => {
+    const server = await startServer();
+    const bridge = await startBridge(server.s, { account: { username: 'moto', password: 'secret' } });
+    onTestFinished(() => bridge.close().then(() => server.close()));
+    const { command } = asteriskProgram();
+    const launcher = `#!/bin/sh\nPATH='${process.env.PATH}' exec '${command.join("' '")}' "$@"\n`;
+    writeFileSync(join(bridge.scratch, 'asterisk'), launcher, { mode: 0o755 });
+    const env = { ...bridge.env, PATH: bridge.scratch + delimiter + process.env.PATH };
+    for (const [name, value] of Object.entries(env)) vi.stubEnv(name, value);
+
+    async function failures() {
+      const printed = vi.spyOn(console, 'log').mockReturnValue();
+      const threw = await doctorCommand().then(() => false, () => true);
+      const failed = printed.mock.calls.map(([line]) => String(line)).filter((line) => line.startsWith('FAIL'));
+      printed.mockRestore();
+      expect(threw).toBe(failed.length > 0);
+      return failed.join('\n');
+    }
+    await expect.poll(failures, { interval: 1000 }).toBe('');
+
+    vi.stubEnv('MOTO_ROUTER_SECRET', 'x'.repeat(32));
+    expect(await failures()).toMatch(/extensions\.conf in .*another MOTO_ROUTER_SECRET/s);
+    vi.stubEnv('MOTO_ROUTER_SECRET', env.MOTO_ROUTER_SECRET);
+
+    appendFileSync(join(env.MOTO_ASTERISK_DIR, 'pjsip.conf'), 'send_diversion = yes\n');
+    await bridge.asterisk.cli('module load res_pjsip_messaging.so');
+    await bridge.asterisk.cli('pjsip send unregister registration');
+    await bridge.router.close();
+    await expect.poll(failures, { interval: 1000 }).toContain('The trunk is registered');
+    expect(await failures()).toMatch(
+      /pjsip\.conf in .*Nothing answers at.*pass a number on: res_pjsip_messaging\.so.*Asterisk reaches the call router/s,
+    );
+
+    await bridge.asterisk.stop();
+    expect(await failures()).toContain('Asterisk is running');
+  });
+});
