@@ -20,7 +20,10 @@ describe.skipIf(cannotCall)('moto doctor', () => {
 
     async function failures() {
       const printed = vi.spyOn(console, 'log').mockReturnValue();
-      const threw = await doctorCommand().then(() => false, () => true);
+      const threw = await doctorCommand().then(
+        () => false,
+        () => true,
+      );
       const failed = printed.mock.calls.map(([line]) => String(line)).filter((line) => line.startsWith('FAIL'));
       printed.mockRestore();
       expect(threw).toBe(failed.length > 0);

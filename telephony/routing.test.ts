@@ -81,6 +81,7 @@ describe.skipIf(cannotCall)('who a call reaches', () => {
     const { id, params, customer, driver } = await orderUpTo(server, 'assigned');
     const old = await numberFor(driver, id);
     await driver.call('POST /jobs/:id/hand-back', { params });
+    await driver.call('POST /driver/online', { body: { online: false } });
     const next = await server.driver({ at: near(800) });
     await takeOffer(server, next);
     await converse(next, await numberFor(next, id), customer);

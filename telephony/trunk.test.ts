@@ -22,7 +22,9 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
     return { ...bridge, ...(await pairOn(server)) };
   }
 
-  test('by registration: it signs in, finds the dialled number in To, and dials in national form', async ({ expect }) => {
+  test('by registration: it signs in, finds the dialled number in To, and dials in national form', async ({
+    expect,
+  }) => {
     const account = { username: 'moto.7', password: 'p;a$s "w" {o}rd=#' };
     const { carrier, customer, driver, proxy } = await open({
       account,
@@ -63,7 +65,9 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
     await expect.poll(async () => (await driver.call('GET /calls/missed')).items).toHaveLength(1);
   });
 
-  test('fails closed when the server is down or answers nonsense, and cuts a call off when told', async ({ expect }) => {
+  test('fails closed when the server is down or answers nonsense, and cuts a call off when told', async ({
+    expect,
+  }) => {
     const { carrier, router, customer, driver, proxy } = await open();
     const { caller, callee } = await ring(carrier, customer, proxy, driver);
     await takeCall(caller, callee);

@@ -62,10 +62,12 @@ describe.skipIf(cannotCall)('a number leaks after', () => {
   beforeAll(async () => void (server = await startServer()));
   afterAll(() => server.close());
 
-  for (const { change, edits, flow, leak } of weakenings) { test.concurrent(change, async ({ expect, onTestFinished }) => {
-    const bridge = await startBridge(server.s, { edits });
-    onTestFinished(() => bridge.close());
-    const { caller, callee } = await play(server, bridge.carrier, flow);
-    expect(leaks(caller, callee)).toContainEqual(expect.stringMatching(leak));
-  });}
+  for (const { change, edits, flow, leak } of weakenings) {
+    test.concurrent(change, async ({ expect, onTestFinished }) => {
+      const bridge = await startBridge(server.s, { edits });
+      onTestFinished(() => bridge.close());
+      const { caller, callee } = await play(server, bridge.carrier, flow);
+      expect(leaks(caller, callee)).toContainEqual(expect.stringMatching(leak));
+    });
+  }
 });

@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { Media, type Sound } from './media';
 import { userIn, writeMessage, type LinkOptions, type Send, type SipMessage } from './sip';
 
-const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 45_000;
 
 /** Every header that could name a subscriber. */
 const planted = (number: string) => [

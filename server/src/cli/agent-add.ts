@@ -1,4 +1,4 @@
-import { readEnvironment } from '../calls/environment';
+import { readEnvironment } from '../platform/environment';
 import { addAgent } from '../desk/accounts';
 import { createCipher } from '../platform/cipher';
 import { systemClock } from '../platform/clock';
@@ -11,7 +11,7 @@ import { restoreStanding } from '../privacy/standing';
 import { databaseVariables } from './settings';
 
 export async function agentAddCommand(phone: string): Promise<void> {
-  const { DATABASE_URL, MOTO_KEY, MOTO_COUNTRIES } = readEnvironment(process.env, databaseVariables, () => []);
+  const { DATABASE_URL, MOTO_KEY, MOTO_COUNTRIES } = readEnvironment(process.env, databaseVariables);
   const log = createLog('warn');
   const store = await openPostgres(DATABASE_URL, log);
   const s = { db: store.db, bus: store.bus, log, cipher: createCipher(MOTO_KEY), clock: systemClock };

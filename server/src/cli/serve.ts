@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { createSmsSender } from '../accounts/sms';
 import { buildApp } from '../app';
-import { readEnvironment } from '../calls/environment';
+import { readEnvironment } from '../platform/environment';
 import { startCallRouter } from '../calls/router/listener';
 import { readCallSettings } from '../calls/settings';
 import type { Geo } from '../geo/geo';
@@ -23,7 +23,7 @@ async function requireMap(data: string): Promise<Geo> {
 
 export async function serveCommand({ data }: { data: string }): Promise<void> {
   const { settings, calls, geo, gateway } = await checkAll({
-    settings: () => readEnvironment(process.env, serviceVariables, () => []),
+    settings: () => readEnvironment(process.env, serviceVariables),
     calls: () => readCallSettings(process.env),
     geo: () => requireMap(data),
     gateway: () => (process.env.MOTO_CARD_GATEWAY ? loadGateway(process.env.MOTO_CARD_GATEWAY) : undefined),

@@ -1,6 +1,6 @@
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
 import { z } from 'zod';
-import { listed, oneOf, required, wholeNumber } from '../calls/environment';
+import { listed, oneOf, required, wholeNumber } from '../platform/environment';
 import { SetupError } from '../platform/setup-error';
 
 const country = z.custom<CountryCode>((code) => isSupportedCountry(String(code)), 'must list codes such as TR,DE.');

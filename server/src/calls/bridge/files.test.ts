@@ -31,7 +31,7 @@ function complaint(work: () => unknown) {
   throw new Error('Nothing was refused');
 }
 
-const named = (message: string) => message.match(/(?<=^ {2})MOTO_\w+/gm);
+const named = (message: string) => message.match(/^MOTO_\w+/gm);
 
 test('settings typed loosely read like clean ones, and the router stays on loopback', () => {
   const typed = {

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from '../../platform/setup-error';
-import { listed, listenAddress, oneOf, readEnvironment, required, wholeNumber } from '../environment';
-import type { Environment } from '../environment';
+import { listed, listenAddress, oneOf, readEnvironment, required, wholeNumber } from '../../platform/environment';
+import type { Environment } from '../../platform/environment';
 import { callVariables, centreInPool } from '../settings';
 
 /** What Asterisk's files and its dialplan both read as plain text. */

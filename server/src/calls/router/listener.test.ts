@@ -41,7 +41,11 @@ test('the router needs its secret, reads every form of a number, and is not on t
 
   for (const prefix of ['+90', '90', '0090', '0', '']) {
     const form = { from: customer.phone.replace('+90', prefix), dialled: proxyNumber.replace('+90', prefix) };
-    expect((await ask('route', form)).split(':').slice(2)).toEqual([driver.phone.slice(1), proxyNumber.slice(1), '600']);
+    expect((await ask('route', form)).split(':').slice(2)).toEqual([
+      driver.phone.slice(1),
+      proxyNumber.slice(1),
+      '600',
+    ]);
   }
   for (const from of ['', 'anonymous', customer.phone.slice(0, -1), `${customer.phone}0`]) {
     expect(await ask('route', { ...call, from })).toBe('no-session');
@@ -94,7 +98,7 @@ test('agents on duty ring in turn, each once a call and never for their own', as
   const [first, second, idle] = [await server.agent(), await server.agent(), await server.agent()];
   async function ringsFor(from: string, most = Infinity) {
     const rung: string[] = [];
-    for (let call = ''; rung.length < most; ) {
+    for (let call = ''; rung.length < most;) {
       const answer = await ask('centre', { from, call });
       if (answer === 'closed') break;
       expect(answer.split(':').slice(3)).toEqual([centreNumber, '3600']);

@@ -1,6 +1,6 @@
 import { isIPv4 } from 'node:net';
 import { z } from 'zod';
-import { SetupError } from '../platform/setup-error';
+import { SetupError } from './setup-error';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -47,7 +47,10 @@ type Values<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>>;
 export function readEnvironment<Shape extends z.ZodRawShape>(
   env: Environment,
   shape: Shape,
-  crossCheck: (values: Partial<Values<Shape>>, isSet: (name: keyof Shape & string) => boolean) => (string | false)[],
+  crossCheck: (
+    values: Partial<Values<Shape>>,
+    isSet: (name: keyof Shape & string) => boolean,
+  ) => (string | false)[] = () => [],
 ): Values<Shape> {
   const given = (name: string): string | undefined => env[name]?.trim() || undefined;
   const results = Object.entries(shape).map(([name, schema]) => ({ name, ...z.safeParse(schema, given(name)) }));
@@ -57,5 +60,5 @@ export function readEnvironment<Shape extends z.ZodRawShape>(
     ...crossCheck(values, (name) => given(name) !== undefined).filter(Boolean),
   ];
   if (mistakes.length === 0) return values;
-  throw new SetupError(['The settings for calls need mending:', ...new Set(mistakes)].join('\n  '));
+  throw new SetupError([...new Set(mistakes)].join('\n'));
 }
