@@ -3,12 +3,10 @@ import { byId, id, instant, listOf, note, nothing } from './common';
 import { driverCard, jobKind } from './jobs';
 import { signedIn, type RouteTable } from './route';
 
-export const MOST_STARS = 5;
-
 export const ratingInput = z
   .object({
     jobId: id,
-    stars: z.int().min(1).max(MOST_STARS).optional(),
+    stars: z.int().min(1).max(5).optional(),
     comment: note.default(''),
     blockDriver: z.boolean().default(false),
   })

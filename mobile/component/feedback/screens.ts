@@ -3,11 +3,13 @@ import { screen, type Feature } from '@/component/feature';
 
 export type FeedbackScreens = {
   Feedback: { jobId: string; kind: JobKind };
+  Blocks: undefined;
 };
 
 export const feedback: Feature<FeedbackScreens> = {
   screens: {
     Feedback: screen('feedback/:kind/:jobId', () => import('./FeedbackScreen')),
+    Blocks: screen('blocks', () => import('./BlocksScreen')),
   },
   refetch: { 'order.status': ['GET /ratings/due'], 'ride.status': ['GET /ratings/due'] },
 };

@@ -11,4 +11,5 @@ export const privacy: Feature<PrivacyScreens> = {
     CourierView: screen('orders/:id/courier-view', () => import('./CourierViewScreen')),
   },
   drawer: [{ screen: 'Privacy', icon: 'shield-checkmark-outline', label: 'privacy.title' }],
+  refetch: { 'order.status': ['GET /orders/:id/courier-view'] },
 };

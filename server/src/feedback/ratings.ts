@@ -1,5 +1,6 @@
 import type { JobFeedback, Rating, RatingInput } from '@moto/contract/feedback';
 import { policy } from '@moto/contract/policy';
+import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, desc, eq, gte, isNotNull, notExists, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { drivers } from '../drivers/tables';
@@ -68,7 +69,8 @@ export async function ratingsBy(s: Platform, customerId: string, where?: SQL): P
 /** It leaves the job itself alone: a new version or an event would tell the driver that something was said. */
 export function rate(s: Platform, customerId: string, id: string, input: RatingInput): Promise<Rating> {
   return transact(s, async (tx) => {
-    const { jobId, stars, comment, blockDriver } = input;
+    const { jobId, stars, blockDriver } = input;
+    const comment = tx.cipher.seal(withoutContactDetails(input.comment));
     const job = await lockJob(tx, jobId);
     const state = await stateOf(tx, customerId, job);
     if (state !== 'due') throw new Problem(state === 'given' ? 'already_rated' : 'feedback_closed');
@@ -76,9 +78,7 @@ export function rate(s: Platform, customerId: string, id: string, input: RatingI
     const escalated = stars !== undefined && stars <= policy.feedback.escalatesAtStars;
     const ticketId = escalated ? await openCase(tx, job, 'low_rating') : null;
     const about = { jobId, customerId, driverId: job.driverId, createdAt: tx.clock.now() };
-    await tx.db
-      .insert(ratings)
-      .values({ ...about, id, stars, comment: tx.cipher.seal(comment), blockDriver, escalated, ticketId });
+    await tx.db.insert(ratings).values({ ...about, id, stars, comment, blockDriver, escalated, ticketId });
     if (blockDriver) await tx.db.insert(driverBlocks).values(about).onConflictDoNothing();
     return onlyRow(await ratingsBy(tx, customerId, eq(ratings.id, id)));
   });

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Art, Text } from '@/component/common';
+
+const verdicts = ['veryBad', 'bad', 'okay', 'good', 'excellent'] as const;
+
+interface Props {
+  value: number | undefined;
+  /** Tapping the chosen star again clears it, for someone who only wants to block. */
+  onChange: (stars: number | undefined) => void;
+}
+
+export function Stars({ value = 0, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const verdict = verdicts[value - 1];
+  return (
+    <View className="items-center">
+      <View role="radiogroup" aria-label={t('feedback.stars')} className="flex-row">
+        {verdicts.map((each, index) => (
+          <Pressable
+            key={each}
+            role="radio"
+            aria-checked={each === verdict}
+            aria-label={t('feedback.star', { count: index + 1 })}
+            onPress={() => onChange(each === verdict ? undefined : index + 1)}
+            className="h-14 w-14 items-center justify-center active:opacity-60"
+          >
+            <Art name={index < value ? 'star' : 'star-empty'} size={48} />
+          </Pressable>
+        ))}
+      </View>
+      <Text variant={verdict ? 'smallStrong' : 'small'} aria-live="polite">
+        {t(verdict ? `feedback.verdicts.${verdict}` : 'feedback.tapAStar')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { ratingInput, type RatingInput } from '@moto/contract/feedback';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { useDiscardGuard } from '@/component/common/forms';
+import type { ApiError } from '@/services/errors';
+import { goHome, goTo } from '@/services/navigation';
+import { useApiMutation } from '@/services/queries';
+import { showToast } from '@/services/toast';
+
+interface FeedbackForm {
+  draft: RatingInput;
+  change: (fields: Partial<RatingInput>) => void;
+  complete: boolean;
+  submit: () => void;
+  sending: boolean;
+  error: ApiError | null;
+}
+
+export function useFeedbackForm(jobId: string): FeedbackForm {
+  const [draft, setDraft] = useState<RatingInput>({ jobId, comment: '', blockDriver: false });
+  const leaveFreely = useDiscardGuard(draft.comment.trim() !== '');
+  const sending = useApiMutation('POST /ratings', {
+    invalidates: ['GET /ratings/due', 'GET /jobs/:id/feedback', 'GET /blocks'],
+    inlineError: true,
+    onSuccess: ({ escalated }) => {
+      leaveFreely();
+      goHome();
+      const followUp = escalated && { body: t('feedback.escalated'), open: () => goTo('Support') };
+      showToast({ title: t('feedback.thanks'), tone: 'success', ...followUp });
+    },
+  });
+  return {
+    draft,
+    change: (fields) => setDraft({ ...draft, ...fields }),
+    complete: ratingInput.safeParse(draft).success,
+    submit: () => sending.mutate({ body: draft }),
+    sending: sending.isPending,
+    error: sending.error,
+  };
+}
