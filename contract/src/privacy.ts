@@ -1,8 +1,49 @@
-import { nothing } from './common';
+import { z } from 'zod';
+import { me } from './accounts';
+import { address } from './addresses';
+import { application } from './applications';
+import { instant, nothing } from './common';
+import { driverJob } from './driving';
+import { block, rating } from './feedback';
+import { driverCard } from './jobs';
+import { ownDish } from './menu-editing';
+import { customerOrder, restaurantOrder } from './orders';
+import { ownRestaurant } from './partner';
+import { paymentMethod } from './payments';
+import { customerRide } from './rides';
 import { signedIn, type RouteTable } from './route';
+import { ticket } from './support';
+
+/** A file is kept for good, so it holds no more of a driver than a history does once the call window has closed. */
+const driverByName = { driver: driverCard.pick({ firstName: true }).nullable() };
+
+/** What a user gave and what their own screens show, in the views of those screens. */
+export const myData = z.object({
+  exportedAt: instant,
+  account: me.extend({ createdAt: instant }),
+  addresses: z.array(address),
+  paymentMethods: z.array(paymentMethod),
+  favouriteRestaurants: z.array(z.string()),
+  orders: z.array(customerOrder.extend(driverByName)),
+  rides: z.array(customerRide.extend(driverByName)),
+  ratingsGiven: z.array(rating),
+  blocks: z.array(block),
+  tickets: z.array(ticket),
+  driving: z
+    .object({
+      application,
+      /** `of` is `portrait` or a document's id. */
+      photos: z.array(z.object({ of: z.string(), dataUrl: z.string() })),
+      ratingAvg: z.number().nullable(),
+      pastJobs: z.array(driverJob),
+    })
+    .nullable(),
+  restaurant: ownRestaurant.extend({ menu: z.array(ownDish), orders: z.array(restaurantOrder) }).nullable(),
+});
+export type MyData = z.infer<typeof myData>;
 
 export const privacyRoutes = {
-  'GET /me/export': { summary: 'All my data', roles: signedIn, response: nothing },
+  'GET /me/export': { summary: 'All my data', roles: signedIn, response: myData },
   'DELETE /me': {
     summary: 'Erase my account. It waits for a running job, and never for a case.',
     roles: signedIn,

@@ -294,6 +294,13 @@ CREATE TABLE "pictures" (
 	"sealed_webp" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "standings" (
+	"phone_hash" text NOT NULL,
+	"suspended" boolean NOT NULL,
+	"cash_barred" boolean NOT NULL,
+	"unpaid_case_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favourites" (
 	"user_id" uuid NOT NULL,
 	"restaurant_id" uuid NOT NULL,
@@ -472,6 +479,7 @@ CREATE INDEX "payments_job_id_index" ON "payments" USING btree ("job_id");--> st
 CREATE INDEX "open_attempts" ON "payments" USING btree ("created_at") WHERE state = 'attempted';--> statement-breakpoint
 CREATE INDEX "due_work_run_at_index" ON "due_work" USING btree ("run_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "standings_phone_hash_index" ON "standings" USING btree ("phone_hash");--> statement-breakpoint
 CREATE INDEX "menu_items_restaurant_id_index" ON "menu_items" USING btree ("restaurant_id");--> statement-breakpoint
 CREATE INDEX "menu_items_photo_id_index" ON "menu_items" USING btree ("photo_id") WHERE "menu_items"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "restaurants_position_index" ON "restaurants" USING gist (point("lng", degrees(asinh(tan(radians("lat"))))));--> statement-breakpoint

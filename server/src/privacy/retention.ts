@@ -1,0 +1,41 @@
+import { DAY } from '@moto/contract/policy';
+import { and, eq, exists, inArray, isNotNull, isNull, lte, ne, notExists } from 'drizzle-orm';
+import { drivers } from '../drivers/tables';
+import { jobs } from '../jobs/tables';
+import { payments } from '../payments/tables';
+import { after } from '../platform/clock';
+import type { Platform } from '../platform/platform';
+import { trackPoints } from '../rides/tables';
+import { tickets } from '../support/tables';
+
+const POSITIONS_KEPT_MS = DAY;
+
+/** A ride's track stays longer only while an agent has the job or a case about it. */
+export async function forgetPositions({ db, clock }: Platform): Promise<void> {
+  const longAgo = after(clock.now(), -POSITIONS_KEPT_MS);
+  const openCase = db
+    .select()
+    .from(tickets)
+    .where(and(eq(tickets.jobId, jobs.id), ne(tickets.status, 'closed')));
+  const overWith = db
+    .select()
+    .from(jobs)
+    .where(
+      and(eq(jobs.id, trackPoints.jobId), lte(jobs.endedAt, longAgo), isNull(jobs.attention), notExists(openCase)),
+    );
+  await db.delete(trackPoints).where(exists(overWith));
+  // A driver's last fix of the day is often their home.
+  await db
+    .update(drivers)
+    .set({ lastLat: null, lastLng: null })
+    .where(and(isNotNull(drivers.lastLat), lte(drivers.lastSeenAt, longAgo)));
+}
+
+/** A payment that never became a job is on nobody's receipt, so nothing needs its card. */
+export async function forgetUnusedCards({ db }: Platform): Promise<void> {
+  const itsJob = db.select().from(jobs).where(eq(jobs.id, payments.jobId));
+  await db
+    .update(payments)
+    .set({ cardToken: null, last4: null })
+    .where(and(isNotNull(payments.cardToken), inArray(payments.state, ['declined', 'released']), notExists(itsJob)));
+}
