@@ -1,12 +1,48 @@
+import type { Route } from '@moto/contract/routes';
+import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
+import { goToDesk } from '@/services/navigation';
+
+/** With an id, a queue shows that item: beside the list on a desktop, in its place on a phone. */
+type Queue = { id?: string } | undefined;
 
 export type AgentScreens = {
   AgentHome: undefined;
+  Escalations: Queue;
+  StuckJobs: Queue;
+  Applications: Queue;
+  FindAccount: undefined;
+  AddRestaurant: undefined;
+  AddAgent: undefined;
 };
+
+export const deskViews: Route[] = [
+  'GET /desk/counts',
+  'GET /desk/cases',
+  'GET /desk/cases/:id',
+  'GET /desk/jobs',
+  'GET /desk/jobs/:id',
+  'GET /desk/drivers',
+  'GET /desk/drivers/:id',
+];
 
 export const agent: Feature<AgentScreens> = {
   screens: {
     AgentHome: screen('desk', () => import('./AgentHomeScreen')),
+    Escalations: screen('desk/escalations', () => import('./cases/EscalationsScreen')),
+    StuckJobs: screen('desk/stuck', () => import('./jobs/StuckJobsScreen')),
+    Applications: screen('desk/applications', () => import('./drivers/ApplicationsScreen')),
+    FindAccount: screen('desk/find', () => import('./accounts/FindAccountScreen')),
+    AddRestaurant: screen('desk/add-restaurant', () => import('./accounts/AddRestaurantScreen')),
+    AddAgent: screen('desk/add-agent', () => import('./accounts/AddAgentScreen')),
   },
   drawer: [{ screen: 'AgentHome', icon: 'headset-outline', label: 'agent.title' }],
+  refetch: { 'desk.changed': deskViews, 'desk.alert': deskViews },
+  notices: {
+    'desk.alert': ({ id, code, attention }) => ({
+      title: t('agent.jobs.alert', { code }),
+      body: t(`agent.attention.${attention}`),
+      open: () => goToDesk('StuckJobs', { id }),
+    }),
+  },
 };

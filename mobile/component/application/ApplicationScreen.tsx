@@ -1,12 +1,50 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '@/component/common';
+import { Button, ErrorLine, QueryView, Screen, Skeleton } from '@/component/common';
+import { goToDesk } from '@/services/navigation';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { useMe } from '@/store/store';
+import { Checklist } from './Checklist';
+import { requirementNames } from './documents';
+import { ApplicationSteps, Standing } from './Progress';
 
 export default function ApplicationScreen(): ReactNode {
   const { t } = useTranslation();
+  const { role } = useMe();
+  const application = useApiQuery('GET /application', {});
+  const submit = useApiMutation('POST /application/submit', { invalidates: ['GET /application'], inlineError: true });
+  const { status, missing = [] } = application.data ?? {};
+  const incomplete = submit.error?.code === 'application_incomplete';
+
+  const submitting = (status === 'draft' || status === 'rejected') && (
+    <>
+      {!incomplete && <ErrorLine error={submit.error} />}
+      {incomplete && missing.length > 0 && (
+        <ErrorLine
+          message={t('application.stillMissing', { names: requirementNames(missing) })}
+          className="self-center"
+        />
+      )}
+      <Button
+        label={t(status === 'draft' ? 'application.submit' : 'application.submitAgain')}
+        busy={submit.isPending}
+        onPress={() => submit.mutate({})}
+      />
+    </>
+  );
+  const driving = role === 'driver' && <Button label={t('application.startDriving')} onPress={goToDesk} />;
+
   return (
-    <Screen title={t('application.title')}>
-      <Skeleton />
+    <Screen title={t('application.title')} footer={submitting || driving}>
+      <QueryView query={application} skeleton={<Skeleton rows={6} height={72} />}>
+        {(data) => (
+          <>
+            <Standing application={data} />
+            <ApplicationSteps status={data.status} />
+            <Checklist application={data} insist={incomplete} />
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
+import { goTo, isShowing } from '@/services/navigation';
 
 export type ApplicationScreens = {
   Application: undefined;
@@ -7,5 +9,10 @@ export type ApplicationScreens = {
 export const application: Feature<ApplicationScreens> = {
   screens: {
     Application: screen('apply', () => import('./ApplicationScreen')),
+  },
+  refetch: { 'application.changed': ['GET /application'] },
+  notices: {
+    'application.changed': () =>
+      isShowing('Application') ? null : { title: t('application.news'), open: () => goTo('Application') },
   },
 };

@@ -1,0 +1,77 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, PagedList, Screen, Skeleton, Text, type EmptyProps } from '@/component/common';
+import type { ScreenProps } from '@/services/navigation';
+import type { PagedQuery } from '@/services/queries';
+import { useWide } from '@/utils/useWide';
+import { DeskFrame } from './DeskFrame';
+
+type QueueProps = ScreenProps<'Escalations' | 'StuckJobs' | 'Applications'>;
+
+export interface QueueCardProps<Item> {
+  item: Item;
+  selected: boolean;
+  onPress: () => void;
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  filters?: ReactElement;
+  empty: EmptyProps;
+  /** The title over one item, on a phone. */
+  itemTitle: string;
+  ItemCard: ComponentType<QueueCardProps<Item>>;
+  Detail: ComponentType<{ id: string }>;
+}
+
+export const detailSkeleton = (
+  <View className="p-5">
+    <Skeleton />
+  </View>
+);
+
+/** A list and the item that is open: side by side on a desktop, one after the other on a phone. */
+export function QueueScreen<Item extends { id: string }>(props: Props<Item>): ReactNode {
+  const { query, filters, empty, itemTitle, ItemCard, Detail } = props;
+  const { t } = useTranslation();
+  const wide = useWide();
+  const navigation = useNavigation<QueueProps['navigation']>();
+  const { name, params } = useRoute<QueueProps['route']>();
+  const title = t(`agent.section.${name}`);
+  const open = (id: string): void => (wide ? navigation.setParams({ id }) : navigation.push(name, { id }));
+
+  const detail = params?.id ? <Detail key={params.id} id={params.id} /> : null;
+  const list = (
+    <PagedList
+      query={query}
+      header={filters}
+      empty={empty}
+      renderItem={(item) => <ItemCard item={item} selected={item.id === params?.id} onPress={() => open(item.id)} />}
+    />
+  );
+
+  if (!wide) {
+    return (
+      <Screen title={detail ? itemTitle : title} scroll={false}>
+        {detail ?? list}
+      </Screen>
+    );
+  }
+  return (
+    <DeskFrame>
+      <Screen wide header={false} scroll={false}>
+        <View className="flex-1 flex-row">
+          <View className="w-[340px] border-r border-hairline">
+            <Text role="heading" variant="title" className="px-5 pb-2 pt-5">
+              {title}
+            </Text>
+            {list}
+          </View>
+          <View className="flex-1">{detail ?? <EmptyState art="clipboard" title={t('agent.pickOne')} />}</View>
+        </View>
+      </Screen>
+    </DeskFrame>
+  );
+}

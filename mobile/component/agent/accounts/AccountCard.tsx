@@ -1,0 +1,62 @@
+import type { FoundAccount } from '@moto/contract/desk';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Banner, Card, LinkButton, ListRow, Text } from '@/component/common';
+import { categoryIcons, ticketLine, tripName } from '@/component/support/wording';
+import { goTo } from '@/services/navigation';
+import { formatDate, formatDateTime } from '@/utils/format';
+
+interface Props {
+  account: NonNullable<FoundAccount['account']>;
+  onAllowCash: () => void;
+}
+
+export function AccountCard({ account, onAllowCash }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { firstName, role, createdAt, cashBarred, driver, trips, tickets } = account;
+  return (
+    <Card className="gap-2.5">
+      <ListRow
+        leading={<Avatar name={firstName} />}
+        label={t(`agent.role.${role}`)}
+        title={firstName ?? t('agent.noName')}
+        subtitle={t('agent.find.since', { date: formatDate(createdAt) })}
+      />
+      {cashBarred && (
+        <Banner
+          icon="cash-outline"
+          title={t('agent.cashBarred')}
+          trailing={<LinkButton label={t('agent.allowCash')} onPress={onAllowCash} />}
+        />
+      )}
+      {driver && (
+        <ListRow
+          icon="id-card-outline"
+          title={t('application.title')}
+          subtitle={t(driver.suspended ? 'agent.drivers.bar.suspended' : `application.status.${driver.status}`)}
+          onPress={() => goTo('Applications', { id: driver.id })}
+        />
+      )}
+      {tickets.length > 0 && <Text variant="label">{t('agent.cases.filter.tickets')}</Text>}
+      {tickets.map((ticket) => (
+        <ListRow
+          key={ticket.id}
+          icon={categoryIcons[ticket.category]}
+          title={t(`support.category.${ticket.category}`)}
+          subtitle={ticketLine(ticket)}
+          onPress={() => goTo('Escalations', { id: ticket.id })}
+        />
+      ))}
+      {trips.length > 0 && <Text variant="label">{t('agent.find.trips')}</Text>}
+      {trips.map((trip) => (
+        <ListRow
+          key={trip.id}
+          icon={categoryIcons[trip.kind]}
+          title={tripName(trip)}
+          subtitle={formatDateTime(trip.createdAt)}
+          onPress={() => goTo('StuckJobs', { id: trip.id })}
+        />
+      ))}
+    </Card>
+  );
+}

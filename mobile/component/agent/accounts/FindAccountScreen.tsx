@@ -1,0 +1,59 @@
+import { phoneInput, type FoundAccount } from '@moto/contract/desk';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, confirm, LinkButton } from '@/component/common';
+import { FormField, useSchemaForm } from '@/component/common/forms';
+import { errorMessage } from '@/services/errors';
+import { useApiMutation } from '@/services/queries';
+import { formatDate } from '@/utils/format';
+import { AccountCard } from './AccountCard';
+import { phoneField, ToolScreen } from './ToolScreen';
+
+/** With the number that found it, since the field may have been typed over. */
+type Found = FoundAccount & { body: { phone: string } };
+
+export default function FindAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useSchemaForm(phoneInput, { phone: '' });
+  const [found, setFound] = useState<Found>();
+  const onSuccess = (answer: FoundAccount, { body }: Pick<Found, 'body'>): void => setFound({ ...answer, body });
+  const find = useApiMutation('POST /desk/accounts/find', {
+    inlineError: true,
+    onSuccess,
+    onError: () => setFound(undefined),
+  });
+  const handBack = useApiMutation('POST /desk/accounts/hand-back', { onSuccess });
+  const allowCash = useApiMutation('POST /desk/accounts/allow-cash', { onSuccess });
+  const search = handleSubmit((body) => find.mutate({ body }));
+
+  async function askToHandBack({ body }: Found): Promise<void> {
+    const question = { title: t('agent.find.askHandBack'), body: t('agent.find.handBackEffect') };
+    if (await confirm({ ...question, confirmLabel: t('agent.find.handBack'), danger: true })) handBack.mutate({ body });
+  }
+
+  return (
+    <ToolScreen title={t('agent.section.FindAccount')} art="search" intro={t('agent.find.intro')}>
+      <FormField
+        {...phoneField}
+        control={control}
+        name="phone"
+        label={t('agent.find.phone')}
+        error={find.error ? errorMessage(find.error) : undefined}
+        onSubmitEditing={() => void search()}
+      />
+      <Button label={t('agent.find.submit')} busy={find.isPending} onPress={search} />
+      {found?.former && (
+        <Banner
+          icon="swap-horizontal"
+          title={t('agent.find.former', { name: found.former.firstName ?? t('agent.noName') })}
+          body={t('agent.find.lastUsed', { date: formatDate(found.former.lastSeenAt) })}
+          trailing={<LinkButton label={t('agent.find.handBack')} onPress={() => askToHandBack(found)} />}
+        />
+      )}
+      {found?.account && (
+        <AccountCard account={found.account} onAllowCash={() => allowCash.mutate({ body: found.body })} />
+      )}
+      {found?.account === null && <Banner tone="neutral" icon="help-circle" title={t('agent.find.none')} />}
+    </ToolScreen>
+  );
+}

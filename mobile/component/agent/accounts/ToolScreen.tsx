@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Art, Screen, Text, type ArtName } from '@/component/common';
+import { useWide } from '@/utils/useWide';
+import { DeskFrame } from '../DeskFrame';
+
+export const phoneField = { inputMode: 'tel', autoComplete: 'off', placeholder: '05xx xxx xx xx' } as const;
+
+interface Props {
+  title: string;
+  art: ArtName;
+  intro: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A picture and a sentence above a form. */
+export function ToolScreen({ title, art, intro, footer, children }: Props): ReactNode {
+  return (
+    <DeskFrame>
+      <Screen title={title} left={useWide() ? 'none' : 'back'} footer={footer}>
+        <Art name={art} size={84} style={{ alignSelf: 'center' }} />
+        <Text color="body" className="text-center">
+          {intro}
+        </Text>
+        {children}
+      </Screen>
+    </DeskFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import type { DeskCase } from '@moto/contract/desk';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Card, LinkButton, StatusChip, Text } from '@/component/common';
+import { Composer } from '@/component/support/Composer';
+import { Thread } from '@/component/support/Thread';
+import { useApiMutation } from '@/services/queries';
+import { deskViews } from '../screens';
+import { RatingStars } from './RatingStars';
+
+function RatingCard({ rating }: { rating: NonNullable<DeskCase['rating']> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <RatingStars stars={rating.stars ?? 0} size={22} />
+        <StatusChip tone="neutral" icon="eye-off-outline" label={t('agent.cases.hiddenFromDriver')} />
+      </View>
+      {rating.comment ? <Text variant="strong">“{rating.comment}”</Text> : null}
+      {rating.blockDriver && <Text variant="small">{t('agent.cases.blocked')}</Text>}
+    </Card>
+  );
+}
+
+export function CaseThread({ ticket }: { ticket: DeskCase }): ReactNode {
+  const { t } = useTranslation();
+  const { id, rating, owner } = ticket;
+  const reply = useApiMutation('POST /desk/cases/:id/reply', { invalidates: deskViews, inlineError: true });
+  const allowCash = useApiMutation('POST /desk/cases/:id/allow-cash', { invalidates: deskViews });
+  return (
+    <>
+      <Thread
+        openedAt={ticket.createdAt}
+        messages={ticket.messages}
+        reader="agent"
+        authorOf={({ from, firstName }) => firstName ?? t(from === 'agent' ? 'agent.role.agent' : 'agent.noName')}
+      >
+        {rating && <RatingCard rating={rating} />}
+        {owner?.cashBarred && (
+          <Banner
+            icon="cash-outline"
+            title={t('agent.cashBarred')}
+            trailing={<LinkButton label={t('agent.allowCash')} onPress={() => allowCash.mutate({ params: { id } })} />}
+          />
+        )}
+      </Thread>
+      {owner && (
+        <Composer
+          key={id}
+          ticketId={id}
+          label={t('agent.cases.write')}
+          sendLabel={t('agent.cases.reply')}
+          send={reply}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { caseFilter, type CaseSummary } from '@moto/contract/desk';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, StatusChip, Text } from '@/component/common';
+import { statusTones, ticketLine } from '@/component/support/wording';
+import { usePagedQuery } from '@/services/queries';
+import { formatAgo } from '@/utils/format';
+import { QueueScreen, type QueueCardProps } from '../QueueScreen';
+import { keptFresh } from '../sections';
+import { useQueueFilters } from '../useQueueFilters';
+import { CaseDetail } from './CaseDetail';
+import { RatingStars } from './RatingStars';
+
+function CaseCard({ item, selected, onPress }: QueueCardProps<CaseSummary>): ReactNode {
+  const { t } = useTranslation();
+  const { category, status, rating, lastMessage, createdAt } = item;
+  const preview = lastMessage?.text ?? rating?.comment;
+  return (
+    <Card tone={selected ? 'live' : 'quiet'} onPress={onPress} className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <Text variant="strong" className="flex-1">
+          {t(`support.category.${category}`)}
+        </Text>
+        {rating?.stars ? <RatingStars stars={rating.stars} /> : null}
+        <StatusChip label={t(`support.status.${status}`)} tone={statusTones[status]} />
+      </View>
+      {preview ? (
+        <Text variant="small" color="ink" numberOfLines={1}>
+          {preview}
+        </Text>
+      ) : null}
+      <View className="flex-row justify-between gap-2">
+        <Text variant="caption" className="shrink">
+          {ticketLine(item)}
+        </Text>
+        <Text variant="caption">{formatAgo(lastMessage?.at ?? createdAt)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+export default function EscalationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, controls } = useQueueFilters(t('agent.cases.search'), caseFilter.options, (filter) =>
+    t(`agent.cases.filter.${filter}`),
+  );
+  return (
+    <QueueScreen
+      query={usePagedQuery('GET /desk/cases', { query }, { ...keptFresh, keepPrevious: true })}
+      filters={controls}
+      empty={{ art: 'headphones', title: t('agent.cases.empty'), body: t('agent.cases.emptyBody') }}
+      itemTitle={t('agent.cases.one')}
+      ItemCard={CaseCard}
+      Detail={CaseDetail}
+    />
+  );
+}

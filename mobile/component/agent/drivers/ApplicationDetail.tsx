@@ -1,0 +1,52 @@
+import type { DeskApplication } from '@moto/contract/desk';
+import { documentType } from '@moto/contract/driving';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { documentChip, documentIcons, documentLine } from '@/component/application/documents';
+import { ApplicationSteps } from '@/component/application/Progress';
+import { Card, ListRow, SectionTitle, StatusChip } from '@/component/common';
+import { useApiQuery } from '@/services/queries';
+import { DetailPane } from '../DetailPane';
+import { keptFresh } from '../sections';
+import { DriverPanel } from './DriverPanel';
+import { NextSteps } from './NextSteps';
+import { ReviewSheet } from './ReviewSheet';
+
+function Documents({ file }: { file: DeskApplication }): ReactNode {
+  const { t } = useTranslation();
+  const [openId, setOpenId] = useState<string>();
+  const open = file.documents.find(({ id }) => id === openId);
+  const inOrder = documentType.options.flatMap((type) => file.documents.filter((each) => each.type === type));
+  return (
+    <Card className="gap-2.5">
+      <SectionTitle title={t('application.step.draft')} />
+      {inOrder.map((document) => (
+        <ListRow
+          key={document.id}
+          icon={documentIcons[document.type]}
+          title={t(`application.requirement.${document.type}`)}
+          subtitle={documentLine(document)}
+          trailing={<StatusChip {...documentChip(document)} />}
+          onPress={() => setOpenId(document.id)}
+        />
+      ))}
+      {open && <ReviewSheet file={file} document={open} onClose={() => setOpenId(undefined)} />}
+    </Card>
+  );
+}
+
+export function ApplicationDetail({ id }: { id: string }): ReactNode {
+  const query = useApiQuery('GET /desk/drivers/:id', { params: { id } }, keptFresh);
+  return (
+    <DetailPane query={query}>
+      {(file) => (
+        <>
+          <DriverPanel driver={file} />
+          <ApplicationSteps status={file.status} />
+          <Documents file={file} />
+          <NextSteps file={file} />
+        </>
+      )}
+    </DetailPane>
+  );
+}

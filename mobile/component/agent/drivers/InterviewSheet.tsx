@@ -1,0 +1,67 @@
+import { interviewInput, type DeskApplication } from '@moto/contract/desk';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { typedDate, typedTime } from '@/component/application/typed';
+import { Button, ErrorLine, Sheet } from '@/component/common';
+import { FormField, useSchemaForm } from '@/component/common/forms';
+import { ContactWarning } from '@/component/privacy/ContactWarning';
+import { useApiMutation } from '@/services/queries';
+import { deskViews } from '../screens';
+
+const interviewForm = interviewInput.extend({ date: typedDate, time: typedTime });
+
+export function InterviewSheet({ file, onClose }: { file: DeskApplication; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useSchemaForm(interviewForm, {
+    date: '',
+    time: '',
+    place: file.interview?.place ?? '',
+  });
+  const place = useWatch({ control, name: 'place' }) ?? '';
+  const schedule = useApiMutation('POST /desk/drivers/:id/interview', {
+    invalidates: deskViews,
+    inlineError: true,
+    onSuccess: onClose,
+  });
+  const save = handleSubmit((body) => schedule.mutate({ params: { id: file.id }, body }));
+  return (
+    <Sheet
+      title={t('application.requirement.interview')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorLine error={schedule.error} />
+          <Button label={t('common.save')} busy={schedule.isPending} onPress={save} />
+        </>
+      }
+    >
+      <View className="flex-row gap-3">
+        <FormField
+          control={control}
+          name="date"
+          label={t('agent.drivers.date')}
+          placeholder={t('application.dateFormat')}
+          inputMode="decimal"
+          className="flex-[3]"
+        />
+        <FormField
+          control={control}
+          name="time"
+          label={t('agent.drivers.time')}
+          placeholder="14:30"
+          inputMode="decimal"
+          className="flex-[2]"
+        />
+      </View>
+      <FormField
+        control={control}
+        name="place"
+        label={t('agent.drivers.place')}
+        hint={t('agent.drivers.applicantReads')}
+      />
+      <ContactWarning text={place} />
+    </Sheet>
+  );
+}

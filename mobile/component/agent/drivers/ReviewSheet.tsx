@@ -1,0 +1,80 @@
+import type { DriverDocument } from '@moto/contract/applications';
+import { documentReview, type DeskApplication, type DocumentReview } from '@moto/contract/desk';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { printedDate, typedDate } from '@/component/application/typed';
+import { Footnote, ServerImage, Sheet, Text } from '@/component/common';
+import { FormField, useSchemaForm } from '@/component/common/forms';
+import { ContactWarning } from '@/component/privacy/ContactWarning';
+import { useApiMutation } from '@/services/queries';
+import { deskViews } from '../screens';
+import { Verdicts } from './Verdicts';
+
+const reviewForm = documentReview.omit({ verdict: true }).extend({ expiresOn: typedDate.optional() });
+
+interface Props {
+  file: DeskApplication;
+  document: DriverDocument;
+  onClose: () => void;
+}
+
+export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, note }, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`application.requirement.${type}`);
+  const plate = type === 'registration' ? file.plate : null;
+  const { control, handleSubmit } = useSchemaForm(reviewForm, {
+    note,
+    expiresOn: expiresOn ? printedDate(expiresOn) : undefined,
+    plate: plate ?? undefined,
+  });
+  const typedNote = useWatch({ control, name: 'note' }) ?? '';
+  const review = useApiMutation('POST /desk/documents/:id/review', {
+    invalidates: deskViews,
+    inlineError: true,
+    onSuccess: onClose,
+  });
+  const give = (verdict: DocumentReview['verdict']): Promise<void> =>
+    handleSubmit((fields) => review.mutate({ params: { id }, body: { ...fields, verdict } }))();
+  const reviewable = file.status !== 'rejected';
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={reviewable && <Verdicts mutation={review} onGive={(approves) => give(approves ? 'ok' : 'rejected')} />}
+    >
+      <View className="aspect-[4/3] items-center justify-center overflow-hidden rounded-card bg-field">
+        {hasPhoto ? (
+          <ServerImage path={`/desk/documents/${id}/photo`} label={title} contentFit="contain" cachePolicy="none" />
+        ) : (
+          <Text color="body">{t('agent.drivers.noPhoto')}</Text>
+        )}
+      </View>
+      <Footnote icon="eye-outline" text={t('agent.lookRecorded')} />
+      {reviewable && (
+        <>
+          {expiresOn && (
+            <FormField control={control} name="expiresOn" label={t('application.expiry')} inputMode="decimal" />
+          )}
+          {plate && (
+            <FormField
+              control={control}
+              name="plate"
+              label={t('application.requirement.plate')}
+              autoCapitalize="characters"
+            />
+          )}
+          <FormField
+            control={control}
+            name="note"
+            label={t('agent.drivers.reason')}
+            hint={t('agent.drivers.applicantReads')}
+          />
+          <ContactWarning text={typedNote} />
+        </>
+      )}
+    </Sheet>
+  );
+}

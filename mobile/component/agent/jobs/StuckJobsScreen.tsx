@@ -1,0 +1,43 @@
+import type { DeskJobSummary } from '@moto/contract/desk';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Text } from '@/component/common';
+import { usePagedQuery } from '@/services/queries';
+import { formatAgo } from '@/utils/format';
+import { QueueScreen, type QueueCardProps } from '../QueueScreen';
+import { keptFresh } from '../sections';
+import { JobDetail, JobHeading, routeLine } from './JobDetail';
+
+function JobCard({ item, selected, onPress }: QueueCardProps<DeskJobSummary>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card tone={selected ? 'live' : 'quiet'} onPress={onPress} className="gap-1">
+      <JobHeading job={item} />
+      {item.attention && (
+        <Text variant="smallStrong" color="danger">
+          {t(`agent.attention.${item.attention}`)}
+        </Text>
+      )}
+      <View className="flex-row justify-between gap-2">
+        <Text variant="caption" className="shrink">
+          {routeLine(item)}
+        </Text>
+        <Text variant="caption">{formatAgo(item.createdAt)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+export default function StuckJobsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueueScreen
+      query={usePagedQuery('GET /desk/jobs', {}, keptFresh)}
+      empty={{ art: 'scooter', title: t('agent.jobs.empty'), body: t('agent.jobs.emptyBody') }}
+      itemTitle={t('agent.jobs.one')}
+      ItemCard={JobCard}
+      Detail={JobDetail}
+    />
+  );
+}

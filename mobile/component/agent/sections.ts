@@ -1,0 +1,29 @@
+import type { DeskCounts } from '@moto/contract/desk';
+import { policy } from '@moto/contract/policy';
+import type { ArtName, IconName } from '@/component/common';
+import { useApiQuery } from '@/services/queries';
+import type { AgentScreens } from './screens';
+
+interface Section {
+  screen: Exclude<keyof AgentScreens, 'AgentHome'>;
+  icon: IconName;
+  art: ArtName;
+  count?: keyof DeskCounts;
+}
+
+/** The tiles of Home, and the rows of the desktop's side bar. */
+export const sections: Section[] = [
+  { screen: 'Escalations', icon: 'alert-circle-outline', art: 'headphones', count: 'escalations' },
+  { screen: 'StuckJobs', icon: 'time-outline', art: 'stopwatch', count: 'jobs' },
+  { screen: 'Applications', icon: 'document-text-outline', art: 'id-card', count: 'applications' },
+  { screen: 'FindAccount', icon: 'search-outline', art: 'search' },
+  { screen: 'AddRestaurant', icon: 'restaurant-outline', art: 'cook' },
+  { screen: 'AddAgent', icon: 'person-add-outline', art: 'phone' },
+];
+
+/** Events are hints, so whatever an agent has open is also fetched on a timer. */
+export const keptFresh = { refetchInterval: policy.jobs.refetchMs };
+
+export function useDeskCounts(): DeskCounts | undefined {
+  return useApiQuery('GET /desk/counts', {}, keptFresh).data;
+}

@@ -1,0 +1,32 @@
+import { limits } from '@moto/contract/limits';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip, SearchField } from '@/component/common';
+import { useDebounced } from '@/utils/useDebounced';
+
+interface Filters<Filter> {
+  query: { filter: Filter | undefined; q: string };
+  controls: ReactElement;
+}
+
+/** A queue's search field and filter chips. It starts on the first filter. */
+export function useQueueFilters<Filter extends string>(
+  searchLabel: string,
+  options: readonly Filter[],
+  wordFor: (filter: Filter) => string,
+): Filters<Filter> {
+  const [filter, setFilter] = useState(options[0]);
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const controls = (
+    <View className="gap-2">
+      <SearchField label={searchLabel} maxLength={limits.searchLength} value={typed} onChangeText={setTyped} />
+      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+        {options.map((each) => (
+          <Chip key={each} label={wordFor(each)} selected={each === filter} onPress={() => setFilter(each)} />
+        ))}
+      </View>
+    </View>
+  );
+  return { query: { filter, q }, controls };
+}

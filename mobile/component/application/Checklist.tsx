@@ -1,0 +1,70 @@
+import type { Application, Requirement } from '@moto/contract/applications';
+import { documentType } from '@moto/contract/driving';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Card, ListRow, NumberPlate, StatusChip } from '@/component/common';
+import { DocumentSheet } from './DocumentSheet';
+import { documentChip, documentIcons, documentLine } from './documents';
+import { PlateSheet, PortraitSheet } from './ProfileSheets';
+
+interface Props {
+  application: Application;
+  /** Outlines what is missing in red, once that has stopped a submission. */
+  insist: boolean;
+}
+
+/** The five documents, the plate and the portrait. Each opens the sheet that adds or replaces it. */
+export function Checklist({ application, insist }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState<Requirement>();
+  const { status, documents, missing, plate, portraitVersion } = application;
+  const locked = status !== 'draft' && status !== 'rejected';
+  const portraitPath = portraitVersion ? `/application/portrait?v=${portraitVersion}` : undefined;
+  const latest = new Map(documents.map((document) => [document.type, document]));
+  const editedType = documentType.options.find((type) => type === editing);
+  const close = (): void => setEditing(undefined);
+
+  function row(item: Requirement, looks: Partial<ComponentProps<typeof ListRow>>, fixed = false): ReactNode {
+    const trouble = missing.includes(item) && (insist || locked);
+    return (
+      <Card key={item} tone={trouble ? 'trouble' : 'quiet'} onPress={fixed ? undefined : () => setEditing(item)}>
+        <ListRow
+          title={t(`application.requirement.${item}`)}
+          subtitle={t('application.missing')}
+          iconTone={trouble ? 'danger' : 'mist'}
+          trailing={<StatusChip label={t('application.add')} icon="add" tone="dark" />}
+          {...looks}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      {documentType.options.map((type) => {
+        const document = latest.get(type);
+        const state = document && {
+          subtitle: documentLine(document),
+          trailing: <StatusChip {...documentChip(document)} />,
+        };
+        return row(type, { icon: documentIcons[type], ...state });
+      })}
+      {row(
+        'plate',
+        { icon: 'pricetag-outline', ...(plate && { subtitle: '', trailing: <NumberPlate plate={plate} /> }) },
+        locked,
+      )}
+      {row(
+        'portrait',
+        {
+          icon: 'person-outline',
+          ...(portraitPath && { subtitle: '', trailing: <Avatar photoUrl={portraitPath} size={44} /> }),
+        },
+        locked,
+      )}
+      {editedType && <DocumentSheet type={editedType} current={latest.get(editedType)} onClose={close} />}
+      {editing === 'plate' && <PlateSheet plate={plate} onClose={close} />}
+      {editing === 'portrait' && <PortraitSheet path={portraitPath} onClose={close} />}
+    </>
+  );
+}

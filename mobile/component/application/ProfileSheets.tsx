@@ -1,0 +1,72 @@
+import { applicationRoutes } from '@moto/contract/applications';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorLine, Footnote, Sheet } from '@/component/common';
+import { FormField, useSchemaForm } from '@/component/common/forms';
+import { errorMessage } from '@/services/errors';
+import type { PickedFile } from '@/services/files';
+import { useApiMutation } from '@/services/queries';
+import { PhotoChooser } from './PhotoChooser';
+
+export function PlateSheet({ plate, onClose }: { plate: string | null; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useSchemaForm(applicationRoutes['PUT /application/plate'].body, {
+    plate: plate ?? '',
+  });
+  const change = useApiMutation('PUT /application/plate', {
+    invalidates: ['GET /application'],
+    inlineError: true,
+    onSuccess: onClose,
+  });
+  const save = handleSubmit((body) => change.mutate({ body }));
+  return (
+    <Sheet
+      title={t('application.requirement.plate')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} busy={change.isPending} onPress={save} />}
+    >
+      <FormField
+        autoFocus
+        control={control}
+        name="plate"
+        label={t('application.plateLabel')}
+        placeholder="34 ABC 123"
+        hint={t('application.customersSee')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        error={change.error ? errorMessage(change.error) : undefined}
+        onSubmitEditing={() => void save()}
+      />
+    </Sheet>
+  );
+}
+
+export function PortraitSheet({ path, onClose }: { path: string | undefined; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [file, setFile] = useState<PickedFile>();
+  const upload = useApiMutation('POST /application/portrait', {
+    invalidates: ['GET /application'],
+    inlineError: true,
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet
+      title={t('application.requirement.portrait')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorLine error={upload.error} />
+          <Button
+            label={t('common.save')}
+            disabled={!file}
+            busy={upload.isPending}
+            onPress={() => upload.mutate({ file })}
+          />
+        </>
+      }
+    >
+      <PhotoChooser art="motorcycle" savedPath={path} picked={file} onPick={setFile} />
+      <Footnote icon="eye-outline" text={t('application.customersSee')} />
+    </Sheet>
+  );
+}

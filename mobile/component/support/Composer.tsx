@@ -1,0 +1,64 @@
+import { limits } from '@moto/contract/limits';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ErrorLine, Field } from '@/component/common';
+import { ContactWarning } from '@/component/privacy/ContactWarning';
+import type { ApiMutation } from '@/services/queries';
+import { useMe } from '@/store/store';
+
+/** Unsent words outlast a look at another ticket. */
+const drafts = new Map<string, string>();
+
+interface Props {
+  ticketId: string;
+  label: string;
+  sendLabel: string;
+  send: ApiMutation<'POST /tickets/:id/messages'> | ApiMutation<'POST /desk/cases/:id/reply'>;
+}
+
+/** Give it the ticket's id as its `key`. */
+export function Composer({ ticketId, label, sendLabel, send }: Props): ReactNode {
+  const { t } = useTranslation();
+  const draftKey = `${useMe().id} ${ticketId}`;
+  const [text, setText] = useState(drafts.get(draftKey) ?? '');
+  const write = (typed: string): void => {
+    drafts.set(draftKey, typed);
+    setText(typed);
+  };
+  const most = limits.ticketMessageLength;
+  const tooLong = text.trim().length > most;
+  const submit = (): Promise<void> =>
+    send.mutateAsync({ params: { id: ticketId }, body: { text } }).then(
+      () => write(''),
+      () => undefined,
+    );
+
+  return (
+    <View className="gap-2 px-5 py-3">
+      <ContactWarning text={text} />
+      <ErrorLine error={send.error} />
+      <Field
+        hideLabel
+        multiline
+        label={label}
+        value={text}
+        onChangeText={write}
+        readOnly={send.isPending}
+        error={tooLong ? t('common.tooLong', { most }) : undefined}
+        style={{ maxHeight: 140 }}
+        trailing={
+          <Button
+            small
+            label={sendLabel}
+            iconAfter="send"
+            busy={send.isPending}
+            disabled={tooLong || text.trim() === ''}
+            onPress={submit}
+            className="-mr-2 mb-2 self-end"
+          />
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { TicketSummary } from '@moto/contract/support';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, ListRow, StatusChip, Text } from '@/component/common';
+import { formatAgo } from '@/utils/format';
+import { categoryIcons, statusTones, ticketLine, whyOpened } from './wording';
+
+interface Props {
+  ticket: TicketSummary;
+  onPress: () => void;
+}
+
+export function TicketCard({ ticket, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { category, status, unread, lastMessage, createdAt } = ticket;
+  const preview = lastMessage?.from === 'user' ? t('support.youWrote', { text: lastMessage.text }) : lastMessage?.text;
+  return (
+    <Card tone={unread ? 'live' : 'quiet'} onPress={onPress} className="gap-2">
+      <ListRow
+        icon={categoryIcons[category]}
+        iconTone={unread ? 'brand' : 'mist'}
+        title={t(`support.category.${category}`)}
+        subtitle={ticketLine(ticket)}
+        trailing={<StatusChip label={t(`support.status.${status}`)} tone={unread ? 'dark' : statusTones[status]} />}
+      />
+      <View className="flex-row items-center gap-3">
+        <Text variant={unread ? 'smallStrong' : 'small'} numberOfLines={1} className="flex-1">
+          {preview ?? whyOpened(category)}
+        </Text>
+        <Text variant="caption">{formatAgo(lastMessage?.at ?? createdAt)}</Text>
+      </View>
+    </Card>
+  );
+}

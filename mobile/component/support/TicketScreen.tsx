@@ -1,0 +1,73 @@
+import { policy } from '@moto/contract/policy';
+import type { Ticket } from '@moto/contract/support';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, QueryView, Screen, Skeleton, StatusChip, Text } from '@/component/common';
+import type { ScreenProps } from '@/services/navigation';
+import { useApiMutation, useApiQuery } from '@/services/queries';
+import { Composer } from './Composer';
+import { Thread } from './Thread';
+import { statusTones, ticketLine, whyOpened } from './wording';
+
+const invalidates = ['GET /tickets', 'GET /tickets/counts', 'GET /tickets/:id'] as const;
+
+function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
+  const { t } = useTranslation();
+  const { id, status, unread } = ticket;
+  const send = useApiMutation('POST /tickets/:id/messages', { invalidates: [...invalidates], inlineError: true });
+  const markRead = useApiMutation('POST /tickets/:id/read', {
+    invalidates: [...invalidates],
+    inlineError: true,
+  }).mutate;
+  useEffect(() => {
+    if (unread) markRead({ params: { id } });
+  }, [id, unread, markRead]);
+  const why = whyOpened(ticket.category);
+
+  return (
+    <>
+      <View className="flex-row items-center justify-between gap-3 border-b border-hairline px-5 pb-3">
+        <Text variant="small" className="shrink">
+          {ticketLine(ticket)}
+        </Text>
+        <StatusChip label={t(`support.status.${status}`)} tone={statusTones[status]} />
+      </View>
+      <Thread
+        openedAt={ticket.createdAt}
+        messages={ticket.messages}
+        reader="user"
+        authorOf={({ from }) => t(`support.author.${from}`)}
+      >
+        {why && <Banner icon="information-circle" title={why} />}
+      </Thread>
+      <Composer
+        key={id}
+        ticketId={id}
+        label={t(status === 'closed' ? 'support.writeToReopen' : 'support.write')}
+        sendLabel={t('support.send')}
+        send={send}
+      />
+    </>
+  );
+}
+
+export default function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactNode {
+  const { t } = useTranslation();
+  const params = { id: route.params.id };
+  const ticket = useApiQuery('GET /tickets/:id', { params }, { refetchInterval: policy.jobs.refetchMs });
+  return (
+    <Screen title={t(ticket.data ? `support.category.${ticket.data.category}` : 'support.title')} scroll={false}>
+      <QueryView
+        query={ticket}
+        skeleton={
+          <View className="p-5">
+            <Skeleton />
+          </View>
+        }
+      >
+        {(data) => <Conversation ticket={data} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { TicketCategory, TicketStatus, TicketSummary, Trip } from '@moto/contract/support';
+import { t } from 'i18next';
+import type { IconName, StatusTone } from '@/component/common';
+
+export const categoryIcons: Record<TicketCategory, IconName> = {
+  order: 'fast-food-outline',
+  ride: 'scooter',
+  safety: 'shield-outline',
+  lost_item: 'bag-outline',
+  payment: 'card-outline',
+  account: 'person-outline',
+  other: 'chatbubble-outline',
+  low_rating: 'star-outline',
+  payment_failed: 'card-outline',
+  not_paid: 'cash-outline',
+};
+
+export const statusTones: Record<TicketStatus, StatusTone> = { open: 'brand', answered: 'info', closed: 'neutral' };
+
+/** "Ride #R8D2". */
+export function tripName({ kind, code }: Pick<Trip, 'kind' | 'code'>): string {
+  return t(`support.trip.${kind}`, { code });
+}
+
+/** "#S-4F2A91 · Ride #R8D2". */
+export function ticketLine({ reference, trip }: TicketSummary): string {
+  return trip ? `#${reference} · ${tripName(trip)}` : `#${reference}`;
+}
+
+/** A ticket that the service opened has no first message, so this says why it is there. */
+export function whyOpened(category: TicketCategory): string | undefined {
+  const byService = category === 'low_rating' || category === 'payment_failed' || category === 'not_paid';
+  return byService ? t(`support.opened.${category}`) : undefined;
+}

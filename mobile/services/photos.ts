@@ -1,0 +1,31 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { t } from 'i18next';
+import type { PickedFile } from './files';
+import { showToast } from './toast';
+
+const LONGEST_SIDE = 2000;
+
+/** The server reads no HEIC, and keeps no more pixels than these. */
+async function asJpeg({ uri, width, height }: ImagePickerAsset): Promise<PickedFile> {
+  const picture = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONGEST_SIDE) picture.resize({ [width > height ? 'width' : 'height']: LONGEST_SIDE });
+  const saved = await (await picture.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+}
+
+/** A photo ready to upload, or null when there is none. The user has then backed out, or been told why. */
+export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFile | null> {
+  try {
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      showToast({ title: t('application.cameraDenied'), tone: 'error' });
+      return null;
+    }
+    const asset = (await (source === 'camera' ? launchCameraAsync() : launchImageLibraryAsync())).assets?.[0];
+    return asset ? await asJpeg(asset) : null;
+  } catch {
+    showToast({ title: t('problems.picture_unreadable'), tone: 'error' });
+    return null;
+  }
+}
