@@ -12,10 +12,7 @@ export function DoorSheet({ id, onClose }: { id: string; onClose: () => void }):
   const door = useApiQuery('GET /desk/jobs/:id/door', { params: { id } }, oncePerLook);
   return (
     <Sheet title={t('agent.jobs.door')} onClose={onClose}>
-      <QueryView
-        query={door}
-        skeleton={<Skeleton rows={2} height={52} />}
-      >
+      <QueryView query={door} skeleton={<Skeleton rows={2} height={52} />}>
         {({ pickup, drop }) => (
           <>
             <ListRow icon="navigate" iconTone="brand" label={t('agent.jobs.pickup')} title={pickup} />

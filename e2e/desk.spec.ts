@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import { door, orderUpTo, rideUpTo } from '../server/src/testing/journeys';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+test('a ticket about a trip is answered, and closed, from an agent’s phone', async ({ server, open }) => {
+  const { code, customer } = await rideUpTo(server, 'completed');
+  const page = await open(customer, { path: 'support' });
+  await button(page, 'New ticket').click();
+  await page.getByRole('radio', { name: 'Lost item' }).click();
+  await button(page, /Related trip/).click();
+  await page.getByRole('radio', { name: `Ride #${code}` }).click();
+  await page.getByLabel('What happened?').fill('I left my <b>scarf</b> in the top box');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('log').getByText('I left my <b>scarf</b> in the top box')).toBeVisible();
+
+  const desk = await open(await server.agent(), { path: 'desk' });
+  await button(desk, 'Escalations 1').click();
+  await button(desk, new RegExp(`^Lost item.*Ride #${code}`)).click();
+  await desk.getByLabel('Write a reply').fill('Emre has it: 0532 000 00 01');
+  await button(desk, 'Reply').click();
+  await expect(page.getByRole('log').getByText(/^Emre has it: \D+$/)).toBeVisible();
+  await expect(desk.getByLabel('Write a reply')).toHaveValue('');
+
+  await button(desk, 'Close case').click();
+  await expect(page.getByLabel('Write to open it again')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Closed 1' }).click();
+  await expect(button(page, /Lost item/)).toBeVisible();
+});
+
+test('an agent is told of a stuck order, looks at its door and cancels it, then adds a restaurant', async ({
+  server,
+  open,
+}) => {
+  const { code, params, customer } = await orderUpTo(server, 'picked_up');
+  const desk = await open(await server.agent(), { path: 'desk/stuck', viewport: { width: 1280, height: 800 } });
+  await expect(desk.getByText('Nothing is stuck')).toBeVisible();
+  await server.advance(4 * 60_000);
+
+  await button(desk, new RegExp(`^Order #${code}.*gone silent`)).click();
+  await expect(desk.getByRole('listitem').filter({ hasText: 'Picked up' })).toBeVisible();
+  await expect(desk.getByText(door.note)).toBeHidden();
+  await button(desk, 'Show door details').click();
+  await expect(desk.getByText(door.note)).toBeVisible();
+  await button(desk, 'Close').click();
+
+  await button(desk, 'Cancel job').click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Cancel job' }).click();
+  await expect(desk.getByText('Nothing is stuck')).toBeVisible();
+  expect((await customer.call('GET /orders/:id', { params })).status).toBe('cancelled');
+
+  await desk.getByRole('link', { name: 'Add a restaurant' }).click();
+  await desk.getByLabel('Restaurant name').fill('Yeni Fırın');
+  await desk.getByLabel('Partner’s mobile number').fill('0532 000 00 03');
+  await button(desk, /Choose where it is/).click();
+  await desk
+    .getByRole('dialog')
+    .getByLabel(/Search/)
+    .fill('caddebostan');
+  await desk
+    .getByRole('dialog')
+    .getByRole('button', { name: /Caddebostan/ })
+    .first()
+    .click();
+  await desk.getByRole('radio', { name: 'Coffee' }).click();
+  await button(desk, 'Add restaurant').click();
+  await expect(desk.getByText('Yeni Fırın added')).toBeVisible();
+
+  await desk.getByRole('link', { name: 'Find an account' }).click();
+  await desk.getByLabel('Caller’s number').fill('+90 532 000 00 03');
+  await button(desk, 'Find').click();
+  await expect(desk.getByText('Restaurant', { exact: true }).filter({ visible: true })).toBeVisible();
+});
