@@ -106,7 +106,7 @@ export type CaseFilter = z.infer<typeof caseFilter>;
 export const driverFilter = z.enum(['waiting', 'approved', 'suspended', 'rejected']);
 export type DriverFilter = z.infer<typeof driverFilter>;
 
-export const deskCounts = z.object({ escalations: z.int(), ratings: z.int(), applications: z.int(), jobs: z.int() });
+export const deskCounts = z.object({ escalations: z.int(), applications: z.int(), jobs: z.int() });
 export type DeskCounts = z.infer<typeof deskCounts>;
 
 export const documentReview = z.object({

@@ -28,7 +28,7 @@ test('a low rating is a case with its comment, found by the code of its job', as
   expect(await find({ filter: 'ratings' })).toMatchObject(rated);
   expect(await find({ q: `#${code.toLowerCase()}` })).toMatchObject(rated);
   expect(await find({ q: reference })).toMatchObject([{ category: 'account', rating: null }]);
-  expect(await agent.call('GET /desk/counts')).toEqual({ escalations: 2, ratings: 1, applications: 0, jobs: 0 });
+  expect(await agent.call('GET /desk/counts')).toEqual({ escalations: 2, applications: 0, jobs: 0 });
 });
 
 test('a suspension moves an offer on at once, and holds until it is lifted', async () => {
@@ -126,8 +126,8 @@ test('no agent handles a job, case, application or account of their own', async 
   const ticket = await driver.call('POST /tickets', { body: { category: 'other', text: 'Kapı açılmadı', jobId: id } });
   await addAgent(server.s, own.phone);
 
-  expect(await other.call('GET /desk/counts')).toEqual({ escalations: 1, ratings: 0, applications: 1, jobs: 1 });
-  expect(await own.call('GET /desk/counts')).toEqual({ escalations: 0, ratings: 0, applications: 0, jobs: 0 });
+  expect(await other.call('GET /desk/counts')).toEqual({ escalations: 1, applications: 1, jobs: 1 });
+  expect(await own.call('GET /desk/counts')).toEqual({ escalations: 0, applications: 0, jobs: 0 });
   for (const attempt of [
     () => own.call('GET /desk/cases/:id', { params: ticket }),
     () => own.call('POST /desk/cases/:id/close', { params: ticket }),

@@ -15,7 +15,6 @@ import { stuckJobsFor } from './jobs';
 export function registerDesk(host: Host, s: AccountServices & DispatchServices & GeoServices): void {
   host.api.route('GET /desk/counts', async ({ caller }) => ({
     escalations: await countCases(s, casesFor(caller.id, 'all')),
-    ratings: await countCases(s, casesFor(caller.id, 'ratings')),
     applications: await s.db.$count(drivers, driversFor(caller.id, 'waiting')),
     jobs: await s.db.$count(jobs, stuckJobsFor(caller.id)),
   }));

@@ -2,7 +2,7 @@ import { restaurantInput, type RestaurantInput } from '@moto/contract/desk';
 import type { Place } from '@moto/contract/geo';
 import { category, MAX_RADIUS_KM } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PlacePicker } from '@/component/addresses/PlacePicker';
 import { Button, Card, ErrorLine, Icon, ListRow, Stepper } from '@/component/common';
@@ -12,11 +12,14 @@ import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { phoneField, ToolScreen } from './ToolScreen';
 
-const blank: Partial<RestaurantInput> = { name: '', partnerPhone: '', radiusKm: 3 };
+const blank: DefaultValues<RestaurantInput> = { name: '', partnerPhone: '', radiusKm: 3 };
 
 export default function AddRestaurantScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset, setValue, formState } = useSchemaForm(restaurantInput, blank);
+  const { control, handleSubmit, reset, setValue, formState } = useSchemaForm<RestaurantInput, RestaurantInput>(
+    restaurantInput,
+    blank,
+  );
   const [kind, radiusKm] = useWatch({ control, name: ['category', 'radiusKm'] });
   const [place, setPlace] = useState<Place>();
   const [picking, setPicking] = useState(false);

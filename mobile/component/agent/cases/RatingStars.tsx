@@ -6,7 +6,7 @@ import { Icon } from '@/component/common';
 export function RatingStars({ stars, size = 14 }: { stars: number; size?: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('feedback.star', { count: stars })} className="flex-row">
+    <View accessible role="img" aria-label={t('agent.cases.stars', { stars })} className="flex-row">
       {[1, 2, 3, 4, 5].map((nth) => (
         <Icon
           key={nth}

@@ -3,13 +3,13 @@ import { documentReview, type DeskApplication, type DocumentReview } from '@moto
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { printedDate, typedDate } from '@/component/application/typed';
-import { Footnote, ServerImage, Sheet, Text } from '@/component/common';
+import { Banner, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { useApiMutation } from '@/services/queries';
 import { deskViews } from '../screens';
+import { DocumentPhoto } from './DocumentPhoto';
 import { Verdicts } from './Verdicts';
 
 const reviewForm = documentReview.omit({ verdict: true }).extend({ expiresOn: typedDate.optional() });
@@ -45,14 +45,11 @@ export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, n
       onClose={onClose}
       footer={reviewable && <Verdicts mutation={review} onGive={(approves) => give(approves ? 'ok' : 'rejected')} />}
     >
-      <View className="aspect-[4/3] items-center justify-center overflow-hidden rounded-card bg-field">
-        {hasPhoto ? (
-          <ServerImage path={`/desk/documents/${id}/photo`} label={title} contentFit="contain" cachePolicy="none" />
-        ) : (
-          <Text color="body">{t('agent.drivers.noPhoto')}</Text>
-        )}
-      </View>
-      <Footnote icon="eye-outline" text={t('agent.lookRecorded')} />
+      {hasPhoto ? (
+        <DocumentPhoto id={id} label={title} />
+      ) : (
+        <Banner tone="neutral" icon="eye-off-outline" title={t('agent.drivers.noPhoto')} />
+      )}
       {reviewable && (
         <>
           {expiresOn && (
