@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { MenuItem } from '@moto/contract/restaurants';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { onlyRow } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { transact, type Platform } from '../platform/platform';
 import { guessArt } from './art-guess';
 import { searchable } from './searchable';
@@ -22,12 +23,12 @@ export function menuRows(s: Platform, restaurantId: string): Promise<DishRow[]> 
     .orderBy(sql`min(${menuItems.position}) over (partition by ${menuItems.section})`, menuItems.position);
 }
 
+const selectDishes = prepared((db, $: Slots<{ restaurantId: string; ids: string[] }>) =>
+  db.select().from(menuItems).where(and(eq(menuItems.restaurantId, $.restaurantId), sql`${menuItems.id} = any(${$.ids}::uuid[])`)));
+
 /** Those of the given items that are on this restaurant's menu now. */
 export async function menuItemsById(s: Platform, restaurantId: string, ids: string[]): Promise<MenuItem[]> {
-  const rows = await s.db
-    .select()
-    .from(menuItems)
-    .where(and(eq(menuItems.restaurantId, restaurantId), inArray(menuItems.id, ids)));
+  const rows = await selectDishes(s, { restaurantId, ids });
   return rows.map((row) => menuItemView(row, s.clock.now()));
 }
 

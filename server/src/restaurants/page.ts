@@ -1,7 +1,8 @@
 import type { Point } from '@moto/contract/common';
 import { restaurant, restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { isFavouriteOf } from './favourites';
@@ -19,6 +20,9 @@ interface KeptMenu {
   json: string;
 }
 
+const lookUp = prepared((db, $: Slots<{ id: string; userId: string }>) =>
+  db.select({ row: restaurants, favourite: isFavouriteOf($.userId) }).from(restaurants).where(eq(restaurants.id, $.id)));
+
 type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: string }>;
 
 /**
@@ -30,11 +34,6 @@ export function createPageReader(s: Platform): ReadPage {
     maxSize: CACHE_CHARACTERS,
     sizeCalculation: ({ json }) => json.length,
   });
-  const lookUp = s.db
-    .select({ row: restaurants, favourite: isFavouriteOf(sql.placeholder('userId')) })
-    .from(restaurants)
-    .where(eq(restaurants.id, sql.placeholder('id')))
-    .prepare('restaurant_page');
 
   async function menuOf({ id, menuVersion }: RestaurantRow, now: Date): Promise<KeptMenu> {
     const kept = menus.get(id);
@@ -49,7 +48,7 @@ export function createPageReader(s: Platform): ReadPage {
 
   return async (id, userId, to) => {
     const now = s.clock.now();
-    const { row, favourite } = found((await lookUp.execute({ id, userId }))[0]);
+    const { row, favourite } = found((await lookUp(s, { id, userId }))[0]);
     const head = restaurant.parse(restaurantView(row, favourite, now, to));
     const menu = await menuOf(row, now);
     return { page: { ...head, menu: menu.items }, json: `${JSON.stringify(head).slice(0, -1)},"menu":${menu.json}}` };

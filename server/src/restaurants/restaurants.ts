@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { grantRole } from '../accounts/accounts';
 import type { GeoServices } from '../geo/geo';
 import { onlyRow } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { transact, type Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { asMultirange } from './hours';
@@ -41,9 +42,10 @@ export function hoursColumns(hours: OpeningRange[]): Pick<RestaurantRow, 'hours'
   return { hours, openMinutes: asMultirange(hours) };
 }
 
+const selectRestaurant = prepared((db, $: Slots<{ id: string }>) => db.select().from(restaurants).where(eq(restaurants.id, $.id)));
+
 export async function restaurantById(s: Platform, id: string): Promise<RestaurantRow> {
-  const [restaurant] = await s.db.select().from(restaurants).where(eq(restaurants.id, id));
-  return found(restaurant);
+  return found((await selectRestaurant(s, { id }))[0]);
 }
 
 /** Also makes the account a partner. */
