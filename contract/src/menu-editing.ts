@@ -22,7 +22,7 @@ export function oneLine(typed: string): string {
 
 /** Two names with one key are the same dish, or the same section. */
 export function nameKey(name: string): string {
-  return fold(oneLine(name));
+  return fold(oneLine(name)).replace(/[.:]$/, '');
 }
 
 export const sectionName = text(menuLimits.nameLength).overwrite(oneLine);

@@ -24,7 +24,11 @@ export function menuRows(s: Platform, restaurantId: string): Promise<DishRow[]> 
 }
 
 const selectDishes = prepared((db, $: Slots<{ restaurantId: string; ids: string[] }>) =>
-  db.select().from(menuItems).where(and(eq(menuItems.restaurantId, $.restaurantId), sql`${menuItems.id} = any(${$.ids}::uuid[])`)));
+  db
+    .select()
+    .from(menuItems)
+    .where(and(eq(menuItems.restaurantId, $.restaurantId), sql`${menuItems.id} = any(${$.ids}::uuid[])`)),
+);
 
 /** Those of the given items that are on this restaurant's menu now. */
 export async function menuItemsById(s: Platform, restaurantId: string, ids: string[]): Promise<MenuItem[]> {

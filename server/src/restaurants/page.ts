@@ -21,7 +21,11 @@ interface KeptMenu {
 }
 
 const lookUp = prepared((db, $: Slots<{ id: string; userId: string }>) =>
-  db.select({ row: restaurants, favourite: isFavouriteOf($.userId) }).from(restaurants).where(eq(restaurants.id, $.id)));
+  db
+    .select({ row: restaurants, favourite: isFavouriteOf($.userId) })
+    .from(restaurants)
+    .where(eq(restaurants.id, $.id)),
+);
 
 type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: string }>;
 

@@ -42,7 +42,9 @@ export function hoursColumns(hours: OpeningRange[]): Pick<RestaurantRow, 'hours'
   return { hours, openMinutes: asMultirange(hours) };
 }
 
-const selectRestaurant = prepared((db, $: Slots<{ id: string }>) => db.select().from(restaurants).where(eq(restaurants.id, $.id)));
+const selectRestaurant = prepared((db, $: Slots<{ id: string }>) =>
+  db.select().from(restaurants).where(eq(restaurants.id, $.id)),
+);
 
 export async function restaurantById(s: Platform, id: string): Promise<RestaurantRow> {
   return found((await selectRestaurant(s, { id }))[0]);

@@ -11,6 +11,7 @@ import { Line } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
 
 const DELAY_MINUTES = [5, 10, 20];
+const LONGEST_DELAY_MINUTES = 120;
 
 function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNo
             small
             variant="outline"
             label={`+${t('common.minutes', { minutes })}`}
-            disabled={delay.isPending}
+            disabled={delay.isPending || order.delayMinutes + minutes > LONGEST_DELAY_MINUTES}
             onPress={() =>
               delay.mutate({ params: { id: order.id }, body: { delayMinutes: order.delayMinutes + minutes } })
             }

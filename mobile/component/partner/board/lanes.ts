@@ -6,10 +6,11 @@ export const lanes = ['new', 'preparing', 'ready'] as const;
 export type Lane = (typeof lanes)[number];
 export type OrdersByLane = Record<Lane, RestaurantOrder[]>;
 
-/** All that rings is under New. Each lane keeps the oldest first, so an arrival never moves a button under a finger. */
+/** All that rings is under New. Cancellations lead; otherwise the oldest do, so an arrival moves no button. */
 export function ordersByLane(orders: RestaurantOrder[]): OrdersByLane {
   const byLane: OrdersByLane = { new: [], preparing: [], ready: [] };
   for (const order of orders) byLane[awaitsAnswer(order) ? 'new' : order.readyAt ? 'ready' : 'preparing'].push(order);
+  byLane.new.sort((a, b) => Number(b.needsAcknowledgement) - Number(a.needsAcknowledgement));
   return byLane;
 }
 

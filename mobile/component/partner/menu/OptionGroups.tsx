@@ -4,7 +4,18 @@ import { useState, type ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconButton, LinkButton, ListRow, SectionTitle, Sheet, Stepper, Text } from '@/component/common';
+import {
+  Button,
+  Card,
+  IconButton,
+  LinkButton,
+  ListRow,
+  SectionTitle,
+  Sheet,
+  Stepper,
+  SwitchRow,
+  Text,
+} from '@/component/common';
 import { FormField } from '@/component/common/forms';
 import { blankGroup, blankOption, copyOfGroup, type DishForm } from './dishForm';
 
@@ -19,32 +30,30 @@ function Bounds({ control, at, options }: GroupProps & { options: number }): Rea
     least.onChange(value);
     most.onChange(Math.max(value, max));
   };
-  return (
-    <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-      <View className="items-start gap-1">
-        <Text variant="label">{t('partner.choices.least')}</Text>
-        <Stepper
-          name={t('partner.choices.least')}
-          value={min}
-          min={0}
-          max={Math.min(options, menuLimits.requiredInAGroup)}
-          onChange={setMin}
-        />
-      </View>
-      <View className="items-start gap-1">
-        <Text variant="label">{t('partner.choices.most')}</Text>
-        <Stepper
-          name={t('partner.choices.most')}
-          value={max}
-          min={Math.max(1, min)}
-          max={options}
-          onChange={most.onChange}
-        />
-      </View>
-      <Text variant="small" className="self-end pb-3">
-        {t(min > 0 ? 'partner.choices.required' : 'partner.choices.optional')}
-      </Text>
+  const bound = (
+    label: string,
+    stepper: { value: number; min?: number; max: number; onChange: (to: number) => void },
+  ): ReactNode => (
+    <View className="flex-row items-center justify-between gap-3">
+      <Text className="shrink">{label}</Text>
+      <Stepper name={label} {...stepper} />
     </View>
+  );
+  return (
+    <>
+      <SwitchRow
+        label={t('partner.choices.required')}
+        value={min > 0}
+        onChange={(required) => setMin(Number(required))}
+      />
+      {min > 0 &&
+        bound(t('partner.choices.least'), {
+          value: min,
+          max: Math.min(options, menuLimits.requiredInAGroup),
+          onChange: setMin,
+        })}
+      {bound(t('partner.choices.most'), { value: max, min: Math.max(1, min), max: options, onChange: most.onChange })}
+    </>
   );
 }
 

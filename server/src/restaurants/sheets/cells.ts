@@ -5,6 +5,8 @@ import { searchable } from '../searchable';
 import { textOf, type Cell } from './grid';
 
 const LONGEST_PRICE = 40;
+/** How a spreadsheet saves a cell formatted as Scientific. */
+const scientific = /^\d(?:\.\d+)?E[+-]\d+$/i;
 
 /** The Turkish name that an export writes comes first. The English one is the allergen's own code. */
 export const allergenNames: Record<Allergen, [string, ...string[]]> = {
@@ -43,6 +45,7 @@ export function readPrice(cell: Cell | undefined): number | RowFault {
   if (cell instanceof Date) return 'price_is_date';
   if (typeof cell === 'number') return asDishPrice(kurusOfLira(cell));
   const text = textOf(cell);
+  if (scientific.test(text)) return readPrice(Number(text));
   return text.length > LONGEST_PRICE ? 'price_unreadable' : asDishPrice(parsePrice(text));
 }
 

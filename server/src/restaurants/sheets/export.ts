@@ -29,6 +29,8 @@ const languages = {
 const COLUMN_WIDTHS = [22, 32, 56, 12, 28, 10];
 /** Without it, Excel reads UTF-8 as its own code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
+/** In a workbook `_x0041_` stands for a character, unless its first underscore is written that way too. */
+const characterCode = /_(?=x[\dA-Fa-f]{4}_)/g;
 
 async function asWorkbook(headings: readonly string[], rows: Row[]): Promise<Buffer> {
   const { default: writeWorkbook } = await import('write-excel-file/node');
@@ -37,7 +39,7 @@ async function asWorkbook(headings: readonly string[], rows: Row[]): Promise<Buf
       // Formatted as text, a cell stays text even when someone edits it.
       typeof value === 'number'
         ? { value: value / 100, type: Number, format: '#,##0.00' }
-        : { value, type: String, format: '@' },
+        : { value: value.replace(characterCode, '_x005F_'), type: String, format: '@' },
     ),
   );
   const top = headings.map((value) => ({ value, fontWeight: 'bold' as const }));

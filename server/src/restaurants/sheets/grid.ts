@@ -7,6 +7,8 @@ export type Cell = string | number | boolean | Date | null;
 export interface Grid {
   name: string;
   rows: Cell[][];
+  /** In a file of commas, a decimal comma without quotes splits its price in two. */
+  splitOnCommas?: boolean;
   /** Indexes of rows where a quotation mark opens a cell and never closes it. */
   openQuotes?: Set<number>;
 }

@@ -1,5 +1,4 @@
 import type { ImportedField } from '@moto/contract/menu-editing';
-import { Problem } from '../../platform/problem';
 import { searchable } from '../searchable';
 import { textOf, type Cell } from './grid';
 
@@ -45,6 +44,8 @@ export interface Headings {
   /** How many columns stand under a heading, read or not. */
   width: number;
   ignored: string[];
+  /** Several columns could be the price. */
+  rivalPrices?: boolean;
 }
 
 function headingsIn(row: readonly Cell[], at: number): Headings | undefined {
@@ -63,16 +64,20 @@ function headingsIn(row: readonly Cell[], at: number): Headings | undefined {
   }
   const { name, priceKurus } = columns;
   if (name === undefined || priceKurus === undefined) return undefined;
-  if (rivalPrices) throw new Problem('menu_file_two_prices');
   const ignored = titles.filter((title, index) => title && !Object.values(columns).includes(index));
-  return { at, columns: { ...columns, name, priceKurus }, width: titles.findLastIndex(Boolean) + 1, ignored };
+  return {
+    at,
+    columns: { ...columns, name, priceKurus },
+    width: titles.findLastIndex(Boolean) + 1,
+    ignored,
+    rivalPrices,
+  };
 }
 
-/** The first row that names at least a dish and a price. Titles and blank rows may stand above it. */
+const columnCount = ({ columns }: Headings): number => Object.values(columns).filter(Number.isInteger).length;
+
+/** The row that names the most columns, a dish and a price among them: a title above it may look like headings too. */
 export function findHeadings(rows: readonly Cell[][]): Headings | undefined {
-  for (const [at, row] of rows.slice(0, HEADING_WITHIN_ROWS).entries()) {
-    const headings = headingsIn(row, at);
-    if (headings) return headings;
-  }
-  return undefined;
+  const candidates = rows.slice(0, HEADING_WITHIN_ROWS).flatMap((row, at) => headingsIn(row, at) ?? []);
+  return candidates.sort((a, b) => columnCount(b) - columnCount(a))[0];
 }

@@ -51,6 +51,7 @@ export async function readMenuFile(bytes: Buffer): Promise<MenuFile> {
   const lines = new Map<string, DishLine>();
   const problems: RowProblem[] = [];
   for (const { grid, headings } of sheets) {
+    if (headings.rivalPrices) throw new Problem('menu_file_two_prices');
     for (const line of readRows(grid, headings, sheets.length > 1 ? grid.name : null)) {
       if (lines.size + problems.length >= limits.menuFileRows) throw new Problem('menu_file_too_many_rows');
       if ('code' in line) {

@@ -32,14 +32,25 @@ const plural = /l[ae]r[iu]?$/;
 const isUpperCase = (text: string): boolean => text === text.toUpperCase();
 const quoted = (text: string): string => text.slice(0, QUOTED_LENGTH);
 
-function readDish(cells: Cell[], { columns, width }: Headings, section: string | undefined): Fields | Fault {
+/** The kuruş of an unquoted 85,50 land in the next cell, and push the row's last cell out from under the headings. */
+function splitPrice(cells: string[], { columns, width }: Headings): Fault | undefined {
+  const next = columns.priceKurus + 1;
+  const value = `${cells[columns.priceKurus] ?? ''},${cells[next] ?? ''}`;
+  const holdsWords = next === columns.description || next === columns.section;
+  if (holdsWords && /^\d+,\d\d?$/.test(value)) return { code: 'price_unclear', value };
+  return cells[width] ? { code: 'extra_cells', value: cells[width] } : undefined;
+}
+
+/** A rule of dashes, or units in brackets under the headings. */
+function isDecoration(cells: string[]): boolean {
+  return cells.every((cell) => /^[^\p{L}\p{N}]*$|^[([]\D*[)\]]$/u.test(cell));
+}
+
+function readDish(cells: Cell[], { columns }: Headings, section: string | undefined): Fields | Fault {
   const cellOf = (field: ImportedField): string | undefined =>
     columns[field] === undefined ? undefined : textOf(cells[columns[field]]);
   const fault = (code: RowFault, field: ImportedField): Fault => ({ code, value: cellOf(field) ?? '' });
 
-  // An unquoted 85,50 in a file of commas leaves its kuruş in a cell of their own.
-  const spill = textOf(cells[width]);
-  if (spill && typeof cells[columns.priceKurus] === 'string') return { code: 'extra_cells', value: spill };
   const typed = texts.safeParse({ section, name: cellOf('name'), description: cellOf('description') });
   if (!typed.success)
     return fault(
@@ -85,7 +96,7 @@ function titleReader({ columns }: Headings): (cells: string[], afterGap: boolean
 
 /** `sheet` names the sheet where there are several, and is then the section of dishes that have no other. */
 export function* readRows(
-  { rows, openQuotes }: Grid,
+  { rows, openQuotes, splitOnCommas }: Grid,
   headings: Headings,
   sheet: string | null,
 ): Generator<DishLine | RowProblem> {
@@ -108,13 +119,14 @@ export function* readRows(
     const repeatsHeadings = [columns.name, columns.priceKurus].every(
       (column) => cellTexts[column] === headingTexts[column],
     );
-    if (repeatsHeadings || total.test(searchable(name || (cellTexts.find(Boolean) ?? '')))) continue;
+    if (repeatsHeadings || isDecoration(cellTexts) || total.test(searchable(name || (cellTexts.find(Boolean) ?? ''))))
+      continue;
 
     const title = readTitle(cellTexts, afterGap);
     // Merged cells, and people, name a section only on its first row.
     section = title ?? ((columns.section !== undefined && cellTexts[columns.section]) || section);
     if (title !== undefined) continue;
-    const dish = readDish(cells, headings, section);
+    const dish = (splitOnCommas ? splitPrice(cellTexts, headings) : undefined) ?? readDish(cells, headings, section);
     yield 'code' in dish ? { ...place, ...dish, name: quoted(name), value: quoted(dish.value) } : { ...place, ...dish };
   }
 }

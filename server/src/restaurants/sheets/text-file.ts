@@ -39,6 +39,7 @@ export function readTextFile(bytes: Uint8Array): Grid {
   return {
     name: '',
     rows: data.map((row) => row.map(withoutFormulaEscape)),
+    splitOnCommas: delimiter === ',',
     openQuotes: new Set(errors.flatMap(({ type, row }) => (type === 'Quotes' && row !== undefined ? row : []))),
   };
 }
