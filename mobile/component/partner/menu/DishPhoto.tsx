@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button, DishPicture, LinkButton, Sheet } from '@/component/common';
-import { pickPhoto } from '../pickPhoto';
+import { pickPhoto } from '@/services/photos';
 import type { DishForm } from './dishForm';
 import type { PhotoChoice } from './useDishEditor';
 
@@ -37,7 +37,7 @@ export function DishPhoto({ control, savedUrl, photo, onChange }: Props): ReactN
           variant="outline"
           icon="camera-outline"
           label={t(hasPhoto ? 'partner.photo.change' : 'partner.photo.add')}
-          onPress={async () => onChange((await pickPhoto()) ?? photo)}
+          onPress={async () => onChange((await pickPhoto('library')) ?? photo)}
         />
         <LinkButton
           label={t(hasPhoto ? 'partner.photo.remove' : 'partner.photo.drawing')}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, Card, Cover, Divider, LinkButton, ListRow, QueryView, SwitchRow } from '@/component/common';
 import { goTo } from '@/services/navigation';
+import { pickPhoto } from '@/services/photos';
 import { useApiMutation } from '@/services/queries';
 import { formatDistance } from '@/utils/format';
 import { DeskFrame } from '../DeskFrame';
-import { pickPhoto } from '../pickPhoto';
 import { PreparationChips } from '../PreparationChips';
 import { changesRestaurant, useOwnRestaurant } from '../queries';
 import { hoursSummary } from './hours';
@@ -19,7 +19,7 @@ function CoverPhoto({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
   const upload = useApiMutation('PUT /partner/photo', changesRestaurant);
   const remove = useApiMutation('DELETE /partner/photo', changesRestaurant);
   const choose = async (): Promise<void> => {
-    const file = await pickPhoto();
+    const file = await pickPhoto('library');
     if (file) upload.mutate({ file });
   };
   return (

@@ -1,0 +1,87 @@
+import type { RestaurantOrder } from '@moto/contract/orders';
+import type { OwnMenu, OwnRestaurant } from '@moto/contract/partner';
+import { screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { server } from '@/testing/network';
+import { KADIKOY } from '@/testing/phone';
+import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
+
+const mockPlayer = {
+  loop: false,
+  playing: false,
+  play: () => (mockPlayer.playing = true),
+  pause: () => void (mockPlayer.playing = false),
+};
+jest.mock('expo-audio', () => ({ useAudioPlayer: () => mockPlayer, setAudioModeAsync: async () => {} }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: async () => {},
+}));
+
+const now = new Date().toISOString();
+const picture = { art: 'burrito', photoUrl: null } as const;
+const restaurant: OwnRestaurant = {
+  ...{ ...picture, ...KADIKOY, id: uuid(10), name: 'Deneme Dürüm', category: 'kebab', area: '', coverArt: [] },
+  ...{ radiusKm: 3, preparationMinutes: 15, hours: [{ day: 0, from: 600, to: 120 }], hasLine: false },
+  ...{ open: true, opensAt: null, switchedOn: true, pausedUntil: null, away: false },
+};
+const dish = { ...picture, id: uuid(11), section: '', name: 'Tavuk Dürüm', description: '', priceKurus: 12_000 };
+const menu: OwnMenu = {
+  ...listOf({ ...dish, available: true, soldOutToday: false, allergens: [], optionGroups: [] }),
+  version: 1,
+};
+const order: RestaurantOrder = {
+  ...{ id: uuid(12), code: 'K7M4', version: 1, createdAt: now, endedAt: null, calls: [], answerBy: now },
+  ...{ kind: 'order', audience: 'restaurant', status: 'placed', note: '', noCutlery: true, delayMinutes: 0 },
+  ...{ subtotalKurus: 12_000, deliveryFeeKurus: 1500, totalKurus: 13_500, needsAcknowledgement: false },
+  ...{ foodDueAt: null, readyAt: null, acceptedAt: null, endReason: null, courierMinutes: null },
+  items: [
+    {
+      menuItemId: dish.id,
+      nameSnapshot: dish.name,
+      unitPriceKurus: 12_000,
+      qty: 1,
+      options: [],
+      note: '',
+      removed: false,
+    },
+  ],
+};
+const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered: 0, salesKurus: 0, lost: 0 } });
+const answers = { 'GET /partner/restaurant': restaurant, 'GET /partner/menu': menu, 'GET /partner/board': boardOf() };
+
+test('the board keeps the screen awake, and rings until the order is accepted', async () => {
+  const accepted = { ...order, status: 'accepted', version: 2, acceptedAt: now, foodDueAt: now } as const;
+  await renderApp({
+    as: 'partner',
+    at: 'kitchen',
+    answers: { ...answers, 'GET /partner/board': boardOf(order), 'POST /orders/:id/accept': accepted },
+  });
+  await screen.findByText('Deneme Dürüm');
+  await waitFor(() => expect(mockPlayer).toMatchObject({ playing: true, loop: true }));
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+
+  server.answers['GET /partner/board'] = boardOf(accepted);
+  await tap('Accept');
+  await screen.findByRole('button', { name: 'Ready' });
+  expect(mockPlayer.playing).toBe(false);
+  expect(server.requestsTo('POST /orders/:id/accept')).toMatchObject([{ body: { preparationMinutes: 15 } }]);
+});
+
+test('the menu leads to the editor, which names what a choice lacks', async () => {
+  await renderApp({ as: 'partner', at: 'kitchen/menu', answers });
+  await tap(/^Tavuk Dürüm/);
+  await tap('Add a choice');
+  await tap('Save');
+  expect(await screen.findAllByText('Please fill this in')).toHaveLength(2);
+});
+
+test.each([
+  ['kitchen/settings', /Monday 10:00–02:00/],
+  ['kitchen/hours', 'Closes on the next day'],
+  ['kitchen/import', 'Choose a file'],
+  ['kitchen/history', 'No orders yet'],
+])('%s renders', async (at, text) => {
+  await renderApp({ as: 'partner', at, answers });
+  expect(await screen.findByText(text)).toBeTruthy();
+});
