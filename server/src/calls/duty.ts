@@ -2,6 +2,7 @@ import { and, eq, gt, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
+import { takeTurn } from './locks';
 import { callRules } from './rules';
 import { agentShifts } from './tables';
 
@@ -25,7 +26,7 @@ export async function setDuty(s: Platform, agentId: string, on: boolean): Promis
 
 /** The agent on duty who was rung longest ago, and who now goes to the back of the queue. */
 export async function takeNextAgent(tx: Platform, except: string[]): Promise<string | undefined> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('calls:agents'))`);
+  await takeTurn(tx, 'agents');
   const [next] = await tx.db
     .select({ agentId: agentShifts.agentId })
     .from(agentShifts)

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
+import { takeTurn } from './locks';
 import { callRules } from './rules';
 import { isLive } from './sessions';
 import { callHolds, callPins, callSessions, wrongPins, type Seat } from './tables';
@@ -10,14 +11,12 @@ import { callHolds, callPins, callSessions, wrongPins, type Seat } from './table
 const hashOf = (s: Platform, proxyNumber: string, pin: string): string => s.cipher.hash('pin', `${proxyNumber} ${pin}`);
 
 /** Guesses at a number take turns, or a burst of them would all be tried before the tenth was counted. */
-async function lockPins(tx: Platform, proxyNumber: string): Promise<void> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`pins:${proxyNumber}`}))`);
-}
+const lockPins = (tx: Platform, proxyNumber: string): Promise<void> => takeTurn(tx, `pins of ${proxyNumber}`);
 
 export function issuePin(s: Platform, userId: string, sessionId: string): Promise<{ pin: string; expiresAt: Date }> {
   return transact(s, async (tx) => {
     const [row] = await tx.db
-      .select({ side: callHolds.side, proxyNumber: callHolds.proxyNumber, live: isLive(tx) })
+      .select({ side: callHolds.side, proxyNumber: callHolds.proxyNumber, live: isLive(tx.clock.now()) })
       .from(callHolds)
       .innerJoin(callSessions, eq(callSessions.id, callHolds.sessionId))
       .where(and(eq(callHolds.sessionId, sessionId), eq(callHolds.userId, userId)));

@@ -1,14 +1,16 @@
 import { randomInt } from 'node:crypto';
 import type { CallSide } from '@moto/contract/calls';
-import { and, eq, exists, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { hashesOf } from '../accounts/phones/directory';
 import { after } from '../platform/clock';
-import { onlyRow } from '../platform/database/database';
+import { onlyRow, type Database } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
+import { takeTurn } from './locks';
 import { callRules } from './rules';
 import type { CallServices } from './services';
-import { endSessions, liveSession, type HeldSession } from './sessions';
+import { endSessions, liveSessions, type HeldSession } from './sessions';
 import { callHolds, callSessions, type Hold, type Session } from './tables';
 
 export interface End {
@@ -20,11 +22,6 @@ export interface End {
 
 type Phone = Omit<Hold, 'proxyNumber' | 'sessionId'>;
 type Topic = Pick<Session, 'endsAt'> & ({ jobId: string } | { ticketId: string; agentId: string });
-
-function sameTopic(topic: Topic): SQL | undefined {
-  if ('jobId' in topic) return eq(callSessions.jobId, topic.jobId);
-  return and(eq(callSessions.ticketId, topic.ticketId), eq(callSessions.agentId, topic.agentId));
-}
 
 /** Each end's phones. Two ends that share one cannot be told apart, so they cannot be joined. */
 async function phonesOf(s: Platform, ends: readonly End[]): Promise<Phone[]> {
@@ -44,22 +41,30 @@ async function phonesOf(s: Platform, ends: readonly End[]): Promise<Phone[]> {
   return phones;
 }
 
-/** Frees the numbers whose sessions have rested. */
-export async function releaseRested(s: Platform, which?: SQL): Promise<void> {
-  const restedBy = after(s.clock.now(), -callRules.restMs);
-  const rested = s.db
-    .select({ id: callSessions.id })
-    .from(callSessions)
-    .where(and(eq(callSessions.id, callHolds.sessionId), lte(callSessions.endsAt, restedBy)));
-  await s.db.delete(callHolds).where(and(which, exists(rested)));
+function hasRested(db: Database, endedBy: Date | Placeholder): SQL {
+  const ended = and(eq(callSessions.id, callHolds.sessionId), lte(callSessions.endsAt, endedBy));
+  return exists(db.select({ id: callSessions.id }).from(callSessions).where(ended));
+}
+
+const restedIfEndedBy = (s: Platform): Date => after(s.clock.now(), -callRules.restMs);
+const ofPhones = (hashes: Placeholder): SQL => sql`${callHolds.phoneHash} = any(${hashes})`;
+
+const releaseRested = prepared((db, $: Slots<{ hashes: string[]; endedBy: Date }>) =>
+  db.delete(callHolds).where(and(ofPhones($.hashes), hasRested(db, $.endedBy))),
+);
+const numbersHeld = prepared((db, $: Slots<{ hashes: string[] }>) =>
+  db.select({ number: callHolds.proxyNumber }).from(callHolds).where(ofPhones($.hashes)),
+);
+
+/** Takes the phones' hashes out of the table once they have no more use. */
+export async function releaseAllRested(s: Platform): Promise<void> {
+  await s.db.delete(callHolds).where(hasRested(s.db, restedIfEndedBy(s)));
 }
 
 /** At random, so that the number says nothing about who is behind it. */
 async function freeNumber(tx: CallServices, hashes: string[]): Promise<string> {
-  const theirs = inArray(callHolds.phoneHash, hashes);
-  await releaseRested(tx, theirs);
-  const held = await tx.db.select({ number: callHolds.proxyNumber }).from(callHolds).where(theirs);
-  const taken = new Set(held.map(({ number }) => number));
+  await releaseRested(tx, { hashes, endedBy: restedIfEndedBy(tx) });
+  const taken = new Set((await numbersHeld(tx, { hashes })).map(({ number }) => number));
   const free = tx.calls.pool.filter((number) => !taken.has(number));
   return found(free[randomInt(free.length || 1)], 'no_free_number');
 }
@@ -72,12 +77,14 @@ function stillServes(s: CallServices, { holds, proxyNumber }: HeldSession, phone
 /** The live session of two ends, made on a number that none of their phones holds if there is none. */
 export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End]): Promise<Session> {
   const phones = await phonesOf(tx, ends);
-  const hashes = phones.map(({ phoneHash }) => phoneHash).sort();
-  // In one order everywhere, so that two sessions with a phone in common take turns and never deadlock.
-  for (const hash of hashes) await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`calls:${hash}`}))`);
+  const hashes = phones.map(({ phoneHash }) => phoneHash);
+  await takeTurn(tx, ...hashes);
 
-  const sides = ends.map(({ side }) => side).sort() as Session['sides'];
-  const existing = await liveSession(tx, and(eq(callSessions.sides, sides), sameTopic(topic)));
+  const sides: Session['sides'] = [ends[0].side, ends[1].side];
+  const existing =
+    'jobId' in topic
+      ? (await liveSessions.ofJob(tx, topic.jobId)).find((each) => sides.every((side) => each.sides.includes(side)))
+      : (await liveSessions.ofTicket(tx, topic.ticketId)).find((each) => each.agentId === topic.agentId);
   if (existing && stillServes(tx, existing, phones)) return existing;
   if (existing) await endSessions(tx, eq(callSessions.id, existing.id));
 

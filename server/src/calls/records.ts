@@ -4,39 +4,52 @@ import { and, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { findJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { tell } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { found } from '../platform/problem';
-import { releaseRested } from './pool';
+import { takeTurn } from './locks';
+import { releaseAllRested } from './pool';
 import { callRules } from './rules';
-import { endSessions, isLive, liveSession, sessionView } from './sessions';
+import { endSessions, isLive, liveSessions, sessionView } from './sessions';
 import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
+import type { CallOutcome } from './tables';
 
-type Ending = Required<Pick<typeof callRecords.$inferInsert, 'outcome' | 'seconds'>>;
+interface Ending {
+  outcome: CallOutcome;
+  seconds: number;
+}
+
+const closeRecord = prepared((db, $: Slots<Ending & { id: string }>) =>
+  db
+    .update(callRecords)
+    .set({ outcome: sql`${$.outcome}`, seconds: sql`${$.seconds}` })
+    .where(and(eq(callRecords.id, $.id), isNull(callRecords.outcome)))
+    .returning(),
+);
+const clearMissed = prepared((db, $: Slots<{ sessionId: string }>) =>
+  db
+    .update(callRecords)
+    .set({ showsAsMissed: false })
+    .where(and(eq(callRecords.sessionId, $.sessionId), sql`${callRecords.showsAsMissed}`))
+    .returning(),
+);
 
 /** The bridge's report of how a call ended. A repeated report changes nothing. */
-export function recordEnd(s: Platform, callId: string, ending: Ending): Promise<void> {
+export function recordEnd(s: Platform, id: string, ending: Ending): Promise<void> {
   return transact(s, async (tx) => {
-    const thisCall = eq(callRecords.id, callId);
-    const [call] = await tx.db
-      .update(callRecords)
-      .set(ending)
-      .where(and(thisCall, isNull(callRecords.outcome)))
-      .returning();
+    const [call] = await closeRecord(tx, { id, ...ending });
     if (!call?.sessionId || !call.fromSide || !call.calleeId) return;
 
     // Whatever this call's outcome, it takes the place of the session's earlier missed calls.
-    const outdated = await tx.db
-      .update(callRecords)
-      .set({ showsAsMissed: false })
-      .where(and(eq(callRecords.sessionId, call.sessionId), eq(callRecords.showsAsMissed, true)))
-      .returning();
+    await takeTurn(tx, call.sessionId);
+    const outdated = await clearMissed(tx, { sessionId: call.sessionId });
     for (const { calleeId } of outdated) if (calleeId) tell(tx, calleeId, 'call.returned', {});
     if (ending.outcome === 'connected') return;
 
-    const session = await liveSession(tx, eq(callSessions.id, call.sessionId));
+    const [session] = await liveSessions.withId(tx, call.sessionId);
     if (!session) return;
-    await tx.db.update(callRecords).set({ showsAsMissed: true }).where(thisCall);
+    await tx.db.update(callRecords).set({ showsAsMissed: true }).where(eq(callRecords.id, id));
     const job = session.jobId ? await findJob(tx, session.jobId) : undefined;
     tell(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });
   });
@@ -48,7 +61,7 @@ export async function missedCalls(s: Platform, userId: string): Promise<MissedCa
     .from(callRecords)
     .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
     .leftJoin(jobs, eq(jobs.id, callSessions.jobId))
-    .where(and(eq(callRecords.calleeId, userId), sql`${callRecords.showsAsMissed}`, isLive(s)))
+    .where(and(eq(callRecords.calleeId, userId), sql`${callRecords.showsAsMissed}`, isLive(s.clock.now())))
     .orderBy(desc(callRecords.startedAt));
   return rows.map(({ call, session, job }) => ({
     id: call.id,
@@ -78,7 +91,7 @@ export async function forgetCallsOf(tx: Platform, userId: string): Promise<void>
 
 export async function purgeCalls(s: Platform): Promise<void> {
   const ago = (ms: number): Date => after(s.clock.now(), -ms);
-  await releaseRested(s);
+  await releaseAllRested(s);
   await s.db.delete(callRecords).where(lt(callRecords.startedAt, ago(callRules.recordsKeptMs)));
   await s.db.delete(callSessions).where(lt(callSessions.endsAt, ago(callRules.recordsKeptMs)));
   await s.db.delete(callPins).where(lt(callPins.expiresAt, ago(0)));

@@ -2,11 +2,12 @@ import type { CallSession } from '@moto/contract/calls';
 import type { Party } from '@moto/contract/jobs';
 import { limits } from '@moto/contract/limits';
 import { policy } from '@moto/contract/policy';
-import { and, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { hashesOf } from '../accounts/phones/directory';
 import type { JobListener } from '../jobs/services';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import { callableUntil } from './options';
 import { callHolds, callRecords, callSessions, type Hold, type Session } from './tables';
@@ -15,18 +16,32 @@ export interface HeldSession extends Session {
   holds: Hold[];
 }
 
-export function isLive(s: Platform): SQL {
-  return sql`(${isNull(callSessions.endsAt)} or ${gt(callSessions.endsAt, s.clock.now())})`;
+export function isLive(now: Date | Placeholder): SQL {
+  return sql`(${isNull(callSessions.endsAt)} or ${gt(callSessions.endsAt, now)})`;
 }
 
-export async function liveSession(s: Platform, which: SQL | undefined): Promise<HeldSession | undefined> {
-  const rows = await s.db
-    .select({ session: callSessions, hold: callHolds })
-    .from(callSessions)
-    .innerJoin(callHolds, eq(callHolds.sessionId, callSessions.id))
-    .where(and(which, isLive(s)));
-  return rows[0] && { ...rows[0].session, holds: rows.map(({ hold }) => hold) };
+function liveSessionsBy(column: 'id' | 'jobId' | 'ticketId'): (s: Platform, key: string) => Promise<HeldSession[]> {
+  const rowsOf = prepared((db, $: Slots<{ key: string; now: Date }>) =>
+    db
+      .select({ session: callSessions, hold: callHolds })
+      .from(callSessions)
+      .innerJoin(callHolds, eq(callHolds.sessionId, callSessions.id))
+      .where(and(eq(callSessions[column], $.key), isLive($.now))),
+  );
+  return async (s, key) => {
+    const byId = new Map<string, HeldSession>();
+    for (const { session, hold } of await rowsOf(s, { key, now: s.clock.now() })) {
+      byId.set(session.id, { ...session, holds: [...(byId.get(session.id)?.holds ?? []), hold] });
+    }
+    return [...byId.values()];
+  };
 }
+
+export const liveSessions = {
+  withId: liveSessionsBy('id'),
+  ofJob: liveSessionsBy('jobId'),
+  ofTicket: liveSessionsBy('ticketId'),
+};
 
 /** False once a number has changed hands. Ringing the new one would show a proxy number that it cannot call back. */
 export async function stillHasItsPhones(s: Platform, { holds }: HeldSession): Promise<boolean> {
@@ -39,7 +54,7 @@ export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now(
   await s.db
     .update(callSessions)
     .set({ endsAt })
-    .where(and(which, isLive(s)));
+    .where(and(which, isLive(s.clock.now())));
 }
 
 export function sessionView(s: Platform, { id, proxyNumber, endsAt }: Session): CallSession {
@@ -47,16 +62,17 @@ export function sessionView(s: Platform, { id, proxyNumber, endsAt }: Session): 
   return { id, proxyNumber, expiresAt: expiresAt.toISOString() };
 }
 
+const callsMade = prepared((db, $: Slots<Pick<Session, 'id' | 'jobId'> & { callerId: string }>) =>
+  db
+    .select({ made: count() })
+    .from(callRecords)
+    .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
+    .where(and(eq(callRecords.callerId, $.callerId), or(eq(callSessions.jobId, $.jobId), eq(callSessions.id, $.id)))),
+);
+
 /** The limit spans all the sessions of a job. */
 export async function hasCallsLeft(s: Platform, { id, jobId }: Session, callerId: string): Promise<boolean> {
-  const { made } = onlyRow(
-    await s.db
-      .select({ made: count() })
-      .from(callRecords)
-      .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
-      .where(and(eq(callRecords.callerId, callerId), jobId ? eq(callSessions.jobId, jobId) : eq(callSessions.id, id))),
-  );
-  return made < limits.callsPerPersonAndJob;
+  return onlyRow(await callsMade(s, { id, jobId, callerId })).made < limits.callsPerPersonAndJob;
 }
 
 /** Gives a job's sessions their end when the job ends or leaves its driver. */
@@ -64,7 +80,7 @@ export const followJobWithCalls: JobListener = async (tx, job, before) => {
   const driverLeft = before.driverId !== null && job.driverId !== before.driverId;
   if (!driverLeft && (!job.endedAt || before.endedAt)) return;
   const now = tx.clock.now();
-  for (const { id, sides } of await tx.db.select().from(callSessions).where(eq(callSessions.jobId, job.id))) {
+  for (const { id, sides } of await liveSessions.ofJob(tx, job.id)) {
     const [one, other] = sides as [Party, Party];
     const session = eq(callSessions.id, id);
     if (driverLeft && sides.includes('driver')) await endSessions(tx, session);

@@ -67,6 +67,7 @@ export const wrongPins = pgTable('wrong_pins', { proxyNumber: text().notNull(), 
 ]);
 
 export const callOutcomes = ['connected', 'unanswered', 'busy', 'abandoned', 'failed'] as const;
+export type CallOutcome = (typeof callOutcomes)[number];
 
 export const callRecords = pgTable(
   'call_records',

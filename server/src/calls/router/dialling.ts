@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { parseLine, type Phone } from '../../accounts/phones/parse';
 import { revealNumber } from '../../accounts/phones/reveal';
 import { onlyRow } from '../../platform/database/database';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import type { CallServices } from '../services';
@@ -27,20 +28,18 @@ export async function diallableNumber(s: CallServices, ownerId: string): Promise
   }
 }
 
+const countOneMore = prepared((db, $: Slots<{ key: string; hour: Date }>) =>
+  db
+    .insert(callTallies)
+    .values({ key: $.key, hour: $.hour, count: 1 })
+    .onConflictDoUpdate({ target: [callTallies.key, callTallies.hour], set: { count: sql`${callTallies.count} + 1` } })
+    .returning(),
+);
+
 /** Counts one more under `key`, and says whether this clock hour's count is still within the ceiling. */
 export async function withinCeiling(s: Platform, key: string, ceiling: number): Promise<boolean> {
   const hour = new Date(Math.floor(s.clock.now().getTime() / HOUR) * HOUR);
-  const { count } = onlyRow(
-    await s.db
-      .insert(callTallies)
-      .values({ key, hour, count: 1 })
-      .onConflictDoUpdate({
-        target: [callTallies.key, callTallies.hour],
-        set: { count: sql`${callTallies.count} + 1` },
-      })
-      .returning(),
-  );
-  return count <= ceiling;
+  return onlyRow(await countOneMore(s, { key, hour })).count <= ceiling;
 }
 
 /** The call centre is counted apart: anyone can ring it, and that must not use up the couriers' calls. */

@@ -1,13 +1,15 @@
+import type { CallSide } from '@moto/contract/calls';
 import { and, eq } from 'drizzle-orm';
-import { lockUser } from '../../accounts/accounts';
 import { phoneHash } from '../../accounts/phones/directory';
 import { onlyRow } from '../../platform/database/database';
-import { transact, type Platform } from '../../platform/platform';
+import { pick, prepared, type Slots } from '../../platform/database/prepared';
+import { transact } from '../../platform/platform';
+import { takeTurn } from '../locks';
 import { redeemPin } from '../pins';
 import { callRules } from '../rules';
 import type { CallServices } from '../services';
-import { hasCallsLeft, liveSession, stillHasItsPhones } from '../sessions';
-import { callHolds, callRecords, callSessions, type Seat } from '../tables';
+import { hasCallsLeft, liveSessions, stillHasItsPhones } from '../sessions';
+import { callHolds, callRecords, type Hold, type Seat } from '../tables';
 import { diallableNumber, mayDial, type Dial } from './dialling';
 
 export interface IncomingCall {
@@ -20,13 +22,23 @@ export interface IncomingCall {
 /** The last three play their message and then the menu, which takes a PIN or leads to the call centre. */
 export type Decision = Dial | 'centre' | 'not-ours' | 'no-session' | 'wrong-pin' | 'limit';
 
-async function seatOf(s: Platform, from: string, proxyNumber: string): Promise<Seat | undefined> {
-  const held = and(eq(callHolds.phoneHash, phoneHash(s, from)), eq(callHolds.proxyNumber, proxyNumber));
-  return (await s.db.select().from(callHolds).where(held))[0];
-}
+const holdOf = prepared((db, $: Slots<Pick<Hold, 'phoneHash' | 'proxyNumber'>>) =>
+  db
+    .select()
+    .from(callHolds)
+    .where(and(eq(callHolds.phoneHash, $.phoneHash), eq(callHolds.proxyNumber, $.proxyNumber))),
+);
+
+const openRecord = prepared(
+  (db, $: Slots<{ sessionId: string; fromSide: CallSide; callerId: string; calleeId: string; startedAt: Date }>) =>
+    db
+      .insert(callRecords)
+      .values(pick($, 'sessionId', 'fromSide', 'callerId', 'calleeId', 'startedAt'))
+      .returning({ id: callRecords.id }),
+);
 
 async function connect(s: CallServices, { sessionId, side }: Seat): Promise<Decision> {
-  const session = await liveSession(s, eq(callSessions.id, sessionId));
+  const [session] = await liveSessions.withId(s, sessionId);
   const caller = session?.holds.find((hold) => hold.side === side);
   const callee = session?.holds.find((hold) => hold.side !== side && hold.rings);
   if (!session || !caller || !callee) return 'no-session';
@@ -35,15 +47,10 @@ async function connect(s: CallServices, { sessionId, side }: Seat): Promise<Deci
   if (!phone || !(await stillHasItsPhones(s, session))) return 'no-session';
 
   return transact(s, async (tx) => {
-    await lockUser(tx, caller.userId);
+    await takeTurn(tx, caller.userId);
     if (!(await hasCallsLeft(tx, session, caller.userId)) || !(await mayDial(tx, phone, 'session'))) return 'limit';
     const record = { sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
-    const { id } = onlyRow(
-      await tx.db
-        .insert(callRecords)
-        .values({ ...record, startedAt: tx.clock.now() })
-        .returning({ id: callRecords.id }),
-    );
+    const { id } = onlyRow(await openRecord(tx, { ...record, startedAt: tx.clock.now() }));
     const longestMs = session.jobId ? callRules.jobCallMs : callRules.centreCallMs;
     return { callId: id, number: phone.number, shown: session.proxyNumber, longestMs };
   });
@@ -57,6 +64,6 @@ export async function routeCall(s: CallServices, { from, dialled, pin }: Incomin
     const seat = await redeemPin(s, dialled, pin);
     return seat ? connect(s, seat) : 'wrong-pin';
   }
-  const seat = from && (await seatOf(s, from, dialled));
+  const [seat] = from ? await holdOf(s, { phoneHash: phoneHash(s, from), proxyNumber: dialled }) : [];
   return seat ? connect(s, seat) : 'no-session';
 }

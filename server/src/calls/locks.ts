@@ -1,0 +1,14 @@
+import { sql } from 'drizzle-orm';
+import { prepared, type Slots } from '../platform/database/prepared';
+import type { Platform } from '../platform/platform';
+
+const lockEach = prepared((db, $: Slots<{ names: string[] }>) =>
+  db
+    .select({ held: sql`pg_advisory_xact_lock(hashtext('calls:' || name))` })
+    .from(sql`unnest(${$.names}::text[]) name`),
+);
+
+/** Until the transaction ends, others who name any of these wait. One order for all keeps them from deadlocking. */
+export async function takeTurn(tx: Platform, ...names: string[]): Promise<void> {
+  await lockEach(tx, { names: names.toSorted() });
+}
