@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet } from '@/component/common';
 import { errorMessage } from '@/services/errors';
-import { LineDetails } from './LineDetails';
+import { LineSheet } from './LineSheet';
 import { useSupportCall, type Call } from './useCall';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
   toSupport?: boolean;
 }
 
-/** What stays on the screen behind the dialler: the number, or why there is none. */
+/** What follows a tap on Call: the number, or why there is none. */
 export function CallSheet({ call, toSupport }: Props): ReactNode {
   const { t } = useTranslation();
   const support = useSupportCall();
@@ -19,13 +19,7 @@ export function CallSheet({ call, toSupport }: Props): ReactNode {
   const failure = support.failure ?? call.failure;
   const close = (): void => [call, support].forEach((each) => each.close());
 
-  if (line) {
-    return (
-      <Sheet title={t('calls.title')} onClose={close}>
-        <LineDetails line={line} />
-      </Sheet>
-    );
-  }
+  if (line) return <LineSheet line={line} onClose={close} />;
   if (!failure) return null;
   const retry = (): void => {
     support.close();

@@ -26,6 +26,7 @@ export const en = {
     restaurant: 'Missed call from the restaurant',
     agent: 'Missed call from support',
   },
+  openToCallBack: 'Open the app to call back.',
   dismiss: 'Dismiss missed call',
   duty: {
     label: 'On duty for calls',
@@ -68,6 +69,7 @@ export const tr: typeof en = {
     restaurant: 'Restorandan cevapsız arama',
     agent: 'Destekten cevapsız arama',
   },
+  openToCallBack: 'Geri aramak için uygulamayı açın.',
   dismiss: 'Cevapsız aramayı kapat',
   duty: {
     label: 'Çağrı alıyorum',

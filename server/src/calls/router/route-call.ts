@@ -46,14 +46,20 @@ async function connect(s: CallServices, { sessionId, side }: Seat): Promise<Deci
   // Checked after the number is read, so that a change in between cannot slip through.
   if (!phone || !(await stillHasItsPhones(s, session))) return 'no-session';
 
-  return transact(s, async (tx) => {
+  const callId = await transact(s, async (tx) => {
     await takeTurn(tx, caller.userId);
-    if (!(await hasCallsLeft(tx, session, caller.userId)) || !(await mayDial(tx, phone, 'session'))) return 'limit';
+    if (!(await hasCallsLeft(tx, session, caller.userId))) return undefined;
     const record = { sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
-    const { id } = onlyRow(await openRecord(tx, { ...record, startedAt: tx.clock.now() }));
-    const longestMs = session.jobId ? callRules.jobCallMs : callRules.centreCallMs;
-    return { callId: id, number: phone.number, shown: session.proxyNumber, longestMs };
+    return onlyRow(await openRecord(tx, { ...record, startedAt: tx.clock.now() })).id;
   });
+  if (!callId) return 'limit';
+  // Every call counts in the same row. Inside the transaction, they would all queue for its lock.
+  if (!(await mayDial(s, phone, 'session'))) {
+    await s.db.delete(callRecords).where(eq(callRecords.id, callId));
+    return 'limit';
+  }
+  const longestMs = session.jobId ? callRules.jobCallMs : callRules.centreCallMs;
+  return { callId, number: phone.number, shown: session.proxyNumber, longestMs };
 }
 
 /** Who gets this call. It is decided as the call arrives, so a saved number is worth nothing after its session. */

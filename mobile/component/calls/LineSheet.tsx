@@ -1,23 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Footnote, IconDisc, Text } from '@/component/common';
+import { Banner, Button, Footnote, IconDisc, Sheet, Text } from '@/component/common';
 import { useDemo } from '@/services/service';
 import { useMe } from '@/store/store';
 import { OtherPhonePin } from './OtherPhonePin';
 import { dial, type Line } from './useCall';
+import { asDialled } from './wording';
 
-/** As it is keyed in Turkey: 0850 000 00 01. Another country's number stays in international form. */
-function asDialled(number: string): string {
-  return number.replace(/^\+90(\d{3})(\d{3})(\d{2})(\d{2})$/, '0$1 $2 $3 $4');
-}
-
-export function LineDetails({ line }: { line: Line }): ReactNode {
+/** Stays behind the dialler, and is all that a device with none shows. */
+export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const demo = useDemo();
   const ownPhone = useMe().role === 'partner' ? 'calls.dialFromKitchen' : 'calls.dialByHand';
   return (
-    <>
+    <Sheet title={t('calls.title')} onClose={onClose}>
       <View className="items-center gap-1.5 rounded-card border border-brand bg-brand-wash p-4">
         <IconDisc icon="shield-checkmark" tone="brand" size={48} />
         <Text variant="strong" className="text-center">
@@ -34,6 +31,6 @@ export function LineDetails({ line }: { line: Line }): ReactNode {
       <Button icon="call" label={t('calls.dialAgain')} onPress={() => dial(line)} />
       <Footnote text={t(line.id ? ownPhone : 'calls.dialFromAnywhere')} />
       {line.id && <OtherPhonePin sessionId={line.id} />}
-    </>
+    </Sheet>
   );
 }
