@@ -46,6 +46,11 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await expect(desk.getByText(door.note)).toBeVisible();
   await button(desk, 'Close').click();
 
+  await button(desk, 'Write or call: Driver').click();
+  await expect(desk.getByText(/Driver Emre$/)).toBeVisible();
+  await expect(button(desk, 'Call back')).toBeVisible();
+  await desk.goBack();
+
   await button(desk, 'Cancel job').click();
   await desk.getByRole('dialog').getByRole('button', { name: 'Cancel job' }).click();
   await expect(desk.getByText('Nothing is stuck')).toBeVisible();
@@ -55,10 +60,7 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await desk.getByLabel('Restaurant name').fill('Yeni Fırın');
   await desk.getByLabel('Partner’s mobile number').fill('0532 000 00 03');
   await button(desk, /Choose where it is/).click();
-  await desk
-    .getByRole('dialog')
-    .getByLabel(/Search/)
-    .fill('caddebostan');
+  await desk.getByRole('dialog').getByRole('textbox').fill('caddebostan');
   await desk
     .getByRole('dialog')
     .getByRole('button', { name: /Caddebostan/ })

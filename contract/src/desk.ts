@@ -65,6 +65,8 @@ export const deskJob = deskJobSummary.extend({
   timeline: z.array(z.object({ action: z.string(), by: actor, at: instant })),
   /** What an agent can do to it now. */
   remedies: z.array(jobRemedy),
+  /** Whom an agent can contact about it now. */
+  contacts: z.array(party),
 });
 export type DeskJob = z.infer<typeof deskJob>;
 
@@ -172,6 +174,11 @@ export const deskRoutes = {
   },
   'GET /desk/jobs/:id': { ...onJob, summary: 'A job, with its timeline' },
   'GET /desk/jobs/:id/door': { ...onJob, summary: "A job's exact ends. Each look is recorded.", response: doorDetails },
+  'POST /desk/jobs/:id/contact': {
+    ...onCase,
+    summary: 'A ticket with one side of a running job, to write or call from. Asking again gives the same ticket.',
+    body: z.object({ to: party }),
+  },
   'POST /desk/jobs/:id/remedy': {
     ...onJob,
     summary: 'Reassign, cancel or refund a job, approve its fare, or mark it as seen',

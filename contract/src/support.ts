@@ -8,8 +8,8 @@ import { signedIn, type RouteTable } from './route';
 export const ticketTopic = z.enum(['order', 'ride', 'safety', 'lost_item', 'payment', 'account', 'other']);
 export type TicketTopic = z.infer<typeof ticketTopic>;
 
-/** What the service opens by itself, in the customer's name. */
-export const caseCause = z.enum(['low_rating', 'payment_failed', 'not_paid']);
+/** What the service or an agent opens, in a user's name. */
+export const caseCause = z.enum(['low_rating', 'payment_failed', 'not_paid', 'call_centre']);
 export type CaseCause = z.infer<typeof caseCause>;
 
 export const ticketCategory = z.enum([...ticketTopic.options, ...caseCause.options]);

@@ -1,4 +1,10 @@
-import type { TicketCategory, TicketStatus, TicketSummary, Trip } from '@moto/contract/support';
+import {
+  caseCause,
+  type TicketCategory,
+  type TicketStatus,
+  type TicketSummary,
+  type Trip,
+} from '@moto/contract/support';
 import { t } from 'i18next';
 import type { IconName, StatusTone } from '@/component/common';
 
@@ -12,6 +18,7 @@ export const categoryIcons: Record<TicketCategory, IconName> = {
   other: 'chatbubble-outline',
   low_rating: 'star-outline',
   payment_failed: 'card-outline',
+  call_centre: 'headset-outline',
   not_paid: 'cash-outline',
 };
 
@@ -29,6 +36,6 @@ export function ticketLine({ reference, trip }: TicketSummary): string {
 
 /** A ticket that the service opened has no first message, so this says why it is there. */
 export function whyOpened(category: TicketCategory): string | undefined {
-  const byService = category === 'low_rating' || category === 'payment_failed' || category === 'not_paid';
-  return byService ? t(`support.opened.${category}`) : undefined;
+  const cause = caseCause.options.find((each) => each === category);
+  return cause && t(`support.opened.${cause}`);
 }

@@ -33,8 +33,10 @@ export const en = {
     low_rating: 'Low rating',
     payment_failed: 'Payment failed',
     not_paid: 'Cash not paid',
+    call_centre: 'From the call centre',
   },
   opened: {
+    call_centre: 'We wanted to reach you about this trip.',
     low_rating: 'We’re looking into your rating. The driver never sees it.',
     payment_failed: 'We couldn’t take the payment from your card.',
     not_paid: 'This was reported as unpaid. Cash is off until it is settled.',
@@ -77,8 +79,10 @@ export const tr: typeof en = {
     low_rating: 'Düşük puan',
     payment_failed: 'Ödeme alınamadı',
     not_paid: 'Nakit ödenmedi',
+    call_centre: 'Çağrı merkezinden',
   },
   opened: {
+    call_centre: 'Bu konuda size ulaşmak istedik.',
     low_rating: 'Puanınızı inceliyoruz. Sürücü bunu asla görmez.',
     payment_failed: 'Ödemeyi kartınızdan alamadık.',
     not_paid: 'Ödeme yapılmadığı bildirildi. Konu çözülene kadar nakit ödeme kapalı.',

@@ -1,4 +1,5 @@
 import type { JobRemedy } from '@moto/contract/desk';
+import type { Party } from '@moto/contract/jobs';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { applicationUpTo } from '../testing/applicants';
@@ -76,12 +77,28 @@ test("a silent courier's order shows its door only on request, and cancelling it
   expect((await agent.call('GET /desk/jobs')).items).toMatchObject([{ id, attention: 'driver_silent' }]);
   const shown = JSON.stringify(await agent.call('GET /desk/jobs/:id', { params }));
   for (const secret of [door.note, String(door.lat), customer.id, driver.id]) expect(shown).not.toContain(secret);
-  for (const _ of [1, 2]) expect((await agent.call('GET /desk/jobs/:id/door', { params })).drop).toEqual(door);
+  const look = async () => (await agent.call('GET /desk/jobs/:id/door', { params })).drop;
+  expect([await look(), await look()]).toEqual([door, door]);
 
   expect((await refusal(apply(agent, id, 'reassign'))).code).toBe('wrong_step');
   expect(await apply(agent, id, 'cancel')).toMatchObject({ status: 'cancelled', released: true, remedies: [] });
   expect((await agent.call('GET /desk/jobs')).items).toEqual([]);
   expect(await recorded(server)).toEqual(['job.open', 'job.door', 'job.door', 'job.cancel']);
+});
+
+test('an agent reaches one side of a running job through a ticket, and nobody once it has ended', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { params, customer, driver } = await rideUpTo(server, 'on_trip');
+  const contact = (to: Party) => agent.call('POST /desk/jobs/:id/contact', { params, body: { to } });
+  const { id, owner } = await contact('driver');
+  expect([owner?.side, (await contact('driver')).id]).toEqual(['driver', id]);
+  expect((await driver.call('GET /tickets')).items).toMatchObject([{ id, category: 'call_centre' }]);
+  expect((await customer.call('GET /tickets')).items).toEqual([]);
+  expect((await refusal(contact('restaurant'))).code).toBe('wrong_step');
+
+  await driver.call('POST /rides/:id/complete', { params });
+  expect((await refusal(contact('driver'))).code).toBe('wrong_step');
 });
 
 test('a fare above twice the estimate is approved, and can then be refunded', async () => {

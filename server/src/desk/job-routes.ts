@@ -5,8 +5,9 @@ import type { Host } from '../platform/host';
 import { pageOf } from '../platform/paging';
 import { transact } from '../platform/platform';
 import { found } from '../platform/problem';
+import { caseView } from './cases';
 import { partiesOf, requireOutsider } from './impartiality';
-import { jobView, remedies, stuckJobs } from './jobs';
+import { jobView, remedies, stuckJobs, ticketWith } from './jobs';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
 
 export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
@@ -27,6 +28,14 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
     await record(s, request.caller.id, 'job.door', job.id);
     const { pickup, drop } = s.cipher.open(job.places);
     return { pickup: pickup.text, drop };
+  });
+  api.route('POST /desk/jobs/:id/contact', async ({ caller, params, body: { to } }) => {
+    await admit({ caller, params });
+    const ticketId = await transact(s, async (tx) => {
+      await record(tx, caller.id, `job.contact_${to}`, params.id);
+      return ticketWith(tx, await lockJob(tx, params.id), to);
+    });
+    return caseView(s, caller.id, ticketId);
   });
   api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body: { remedy } }) => {
     await admit({ caller, params });

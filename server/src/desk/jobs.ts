@@ -1,9 +1,12 @@
 import { jobRemedy, type DeskJob, type DeskJobSummary, type JobRemedy } from '@moto/contract/desk';
-import { and, desc, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { party, type Party } from '@moto/contract/jobs';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
 import { reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
 import { flagJob, type Author } from '../jobs/changes';
+import { userOf } from '../jobs/jobs';
+import { wrongStep } from '../jobs/steps';
 import { jobs, type Job } from '../jobs/tables';
 import { cancelOrder } from '../orders/cancellation';
 import { loadOrder } from '../orders/queries';
@@ -15,6 +18,8 @@ import type { Platform } from '../platform/platform';
 import { approveFare } from '../rides/meter';
 import { loadRide } from '../rides/queries';
 import { cancelRide } from '../rides/steps';
+import { openCase } from '../support/cases';
+import { tickets } from '../support/tables';
 import { tripOf } from '../support/views';
 import { driverSummary } from './drivers';
 import { jobOfOthers } from './impartiality';
@@ -39,6 +44,20 @@ function remediesOffered(job: Job, payments: Payment[], meteredKurus: number | n
     seen: job.attention !== null,
   };
   return jobRemedy.options.filter((remedy) => applies[remedy]);
+}
+
+/** Nobody once the job has ended: a ticket sent to its driver then would show that someone had complained. */
+function contactsOf(job: Job): Party[] {
+  return job.endedAt ? [] : party.options.filter((side) => userOf(job, side));
+}
+
+/** Messages and masked calls both go through a ticket. Returns its id. The caller holds the job's lock. */
+export async function ticketWith(tx: Platform, job: Job, side: Party): Promise<string> {
+  const userId = userOf(job, side);
+  if (!userId || !contactsOf(job).includes(side)) throw wrongStep(job);
+  const theirs = and(eq(tickets.jobId, job.id), eq(tickets.userId, userId), eq(tickets.category, 'call_centre'));
+  const [earlier] = await tx.db.select().from(tickets).where(theirs);
+  return earlier?.id ?? openCase(tx, job, 'call_centre', userId);
 }
 
 function summaryOf(job: Job): DeskJobSummary {
@@ -91,6 +110,7 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
     driver: await driverSummary(s, driverInQuestion(job)),
     paymentStatus: paymentStatusOf(payments),
     released: payments.every(({ state }) => state === 'releasing' || state === 'released' || state === 'void'),
+    contacts: contactsOf(job),
     remedies: remediesOffered(job, payments, particulars.meteredKurus),
   };
 }

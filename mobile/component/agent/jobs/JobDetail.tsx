@@ -10,6 +10,7 @@ import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
 import { Fact } from '../Fact';
 import { keptFresh } from '../sections';
+import { Contacts } from './Contacts';
 import { DoorSheet } from './DoorSheet';
 import { Remedies } from './Remedies';
 import { Timeline } from './Timeline';
@@ -70,6 +71,7 @@ export function JobDetail({ id }: { id: string }): ReactNode {
         <>
           {job.attention && <Banner tone="danger" icon="alert-circle" title={t(`agent.attention.${job.attention}`)} />}
           <JobFacts job={job} />
+          <Contacts job={job} />
           <Remedies job={job} />
           {job.driver && <DriverPanel driver={job.driver} />}
           <Timeline entries={job.timeline} />
