@@ -76,14 +76,14 @@ function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome
           {t('driver.home.rides', { count: today.rides })} · {t('driver.home.deliveries', { count: today.deliveries })}
         </Text>
       </BrandCard>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <StatTile
           art="star"
           value={ratingAvg === null ? t('driver.home.new') : formatNumber(ratingAvg, 1)}
           label={t('driver.home.rating')}
-          className="flex-1"
+          className="min-w-[150px] flex-1"
         />
-        <Card bare tone="grey" onPress={() => goTo('Application')} className="flex-1">
+        <Card bare tone="grey" onPress={() => goTo('Application')} className="min-w-[150px] flex-1">
           <StatTile
             art="id-card"
             value={t(barredBy === 'documents' ? 'driver.home.renew' : 'driver.home.valid')}

@@ -63,7 +63,7 @@ export function JobLost({ why }: { why: 'cancelled' | 'gone' }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen left="close" footer={<BackToHome />}>
-      <EmptyState art="flag" title={t(`driver.end.${why}`)} body={t(`driver.end.${why}Body`)} />
+      <EmptyState art="scooter" title={t(`driver.end.${why}`)} body={t(`driver.end.${why}Body`)} />
     </Screen>
   );
 }

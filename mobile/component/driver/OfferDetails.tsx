@@ -2,13 +2,15 @@ import type { Offer } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Countdown, DishPicture, Divider, ListRow, StatTile, Text } from '@/component/common';
 import { AreaCircle, MapView, Marker, MarkerDisc, RouteLine } from '@/component/map';
 import { formatDistance, formatMoney } from '@/utils/format';
 import { areaName, pickupIcons, rideArt } from './wording';
 
 const AREA_RADIUS_M = policy.jobs.coarseGridM * Math.SQRT1_2;
+/** On a shorter screen the map gives way, so that both addresses show without scrolling. */
+const HEIGHT_WITH_MAP = 700;
 
 /** Areas and a straight line: an offer gives no route to anybody's door. */
 function OfferMap({ offer: { kind, pickup, drop } }: { offer: Offer }): ReactNode {
@@ -31,6 +33,8 @@ function OfferMap({ offer: { kind, pickup, drop } }: { offer: Offer }): ReactNod
 
 export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const roomForMap = height / fontScale >= HEIGHT_WITH_MAP;
   const { kind, restaurant, pickup, drop, toPickupM, distanceM, cashToCollectKurus: cash } = offer;
   return (
     <>
@@ -44,7 +48,7 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         </View>
         <Countdown deadline={offer.expiresAt} totalMs={policy.matching.offerMs} />
       </View>
-      <OfferMap offer={offer} />
+      {roomForMap && <OfferMap offer={offer} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
           <Text variant="label">{t('driver.offer.earn')}</Text>

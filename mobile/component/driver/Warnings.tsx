@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
 import { useNow } from '@/services/clock';
 import { outbox } from '@/services/driverSteps';
-import { formatAgo } from '@/utils/format';
+import { formatTime } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
 import { sharingSince, SILENT_AFTER_MS } from './positions';
 import { useDriverHome } from './useDriverHome';
@@ -16,7 +16,7 @@ export function PositionWarning(): ReactNode {
   const since = useObservable(sharingSince);
   const now = useNow(policy.jobs.locationEveryMs);
   if (since === null || now - Math.max(since, lastFixAt ? Date.parse(lastFixAt) : 0) <= SILENT_AFTER_MS) return null;
-  const last = lastFixAt && t('driver.position.lastHeard', { ago: formatAgo(lastFixAt, now) });
+  const last = lastFixAt && t('driver.position.lastHeard', { time: formatTime(lastFixAt) });
   return (
     <Banner
       tone="danger"

@@ -23,7 +23,7 @@ function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
       right={<ReceiptButton id={ride.id} />}
       footer={
         <>
-          <CallButton job={ride} to="driver" variant="pill" />
+          <CallButton job={ride} to="driver" variant="pill" tone="outline" />
           <RateButton jobId={ride.id} kind="ride" />
           <Button variant="secondary" label={t('common.done')} onPress={() => goHome('RideTab')} />
         </>
@@ -62,7 +62,7 @@ export function EndedRide({ ride, onAgain }: { ride: CustomerRide; onAgain: () =
       }
     >
       <EmptyState
-        art={ride.status === 'no_driver' ? 'hourglass' : 'flag'}
+        art={ride.status === 'no_driver' ? 'hourglass' : 'motorcycle'}
         title={t(`rides.status.${ride.status}`)}
         body={[why, t('rides.ended.free')].filter(Boolean).join(' ')}
       />

@@ -61,7 +61,7 @@ export const en = {
 export const tr: typeof en = {
   title: 'Yolculuğunuz',
   pitch: 'Trafiğe takılmayın',
-  pitchBody: 'Motosikletle şehrin her yerine. En düşük ücret {{minimum}}',
+  pitchBody: 'Motosikletle şehrin her yerine.\nEn düşük ücret {{minimum}}',
   whereTo: 'Nereye?',
   rideTo: 'Yolculuk: {{place}}',
   underWay: 'Devam eden yolculuk',

@@ -1,0 +1,62 @@
+import type { CustomerRide } from '@moto/contract/rides';
+import { act, screen } from '@testing-library/react-native';
+import { placeNamed, savedAddress } from '@/testing/fixtures';
+import { server } from '@/testing/network';
+import { KADIKOY } from '@/testing/phone';
+import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
+
+const work = savedAddress('Work', 4900);
+const cash = { id: uuid(2), kind: 'cash', last4: null, isDefault: true } as const;
+const ends = { pickupLat: KADIKOY.lat, pickupLng: KADIKOY.lng, dropLat: work.lat, dropLng: work.lng };
+const trip = { fareKurus: 8010, distanceM: 4900, durationS: 660 };
+
+const searching: CustomerRide = {
+  ...ends,
+  ...trip,
+  id: uuid(3),
+  kind: 'ride',
+  audience: 'customer',
+  code: 'K7M4',
+  version: 1,
+  status: 'searching',
+  createdAt: new Date().toISOString(),
+  endedAt: null,
+  calls: [],
+  pickupText: 'Moda Caddesi',
+  dropText: work.text,
+  estimateKurus: trip.fareKurus,
+  steps: [],
+  driver: null,
+  canCancel: true,
+  endReason: null,
+  paymentMethodId: cash.id,
+  paymentStatus: 'cash_due',
+  payment: { kind: 'cash', last4: null, releasedAt: null },
+};
+
+test('a ride is requested at the fare that was shown, and a detour’s fare is shown before Feedback', async () => {
+  await renderApp({
+    at: 'ride',
+    answers: {
+      'GET /addresses': listOf(work),
+      'GET /geo/reverse': placeNamed('Moda Caddesi'),
+      'GET /payment-methods': { ...listOf(cash), cardsAccepted: false },
+      'POST /rides/estimate': { ...trip, points: [KADIKOY, work] },
+      'POST /rides': searching,
+      'GET /rides/:id': searching,
+    },
+  });
+  await tap('Ride to Work');
+  expect(await screen.findByText('₺80.10')).toBeOnTheScreen();
+  await tap('Request');
+  expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
+  expect(server.requestsTo('POST /rides')).toMatchObject([
+    { body: { ...ends, fareKurus: 8010, paymentMethodId: cash.id } },
+  ]);
+
+  const change = { version: 5, status: 'completed' } as const;
+  server.answers['GET /rides/:id'] = { ...searching, ...change, endedAt: searching.createdAt, fareKurus: 9800 };
+  act(() => server.emit('ride.status', { ...searching, ...change, action: 'complete' }));
+  expect(await screen.findByText('Please pay your driver ₺98.00 in cash.')).toBeOnTheScreen();
+  expect(screen.getByText(/above the ₺80.10 estimate/)).toBeOnTheScreen();
+});
