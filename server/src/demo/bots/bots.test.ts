@@ -1,7 +1,8 @@
 import { metresBetween } from '@moto/contract/geometry';
-import { eq } from 'drizzle-orm';
+import { eq, gt } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
 import { drivers } from '../../drivers/tables';
+import { restaurants } from '../../restaurants/tables';
 import { door, rideEnds } from '../../testing/journeys';
 import { near, spot, startServer } from '../../testing/server';
 import { cast } from '../cast';
@@ -88,8 +89,10 @@ test('a kitchen stands aside while a person has its board open, and returns when
   await expect.poll(rideWhileBoardIsOpen, patiently).toMatch(/arrived|on_trip|completed/);
   expect((await order.view()).status).toBe('placed');
 
+  await town.server.s.db.update(restaurants).set({ unansweredInARow: 2 });
   await partner.call('POST /auth/sign-out');
   await expect.poll(async () => (await order.view()).status, patiently).not.toBe('placed');
+  await expect.poll(() => town.server.s.db.$count(restaurants, gt(restaurants.unansweredInARow, 0)), patiently).toBe(0);
 });
 
 test('a person driving is asked before nearer simulated drivers, who take the job if the person declines', async () => {
