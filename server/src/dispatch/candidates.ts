@@ -1,7 +1,8 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
-import { and, eq, gte, inArray, isNull, ne, notExists, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { barOnDriver } from '../drivers/eligibility';
 import { drivers } from '../drivers/tables';
 import { driverBlocks } from '../feedback/tables';
@@ -21,6 +22,11 @@ export interface Candidate extends Point {
   driverId: string;
 }
 
+/** A look-up for each driver. Written as `not exists`, it may become a join, which examines every driver in reach. */
+function noRowIn(table: PgTable, where: SQL | undefined): SQL {
+  return sql`(select true from ${table} where ${where} limit 1) is null`;
+}
+
 function allowedOn(s: Platform, job: Job): SQL | undefined {
   const customerId = found(job.customerId);
   const blocked = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, drivers.userId));
@@ -28,7 +34,7 @@ function allowedOn(s: Platform, job: Job): SQL | undefined {
     sql`${drivers.online}`,
     ne(drivers.userId, customerId),
     isNull(barOnDriver(s.clock.now())),
-    notExists(s.db.select().from(driverBlocks).where(blocked)),
+    noRowIn(driverBlocks, blocked),
   );
 }
 
@@ -39,19 +45,20 @@ export async function mayTake(s: Platform, driverId: string, job: Job): Promise<
 async function nearestFree(s: Platform, job: Job, among: SQL): Promise<Candidate[]> {
   const { pickup } = s.cipher.open(job.places);
   const { radiusM, seenWithinMs } = policy.matching;
+  const inReach = and(
+    sql`${drivers.online}`,
+    roughlyWithin(position, pickup, radiusM),
+    gte(drivers.lastSeenAt, after(s.clock.now(), -seenWithinMs)),
+  );
+  // `offset 0` makes PostgreSQL sort first, so the costlier checks stop at the first few drivers who pass them.
+  const nearestFirst = sql`(
+    select *, ${nearestTo(position, pickup)} as away from ${drivers} where ${inReach} order by away offset 0
+  ) drivers`;
   const rows = await s.db
-    .select({ driverId: drivers.userId, lat: sql<number>`${drivers.lastLat}`, lng: sql<number>`${drivers.lastLng}` })
-    .from(drivers)
-    .where(
-      and(
-        roughlyWithin(position, pickup, radiusM),
-        gte(drivers.lastSeenAt, after(s.clock.now(), -seenWithinMs)),
-        notExists(s.db.select().from(engagements).where(eq(engagements.driverId, drivers.userId))),
-        allowedOn(s, job),
-        among,
-      ),
-    )
-    .orderBy(nearestTo(position, pickup))
+    .select({ driverId: sql<string>`user_id`, lat: sql<number>`last_lat`, lng: sql<number>`last_lng` })
+    .from(nearestFirst)
+    .where(and(noRowIn(engagements, eq(engagements.driverId, drivers.userId)), allowedOn(s, job), among))
+    .orderBy(sql`away`)
     .limit(CANDIDATES);
   return rows.filter((driver) => metresBetween(driver, pickup) <= radiusM);
 }

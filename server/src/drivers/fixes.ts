@@ -1,14 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Point } from '@moto/contract/common';
-import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { customerSeesPosition } from '../jobs/contact';
-import { jobs, type Job } from '../jobs/tables';
+import { jobs } from '../jobs/tables';
 import { createBatcher } from '../platform/batcher';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { tell } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { drivers } from './tables';
 
+/** Under load, a pause between batches makes them fewer and larger, and leaves the process time for requests. */
+const GATHER_MS = 8;
+
 export interface JobFix {
-  job: Job;
+  job: Awaited<ReturnType<typeof runningJobsOf>>[number];
   fix: Point & { at: Date };
 }
 
@@ -20,21 +25,35 @@ interface DriverFix extends Point {
   at: Date;
 }
 
+const runningJobsOf = prepared((db, $: Slots<{ driverIds: string[] }>) => {
+  const { id, kind, status, customerId, driverId, startedAt, endedAt, dropArea, places } = jobs;
+  return db
+    .select({ id, kind, status, customerId, driverId, startedAt, endedAt, dropArea, places })
+    .from(jobs)
+    .where(and(sql`${driverId} = any(${$.driverIds}::uuid[])`, isNull(endedAt)));
+});
+
 /** A position is kept only for a driver who is online or on a job, and never over a newer one. */
-async function store(s: Platform, fixes: DriverFix[], onJob: string[]): Promise<void> {
-  // In id order, so that two processes writing at once cannot deadlock.
-  const rows = JSON.stringify(fixes.toSorted((a, b) => a.driverId.localeCompare(b.driverId)));
-  await s.db
+const storeFixes = prepared((db, $: Slots<{ json: string }>) =>
+  db
     .update(drivers)
     .set({ lastLat: sql`fix.lat`, lastLng: sql`fix.lng`, lastSeenAt: sql`fix.at` })
-    .from(sql`json_to_recordset(${rows}::text::json) fix ("driverId" uuid, lat float8, lng float8, at timestamptz)`)
+    .from(
+      sql`json_to_recordset(${$.json}::text::json) fix ("driverId" uuid, lat float8, lng float8, at timestamptz, "onJob" bool)`,
+    )
     .where(
       and(
         eq(drivers.userId, sql`fix."driverId"`),
-        or(eq(drivers.online, true), inArray(drivers.userId, onJob)),
+        sql`(${drivers.online} or fix."onJob")`,
         or(isNull(drivers.lastSeenAt), lte(drivers.lastSeenAt, sql`fix.at`)),
       ),
-    );
+    ),
+);
+
+async function store(s: Platform, fixes: DriverFix[], onJob: Set<string>): Promise<void> {
+  // In id order, so that two processes writing at once cannot deadlock.
+  const ordered = fixes.toSorted((a, b) => (a.driverId < b.driverId ? -1 : 1));
+  await storeFixes(s, { json: JSON.stringify(ordered.map((fix) => ({ ...fix, onJob: onJob.has(fix.driverId) }))) });
 }
 
 /**
@@ -47,19 +66,11 @@ export function createFixRecorder(
 ): (driverId: string, at: Point) => Promise<void> {
   const record = createBatcher<DriverFix>(async (batch) => {
     const latest = new Map(batch.map((fix) => [fix.driverId, fix]));
-    const running = await s.db
-      .select()
-      .from(jobs)
-      .where(and(inArray(jobs.driverId, [...latest.keys()]), isNull(jobs.endedAt)));
+    const running = await runningJobsOf(s, { driverIds: [...latest.keys()] });
     const onJobs = running.flatMap((job) => {
       const fix = latest.get(job.driverId ?? '');
       return fix ? [{ job, fix }] : [];
     });
-    await store(
-      s,
-      [...latest.values()],
-      onJobs.map(({ fix }) => fix.driverId),
-    );
     for (const { job, fix } of onJobs) {
       if (!job.customerId || !customerSeesPosition(job)) continue;
       tell(s, job.customerId, 'driver.location', {
@@ -69,7 +80,9 @@ export function createFixRecorder(
         at: fix.at.toISOString(),
       });
     }
+    await store(s, [...latest.values()], new Set(onJobs.map(({ fix }) => fix.driverId)));
     for (const listener of listeners) await listener(onJobs);
+    if (batch.length > 1) await sleep(GATHER_MS);
   });
   return (driverId, { lat, lng }) => record({ driverId, lat, lng, at: s.clock.now() });
 }

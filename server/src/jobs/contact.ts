@@ -13,6 +13,6 @@ export function contactEndsAt(job: Job, now: Date): Date | undefined {
 }
 
 /** A ride's driver is followed from assignment, a courier only once they carry the food. */
-export function customerSeesPosition(job: Job): boolean {
+export function customerSeesPosition(job: Pick<Job, 'kind' | 'driverId' | 'startedAt' | 'endedAt'>): boolean {
   return job.driverId !== null && !job.endedAt && (job.kind === 'ride' || job.startedAt !== null);
 }
