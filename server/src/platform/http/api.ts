@@ -51,13 +51,13 @@ function schemaOf(spec: RouteSpec): FastifySchema {
 }
 
 async function uploadOf(request: FastifyRequest, fileSize: number): Promise<{ name: string; bytes: Buffer }> {
-  try {
-    const part = found(await request.file({ limits: { fileSize, files: 1, parts: 10 } }), 'invalid_request');
-    return { name: part.filename, bytes: await part.toBuffer() };
-  } catch (error) {
-    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    throw new Problem(tooLarge ? 'too_large' : 'invalid_request');
-  }
+  const malformed = (): undefined => undefined;
+  const limits = { fileSize, files: 1, parts: 10 };
+  const part = found(await request.file({ limits }).catch(malformed), 'invalid_request');
+  const bytes = await part.toBuffer().catch(malformed);
+  // `toBuffer` misses the limit when it falls in the last chunk, and hands over a file cut short.
+  if (part.file.truncated) throw new Problem('too_large');
+  return { name: part.filename, bytes: found(bytes, 'invalid_request') };
 }
 
 /** The only way to add an API route: its roles, input and view all come from the contract. */

@@ -49,6 +49,17 @@ test('bad input is an RFC 9457 problem that names the field and repeats nothing'
   expect((await post('POST /auth/sign-out', '')).status).toBe(200);
 });
 
+test('an upload one byte over its limit is refused, not cut short', async () => {
+  const partner = await (await startServer()).partner();
+  const upload = (bytes: number) => {
+    const file = new File(['name,price\nAyran,30\n'.padEnd(bytes, ' ')], 'menu.csv');
+    return partner.send('POST /partner/menu/import', { file, query: { preview: 'true' } });
+  };
+  expect((await upload(limits.menuFileBytes)).status).not.toBe(413);
+  expect((await upload(limits.menuFileBytes + 1)).status).toBe(413);
+  expect((await partner.send('POST /partner/menu/import', { body: {} })).status).toBe(400);
+});
+
 test('an idempotency key gives one result, is scoped to its user, and lasts a day', async () => {
   const server = await startServer();
   const [user, other] = [await server.signIn(), await server.signIn()];
