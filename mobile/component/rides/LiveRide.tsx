@@ -110,6 +110,7 @@ export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
           <ActionDisc icon="help-buoy" label={t('rides.help')} onPress={() => goTo('NewTicket', { jobId: ride.id })} />
         </View>
       )}
+      {ride.driver && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
     </MapScreen>
   );
 }
