@@ -1,5 +1,4 @@
 import { metresBetween } from '@moto/contract/geometry';
-import type { Locator } from '@playwright/test';
 import { takeOffer } from '../server/src/testing/journeys';
 import { near, spot } from '../server/src/testing/server';
 import { moveDevice } from './support/browser';
@@ -9,7 +8,7 @@ import { expect, test } from './support/test';
 test('seven taps or fewer order to a dropped pin, and the courier follows when it moves', async ({ server, open }) => {
   const [customer, partner] = [await server.customer(), await server.partner()];
   const page = await open(customer);
-  const taps: Locator[] = [
+  const taps = [
     page.getByTestId('restaurant'),
     button(page, 'Add Tavuk Dürüm'),
     button(page, 'Deliver to my location'),

@@ -67,7 +67,8 @@ test('a lunch with options from a 500-dish menu, of which the kitchen removes a 
     await expect(page.getByRole('tab', { name: 'İçecekler', selected: true })).toBeInViewport();
     expect(await page.getByTestId('dish').count()).toBeLessThan(60);
     await button(page, 'Search the menu').click();
-    await page.getByRole('textbox', { name: 'Search the menu' }).fill('SALGAM');
+    await expect(button(page, 'Add İskender')).toBeInViewport();
+    await page.keyboard.type('SALGAM');
     await expect(page.getByTestId('dish').filter({ visible: true })).toHaveCount(1);
     await button(page, 'Add Şalgam').click();
   });
@@ -114,6 +115,7 @@ test('a new price is confirmed, a lost answer orders once, and an auto-rejection
   await page.route('/orders', (route) => reprice(13_000).then(() => route.continue()), { times: 1 });
   await button(page, 'Place order ₺135.00').click();
   await expect(shown(page, 'Tavuk Dürüm is now ₺130.00 (was ₺120.00).')).toBeVisible();
+  await expect(button(page, 'Place order')).toBeDisabled();
   expect(await holds()).toEqual([]);
   await button(page, 'Update my basket').click();
 

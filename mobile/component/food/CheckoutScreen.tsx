@@ -46,6 +46,7 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
     >
       {today && <ClosedBanner restaurant={today} />}
       <BasketLines today={today} />
+      <KitchenNote about="order" value={note} onChange={(text) => dispatch(checkoutChanged({ note: text }))} />
       <DeliveryCard restaurant={restaurant} checkout={checkout} />
       <PaymentCard checkout={checkout} />
       <Totals amounts={totals} />
@@ -54,7 +55,6 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
         title={nextGoal(totals.subtotalKurus).text}
         trailing={<LinkButton label={t('food.basket.addItems')} onPress={onAddItems} />}
       />
-      <KitchenNote about="order" value={note} onChange={(text) => dispatch(checkoutChanged({ note: text }))} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { BasketButton } from './basket/BasketButton';
 import { ListFilters, SortButton } from './list/ListFilters';
 import { OrderAgain } from './list/OrderAgain';
 import { RestaurantCard } from './list/RestaurantCard';
-import { RunningOrders } from './list/RunningOrders';
+import { UnderWay } from './list/UnderWay';
 import { useRestaurantList, type RestaurantList } from './list/useRestaurantList';
 import { RestaurantMarker } from './RestaurantMarker';
 
@@ -49,7 +49,7 @@ export default function FoodTab(): ReactNode {
   );
   return (
     <HomeFrame list deliverTo markers={markers}>
-      <RunningOrders />
+      <UnderWay />
       {list.nowhere ? (
         <ScrollView contentContainerClassName="grow px-5 pb-20 pt-2">
           <EmptyState art="pin" title={t('food.list.nowhere')} body={t('food.list.nowhereBody')} />

@@ -11,21 +11,7 @@ import type { Checkout } from './useCheckout';
 export function PlaceOrder({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const { changes, obstacle, placing, totals } = checkout;
-  if (changes.length > 0 && !placing.busy) {
-    return (
-      <>
-        <ScrollView className="max-h-48 grow-0">
-          <Banner
-            tone="danger"
-            icon="alert-circle"
-            title={t('food.changes.uncharged')}
-            body={describeChanges(changes)}
-          />
-        </ScrollView>
-        <Button variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />
-      </>
-    );
-  }
+  const changed = changes.length > 0 && !placing.busy;
   return (
     <>
       {placing.unconfirmed && (
@@ -40,12 +26,28 @@ export function PlaceOrder({ checkout }: { checkout: Checkout }): ReactNode {
           }
         />
       )}
-      {obstacle ? <Footnote text={t(`food.checkout.obstacles.${obstacle}`)} /> : <ErrorLine error={placing.error} />}
+      {changed ? (
+        <>
+          <ScrollView className="max-h-40 grow-0">
+            <Banner
+              tone="danger"
+              icon="alert-circle"
+              title={t('food.changes.uncharged')}
+              body={describeChanges(changes)}
+            />
+          </ScrollView>
+          <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />
+        </>
+      ) : obstacle ? (
+        <Footnote text={t(`food.checkout.obstacles.${obstacle}`)} />
+      ) : (
+        <ErrorLine error={placing.error} />
+      )}
       <Button
         label={t('food.checkout.place')}
         amount={formatMoney(totals.totalKurus)}
         busy={placing.busy}
-        disabled={obstacle !== undefined}
+        disabled={changed || obstacle !== undefined}
         onPress={placing.place}
       />
     </>

@@ -16,12 +16,12 @@ export function RestaurantCard({ restaurant }: { restaurant: ListedRestaurant })
   return (
     <View testID="restaurant">
       <Card bare onPress={() => goTo('Restaurant', { id })}>
-        <Cover picture={restaurant} around={coverArt} height={100} align="end">
+        <Cover picture={restaurant} around={coverArt} height={112} align="end">
           {eta && <StatusChip tone="white" icon="time-outline" label={eta} className="absolute left-2.5 top-2.5" />}
         </Cover>
-        <View className="gap-0.5 py-2.5 pl-3.5 pr-14">
+        <View className="gap-0.5 px-3.5 py-2.5">
           <View className="flex-row items-baseline gap-2">
-            <Text variant="strong" className="shrink">
+            <Text variant="strong" className="flex-1">
               {name}
             </Text>
             {distanceM !== null && <Text variant="small">{formatDistance(distanceM)}</Text>}
@@ -41,7 +41,7 @@ export function RestaurantCard({ restaurant }: { restaurant: ListedRestaurant })
           )}
         </View>
       </Card>
-      <View className="absolute bottom-2.5 right-2.5">
+      <View className="absolute right-2 top-2">
         <FavouriteButton restaurant={restaurant} />
       </View>
     </View>

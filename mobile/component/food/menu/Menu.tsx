@@ -3,7 +3,7 @@ import type { MenuItem, RestaurantPage } from '@moto/contract/restaurants';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, HEADER_HEIGHT, SectionTitle } from '@/component/common';
 import { addToBasket } from '../basket/addToBasket';
@@ -24,7 +24,7 @@ export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode 
   const [openId, setOpenId] = useState<string>();
   const rows = useMemo(() => menuRows(restaurant.menu, search ?? ''), [restaurant.menu, search]);
   const list = useRef<FlashListRef<MenuRow>>(null);
-  const { pinned, section, onScroll, jumpTo } = useMenuScroll(list, rows, barHeight);
+  const { pastCover, pinned, section, onScroll, jumpTo } = useMenuScroll(list, rows, barHeight);
 
   const open = useCallback((item: MenuItem) => setOpenId(item.id), []);
   const addPlain = useCallback(
@@ -71,11 +71,18 @@ export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode 
         ListEmptyComponent={<EmptyState art="search" title={t(searching ? 'food.menu.noMatch' : 'food.menu.empty')} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // Not `keyboardDismissMode`: on the web that also fires when the search scrolls the list.
+        onScrollBeginDrag={Keyboard.dismiss}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
       />
-      <MenuBar restaurant={restaurant} search={search} onSearch={searchFor} tabs={pinned && !searching && tabs} />
+      <MenuBar
+        restaurant={restaurant}
+        search={search}
+        pastCover={pastCover}
+        onSearch={searchFor}
+        tabs={pinned && !searching && tabs}
+      />
       {opened && (
         <DishSheet
           item={opened}

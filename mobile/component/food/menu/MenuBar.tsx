@@ -12,14 +12,16 @@ interface Props {
   /** Null while the search is closed. */
   search: string | null;
   onSearch: (search: string | null) => void;
-  /** The section tabs, once they have scrolled up to the bar. Until then it floats on the cover. */
+  /** Until then the bar floats on the cover. */
+  pastCover: boolean;
+  /** The section tabs, once they have scrolled up to the bar. */
   tabs: ReactNode;
 }
 
-export function MenuBar({ restaurant, search, onSearch, tabs }: Props): ReactNode {
+export function MenuBar({ restaurant, search, onSearch, pastCover, tabs }: Props): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const solid = search !== null || Boolean(tabs);
+  const solid = search !== null || pastCover;
   const actions = (
     <>
       {!solid && <FavouriteButton restaurant={restaurant} />}

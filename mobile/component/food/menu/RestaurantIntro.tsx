@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeliveryAddressCard } from '@/component/addresses/DeliveryAddressCard';
-import { Cover, Icon, StatusChip, Text } from '@/component/common';
+import { Cover, HEADER_HEIGHT, Icon, StatusChip, Text } from '@/component/common';
 import { formatMoney } from '@/utils/format';
 import { ClosedBanner } from '../ClosedBanner';
 import { etaRange } from '../wording';
+import { COVER_HEIGHT } from './useMenuScroll';
 
 /** The top of a restaurant's page: its cover, its terms, and where the food would go. */
 export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): ReactNode {
@@ -21,7 +22,7 @@ export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): Rea
   });
   return (
     <>
-      <Cover picture={restaurant} around={restaurant.coverArt} height={top + 180} />
+      <Cover picture={restaurant} around={restaurant.coverArt} height={top + HEADER_HEIGHT + COVER_HEIGHT} />
       <View className="-mt-3 gap-2.5 rounded-t-card bg-white px-5 pb-1 pt-4">
         <View className="gap-0.5">
           <Text role="heading" variant="title">

@@ -4,8 +4,11 @@ import type { NativeScrollEvent } from 'react-native';
 import { isSection, type MenuRow } from './rows';
 
 export const TABS_HEIGHT = 48;
+/** How much of the cover shows below the top bar. */
+export const COVER_HEIGHT = 120;
 
 interface MenuScroll {
+  pastCover: boolean;
   /** The tabs have reached the top bar, and stay there. */
   pinned: boolean;
   section: string | undefined;
@@ -19,6 +22,7 @@ export function useMenuScroll(
   rows: MenuRow[],
   barHeight: number,
 ): MenuScroll {
+  const [pastCover, setPastCover] = useState(false);
   const [pinned, setPinned] = useState(false);
   const [reached, setReached] = useState('');
   const [tapped, setTapped] = useState('');
@@ -29,6 +33,7 @@ export function useMenuScroll(
     const view = list.current;
     if (!view) return;
     const edge = contentOffset.y + covered - view.getFirstItemOffset() + 1;
+    setPastCover(contentOffset.y >= COVER_HEIGHT);
     setPinned(edge >= 0);
     setReached(
       rows.findLast((row, index): row is string => isSection(row) && (view.getLayout(index)?.y ?? 0) <= edge) ?? '',
@@ -41,5 +46,5 @@ export function useMenuScroll(
   };
   // The last few sections cannot reach the top, so at the end of the list a tapped one counts as reached.
   const section = atEnd && rows.indexOf(tapped) > rows.indexOf(reached) ? tapped : reached;
-  return { pinned, section: section || rows.find(isSection), onScroll, jumpTo };
+  return { pastCover, pinned, section: section || rows.find(isSection), onScroll, jumpTo };
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { ActionDisc, IconButton, LinkButton, MapScreen, StepBar, Text } from '@/component/common';
+import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar, Text } from '@/component/common';
 import { DriverMarker, MapView, Marker, MarkerDisc, useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
@@ -13,6 +13,7 @@ import { CancelOrder } from './CancelOrder';
 import { Eta } from './Eta';
 import { MovePin } from './MovePin';
 import { OrderCode } from './OrderCode';
+import { PlannedRoute } from './PlannedRoute';
 import { headline, stepIndex } from './progress';
 import { Setbacks } from './Setbacks';
 
@@ -39,7 +40,11 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       <Marker at={address} layer={1} name={t('food.tracking.yourDoor')}>
         <MarkerDisc icon="home" />
       </Marker>
-      {position && <DriverMarker driver={courier} name={driver.firstName} />}
+      {position ? (
+        <DriverMarker driver={courier} name={driver.firstName} />
+      ) : (
+        <PlannedRoute from={restaurant} to={address} />
+      )}
     </MapView>
   );
   const receipt = (
@@ -70,9 +75,10 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         <MovePin order={order} />
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />
       </View>
-      <View className="-my-2.5 flex-row flex-wrap justify-evenly gap-x-3">
+      {order.calls.length > 0 && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
+      <View className="-my-3 flex-row flex-wrap justify-evenly gap-x-3">
         <LinkButton
-          icon="shield-checkmark"
+          icon="eye-outline"
           label={t('food.tracking.courierView')}
           onPress={() => goTo('CourierView', { id })}
         />

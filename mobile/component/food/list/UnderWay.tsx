@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Art, Card, ChipRow, Icon, ListRow, ProgressRing } from '@/component/common';
+import { RunningRide, useRunningRide } from '@/component/rides/RunningRide';
 import { goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
 import { headline, stepIndex } from '../tracking/progress';
@@ -13,7 +14,12 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
   const { id, restaurant, etaAt } = order;
   const eta = etaAt ? [t('food.tracking.around', { time: formatTime(etaAt) })] : [];
   return (
-    <Card bare tone="live" onPress={() => goTo('OrderTracking', { id })} className={`px-3 py-2 ${className}`}>
+    <Card
+      bare
+      tone="live"
+      onPress={() => goTo('OrderTracking', { id })}
+      className={`justify-center px-3 py-2 ${className}`}
+    >
       <ListRow
         leading={
           <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={48}>
@@ -28,12 +34,24 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
   );
 }
 
-/** A banner for each order under way. Several stand side by side, to leave room for the list. */
-export function RunningOrders(): ReactNode {
+/** A banner for each order and ride under way. Several stand side by side, to leave room for the list. */
+export function UnderWay(): ReactNode {
   const orders = useOwnOrders('running');
-  if (orders.length === 0) return null;
-  const banners = orders.map((order) => (
-    <OrderBanner key={order.id} order={order} className={orders.length > 1 ? 'w-[320px]' : 'w-full'} />
-  ));
-  return <View className="px-5 pb-1 pt-1">{orders.length > 1 ? <ChipRow>{banners}</ChipRow> : banners}</View>;
+  const ride = useRunningRide();
+  const count = orders.length + (ride ? 1 : 0);
+  if (count === 0) return null;
+  const width = count > 1 ? 'w-[320px]' : 'w-full';
+  const banners = (
+    <>
+      {ride && (
+        <View className={width}>
+          <RunningRide />
+        </View>
+      )}
+      {orders.map((order) => (
+        <OrderBanner key={order.id} order={order} className={width} />
+      ))}
+    </>
+  );
+  return <View className="px-5 pb-2 pt-1">{count > 1 ? <ChipRow>{banners}</ChipRow> : banners}</View>;
 }
