@@ -1,7 +1,7 @@
 import { priceLine } from '@moto/contract/basket';
 import type { MenuItem, RestaurantPage } from '@moto/contract/restaurants';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,8 +16,11 @@ import { isSection, menuRows, type MenuRow } from './rows';
 import { SectionTabs } from './SectionTabs';
 import { TABS_HEIGHT, useMenuScroll } from './useMenuScroll';
 
+const keyOf = (row: MenuRow): string => (isSection(row) ? `section:${row}` : row.id);
+const typeOf = (row: MenuRow): string => typeof row;
+
 /** A restaurant's page. Only the dishes in view are drawn, however long the menu. */
-export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode {
+export const Menu = memo(function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode {
   const { t } = useTranslation();
   const barHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
   const [search, setSearch] = useState<string | null>(null);
@@ -34,6 +37,17 @@ export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode 
       else void addToBasket(restaurant, shownLine(item, line));
     },
     [restaurant],
+  );
+  const renderRow = useCallback(
+    ({ item: row }: { item: MenuRow }) =>
+      isSection(row) ? (
+        <View className="px-5 pt-4">
+          <SectionTitle title={row} />
+        </View>
+      ) : (
+        <DishRow item={row} onOpen={open} onAdd={addPlain} />
+      ),
+    [open, addPlain],
   );
   const searchFor = (text: string | null): void => {
     setSearch(text);
@@ -56,17 +70,9 @@ export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode 
       <FlashList
         ref={list}
         data={rows}
-        keyExtractor={(row) => (isSection(row) ? `section:${row}` : row.id)}
-        getItemType={(row) => typeof row}
-        renderItem={({ item: row }) =>
-          isSection(row) ? (
-            <View className="px-5 pt-4">
-              <SectionTitle title={row} />
-            </View>
-          ) : (
-            <DishRow item={row} onOpen={open} onAdd={addPlain} />
-          )
-        }
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState art="search" title={t(searching ? 'food.menu.noMatch' : 'food.menu.empty')} />}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -92,4 +98,4 @@ export function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode 
       )}
     </>
   );
-}
+});
