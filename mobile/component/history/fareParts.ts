@@ -1,7 +1,7 @@
 import type { Trip } from '@moto/contract/fares';
 import { policy } from '@moto/contract/policy';
 
-export type FarePart = [name: 'base' | 'distance' | 'time' | 'minimum' | 'adjustment', kurus: number];
+type FarePart = [name: 'base' | 'distance' | 'time' | 'minimum' | 'adjustment', kurus: number];
 
 /** A fare, itemised so that its parts add up to it exactly. */
 export function fareParts({ distanceM, durationS, fareKurus }: Trip & { fareKurus: number }): FarePart[] {

@@ -4,7 +4,7 @@ import type { ShownLine } from '@/store/basket';
 
 export type MenuChange = { line: PricedLine } & ({ reason: DroppedLine['reason'] } | { nowKurus: number });
 
-export interface Repriced {
+interface Repriced {
   lines: ShownLine[];
   /** What the customer must hear before paying: dishes that dropped out, and new prices. */
   changes: MenuChange[];

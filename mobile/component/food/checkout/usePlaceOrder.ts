@@ -9,7 +9,7 @@ import { basketEmptied, checkoutChanged } from '@/store/basket';
 import { basketSaved } from '@/store/basketStorage';
 import { store, useAppSelector } from '@/store/store';
 
-export type OrderRequest = RequestOf<'POST /orders'>['body'];
+type OrderRequest = RequestOf<'POST /orders'>['body'];
 
 export interface Placing {
   place: () => void;
