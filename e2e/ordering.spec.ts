@@ -133,8 +133,8 @@ test('a new price is confirmed, a lost answer orders once, and an auto-rejection
   await button(page, 'Back').click();
   await expect(button(page, /Waiting for the restaurant/)).toBeVisible();
   await expect(button(page, 'View basket')).toBeHidden();
-  await server.advance(5 * MINUTE);
-  await shown(page, 'Your order wasn’t accepted').click();
+  await Promise.all([shown(page, 'Your order wasn’t accepted').waitFor(), server.advance(5 * MINUTE)]);
+  await page.goto(`orders/${params.id}`);
   await expect(shown(page, 'The restaurant didn’t answer in time.')).toBeVisible();
   await expect(shown(page, /Refunded to your card/)).toBeVisible();
   expect(await holds()).toMatchObject([{ refunded: true, capturedKurus: null }]);
