@@ -63,6 +63,8 @@ export const customerOrder = orderContents.extend({
   driver: driverCard.nullable(),
   /** The first round of the courier search found nobody. */
   courierLate: z.boolean(),
+  /** The courier has waited at the door, and reported that nobody came. */
+  unreachable: z.boolean(),
   canCancel: z.boolean(),
   /** Set while the pin may be moved: where it was first put. */
   pinOrigin: point.nullable(),

@@ -1,5 +1,5 @@
 import { metresBetween } from '@moto/contract/geometry';
-import { MINUTE, policy, SECOND } from '@moto/contract/policy';
+import { MINUTE, SECOND } from '@moto/contract/policy';
 import { lastPosition } from '../drivers/presence';
 import { estimatedRideS } from '../geo/travel-time';
 import { after } from '../platform/clock';
@@ -17,9 +17,9 @@ export function courierAwayMs({ job, driver, restaurant }: OrderRow, now: Date):
 
 /** The food leaves when it and the courier are both there. On the road, the app refines this from the live position. */
 export function etaAt(row: OrderRow, now: Date): Date | null {
-  const { job, order } = row;
+  const { job, order, restaurant } = row;
   if (job.endedAt) return null;
-  const foodAt = order.readyAt ?? order.foodDueAt ?? after(now, policy.orders.preparationMinutes * MINUTE);
+  const foodAt = order.readyAt ?? order.foodDueAt ?? after(now, restaurant.preparationMinutes * MINUTE);
   // In whole minutes, so that it says no more of the courier's position than the restaurant is told.
   const courierAt = after(now, Math.ceil((courierAwayMs(row, now) ?? 0) / MINUTE) * MINUTE);
   const leavesAt = job.startedAt ?? new Date(Math.max(+foodAt, +courierAt));

@@ -158,7 +158,7 @@ test('the pin moves up to 300 m from where it was first put, until Arriving, and
 
 test('after five minutes at the door, "unreachable" goes to an agent', async () => {
   const server = await startServer();
-  const { id, params, driver } = await orderUpTo(server, 'picked_up');
+  const { id, params, customer, driver } = await orderUpTo(server, 'picked_up');
   for (const waitMs of [2 * MINUTE, 2 * MINUTE, MINUTE - 1]) {
     await driver.moveTo(spot);
     await server.advance(waitMs);
@@ -167,4 +167,5 @@ test('after five minutes at the door, "unreachable" goes to an agent', async () 
   await server.advance(1);
   expect(await driver.call('POST /orders/:id/unreachable', { params })).toMatchObject({ withAgent: true });
   expect((await findJob(server.s, id))?.attention).toBe('customer_unreachable');
+  expect(await seenBy(customer, params)).toMatchObject({ unreachable: true });
 });

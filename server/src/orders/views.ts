@@ -57,6 +57,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     etaAt: isoOrNull(etaAt(row, now)),
     driver: driverCard(row, now),
     courierLate: order.courierLate && !job.driverId && !job.endedAt,
+    unreachable: job.attention === 'customer_unreachable',
     canCancel: customerMayCancel(job, order),
     pinOrigin: pinMoves ? pinOrigin(places) : null,
   };
