@@ -7,10 +7,12 @@ import { restorePositionByHand } from '@/services/location';
 import { watchNetwork } from '@/services/network';
 import { queryClient } from '@/services/queryClient';
 import { restoreSession } from '@/services/session';
+import { Home } from './features';
 import { Providers } from './Providers';
 import { Root } from './Root';
 
 void SplashScreen.preventAutoHideAsync();
+void Home.preload();
 void Ionicons.loadFont();
 watchNetwork();
 

@@ -1,32 +1,36 @@
 import type { Role } from '@moto/contract/route';
 import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { Suspense, useMemo, type ReactNode } from 'react';
+import { Suspense, useEffect, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { colors } from '@/component/common';
-import { lazyPart } from '@/component/feature';
 import { appName } from '@/environment/settings';
 import { navigationRef } from '@/services/navigation';
 import { useMe } from '@/store/store';
 import { DrawerContent } from './DrawerContent';
-import { desks, everyonesScreens, featuresOf } from './features';
+import { desks, everyonesScreens, featuresOf, Home } from './features';
 import { linkingFor } from './linking';
+import { preloadScreens } from './preload';
 import { ScreenStack } from './ScreenStack';
 import { useLiveUpdates } from './useLiveUpdates';
 
 const Drawer = createDrawerNavigator();
-const Home = { component: lazyPart(() => import('./CustomerNavigator')) };
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white, primary: colors.ink } };
 const documentTitle = { formatter: () => appName };
 
 function MainStack(): ReactNode {
   const desk = desks[useMe().role];
-  return <ScreenStack screens={{ ...(desk && { Desk: { component: desk.Navigator } }), Home, ...everyonesScreens }} />;
+  return (
+    <ScreenStack
+      screens={{ ...(desk && { Desk: { component: desk.Navigator } }), Home: { component: Home }, ...everyonesScreens }}
+    />
+  );
 }
 
 /** One drawer, for every role, around one stack. */
 export function MainNavigator({ token, role }: { token: string; role: Role }): ReactNode {
   useLiveUpdates(token, role);
+  useEffect(() => void preloadScreens(role), [role]);
   const linking = useMemo(() => linkingFor(role), [role]);
   const options: DrawerNavigationOptions = {
     headerShown: false,

@@ -1,6 +1,6 @@
 import type { ServerEvent } from '@moto/contract/events';
 import type { Route } from '@moto/contract/routes';
-import { lazy, type ComponentType } from 'react';
+import { createElement, lazy, useState, type ComponentType, type ReactNode } from 'react';
 import type { TextKey } from '@/i18n/start';
 import { whenOnline } from '@/services/network';
 import type { NoticeRules } from '@/services/push';
@@ -9,7 +9,7 @@ import type { IconName } from './common/Icon';
 export interface ScreenEntry {
   /** Its link, under /app/. `:name` is a parameter. */
   path: string;
-  component: ComponentType;
+  component: LazyPart;
 }
 
 export interface DrawerEntry<Name = string> {
@@ -33,9 +33,23 @@ export interface Feature<Screens = Record<string, unknown>> {
 
 type Loader = () => Promise<{ default: ComponentType<never> }>;
 
-/** Loaded on first use. On the web that takes the network, so while offline it waits. */
-export function lazyPart(load: Loader): ComponentType {
-  return lazy(() => load().catch(() => whenOnline().then(load)) as Promise<{ default: ComponentType }>);
+export type LazyPart = ComponentType & { preload: () => Promise<void> };
+
+/** Loaded on first use, or by `preload`. On the web that takes the network, so while offline it waits. */
+export function lazyPart(load: Loader): LazyPart {
+  let loaded: ComponentType | undefined;
+  const fetch = async (): Promise<{ default: ComponentType }> => {
+    loaded = (await load().catch(() => whenOnline().then(load))).default as ComponentType;
+    return { default: loaded };
+  };
+  const Lazy = lazy(fetch);
+  // Once React has shown a fallback it keeps it for 300 ms, so a part that is already here must not suspend.
+  function Part(props: object): ReactNode {
+    const [Component] = useState(() => loaded ?? Lazy);
+    return createElement(Component, props);
+  }
+  const ignored = (): void => undefined;
+  return Object.assign(Part, { preload: () => fetch().then(ignored, ignored) });
 }
 
 /** `screen('orders/:id', () => import('./OrderTrackingScreen'))` */

@@ -1,6 +1,6 @@
 import { cpSync, readdirSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { appFolder, expo, resolve } from './expo.mjs';
@@ -8,13 +8,14 @@ import { writeTrimmedIconFont } from './icon-font.mjs';
 
 const dist = join(appFolder, 'dist');
 
-/** The server sends these in place of the file. Brotli's top quality would take ten times as long. */
+/** The server sends these in place of the file. Brotli's top quality is ten times slower, so only the first download gets it. */
 async function writeCompressed(file) {
   const bytes = await readFile(file);
+  const quality = /^(index|__common)-/.test(basename(file)) ? 11 : 9;
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   await writeFile(
     `${file}.br`,
-    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
   );
 }
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { appFolder, expo } from './expo.mjs';
+import { appFolder, bundleForPhones, expo } from './expo.mjs';
 
 process.env.MOTO_SERVER_URL ??= 'https://moto.example';
 process.env.MOTO_MAPS_KEY ??= 'maps-key';
@@ -10,17 +10,7 @@ process.env.MOTO_MAPS_KEY ??= 'maps-key';
 const scratch = join(appFolder, '.cache/native');
 rmSync(scratch, { recursive: true, force: true });
 
-expo([
-  'export',
-  '--platform',
-  'ios',
-  '--platform',
-  'android',
-  '--no-bytecode',
-  '--no-minify',
-  '--output-dir',
-  join(scratch, 'bundles'),
-]);
+bundleForPhones(join(scratch, 'bundles'), '--no-minify');
 
 // Prebuild rewrites package.json, so it works on a copy.
 const project = join(scratch, 'project');

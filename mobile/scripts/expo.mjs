@@ -13,3 +13,8 @@ export function expo(args, cwd = appFolder) {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DEPENDENCY_VALIDATION: '1' },
   });
 }
+
+/** JavaScript only: Hermes's compiler does not run on every machine. */
+export function bundleForPhones(folder, ...flags) {
+  expo(['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', folder, ...flags]);
+}

@@ -1,15 +1,29 @@
 import { DAY, HOUR, MINUTE, policy, SECOND } from '@moto/contract/policy';
 import { t } from 'i18next';
-import { currentLanguage } from '@/i18n/language';
+import { currentLanguage, type Language } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
 
 type Moment = string | number;
 
 const locales = { tr: 'tr-TR', en: 'en-GB' };
-const locale = (): string => locales[currentLanguage()];
 
-export function formatNumber(value: number, decimals = 0): string {
-  return value.toLocaleString(locale(), { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+/** Making a formatter costs far more than using one, so each is made once per language. */
+function perLanguage<Formatter>(make: (locale: string) => Formatter): () => Formatter {
+  const made: Partial<Record<Language, Formatter>> = {};
+  return () => (made[currentLanguage()] ??= make(locales[currentLanguage()]));
+}
+
+const withDecimals = (digits: number): (() => Intl.NumberFormat) =>
+  perLanguage((locale) => new Intl.NumberFormat(locale, { minimumFractionDigits: digits, maximumFractionDigits: digits }));
+const inCityTime = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
+  perLanguage((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: policy.timeZone }));
+
+const numbers = [withDecimals(0), withDecimals(1), withDecimals(2)] as const;
+const times = inCityTime({ hour: '2-digit', minute: '2-digit' });
+const dates = inCityTime({ day: 'numeric', month: 'short', year: 'numeric' });
+
+export function formatNumber(value: number, decimals: 0 | 1 | 2 = 0): string {
+  return numbers[decimals]().format(value);
 }
 
 /** ₺1.250,50 in Turkish, ₺1,250.50 in English. */
@@ -37,18 +51,14 @@ export function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-function inCityTime(moment: Moment, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(locale(), { ...options, timeZone: policy.timeZone }).format(new Date(moment));
-}
-
 /** 19:42. */
 export function formatTime(moment: Moment): string {
-  return inCityTime(moment, { hour: '2-digit', minute: '2-digit' });
+  return times().format(new Date(moment));
 }
 
 /** 3 Jan 2027. */
 export function formatDate(moment: Moment): string {
-  return inCityTime(moment, { day: 'numeric', month: 'short', year: 'numeric' });
+  return dates().format(new Date(moment));
 }
 
 /** Today 19:42, Yesterday 08:10, 3 Jan 2027 19:42. */

@@ -81,7 +81,7 @@ interface CoverProps {
 export function Cover({ picture, around = [], height, align = 'center', children }: CoverProps): ReactNode {
   const unit = Math.min(height, 150);
   const side = (index: number, share: number): ReactNode =>
-    around[index] && <Art name={around[index]} size={unit * share} />;
+    around[index] && <Art name={around[index]} size={unit * share} style={{ zIndex: 1 }} />;
   return (
     <View className="justify-end overflow-hidden" style={{ height, backgroundColor: groundOf(picture.art) }}>
       <View className={`flex-row items-end gap-1.5 pb-2.5 ${align === 'end' ? 'justify-end pr-4' : 'justify-center'}`}>

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type * as MapLibre from 'maplibre-gl';
 import { createContext, use } from 'react';
 import { webBase } from '@/environment/settings';
+import { whenQuiet } from '@/services/quiet';
 import './maplibre.css';
 
 export interface Loaded {
@@ -14,6 +15,7 @@ let failures = 0;
 
 /** By the browser, not the bundler: scripts/build-web.mjs copies the library beside the app. */
 async function load(): Promise<Pick<Loaded, 'library'>> {
+  await whenQuiet();
   // A browser remembers a failed import, so each new try needs a new address.
   const address = `${webBase}/maplibre/maplibre-gl.mjs?try=${failures}`;
   try {
