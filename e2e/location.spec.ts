@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { spot } from '../server/src/testing/server';
 import { moveDevice } from './support/browser';
+import { goOffline } from './support/ordering';
 import { expect, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -17,7 +18,7 @@ test('with location denied, a searched address serves; going offline shows the b
   expect((await customer.call('GET /addresses')).items).toEqual([]);
 
   const banner = page.getByText('You’re offline');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(banner).toBeVisible();
   await page.context().setOffline(false);
   await expect(banner).toBeHidden();

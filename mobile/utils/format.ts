@@ -14,7 +14,9 @@ function perLanguage<Formatter>(make: (locale: string) => Formatter): () => Form
 }
 
 const withDecimals = (digits: number): (() => Intl.NumberFormat) =>
-  perLanguage((locale) => new Intl.NumberFormat(locale, { minimumFractionDigits: digits, maximumFractionDigits: digits }));
+  perLanguage(
+    (locale) => new Intl.NumberFormat(locale, { minimumFractionDigits: digits, maximumFractionDigits: digits }),
+  );
 const inCityTime = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
   perLanguage((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: policy.timeZone }));
 

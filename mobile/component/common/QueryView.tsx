@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, View } from 'react-native';
+import { FlatList, Keyboard, RefreshControl, View } from 'react-native';
 import type { ApiQuery, PagedQuery } from '@/services/queries';
 import { LinkButton } from './Button';
 import { EmptyState, ErrorState, Skeleton, Spinner, type EmptyProps } from './States';
@@ -43,7 +43,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       className="flex-1"
       contentContainerClassName="grow gap-3 px-5 pb-24 pt-2"
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // Not `keyboardDismissMode`: on the web that drops the focus whenever the list shrinks.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} />}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();

@@ -1,0 +1,77 @@
+import type { RestaurantOrder } from '@moto/contract/orders';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { server } from '@/testing/network';
+import { KADIKOY } from '@/testing/phone';
+import { renderApp, tap, uuid } from '@/testing/renderApp';
+
+const mockBell = {
+  ringing: false,
+  play: () => (mockBell.ringing = true),
+  pause: () => void (mockBell.ringing = false),
+};
+jest.mock('expo-audio', () => ({ useAudioPlayer: () => mockBell, async setAudioModeAsync() {} }));
+
+const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
+const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered: 0, salesKurus: 0, lost: 0 } });
+
+const restaurant = {
+  ...{ id: uuid(2), name: 'Deneme Dürüm', category: 'kebab' as const, area: 'Caferağa', ...KADIKOY, radiusKm: 3 },
+  ...{ art: 'burrito' as const, photoUrl: null, coverArt: [], open: true, opensAt: null, switchedOn: true, hours: [] },
+  ...{ preparationMinutes: 10, pausedUntil: null, away: false, hasLine: false },
+};
+
+const placed: RestaurantOrder = {
+  ...{ id: uuid(3), code: 'K7M4', version: 1, kind: 'order', audience: 'restaurant', status: 'placed', calls: [] },
+  ...{
+    createdAt: inMinutes(0),
+    answerBy: inMinutes(5),
+    acceptedAt: null,
+    foodDueAt: null,
+    readyAt: null,
+    endedAt: null,
+  },
+  ...{ subtotalKurus: 24_000, deliveryFeeKurus: 1500, totalKurus: 25_500, note: '', noCutlery: false },
+  ...{ delayMinutes: 0, endReason: null, courierMinutes: null, needsAcknowledgement: false },
+  items: [
+    {
+      menuItemId: uuid(4),
+      nameSnapshot: 'Tavuk Dürüm',
+      unitPriceKurus: 12_000,
+      qty: 2,
+      options: [],
+      note: '',
+      removed: false,
+    },
+  ],
+};
+
+test('a partner starts on the board, where a new order rings until it is accepted, and can switch to ordering', async () => {
+  await renderApp({
+    as: 'partner',
+    answers: { 'GET /partner/restaurant': restaurant, 'GET /partner/board': boardOf() },
+  });
+  await screen.findByText(/No new orders/);
+  expect(mockBell.ringing).toBe(false);
+
+  server.answers['GET /partner/board'] = boardOf(placed);
+  act(() => server.emit('order.status', { ...placed, action: 'request' }));
+  await screen.findByText('#K7M4');
+  await waitFor(() => expect(mockBell.ringing).toBe(true));
+
+  const accepted: RestaurantOrder = {
+    ...placed,
+    version: 2,
+    status: 'accepted',
+    acceptedAt: inMinutes(0),
+    foodDueAt: inMinutes(10),
+  };
+  Object.assign(server.answers, { 'POST /orders/:id/accept': accepted, 'GET /partner/board': boardOf(accepted) });
+  await tap('Accept');
+  await waitFor(() => expect(mockBell.ringing).toBe(false));
+  expect(server.requestsTo('POST /orders/:id/accept')).toMatchObject([{ body: { preparationMinutes: 10 } }]);
+
+  await tap('Open menu');
+  // The drawer unhides itself by animated props, which jest does not apply.
+  fireEvent.press(await screen.findByText('Order food or a ride', { includeHiddenElements: true }));
+  await screen.findByText('No restaurants deliver here yet');
+});
