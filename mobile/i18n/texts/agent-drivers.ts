@@ -72,7 +72,7 @@ export const tr: typeof en = {
   approve: 'Onayla',
   reject: 'Reddet',
   schedule: 'Mülakat planla',
-  reschedule: 'Mülakatı taşı',
+  reschedule: 'Tarihi değiştir',
   interviewPassed: 'Mülakatı geçti',
   date: 'Tarih',
   time: 'Saat',

@@ -149,7 +149,7 @@ export const tr: typeof en = {
   jobs: jobs.tr,
   drivers: drivers.tr,
   find: {
-    intro: 'Arayanın söylediği numarayı yazın. Her arama kaydedilir.',
+    intro: 'Arayanın söylediği numarayı yazın. Her sorgu kaydedilir.',
     phone: 'Arayanın numarası',
     submit: 'Bul',
     none: 'Bu numaraya ait hesap yok',

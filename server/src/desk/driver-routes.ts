@@ -6,11 +6,12 @@ import { applications, driverDocuments } from '../drivers/application/tables';
 import type { JobServices } from '../jobs/services';
 import { tell } from '../platform/events';
 import type { Host } from '../platform/host';
+import { olderThanCursor } from '../platform/older-than';
 import { pageOf } from '../platform/paging';
 import { readPicture } from '../platform/pictures';
 import { transact } from '../platform/platform';
 import { found } from '../platform/problem';
-import { admitToFile, driversAfter, driversFor, driverSummaries, fileView, setSuspended, suspend } from './drivers';
+import { admitToFile, driversFor, driverSummaries, fileView, setSuspended, suspend } from './drivers';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
 
 export function registerDriverFiles({ api }: Host, s: JobServices): void {
@@ -32,7 +33,7 @@ export function registerDriverFiles({ api }: Host, s: JobServices): void {
   }
 
   api.route('GET /desk/drivers', async ({ caller, query }) => {
-    const which = and(driversFor(caller.id, query.filter, query.q), driversAfter(query));
+    const which = and(driversFor(caller.id, query.filter, query.q), olderThanCursor(applications, query));
     return pageOf(await driverSummaries(s, which, query.limit + 1), query);
   });
   api.route('GET /desk/drivers/:id', async ({ caller, params }) => {

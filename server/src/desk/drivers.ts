@@ -13,7 +13,6 @@ import type { JobServices } from '../jobs/services';
 import { jobs } from '../jobs/tables';
 import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
-import { cursorId, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { requireOutsider } from './impartiality';
@@ -43,11 +42,6 @@ export function driversFor(agentId: string, filter: DriverFilter, typed = ''): S
     (column) => sql`strpos(${folded(column)}, ${folded(typed)}) > 0`,
   );
   return and(filters[filter], ne(drivers.userId, agentId), typed ? or(...matches) : undefined);
-}
-
-export function driversAfter(page: Page): SQL | undefined {
-  const cursor = cursorId(page);
-  return cursor ? sql`${applications.seq} < (select seq from applications last where last.id = ${cursor})` : undefined;
 }
 
 export async function driverSummaries(s: Platform, which: SQL | undefined, limit: number): Promise<DeskDriver[]> {

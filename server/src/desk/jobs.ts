@@ -1,6 +1,6 @@
 import { jobRemedy, type DeskJob, type DeskJobSummary, type JobRemedy } from '@moto/contract/desk';
 import { party, type Party } from '@moto/contract/jobs';
-import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
 import { reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
@@ -13,7 +13,8 @@ import { loadOrder } from '../orders/queries';
 import { refundJob } from '../payments/outcomes';
 import type { Payment } from '../payments/tables';
 import { paymentStatusOf } from '../payments/views';
-import { cursorId, type Page } from '../platform/paging';
+import { olderThanCursor } from '../platform/older-than';
+import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { approveFare } from '../rides/meter';
 import { loadRide } from '../rides/queries';
@@ -69,9 +70,7 @@ export function stuckJobsFor(agentId: string): SQL | undefined {
 }
 
 export async function stuckJobs(s: Platform, agentId: string, page: Page): Promise<DeskJobSummary[]> {
-  const cursor = cursorId(page);
-  const older = cursor ? sql`${jobs.seq} < (select seq from jobs last where last.id = ${cursor})` : undefined;
-  const which = and(stuckJobsFor(agentId), older);
+  const which = and(stuckJobsFor(agentId), olderThanCursor(jobs, page));
   return (
     await s.db
       .select()

@@ -2,7 +2,8 @@ import type { Ticket, TicketMessage, TicketSummary, Trip } from '@moto/contract/
 import { desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { jobs, type Job } from '../jobs/tables';
-import { cursorId, type Page } from '../platform/paging';
+import { olderThanCursor } from '../platform/older-than';
+import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { ticketMessages, tickets, type MessageRow } from './tables';
 
@@ -29,8 +30,7 @@ function preview(message: TicketMessage): TicketMessage {
 }
 
 export function ticketsAfter(page: Page): SQL | undefined {
-  const cursor = cursorId(page);
-  return cursor ? sql`${tickets.seq} < (select seq from tickets last where last.id = ${cursor})` : undefined;
+  return olderThanCursor(tickets, page);
 }
 
 /** Newest first. `which` may name columns of the related job. */

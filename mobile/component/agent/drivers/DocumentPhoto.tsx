@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Footnote, IconButton, ServerImage } from '@/component/common';
@@ -11,10 +11,13 @@ const ENLARGED = { width: 1200, height: 1200 };
 export function DocumentPhoto({ id, label }: { id: string; label: string }): ReactNode {
   const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState(false);
+  const frame = useRef<ScrollView>(null);
+  const showMiddle = (_width: number, height: number): void =>
+    frame.current?.scrollTo({ y: (height - HEIGHT) / 2, animated: false });
   return (
     <>
       <View className="overflow-hidden rounded-card bg-field" style={{ height: HEIGHT }}>
-        <ScrollView nestedScrollEnabled>
+        <ScrollView ref={frame} nestedScrollEnabled onContentSizeChange={showMiddle}>
           <ScrollView horizontal contentContainerStyle={enlarged ? ENLARGED : { flexGrow: 1, height: HEIGHT }}>
             <ServerImage path={`/desk/documents/${id}/photo`} label={label} contentFit="contain" cachePolicy="none" />
           </ScrollView>
