@@ -36,7 +36,7 @@ test('search folds Turkish letters, over names and dishes', async () => {
   await server.partner({ name: "Ali'nin Yeri", menu: [...dishes('Cheeseburger', 'Ayran'), hidden] });
 
   expect((await list(customer, { q: 'iskender' })).items).toMatchObject([{ matchedDishes: ['İSKENDER'] }]);
-  for (const q of ['isik', 'IŞIK', ' ışık  ayran ', 'Işık'.normalize('NFD')])
+  for (const q of ['isik', 'ık', 'IŞIK', ' ışık  ayran ', 'Işık'.normalize('NFD')])
     expect(await names(customer, { q })).toEqual(['Işık Lokantası']);
   for (const q of ['burger', 'alinin', 'Ali’nin']) expect(await names(customer, { q })).toEqual(["Ali'nin Yeri"]);
   expect(await names(customer, { q: 'ayran' })).toHaveLength(2);

@@ -9,14 +9,12 @@ import { cursorId, pageOf } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { isFavouriteOf } from './favourites';
 import { openAt } from './opening';
-import { searchable } from './searchable';
-import { menuItems, restaurants } from './tables';
+import { search } from './search';
+import { restaurants } from './tables';
 import { restaurantView } from './views';
 
 type Query = ParsedRequestOf<'GET /restaurants'>['query'];
 
-const MATCHED_DISHES = 3;
-const SEARCH_WORDS = 8;
 const position = projected(restaurants);
 
 /** Over a delivery radius this is within a centimetre of the great-circle distance that checkout measures. */
@@ -31,27 +29,9 @@ function sortKey(query: Query, now: Date): SQL {
   return sql`${restaurants.preparationMinutes} * 60 + ${metresTo(query)} / 1000 * ${secondsPerKm}`;
 }
 
-/** Each word must be in the restaurant's name, or all the rest in one dish: `közde ayran` finds Közde's ayran. */
-function search(words: string[], now: Date): { finds: SQL; dishes: SQL<string[]> } {
-  const inName = (word: string): SQL => sql`strpos(${restaurants.foldedName}, ${word}) > 0`;
-  const inDish = (word: string): SQL => sql`strpos(dish.folded_name, ${word}) > 0`;
-  const matchingDishes = sql`from ${menuItems} dish
-    where dish.restaurant_id = ${restaurants.id} and dish.available
-      and (dish.sold_out_until is null or dish.sold_out_until <= ${now.toISOString()})
-      and (${sql.join(words.map(inDish), sql` or `)})
-      and ${and(...words.map((word) => sql`(${inDish(word)} or ${inName(word)})`))}`;
-  return {
-    finds: sql`(${and(...words.map(inName))} or exists (select ${matchingDishes}))`,
-    dishes: sql`to_jsonb(array(select dish.name ${matchingDishes} order by dish.position limit ${MATCHED_DISHES}))`,
-  };
-}
-
 export async function listRestaurants(s: Platform, userId: string, query: Query): Promise<List<ListedRestaurant>> {
   const now = s.clock.now();
-  const words = searchable(query.q ?? '')
-    .split(' ', SEARCH_WORDS)
-    .filter(Boolean);
-  const matching = words.length > 0 ? search(words, now) : undefined;
+  const matching = search(query.q ?? '', now);
   const key = sortKey(query, now);
   const cursor = cursorId(query);
   const wanted = and(

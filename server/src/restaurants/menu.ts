@@ -6,6 +6,7 @@ import { onlyRow } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { transact, type Platform } from '../platform/platform';
 import { guessArt } from './art-guess';
+import { indexForSearch } from './search';
 import { searchable } from './searchable';
 import { menuItems, PLAIN_ART, restaurants, type DishRow } from './tables';
 import { menuItemView } from './views';
@@ -61,6 +62,7 @@ export function changeMenu<Result>(
       .update(restaurants)
       .set({ menuVersion: version + 1, coverArt: coverArtOfMenu })
       .where(mine);
+    await indexForSearch(tx, restaurantId);
     return result;
   });
 }

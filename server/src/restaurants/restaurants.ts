@@ -10,6 +10,7 @@ import { prepared, type Slots } from '../platform/database/prepared';
 import { transact, type Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { asMultirange } from './hours';
+import { indexForSearch } from './search';
 import { searchable } from './searchable';
 import { restaurants, type RestaurantRow } from './tables';
 
@@ -55,7 +56,7 @@ export async function addRestaurant(s: Platform & GeoServices, fields: NewRestau
   const locality = found(s.geo.locality(fields), 'off_map');
   return transact(s, async (tx) => {
     await grantRole(tx, fields.partnerId, 'partner');
-    return onlyRow(
+    const restaurant = onlyRow(
       await tx.db
         .insert(restaurants)
         .values({
@@ -67,5 +68,7 @@ export async function addRestaurant(s: Platform & GeoServices, fields: NewRestau
         })
         .returning(),
     );
+    await indexForSearch(tx, restaurant.id);
+    return restaurant;
   });
 }

@@ -85,6 +85,18 @@ export const menuItems = pgTable(
 );
 export type DishRow = Omit<typeof menuItems.$inferSelect, 'foldedName'>;
 
+/** Every run of three letters in a restaurant's name and dishes, so that a search for something rare skips the rest. */
+export const searchTrigrams = pgTable(
+  'search_trigrams',
+  {
+    restaurantId: uuid()
+      .primaryKey()
+      .references(() => restaurants.id),
+    trigrams: text().array().notNull(),
+  },
+  (table) => [index().using('gin', table.trigrams)],
+);
+
 export const favourites = pgTable(
   'favourites',
   {

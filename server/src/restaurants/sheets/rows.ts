@@ -46,6 +46,12 @@ function isDecoration(cells: string[]): boolean {
   return cells.every((cell) => /^[^\p{L}\p{N}]*$|^[([]\D*[)\]]$/u.test(cell));
 }
 
+/** The word, and nothing beside it but figures. */
+function isTotal(cells: string[]): boolean {
+  const [label = '', ...figures] = cells.filter(Boolean);
+  return total.test(searchable(label)) && figures.every((cell) => /\d/.test(cell));
+}
+
 function readDish(cells: Cell[], { columns }: Headings, section: string | undefined): Fields | Fault {
   const cellOf = (field: ImportedField): string | undefined =>
     columns[field] === undefined ? undefined : textOf(cells[columns[field]]);
@@ -119,8 +125,7 @@ export function* readRows(
     const repeatsHeadings = [columns.name, columns.priceKurus].every(
       (column) => cellTexts[column] === headingTexts[column],
     );
-    if (repeatsHeadings || isDecoration(cellTexts) || total.test(searchable(name || (cellTexts.find(Boolean) ?? ''))))
-      continue;
+    if (repeatsHeadings || isDecoration(cellTexts) || isTotal(cellTexts)) continue;
 
     const title = readTitle(cellTexts, afterGap);
     // Merged cells, and people, name a section only on its first row.

@@ -1,0 +1,47 @@
+import { and, arrayContains, sql, type SQL } from 'drizzle-orm';
+import type { Platform } from '../platform/platform';
+import { searchable } from './searchable';
+import { menuItems, restaurants, searchTrigrams } from './tables';
+
+const MATCHED_DISHES = 3;
+const SEARCH_WORDS = 8;
+
+/** Call it in the transaction that changes the restaurant's name or menu. */
+export async function indexForSearch(tx: Platform, restaurantId: string): Promise<void> {
+  const words = sql`
+    select string_to_table(folded_name, ' ') from ${menuItems} where restaurant_id = ${restaurantId}
+    union select string_to_table(folded_name, ' ') from ${restaurants} where id = ${restaurantId}`;
+  const trigrams = sql`array(select distinct substr(word, at, 3)
+    from (${words}) words (word), generate_series(1, length(word) - 2) at)`;
+  await tx.db
+    .insert(searchTrigrams)
+    .values({ restaurantId, trigrams })
+    .onConflictDoUpdate({ target: searchTrigrams.restaurantId, set: { trigrams: sql`excluded.trigrams` } });
+}
+
+/** The trigrams are sent as values, so that the planner can tell a rare word from a common one. */
+function mayHold(words: string[]): SQL | undefined {
+  const trigrams = words.flatMap((word) => [...word.matchAll(/(?=(.{3}))/gu)].flatMap(([, trigram]) => trigram ?? []));
+  if (trigrams.length === 0) return undefined;
+  return sql`${restaurants.id} in (select restaurant_id from ${searchTrigrams} where ${arrayContains(searchTrigrams.trigrams, trigrams)})`;
+}
+
+/**
+ * For a query over `restaurants`; undefined if the text has no words. Each word must be in the restaurant's name, or
+ * all the rest in one dish: `közde ayran` finds Közde's ayran.
+ */
+export function search(text: string, now: Date): { finds: SQL | undefined; dishes: SQL } | undefined {
+  const words = searchable(text).split(' ', SEARCH_WORDS).filter(Boolean);
+  if (words.length === 0) return undefined;
+  const inName = (word: string): SQL => sql`strpos(${restaurants.foldedName}, ${word}) > 0`;
+  const inDish = (word: string): SQL => sql`strpos(dish.folded_name, ${word}) > 0`;
+  const matchingDishes = sql`from ${menuItems} dish
+    where dish.restaurant_id = ${restaurants.id} and dish.available
+      and (dish.sold_out_until is null or dish.sold_out_until <= ${now.toISOString()})
+      and (${sql.join(words.map(inDish), sql` or `)})
+      and ${and(...words.map((word) => sql`(${inDish(word)} or ${inName(word)})`))}`;
+  return {
+    finds: and(mayHold(words), sql`(${and(...words.map(inName))} or exists (select ${matchingDishes}))`),
+    dishes: sql`to_jsonb(array(select dish.name ${matchingDishes} order by dish.position limit ${MATCHED_DISHES}))`,
+  };
+}
