@@ -355,6 +355,11 @@ CREATE TABLE "restaurants" (
 	CONSTRAINT "restaurants_partnerId_unique" UNIQUE("partner_id")
 );
 --> statement-breakpoint
+CREATE TABLE "search_trigrams" (
+	"restaurant_id" uuid PRIMARY KEY NOT NULL,
+	"trigrams" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rides" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"estimate_kurus" integer NOT NULL,
@@ -429,6 +434,7 @@ ALTER TABLE "favourites" ADD CONSTRAINT "favourites_restaurant_id_restaurants_id
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repricings" ADD CONSTRAINT "repricings_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "restaurants" ADD CONSTRAINT "restaurants_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_trigrams" ADD CONSTRAINT "search_trigrams_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_id_jobs_id_fk" FOREIGN KEY ("id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "track_points" ADD CONSTRAINT "track_points_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -485,6 +491,7 @@ CREATE INDEX "menu_items_photo_id_index" ON "menu_items" USING btree ("photo_id"
 CREATE INDEX "restaurants_position_index" ON "restaurants" USING gist (point("lng", degrees(asinh(tan(radians("lat"))))));--> statement-breakpoint
 CREATE INDEX "restaurants_folded_name_index" ON "restaurants" USING btree ("folded_name");--> statement-breakpoint
 CREATE INDEX "restaurants_photo_id_index" ON "restaurants" USING btree ("photo_id") WHERE "restaurants"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "search_trigrams_trigrams_index" ON "search_trigrams" USING gin ("trigrams");--> statement-breakpoint
 CREATE INDEX "track_points_job_id_at_index" ON "track_points" USING btree ("job_id","at");--> statement-breakpoint
 CREATE INDEX "ticket_messages_ticket_id_seq_index" ON "ticket_messages" USING btree ("ticket_id","seq");--> statement-breakpoint
 CREATE INDEX "ticket_messages_author_id_at_index" ON "ticket_messages" USING btree ("author_id","at");--> statement-breakpoint

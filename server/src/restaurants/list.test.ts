@@ -73,7 +73,7 @@ test("favourites are each customer's own, and the page shows the menu", async ()
   await customer.call('PUT /favourites/:id', { params });
   expect(await names(customer, { favourites: 'true' })).toEqual(['Sevilen']);
   const page = await customer.call('GET /restaurants/:id', { params });
-  expect(page).toMatchObject({ favourite: true, distanceM: null, menu, coverArt: menu.map(({ art }) => art) });
+  expect(page).toMatchObject({ favourite: true, distanceM: null, menu, coverArt: menu.slice(1).map(({ art }) => art) });
   expect(page).not.toHaveProperty('partnerId');
   expect(await other.call('GET /restaurants/:id', { params, query: spot })).toMatchObject({
     favourite: false,

@@ -1,7 +1,7 @@
 import type { FoodArt } from '@moto/contract/art';
 import type { Point } from '@moto/contract/common';
 import { roundTheClock, type OpeningRange } from '@moto/contract/hours';
-import type { Category } from '@moto/contract/restaurants';
+import { categoryArt, type Category } from '@moto/contract/restaurants';
 import { eq } from 'drizzle-orm';
 import { grantRole } from '../accounts/accounts';
 import type { GeoServices } from '../geo/geo';
@@ -26,19 +26,6 @@ export interface NewRestaurant extends Point {
   hours?: OpeningRange[];
 }
 
-const artOfCategory: Record<Category, FoodArt> = {
-  kebab: 'stuffed-flatbread',
-  coffee: 'hot-beverage',
-  burger: 'hamburger',
-  pide: 'flatbread',
-  pizza: 'pizza',
-  home_cooking: 'pot-of-food',
-  breakfast: 'cooking',
-  seafood: 'fish',
-  dessert: 'shortcake',
-  healthy: 'green-salad',
-};
-
 export function hoursColumns(hours: OpeningRange[]): Pick<RestaurantRow, 'hours' | 'openMinutes'> {
   return { hours, openMinutes: asMultirange(hours) };
 }
@@ -60,7 +47,7 @@ export async function addRestaurant(s: Platform & GeoServices, fields: NewRestau
       await tx.db
         .insert(restaurants)
         .values({
-          art: artOfCategory[fields.category],
+          art: categoryArt[fields.category],
           ...fields,
           ...locality,
           ...hoursColumns(fields.hours ?? roundTheClock),

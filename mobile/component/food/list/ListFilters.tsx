@@ -1,23 +1,9 @@
-import type { FoodArt } from '@moto/contract/art';
 import { limits } from '@moto/contract/limits';
-import type { Category } from '@moto/contract/restaurants';
+import { categoryArt, type Category } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, ChoiceRow, LinkButton, SearchField, Sheet } from '@/component/common';
 import type { Filters, RestaurantList, Sort } from './useRestaurantList';
-
-const categoryArt: Record<Category, FoodArt> = {
-  kebab: 'burrito',
-  coffee: 'hot-beverage',
-  burger: 'hamburger',
-  pide: 'flatbread',
-  pizza: 'pizza',
-  home_cooking: 'pot-of-food',
-  breakfast: 'cooking',
-  seafood: 'fish',
-  dessert: 'shortcake',
-  healthy: 'green-salad',
-};
 
 const sorts: Sort[] = ['nearest', 'fastest', 'name'];
 
