@@ -42,8 +42,8 @@ describe.skipIf(cannotCall)('neither side receives the other’s number', () => 
       expect((await driver.call('GET /calls/missed')).items).toHaveLength(connected ? 0 : 1);
     });
 
-    test('and Asterisk’s log holds no number', ({ expect }) => {
-      expect(bridge.asterisk.log()).not.toMatch(/53\d{8}/);
+    test('and Asterisk has logged no number and no error', ({ expect }) => {
+      expect(bridge.asterisk.log()).not.toMatch(/53\d{8}|ERROR/);
     });
   });
 });

@@ -56,7 +56,8 @@ async function startAsterisk(folder: string, state: string) {
   writeFileSync(join(folder, 'directories.conf'), lines.join(''));
 
   const [program = '', ...args] = [...command, '-C', join(folder, 'asterisk.conf')];
-  const child = spawn(program, [...args, '-f', '-n'], { env: { PATH: process.env.PATH } });
+  // As deploy/moto-asterisk.service starts it.
+  const child = spawn(program, [...args, '-f', '-n'], { env: { PATH: process.env.PATH, MALLOC_ARENA_MAX: '2' } });
   const stopped = once(child, 'exit');
   const kill = () => child.kill('SIGKILL');
   process.once('exit', kill);

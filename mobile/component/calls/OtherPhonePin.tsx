@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { ErrorLine, LinkButton, Text } from '@/component/common';
 import { useSecondsLeft } from '@/services/clock';
 import { useApiMutation } from '@/services/queries';
-import { formatCountdown } from '@/utils/format';
+import { formatTime } from '@/utils/format';
 
 function Pin({ pin, expiresAt }: { pin: string; expiresAt: string }): ReactNode {
   const { t } = useTranslation();
-  const secondsLeft = useSecondsLeft(expiresAt);
-  if (secondsLeft === 0) return null;
+  if (useSecondsLeft(expiresAt) === 0) return null;
   return (
     <View className="items-center gap-1 rounded-card bg-field p-4">
       <Text variant="label">{t('calls.pin')}</Text>
@@ -17,7 +16,7 @@ function Pin({ pin, expiresAt }: { pin: string; expiresAt: string }): ReactNode 
         {`${pin.slice(0, 3)} ${pin.slice(3)}`}
       </Text>
       <Text variant="small" className="text-center">
-        {t('calls.pinHow', { time: formatCountdown(secondsLeft) })}
+        {t('calls.pinHow', { time: formatTime(expiresAt) })}
       </Text>
     </View>
   );

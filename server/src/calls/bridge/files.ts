@@ -7,6 +7,8 @@ import { routerUrl, type BridgeSettings } from './settings';
 
 const HEADER = '; Written by `moto calls config`. Change the settings and run it again, rather than editing this.\n\n';
 const PLACEHOLDER = /\{\{([\w-]+)\}\}/g;
+/** Asterisk logs an error for each of these that is absent. Their defaults suit us, and leave the features off. */
+const BLANK_FILES = ['acl.conf', 'cel.conf', 'features.conf', 'stasis.conf', 'udptl.conf'];
 
 type Values = Record<string, string | number | undefined>;
 
@@ -73,7 +75,8 @@ export function bridgeFiles(settings: BridgeSettings, folder: string): Map<strin
       const template = parts.map((part) => readFileSync(join(templates, part), 'utf8')).join('\n');
       return [name, Buffer.from(HEADER + fill(template, values))];
     });
-  return new Map([...configuration, ...readPrompts(settings)]);
+  const blanks = BLANK_FILES.map((name): [string, Buffer] => [name, Buffer.from(HEADER)]);
+  return new Map([...configuration, ...blanks, ...readPrompts(settings)]);
 }
 
 export function writeBridgeFiles(settings: BridgeSettings, folder: string): void {
