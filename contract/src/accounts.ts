@@ -4,7 +4,7 @@ import { roles, signedIn, type RouteTable } from './route';
 
 /** As typed: the server normalises it, and names the cause when it cannot. */
 export const typedPhone = text(60).min(1);
-export const firstName = text(40).min(1);
+const firstName = text(40).min(1);
 
 export const me = z.object({ id, role: z.enum(roles), firstName: z.string().nullable() });
 export type Me = z.infer<typeof me>;

@@ -41,7 +41,7 @@ export const geoRoutes = {
   'GET /geo/search': {
     summary: 'Find streets and places, nearest first',
     roles: signedIn,
-    query: queryPoint.partial().extend({ q: text(limits.searchLength) }),
+    query: queryPoint.partial().extend({ q: text(limits.searchLength).default('') }),
     response: listOf(place),
   },
   'GET /geo/reverse': { summary: 'Name the street at a point', roles: signedIn, query: queryPoint, response: place },

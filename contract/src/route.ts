@@ -4,7 +4,7 @@ export const roles = ['customer', 'driver', 'partner', 'agent'] as const;
 export type Role = (typeof roles)[number];
 
 /** Every account can order, so a customer's routes are open to all four roles. */
-export const signedIn = roles;
+export const signedIn = [...roles] as const;
 
 export type RouteKey = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 

@@ -35,7 +35,7 @@ export function moveDevice(page: Page, { lat, lng }: Point) {
 /** Records what the page would dial, and stops it: letting a `tel:` address through freezes later clicks. */
 export async function watchDialling(page: Page) {
   await page.evaluate(() => {
-    const host = window as any;
+    const host = globalThis as any;
     host.dialled = [];
     host.navigation.addEventListener('navigate', (event: any) => {
       if (!event.destination.url.startsWith('tel:')) return;
@@ -43,7 +43,7 @@ export async function watchDialling(page: Page) {
       event.preventDefault();
     });
   });
-  return () => page.evaluate(() => (window as any).dialled as string[]);
+  return () => page.evaluate(() => (globalThis as any).dialled as string[]);
 }
 
 /** Returns a check that the page threw nothing, logged no error, and asked no host but ours. */

@@ -20,11 +20,17 @@ export async function disengage(tx: Platform, jobId: string): Promise<void> {
   if (ended?.offer) tell(tx, ended.driverId, 'offer.expired', { id: ended.offerId });
 }
 
+/** For a job that has no driver. The caller holds its lock. */
+export async function stopSearch(tx: Platform, jobId: string): Promise<void> {
+  await tx.db.delete(searches).where(eq(searches.jobId, jobId));
+  await disengage(tx, jobId);
+}
+
 /** A job that ends stops its search and frees its driver, once any cash is accounted for. */
 export const followJobWithDispatch: JobListener = async (tx, job, before) => {
   if (before.driverId && !job.driverId) return disengage(tx, job.id);
   if (!job.endedAt || (before.endedAt && !job.paysCash)) return;
-  if (!job.driverId) await tx.db.delete(searches).where(eq(searches.jobId, job.id));
+  if (!job.driverId) return stopSearch(tx, job.id);
   const cashToConfirm = job.paysCash && cashToCollect(job, onlyRow(await withPayments(tx, [{ job }])).payments) > 0;
   if (!cashToConfirm) await disengage(tx, job.id);
 };

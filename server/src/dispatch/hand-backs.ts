@@ -11,9 +11,13 @@ import { startSearch } from './search';
 import type { DispatchServices } from './services';
 import { handBacks } from './tables';
 
+export function canReassign(job: Job): job is Job & { driverId: string } {
+  return job.driverId !== null && !job.startedAt && !job.endedAt;
+}
+
 /** Takes a job that has not started from its driver, and looks for another. The caller holds the job's lock. */
 export async function reassignJob(tx: DispatchServices, job: Job, author: Author): Promise<Job> {
-  if (!job.driverId || job.startedAt || job.endedAt) throw wrongStep(job);
+  if (!canReassign(job)) throw wrongStep(job);
   const released = await tx.jobKinds[job.kind].unassign(tx, job, author);
   await startSearch(tx, released, [job.driverId]);
   return released;

@@ -23,10 +23,14 @@ export function jobBaseView(job: Job, side: Party, now: Date): z.infer<typeof jo
   return { id, code, version, ...times, calls: callOptions(job, side, now) };
 }
 
+/** Left out of a driver's version, whose rise would point at the trip that a customer complained of. */
+const notForTheDriver = /^(refund|payment:|attention:)/;
+
 export function driverJobBaseView(job: Job, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
   return {
     ...jobBaseView(job, 'driver', now),
     audience: 'driver',
+    version: job.version - job.timeline.filter(({ action }) => notForTheDriver.test(action)).length,
     neighbourhood: job.dropArea.neighbourhood,
     earningsKurus: job.endedAt && !job.completed ? 0 : job.earningsKurus,
     cashToCollectKurus: cashToCollect(job, payments),

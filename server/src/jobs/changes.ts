@@ -44,3 +44,8 @@ export function flagJob(tx: JobServices, job: Job, attention: Attention | null, 
   const action = attention ? `attention:${attention}` : 'attention:cleared';
   return changeJob(tx, job, { action, author, fields: { attention }, tell: [] });
 }
+
+/** Most trouble ends when the job moves on. Too many hand-backs is about a driver, so it stays until an agent has seen it. */
+export function lastingAttention({ attention }: Job): Attention | null {
+  return attention === 'hand_backs' ? attention : null;
+}

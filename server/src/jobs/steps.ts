@@ -1,7 +1,7 @@
 import type { Actor, JobKind, Party } from '@moto/contract/jobs';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { changeJob, type Author, type JobFields } from './changes';
+import { changeJob, lastingAttention, type Author, type JobFields } from './changes';
 import { lockJob, sidesOf } from './jobs';
 import type { JobServices } from './services';
 import type { Job, JobStatus } from './tables';
@@ -65,7 +65,11 @@ export function transitionOf<Action extends string>(
       }
       const own = (await effect?.(tx, job, by)) ?? {};
       if (own === 'unchanged') return job;
-      const ending = rule.ends && { endedAt: tx.clock.now(), completed: rule.ends === 'completed', attention: null };
+      const ending = rule.ends && {
+        endedAt: tx.clock.now(),
+        completed: rule.ends === 'completed',
+        attention: lastingAttention(job),
+      };
       const fields = { status: rule.to ?? job.status, ...ending, ...own };
       return changeJob(tx, job, { action, author: { ...taker, by }, fields, tell: rule.tell });
     });

@@ -8,7 +8,7 @@ import type { Order } from './tables';
 /** While it is new, and until pickup once it has stopped being the order that they placed. */
 export function customerMayCancel(job: Job, order: Order): boolean {
   if (job.endedAt || job.startedAt) return false;
-  return job.status === 'placed' || (order.courierLate && !job.driverId) || order.items.some((line) => line.removed);
+  return job.status === 'placed' || order.courierLate || order.items.some((line) => line.removed);
 }
 
 /** `kitchenReason` counts only when it is the restaurant that cancels. */
@@ -19,7 +19,9 @@ export function cancelOrder(
   kitchenReason: OrderEndReason = 'other',
 ): Promise<Job> {
   return stepOrder(s, id, 'cancel', taker, ({ job, order, by }) => {
-    if (by === 'restaurant') return { order: { endReason: kitchenReason } };
+    // A partner who ordered from their own kitchen has the kitchen's wider right.
+    const asKitchen = by === 'restaurant' || (by === 'customer' && job.partnerId === job.customerId);
+    if (asKitchen) return { order: { endReason: kitchenReason } };
     if (by === 'customer' && !customerMayCancel(job, order)) throw wrongStep(job);
     const endReason = by === 'customer' || by === 'agent' ? by : 'no_courier';
     return { order: { endReason, needsAcknowledgement: !job.startedAt } };

@@ -19,13 +19,16 @@ export const orderDispatch: Dispatchable = {
   searchMs: policy.orders.searchGivesUpMs,
   offerDetails: async (tx, job) => ({ restaurant: restaurantSummary((await loadOrder(tx, job.id)).restaurant) }),
   assign: (s, { id }, userId) =>
-    stepOrder(s, id, 'assign', { by: 'driver', userId }, ({ job }) => ({ job: assignedTo(s, job, userId) })),
-  unassign: (s, { id }, author) => stepOrder(s, id, 'unassign', author, () => ({ job: unassigned })),
+    stepOrder(s, id, 'assign', { by: 'driver', userId }, ({ job }) => ({
+      job: assignedTo(s, job, userId),
+      order: { courierLate: false },
+    })),
+  unassign: (s, { id }, author) => stepOrder(s, id, 'unassign', author, ({ job }) => ({ job: unassigned(job) })),
   roundFoundNobody: (s, { id }) =>
     stepOrder(s, id, 'courier_late', bySystem, ({ job, order }) =>
       order.courierLate && job.attention
         ? 'unchanged'
-        : { order: { courierLate: true }, job: { attention: 'no_courier' } },
+        : { order: { courierLate: true }, job: { attention: job.attention ?? 'no_courier' } },
     ),
   giveUp: (s, { id }) => cancelOrder(s, id, bySystem),
   driverViews: async (s, whichJobs) => (await loadOrders(s, whichJobs)).map((row) => courierView(s, row)),

@@ -1,6 +1,7 @@
 import { totalsOf } from '@moto/contract/basket';
 import type { OrderEndReason } from '@moto/contract/orders';
 import { MINUTE, policy } from '@moto/contract/policy';
+import { stopSearch } from '../dispatch/engagements';
 import { bySystem } from '../jobs/changes';
 import { wrongStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
@@ -17,8 +18,11 @@ export function answerBy(job: Job): Date {
   return after(job.createdAt, policy.orders.answerWithinMs);
 }
 
-function planCourierSearch(tx: Platform, id: string, foodDueAt: Date): Promise<void> {
-  return schedule(tx, orderTasks.findCourier, id, after(foodDueAt, -policy.orders.searchLeadMs));
+/** A search that began for an earlier time would give up before the food is due, so it starts again. */
+async function planCourierSearch(tx: Platform, job: Job, foodDueAt: Date): Promise<void> {
+  const startsAt = after(foodDueAt, -policy.orders.searchLeadMs);
+  if (job.status !== 'placed' && !job.driverId && startsAt > tx.clock.now()) await stopSearch(tx, job.id);
+  await schedule(tx, orderTasks.findCourier, job.id, startsAt);
 }
 
 export function accept(s: OrderServices, id: string, taker: Taker, preparationMinutes: number): Promise<Job> {
@@ -29,7 +33,7 @@ export function accept(s: OrderServices, id: string, taker: Taker, preparationMi
     const foodDueAt = after(now, preparationMinutes * MINUTE);
     await noteOrderAnswered(tx, order.restaurantId);
     await schedule(tx, orderTasks.preparing, id, after(now, policy.orders.preparingAfterMs));
-    await planCourierSearch(tx, id, foodDueAt);
+    await planCourierSearch(tx, job, foodDueAt);
     return { order: { foodDueAt, roadS: await roadSeconds(tx, tx.cipher.open(job.places), foodDueAt) } };
   });
 }
@@ -60,7 +64,7 @@ export function delay(s: OrderServices, id: string, taker: Taker, delayMinutes: 
     // A kitchen that is late already means "this much more from now".
     const from = new Date(Math.max(+found(order.foodDueAt), +tx.clock.now()));
     const foodDueAt = after(from, (delayMinutes - order.delayMinutes) * MINUTE);
-    await planCourierSearch(tx, id, foodDueAt);
+    await planCourierSearch(tx, job, foodDueAt);
     return { order: { delayMinutes, foodDueAt } };
   });
 }

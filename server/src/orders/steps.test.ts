@@ -169,3 +169,11 @@ test('after five minutes at the door, "unreachable" goes to an agent', async () 
   expect((await findJob(server.s, id))?.attention).toBe('customer_unreachable');
   expect(await seenBy(customer, params)).toMatchObject({ unreachable: true });
 });
+
+test('a partner who ordered from their own kitchen can cancel after accepting', async () => {
+  const server = await startServer();
+  const partner = await server.partner();
+  const customer = await server.customer({ phone: partner.phone });
+  const { params } = await orderUpTo(server, 'accepted', { customer, partner });
+  expect((await partner.call('POST /orders/:id/cancel', { params })).status).toBe('cancelled');
+});

@@ -56,7 +56,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     steps: stepTimes(job),
     etaAt: isoOrNull(etaAt(row, now)),
     driver: driverCard(row, now),
-    courierLate: order.courierLate && !job.driverId && !job.endedAt,
+    courierLate: order.courierLate && !job.endedAt,
     unreachable: job.attention === 'customer_unreachable',
     canCancel: customerMayCancel(job, order),
     pinOrigin: pinMoves ? pinOrigin(places) : null,

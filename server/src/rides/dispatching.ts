@@ -10,7 +10,7 @@ export const rideDispatch: Dispatchable = {
   searchMs: policy.matching.roundMs,
   offerDetails: () => Promise.resolve({ restaurant: null }),
   assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, job, userId)),
-  unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned),
+  unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned(job)),
   giveUp: (s, job) => stepRide(s, job.id, 'give_up', bySystem),
   driverViews: async (s, whichJobs) => (await loadRides(s, whichJobs)).map((row) => driverView(s, row)),
 };

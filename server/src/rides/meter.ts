@@ -7,6 +7,7 @@ import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
 import { wrongStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
+import type { Payment } from '../payments/tables';
 import { paymentStatusOf } from '../payments/views';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
@@ -45,15 +46,19 @@ export function completeRide(s: RideServices, id: string, taker: Taker): Promise
   });
 }
 
-/** Charges the part that was held back. That needs a card that paid, or cash that has not yet changed hands. */
+/** It takes a card that paid, or cash that has not yet changed hands. */
+export function canChargeMore(job: Job, payments: Payment[]): boolean {
+  return job.paysCash
+    ? paymentStatusOf(payments) === 'cash_due'
+    : payments.every(({ state }) => state === 'capturing' || state === 'captured');
+}
+
+/** Charges the part that was held back. */
 export function approveFare(s: JobServices, id: string, agent: Author): Promise<Job> {
   return stepRide(s, id, 'approve_fare', agent, async (tx, job) => {
     const { ride, payments } = await loadRide(tx, id);
     if (ride.meteredKurus === null) return 'unchanged';
-    const chargeable = job.paysCash
-      ? paymentStatusOf(payments) === 'cash_due'
-      : payments.every(({ state }) => state === 'capturing' || state === 'captured');
-    if (!chargeable) throw wrongStep(job);
+    if (!canChargeMore(job, payments)) throw wrongStep(job);
     await tx.db.update(rides).set({ meteredKurus: null }).where(eq(rides.id, id));
     return { amountKurus: ride.meteredKurus, earningsKurus: ride.meteredKurus, attention: null };
   });

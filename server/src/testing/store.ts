@@ -6,7 +6,7 @@ import { openEmbedded } from '../platform/database/embedded';
 import { openPostgres } from '../platform/database/postgres';
 import { createLog } from '../platform/log';
 
-export const onPostgres = process.env.TEST_DATABASE !== 'pglite' && process.env.TEST_POSTGRES !== undefined;
+const onPostgres = process.env.TEST_DATABASE !== 'pglite' && process.env.TEST_POSTGRES !== undefined;
 
 export async function createDatabase(clusterUrl = process.env.TEST_POSTGRES!) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;

@@ -4,7 +4,7 @@ import type { ProblemBody } from '@moto/contract/problems';
 import type { WebSocket } from 'ws';
 import { Client, Refusal } from '../demo/client';
 
-export class TestSocket {
+class TestSocket {
   readonly frames: ServerFrame[] = [];
   /** Resolves with the close code. */
   readonly closed: Promise<number>;

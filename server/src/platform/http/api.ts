@@ -105,6 +105,8 @@ export class Api {
       },
       preValidation: (request, _reply, done) => {
         request.body ??= {};
+        // A form sends its blank fields too.
+        request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
         done();
       },
       handler: async (request, reply) => {

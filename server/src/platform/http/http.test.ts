@@ -49,6 +49,17 @@ test('bad input is an RFC 9457 problem that names the field and repeats nothing'
   expect((await post('POST /auth/sign-out', '')).status).toBe(200);
 });
 
+test('a blank query field counts as left out', async () => {
+  const server = await startServer();
+  const [user, { restaurant }] = [await server.signIn(), await server.partner()];
+  const list = await user.send('GET /restaurants', {
+    query: { lat: `${door.lat}`, lng: `${door.lng}`, q: '', category: '' },
+  });
+  expect(await list.json()).toMatchObject({ items: [{ id: restaurant.id }] });
+  expect((await user.send('GET /geo/search', { query: { q: 'moda', lat: '', lng: '' } })).status).toBe(200);
+  expect((await user.send('GET /geo/reverse', { query: { lat: '', lng: '' } })).status).toBe(400);
+});
+
 test('an upload one byte over its limit is refused, not cut short', async () => {
   const partner = await (await startServer()).partner();
   const upload = (bytes: number) => {

@@ -1,0 +1,66 @@
+import { HOUR, MINUTE, SECOND } from '@moto/contract/policy';
+import { expect, test } from 'vitest';
+import { findJob } from '../jobs/jobs';
+import { offerTo, orderUpTo, rideUpTo } from '../testing/journeys';
+import { near, spot, startServer, type TestServer } from '../testing/server';
+
+const attentionOf = async (server: TestServer, id: string) => (await findJob(server.s, id))?.attention;
+
+test('a silence that an agent has seen does not hide that the job is overdue', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { id, params } = await orderUpTo(server, 'picked_up');
+  await server.advance(3 * MINUTE);
+  await agent.call('POST /desk/jobs/:id/remedy', { params, body: { remedy: 'seen' } });
+  await server.advance(HOUR);
+  expect(await attentionOf(server, id)).toBeNull();
+  await server.advance(HOUR);
+  expect(await attentionOf(server, id)).toBe('overdue');
+});
+
+test('cash that the driver never confirms comes to an agent', async () => {
+  const server = await startServer();
+  const { id, params, driver } = await orderUpTo(server, 'picked_up', { cash: true });
+  await driver.moveTo(spot);
+  await driver.call('POST /orders/:id/deliver', { params });
+  await server.advance(HOUR);
+  expect(await attentionOf(server, id)).toBeNull();
+  await server.advance(HOUR);
+  expect(await attentionOf(server, id)).toBe('overdue');
+});
+
+test("the alert for a driver's third hand-back outlasts the job", async () => {
+  const server = await startServer();
+  const [customer, driver] = [await server.customer(), await server.driver({ at: near(700) })];
+  const attention = [];
+  for (let round = 0; round < 3; round++) {
+    const { id, params } = await rideUpTo(server, 'assigned', { customer, driver });
+    await driver.call('POST /jobs/:id/hand-back', { params });
+    await customer.call('POST /rides/:id/cancel', { params });
+    attention.push(await attentionOf(server, id));
+  }
+  expect(attention).toEqual([null, null, 'hand_backs']);
+});
+
+test('a no-show reported far from the pickup comes to an agent', async () => {
+  const server = await startServer();
+  const { id, params, driver } = await rideUpTo(server, 'arrived');
+  for (let waits = 0; waits < 3; waits++) {
+    await driver.moveTo(near(4000));
+    await server.advance(2 * MINUTE);
+  }
+  await driver.call('POST /rides/:id/cancel', { params });
+  expect(await attentionOf(server, id)).toBe('finished_far_away');
+});
+
+test('a long delay puts off a search that has begun, so that it does not give up before the food is due', async () => {
+  const server = await startServer();
+  const { id, params, partner, driver } = await orderUpTo(server, 'accepted');
+  await server.advance();
+  await partner.call('POST /orders/:id/delay', { params, body: { delayMinutes: 30 } });
+  expect(await offerTo(driver)).toBeNull();
+  await server.advance(30 * MINUTE - SECOND);
+  await driver.moveTo(near(900));
+  await server.advance(SECOND);
+  expect((await offerTo(driver))?.jobId).toBe(id);
+});
