@@ -3,12 +3,11 @@ import { store } from '@/store/store';
 
 let sentry: typeof import('./sentry') | undefined;
 
-/** An allow-list. A message can quote a number or a coordinate, so its digits go. */
+/** An allow-list. A message can quote anything that a user typed, so only an error's type and stack are sent. */
 export function scrubbed(event: ErrorEvent): ErrorEvent {
   const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
-  const values = event.exception?.values?.map(({ type, value, stacktrace, mechanism }) => ({
+  const values = event.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
     type,
-    value: value?.replace(/\d/g, '#'),
     stacktrace,
     mechanism,
   }));
