@@ -1,0 +1,36 @@
+import { MINUTE } from '@moto/contract/policy';
+import { expect, test } from 'vitest';
+import { openTown, playDay } from '../testing/day';
+import { routeTable } from '../testing/route-table';
+import { sweep } from '../testing/sweep';
+
+test(
+  'through a whole day, every route tells every person only what the table allows',
+  { timeout: 10 * MINUTE },
+  async () => {
+    const town = await openTown();
+    const { watch } = town;
+    const table = routeTable(town.server.app.http);
+    const reads = table.filter((route) => route.startsWith('GET'));
+    await playDay(town, (moment) =>
+      ['before', 'during', 'after'].includes(moment) ? sweep(town, table) : sweep(town, reads, []),
+    );
+
+    expect.soft(await watch.findings()).toEqual([]);
+    const advice =
+      'Nobody was shown these views, so none was searched. Bring each about in server/src/privacy/testing/day.ts';
+    expect.soft(watch.unseenViews(table), advice).toEqual([]);
+    // What the table allows did arrive, so the search was not blind.
+    expect([...watch.shared]).toEqual(
+      expect.arrayContaining([
+        ...['name', 'plate', 'portrait', 'position'].map((field) => `courier's ${field} reached customer`),
+        ...['name', 'caseText', 'door'].map((field) => `customer's ${field} reached agent`),
+        "courier's document reached agent",
+        "customer's door reached courier",
+        "customer's pickup reached rider",
+        "customer's destination reached rider",
+        "customer's kitchenNote reached partner",
+      ]),
+    );
+  },
+);

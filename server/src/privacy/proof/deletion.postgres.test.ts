@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { refusal } from '../../testing/user';
+import type { Cast, Person } from '../testing/cast';
+import { checkpoint, openedDump } from '../testing/database';
+import { openTown, playDay } from '../testing/day';
+import type { Field } from '../testing/markers';
+import { markersIn } from '../testing/search';
+
+/** Ids that name nothing any more stay on receipts and in the agents' record, and a restaurant keeps its photo. */
+const leftBehind: Field[] = ['id', 'ownId', 'menuPhoto'];
+
+const heldBefore = {
+  customer: ['phone', 'name', 'label', 'door', 'pickup', 'destination', 'kitchenNote', 'caseText', 'secret'],
+  courier: ['phone', 'name', 'plate', 'portrait', 'document', 'position', 'caseText'],
+  rider: ['phone', 'name', 'plate', 'position'],
+  partner: ['phone', 'name'],
+  agent: ['phone', 'name'],
+} satisfies Record<string, Field[]>;
+
+async function openHistories(cast: Cast, gone: Person, { orderId, rideId }: { orderId: string; rideId: string }) {
+  const { customer, courier, rider, partner, agent } = cast;
+  const [order, ride] = [{ params: { id: orderId } }, { params: { id: rideId } }];
+  if (gone !== customer) {
+    expect((await customer.call('GET /orders')).items).toMatchObject([order.params]);
+    expect((await customer.call('GET /blocks')).items).toMatchObject([order.params]);
+    expect(await customer.call('GET /orders/:id', order)).toMatchObject({ totalKurus: 25_500, paymentStatus: 'paid' });
+    expect(await customer.call('GET /rides/:id', ride)).toMatchObject({ status: 'completed' });
+  }
+  if (gone !== courier) expect((await courier.call('GET /driver/jobs')).items).toMatchObject([order.params]);
+  if (gone !== rider) expect((await rider.call('GET /driver/jobs')).items).toMatchObject([ride.params]);
+  if (gone !== partner) expect((await partner.call('GET /orders')).items).toMatchObject([{ items: [{ qty: 2 }] }]);
+  if (gone !== agent) {
+    const { items } = await agent.call('GET /desk/cases');
+    expect(items.map(({ rating }) => rating?.stars)).toContain(1);
+    for (const { id } of items) await agent.call('GET /desk/cases/:id', { params: { id } });
+    for (const job of [order, ride]) await agent.call('GET /desk/jobs/:id', job);
+  }
+  for (const person of cast.parties) if (person !== gone) await person.call('GET /me/export');
+}
+
+test('whoever deletes their account leaves no marker, even for the holder of the key, and every history opens', async () => {
+  const town = await openTown();
+  const { server, cast, watch } = town;
+  const day = await playDay(town);
+  // The sandbox gives everyone the same test card.
+  await cast.otherCustomer.call('DELETE /payment-methods/:id', { params: { id: cast.otherCustomer.cardId } });
+  const putBack = await checkpoint(server.s);
+
+  for (const name of Object.keys(heldBefore) as (keyof typeof heldBefore)[]) {
+    const theirs = cast.markers.filter(({ owner, field }) => owner === name && !leftBehind.includes(field));
+    const fieldsHeld = async () => (await markersIn(await openedDump(server.s), theirs)).map(({ field }) => field);
+    expect(await fieldsHeld(), name).toEqual(expect.arrayContaining(heldBefore[name]));
+
+    await cast[name].call('DELETE /me');
+    expect(await fieldsHeld(), name).toEqual([]);
+    expect((await refusal(cast[name].call('GET /me'))).status).toBe(401);
+    await openHistories(cast, cast[name], day);
+    expect(await watch.findings()).toEqual([]);
+    await putBack();
+  }
+});

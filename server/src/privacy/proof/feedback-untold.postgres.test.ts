@@ -1,0 +1,118 @@
+import { DAY, policy } from '@moto/contract/policy';
+import { eq, sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { drivers } from '../../drivers/tables';
+import { jobs } from '../../jobs/tables';
+import { offerTo, orderUpTo, rideUpTo } from '../../testing/journeys';
+import { near, startServer, type TestServer } from '../../testing/server';
+import { refusal } from '../../testing/user';
+import { requestsTo } from '../testing/requests';
+import { routeTable } from '../testing/route-table';
+import { UUID } from '../testing/watch';
+
+const RANDOM = new RegExp(`${UUID.source}|"(code|reference|proxyNumber)":"[^"a-z]*"|"portraitVersion":"\w+"`, 'g');
+
+/** What is drawn at random is numbered as it first appears, so two runs differ only if their sameness does. */
+function withoutChance(lines: string[]) {
+  const seen = new Map<string, number>();
+  const numbered = (value: string) => `<${seen.get(value) ?? seen.set(value, seen.size).get(value)}>`;
+  return lines.map((line) => line.replace(RANDOM, numbered));
+}
+
+type Feedback = (server: TestServer, job: Awaited<ReturnType<typeof rideUpTo | typeof orderUpTo>>) => Promise<unknown>;
+
+/** All that the driver can fetch or hear, from the end of the job until its feedback has closed. */
+async function driversRecord(kind: 'order' | 'ride', feedback?: Feedback) {
+  const server = await startServer();
+  const job = await (kind === 'order' ? orderUpTo(server, 'delivered') : rideUpTo(server, 'completed'));
+  const { driver, id: jobId } = job;
+  // Each test driver gets a face of their own.
+  await server.s.db.update(drivers).set({ portraitId: null });
+  const socket = await driver.connect();
+  const lines: string[] = [];
+  async function note(label: string, asking: Promise<Response>) {
+    const response = await asking;
+    lines.push(`${label} ${response.status} ${await response.text()}`);
+  }
+
+  const ticket = { body: { category: 'other', jobId, text: 'Bir şey mi oldu?' } };
+  await note('ticket', driver.send('POST /tickets', ticket));
+  await feedback?.(server, job);
+  for (const wait of [0, 8 * DAY]) {
+    await server.advance(wait);
+    await note('ticket', driver.send('POST /tickets', ticket));
+    await note('call', driver.send('POST /calls', { body: { jobId } }));
+    await note('rating', driver.send('POST /ratings', { body: { jobId, stars: 5 } }));
+    await note('block', driver.send('DELETE /blocks/:id', { params: { id: jobId } }));
+    for (const route of routeTable(server.app.http).filter((each) => each.startsWith('GET'))) {
+      const { sample, slots } = requestsTo(route);
+      await note(
+        route,
+        driver.send(
+          route,
+          slots.reduce((request, { fill }) => fill(request, jobId), sample()),
+        ),
+      );
+      if (slots.some(({ name }) => name === 'cursor') && slots.length === 1)
+        await note(route, driver.send(route, sample()));
+    }
+  }
+  await socket.heard('pong');
+  await note('deletion', driver.send('DELETE /me'));
+  await server.close();
+  return withoutChance([...lines, ...socket.frames.map((frame) => JSON.stringify(frame))]);
+}
+
+const complaint: Feedback = async (server, { id: jobId, customer }) => {
+  const body = { jobId, stars: 1, comment: 'Çok hızlı sürdü', blockDriver: true };
+  const params = { id: (await customer.call('POST /ratings', { body })).ticketId! };
+  const agent = await server.agent();
+  await agent.call('GET /desk/cases/:id', { params });
+  await agent.call('GET /desk/jobs/:id', { params: { id: jobId } });
+  await agent.call('POST /desk/cases/:id/reply', { params, body: { text: 'İnceliyoruz' } });
+};
+
+test.each(['order', 'ride'] as const)(
+  'one star, a comment and a block on the %s change nothing that its driver can fetch or hear',
+  async (kind) => {
+    const silence = await driversRecord(kind);
+    expect(silence.filter((line) => line.includes('"earningsKurus"')).length).toBeGreaterThan(4);
+    expect(await driversRecord(kind, complaint)).toEqual(silence);
+  },
+);
+
+test('the comparison notices feedback that only raises the version of its job', async () => {
+  const touch: Feedback = ({ s }, { id }) =>
+    s.db
+      .update(jobs)
+      .set({ version: sql`version + 1` })
+      .where(eq(jobs.id, id));
+  const [silence, touched] = [await driversRecord('ride'), await driversRecord('ride', touch)];
+  expect(touched.find((line, at) => line !== silence[at])).toContain('"version"');
+});
+
+test('an acceptance refused by a block looks like one that came too late', async () => {
+  async function refusedAcceptance(cause: 'block' | 'expiry') {
+    const server = await startServer();
+    const { id: jobId, customer, driver } = await rideUpTo(server, 'completed');
+    await driver.moveTo(near(100));
+    // Someone else to ask, or the offer would simply come round again.
+    await server.driver({ at: near(2000) });
+    await rideUpTo(server, 'searching', { customer, driver });
+    await server.advance();
+    const params = { id: (await offerTo(driver))!.id };
+    const socket = await driver.connect();
+    await server.advance(policy.matching.offerMs - 1);
+    if (cause === 'block') await customer.call('POST /ratings', { body: { jobId, blockDriver: true } });
+    else await server.advance(1);
+
+    const answer = await refusal(driver.call('POST /driver/offers/:id/accept', { params }));
+    await socket.heard('pong');
+    const told = [answer, socket.frames, await driver.call('GET /driver/me')];
+    await server.close();
+    return withoutChance(told.map((each) => JSON.stringify(each)));
+  }
+  const expiry = await refusedAcceptance('expiry');
+  expect(expiry.join()).toMatch(/offer_expired.*offer\.expired/);
+  expect(await refusedAcceptance('block')).toEqual(expiry);
+});

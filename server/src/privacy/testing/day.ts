@@ -1,0 +1,114 @@
+import { MINUTE, policy } from '@moto/contract/policy';
+import { recordEnd } from '../../calls/records';
+import { routeCall } from '../../calls/router/route-call';
+import { placeOrder, takeOffer } from '../../testing/journeys';
+import { near, startServer, type TestOptions } from '../../testing/server';
+import { assembleCast, type Person } from './cast';
+import { watchEverything } from './watch';
+
+export type Moment = 'before' | 'assigned' | 'during' | 'after' | 'later';
+export type Town = Awaited<ReturnType<typeof openTown>>;
+
+/** A server whose people are all marked and all watched. */
+export async function openTown(options?: TestOptions) {
+  const server = await startServer(options);
+  const cast = await assembleCast(server);
+  return { server, cast, watch: await watchEverything(server, cast) };
+}
+
+/** One customer's order and ride side by side, with calls, tickets and feedback. It pauses at each moment. */
+export async function playDay({ server, cast, watch }: Town, at: (moment: Moment) => unknown = () => undefined) {
+  const { customer, courier, rider, quitter, partner, agent, otherDriver } = cast;
+  const { mark } = customer;
+  const withContact = (text: string) =>
+    `${text} ${mark.phone('typedContact')} ${mark.word('typedContact')}@example.com`;
+
+  async function steps(...actions: (() => Promise<unknown>)[]) {
+    for (const action of actions) {
+      await action();
+      await watch.judge();
+    }
+  }
+  const everyoneMoves = () => Promise.all([courier, rider, quitter, otherDriver].map((each) => each.moveTo(each.at)));
+
+  async function missedCall(from: Person, jobId: string, to: 'customer' | 'driver') {
+    const { proxyNumber } = await from.call('POST /calls', { body: { jobId, to } });
+    const decision = await routeCall(server.s, { from: from.phone, dialled: proxyNumber });
+    if (typeof decision === 'string') throw new Error(`The call was refused: ${decision}`);
+    await recordEnd(server.s, decision.callId, { outcome: 'unanswered', seconds: 0 });
+  }
+
+  async function ticket(from: Person, jobId: string) {
+    const text = from === customer ? withContact(mark.word('caseText')) : from.mark.word('caseText');
+    const { id } = await from.call('POST /tickets', { body: { category: 'other', jobId, text } });
+    await agent.call('POST /desk/cases/:id/reply', { params: { id }, body: { text: from.mark.word('caseText') } });
+    await agent.call('POST /calls/tickets/:id', { params: { id } });
+  }
+
+  await server.anonymous.signIn('0534 000 00 03');
+  const { photoUrl } = await partner.call('PUT /partner/photo', { file: await partner.mark.photo('menuPhoto') });
+  await server.anonymous.call('GET /menu-photos/:id', { params: { id: photoUrl!.split('/').at(-1)! } });
+
+  const { id: orderId } = await placeOrder(customer, partner, {
+    addressId: customer.address.id,
+    note: withContact(mark.word('kitchenNote')),
+    items: [{ menuItemId: partner.menu[0]!.id, qty: 2, note: withContact(mark.word('kitchenNote')) }],
+  });
+  const order = { params: { id: orderId } };
+  await steps(
+    () => partner.call('POST /orders/:id/accept', order),
+    () => takeOffer(server, quitter),
+    everyoneMoves,
+    () => quitter.call('POST /jobs/:id/hand-back', order),
+    () => server.advance(),
+  );
+
+  const [from, to] = [mark.point('pickup', near(-503, 419)), mark.point('destination', near(557, 2903))];
+  const { id: rideId } = await customer.call('POST /rides', {
+    body: {
+      pickupLat: from.lat,
+      pickupLng: from.lng,
+      dropLat: to.lat,
+      dropLng: to.lng,
+      paymentMethodId: customer.cashId,
+    },
+  });
+  const ride = { params: { id: rideId } };
+  await steps(() => server.advance(), everyoneMoves);
+  await at('before');
+
+  await steps(
+    () => takeOffer(server, courier),
+    () => takeOffer(server, rider),
+    everyoneMoves,
+    () => missedCall(partner, orderId, 'customer'),
+  );
+  await at('assigned');
+
+  await steps(
+    () => courier.call('POST /orders/:id/pickup', order),
+    () => rider.call('POST /rides/:id/arrive', ride),
+    () => rider.call('POST /rides/:id/start', ride),
+    everyoneMoves,
+    () => missedCall(courier, orderId, 'customer'),
+    () => missedCall(customer, rideId, 'driver'),
+    () => ticket(customer, orderId),
+    () => ticket(courier, orderId),
+  );
+  await at('during');
+
+  const comment = withContact(mark.word('caseText'));
+  await steps(
+    () => courier.call('POST /orders/:id/deliver', order),
+    () => rider.call('POST /rides/:id/complete', ride),
+    () => rider.call('POST /jobs/:id/cash-collected', ride),
+    () => server.advance(MINUTE),
+    everyoneMoves,
+    () => customer.call('POST /ratings', { body: { jobId: orderId, stars: 1, comment, blockDriver: true } }),
+  );
+  await at('after');
+
+  await steps(() => server.advance(policy.calls.afterCompletionMs), everyoneMoves);
+  await at('later');
+  return { orderId, rideId };
+}

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import type { RouteSpec } from '@moto/contract/route';
+import { routes, type Route } from '@moto/contract/routes';
+import type { Person } from './cast';
+import { checkpoint, dump, idsByTable } from './database';
+import type { Town } from './day';
+import { requestsTo, routeSamples, type Request } from './requests';
+
+/** Whose a row of these tables is decides the answer, so each of their rows is tried. Of the others, the first. */
+const triedWhole = ['jobs', 'engagements', 'tickets', 'call_sessions', 'call_records'];
+/** Their ids name what is on show to everyone. */
+const publicRoutes: Route[] = ['GET /restaurants/:id', 'PUT /favourites/:id', 'GET /menu-photos/:id'];
+
+type Caller = Person | undefined;
+const nameOf = (caller: Caller) => caller?.name ?? 'the public';
+
+/** The ids of what the parties own, each with its table. */
+async function partiesIds({ server, cast }: Town) {
+  const tableOf = new Map<string, string>();
+  for (const [table, all] of await idsByTable(server.s)) {
+    const theirs = all.filter((id) => !cast.strangersIds.has(id) && !tableOf.has(id));
+    for (const id of triedWhole.includes(table) ? theirs : theirs.slice(0, 1)) tableOf.set(id, table);
+  }
+  return tableOf;
+}
+
+/**
+ * Asks each route as every person, and undoes whatever a request changes. The watch judges each answer. Beyond that,
+ * a role that is not listed must be refused, and to a stranger someone else's id must answer exactly like one that
+ * does not exist, and change nothing. The outsiders are the public and one stranger of each role.
+ */
+export async function sweep(town: Town, table: Route[], outsiders = [undefined, ...town.cast.strangers]) {
+  const { server, cast, watch } = town;
+  const tableOf = await partiesIds(town);
+  const ids = [...tableOf.keys()];
+  const putBack = await checkpoint(server.s);
+  const roleOf = new Map<Caller, string>();
+  for (const person of cast.everyone) {
+    // These also show each party the ids that are theirs to use.
+    roleOf.set(person, (await person.call('GET /me/export')).account.role);
+    for (const route of ['GET /driver/me', 'GET /calls/missed'] as const) await person.send(route);
+  }
+
+  async function ask(caller: Caller, route: Route, request: Request) {
+    const response = await (caller ?? server.anonymous).send(route, request);
+    const changed = response.ok && !route.startsWith('GET');
+    return { status: response.status, changed, text: await response.text() };
+  }
+
+  async function askAndUndo(caller: Caller, route: Route, request: Request) {
+    const answer = await ask(caller, route, request);
+    if (answer.changed) await watch.judge().then(putBack);
+    return answer;
+  }
+
+  /** Returns the tables whose ids mean something to the route. */
+  async function askAsParty(caller: Person, route: Route, withId: (id: string) => Request, tried: string[]) {
+    const absent = await askAndUndo(caller, route, withId(randomUUID()));
+    const meant = [];
+    for (const id of tried) {
+      if ((await askAndUndo(caller, route, withId(id))).text !== absent.text) meant.push(tableOf.get(id));
+    }
+    return meant;
+  }
+
+  async function askAsStranger(caller: Caller, route: Route, withId: (id: string) => Request, tried: string[]) {
+    const absent = await ask(caller, route, withId(randomUUID()));
+    const rows = async () => (absent.changed ? (await dump(server.s)).split('\n') : []);
+    const theirRows = async () => (await rows()).filter((row) => tried.some((id) => row.includes(id))).sort();
+    const before = await theirRows();
+    const answers = await Promise.all(tried.map((id) => ask(caller, route, withId(id))));
+    for (const [at, { status, text }] of answers.entries()) {
+      const what = `that an id of ${tableOf.get(tried[at]!)} exists (${status}, not ${absent.status})`;
+      if (status !== absent.status || text !== absent.text) watch.report(`${route} tells ${nameOf(caller)} ${what}`);
+    }
+    if (String(await theirRows()) !== String(before))
+      watch.report(`${route} lets ${nameOf(caller)} change what is someone else's`);
+    if ([absent, ...answers].some(({ changed }) => changed)) await putBack();
+  }
+
+  async function sweepRoute(route: Route) {
+    const { roles }: RouteSpec = routes[route];
+    const { sample, slots } = requestsTo(route);
+    const requestOf = (caller: Caller) => sample(routeSamples(cast, caller)[route]);
+    const admitted = (caller: Caller) => roles === 'public' || roles.some((role) => role === roleOf.get(caller));
+    const callers = [...outsiders, ...cast.parties];
+
+    const turnedAway = outsiders
+      .filter((caller) => !admitted(caller))
+      .map(async (caller) => {
+        const { status } = await ask(caller, route, slots[0]?.fill(requestOf(caller), ids[0]!) ?? requestOf(caller));
+        if (status !== (caller ? 403 : 401)) watch.report(`${route} answers ${status} to ${nameOf(caller)}`);
+      });
+    await Promise.all(turnedAway);
+    if (slots.every(({ required }) => !required))
+      for (const caller of callers.filter(admitted)) await askAndUndo(caller, route, requestOf(caller));
+
+    // On the desk's own routes, every case is an agent's business.
+    const open = publicRoutes.includes(route) || (roles.length === 1 && roles[0] === 'agent');
+    for (const { fill } of slots) {
+      const meant = [];
+      for (const party of cast.parties.filter(admitted)) {
+        const known = open ? ids : ids.filter((id) => watch.hasReached(party, id));
+        meant.push(...(await askAsParty(party, route, (id) => fill(requestOf(party), id), known)));
+      }
+      if (open) continue;
+      // Strangers try the kinds of id that worked for a party; every kind, where none did.
+      const kinds = new Set(meant.length > 0 ? [...meant, 'users'] : tableOf.values());
+      const tried = ids.filter((id) => kinds.has(tableOf.get(id)));
+      for (const stranger of outsiders.filter(admitted))
+        await askAsStranger(stranger, route, (id) => fill(requestOf(stranger), id), tried);
+    }
+  }
+
+  for (const route of table) await sweepRoute(route);
+  await watch.judge();
+}

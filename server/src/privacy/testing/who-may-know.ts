@@ -1,0 +1,76 @@
+import { MINUTE } from '@moto/contract/policy';
+import type { Job } from '../../jobs/tables';
+import type { Field } from './markers';
+
+/** One marker reaching one person. */
+export interface Sighting {
+  viewerId: string | undefined;
+  ownerId: string;
+  byAgent: boolean;
+  /** A route, or `socket`. */
+  channel: string;
+  jobs: Job[];
+  now: Date;
+}
+
+type Rule = (sighting: Sighting) => boolean;
+type Side = 'customerId' | 'driverId' | 'partnerId';
+
+const any =
+  (...rules: Rule[]): Rule =>
+  (sighting) =>
+    rules.some((rule) => rule(sighting));
+
+const onJob =
+  (viewer: Side, owner: Side, when: (job: Job, now: Date) => boolean = () => true): Rule =>
+  ({ jobs, viewerId, ownerId, now }) =>
+    jobs.some((job) => job[viewer] === viewerId && job[owner] === ownerId && when(job, now));
+
+const nobody: Rule = () => false;
+const owner: Rule = ({ viewerId, ownerId }) => viewerId === ownerId;
+const agents: Rule = ({ byAgent }) => byAgent;
+const agentsOnRequest =
+  (route: string): Rule =>
+  ({ byAgent, channel }) =>
+    byAgent && channel === route;
+
+const running = (job: Job) => !job.endedAt;
+const underWay = (job: Job) => running(job) && job.startedAt !== null;
+const inCallWindow = (job: Job, now: Date) => running(job) || (job.completed && +now < +job.endedAt! + 30 * MINUTE);
+
+const theirDriver = (kind: Job['kind'], when: (job: Job) => boolean) =>
+  any(
+    owner,
+    onJob('driverId', 'customerId', (job) => job.kind === kind && when(job)),
+    agentsOnRequest('GET /desk/jobs/:id/door'),
+  );
+
+/** The table of docs/privacy.md. It shares no code with the views that it judges. */
+export const whoMayKnow: Record<Field, Rule> = {
+  phone: nobody,
+  secret: nobody,
+  photoMetadata: nobody,
+  id: owner,
+  ownId: owner,
+  label: owner,
+  typedContact: owner,
+  name: any(owner, agents, onJob('customerId', 'driverId')),
+  door: theirDriver('order', underWay),
+  pickup: theirDriver('ride', running),
+  destination: theirDriver('ride', underWay),
+  kitchenNote: any(owner, onJob('partnerId', 'customerId')),
+  caseText: any(owner, agents),
+  plate: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
+  portrait: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
+  document: any(owner, agentsOnRequest('GET /desk/documents/:id/photo')),
+  menuPhoto: () => true,
+  position: any(
+    owner,
+    onJob('customerId', 'driverId', (job) => (job.kind === 'ride' ? running(job) : underWay(job))),
+  ),
+};
+
+export const mayBeLogged: Field[] = ['id'];
+
+/** What someone with a copy of the database, but not the key, can read. */
+export const readableInADump: Field[] = ['id', 'ownId', 'name', 'plate', 'position', 'kitchenNote'];
