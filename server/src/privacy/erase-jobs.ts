@@ -47,7 +47,7 @@ async function forgetCards(tx: Platform, userId: string): Promise<void> {
   const declined = and(inArray(payments.methodId, methods), eq(payments.state, 'declined'));
   await tx.db
     .update(payments)
-    .set({ cardToken: null, last4: null })
+    .set({ cardToken: null, last4: null, methodId: sql`gen_random_uuid()` })
     .where(or(inArray(payments.jobId, theirJobs), declined));
   await tx.db.update(rides).set({ meteredKurus: null }).where(inArray(rides.id, theirJobs));
 }

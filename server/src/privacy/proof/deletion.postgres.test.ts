@@ -6,8 +6,8 @@ import { openTown, playDay } from '../testing/day';
 import type { Field } from '../testing/markers';
 import { markersIn } from '../testing/search';
 
-/** Ids that name nothing any more stay on receipts and in the agents' record, and a restaurant keeps its photo. */
-const leftBehind: Field[] = ['id', 'ownId', 'menuPhoto'];
+/** An id that names nobody any more stays in the agents' record, and a restaurant keeps its photo. */
+const leftBehind: Field[] = ['id', 'menuPhoto'];
 
 const heldBefore = {
   customer: ['phone', 'name', 'label', 'door', 'pickup', 'destination', 'kitchenNote', 'caseText', 'secret'],
