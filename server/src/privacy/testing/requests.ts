@@ -46,10 +46,10 @@ export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route,
 const publicIds = ['restaurantId'];
 
 function sampleOf(schema: Schema, name = ''): unknown {
+  if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
   if (name in fieldSamples) return fieldSamples[name];
   const choice = (schema.anyOf ?? schema.oneOf)?.at(-1);
   if (choice) return sampleOf(choice);
-  if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
   if (schema.format === 'uuid') return crypto.randomUUID();
   if (schema.type === 'string') return 'Deneme';
   if (schema.type === 'boolean') return true;
