@@ -2,7 +2,7 @@ import type { List, Point } from '@moto/contract/common';
 import { METRES_PER_DEGREE, shifted } from '@moto/contract/geometry';
 import { MAX_RADIUS_KM, type ListedRestaurant } from '@moto/contract/restaurants';
 import type { ParsedRequestOf } from '@moto/contract/routes';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { estimatedRideS } from '../geo/travel-time';
 import { nearestTo, projected, roughlyWithin } from '../platform/database/nearness';
 import { cursorId, pageOf } from '../platform/paging';
@@ -31,11 +31,13 @@ function sortKey(query: Query, now: Date): SQL {
 
 export async function listRestaurants(s: Platform, userId: string, query: Query): Promise<List<ListedRestaurant>> {
   const now = s.clock.now();
-  const matching = search(query.q ?? '', now);
+  const matching = await search(s, query.q ?? '', now);
   const key = sortKey(query, now);
   const cursor = cursorId(query);
   const wanted = and(
-    roughlyWithin(position, query, MAX_RADIUS_KM * 1000),
+    matching?.shortlist
+      ? inArray(restaurants.id, matching.shortlist)
+      : roughlyWithin(position, query, MAX_RADIUS_KM * 1000),
     sql`${metresTo(query)} <= ${restaurants.radiusKm} * 1000`,
     openAt(now),
     query.category && eq(restaurants.category, query.category),

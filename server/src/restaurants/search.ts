@@ -5,6 +5,7 @@ import { menuItems, restaurants, searchTrigrams } from './tables';
 
 const MATCHED_DISHES = 3;
 const SEARCH_WORDS = 8;
+const SHORTLIST = 200;
 
 /** Call it in the transaction that changes the restaurant's name or menu. */
 export async function indexForSearch(tx: Platform, restaurantId: string): Promise<void> {
@@ -19,18 +20,29 @@ export async function indexForSearch(tx: Platform, restaurantId: string): Promis
     .onConflictDoUpdate({ target: searchTrigrams.restaurantId, set: { trigrams: sql`excluded.trigrams` } });
 }
 
-/** The trigrams are sent as values, so that the planner can tell a rare word from a common one. */
-function mayHold(words: string[]): SQL | undefined {
+/** The few restaurants that can match a rare word. Undefined for a common one, whose first page is found nearby. */
+async function shortlistFor(s: Platform, words: string[]): Promise<string[] | undefined> {
   const trigrams = words.flatMap((word) => [...word.matchAll(/(?=(.{3}))/gu)].flatMap(([, trigram]) => trigram ?? []));
   if (trigrams.length === 0) return undefined;
-  return sql`${restaurants.id} in (select restaurant_id from ${searchTrigrams} where ${arrayContains(searchTrigrams.trigrams, trigrams)})`;
+  const rows = await s.db
+    .select({ id: searchTrigrams.restaurantId })
+    .from(searchTrigrams)
+    .where(arrayContains(searchTrigrams.trigrams, trigrams))
+    .limit(SHORTLIST + 1);
+  return rows.length > SHORTLIST ? undefined : rows.map(({ id }) => id);
+}
+
+interface Search {
+  shortlist: string[] | undefined;
+  finds: SQL;
+  dishes: SQL;
 }
 
 /**
  * For a query over `restaurants`; undefined if the text has no words. Each word must be in the restaurant's name, or
  * all the rest in one dish: `közde ayran` finds Közde's ayran.
  */
-export function search(text: string, now: Date): { finds: SQL | undefined; dishes: SQL } | undefined {
+export async function search(s: Platform, text: string, now: Date): Promise<Search | undefined> {
   const words = searchable(text).split(' ', SEARCH_WORDS).filter(Boolean);
   if (words.length === 0) return undefined;
   const inName = (word: string): SQL => sql`strpos(${restaurants.foldedName}, ${word}) > 0`;
@@ -41,7 +53,8 @@ export function search(text: string, now: Date): { finds: SQL | undefined; dishe
       and (${sql.join(words.map(inDish), sql` or `)})
       and ${and(...words.map((word) => sql`(${inDish(word)} or ${inName(word)})`))}`;
   return {
-    finds: and(mayHold(words), sql`(${and(...words.map(inName))} or exists (select ${matchingDishes}))`),
+    shortlist: await shortlistFor(s, words),
+    finds: sql`(${and(...words.map(inName))} or exists (select ${matchingDishes}))`,
     dishes: sql`to_jsonb(array(select dish.name ${matchingDishes} order by dish.position limit ${MATCHED_DISHES}))`,
   };
 }
