@@ -11,7 +11,7 @@ function typedPrice(read: (typed: string) => number | PriceFault): z.ZodType<num
     const price = read(value);
     if (typeof price === 'number') return price;
     context.addIssue({ code: 'custom', message: t(`partner.faults.${price}`, { value }) });
-    return z.NEVER;
+    return NaN;
   });
 }
 

@@ -141,7 +141,7 @@ test('any menu comes back from its export unchanged', async () => {
       fc.uniqueArray(dish, { minLength: 1, maxLength: 6, selector: oneSpelling }),
       choices,
       async (dishes, chosen) => {
-        const menu = dishes.map(({ optionGroups, ...each }, position) => newDishRow('', position, each));
+        const menu = dishes.map((each, position) => newDishRow('', position, { ...each, optionGroups: [] }));
         const { report } = planImport('', menu, await readMenuFile(await exportMenu(menu, chosen)));
         expect(report.problems).toEqual([]);
         expect(report.items.map(({ changes, action }) => [action, changes])).toEqual(menu.map(() => ['keep', []]));

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { limits } from '@moto/contract/limits';
 import type { RowProblem } from '@moto/contract/menu-editing';
 import { Problem } from '../../platform/problem';
@@ -13,6 +14,8 @@ export interface MenuFile {
   ignoredColumns: string[];
 }
 
+/** After this many rows, other requests get their turn. */
+const ROWS_A_TURN = 100;
 const ZIP = '504b';
 /** The container of `.xls`, and of any workbook saved with a password. */
 const COMPOUND_FILE = 'd0cf11e0';
@@ -54,6 +57,7 @@ export async function readMenuFile(bytes: Buffer): Promise<MenuFile> {
     if (headings.rivalPrices) throw new Problem('menu_file_two_prices');
     for (const line of readRows(grid, headings, sheets.length > 1 ? grid.name : null)) {
       if (lines.size + problems.length >= limits.menuFileRows) throw new Problem('menu_file_too_many_rows');
+      if (line.row % ROWS_A_TURN === 0) await setImmediate();
       if ('code' in line) {
         problems.push(line);
         continue;

@@ -45,7 +45,23 @@ function reported(line: DishLine, dish: DishRow, before: DishRow | undefined): I
   const changes = importedField.options.filter((field) => before && String(before[field]) !== String(dish[field]));
   const action = before ? (changes.length > 0 ? 'change' : 'keep') : 'add';
   const { row, sheet, lostContactDetails } = line;
-  return { ...dish, row, sheet, lostContactDetails, action, changes, wasPriceKurus: before?.priceKurus ?? null };
+  const { section, name, description, priceKurus, allergens, available, art } = dish;
+  const wasPriceKurus = before?.priceKurus ?? null;
+  return {
+    row,
+    sheet,
+    section,
+    name,
+    description,
+    priceKurus,
+    allergens,
+    available,
+    art,
+    action,
+    changes,
+    wasPriceKurus,
+    lostContactDetails,
+  };
 }
 
 /** What the file would do to the menu. A matched dish keeps its id, place, picture, photo and options. */

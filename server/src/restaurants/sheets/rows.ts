@@ -1,6 +1,7 @@
 import { dishFields, type ImportedField, type RowFault, type RowProblem } from '@moto/contract/menu-editing';
 import type { Allergen } from '@moto/contract/restaurants';
 import { withoutContactDetails } from '@moto/contract/text-filter';
+import { LRUCache } from 'lru-cache';
 import { searchable } from '../searchable';
 import { readAllergens, readAvailability, readPrice } from './cells';
 import { textOf, type Cell, type Grid } from './grid';
@@ -52,6 +53,10 @@ function isTotal(cells: string[]): boolean {
   return total.test(searchable(label)) && figures.every((cell) => /\d/.test(cell));
 }
 
+/** The filter is the dearest step of an import, and a section's name comes again on each of its rows. */
+const recent = new LRUCache<string, string>({ max: 100, memoMethod: (text) => withoutContactDetails(text) });
+const filtered = (text: string): string => recent.memo(text);
+
 function readDish(cells: Cell[], { columns }: Headings, section: string | undefined): Fields | Fault {
   const cellOf = (field: ImportedField): string | undefined =>
     columns[field] === undefined ? undefined : textOf(cells[columns[field]]);
@@ -72,9 +77,9 @@ function readDish(cells: Cell[], { columns }: Headings, section: string | undefi
 
   const { data } = typed;
   const clean = {
-    section: data.section && withoutContactDetails(data.section),
-    name: withoutContactDetails(data.name),
-    description: data.description && withoutContactDetails(data.description),
+    section: data.section && filtered(data.section),
+    name: filtered(data.name),
+    description: data.description && filtered(data.description),
   };
   const lostContactDetails =
     clean.section !== data.section || clean.name !== data.name || clean.description !== data.description;

@@ -69,7 +69,7 @@ function withinLimits(bytes: Uint8Array): Buffer {
 export async function readSheets(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const sheets = await readWorkbook(withinLimits(bytes));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Grid['rows'] }));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
   } catch (error) {
     throw error instanceof Problem ? error : new Problem('menu_file_unreadable');
   }
