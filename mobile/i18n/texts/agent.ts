@@ -31,7 +31,7 @@ export const en = {
   attention: {
     no_courier: 'No courier has taken it',
     driver_silent: 'The driver has gone silent',
-    driver_suspended: 'The driver was suspended',
+    driver_suspended: 'A driver on it was suspended',
     customer_unreachable: 'The customer can’t be reached',
     hand_backs: 'A driver keeps handing jobs back',
     overdue: 'It is taking too long',
@@ -125,7 +125,7 @@ export const tr: typeof en = {
   attention: {
     no_courier: 'Hiçbir kurye almadı',
     driver_silent: 'Sürücüden konum gelmiyor',
-    driver_suspended: 'Sürücü askıya alındı',
+    driver_suspended: 'Bu işi alan bir sürücü askıya alındı',
     customer_unreachable: 'Müşteriye ulaşılamıyor',
     hand_backs: 'Bir sürücü işleri sürekli bırakıyor',
     overdue: 'Çok uzun sürüyor',

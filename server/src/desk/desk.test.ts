@@ -53,20 +53,31 @@ test('a suspension moves an offer on at once, and holds until it is lifted', asy
   expect(await recorded(server)).toEqual(['driver.suspend', 'driver.lift']);
 });
 
-test("a suspended driver's running job comes to the agents, who give it to another", async () => {
+test('a suspended courier loses an order before its door is theirs, and the agents follow it', async () => {
   const server = await startServer();
   const agent = await server.agent();
   const socket = await agent.connect();
-  const { id, code, params, customer } = await rideUpTo(server, 'assigned');
-  const { driver } = await agent.call('GET /desk/jobs/:id', { params });
-  await agent.call('POST /desk/drivers/:id/suspend', { params: driver! });
+  const { id, code, params, driver } = await orderUpTo(server, 'assigned');
+  const look = () => agent.call('GET /desk/jobs/:id', { params });
+  await agent.call('POST /desk/drivers/:id/suspend', { params: (await look()).driver! });
   expect(await socket.heard('desk.alert')).toEqual([{ id, code, attention: 'driver_suspended' }]);
-  expect((await agent.call('GET /desk/jobs/:id', { params })).remedies).toEqual(['reassign', 'cancel', 'seen']);
+  expect((await refusal(driver.call('POST /orders/:id/pickup', { params }))).status).toBe(404);
+  expect((await refusal(driver.call('GET /orders/:id', { params }))).status).toBe(404);
+  await refusal(driver.call('POST /calls', { body: { jobId: id } }));
 
-  expect(await apply(agent, id, 'reassign')).toMatchObject({ status: 'searching', attention: null, driver: null });
   await takeOffer(server, await server.driver({ at: near(500), firstName: 'Tolga' }));
-  expect(await customer.call('GET /rides/:id', { params })).toMatchObject({ driver: { firstName: 'Tolga' } });
+  expect(await look()).toMatchObject({ driver: { firstName: 'Tolga' }, remedies: ['reassign', 'cancel', 'seen'] });
+  expect(await apply(agent, id, 'reassign')).toMatchObject({ attention: null, driver: null });
   expect(await recorded(server)).toEqual(['job.open', 'driver.suspend', 'job.reassign']);
+});
+
+test('a driver suspended with a passenger aboard keeps the ride, which comes to the agents', async () => {
+  const server = await startServer();
+  const agent = await server.agent();
+  const { params } = await rideUpTo(server, 'on_trip');
+  const look = () => agent.call('GET /desk/jobs/:id', { params });
+  await agent.call('POST /desk/drivers/:id/suspend', { params: (await look()).driver! });
+  expect(await look()).toMatchObject({ status: 'on_trip', attention: 'driver_suspended', driver: { suspended: true } });
 });
 
 test("a silent courier's order shows its door only on request, and cancelling it releases the hold", async () => {

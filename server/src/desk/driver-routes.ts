@@ -1,9 +1,9 @@
 import type { DeskApplication } from '@moto/contract/desk';
 import { and } from 'drizzle-orm';
+import type { DispatchServices } from '../dispatch/services';
 import { findFile, lockFile, requireStatus, type DriverFile } from '../drivers/application/file';
 import { decide, passInterview, recordTest, reviewDocument, scheduleInterview } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
-import type { JobServices } from '../jobs/services';
 import { tell } from '../platform/events';
 import type { Host } from '../platform/host';
 import { olderThanCursor } from '../platform/older-than';
@@ -14,11 +14,11 @@ import { found } from '../platform/problem';
 import { admitToFile, driversFor, driverSummaries, fileView, setSuspended, suspend } from './drivers';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
 
-export function registerDriverFiles({ api }: Host, s: JobServices): void {
+export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   async function act(
     { caller, params }: AgentRequest,
     action: `${'driver' | 'document'}.${string}`,
-    work: (tx: JobServices, file: DriverFile) => Promise<void>,
+    work: (tx: DispatchServices, file: DriverFile) => Promise<void>,
   ): Promise<DeskApplication> {
     const table = action.startsWith('document') ? driverDocuments : applications;
     const userId = await admitToFile(s, caller.id, table, params.id);

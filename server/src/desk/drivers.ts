@@ -1,7 +1,9 @@
 import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk';
 import { and, desc, eq, gt, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import { withdrawOfferTo } from '../dispatch/offers';
+import type { DispatchServices } from '../dispatch/services';
 import { applicationView, findFile, missingToApprove } from '../drivers/application/file';
 import { underReview } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
@@ -9,7 +11,6 @@ import { barOnDriver } from '../drivers/eligibility';
 import { goOffline } from '../drivers/presence';
 import { drivers } from '../drivers/tables';
 import { flagJob } from '../jobs/changes';
-import type { JobServices } from '../jobs/services';
 import { jobs } from '../jobs/tables';
 import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
@@ -96,13 +97,19 @@ export async function setSuspended(tx: Platform, userId: string, suspended: bool
   await tx.db.update(users).set({ suspended }).where(eq(users.id, userId));
 }
 
-/** The offer goes first: one accepted at this very moment is then found as a running job. */
-export async function suspend(tx: JobServices, userId: string, agentId: string): Promise<void> {
+/**
+ * A job that has not started leaves the driver at once, before its door is theirs to know. The offer goes first: one
+ * accepted at this very moment is then found as a running job.
+ */
+export async function suspend(tx: DispatchServices, userId: string, agentId: string): Promise<void> {
   await setSuspended(tx, userId, true);
   await withdrawOfferTo(tx, userId);
   const running = and(eq(jobs.driverId, userId), isNull(jobs.endedAt));
   const [job] = await tx.db.select().from(jobs).where(running).for('no key update');
-  if (job && job.attention !== 'driver_suspended')
-    await flagJob(tx, job, 'driver_suspended', { by: 'agent', userId: agentId });
+  if (job) {
+    const author = { by: 'agent', userId: agentId } as const;
+    const held = canReassign(job) ? await reassignJob(tx, job, author) : job;
+    if (held.attention !== 'driver_suspended') await flagJob(tx, held, 'driver_suspended', author);
+  }
   await goOffline(tx, userId);
 }

@@ -2,7 +2,7 @@ import { jobRemedy, type DeskJob, type DeskJobSummary, type JobRemedy } from '@m
 import { party, type Party } from '@moto/contract/jobs';
 import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
-import { reassignJob } from '../dispatch/hand-backs';
+import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
 import { flagJob, type Author } from '../jobs/changes';
 import { userOf } from '../jobs/jobs';
@@ -16,7 +16,7 @@ import { paymentStatusOf } from '../payments/views';
 import { olderThanCursor } from '../platform/older-than';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { approveFare } from '../rides/meter';
+import { approveFare, canChargeMore } from '../rides/meter';
 import { loadRide } from '../rides/queries';
 import { cancelRide } from '../rides/steps';
 import { openCase } from '../support/cases';
@@ -35,13 +35,11 @@ export const remedies: Record<JobRemedy, (tx: DispatchServices, job: Job, agent:
 };
 
 function remediesOffered(job: Job, payments: Payment[], meteredKurus: number | null): JobRemedy[] {
-  const charged = payments.map(({ state }) => state === 'capturing' || state === 'captured');
-  const chargeable = job.paysCash ? paymentStatusOf(payments) === 'cash_due' : charged.every(Boolean);
   const applies: Record<JobRemedy, boolean> = {
-    reassign: job.driverId !== null && !job.startedAt && !job.endedAt,
+    reassign: canReassign(job),
     cancel: !job.endedAt,
-    refund: charged.some(Boolean),
-    approve_fare: meteredKurus !== null && chargeable,
+    refund: payments.some(({ state }) => state === 'capturing' || state === 'captured'),
+    approve_fare: meteredKurus !== null && canChargeMore(job, payments),
     seen: job.attention !== null,
   };
   return jobRemedy.options.filter((remedy) => applies[remedy]);
