@@ -15,3 +15,10 @@ export function onlyRow<Row>([row]: readonly Row[]): Row {
   if (row === undefined) throw new Error('Expected a row');
   return row;
 }
+
+const sqlStates = { deadlock: '40P01', foreignKey: '23503' };
+
+/** Drizzle wraps the driver's error, which holds PostgreSQL's code. */
+export function failedWith(error: unknown, state: keyof typeof sqlStates): boolean {
+  return error instanceof Error && (error.cause as { code?: string } | undefined)?.code === sqlStates[state];
+}

@@ -1,7 +1,6 @@
 import type { FastifyError, FastifyReply } from 'fastify';
+import { failedWith } from '../database/database';
 import { Problem } from '../problem';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Fastify's own messages quote the request, so only their status is used. */
 function problemFor(error: FastifyError): Problem | undefined {
@@ -14,7 +13,7 @@ function problemFor(error: FastifyError): Problem | undefined {
     return new Problem('invalid_request', { fields });
   }
   // What the request refers to was deleted under it, as when an order races the deletion of its account.
-  if ((error.cause as { code?: string } | undefined)?.code === FOREIGN_KEY_VIOLATION) return new Problem('not_found');
+  if (failedWith(error, 'foreignKey')) return new Problem('not_found');
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Problem('too_large');
   if (statusCode === 429) return new Problem('too_many_requests');
