@@ -43,7 +43,7 @@ export function callAboutTicket(s: CallServices, agentId: string, ticketId: stri
     const [row] = await tx.db.select().from(tickets).where(eq(tickets.id, ticketId));
     const ticket = found(row);
     const job = ticket.jobId ? await findJob(tx, ticket.jobId) : undefined;
-    if (ticket.userId === agentId || (job && sidesOf(job, agentId).length > 0)) throw new Problem('not_found');
+    if (ticket.userId === agentId || (job && sidesOf(job, agentId).length > 0)) throw new Problem('own_case');
     return sessionFor(tx, { ticketId, agentId, endsAt: after(tx.clock.now(), callRules.ticketSessionMs) }, [
       { side: 'agent', userId: agentId },
       { side: 'customer', userId: found(ticket.userId, 'call_not_allowed') },

@@ -142,7 +142,7 @@ test('an agent calls back from a ticket, masked, unless the case is their own', 
   expect(await whoRings(server, customer.phone, colleagues.proxyNumber)).toBe(colleague.phone);
   expect(await refusal(callBack(driver))).toMatchObject({ status: 403 });
   const own = await openCase(server.s, { ...job, customerId: agent.id }, 'not_paid');
-  expect(await refusal(callBack(agent, own))).toMatchObject({ status: 404 });
+  expect(await refusal(callBack(agent, own))).toMatchObject({ code: 'own_case' });
 
   await server.advance(30 * MINUTE);
   expect(await whoRings(server, agent.phone, session.proxyNumber)).toBe('no-session');
