@@ -15,7 +15,8 @@ function levelOf(sound: Sound) {
   return (((bits & 15) << 4) + 0x108) << (((bits >> 4) & 7) - 1);
 }
 
-export function wavOf(samples: Buffer, rate = 8000) {
+function wavOf(samples: Buffer) {
+  const rate = 8000;
   const header = Buffer.from('RIFF....WAVEfmt ....................data....', 'latin1');
   const fields = {
     4: 36 + samples.length,
