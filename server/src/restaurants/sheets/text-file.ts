@@ -1,20 +1,32 @@
 import { limits } from '@moto/contract/limits';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { Problem } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
 import { withoutFormulaEscape } from './formulas';
 import type { Grid } from './grid';
 import { findHeadings, HEADING_WITHIN_ROWS } from './headings';
 
-const ENCODINGS = ['UTF-8', 'UTF-8-SIG', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'windows-1254'];
+/** The detector's name for each encoding that menus come in, and `TextDecoder`'s. */
+const ENCODINGS: Record<string, string> = {
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16le',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  'windows-1254': 'windows-1254',
+};
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** Room for a blank line between any two dishes, and for the empty rows that Excel leaves at the end. */
 const MOST_LINES = 20 * limits.menuFileRows;
 
 function decode(bytes: Uint8Array): string {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  if (!encoding) throw new Problem('menu_file_unreadable');
-  return new TextDecoder(encoding.replace(/-sig$/i, '')).decode(bytes);
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: Object.keys(ENCODINGS),
+    noMatchEncoding: 'windows-1254',
+  });
+  const label = found(ENCODINGS[encoding?.toLowerCase() ?? ''], 'menu_file_unreadable');
+  // The detector gives both byte order marks one name.
+  return new TextDecoder(label === 'utf-16le' && bytes[0] === 0xfe ? 'utf-16be' : label).decode(bytes);
 }
 
 function parse(text: string, delimiter: string, rows: number): Papa.ParseResult<string[]> {
