@@ -34,8 +34,8 @@ export default {
       { path: within('accounts/phones/tables') },
     ),
     wall(
-      'only-calls-reads-a-number-back',
-      { pathNot: [within('calls/'), ...tests] },
+      'only-the-call-router-reads-a-number-back',
+      { pathNot: [within('calls/router/'), ...tests] },
       { path: within('accounts/phones/reveal') },
     ),
   ],
