@@ -41,13 +41,18 @@ function toAscii(character: string): string {
   return LETTER.test(character) ? 'x' : '*';
 }
 
+const plainOf = (character: string): string => Array.from(fold(character), toAscii).join('').replace(/\s/g, ' ');
+
+/** Worked out once, since nearly all text is made of these. */
+const LATIN = Array.from({ length: 0x180 }, (_, code) => plainOf(String.fromCharCode(code)));
+
 export function plainText(typed: string): PlainText {
   const characters: string[] = [];
   const sources: Span[] = [];
   let at = 0;
   for (const character of typed) {
     const source = { start: at, end: (at += character.length) };
-    const plain = Array.from(fold(character), toAscii).join('').replace(/\s/g, ' ');
+    const plain = LATIN[character.charCodeAt(0)] ?? plainOf(character);
     const previous = sources[sources.length - 1];
     const addsNothing = plain === '' || (plain === ' ' && characters[characters.length - 1] === ' ');
     if (addsNothing && previous) previous.end = source.end;
