@@ -167,6 +167,12 @@ CREATE TABLE "drivers" (
 	"last_seen_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "departed_drivers" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"phone_hash" text NOT NULL,
+	"driver_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "driver_blocks" (
 	"job_id" uuid PRIMARY KEY NOT NULL,
 	"customer_id" uuid NOT NULL,
@@ -416,6 +422,8 @@ ALTER TABLE "driver_documents" ADD CONSTRAINT "driver_documents_driver_id_driver
 ALTER TABLE "driver_documents" ADD CONSTRAINT "driver_documents_picture_id_pictures_id_fk" FOREIGN KEY ("picture_id") REFERENCES "public"."pictures"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_portrait_id_pictures_id_fk" FOREIGN KEY ("portrait_id") REFERENCES "public"."pictures"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departed_drivers" ADD CONSTRAINT "departed_drivers_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departed_drivers" ADD CONSTRAINT "departed_drivers_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_blocks" ADD CONSTRAINT "driver_blocks_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -463,6 +471,7 @@ CREATE INDEX "agent_actions_agent_id_at_index" ON "agent_actions" USING btree ("
 CREATE INDEX "hand_backs_driver_id_at_index" ON "hand_backs" USING btree ("driver_id","at");--> statement-breakpoint
 CREATE INDEX "driver_documents_driver_id_index" ON "driver_documents" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "online_drivers" ON "drivers" USING gist (point(last_lng, degrees(asinh(tan(radians(last_lat)))))) WHERE online;--> statement-breakpoint
+CREATE INDEX "departed_drivers_phone_hash_index" ON "departed_drivers" USING btree ("phone_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "driver_blocks_customer_id_driver_id_index" ON "driver_blocks" USING btree ("customer_id","driver_id");--> statement-breakpoint
 CREATE INDEX "driver_blocks_driver_id_index" ON "driver_blocks" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "driver_blocks_driver_phone_hash_index" ON "driver_blocks" USING btree ("driver_phone_hash");--> statement-breakpoint

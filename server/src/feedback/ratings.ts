@@ -1,17 +1,18 @@
 import type { JobFeedback, Rating, RatingInput } from '@moto/contract/feedback';
 import { policy } from '@moto/contract/policy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
-import { and, desc, eq, gte, isNotNull, notExists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, notExists, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { drivers } from '../drivers/tables';
 import { driverCard } from '../drivers/views';
 import { lockJob } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
-import { after, isoOrNull } from '../platform/clock';
+import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import { openCase } from '../support/cases';
+import { driverOf, inFeedbackWindow } from './departed';
 import { driverBlocks, ratings } from './tables';
 
 /** With `jobId`, at most that one. */
@@ -23,9 +24,7 @@ export function jobsToRate(s: Platform, customerId: string, jobId?: string): Pro
       and(
         eq(jobs.customerId, customerId),
         jobId ? eq(jobs.id, jobId) : undefined,
-        eq(jobs.completed, true),
-        isNotNull(jobs.driverId),
-        gte(jobs.endedAt, after(s.clock.now(), -policy.feedback.windowMs)),
+        inFeedbackWindow(s),
         notExists(s.db.select().from(ratings).where(eq(ratings.jobId, jobs.id))),
       ),
     )
@@ -77,9 +76,14 @@ export function rate(s: Platform, customerId: string, id: string, input: RatingI
 
     const escalated = stars !== undefined && stars <= policy.feedback.escalatesAtStars;
     const ticketId = escalated ? await openCase(tx, job, 'low_rating') : null;
-    const about = { jobId, customerId, driverId: job.driverId, createdAt: tx.clock.now() };
+    const { driverId, driverPhoneHash } = await driverOf(tx, job);
+    const about = { jobId, customerId, driverId, createdAt: tx.clock.now() };
     await tx.db.insert(ratings).values({ ...about, id, stars, comment, blockDriver, escalated, ticketId });
-    if (blockDriver) await tx.db.insert(driverBlocks).values(about).onConflictDoNothing();
+    if (blockDriver)
+      await tx.db
+        .insert(driverBlocks)
+        .values({ ...about, driverPhoneHash })
+        .onConflictDoNothing();
     return onlyRow(await ratingsBy(tx, customerId, eq(ratings.id, id)));
   });
 }

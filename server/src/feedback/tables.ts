@@ -57,3 +57,17 @@ export const driverBlocks = pgTable(
     index().on(table.driverPhoneHash),
   ],
 );
+
+/** Who drove a job that can still be rated, once they have deleted their account, so that leaving escapes no block. */
+export const departedDrivers = pgTable(
+  'departed_drivers',
+  {
+    jobId: uuid()
+      .primaryKey()
+      .references(() => jobs.id),
+    phoneHash: text().notNull(),
+    /** Their new account, if they have signed up again. */
+    driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
+  },
+  (table) => [index().on(table.phoneHash)],
+);

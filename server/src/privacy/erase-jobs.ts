@@ -7,6 +7,7 @@ import { paymentMethods, payments } from '../payments/tables';
 import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import { rides, trackPoints } from '../rides/tables';
+import { isUndisputed } from './retention';
 
 const onAnySide = (userId: string): SQL | undefined =>
   or(eq(jobs.customerId, userId), eq(jobs.driverId, userId), eq(jobs.partnerId, userId));
@@ -16,12 +17,11 @@ const idsOf = (s: Platform, which: SQL | undefined): SQLWrapper => s.db.select({
 /** A job also runs while its money is unsettled: leaving just before the driver says "not paid" would shed the debt. */
 export async function hasRunningJob(s: Platform, userId: string): Promise<boolean> {
   const cashToConfirm = s.db.select().from(engagements).where(eq(engagements.jobId, jobs.id));
+  const releaseNeedsCard = and(eq(payments.state, 'releasing'), isNull(payments.holdId));
   const cardToCharge = s.db
     .select()
     .from(payments)
-    .where(
-      and(eq(payments.jobId, jobs.id), inArray(payments.state, ['capturing', 'releasing']), isNull(payments.holdId)),
-    );
+    .where(and(eq(payments.jobId, jobs.id), or(eq(payments.state, 'capturing'), releaseNeedsCard)));
   const unsettled = or(
     and(exists(cashToConfirm), gt(jobs.endedAt, after(s.clock.now(), -DAY))),
     and(exists(cardToCharge), eq(jobs.customerId, userId)),
@@ -66,7 +66,8 @@ export async function detachFromJobs(tx: Platform, userId: string): Promise<void
     .update(orders)
     .set({ addressId: null, note: '', items: eachOf(orders.items, sql`entry || '{"note": ""}'`) })
     .where(inArray(orders.id, idsOf(tx, ordered)));
-  await tx.db.delete(trackPoints).where(inArray(trackPoints.jobId, idsOf(tx, onAnySide(userId))));
+  const driven = and(eq(jobs.driverId, userId), isUndisputed(tx));
+  await tx.db.delete(trackPoints).where(inArray(trackPoints.jobId, idsOf(tx, or(ordered, driven))));
   const unsigned = sql`case when entry->>'userId' = ${userId} then entry - 'userId' else entry end`;
   await tx.db
     .update(jobs)

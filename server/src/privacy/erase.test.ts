@@ -1,6 +1,8 @@
 import { DAY } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
+import { departedDrivers } from '../feedback/tables';
 import { payments } from '../payments/tables';
+import { trackPoints } from '../rides/tables';
 import { offerTo, orderUpTo, placeOrder, rideUpTo } from '../testing/journeys';
 import { near, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
@@ -46,12 +48,13 @@ test('a driver who leaves with an offer on the screen passes it on at once', asy
   expect((await offerTo(next))?.jobId).toBe(id);
 });
 
-test('a card is charged, and can be refunded, after its owner has gone', async () => {
+test('deletion waits until the card is charged, and a refund still works afterwards', async () => {
   const server = await startServer();
   const { params, customer, driver } = await orderUpTo(server, 'picked_up');
   await driver.call('POST /orders/:id/deliver', { params });
-  await customer.call('DELETE /me');
+  expect((await refusal(customer.call('DELETE /me'))).code).toBe('job_still_running');
   await server.advance();
+  await customer.call('DELETE /me');
   expect(await server.s.db.select().from(payments)).toMatchObject([{ state: 'captured', cardToken: null }]);
   await (await server.agent()).call('POST /desk/jobs/:id/remedy', { params, body: { remedy: 'refund' } });
   await server.advance();
@@ -98,4 +101,32 @@ test('signing up again, however often, sheds no suspension and no block', async 
   await customer.call('DELETE /blocks/:id', { params });
   await server.advance(5000);
   expect(await offerTo(again)).not.toBeNull();
+});
+
+test.each(['before', 'after'])(
+  'a driver who leaves at once, and is back %s the feedback, escapes none of it',
+  async (when) => {
+    const server = await startServer();
+    const { id: jobId, customer, driver } = await rideUpTo(server, 'completed');
+    await driver.call('DELETE /me');
+    const comeBack = () => server.driver({ phone: driver.phone, at: near(100) });
+    const early = when === 'before' ? await comeBack() : undefined;
+    const rating = await customer.call('POST /ratings', { body: { jobId, stars: 1, blockDriver: true } });
+    expect(rating).toMatchObject({ escalated: true, ticketId: expect.any(String) });
+
+    const again = early ?? (await comeBack());
+    await rideUpTo(server, 'searching', { customer, driver: again });
+    await server.advance();
+    expect(await offerTo(again)).toBeNull();
+    await server.advance(8 * DAY);
+    expect(await server.s.db.$count(departedDrivers)).toBe(0);
+  },
+);
+
+test('the track of a ride under a case outlasts its driver’s account', async () => {
+  const server = await startServer();
+  const { id: jobId, customer, driver } = await rideUpTo(server, 'completed');
+  await customer.call('POST /ratings', { body: { jobId, stars: 1 } });
+  await driver.call('DELETE /me');
+  expect(await server.s.db.$count(trackPoints)).toBeGreaterThan(0);
 });

@@ -1,5 +1,5 @@
 import { DAY } from '@moto/contract/policy';
-import { and, eq, exists, inArray, isNotNull, isNull, lte, ne, notExists } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, isNull, lte, ne, notExists, type SQL } from 'drizzle-orm';
 import { drivers } from '../drivers/tables';
 import { jobs } from '../jobs/tables';
 import { payments } from '../payments/tables';
@@ -10,19 +10,22 @@ import { tickets } from '../support/tables';
 
 const POSITIONS_KEPT_MS = DAY;
 
-/** A ride's track stays longer only while an agent has the job or a case about it. */
-export async function forgetPositions({ db, clock }: Platform): Promise<void> {
-  const longAgo = after(clock.now(), -POSITIONS_KEPT_MS);
+/** A job that no agent has, and that no open case is about. Until then its track is evidence. */
+export function isUndisputed({ db }: Platform): SQL | undefined {
   const openCase = db
     .select()
     .from(tickets)
     .where(and(eq(tickets.jobId, jobs.id), ne(tickets.status, 'closed')));
+  return and(isNull(jobs.attention), notExists(openCase));
+}
+
+export async function forgetPositions(s: Platform): Promise<void> {
+  const { db, clock } = s;
+  const longAgo = after(clock.now(), -POSITIONS_KEPT_MS);
   const overWith = db
     .select()
     .from(jobs)
-    .where(
-      and(eq(jobs.id, trackPoints.jobId), lte(jobs.endedAt, longAgo), isNull(jobs.attention), notExists(openCase)),
-    );
+    .where(and(eq(jobs.id, trackPoints.jobId), lte(jobs.endedAt, longAgo), isUndisputed(s)));
   await db.delete(trackPoints).where(exists(overWith));
   // A driver's last fix of the day is often their home.
   await db

@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { AccountServices } from '../accounts/services';
 import { users, type User } from '../accounts/tables';
-import { driverBlocks } from '../feedback/tables';
+import { noteDeparture, noteReturn } from '../feedback/departed';
 import type { Platform } from '../platform/platform';
 import { tickets } from '../support/tables';
 import { standings } from './tables';
@@ -14,7 +14,7 @@ export async function keepStanding(
   { id, suspended, cashBarred }: User,
   phoneHash: string,
 ): Promise<void> {
-  await tx.db.update(driverBlocks).set({ driverPhoneHash: phoneHash }).where(eq(driverBlocks.driverId, id));
+  await noteDeparture(tx, id, phoneHash);
   const cases = await tx.db
     .select({ id: tickets.id })
     .from(tickets)
@@ -23,20 +23,8 @@ export async function keepStanding(
   await tx.db.insert(standings).values({ phoneHash, suspended, cashBarred, unpaidCaseIds: cases.map(({ id }) => id) });
 }
 
-async function restoreBlocks(tx: Platform, driverId: string, phoneHash: string): Promise<void> {
-  // A number that was handed back has had two accounts, and one customer may have blocked both.
-  const onePerCustomer = tx.db
-    .selectDistinctOn([driverBlocks.customerId], { jobId: driverBlocks.jobId })
-    .from(driverBlocks)
-    .where(eq(driverBlocks.driverPhoneHash, phoneHash));
-  await tx.db
-    .update(driverBlocks)
-    .set({ driverId, driverPhoneHash: null })
-    .where(inArray(driverBlocks.jobId, onePerCustomer));
-}
-
 export const restoreStanding: AccountServices['onAccountCreated'] = async (tx, userId, phoneHash) => {
-  await restoreBlocks(tx, userId, phoneHash);
+  await noteReturn(tx, userId, phoneHash);
   const kept = await tx.db.delete(standings).where(eq(standings.phoneHash, phoneHash)).returning();
   if (kept.length === 0) return;
   await tx.db

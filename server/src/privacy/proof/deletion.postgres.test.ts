@@ -44,6 +44,8 @@ test('whoever deletes their account leaves no marker, even for the holder of the
   const day = await playDay(town);
   // The sandbox gives everyone the same test card.
   await cast.otherCustomer.call('DELETE /payment-methods/:id', { params: { id: cast.otherCustomer.cardId } });
+  // A ride's track stays for as long as an agent has the job.
+  await cast.agent.call('POST /desk/jobs/:id/remedy', { params: { id: day.rideId }, body: { remedy: 'seen' } });
   const putBack = await checkpoint(server.s);
 
   for (const name of Object.keys(heldBefore) as (keyof typeof heldBefore)[]) {

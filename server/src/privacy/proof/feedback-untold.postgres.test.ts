@@ -70,6 +70,7 @@ const complaint: Feedback = async (server, { id: jobId, customer }) => {
   await agent.call('GET /desk/cases/:id', { params });
   await agent.call('GET /desk/jobs/:id', { params: { id: jobId } });
   await agent.call('POST /desk/cases/:id/reply', { params, body: { text: 'İnceliyoruz' } });
+  await agent.call('POST /desk/jobs/:id/remedy', { params: { id: jobId }, body: { remedy: 'refund' } });
 };
 
 test.each(['order', 'ride'] as const)(
