@@ -58,7 +58,7 @@ export const tr: typeof en = {
   blocks: {
     title: 'Engellenen sürücüler',
     untold: 'Bundan haberleri olmaz',
-    untoldBody: 'Yalnızca yolculuklarınızı ve siparişlerinizi onlara önermeyiz.',
+    untoldBody: 'Yolculuk ve siparişleriniz onlara gönderilmez, o kadar.',
     after: { order: 'Sipariş #{{code}}', ride: 'Yolculuk #{{code}}' },
     formerDriver: 'Eski sürücü',
     lift: 'Engeli kaldır',

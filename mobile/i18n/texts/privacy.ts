@@ -99,9 +99,9 @@ export const tr: typeof en = {
   },
   courier: {
     title: 'Kuryeniz şu an ne görüyor',
-    waiting: { title: 'Şimdilik yalnızca bölge', body: 'Kapınız, kurye yemeğinizi teslim alınca görünür.' },
-    carrying: { title: 'Teslimata kadar kapınız', body: 'Sipariş bitince kuryenin telefonundan silinir.' },
-    ended: { title: 'Kapınız yeniden gizlendi', body: 'Kuryenin geçmişinde yalnızca mahalle kalır.' },
+    waiting: { title: 'Şimdilik yalnızca bölge', body: 'Kurye, adresinizi yemeğinizi teslim alınca görür.' },
+    carrying: { title: 'Adresinizi teslimata kadar görür', body: 'Sipariş bitince kuryenin telefonundan silinir.' },
+    ended: { title: 'Adresiniz yeniden gizlendi', body: 'Kuryenin geçmişinde yalnızca mahalle kalır.' },
     area: 'Bölge',
     door: 'Kapı',
     dontRing: 'Zili çalma',
