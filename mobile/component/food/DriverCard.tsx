@@ -1,17 +1,20 @@
 import type { DriverCard as Driver } from '@moto/contract/jobs';
 import type { ReactNode } from 'react';
-import { Avatar, Card, ListRow, NumberPlate } from '@/component/common';
+import { View } from 'react-native';
+import { Avatar, Card, NumberPlate, Text } from '@/component/common';
 
 /** All that a customer may know of a driver. `label` is their role: "Your courier". */
 export function DriverCard({ driver, label }: { driver: Driver; label: string }): ReactNode {
   return (
-    <Card bare className="px-3 py-2.5">
-      <ListRow
-        leading={<Avatar name={driver.firstName} photoUrl={driver.photoUrl} />}
-        title={driver.firstName}
-        subtitle={label}
-        trailing={driver.plate ? <NumberPlate plate={driver.plate} /> : null}
-      />
+    <Card bare className="flex-row items-center gap-3 px-3 py-2.5">
+      <Avatar name={driver.firstName} photoUrl={driver.photoUrl} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="shrink">
+          <Text variant="strong">{driver.firstName}</Text>
+          <Text variant="small">{label}</Text>
+        </View>
+        {driver.plate ? <NumberPlate plate={driver.plate} /> : null}
+      </View>
     </Card>
   );
 }

@@ -21,8 +21,7 @@ const newsworthy = [
 export function orderNotice({ id, code, audience, action }: ServerEventData<'order.status'>): Notice | null {
   const news = newsworthy.find((each) => each === action);
   if (audience !== 'customer' || !news) return null;
-  // The tracking screen tells of every step but a courier left waiting at the door.
-  if (AppState.currentState === 'active' && isShowing('OrderTracking', id) && news !== 'unreachable') return null;
+  if (AppState.currentState === 'active' && isShowing('OrderTracking', id)) return null;
   return {
     title: t(`food.notices.${news}`),
     body: t('food.notices.order', { code }),

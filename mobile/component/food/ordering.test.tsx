@@ -99,6 +99,7 @@ const placed: CustomerOrder = {
   payment: { kind: 'card', last4: '4242', releasedAt: null },
   driver: null,
   courierLate: false,
+  unreachable: false,
   canCancel: true,
 };
 
@@ -107,7 +108,7 @@ function advance(action: string, order: CustomerOrder) {
   act(() => server.emit('order.status', { ...order, action }));
 }
 
-test('a dish goes from the list to its receipt, under one key until the server gives a verdict', async () => {
+test('a dish goes from the list to Feedback, under one key until the server gives a verdict', async () => {
   const methods = (...items: PaymentMethod[]) => ({ ...listOf(...items), cardsAccepted: true });
   jest.mocked(openAuthSessionAsync).mockImplementation(async (_form, returnUrl) => {
     server.answers['GET /payment-methods'] = methods(cash, card);
@@ -154,6 +155,5 @@ test('a dish goes from the list to its receipt, under one key until the server g
   advance('pickup', { ...placed, version: 2, status: 'picked_up', driver });
   await screen.findByText('Emre is on the way');
   advance('deliver', { ...placed, version: 3, status: 'delivered', endedAt: now, paymentStatus: 'paid' });
-  await tap('Receipt');
-  await screen.findByLabelText('Total ₺140.00');
+  await screen.findByText('How was your delivery?');
 });

@@ -22,13 +22,13 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
     dispatch(lineChanged({ from: line, to }));
   };
   return (
-    <View testID="basket-line" className="flex-row items-center gap-2">
+    <View testID="basket-line" className="flex-row flex-wrap items-center justify-end gap-2">
       <Pressable
         role="button"
         accessibilityHint={t('common.edit')}
         disabled={!item}
         onPress={() => setEditing(true)}
-        className="flex-1 flex-row items-center gap-3 active:opacity-60"
+        className="min-w-[180px] flex-1 flex-row items-center gap-3 active:opacity-60"
       >
         <DishPicture picture={line.picture} size={52} />
         <View className="flex-1">

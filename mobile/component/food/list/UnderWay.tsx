@@ -16,7 +16,7 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
   return (
     <Card
       bare
-      tone="live"
+      tone={order.unreachable ? 'trouble' : 'live'}
       onPress={() => goTo('OrderTracking', { id })}
       className={`justify-center px-3 py-2 ${className}`}
     >
@@ -26,7 +26,7 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
             <Art name={restaurant.art} size={26} />
           </ProgressRing>
         }
-        title={headline(order)}
+        title={order.unreachable ? t('food.notices.unreachable') : headline(order)}
         subtitle={[restaurant.name, ...eta].join(' · ')}
         trailing={<Icon name="chevron-forward" size={18} />}
       />

@@ -66,11 +66,11 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         </View>
         <OrderCode code={order.code} />
       </View>
-      <Steps order={order} />
       <Setbacks order={order} />
+      <Steps order={order} />
       {driver && <DriverCard driver={driver} label={t('food.tracking.yourCourier')} />}
       <View className="-mx-3 flex-row items-start justify-evenly gap-x-2">
-        <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />
+        {!order.unreachable && <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />}
         <CallButton job={order} to="restaurant" label={t('food.tracking.callRestaurant')} />
         <MovePin order={order} />
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />

@@ -1,6 +1,7 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallButton } from '@/component/calls/CallButton';
 import { Banner } from '@/component/common';
 import { formatDuration, formatMoney } from '@/utils/format';
 import { linesSummary } from '../wording';
@@ -12,6 +13,11 @@ export function Setbacks({ order }: { order: CustomerOrder }): ReactNode {
   const inKitchen = order.status === 'accepted' || order.status === 'preparing';
   return (
     <>
+      {order.unreachable && (
+        <Banner tone="danger" icon="alert-circle" title={t('food.notices.unreachable')} body={t('food.tracking.unreachableBody')}>
+          <CallButton job={order} to="driver" variant="pill" small className="grow" label={t('food.tracking.callCourier')} />
+        </Banner>
+      )}
       {removed.length > 0 && (
         <Banner
           icon="remove-circle"
