@@ -19,17 +19,17 @@ export function JobSummary({ job }: { job: OwnJob }): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <DishPicture picture={isOrder ? job.restaurant : { art: 'motorcycle' }} size={48} />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <Text variant="strong">{isOrder ? job.restaurant.name : addressTitle({ text: job.dropText })}</Text>
-        <Text variant="caption">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="caption" className="shrink">
           #{job.code} · {formatDateTime(job.createdAt)}
         </Text>
-      </View>
       <StatusChip
         tone={!job.endedAt ? 'dark' : fulfilled ? 'success' : 'danger'}
         label={isOrder ? t(`food.statuses.${job.status}`) : t(`history.rideStatuses.${job.status}`)}
-        className="max-w-[40%]"
       />
+</View></View>
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function FareCard({ trip, caption }: { trip: Trip & { fareKurus: number }
   return (
     <Card bare tone="live" className="px-3.5 py-2">
       <ListRow
-        leading={<Art name="motorcycle" size={60} />}
+        leading={<Art name="motorcycle" size={48} />}
         title={t('rides.product')}
         subtitle={`${formatDistance(trip.distanceM)} · ${formatDuration(trip.durationS)}`}
         trailing={

@@ -65,7 +65,7 @@ export const tr: typeof en = {
   whereTo: 'Nereye?',
   rideTo: 'Yolculuk: {{place}}',
   underWay: 'Devam eden yolculuk',
-  pickup: 'Alış noktası',
+  pickup: 'Biniş noktası',
   destination: 'Varış noktası',
   myLocation: 'Konumum',
   choose: { pickup: 'Sizi nereden alalım?', destination: 'Nereye gidiyorsunuz?' },

@@ -57,7 +57,7 @@ export function BasketLines({ today }: { today: RestaurantPage | undefined }): R
   const eta = today?.open && etaRange(today);
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text role="heading" aria-level={2} variant="strong" className="shrink">
           {restaurant?.name}
         </Text>

@@ -22,7 +22,7 @@ export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkou
           aria-label={t('food.wishes.payingWith')}
           className="flex-row flex-wrap items-center gap-x-1.5"
         >
-          <Text variant="small" className="grow">
+          <Text variant="small" className="w-full">
             {t('food.wishes.payingWith')}
           </Text>
           {sums.map((sum) => (

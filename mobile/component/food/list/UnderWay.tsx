@@ -26,7 +26,7 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
             <Art name={restaurant.art} size={26} />
           </ProgressRing>
         }
-        title={order.unreachable ? t('food.notices.unreachable') : headline(order)}
+        title={headline(order)}
         subtitle={[restaurant.name, ...eta].join(' · ')}
         trailing={<Icon name="chevron-forward" size={18} />}
       />
@@ -40,17 +40,17 @@ export function UnderWay(): ReactNode {
   const ride = useRunningRide();
   const count = orders.length + (ride ? 1 : 0);
   if (count === 0) return null;
-  const width = count > 1 ? 'w-[320px]' : 'w-full';
+  const width = count > 1 ? 'w-[280px]' : 'w-full';
   const banners = (
     <>
+      {orders.map((order) => (
+        <OrderBanner key={order.id} order={order} className={width} />
+      ))}
       {ride && (
         <View className={width}>
           <RunningRide />
         </View>
       )}
-      {orders.map((order) => (
-        <OrderBanner key={order.id} order={order} className={width} />
-      ))}
     </>
   );
   return <View className="px-5 pb-2 pt-1">{count > 1 ? <ChipRow>{banners}</ChipRow> : banners}</View>;

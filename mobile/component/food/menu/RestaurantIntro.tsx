@@ -35,10 +35,11 @@ export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): Rea
                 <Text variant="small">{eta} ·</Text>
               </>
             )}
+<View className="shrink flex-row items-center gap-1">
             <Icon name="scooter" size={16} color="body" />
             <Text variant="small" className="shrink">
               {terms}
-            </Text>
+            </Text></View>
           </View>
         </View>
         <StatusChip icon="pricetag" label={t('food.menu.samePrices')} className="self-start" />

@@ -16,9 +16,10 @@ export function Eta({ order, courier }: { order: CustomerOrder; courier: Followe
   const leftS = liveS ?? (Date.parse(order.etaAt ?? '') - now) / SECOND;
   const overdue = leftS * SECOND < -MINUTE && order.status !== 'arriving';
   const soon = overdue ? t('food.tracking.late') : t('food.tracking.anyMoment');
+  const estimate = leftS >= 30 ? t('food.tracking.arrivesIn', { time: formatDuration(leftS) }) : soon;
   return (
     <Text role="heading" aria-level={2} variant="title">
-      {leftS >= 30 ? t('food.tracking.arrivesIn', { time: formatDuration(leftS) }) : soon}
+      {order.unreachable ? t('food.tracking.atDoor') : estimate}
     </Text>
   );
 }
