@@ -20,7 +20,7 @@ async function expectAccessible(page: Page, name: string) {
 }
 
 async function expectLoaded(page: Page, stop: Stop) {
-  if (stop.shows) await expect(shown(page, stop.shows).first()).toBeVisible();
+  await expect(shown(page, stop.shows).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(0);
   await expect(page).toHaveURL(`/app/${linkTo(stop)}`);

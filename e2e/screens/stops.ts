@@ -10,12 +10,15 @@ export interface Stop {
   screen: string;
   params?: Record<string, string>;
   /** Something that only its full state shows. */
-  shows?: string;
+  shows: string;
   /** Runs once the screen is open, to reach a state that no link names. */
   act?: (page: Page) => Promise<unknown>;
 }
 
-export type Tours = Record<'customer' | 'driver' | 'partner' | 'agent' | 'applicant', { user: TestUser; stops: Stop[] }>;
+export type Tours = Record<
+  'customer' | 'driver' | 'partner' | 'agent' | 'applicant',
+  { user: TestUser; stops: Stop[] }
+>;
 
 const restaurantName = 'Tarihi Kadıköy Çarşısı Közde Dürüm ve Kebap Salonu';
 const dish = 'Közlenmiş Patlıcanlı Acılı Adana Dürüm (bol yeşillikli)';
@@ -64,29 +67,29 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       user: day.customer,
       stops: [
         { screen: 'FoodTab', shows: restaurantName },
-        { screen: 'DeliverHere' },
+        { screen: 'DeliverHere', shows: 'Moda Caddesi' },
         { screen: 'Restaurant', params: { id: partner.restaurant.id }, shows: dish, act: addDish },
         { screen: 'Checkout', shows: dish },
-        { screen: 'OrderTracking', params: order.params, shows: order.code },
+        { screen: 'OrderTracking', params: order.params, shows: 'at the door and can’t reach you' },
         { screen: 'CourierView', params: order.params, shows: door.note },
         { screen: 'OrderTracking', params: pastOrder.params, shows: pastOrder.code },
         { screen: 'Feedback', params: { kind: 'order', jobId: pastOrder.id }, shows: pastOrder.code },
         { screen: 'OrderReceipt', params: pastOrder.params, shows: dish },
         { screen: 'History', shows: pastOrder.code },
-        { screen: 'Privacy' },
+        { screen: 'Privacy', shows: 'The call centre' },
         { screen: 'Blocks', shows: 'Emre' },
         { screen: 'Addresses', shows: day.address.label },
-        { screen: 'AddressForm', params: { id: day.address.id } },
+        { screen: 'AddressForm', params: { id: day.address.id }, shows: 'Save address' },
         { screen: 'PaymentMethods', shows: '4242' },
-        { screen: 'RideTab' },
+        { screen: 'RideTab', shows: 'Ride in progress' },
         { screen: 'RideRequest', params: { again: pastRide.id }, shows: '₺' },
         { screen: 'RideTracking', params: day.ride.params, shows: 'Emre' },
         { screen: 'RideReceipt', params: pastRide.params, shows: pastRide.code },
         { screen: 'Support', shows: pastRide.code },
-        { screen: 'NewTicket' },
+        { screen: 'NewTicket', shows: 'Lost item' },
         { screen: 'Ticket', params: { id: ticket.id }, shows: question },
-        { screen: 'Profile' },
-        { screen: 'DemoPosition' },
+        { screen: 'Profile', shows: 'First name' },
+        { screen: 'DemoPosition', shows: 'Moda Caddesi' },
       ],
     },
     driver: {
@@ -102,26 +105,26 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       stops: [
         { screen: 'PartnerHome', shows: dish },
         { screen: 'PartnerMenu', shows: dish },
-        { screen: 'PartnerDish', params: { id: partner.menu[0]!.id } },
-        { screen: 'PartnerNewDish' },
-        { screen: 'PartnerImport' },
+        { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price' },
+        { screen: 'PartnerNewDish', shows: 'Price' },
+        { screen: 'PartnerImport', shows: 'CSV' },
         { screen: 'PartnerHistory', shows: pastOrder.code },
-        { screen: 'PartnerSettings' },
-        { screen: 'PartnerHours' },
+        { screen: 'PartnerSettings', shows: '3.0 km' },
+        { screen: 'PartnerHours', shows: 'Save' },
       ],
     },
     agent: {
       user: day.agent,
       stops: [
-        { screen: 'AgentHome' },
+        { screen: 'AgentHome', shows: 'Escalations' },
         { screen: 'Escalations', params: { id: ticket.id }, shows: question },
         { screen: 'StuckJobs', params: order.params, shows: order.code },
         { screen: 'Applications', params: application.params, shows: 'Baran' },
-        { screen: 'FindAccount' },
-        { screen: 'AddRestaurant' },
-        { screen: 'AddAgent' },
+        { screen: 'FindAccount', shows: 'Caller’s number' },
+        { screen: 'AddRestaurant', shows: 'Restaurant name' },
+        { screen: 'AddAgent', shows: 'Mobile number' },
       ],
     },
-    applicant: { user: application.applicant, stops: [{ screen: 'Application' }] },
+    applicant: { user: application.applicant, stops: [{ screen: 'Application', shows: 'Submitted' }] },
   };
 }

@@ -12,6 +12,8 @@ body textarea {
 
 /* Tailwind's reset would override the colour that a field asks for. */
 body input::placeholder,
-body textarea::placeholder {
+body textarea::placeholder,
+body input:placeholder-shown,
+body textarea:placeholder-shown {
   color: var(--placeholderTextColor);
 }

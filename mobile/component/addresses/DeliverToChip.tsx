@@ -19,7 +19,7 @@ export function DeliverToChip(): ReactNode {
         style={floating}
       >
         <Icon name="location" size={17} color="brand" />
-        <Text variant="small" color="night-text">
+        <Text variant="small" color="night-text" className="shrink-0">
           {t('addresses.deliverTo')}
         </Text>
         <Text variant="smallStrong" color="white" numberOfLines={1} className="shrink">

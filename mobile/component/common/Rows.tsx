@@ -25,12 +25,16 @@ export function ListRow(props: ListRowProps): ReactNode {
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={iconTone} />)}
-      <View className="flex-1">
-        {label && <Text variant="label">{label}</Text>}
-        <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+      {/* What trails drops under the words rather than squeeze them. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[104px]">
+          {label && <Text variant="label">{label}</Text>}
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="hint" />)}
+      {!trailing && onPress && <Icon name="chevron-forward" size={18} color="hint" />}
     </>
   );
   return onPress ? (

@@ -13,14 +13,14 @@ interface Props<Key> {
 /** Underlined tabs with black count discs. */
 export function CountTabs<Key extends string>({ tabs, value, onChange, className = '' }: Props<Key>): ReactNode {
   return (
-    <View role="tablist" className={`flex-row border-b border-hairline ${className}`}>
+    <View role="tablist" className={`flex-row flex-wrap border-b border-hairline ${className}`}>
       {tabs.map(({ key, label, count }) => (
         <Pressable
           key={key}
           role="tab"
           aria-selected={key === value}
           onPress={() => onChange(key)}
-          className={`min-h-12 flex-1 flex-row items-center justify-center gap-2 border-b-[3px] active:opacity-60 ${
+          className={`min-h-12 grow flex-row items-center justify-center gap-2 border-b-[3px] active:opacity-60 ${
             key === value ? 'border-brand' : 'border-transparent'
           }`}
         >
@@ -49,7 +49,7 @@ export function Segmented<Key extends string>({ tabs, value, onChange, className
           <View
             className={`grow items-center justify-center rounded-full px-4 ${key === value ? 'bg-ink' : 'bg-field'}`}
           >
-            <Text variant="smallStrong" color={key === value ? 'white' : 'body'}>
+            <Text variant="smallStrong" color={key === value ? 'white' : 'body'} maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
           </View>

@@ -81,9 +81,9 @@ function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome
           art="star"
           value={ratingAvg === null ? t('driver.home.new') : formatNumber(ratingAvg, 1)}
           label={t('driver.home.rating')}
-          className="min-w-[150px] flex-1"
+          className="min-w-[120px] grow"
         />
-        <Card bare tone="grey" onPress={() => goTo('Application')} className="min-w-[150px] flex-1">
+        <Card bare tone="grey" onPress={() => goTo('Application')} className="min-w-[120px] grow">
           <StatTile
             art="id-card"
             value={t(barredBy === 'documents' ? 'driver.home.renew' : 'driver.home.valid')}

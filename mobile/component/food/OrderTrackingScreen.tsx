@@ -19,7 +19,9 @@ export default function OrderTrackingScreen({ route }: ScreenProps<'OrderTrackin
     // Food left at the door is news that a passing notice could let the customer miss.
     finished: order?.status === 'delivered' && !order.wishes.leaveAtDoor,
     onLeave: () => {
-      const cash = order?.paymentStatus === 'cash_due' && { body: t('food.tracking.payCash', { total: formatMoney(order.totalKurus) }) };
+      const cash = order?.paymentStatus === 'cash_due' && {
+        body: t('food.tracking.payCash', { total: formatMoney(order.totalKurus) }),
+      };
       showToast({ title: t('food.notices.deliver'), tone: 'success', ...cash });
     },
   });

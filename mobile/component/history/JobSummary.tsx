@@ -22,14 +22,15 @@ export function JobSummary({ job }: { job: OwnJob }): ReactNode {
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{isOrder ? job.restaurant.name : addressTitle({ text: job.dropText })}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant="caption" className="shrink">
-          #{job.code} · {formatDateTime(job.createdAt)}
-        </Text>
-      <StatusChip
-        tone={!job.endedAt ? 'dark' : fulfilled ? 'success' : 'danger'}
-        label={isOrder ? t(`food.statuses.${job.status}`) : t(`history.rideStatuses.${job.status}`)}
-      />
-</View></View>
+          <Text variant="caption" className="shrink">
+            #{job.code} · {formatDateTime(job.createdAt)}
+          </Text>
+          <StatusChip
+            tone={!job.endedAt ? 'dark' : fulfilled ? 'success' : 'danger'}
+            label={isOrder ? t(`food.statuses.${job.status}`) : t(`history.rideStatuses.${job.status}`)}
+          />
+        </View>
+      </View>
     </View>
   );
 }

@@ -17,11 +17,11 @@ function Line({ line }: { line: OrderLine }): ReactNode {
   const details = line.removed ? t('history.removed') : lineDetails(line);
   const struck = line.removed ? 'line-through' : 'no-underline';
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap justify-end gap-x-2">
       <Text variant="strong" color="body">
         {line.qty} ×
       </Text>
-      <View className="flex-1">
+      <View className="grow basis-[45%]">
         <Text variant="strong" className={struck}>
           {line.nameSnapshot}
         </Text>

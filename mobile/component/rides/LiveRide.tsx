@@ -30,8 +30,8 @@ function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver
   const eta = moving && etaS !== null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
   const waiting = (status === 'searching' || status === 'arrived') && t(`rides.hint.${status}`);
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className="grow basis-1/2">
         <Text role="heading" aria-level={2} aria-live="polite" variant={eta ? 'small' : 'title'}>
           {t(`rides.status.${status}`)}
         </Text>

@@ -29,7 +29,8 @@ export default function RideTrackingScreen({ route, navigation }: ScreenProps<'R
     // A changed fare must be seen first.
     finished: ride?.status === 'completed' && ride.fareKurus === ride.estimateKurus,
     onLeave: () => {
-      if (ride?.paymentStatus === 'cash_due') showToast({ title: t('rides.payCash', { fare: formatMoney(ride.fareKurus) }) });
+      if (ride?.paymentStatus === 'cash_due')
+        showToast({ title: t('rides.payCash', { fare: formatMoney(ride.fareKurus) }) });
     },
   });
 

@@ -2,6 +2,7 @@ import { policy } from '@moto/contract/policy';
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addressTitle } from '@/component/addresses/wording';
 import { Card, DishPicture, Icon, ListRow } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
@@ -23,10 +24,10 @@ export function RunningRide(): ReactNode {
   return (
     <Card tone="live" onPress={() => goTo('RideTracking', { id: ride.id })}>
       <ListRow
-        leading={<DishPicture picture={{ art: 'motorcycle' }} size={56} />}
+        leading={<DishPicture picture={{ art: 'motorcycle' }} size={48} />}
         label={t('rides.underWay')}
         title={t(`rides.status.${ride.status}`)}
-        subtitle={ride.dropText}
+        subtitle={addressTitle({ text: ride.dropText })}
         trailing={<Icon name="chevron-forward" size={18} />}
       />
     </Card>

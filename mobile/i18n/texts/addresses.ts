@@ -84,7 +84,7 @@ export const tr: typeof en = {
     flat: 'Daire {{value}}',
   },
   directions: 'Kurye için tarif',
-  directionsExample: 'Yakındaki bir yer ya da hangi kapı',
+  directionsExample: 'Örn. eczanenin yanı',
   saveThis: 'Bu adresi kaydet',
   where: 'Nereye getirelim?',
   deliverTo: 'Teslimat',

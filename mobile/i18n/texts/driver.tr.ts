@@ -52,7 +52,7 @@ export const tr: typeof en = {
     new: 'Yeni iş',
     earn: 'Kazancınız',
     card: 'Kart',
-    pickup: 'Alış · {{distance}} uzakta',
+    pickup: 'Başlangıç · {{distance}} uzakta',
     drop: 'Varış · {{distance}} ötede',
     accept: 'Kabul et',
     decline: 'Reddet',

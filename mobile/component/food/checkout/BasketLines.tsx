@@ -28,7 +28,7 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
         accessibilityHint={t('common.edit')}
         disabled={!item}
         onPress={() => setEditing(true)}
-        className="min-w-[180px] flex-1 flex-row items-center gap-3 active:opacity-60"
+        className="grow basis-[190px] flex-row items-center gap-3 active:opacity-60"
       >
         <DishPicture picture={line.picture} size={52} />
         <View className="flex-1">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Chip, ListRow, Text } from '@/component/common';
+import { Card, Chip, IconDisc, Text } from '@/component/common';
 import { PaymentChip } from '@/component/payments/PaymentChip';
 import { wishesChanged } from '@/store/basket';
 import { useAppDispatch } from '@/store/store';
@@ -15,7 +15,13 @@ export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkou
   const sums = payment.method?.kind === 'cash' ? sumsToPayWith(totals.totalKurus) : [];
   return (
     <Card bare className="gap-1 px-3.5 py-2.5">
-      <ListRow icon="wallet" iconTone="soft" title={t('payments.label')} trailing={<PaymentChip choice={payment} />} />
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <IconDisc icon="wallet" tone="soft" />
+        <Text variant="strong" className="grow">
+          {t('payments.label')}
+        </Text>
+        <PaymentChip choice={payment} />
+      </View>
       {sums.length > 0 && (
         <View
           role="radiogroup"

@@ -35,11 +35,12 @@ export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): Rea
                 <Text variant="small">{eta} ·</Text>
               </>
             )}
-<View className="shrink flex-row items-center gap-1">
-            <Icon name="scooter" size={16} color="body" />
-            <Text variant="small" className="shrink">
-              {terms}
-            </Text></View>
+            <View className="shrink flex-row items-center gap-1">
+              <Icon name="scooter" size={16} color="body" />
+              <Text variant="small" className="shrink">
+                {terms}
+              </Text>
+            </View>
           </View>
         </View>
         <StatusChip icon="pricetag" label={t('food.menu.samePrices')} className="self-start" />

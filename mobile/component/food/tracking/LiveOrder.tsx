@@ -57,8 +57,8 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   );
   return (
     <MapScreen title={restaurant.name} right={receipt} map={map}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="grow basis-1/2">
           <Text variant="small" aria-live="polite">
             {headline(order)}
           </Text>

@@ -14,8 +14,20 @@ export function Setbacks({ order }: { order: CustomerOrder }): ReactNode {
   return (
     <>
       {order.unreachable && (
-        <Banner tone="danger" icon="alert-circle" title={t('food.notices.unreachable')} body={t('food.tracking.unreachableBody')}>
-          <CallButton job={order} to="driver" variant="pill" small className="grow" label={t('food.tracking.callCourier')} />
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={t('food.notices.unreachable')}
+          body={t('food.tracking.unreachableBody')}
+        >
+          <CallButton
+            job={order}
+            to="driver"
+            variant="pill"
+            small
+            className="grow"
+            label={t('food.tracking.callCourier')}
+          />
         </Banner>
       )}
       {removed.length > 0 && (

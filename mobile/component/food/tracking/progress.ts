@@ -6,7 +6,8 @@ export function stepIndex({ status }: CustomerOrder): number {
 }
 
 /** Where the order stands, in a few words: "Emre is on the way". */
-export function headline({ status, readyAt, driver }: CustomerOrder): string {
-  const stage = status === 'preparing' && readyAt ? 'ready' : status;
+export function headline({ status, readyAt, driver, unreachable }: CustomerOrder): string {
+  const step = status === 'preparing' && readyAt ? 'ready' : status;
+  const stage = unreachable ? 'unreachable' : step;
   return t(`food.tracking.headlines.${stage}`, { name: driver?.firstName || t('food.tracking.yourCourier') });
 }
