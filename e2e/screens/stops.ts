@@ -63,6 +63,20 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
   const { partner, order, pastOrder, pastRide, ticket, application } = day;
   const addDish = (page: Page) => page.getByTestId('dish').first().getByRole('button').last().click();
   return {
+    // First, while its new order still waits for an answer.
+    partner: {
+      user: partner,
+      stops: [
+        { screen: 'PartnerHome', shows: dish },
+        { screen: 'PartnerMenu', shows: dish },
+        { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price' },
+        { screen: 'PartnerNewDish', shows: 'Price' },
+        { screen: 'PartnerImport', shows: 'CSV' },
+        { screen: 'PartnerHistory', shows: pastOrder.code },
+        { screen: 'PartnerSettings', shows: '3.0 km' },
+        { screen: 'PartnerHours', shows: 'Save' },
+      ],
+    },
     customer: {
       user: day.customer,
       stops: [
@@ -98,19 +112,6 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'ActiveJob', params: { kind: 'order', id: order.id }, shows: door.note },
         { screen: 'DriverHome', shows: '₺' },
         { screen: 'PastJobs', shows: pastOrder.code },
-      ],
-    },
-    partner: {
-      user: partner,
-      stops: [
-        { screen: 'PartnerHome', shows: dish },
-        { screen: 'PartnerMenu', shows: dish },
-        { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price' },
-        { screen: 'PartnerNewDish', shows: 'Price' },
-        { screen: 'PartnerImport', shows: 'CSV' },
-        { screen: 'PartnerHistory', shows: pastOrder.code },
-        { screen: 'PartnerSettings', shows: '3.0 km' },
-        { screen: 'PartnerHours', shows: 'Save' },
       ],
     },
     agent: {

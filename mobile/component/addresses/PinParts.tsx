@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner, ErrorLine, IconDisc, LinkButton, StatusChip, Text } from '@/component/common';
 import { AreaCircle, CentrePin, MapView } from '@/component/map';
 import { POOR_ACCURACY_M, useDeviceLocation } from '@/services/location';
@@ -10,6 +10,8 @@ import type { Pin } from './usePin';
 /** The pin stays in the middle while the map moves under it. */
 export function PinMap({ pin, hint, children }: { pin: Pin; hint: string; children?: ReactNode }): ReactNode {
   const { fix } = useDeviceLocation();
+  // On a short phone the hint would lie under the title.
+  const roomy = useWindowDimensions().height >= 700;
   const zoom = (pin.accuracyM ?? 0) > POOR_ACCURACY_M ? 14.5 : 16.5;
   return (
     <MapView
@@ -17,7 +19,7 @@ export function PinMap({ pin, hint, children }: { pin: Pin; hint: string; childr
       cameraKey={pin.jumps}
       onMoved={pin.dragTo}
       onRecentre={pin.toDevice}
-      centrePin={<CentrePin hint={hint} />}
+      centrePin={<CentrePin hint={roomy ? hint : undefined} />}
     >
       {fix && <AreaCircle centre={fix} radiusM={fix.accuracyM} />}
       {children}

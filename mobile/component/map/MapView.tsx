@@ -41,6 +41,8 @@ export function MapView({
   const [grabbedAt, setGrabbedAt] = useState<string>();
   const key = `${cameraKey}:${recentred}`;
   const wanted = camera && !('fit' in camera && camera.fit.length === 0) ? camera : town && { centre: town, zoom: 12 };
+  // A fitted map is centred until it is moved, and the button would hide a marker in its corner.
+  const fitted = camera && 'fit' in camera && grabbedAt !== key;
   const recentre = (): void => {
     setRecentred(recentred + 1);
     onRecentre?.();
@@ -65,7 +67,7 @@ export function MapView({
           {centrePin}
         </View>
       )}
-      {interactive && (
+      {interactive && !fitted && (
         <View className="absolute right-4" style={{ bottom: insets.bottom + 12 }}>
           <IconButton icon="locate" tone="white" label={t('common.recentre')} onPress={recentre} />
         </View>

@@ -103,7 +103,7 @@ export const tr: typeof en = {
   within: '±{{distance}}',
   poorPin: 'Konumunuz yaklaşık. İğne doğru yere gelene kadar haritayı kaydırın.',
   noPin: 'Haritayı kaydırın ya da adresi arayın',
-  naming: 'Sokak bulunuyor…',
+  naming: 'Sokak aranıyor…',
   unnamed: 'Sokak bulunamadı',
   search: 'Adres ara',
   searchField: 'Sokak, mekân ya da mahalle',
