@@ -13,14 +13,14 @@ export function DishRow({ dish, children }: { dish: OwnDish; children: ReactNode
   const count = dish.optionGroups.length;
   const remark = dish.soldOutToday ? t('partner.menu.soldOutToday') : count > 0 && t('partner.menu.choices', { count });
   return (
-    <View className="flex-row items-center gap-2 border-b border-hairline py-2.5">
+    <View className="flex-row flex-wrap items-center justify-end gap-2 border-b border-hairline py-2.5">
       <ListRow
         title={dish.name}
         subtitle={[formatMoney(dish.priceKurus), remark].filter(Boolean).join(' · ')}
         leading={<DishPicture picture={dish} size={52} faded={!dish.available || dish.soldOutToday} />}
         trailing={false}
         onPress={() => goTo('PartnerDish', { id: dish.id })}
-        className="flex-1"
+        className="grow basis-[180px]"
       />
       {children}
     </View>
