@@ -41,7 +41,7 @@ test('Acceptance 3: a blocked driver gets no offer, though they are the nearest'
   const other = await server.driver({ at: near(0, 3000), firstName: 'Tolga' });
 
   await button(page, 'Request').click();
-  await expect(page.getByText('Finding your driver')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Finding your driver' })).toBeVisible();
   await expect.poll(() => offerTo(other)).not.toBeNull();
   await other.call('POST /driver/offers/:id/decline', { params: { id: (await offerTo(other))!.id } });
   await server.advance();
