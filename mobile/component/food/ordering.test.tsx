@@ -103,6 +103,8 @@ const placed: CustomerOrder = {
   canCancel: true,
 };
 
+const delivered: CustomerOrder = { ...placed, version: 3, status: 'delivered', endedAt: now, paymentStatus: 'paid' };
+
 function advance(action: string, order: CustomerOrder) {
   Object.assign(server.answers, { 'GET /orders/:id': order, 'GET /orders': listOf(order) });
   act(() => server.emit('order.status', { ...order, action }));
@@ -154,6 +156,18 @@ test('a dish goes from the list to Feedback, under one key until the server give
   const driver = { firstName: 'Emre', plate: '34 MTO 218', photoUrl: null, position: { ...KADIKOY, at: now } };
   advance('pickup', { ...placed, version: 2, status: 'picked_up', driver });
   await screen.findByText('Emre is on the way');
-  advance('deliver', { ...placed, version: 3, status: 'delivered', endedAt: now, paymentStatus: 'paid' });
+  server.answers['GET /jobs/:id/feedback'] = {
+    state: 'due',
+    code: placed.code,
+    endedAt: now,
+    driver: { firstName: 'Emre', photoUrl: null },
+  };
+  advance('deliver', delivered);
   await screen.findByText('How was your delivery?');
+});
+
+test('an order opened after its delivery stays put, and leads to its receipt', async () => {
+  await renderApp({ at: `orders/${delivered.id}`, answers: { 'GET /orders/:id': delivered } });
+  await tap('Receipt');
+  await screen.findByLabelText('Total ₺140.00');
 });
