@@ -34,7 +34,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         </View>
         {trailing}
       </View>
-      {!trailing && onPress && <Icon name="chevron-forward" size={18} color="hint" />}
+      {(trailing ?? null) === null && onPress && <Icon name="chevron-forward" size={18} color="hint" />}
     </>
   );
   return onPress ? (
