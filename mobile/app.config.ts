@@ -1,9 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 const LABEL = 'Moto';
 const BRAND = '#F7CA21';
 const appId = process.env.MOTO_APP_ID ?? 'org.example.moto';
+const serverUrl = process.env.MOTO_SERVER_URL;
+const mapsKey = process.env.MOTO_MAPS_KEY;
 
 const config: ExpoConfig = {
   name: LABEL,
@@ -18,7 +20,7 @@ const config: ExpoConfig = {
   android: { package: appId, adaptiveIcon: { foregroundImage: './assets/splash.png', backgroundColor: BRAND } },
   web: { favicon: './assets/icon.png', output: 'single', themeColor: BRAND },
   experiments: { baseUrl: '/app' },
-  extra: { serverUrl: process.env.MOTO_SERVER_URL },
+  extra: { serverUrl },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 280, backgroundColor: BRAND }],
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
@@ -27,6 +29,7 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission: `${LABEL} uses your location to bring your order or your ride to where you are.`,
         locationAlwaysAndWhenInUsePermission: `While you are online as a driver, ${LABEL} shares your position so that jobs reach you.`,
+        locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -41,15 +44,27 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: process.env.MOTO_MAPS_KEY, iosGoogleMapsApiKey: process.env.MOTO_MAPS_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
   ],
 };
 
-// Notifications are local, but expo-notifications always asks for the push entitlement.
-export default withEntitlementsPlist(config, (ios) => {
+/** Checked when a native project is generated, since the web needs neither. */
+function requirePhoneSettings(): void {
+  if (!serverUrl || !mapsKey)
+    throw new Error('Set MOTO_SERVER_URL and MOTO_MAPS_KEY: the app cannot start without them.');
+}
+
+withEntitlementsPlist(config, (ios) => {
+  requirePhoneSettings();
+  // Notifications are local, but expo-notifications always asks for the push entitlement.
   delete ios.modResults['aps-environment'];
   return ios;
+});
+
+export default withAndroidManifest(config, (android) => {
+  requirePhoneSettings();
+  // A release build refuses plain HTTP, which is all that the demo on a local network speaks.
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
+  application.$['android:usesCleartextTraffic'] = serverUrl?.startsWith('http:') ? 'true' : 'false';
+  return android;
 });

@@ -1,15 +1,8 @@
 import type { RestaurantOrder } from '@moto/contract/orders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { server } from '@/testing/network';
-import { KADIKOY } from '@/testing/phone';
+import { KADIKOY, speaker } from '@/testing/phone';
 import { renderApp, tap, uuid } from '@/testing/renderApp';
-
-const mockBell = {
-  ringing: false,
-  play: () => (mockBell.ringing = true),
-  pause: () => void (mockBell.ringing = false),
-};
-jest.mock('expo-audio', () => ({ useAudioPlayer: () => mockBell, async setAudioModeAsync() {} }));
 
 const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
 const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered: 0, salesKurus: 0, lost: 0 } });
@@ -51,12 +44,12 @@ test('a partner starts on the board, where a new order rings until it is accepte
     answers: { 'GET /partner/restaurant': restaurant, 'GET /partner/board': boardOf() },
   });
   await screen.findByText(/No new orders/);
-  expect(mockBell.ringing).toBe(false);
+  expect(speaker.playing).toBe(false);
 
   server.answers['GET /partner/board'] = boardOf(placed);
   act(() => server.emit('order.status', { ...placed, action: 'request' }));
   await screen.findByText('#K7M4');
-  await waitFor(() => expect(mockBell.ringing).toBe(true));
+  await waitFor(() => expect(speaker.playing).toBe(true));
 
   const accepted: RestaurantOrder = {
     ...placed,
@@ -67,7 +60,7 @@ test('a partner starts on the board, where a new order rings until it is accepte
   };
   Object.assign(server.answers, { 'POST /orders/:id/accept': accepted, 'GET /partner/board': boardOf(accepted) });
   await tap('Accept');
-  await waitFor(() => expect(mockBell.ringing).toBe(false));
+  await waitFor(() => expect(speaker.playing).toBe(false));
   expect(server.requestsTo('POST /orders/:id/accept')).toMatchObject([{ body: { preparationMinutes: 10 } }]);
 
   await tap('Open menu');

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { appFolder, expo, resolve } from './expo.mjs';
 import { writeTrimmedIconFont } from './icon-font.mjs';
+import { licenceTexts } from './licences.mjs';
 
 const dist = join(appFolder, 'dist');
 
@@ -27,6 +28,8 @@ const maplibre = dirname(resolve('maplibre-gl/dist/maplibre-gl.css'));
 for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
   cpSync(join(maplibre, file), join(dist, 'maplibre', file));
 }
+
+await writeFile(join(dist, 'licences.txt'), licenceTexts());
 
 const compressible = readdirSync(dist, { recursive: true }).filter((file) => /\.(m?js|css|ttf)$/.test(file));
 await Promise.all(compressible.map((file) => writeCompressed(join(dist, file))));

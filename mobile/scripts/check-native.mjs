@@ -4,7 +4,7 @@ import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { appFolder, bundleForPhones, expo } from './expo.mjs';
 
-process.env.MOTO_SERVER_URL ??= 'https://moto.example';
+process.env.MOTO_SERVER_URL = 'http://moto.example';
 process.env.MOTO_MAPS_KEY ??= 'maps-key';
 
 const scratch = join(appFolder, '.cache/native');
@@ -28,6 +28,7 @@ assert.doesNotMatch(generated('.entitlements'), /aps-environment/, 'Notification
 assert.match(generated('/Info.plist'), /<string>location<\/string>/);
 const manifest = generated('main/AndroidManifest.xml');
 assert.match(manifest, /FOREGROUND_SERVICE_LOCATION/);
+assert.match(manifest, /usesCleartextTraffic="true"/, 'A server without TLS can be reached');
 assert.ok(manifest.includes(process.env.MOTO_MAPS_KEY));
 assert.doesNotMatch(manifest, /RECORD_AUDIO"\/>/, 'Nothing records sound');
 

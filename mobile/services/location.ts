@@ -41,20 +41,21 @@ function stop(): void {
   stopWatching = undefined;
 }
 
-function watch(): void {
+function watch(mayAsk = true): void {
   stop();
   if (deviceLocation.get().byHand) return;
   const giveUp = setTimeout(() => onFailure('not_found'), GIVE_UP_MS);
-  const unwatch = watchReadings(onReading, onFailure);
+  const unwatch = watchReadings(onReading, onFailure, mayAsk);
   stopWatching = () => {
     clearTimeout(giveUp);
     unwatch();
   };
 }
 
-// Someone sent to the settings to switch location on comes back expecting it to work.
+// Someone sent to the settings to switch location on comes back expecting it to work. Closing a system prompt
+// counts as coming back too, so asking again here would never end.
 focusManager.subscribe((focused) => {
-  if (focused && users > 0 && deviceLocation.get().status === 'not_found') watch();
+  if (focused && users > 0 && ['denied', 'not_found'].includes(deviceLocation.get().status)) watch(false);
 });
 
 /** Asks the device again, and drops a position set by hand. */

@@ -8,18 +8,25 @@ export interface Reading extends Point {
 }
 export type LocationFailure = 'denied' | 'not_found';
 
-/** Asks for permission and reports fixes until the returned function is called. */
+/** Reports fixes until the returned function is called. `mayAsk` allows the system's prompts. */
 export function watchReadings(
   onReading: (reading: Reading) => void,
   onFailure: (why: LocationFailure) => void,
+  mayAsk: boolean,
 ): () => void {
   const start = async (): Promise<Location.LocationSubscription | undefined> => {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) {
+    const permission = mayAsk ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync();
+    if (!(await permission).granted) {
       onFailure('denied');
       return undefined;
     }
     return Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: policy.jobs.locationEveryMs, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: policy.jobs.locationEveryMs,
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: mayAsk,
+      },
       ({ coords }) => onReading({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? 0 }),
     );
   };

@@ -4,6 +4,7 @@ import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import ReconnectingSocket from 'partysocket/ws';
 import { useEffect, useEffectEvent } from 'react';
+import '@/environment/messageEvent';
 import { serverUrl } from '@/environment/server';
 import { emitter } from '@/utils/observable';
 import { recheckNetwork } from './network';
@@ -11,9 +12,12 @@ import { queryClient } from './queryClient';
 import { endSession } from './session';
 
 const HEARTBEAT_MS = 15 * SECOND;
+/** Longer than this without a frame, the heartbeat cannot have been running. */
+const ASLEEP_MS = HEARTBEAT_MS + 5 * SECOND;
 
 export const serverFrames = emitter<ServerFrame>();
 let current: ReconnectingSocket | undefined;
+let heardAt = 0;
 
 /** False when the socket is down. Nothing is queued: an old position or answer is worse than none. */
 export function send<Name extends ClientEvent>(event: Name, data: ClientEventData<Name>): boolean {
@@ -22,22 +26,24 @@ export function send<Name extends ClientEvent>(event: Name, data: ClientEventDat
   return true;
 }
 
-/** Keeps the socket open until the returned function is called. */
-export function connectSocket(token: string): () => void {
+function openSocket(token: string): () => void {
   const socket = new ReconnectingSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`, [SOCKET_PROTOCOL, token], {
     minReconnectionDelay: SECOND * (0.5 + Math.random()),
     reconnectionDelayGrowFactor: 1.6,
     connectionTimeout: 10 * SECOND,
   });
   current = socket;
+  heardAt = Date.now();
   let awaitingPong = false;
 
   socket.onopen = () => {
+    heardAt = Date.now();
     awaitingPong = false;
     // Whatever happened while nobody was listening.
     void queryClient.invalidateQueries({ predicate: ({ queryKey }) => !String(queryKey[0]).startsWith('GET /geo') });
   };
   socket.onmessage = ({ data }) => {
+    heardAt = Date.now();
     awaitingPong = false;
     serverFrames.emit(JSON.parse(data as string) as ServerFrame);
   };
@@ -49,17 +55,27 @@ export function connectSocket(token: string): () => void {
     awaitingPong = send('ping', {});
   }, HEARTBEAT_MS);
 
-  const skipBackoff = (back: boolean): void => {
-    if (back && socket.readyState === ReconnectingSocket.CLOSED) socket.reconnect();
-  };
-  const subscriptions = [onlineManager.subscribe(skipBackoff), focusManager.subscribe(skipBackoff)];
-
   return () => {
     clearInterval(heartbeat);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
     socket.onclose = null;
     socket.close();
     current = undefined;
+  };
+}
+
+/** Keeps the socket open until the returned function is called. */
+export function connectSocket(token: string): () => void {
+  let close = openSocket(token);
+  // A new socket, since `reconnect()` sits out its backoff. One that slept with the phone still reads as open.
+  const renew = (back: boolean): void => {
+    if (!back || (current?.readyState !== ReconnectingSocket.CLOSED && Date.now() - heardAt < ASLEEP_MS)) return;
+    close();
+    close = openSocket(token);
+  };
+  const subscriptions = [onlineManager.subscribe(renew), focusManager.subscribe(renew)];
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    close();
   };
 }
 

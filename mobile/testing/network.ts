@@ -25,6 +25,7 @@ class FakeSocket extends EventTarget {
     super();
     // eslint-disable-next-line @typescript-eslint/no-this-alias -- the test speaks through the newest one
     socket = this;
+    server.socketsOpened++;
   }
   send() {}
   close() {
@@ -35,6 +36,7 @@ class FakeSocket extends EventTarget {
 export const server = {
   answers: {} as Answers,
   received: [] as Received[],
+  socketsOpened: 0,
   requestsTo: (route: Route) => server.received.filter((request) => request.route === route),
   emit<Name extends ServerEvent>(event: Name, data: ServerEventData<Name>) {
     const frame = JSON.stringify({ event, data: serverEvents[event].parse(data) });

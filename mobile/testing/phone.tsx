@@ -10,6 +10,8 @@ const networkListeners = new Set<Listener>();
 export const phone = {
   keychain: new Map<string, string>(),
   location: { ...KADIKOY, accuracyM: 20 } as { lat: number; lng: number; accuracyM: number } | 'denied' | 'off',
+  /** How often the system has asked the user about location. */
+  locationPrompts: 0,
   setOnline(online: boolean) {
     networkListeners.forEach((listener) => listener({ isConnected: online, isInternetReachable: online }));
   },
@@ -39,14 +41,26 @@ export const location = {
   async startLocationUpdatesAsync() {},
   async stopLocationUpdatesAsync() {},
   getForegroundPermissionsAsync: permission,
-  requestForegroundPermissionsAsync: permission,
-  async watchPositionAsync(_: unknown, onFix: Listener) {
+  requestForegroundPermissionsAsync() {
+    if (phone.location === 'denied') phone.locationPrompts++;
+    return permission();
+  },
+  async watchPositionAsync({ mayShowUserSettingsDialog = true }, onFix: Listener) {
+    if (phone.location === 'off' && mayShowUserSettingsDialog) phone.locationPrompts++;
     if (typeof phone.location === 'string') throw new Error('Location services are off');
     const { lat, lng, accuracyM } = phone.location;
     onFix({ coords: { latitude: lat, longitude: lng, accuracy: accuracyM } });
     return { remove() {} };
   },
 };
+
+export const speaker = {
+  playing: false,
+  play: () => void (speaker.playing = true),
+  pause: () => void (speaker.playing = false),
+};
+
+export const audio = { useAudioPlayer: () => speaker, async setAudioModeAsync() {} };
 
 export const notifications = {
   AndroidImportance: {},
@@ -67,7 +81,12 @@ export const maps = {
       return <View testID="map" {...this.props} />;
     }
   },
-  Marker: shape('marker'),
+  Marker: class GoogleMarker extends Component {
+    redraw() {}
+    render() {
+      return <View testID="marker" {...this.props} />;
+    }
+  },
   Polyline: shape('route'),
   Circle: shape('circle'),
 };

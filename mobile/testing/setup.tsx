@@ -4,6 +4,11 @@ import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// Node has these, and a phone does not.
+Reflect.deleteProperty(globalThis, 'MessageEvent');
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) Reflect.deleteProperty(Intl, name);
+
 // The first screen of a file compiles the app, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -13,6 +18,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-audio', () => require('./phone').audio);
 jest.mock('expo-location', () => require('./phone').location);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('react-native-maps', () => require('./phone').maps);

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer, type LayerProps } from './Layer';
 import { AboveKeyboard } from './Screen';
 import { Toasts } from './Toasts';
 
-interface Props {
-  name: string;
+interface Props extends Pick<LayerProps, 'name' | 'urgent'> {
   /** Without it, neither the scrim nor the back button closes the overlay. */
   onClose?: () => void;
   className: string;
@@ -12,17 +13,11 @@ interface Props {
 }
 
 /** The half-black scrim. A modal covers the app's own toasts, so it carries its own. */
-export function Overlay({ name, onClose, className, children }: Props): ReactNode {
+export function Overlay({ name, urgent, onClose, className, children }: Props): ReactNode {
+  const { top } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={name}
-      onRequestClose={() => onClose?.()}
-    >
-      <View className="flex-1 bg-ink/50">
+    <Layer name={name} urgent={urgent} onBack={() => onClose?.()}>
+      <View className="flex-1 bg-ink/50" style={{ paddingTop: top }}>
         <AboveKeyboard>
           <View className={`flex-1 items-center ${className}`}>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -31,6 +26,6 @@ export function Overlay({ name, onClose, className, children }: Props): ReactNod
         </AboveKeyboard>
       </View>
       <Toasts />
-    </Modal>
+    </Layer>
   );
 }

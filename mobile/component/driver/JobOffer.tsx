@@ -7,8 +7,8 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { Button, colors, Footnote } from '@/component/common';
 import { Overlay } from '@/component/common/Overlay';
+import { useAlarm } from '@/services/alarm';
 import { useSecondsLeft } from '@/services/clock';
-import { startAlarm } from '@/services/driverAlarm';
 import { OfferDetails } from './OfferDetails';
 import { useOfferAnswer, type Answer } from './useOfferAnswer';
 
@@ -65,11 +65,11 @@ export function JobOffer({ offer }: { offer: Offer }): ReactNode {
   const seconds = useSecondsLeft(offer.expiresAt);
   const [answer, giveAnswer] = useOfferAnswer(offer);
   const asking = seconds > 0 && !answer;
-  useEffect(() => (asking ? startAlarm() : undefined), [asking]);
+  useAlarm(asking);
   if (!asking && answer !== 'accept') return null;
 
   return (
-    <Overlay name={t('driver.offer.title')} className="justify-center p-4">
+    <Overlay urgent name={t('driver.offer.title')} className="justify-center p-4">
       <Swipeable onAnswer={giveAnswer}>
         <View className="shrink overflow-hidden rounded-sheet bg-white">
           <ScrollView contentContainerClassName="gap-3.5 px-4 pt-4">

@@ -1,6 +1,6 @@
 import type { Point } from '@moto/contract/common';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMap, {
   Circle,
   Marker,
@@ -8,17 +8,11 @@ import NativeMap, {
   PROVIDER_GOOGLE,
   type Camera as NativeCamera,
   type LatLng,
+  type MapMarker,
 } from 'react-native-maps';
-import { colors } from '@/component/common';
-import {
-  DEFAULT_ZOOM,
-  FIT_MARGIN,
-  type AreaCircleProps,
-  type Camera,
-  type CanvasProps,
-  type PinProps,
-  type RouteLineProps,
-} from './types';
+import { colors, Text } from '@/component/common';
+import { framing } from './framing';
+import type { AreaCircleProps, Camera, CanvasProps, PinProps, RouteLineProps } from './types';
 
 const latLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -30,10 +24,11 @@ const quietStyle = [
   { featureType: 'water', elementType: 'geometry', stylers: [{ color: colors.sea }] },
 ];
 
-function nativeCamera(camera: Camera): NativeCamera {
-  const { centre, zoom = DEFAULT_ZOOM } = 'fit' in camera ? { centre: camera.fit[0] } : camera;
+// Not `fitToCoordinates`, which has no closest zoom, and leaves Android no room at all when a tall sheet squeezes the map.
+function nativeCamera(camera: Camera, room: { width: number; height: number }): NativeCamera {
+  const { centre, zoom } = framing(camera, room);
   // Google's tiles are half the size of MapLibre's, so the same view is one level higher.
-  return { center: latLng(centre ?? { lat: 0, lng: 0 }), zoom: zoom + 1, heading: 0, pitch: 0 };
+  return { center: latLng(centre), zoom: zoom + 1, heading: 0, pitch: 0 };
 }
 
 export function Canvas({
@@ -48,54 +43,63 @@ export function Canvas({
 }: CanvasProps): ReactNode {
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const room = { width, height: height - insets.top - insets.bottom };
 
-  const show = useEffectEvent(() => {
-    if (!camera) return;
-    if ('fit' in camera && camera.fit.length > 1) {
-      const edgePadding = { top: FIT_MARGIN, bottom: FIT_MARGIN, left: FIT_MARGIN, right: FIT_MARGIN };
-      map.current?.fitToCoordinates(camera.fit.map(latLng), { edgePadding });
-    } else {
-      map.current?.animateCamera(nativeCamera(camera));
-    }
-  });
+  const show = useEffectEvent(() => camera && map.current?.animateCamera(nativeCamera(camera, room)));
   const view = JSON.stringify(camera);
   useEffect(() => {
     if (ready) show();
-  }, [ready, view, cameraKey]);
+  }, [ready, view, cameraKey, room.width, room.height]);
 
   return (
-    <NativeMap
-      ref={map}
-      provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
-      customMapStyle={quietStyle}
-      initialCamera={nativeCamera(initialCamera)}
-      // Android crashes on padding that is set before the map is ready.
-      mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
-      scrollEnabled={interactive}
-      zoomEnabled={interactive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onMapReady={() => setReady(true)}
-      onPanDrag={onGrab}
-      onRegionChangeComplete={(_, { isGesture }) => {
-        if (!isGesture) return;
-        onGrab();
-        // The region's middle ignores the padding; the camera's does not.
-        void map.current?.getCamera().then(({ center }) => onMoved({ lat: center.latitude, lng: center.longitude }));
-      }}
-    >
-      {children}
-    </NativeMap>
+    <>
+      <NativeMap
+        ref={map}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        customMapStyle={quietStyle}
+        initialCamera={nativeCamera(initialCamera, room)}
+        // Android crashes on padding that is set before the map is ready.
+        mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        onMapReady={() => setReady(true)}
+        onPanDrag={onGrab}
+        onRegionChangeComplete={(_, { isGesture }) => {
+          if (!isGesture) return;
+          onGrab();
+          // The region's middle ignores the padding; the camera's does not.
+          void map.current?.getCamera().then(({ center }) => onMoved({ lat: center.latitude, lng: center.longitude }));
+        }}
+      >
+        {children}
+      </NativeMap>
+      {/* The map is Google's, but the routes and addresses on it are not. */}
+      <View pointerEvents="none" className="absolute right-16" style={{ bottom: insets.bottom + 2 }}>
+        <Text variant="tiny" color="body">
+          © OpenStreetMap
+        </Text>
+      </View>
+    </>
   );
 }
 
-export function Pin({ at, layer, children }: PinProps): ReactNode {
+export function Pin({ at, layer, label, children }: PinProps): ReactNode {
+  const marker = useRef<MapMarker>(null);
+  // Android draws a marker as a bitmap, and again only when its size changes: "6 min" would never become "5 min".
+  useEffect(() => {
+    if (Platform.OS === 'android') marker.current?.redraw();
+  }, [label]);
   return (
-    <Marker coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }} zIndex={layer}>
-      {children}
+    <Marker ref={marker} coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }} zIndex={layer}>
+      {/* The bitmap takes the size of the first native view, so this one must not be optimised away. */}
+      <View collapsable={false}>{children}</View>
     </Marker>
   );
 }

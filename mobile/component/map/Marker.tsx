@@ -32,8 +32,6 @@ export function MapLabel({ text }: { text: string }): ReactNode {
 }
 
 interface MarkerProps extends PinProps {
-  /** A black pill under the marker. */
-  label?: string;
   /** For a screen reader. */
   name?: string;
   /** Moves to a new `at` over this long, in a straight line. */
@@ -44,7 +42,7 @@ interface MarkerProps extends PinProps {
 export function Marker({ at, layer, label, name, glideMs = 0, children }: MarkerProps): ReactNode {
   const shown = useGlide(at, glideMs);
   return (
-    <Pin at={glideMs ? shown : at} layer={layer}>
+    <Pin at={glideMs ? shown : at} layer={layer} label={label}>
       {/* Android clips a marker to its box, so the label is inside it and a spacer keeps the marker centred. */}
       <View role={name ? 'img' : undefined} aria-label={name} className="items-center p-1.5">
         {label && <View className="h-8" />}

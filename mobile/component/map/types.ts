@@ -21,6 +21,8 @@ export interface PinProps {
   at: Point;
   /** Higher is in front. */
   layer?: number;
+  /** The words in a black pill under the marker. */
+  label?: string;
   children: ReactNode;
 }
 

@@ -1,4 +1,5 @@
-import type * as Phone from './driverAlarm';
+import { useEffect } from 'react';
+import type * as Phone from './alarm';
 
 const NOTES_HZ = [880, 1175];
 const NOTE_S = 0.18;
@@ -13,7 +14,7 @@ function chime(audio: AudioContext): void {
 }
 
 /** Few browsers vibrate, so the page chimes. None may make a sound before its first tap. */
-export const startAlarm: typeof Phone.startAlarm = () => {
+function startChiming(): () => void {
   if (!navigator.userActivation.hasBeenActive) return () => undefined;
   const audio = new AudioContext();
   chime(audio);
@@ -22,4 +23,8 @@ export const startAlarm: typeof Phone.startAlarm = () => {
     clearInterval(timer);
     void audio.close();
   };
+}
+
+export const useAlarm: typeof Phone.useAlarm = (ringing) => {
+  useEffect(() => (ringing ? startChiming() : undefined), [ringing]);
 };
