@@ -10,7 +10,7 @@ import { requestsTo } from '../testing/requests';
 import { routeTable } from '../testing/route-table';
 import { UUID } from '../testing/watch';
 
-const RANDOM = new RegExp(`${UUID.source}|"(code|reference|proxyNumber)":"[^"a-z]*"|"portraitVersion":"\w+"`, 'g');
+const RANDOM = new RegExp(`${UUID.source}|"(code|reference|proxyNumber)":"[^"a-z]*"`, 'g');
 
 /** What is drawn at random is numbered as it first appears, so two runs differ only if their sameness does. */
 function withoutChance(lines: string[]) {
