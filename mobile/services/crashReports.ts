@@ -20,6 +20,8 @@ export async function startCrashReports(dsn: string): Promise<void> {
   sentry = await import('./sentry');
   sentry.init({
     dsn,
+    // The native SDKs would send the device's details, past `beforeSend`.
+    enableNative: false,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,

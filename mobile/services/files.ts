@@ -18,3 +18,14 @@ export async function saveFile(name: string, bytes: Uint8Array<ArrayBuffer>): Pr
   file.write(bytes);
   await shareAsync(file.uri);
 }
+
+const pickerFolders = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+/** Exports and the pickers' copies, identity documents among them. The app's own assets lie in the same cache. */
+export function forgetFiles(): void {
+  for (const entry of Paths.cache.list()) {
+    const personal =
+      entry instanceof File ? !entry.name.startsWith('ExponentAsset') : pickerFolders.includes(entry.name);
+    if (personal) entry.delete();
+  }
+}

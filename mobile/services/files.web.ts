@@ -10,3 +10,6 @@ export function saveFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<
   URL.revokeObjectURL(href);
   return Promise.resolve();
 }
+
+/** A browser keeps no copy of a picked file, and a download belongs to its user. */
+export const forgetFiles = (): void => undefined;

@@ -5,6 +5,7 @@ import { store } from '@/store/store';
 import { readJson, wipeAccountStorage } from './accountStorage';
 import { forgetLink } from './currentLink';
 import { restoreDelivery } from './deliveryChoice';
+import { forgetFiles } from './files';
 import { queryClient } from './queryClient';
 import { secrets } from './secrets';
 
@@ -43,4 +44,5 @@ export async function endSession(): Promise<void> {
   queryClient.clear();
   forgetLink();
   await Promise.all([secrets.removeItem(KEY), wipeAccountStorage(user.id)]);
+  forgetFiles();
 }

@@ -32,12 +32,16 @@ export async function startPostgres(settings = '-c fsync=off') {
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200 ${settings}`;
   run('initdb', '-U', 'moto', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   run('pg_ctl', '-w', '-l', 'log', '-o', options, 'start');
+  function stop() {
+    process.off('exit', stop);
+    run('pg_ctl', '-m', 'immediate', 'stop');
+    rmSync(folder, { recursive: true });
+  }
+  // It is no child of ours, so a run that crashes would leave it behind.
+  process.once('exit', stop);
   return {
     url: `postgres://moto@127.0.0.1:${port}/postgres`,
     restart: () => run('pg_ctl', '-w', '-l', 'log', '-m', 'immediate', 'restart'),
-    stop() {
-      run('pg_ctl', '-m', 'immediate', 'stop');
-      rmSync(folder, { recursive: true });
-    },
+    stop,
   };
 }
