@@ -5,13 +5,20 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', '**/*.config.ts'];
 
+/** These parse every imported package again, to find what the compiler finds anyway. */
+const typeScriptChecks = ['no-unresolved', 'namespace', 'export', 'no-named-as-default', 'no-named-as-default-member'];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/']),
   js.configs.recommended,
-  { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    rules: Object.fromEntries(typeScriptChecks.map((rule) => [`import/${rule}`, 'off'])),
+  },
   {
     files: ['**/*.{js,mjs,cjs}'],
-    languageOptions: { globals: { process: 'readonly', console: 'readonly', URL: 'readonly' } },
+    languageOptions: { globals: { process: 'readonly', console: 'readonly', URL: 'readonly', fetch: 'readonly' } },
   },
   { files: tests, extends: [typescript.configs.recommended], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   {

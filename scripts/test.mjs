@@ -5,11 +5,17 @@ import { run } from './lib/run.mjs';
 
 const browser = { needs: ['chromium'], built: true };
 
-/** Two lanes run side by side. Metro must not run twice at once, so all its users share the first. */
+/** Two lanes of about equal length run side by side. Metro must not run twice at once, so its users share the first. */
 const lanes = [
   {
     browser: { ...browser, command: 'playwright test' },
     native: { command: 'npm run --silent check:native -w mobile' },
+    calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
+    faults: {
+      needs: ['postgresql', 'kannel-extras'],
+      built: true,
+      command: 'vitest run -c e2e/faults/vitest.config.ts',
+    },
   },
   {
     format: { command: 'prettier --check --log-level warn .' },
@@ -20,12 +26,6 @@ const lanes = [
     server: { command: 'vitest run --project contract --project pglite' },
     postgres: { needs: ['postgresql'], command: 'vitest run --project postgres' },
     app: { command: 'npm test --silent -w mobile' },
-    calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
-    faults: {
-      needs: ['postgresql', 'kannel-extras'],
-      built: true,
-      command: 'vitest run -c e2e/faults/vitest.config.ts',
-    },
   },
 ];
 

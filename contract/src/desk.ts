@@ -70,8 +70,7 @@ export const deskJob = deskJobSummary.extend({
 });
 export type DeskJob = z.infer<typeof deskJob>;
 
-export const doorDetails = z.object({ pickup: z.string(), drop: door });
-export type DoorDetails = z.infer<typeof doorDetails>;
+const doorDetails = z.object({ pickup: z.string(), drop: door });
 
 export const caseSummary = ticketSummary.extend({
   rating: z.object({ stars: z.int().nullable(), comment: z.string(), blockDriver: z.boolean() }).nullable(),

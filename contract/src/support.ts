@@ -6,7 +6,6 @@ import { signedIn, type RouteTable } from './route';
 
 /** What a user may choose. */
 export const ticketTopic = z.enum(['order', 'ride', 'safety', 'lost_item', 'payment', 'account', 'other']);
-export type TicketTopic = z.infer<typeof ticketTopic>;
 
 /** What the service or an agent opens, in a user's name. */
 export const caseCause = z.enum(['low_rating', 'payment_failed', 'not_paid', 'call_centre']);

@@ -1,7 +1,7 @@
 import type { ErrorEvent } from '@sentry/react-native';
 import { store } from '@/store/store';
 
-let sentry: typeof import('./sentry') | undefined;
+let capture: ((error: unknown) => void) | undefined;
 
 /** An allow-list. A message can quote anything that a user typed, so only an error's type and stack are sent. */
 export function scrubbed(event: ErrorEvent): ErrorEvent {
@@ -17,8 +17,9 @@ export function scrubbed(event: ErrorEvent): ErrorEvent {
 
 /** Sentry is not even loaded until the operator has given the server an address for it. */
 export async function startCrashReports(dsn: string): Promise<void> {
-  sentry = await import('./sentry');
-  sentry.init({
+  const { init, captureException } = await import('./sentry');
+  capture = captureException;
+  init({
     dsn,
     // The native SDKs would send the device's details, past `beforeSend`.
     enableNative: false,
@@ -30,5 +31,5 @@ export async function startCrashReports(dsn: string): Promise<void> {
 }
 
 export function reportCrash(error: unknown): void {
-  sentry?.captureException(error);
+  capture?.(error);
 }

@@ -25,6 +25,11 @@ export const queryClient = new QueryClient({
   },
 });
 
+const startedAt = Date.now();
+
+/** False for an answer that was saved on the device by an earlier run of the app. */
+export const isFromThisRun = (query: { dataUpdatedAt: number }): boolean => query.dataUpdatedAt >= startedAt;
+
 /** Refetches what is on screen from these routes, whatever its parameters, and marks the rest stale. */
 export async function invalidate(...routes: Route[]): Promise<void> {
   await Promise.all(routes.map((route) => queryClient.invalidateQueries({ queryKey: [route] })));

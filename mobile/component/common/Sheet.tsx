@@ -48,26 +48,3 @@ export function Sheet({ title, onClose, cover, footer, tall, children }: SheetPr
     </Overlay>
   );
 }
-
-interface DialogProps {
-  name: string;
-  onClose?: () => void;
-  /** Drawn edge to edge along the foot: the offer's draining bar. */
-  foot?: ReactNode;
-  children: ReactNode;
-}
-
-/** A white card in the middle of the scrim, open while it is mounted. */
-export function Dialog({ name, onClose, foot, children }: DialogProps): ReactNode {
-  return (
-    <Overlay name={name} onClose={onClose} className="justify-center p-4">
-      <View className="max-h-[90%] w-full max-w-[420px] overflow-hidden rounded-sheet bg-white">
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 p-5">
-          {children}
-        </ScrollView>
-        {foot}
-      </View>
-      <ConfirmHost />
-    </Overlay>
-  );
-}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState, Screen, Skeleton } from '@/component/common';
 import { useLeadToFeedback } from '@/component/feedback/useLeadToFeedback';
 import type { ScreenProps } from '@/services/navigation';
+import { isFromThisRun } from '@/services/queryClient';
 import { showToast } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
 import { EndedOrder } from './tracking/EndedOrder';
@@ -11,11 +12,12 @@ import { useOwnOrder } from './useOwnOrders';
 
 export default function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>): ReactNode {
   const { t } = useTranslation();
-  const { data: order, error, refetch } = useOwnOrder(route.params.id);
+  const query = useOwnOrder(route.params.id);
+  const { data: order, error, refetch } = query;
   useLeadToFeedback({
     jobId: route.params.id,
     kind: 'order',
-    running: order?.endedAt === null,
+    running: order?.endedAt === null && isFromThisRun(query),
     // Food left at the door is news that a passing notice could let the customer miss.
     finished: order?.status === 'delivered' && !order.wishes.leaveAtDoor,
     onLeave: () => {

@@ -21,7 +21,7 @@ function useGlide({ lat, lng }: Point, durationMs: number): Point {
   return shown;
 }
 
-export function MapLabel({ text }: { text: string }): ReactNode {
+function MapLabel({ text }: { text: string }): ReactNode {
   return (
     <View className="rounded-full bg-ink px-3 py-1.5" style={floating}>
       <Text variant="captionStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -5,6 +5,7 @@ import { ErrorState, QueryView, Screen } from '@/component/common';
 import { useLeadToFeedback } from '@/component/feedback/useLeadToFeedback';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
+import { isFromThisRun } from '@/services/queryClient';
 import { showToast } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
 import { EndedRide } from './EndedRide';
@@ -25,7 +26,7 @@ export default function RideTrackingScreen({ route, navigation }: ScreenProps<'R
   useLeadToFeedback({
     jobId: id,
     kind: 'ride',
-    running: ride?.endedAt === null,
+    running: ride?.endedAt === null && isFromThisRun(query),
     // A changed fare must be seen first.
     finished: ride?.status === 'completed' && ride.fareKurus === ride.estimateKurus,
     onLeave: () => {

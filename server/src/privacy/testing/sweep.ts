@@ -9,7 +9,12 @@ import { requestsTo, routeSamples, type Request } from './requests';
 /** Whose a row of these tables is decides the answer, so each of their rows is tried. Of the others, the first. */
 const triedWhole = ['jobs', 'engagements', 'tickets', 'call_sessions', 'call_records'];
 /** Their ids name what is on show to everyone. */
-const publicRoutes: Route[] = ['GET /restaurants/:id', 'PUT /favourites/:id', 'GET /menu-photos/:id'];
+const publicRoutes: Route[] = [
+  'GET /restaurants',
+  'GET /restaurants/:id',
+  'PUT /favourites/:id',
+  'GET /menu-photos/:id',
+];
 
 type Caller = Person | undefined;
 const nameOf = (caller: Caller) => caller?.name ?? 'the public';

@@ -9,8 +9,6 @@ import type { Field, Marker } from './markers';
 import { markersIn } from './search';
 import { mayBeLogged, readableInADump, whoMayKnow } from './who-may-know';
 
-export type Watch = Awaited<ReturnType<typeof watchEverything>>;
-
 export const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 interface Delivery {
