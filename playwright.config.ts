@@ -13,6 +13,10 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
-    launchOptions: { executablePath: chromiumPath(), args: ['--enable-unsafe-swiftshader'] },
+    // Maps draw in software here, and compositing the page through that too would cost far more.
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+    },
   },
 });
