@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import { dirname, join } from 'node:path';
 import { root, run } from './run.mjs';
 
-const notSource = /^(\..*|node_modules|dist|ios|android|testing|.*\.test\.tsx?)$/;
+const notSource = /^(\..*|node_modules|dist|ios|android|testing|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
 
 function addTo(hash, path) {
   for (const entry of readdirSync(path, { withFileTypes: true })) {
