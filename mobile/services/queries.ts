@@ -1,7 +1,6 @@
 import type { List } from '@moto/contract/common';
 import type { RequestOf, ResponseOf, Route } from '@moto/contract/routes';
 import {
-  hashKey,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -11,9 +10,9 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { api, type Call } from './api';
+import { attemptAt, isRefusal, requestHash, type Attempt } from './attempts';
 import type { ApiError } from './errors';
 import { invalidate } from './queryClient';
 import { showError } from './toast';
@@ -79,15 +78,14 @@ interface MutationOptions<Key extends Route> {
   onError?: (error: ApiError, request: Call<Key>) => unknown;
 }
 
-/** Sending the same request again after no answer reuses its Idempotency-Key, so nothing is created twice. */
+/** Sending the same request again after no verdict reuses its Idempotency-Key, so nothing is created twice. */
 export function useApiMutation<Key extends Route>(route: Key, options: MutationOptions<Key> = {}): ApiMutation<Key> {
-  const unanswered = useRef(new Map<string, string>());
+  const undecided = useRef(new Map<string, Attempt>());
   return useMutation<ResponseOf<Key>, ApiError, Call<Key>>({
     mutationFn: (request) => {
-      const hash = hashKey([request]);
-      const idempotencyKey = unanswered.current.get(hash) ?? randomUUID();
-      unanswered.current.set(hash, idempotencyKey);
-      return call(route, { idempotencyKey, ...request });
+      const attempt = attemptAt(request, undecided.current.get(requestHash(request)));
+      undecided.current.set(attempt.request, attempt);
+      return call(route, { idempotencyKey: attempt.idempotencyKey, ...request });
     },
     onSuccess: (data, request) => options.onSuccess?.(data, request),
     onError: (error, request) => {
@@ -95,9 +93,8 @@ export function useApiMutation<Key extends Route>(route: Key, options: MutationO
       return options.onError?.(error, request);
     },
     onSettled: async (_data, error, request) => {
-      if (error?.code === 'network') return;
-      unanswered.current.delete(hashKey([request]));
-      await invalidate(...(options.invalidates ?? []));
+      if (!error || isRefusal(error)) undecided.current.delete(requestHash(request));
+      if (error?.code !== 'network') await invalidate(...(options.invalidates ?? []));
     },
   });
 }

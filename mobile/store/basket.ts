@@ -4,18 +4,13 @@ import { limits } from '@moto/contract/limits';
 import type { Wishes } from '@moto/contract/orders';
 import type { Restaurant } from '@moto/contract/restaurants';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Attempt } from '@/services/attempts';
 import { signedOut } from './session';
 
 /** A line as the customer was shown it, so that the basket reads offline and a change of the menu can be named. */
 export type ShownLine = PricedLine & { picture: Picture };
 
 export type BasketRestaurant = Pick<Restaurant, 'id' | 'name' | 'lat' | 'lng' | 'radiusKm'>;
-
-/** A try at placing the order whose outcome is not known yet. */
-export interface Attempt {
-  idempotencyKey: string;
-  request: string;
-}
 
 export interface Basket {
   /** Null exactly when there are no lines. */

@@ -56,6 +56,7 @@ export const location = {
 
 export const speaker = {
   playing: false,
+  loop: false,
   play: () => void (speaker.playing = true),
   pause: () => void (speaker.playing = false),
 };

@@ -3,7 +3,7 @@ export const en = {
   order: 'Order food or a ride',
   ride: 'Ride',
   food: 'Food',
-  drive: 'Drive with {{app}}',
+  drive: 'Drive with us',
   driveBody: 'Ride your own hours',
   apply: 'Apply',
   greeting: {
@@ -30,7 +30,7 @@ export const tr: typeof en = {
   order: 'Yemek ya da yolculuk',
   ride: 'Yolculuk',
   food: 'Yemek',
-  drive: '{{app}} sürücüsü olun',
+  drive: 'Sürücümüz olun',
   driveBody: 'Saatlerinizi siz seçin',
   apply: 'Başvur',
   greeting: {
