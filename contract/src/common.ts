@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { limits } from './limits';
 
-export const id = z.uuid();
+/** In lower case, as the database gives it, so that ids can be compared as text. */
+export const id = z.uuid().toLowerCase();
 export const byId = z.object({ id });
 export const nothing = z.object({});
 export const instant = z.iso.datetime();

@@ -13,6 +13,7 @@ import { alertAgents } from './desk/alerts';
 import { registerDesk } from './desk/routes';
 import { followJobWithDispatch } from './dispatch/engagements';
 import { registerDispatch } from './dispatch/routes';
+import type { BookingServices } from './dispatch/services';
 import { registerApplications } from './drivers/application/routes';
 import { registerDrivers } from './drivers/routes';
 import { registerFeedback } from './feedback/routes';
@@ -21,7 +22,6 @@ import { registerGeo } from './geo/routes';
 import { noticeArrivals } from './orders/courier';
 import { orderDispatch } from './orders/dispatching';
 import { registerOrders } from './orders/routes';
-import type { OrderServices } from './orders/services';
 import type { CardGateway } from './payments/gateway';
 import { followJobWithMoney } from './payments/outcomes';
 import { registerPayments } from './payments/routes';
@@ -56,7 +56,7 @@ export interface AppOptions
   demo: DemoTown | null;
 }
 
-export type Services = SignInServices & OrderServices & { calls: CallSettings };
+export type Services = SignInServices & BookingServices & { calls: CallSettings };
 
 export interface App extends Host {
   services: Services;

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY, policy } from '@moto/contract/policy';
 import { and, eq, lt } from 'drizzle-orm';
 import { after } from '../platform/clock';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { lookUp } from '../platform/database/look-up';
 import { recheckSockets } from '../platform/events';
 import type { Authenticate } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
@@ -34,29 +34,32 @@ export async function forgetExpiredSessions(s: Platform): Promise<void> {
   await s.db.delete(sessions).where(lt(sessions.expiresAt, s.clock.now()));
 }
 
-const sessionByHash = prepared((db, $: Slots<{ sessionHash: string }>) =>
-  db
-    .select({ id: users.id, role: users.role, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, $.sessionHash)),
+const sessionByHash = lookUp(
+  sessions.tokenHash,
+  (db, hasHash) =>
+    db
+      .select({ id: users.id, role: users.role, tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(hasHash),
+  (row) => row.tokenHash,
 );
 
 /** A session that is in use is renewed, at most once a day. */
 export function createAuthenticator(s: Platform): Authenticate {
   return async (token) => {
     const sessionHash = s.cipher.hash('session', token);
-    const [session] = await sessionByHash(s, { sessionHash });
+    const [session] = await sessionByHash(s, sessionHash);
     const now = s.clock.now();
     if (!session || session.expiresAt <= now) return undefined;
-    const { expiresAt, ...user } = session;
+    const { id, role, expiresAt } = session;
     if (after(expiresAt, DAY) < expiryFrom(now)) {
       await s.db
         .update(sessions)
         .set({ expiresAt: expiryFrom(now) })
         .where(eq(sessions.tokenHash, sessionHash));
-      await markSeen(s, user.id);
+      await markSeen(s, id);
     }
-    return { ...user, sessionHash };
+    return { id, role, sessionHash };
   };
 }

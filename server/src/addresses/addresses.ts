@@ -1,29 +1,27 @@
 import type { Address } from '@moto/contract/addresses';
 import { limits } from '@moto/contract/limits';
-import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import { addresses } from './tables';
 
-const owned = (userId: string | Placeholder, id: string | Placeholder): SQL | undefined =>
-  and(eq(addresses.userId, userId), eq(addresses.id, id));
+const owned = (userId: string, id: string): SQL | undefined => and(eq(addresses.userId, userId), eq(addresses.id, id));
 
-const ownAddress = prepared((db, $: Slots<{ userId: string; id: string }>) =>
-  db.select().from(addresses).where(owned($.userId, $.id)),
-);
+const rowsOf = rowsBy(addresses, 'userId', addresses.seq);
 
-function opened(s: Platform, rows: (typeof addresses.$inferSelect)[]): Address[] {
-  return rows.map(({ id, sealed }) => ({ id, ...s.cipher.open(sealed) }));
+function opened(s: Platform, { id, sealed }: typeof addresses.$inferSelect): Address {
+  return { id, ...s.cipher.open(sealed) };
 }
 
 export async function addressesOf(s: Platform, userId: string): Promise<Address[]> {
-  return opened(s, await s.db.select().from(addresses).where(eq(addresses.userId, userId)).orderBy(addresses.seq));
+  return (await rowsOf(s, userId)).map((row) => opened(s, row));
 }
 
 export async function findAddress(s: Platform, userId: string, id: string): Promise<Address | undefined> {
-  return opened(s, await ownAddress(s, { userId, id }))[0];
+  const row = (await rowsOf(s, userId)).find((saved) => saved.id === id);
+  return row && opened(s, row);
 }
 
 export async function addAddress(s: Platform, userId: string, { id, ...fields }: Address): Promise<Address> {

@@ -1,17 +1,23 @@
 import { eq } from 'drizzle-orm';
 import type { JobListener } from '../jobs/services';
-import { cashToCollect, withPayments } from '../payments/views';
-import { onlyRow } from '../platform/database/database';
+import { cashToCollect, paymentsOfJob } from '../payments/views';
+import { rowsBy } from '../platform/database/look-up';
 import { tell } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { engagements, searches, type Engagement } from './tables';
 
+const byKey = {
+  driverId: rowsBy(engagements, 'driverId'),
+  jobId: rowsBy(engagements, 'jobId'),
+  offerId: rowsBy(engagements, 'offerId'),
+};
+
 export async function engagementBy(
   s: Platform,
-  key: 'driverId' | 'jobId' | 'offerId',
+  key: keyof typeof byKey,
   value: string,
 ): Promise<Engagement | undefined> {
-  return (await s.db.select().from(engagements).where(eq(engagements[key], value)))[0];
+  return (await byKey[key](s, value))[0];
 }
 
 /** Frees whoever the job engages. To a driver with an offer, every reason looks the same: it expired. */
@@ -31,6 +37,6 @@ export const followJobWithDispatch: JobListener = async (tx, job, before) => {
   if (before.driverId && !job.driverId) return disengage(tx, job.id);
   if (!job.endedAt || (before.endedAt && !job.paysCash)) return;
   if (!job.driverId) return stopSearch(tx, job.id);
-  const cashToConfirm = job.paysCash && cashToCollect(job, onlyRow(await withPayments(tx, [{ job }])).payments) > 0;
+  const cashToConfirm = job.paysCash && cashToCollect(job, await paymentsOfJob(tx, job.id)) > 0;
   if (!cashToConfirm) await disengage(tx, job.id);
 };

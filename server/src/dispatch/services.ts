@@ -1,9 +1,10 @@
 import type { DriverJob, Offer } from '@moto/contract/driving';
 import type { JobKind } from '@moto/contract/jobs';
-import type { SQL } from 'drizzle-orm';
+import type { GeoServices } from '../geo/geo';
 import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
 import type { Job } from '../jobs/tables';
+import type { PaymentServices } from '../payments/services';
 import type { Platform } from '../platform/platform';
 
 /** All that dispatch needs from a kind of job. Each step is called with the job's lock held. */
@@ -16,9 +17,13 @@ export interface Dispatchable {
   unassign(tx: JobServices, job: Job, author: Author): Promise<Job>;
   roundFoundNobody?(tx: JobServices, job: Job): Promise<Job>;
   giveUp(tx: JobServices, job: Job): Promise<Job>;
-  driverViews(s: Platform, whichJobs: SQL | undefined): Promise<DriverJob[]>;
+  /** Nothing, if the job is of another kind or is not this driver's. */
+  driverView(s: Platform, jobId: string, driverId: string): Promise<DriverJob | undefined>;
 }
 
 export interface DispatchServices extends JobServices {
   jobKinds: Record<JobKind, Dispatchable>;
 }
+
+/** What it takes to book a job of either kind: a map, money and a driver. */
+export type BookingServices = DispatchServices & PaymentServices & GeoServices;

@@ -1,7 +1,7 @@
 import type { List } from '@moto/contract/common';
 import type { DriverHome, DriverJob } from '@moto/contract/driving';
 import { jobKind, type driverJobBase, type jobBase, type Party } from '@moto/contract/jobs';
-import { and, count, desc, eq, gte, inArray, sum } from 'drizzle-orm';
+import { and, count, desc, eq, gte, sum } from 'drizzle-orm';
 import type { z } from 'zod';
 import { callOptions } from '../calls/options';
 import { driverById } from '../drivers/presence';
@@ -41,9 +41,8 @@ export function driverJobBaseView(job: Job, payments: Payment[], now: Date): z.i
 
 /** Those of the jobs that are this driver's now, in the order of `ids`. */
 export async function driverJobs(s: DispatchServices, driverId: string, ids: string[]): Promise<DriverJob[]> {
-  const theirs = and(eq(jobs.driverId, driverId), inArray(jobs.id, ids));
-  const views = await Promise.all(jobKind.options.map((kind) => s.jobKinds[kind].driverViews(s, theirs)));
-  return views.flat().sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const views = ids.flatMap((id) => jobKind.options.map((kind) => s.jobKinds[kind].driverView(s, id, driverId)));
+  return (await Promise.all(views)).filter((view) => view !== undefined);
 }
 
 export async function pastJobs(s: DispatchServices, driverId: string, page: Page): Promise<List<DriverJob>> {

@@ -6,6 +6,7 @@ import { party, type CoarsePlace, type Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { GeoServices } from '../geo/geo';
+import { rowsBy } from '../platform/database/look-up';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { tell } from '../platform/events';
 import { cursorId, type Page } from '../platform/paging';
@@ -33,13 +34,13 @@ export function sidesOf(job: Job, userId: string): Party[] {
   return party.options.filter((side) => userOf(job, side) === userId);
 }
 
-const jobById = prepared((db, $: Slots<{ id: string }>) => db.select().from(jobs).where(eq(jobs.id, $.id)));
+const jobById = rowsBy(jobs, 'id');
 const lockedJobById = prepared((db, $: Slots<{ id: string }>) =>
   db.select().from(jobs).where(eq(jobs.id, $.id)).for('no key update'),
 );
 
 export async function findJob(s: Platform, id: string): Promise<Job | undefined> {
-  return (await jobById(s, { id }))[0];
+  return (await jobById(s, id))[0];
 }
 
 /** Every change to a job and to what hangs on it (offers, money, calls) takes this lock first. */

@@ -7,6 +7,7 @@ import { policy } from '@moto/contract/policy';
 import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
+import type { BookingServices } from '../dispatch/services';
 import { estimatedRideS } from '../geo/travel-time';
 import { coarsePlaceAt, createJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
@@ -21,8 +22,8 @@ import { menuItemsById } from '../restaurants/menu';
 import { isOpen } from '../restaurants/opening';
 import { restaurantById } from '../restaurants/restaurants';
 import { answerBy } from './kitchen';
-import { orderTasks, type OrderServices } from './services';
 import { orders } from './tables';
+import { orderTasks } from './tasks';
 import { customerView } from './views';
 
 /** Field by field, so that a saved address's label and id never reach the courier. */
@@ -83,7 +84,7 @@ const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert>) =>
 
 /** Everything that can be refused is checked before the card is touched. */
 export async function placeOrder(
-  s: OrderServices,
+  s: BookingServices,
   customerId: string,
   id: string,
   request: Checkout,

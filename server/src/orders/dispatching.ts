@@ -7,7 +7,7 @@ import { lockJob } from '../jobs/jobs';
 import { transact } from '../platform/platform';
 import { restaurantSummary } from '../restaurants/views';
 import { cancelOrder } from './cancellation';
-import { loadOrder, loadOrders } from './queries';
+import { findOrder, loadOrder } from './queries';
 import { stepOrder } from './steps';
 import { courierView } from './views';
 
@@ -31,5 +31,8 @@ export const orderDispatch: Dispatchable = {
         : { order: { courierLate: true }, job: { attention: job.attention ?? 'no_courier' } },
     ),
   giveUp: (s, { id }) => cancelOrder(s, id, bySystem),
-  driverViews: async (s, whichJobs) => (await loadOrders(s, whichJobs)).map((row) => courierView(s, row)),
+  async driverView(s, id, driverId) {
+    const row = await findOrder(s, id);
+    return row?.job.driverId === driverId ? courierView(s, row) : undefined;
+  },
 };

@@ -2,6 +2,7 @@ import { totalsOf } from '@moto/contract/basket';
 import type { OrderEndReason } from '@moto/contract/orders';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { stopSearch } from '../dispatch/engagements';
+import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
 import { wrongStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
@@ -11,8 +12,8 @@ import type { Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import { noteOrderAnswered, noteOrderUnanswered } from '../restaurants/opening';
 import { roadSeconds } from './road-time';
-import { orderTasks, type OrderServices } from './services';
 import { stepOrder } from './steps';
+import { orderTasks } from './tasks';
 
 export function answerBy(job: Job): Date {
   return after(job.createdAt, policy.orders.answerWithinMs);
@@ -25,7 +26,7 @@ async function planCourierSearch(tx: Platform, job: Job, foodDueAt: Date): Promi
   await schedule(tx, orderTasks.findCourier, job.id, startsAt);
 }
 
-export function accept(s: OrderServices, id: string, taker: Taker, preparationMinutes: number): Promise<Job> {
+export function accept(s: BookingServices, id: string, taker: Taker, preparationMinutes: number): Promise<Job> {
   return stepOrder(s, id, 'accept', taker, async ({ tx, job, order }) => {
     const now = tx.clock.now();
     // The timer may be a moment behind, or the server may just have come back.
@@ -38,18 +39,18 @@ export function accept(s: OrderServices, id: string, taker: Taker, preparationMi
   });
 }
 
-export function reject(s: OrderServices, id: string, taker: Taker, endReason: OrderEndReason): Promise<Job> {
+export function reject(s: BookingServices, id: string, taker: Taker, endReason: OrderEndReason): Promise<Job> {
   return stepOrder(s, id, 'reject', taker, async ({ tx, order, by }) => {
     await (by === 'system' ? noteOrderUnanswered : noteOrderAnswered)(tx, order.restaurantId);
     return { order: { endReason } };
   });
 }
 
-export function rejectUnanswered(s: OrderServices, id: string): Promise<Job> {
+export function rejectUnanswered(s: BookingServices, id: string): Promise<Job> {
   return reject(s, id, bySystem, 'unanswered');
 }
 
-export function markReady(s: OrderServices, id: string, taker: Taker): Promise<Job> {
+export function markReady(s: BookingServices, id: string, taker: Taker): Promise<Job> {
   return stepOrder(s, id, 'ready', taker, async ({ tx, order }) => {
     if (order.readyAt) return 'unchanged';
     await schedule(tx, orderTasks.findCourier, id);
@@ -57,7 +58,7 @@ export function markReady(s: OrderServices, id: string, taker: Taker): Promise<J
   });
 }
 
-export function delay(s: OrderServices, id: string, taker: Taker, delayMinutes: number): Promise<Job> {
+export function delay(s: BookingServices, id: string, taker: Taker, delayMinutes: number): Promise<Job> {
   return stepOrder(s, id, 'delay', taker, async ({ tx, job, order }) => {
     if (delayMinutes <= order.delayMinutes) return 'unchanged';
     if (order.readyAt) throw wrongStep(job);
@@ -69,7 +70,7 @@ export function delay(s: OrderServices, id: string, taker: Taker, delayMinutes: 
   });
 }
 
-export function removeLine(s: OrderServices, id: string, taker: Taker, index: number): Promise<Job> {
+export function removeLine(s: BookingServices, id: string, taker: Taker, index: number): Promise<Job> {
   return stepOrder(s, id, 'remove_line', taker, ({ order }) => {
     if (found(order.items[index]).removed) return 'unchanged';
     const items = order.items.map((line, at) => (at === index ? { ...line, removed: true } : line));
@@ -80,7 +81,7 @@ export function removeLine(s: OrderServices, id: string, taker: Taker, index: nu
   });
 }
 
-export function acknowledge(s: OrderServices, id: string, taker: Taker): Promise<Job> {
+export function acknowledge(s: BookingServices, id: string, taker: Taker): Promise<Job> {
   return stepOrder(s, id, 'acknowledge', taker, ({ order }) =>
     order.needsAcknowledgement ? { order: { needsAcknowledgement: false } } : 'unchanged',
   );

@@ -2,13 +2,13 @@ import { deliversTo } from '@moto/contract/addresses';
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
+import type { BookingServices } from '../dispatch/services';
 import { coarsePlaceAt } from '../jobs/jobs';
 import type { Taker } from '../jobs/steps';
 import type { Job, JobPlaces } from '../jobs/tables';
 import { found, Problem } from '../platform/problem';
 import { restaurantById } from '../restaurants/restaurants';
 import { roadSeconds } from './road-time';
-import type { OrderServices } from './services';
 import { stepOrder } from './steps';
 
 /** Nearer than this it is the same door, better marked, and the address line stays as the customer had it. */
@@ -18,7 +18,7 @@ export function pinOrigin({ drop, firstDrop }: JobPlaces): Point {
   return firstDrop ?? { lat: drop.lat, lng: drop.lng };
 }
 
-export function movePin(s: OrderServices, id: string, taker: Taker, to: Point): Promise<Job> {
+export function movePin(s: BookingServices, id: string, taker: Taker, to: Point): Promise<Job> {
   return stepOrder(s, id, 'move_pin', taker, async ({ tx, job, order }) => {
     const before = tx.cipher.open(job.places);
     const movedM = metresBetween(before.drop, to);

@@ -1,10 +1,6 @@
-import { and, count, desc, eq, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { users } from '../accounts/tables';
-import { drivers } from '../drivers/tables';
-import type { DriverOnJob } from '../drivers/views';
+import { and, count, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { jobColumns, jobRows, type JobRow } from '../dispatch/job-rows';
 import { jobs } from '../jobs/tables';
-import type { Payment } from '../payments/tables';
-import { withPayments } from '../payments/views';
 import { onlyRow } from '../platform/database/database';
 import { startOfCityDay } from '../platform/local-time';
 import type { Platform } from '../platform/platform';
@@ -13,33 +9,22 @@ import { restaurants, type RestaurantRow } from '../restaurants/tables';
 import { orders, type Order } from './tables';
 
 /** All that any view of an order is made from. */
-export interface OrderRow extends DriverOnJob {
+export interface OrderRow extends JobRow {
   order: Order;
   restaurant: RestaurantRow;
-  payments: Payment[];
 }
 
-/** Newest first. */
-export async function loadOrders(
-  s: Platform,
-  where: SQL | undefined,
-  limit = Number.MAX_SAFE_INTEGER,
-): Promise<OrderRow[]> {
-  const rows = await s.db
-    .select({ job: jobs, order: orders, restaurant: restaurants, driver: drivers, driverName: users.firstName })
+export const { find: findOrder, list: loadOrders } = jobRows<OrderRow>((db) =>
+  db
+    .select({ ...jobColumns, order: orders, restaurant: restaurants })
     .from(jobs)
     .innerJoin(orders, eq(orders.id, jobs.id))
     .innerJoin(restaurants, eq(restaurants.id, orders.restaurantId))
-    .leftJoin(drivers, eq(drivers.userId, jobs.driverId))
-    .leftJoin(users, eq(users.id, jobs.driverId))
-    .where(where)
-    .orderBy(desc(jobs.seq))
-    .limit(limit);
-  return withPayments(s, rows);
-}
+    .$dynamic(),
+);
 
 export async function loadOrder(s: Platform, id: string): Promise<OrderRow> {
-  return found((await loadOrders(s, eq(jobs.id, id)))[0]);
+  return found(await findOrder(s, id));
 }
 
 /** Oldest first: the orders still in the kitchen, and the cancellations that it has not acknowledged. */

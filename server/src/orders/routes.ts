@@ -1,11 +1,11 @@
 import type { Party } from '@moto/contract/jobs';
 import type { OrderView } from '@moto/contract/orders';
 import type { Role } from '@moto/contract/route';
-import { eq } from 'drizzle-orm';
+import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
 import { jobsOf, sidesOf } from '../jobs/jobs';
 import type { Taker } from '../jobs/steps';
-import { jobs, type Job } from '../jobs/tables';
+import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
 import { pageOf } from '../platform/paging';
@@ -16,9 +16,9 @@ import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
 import { findCourier } from './dispatching';
 import { accept, acknowledge, delay, markReady, reject, rejectUnanswered, removeLine } from './kitchen';
 import { movePin } from './pin';
-import { loadBoard, loadOrder, loadOrders, totalsToday } from './queries';
-import { orderTasks, type OrderServices } from './services';
+import { findOrder, loadBoard, loadOrder, loadOrders, totalsToday } from './queries';
 import { stepOrder } from './steps';
+import { orderTasks } from './tasks';
 import { courierView, customerView, orderViews, restaurantView } from './views';
 
 const sideOfRole: Record<Role, Party> = {
@@ -30,7 +30,7 @@ const sideOfRole: Record<Role, Party> = {
 
 type StepRoute = Parameters<Host['api']['route']>[0] & `POST /orders/:id/${string}`;
 
-export function registerOrders({ api, due }: Host, s: OrderServices): void {
+export function registerOrders({ api, due }: Host, s: BookingServices): void {
   /** Someone who holds two sides gets the preferred one, and otherwise the customer's. */
   async function viewFor(userId: string, id: string, preferred?: Party): Promise<OrderView> {
     const row = await loadOrder(s, id);
@@ -52,7 +52,7 @@ export function registerOrders({ api, due }: Host, s: OrderServices): void {
 
   api.creates('POST /orders', {
     create: ({ caller, body }, id) => placeOrder(s, caller.id, id, body),
-    replay: async (_request, id) => (await loadOrders(s, eq(jobs.id, id))).map((row) => customerView(s, row))[0],
+    replay: (_request, id) => findOrder(s, id).then((row) => row && customerView(s, row)),
   });
   api.route('GET /orders', async ({ caller, query }) => {
     const side = query.as ?? sideOfRole[caller.role];

@@ -6,6 +6,7 @@ import type { JobServices } from '../jobs/services';
 import { transitionOf, type StepRule, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
+import { rowsBy } from '../platform/database/look-up';
 import { orders, type Order } from './tables';
 
 const inKitchen = ['accepted', 'preparing'] as const;
@@ -41,6 +42,7 @@ export const orderRules = {
   acknowledge: { from: { restaurant: ['cancelled'] }, tell: ['restaurant'] },
 } as const satisfies Record<string, StepRule<OrderStatus>>;
 
+const orderById = rowsBy(orders, 'id');
 const transition = transitionOf('order', orderRules);
 
 interface Writes {
@@ -60,7 +62,7 @@ export function stepOrder<Services extends JobServices>(
 ): Promise<Job> {
   return transition(s, id, action, taker, async (tx, job, by) => {
     if (!decide) return {};
-    const order = onlyRow(await tx.db.select().from(orders).where(eq(orders.id, id)));
+    const order = onlyRow(await orderById(tx, id));
     const writes = await decide({ tx, job, order, by });
     if (writes === 'unchanged') return writes;
     if (writes.order) await tx.db.update(orders).set(writes.order).where(eq(orders.id, id));

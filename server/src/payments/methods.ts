@@ -1,26 +1,17 @@
 import type { PaymentMethod } from '@moto/contract/payments';
-import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { onlyRow } from '../platform/database/database';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { rowsBy } from '../platform/database/look-up';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import type { PaymentServices } from './services';
 import { paymentMethods, type Method } from './tables';
 
-const owned = (userId: string | Placeholder, id: string | Placeholder): SQL | undefined =>
-  and(eq(paymentMethods.userId, userId), eq(paymentMethods.id, id));
-
-const ownMethod = prepared((db, $: Slots<{ userId: string; id: string }>) =>
-  db.select().from(paymentMethods).where(owned($.userId, $.id)),
-);
+const rowsOf = rowsBy(paymentMethods, 'userId', paymentMethods.seq);
 
 /** Cash first, then the cards in the order they were added. */
 export async function methodsOf(s: PaymentServices, userId: string): Promise<PaymentMethod[]> {
-  const rows = await s.db
-    .select()
-    .from(paymentMethods)
-    .where(eq(paymentMethods.userId, userId))
-    .orderBy(paymentMethods.seq);
+  const rows = await rowsOf(s, userId);
   const cash = rows.find((row) => row.kind === 'cash');
   if (!cash) {
     await s.db.insert(paymentMethods).values({ userId, kind: 'cash' }).onConflictDoNothing();
@@ -31,7 +22,7 @@ export async function methodsOf(s: PaymentServices, userId: string): Promise<Pay
 }
 
 export async function findMethod(s: Platform, userId: string, id: string): Promise<Method | undefined> {
-  return (await ownMethod(s, { userId, id }))[0];
+  return (await rowsOf(s, userId)).find((method) => method.id === id);
 }
 
 export async function addCard(s: PaymentServices, userId: string, token: string, id?: string): Promise<Method> {
@@ -51,7 +42,7 @@ export async function makeDefault(s: Platform, userId: string, id: string): Prom
 export async function deleteCard(s: Platform, userId: string, id: string): Promise<void> {
   const [card] = await s.db
     .delete(paymentMethods)
-    .where(and(owned(userId, id), eq(paymentMethods.kind, 'card')))
+    .where(and(eq(paymentMethods.userId, userId), eq(paymentMethods.id, id), eq(paymentMethods.kind, 'card')))
     .returning();
   found(card);
 }

@@ -1,28 +1,11 @@
 import type { PaymentStatus, ReceiptPayment } from '@moto/contract/payments';
-import { inArray } from 'drizzle-orm';
 import type { Job } from '../jobs/tables';
 import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
-import type { Platform } from '../platform/platform';
+import { rowsBy } from '../platform/database/look-up';
 import { payments, type Payment } from './tables';
 
-/** Adds each job's payments to its row, in one query. */
-export async function withPayments<Row extends { job: Job }>(
-  s: Platform,
-  rows: Row[],
-): Promise<(Row & { payments: Payment[] })[]> {
-  if (rows.length === 0) return [];
-  const all = await s.db
-    .select()
-    .from(payments)
-    .where(
-      inArray(
-        payments.jobId,
-        rows.map(({ job }) => job.id),
-      ),
-    );
-  return rows.map((row) => ({ ...row, payments: all.filter((payment) => payment.jobId === row.job.id) }));
-}
+export const paymentsOfJob = rowsBy(payments, 'jobId');
 
 export function paymentStatusOf(ofJob: Payment[]): PaymentStatus {
   if (ofJob.some((payment) => payment.failed)) return 'failed';

@@ -1,11 +1,18 @@
-import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { rowsBy } from '../platform/database/look-up';
 import type { Platform } from '../platform/platform';
 import { restaurantById } from './restaurants';
 import { favourites, restaurants } from './tables';
 
 /** For a query over `restaurants`. */
-export function isFavouriteOf(userId: string | Placeholder): SQL<boolean> {
+export function isFavouriteOf(userId: string): SQL<boolean> {
   return sql`${restaurants.id} in (select restaurant_id from ${favourites} where user_id = ${userId})`;
+}
+
+const favouritesOf = rowsBy(favourites, 'userId');
+
+export async function isFavourite(s: Platform, userId: string, restaurantId: string): Promise<boolean> {
+  return (await favouritesOf(s, userId)).some((row) => row.restaurantId === restaurantId);
 }
 
 export async function markFavourite(s: Platform, userId: string, restaurantId: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { MenuItem } from '@moto/contract/restaurants';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { onlyRow } from '../platform/database/database';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
 import { guessArt } from './art-guess';
 import { indexForSearch } from './search';
@@ -24,17 +24,12 @@ export function menuRows(s: Platform, restaurantId: string): Promise<DishRow[]> 
     .orderBy(sql`min(${menuItems.position}) over (partition by ${menuItems.section})`, menuItems.position);
 }
 
-const selectDishes = prepared((db, $: Slots<{ restaurantId: string; ids: string[] }>) =>
-  db
-    .select()
-    .from(menuItems)
-    .where(and(eq(menuItems.restaurantId, $.restaurantId), sql`${menuItems.id} = any(${$.ids}::uuid[])`)),
-);
+const selectDish = rowsBy(menuItems, 'id');
 
 /** Those of the given items that are on this restaurant's menu now. */
 export async function menuItemsById(s: Platform, restaurantId: string, ids: string[]): Promise<MenuItem[]> {
-  const rows = await selectDishes(s, { restaurantId, ids });
-  return rows.map((row) => menuItemView(row, s.clock.now()));
+  const rows = (await Promise.all(ids.map((id) => selectDish(s, id)))).flat();
+  return rows.filter((row) => row.restaurantId === restaurantId).map((row) => menuItemView(row, s.clock.now()));
 }
 
 /** Each section's first illustration comes before any section's second, so that the cover shows the menu's range. */

@@ -1,13 +1,11 @@
 import type { Point } from '@moto/contract/common';
 import { restaurant, restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
-import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
-import { isFavouriteOf } from './favourites';
+import { isFavourite } from './favourites';
 import { menuRows } from './menu';
-import { restaurants, type RestaurantRow } from './tables';
+import { restaurantById } from './restaurants';
+import type { RestaurantRow } from './tables';
 import { isSoldOut, menuItemView, restaurantView } from './views';
 
 const CACHE_CHARACTERS = 20_000_000;
@@ -19,13 +17,6 @@ interface KeptMenu {
   items: MenuItem[];
   json: string;
 }
-
-const lookUp = prepared((db, $: Slots<{ id: string; userId: string }>) =>
-  db
-    .select({ row: restaurants, favourite: isFavouriteOf($.userId) })
-    .from(restaurants)
-    .where(eq(restaurants.id, $.id)),
-);
 
 type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: string }>;
 
@@ -52,7 +43,7 @@ export function createPageReader(s: Platform): ReadPage {
 
   return async (id, userId, to) => {
     const now = s.clock.now();
-    const { row, favourite } = found((await lookUp(s, { id, userId }))[0]);
+    const [row, favourite] = await Promise.all([restaurantById(s, id), isFavourite(s, userId, id)]);
     const head = restaurant.parse(restaurantView(row, favourite, now, to));
     const menu = await menuOf(row, now);
     return { page: { ...head, menu: menu.items }, json: `${JSON.stringify(head).slice(0, -1)},"menu":${menu.json}}` };

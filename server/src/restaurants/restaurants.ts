@@ -2,11 +2,10 @@ import type { FoodArt } from '@moto/contract/art';
 import type { Point } from '@moto/contract/common';
 import { roundTheClock, type OpeningRange } from '@moto/contract/hours';
 import { categoryArt, type Category } from '@moto/contract/restaurants';
-import { eq } from 'drizzle-orm';
 import { grantRole } from '../accounts/accounts';
 import type { GeoServices } from '../geo/geo';
 import { onlyRow } from '../platform/database/database';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { asMultirange } from './hours';
@@ -30,12 +29,10 @@ export function hoursColumns(hours: OpeningRange[]): Pick<RestaurantRow, 'hours'
   return { hours, openMinutes: asMultirange(hours) };
 }
 
-const selectRestaurant = prepared((db, $: Slots<{ id: string }>) =>
-  db.select().from(restaurants).where(eq(restaurants.id, $.id)),
-);
+const selectRestaurant = rowsBy(restaurants, 'id');
 
 export async function restaurantById(s: Platform, id: string): Promise<RestaurantRow> {
-  return found((await selectRestaurant(s, { id }))[0]);
+  return found((await selectRestaurant(s, id))[0]);
 }
 
 /** Also makes the account a partner. */

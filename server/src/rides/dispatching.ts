@@ -2,7 +2,7 @@ import { policy } from '@moto/contract/policy';
 import { assignedTo, unassigned } from '../dispatch/assignment';
 import type { Dispatchable } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
-import { loadRides } from './queries';
+import { findRide } from './queries';
 import { stepRide } from './steps';
 import { driverView } from './views';
 
@@ -12,5 +12,8 @@ export const rideDispatch: Dispatchable = {
   assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, job, userId)),
   unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned(job)),
   giveUp: (s, job) => stepRide(s, job.id, 'give_up', bySystem),
-  driverViews: async (s, whichJobs) => (await loadRides(s, whichJobs)).map((row) => driverView(s, row)),
+  async driverView(s, id, driverId) {
+    const row = await findRide(s, id);
+    return row?.job.driverId === driverId ? driverView(s, row) : undefined;
+  },
 };

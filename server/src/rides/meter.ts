@@ -2,6 +2,7 @@ import { finalFareKurus } from '@moto/contract/fares';
 import { policy, SECOND } from '@moto/contract/policy';
 import { eq } from 'drizzle-orm';
 import { attentionAtFinish } from '../dispatch/assignment';
+import type { BookingServices } from '../dispatch/services';
 import type { JobFix } from '../drivers/fixes';
 import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
@@ -12,7 +13,6 @@ import { paymentStatusOf } from '../payments/views';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { loadRide } from './queries';
-import type { RideServices } from './services';
 import { stepRide } from './steps';
 import { rides, trackPoints } from './tables';
 
@@ -24,7 +24,7 @@ export async function recordTracks(s: Platform, fixes: JobFix[]): Promise<void> 
 }
 
 /** Nothing above twice the estimate is charged until an agent approves it. */
-export function completeRide(s: RideServices, id: string, taker: Taker): Promise<Job> {
+export function completeRide(s: BookingServices, id: string, taker: Taker): Promise<Job> {
   return stepRide(s, id, 'complete', taker, async (tx, job) => {
     const { ride } = await loadRide(tx, id);
     const track = await tx.db.select().from(trackPoints).where(eq(trackPoints.jobId, id)).orderBy(trackPoints.at);

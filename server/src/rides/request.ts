@@ -6,20 +6,20 @@ import type { RideEnds } from '@moto/contract/rides';
 import { and, eq, isNull } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { startSearch } from '../dispatch/search';
+import type { BookingServices } from '../dispatch/services';
 import { coarsePlaceAt, createJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
 import { withPayment } from '../payments/holds';
 import { findMethod } from '../payments/methods';
 import type { Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
-import type { RideServices } from './services';
 import { rides } from './tables';
 
 const SHORTEST_RIDE_M = 50;
 
 type Named = Point & { text: string };
 
-function namedEnds({ geo }: RideServices, ends: RideEnds): { pickup: Named; drop: Named } {
+function namedEnds({ geo }: BookingServices, ends: RideEnds): { pickup: Named; drop: Named } {
   const named = (lat: number, lng: number): Named => ({
     lat,
     lng,
@@ -28,7 +28,7 @@ function namedEnds({ geo }: RideServices, ends: RideEnds): { pickup: Named; drop
   return { pickup: named(ends.pickupLat, ends.pickupLng), drop: named(ends.dropLat, ends.dropLng) };
 }
 
-export async function estimateRide(s: RideServices, ends: RideEnds): Promise<RoadRoute & { fareKurus: number }> {
+export async function estimateRide(s: BookingServices, ends: RideEnds): Promise<RoadRoute & { fareKurus: number }> {
   const { pickup, drop } = namedEnds(s, ends);
   if (metresBetween(pickup, drop) < SHORTEST_RIDE_M) throw new Problem('ride_too_short');
   const route = found(await s.geo.route(pickup, drop, s.clock.now()), 'no_route');
@@ -41,7 +41,7 @@ async function refuseSecondRide(s: Platform, customerId: string): Promise<void> 
 }
 
 export async function requestRide(
-  s: RideServices,
+  s: BookingServices,
   customerId: string,
   id: string,
   request: RideEnds & { paymentMethodId: string; fareKurus?: number | undefined },

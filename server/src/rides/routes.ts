@@ -1,14 +1,12 @@
 import type { RideView } from '@moto/contract/rides';
-import { eq } from 'drizzle-orm';
+import type { BookingServices } from '../dispatch/services';
 import { jobsOf, sidesOf } from '../jobs/jobs';
-import { jobs } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import { pageOf } from '../platform/paging';
 import { found } from '../platform/problem';
 import { completeRide } from './meter';
-import { loadRide, loadRides } from './queries';
+import { findRide, loadRide, loadRides } from './queries';
 import { estimateRide, requestRide } from './request';
-import type { RideServices } from './services';
 import { arrive, cancelRide, startTrip } from './steps';
 import { driverView, passengerView } from './views';
 
@@ -19,7 +17,7 @@ const steps = [
   ['POST /rides/:id/cancel', cancelRide],
 ] as const;
 
-export function registerRides({ api }: Host, s: RideServices): void {
+export function registerRides({ api }: Host, s: BookingServices): void {
   async function viewFor(userId: string, id: string): Promise<RideView> {
     const row = await loadRide(s, id);
     return found(sidesOf(row.job, userId)[0]) === 'customer' ? passengerView(s, row) : driverView(s, row);
@@ -31,7 +29,7 @@ export function registerRides({ api }: Host, s: RideServices): void {
       await requestRide(s, caller.id, id, body);
       return passengerView(s, await loadRide(s, id));
     },
-    replay: async (_request, id) => (await loadRides(s, eq(jobs.id, id))).map((row) => passengerView(s, row))[0],
+    replay: (_request, id) => findRide(s, id).then((row) => row && passengerView(s, row)),
   });
   api.route('GET /rides', async ({ caller, query }) => {
     const rows = await loadRides(s, jobsOf(caller.id, 'customer', query), query.limit + 1);

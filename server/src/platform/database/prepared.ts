@@ -3,7 +3,7 @@ import type { Database } from './database';
 
 export type Slots<Values> = { [Name in keyof Values]-?: Placeholder };
 
-interface Preparable<Result> {
+export interface Preparable<Result> {
   prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> };
 }
 

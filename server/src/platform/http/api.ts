@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { problem } from '@moto/contract/problems';
 import type { RouteSpec } from '@moto/contract/route';
 import { routes, type ParsedRequestOf, type ResponseOf, type Route, type Routes } from '@moto/contract/routes';
@@ -80,11 +80,12 @@ export class Api {
 
   creates<Key extends CreatingRoute>(key: Key, handlers: CreatingHandlers<Key>): void {
     this.add(key, (request) => {
-      const { caller, headers, params, body } = request.reply.request;
+      const { caller, headers, params, query, body } = request.reply.request;
       const header = headers['idempotency-key'];
       request.reply.code(201);
       if (typeof header !== 'string') return handlers.create(request, randomUUID());
-      return createOnce(this.s, [caller?.id, key, header].join(' '), [params, body], {
+      const upload = request.file ? [query, hash('sha256', request.file.bytes)] : [];
+      return createOnce(this.s, [caller?.id, key, header].join(' '), [params, body, ...upload], {
         create: (id) => handlers.create(request, id),
         replay: (id) => handlers.replay(request, id),
       });
