@@ -19,6 +19,8 @@ export async function newPhone(browser: Browser, url: string, { at = town.spot, 
     timezoneId: 'Europe/Istanbul',
     // Software rendering makes every animated frame costly.
     reducedMotion: 'reduce',
+    // Otherwise every phone would download the whole app in the background.
+    serviceWorkers: 'block',
     ...screen,
     ...(at && {
       permissions: ['geolocation'],

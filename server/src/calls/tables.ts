@@ -19,7 +19,14 @@ export const callSessions = pgTable(
     /** Null while its job runs. */
     endsAt: moment(),
   },
-  (table) => [index().on(table.jobId), index().on(table.ticketId), index().on(table.endsAt)],
+  (table) => [
+    index().on(table.jobId),
+    index().on(table.ticketId),
+    index().on(table.endsAt),
+    index()
+      .on(table.agentId)
+      .where(sql`agent_id is not null`),
+  ],
 );
 export type Session = typeof callSessions.$inferSelect;
 

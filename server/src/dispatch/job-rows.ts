@@ -16,9 +16,9 @@ export interface JobRow extends DriverOnJob {
 }
 
 export interface JobRows<Row> {
-  find(this: void, s: Platform, id: string): Promise<Row | undefined>;
+  find: (s: Platform, id: string) => Promise<Row | undefined>;
   /** Newest first. */
-  list(this: void, s: Platform, where: SQL | undefined, limit?: number): Promise<Row[]>;
+  list: (s: Platform, where: SQL | undefined, limit?: number) => Promise<Row[]>;
 }
 
 export const jobColumns = { job: jobs, driver: drivers, driverName: users.firstName };

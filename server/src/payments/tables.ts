@@ -72,6 +72,9 @@ export const payments = pgTable(
     index('open_attempts')
       .on(table.createdAt)
       .where(sql`state = 'attempted'`),
+    index('unused_payments')
+      .on(table.methodId)
+      .where(sql`state in ('declined', 'released')`),
   ],
 );
 export type Payment = typeof payments.$inferSelect;

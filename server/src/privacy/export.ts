@@ -58,9 +58,7 @@ async function ticketsOf(s: Platform, userId: string): Promise<MyData['tickets']
   const summaries = await everyPage(async (page) =>
     pageOf(await ticketSummaries(s, and(eq(tickets.userId, userId), ticketsAfter(page)), page.limit + 1), page),
   );
-  const whole = [];
-  for (const summary of summaries) whole.push({ ...summary, messages: await threadOf(s, summary.id) });
-  return whole;
+  return Promise.all(summaries.map(async (summary) => ({ ...summary, messages: await threadOf(s, summary.id) })));
 }
 
 async function drivingOf(s: DispatchServices, userId: string): Promise<MyData['driving']> {

@@ -1,4 +1,5 @@
 import type { DocumentType } from '@moto/contract/driving';
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Sealed } from '../../platform/cipher';
 import { bytes, moment } from '../../platform/database/columns';
@@ -41,6 +42,12 @@ export const driverDocuments = pgTable(
     /** When the application was decided or, for an approved driver's replacement, the document itself. */
     decidedAt: moment(),
   },
-  (table) => [index().on(table.driverId)],
+  (table) => [
+    index().on(table.driverId),
+    index().on(table.pictureId),
+    index('pending_documents')
+      .on(table.driverId)
+      .where(sql`status = 'pending'`),
+  ],
 );
 export type DocumentRow = typeof driverDocuments.$inferSelect;

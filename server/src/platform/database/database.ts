@@ -16,7 +16,7 @@ export function onlyRow<Row>([row]: readonly Row[]): Row {
   return row;
 }
 
-const sqlStates = { deadlock: '40P01', foreignKey: '23503' };
+const sqlStates = { deadlock: '40P01', foreignKey: '23503', notAllowed: '42501' };
 
 /** Drizzle wraps the driver's error, which holds PostgreSQL's code. */
 export function failedWith(error: unknown, state: keyof typeof sqlStates): boolean {

@@ -9,6 +9,8 @@ import { createLocalBus, GAP, type Bus } from '../bus';
 const PAYLOAD_BYTES = 7900;
 const GATHER_MS = 5;
 const RECONNECT_MS = 500;
+/** The listener only reads, so without probes it would notice a dead link after the system's two hours. */
+const PROBE_AFTER_MS = 10_000;
 
 /** Each payload is the sender's name and then one `topic message` a line. Messages are JSON, so they hold no newline. */
 function pack(sender: string, lines: string[]): string[] {
@@ -49,7 +51,8 @@ export async function openPostgresBus(pool: pg.Pool, log: Logger): Promise<Bus &
   }
 
   async function listen(): Promise<void> {
-    listener = new pg.Client({ connectionString: pool.options.connectionString, keepAlive: true });
+    const { connectionString } = pool.options;
+    listener = new pg.Client({ connectionString, keepAlive: true, keepAliveInitialDelayMillis: PROBE_AFTER_MS });
     listener.on('notification', receive).on('error', (err) => log.warn({ err }, 'event listener lost'));
     listener.once('end', () => void sleep(RECONNECT_MS, undefined, { ref: false }).then(listenAgain));
     await listener.connect();

@@ -3,9 +3,17 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
-import type { Database, Store } from './database';
+import { failedWith, type Database, type Store } from './database';
 import { migrations } from './migrations';
 import { openPostgresBus } from './postgres-bus';
+
+/**
+ * What the code relies on, whatever the database's own defaults: times are read as ISO text, and a row that is read
+ * after taking a lock must be the latest. The timeout frees the locks of a machine that vanished mid-transaction.
+ * PostgreSQL's default costs are a spinning disk's, and make it scan tables that an index would answer from memory.
+ */
+const SESSION_SETTINGS = `set datestyle = ISO; set default_transaction_isolation = 'read committed';
+  set idle_in_transaction_session_timeout = '60s'; set random_page_cost = 1.1`;
 
 /** Under a lock, so that processes starting together migrate once. */
 async function migrateOnce(connectionString: string): Promise<void> {
@@ -16,6 +24,9 @@ async function migrateOnce(connectionString: string): Promise<void> {
   try {
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
     await migrate(drizzle({ client }), migrations);
+  } catch (error) {
+    if (!failedWith(error, 'notAllowed')) throw error;
+    throw new SetupError('The user in DATABASE_URL may not create tables there. Make it the owner of that database.');
   } finally {
     await client.end();
   }
@@ -48,7 +59,13 @@ function databaseOn(pool: pg.Pool): Database {
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
   await migrateOnce(connectionString);
-  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
   // Without listeners, a connection that breaks between two queries would end the process.
   const report = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
