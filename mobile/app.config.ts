@@ -18,7 +18,6 @@ const config: ExpoConfig = {
   locales: { tr: './i18n/permissions.tr.json' },
   ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: { package: appId, adaptiveIcon: { foregroundImage: './assets/splash.png', backgroundColor: BRAND } },
-  web: { favicon: './assets/icon.png', output: 'single', themeColor: BRAND },
   experiments: { baseUrl: '/app' },
   extra: { serverUrl },
   plugins: [

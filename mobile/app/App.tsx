@@ -1,20 +1,18 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { startTexts } from '@/i18n/start';
+import { watchForNewBuild } from '@/services/build';
 import { restorePositionByHand } from '@/services/location';
 import { watchNetwork } from '@/services/network';
 import { queryClient } from '@/services/queryClient';
 import { restoreSession } from '@/services/session';
-import { Home } from './features';
 import { Providers } from './Providers';
 import { Root } from './Root';
 
 void SplashScreen.preventAutoHideAsync();
-void Home.preload();
-void Ionicons.loadFont();
 watchNetwork();
+watchForNewBuild();
 
 export function App(): ReactNode {
   const [ready, setReady] = useState(false);

@@ -43,7 +43,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-export default function CustomerNavigator(): ReactNode {
+export function CustomerNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       initialRouteName="FoodTab"

@@ -7,8 +7,9 @@ import { colors } from '@/component/common';
 import { appName } from '@/environment/settings';
 import { navigationRef } from '@/services/navigation';
 import { useMe } from '@/store/store';
+import { CustomerNavigator } from './CustomerNavigator';
 import { DrawerContent } from './DrawerContent';
-import { desks, everyonesScreens, featuresOf, Home } from './features';
+import { desks, everyonesScreens, featuresOf } from './features';
 import { linkingFor } from './linking';
 import { preloadScreens } from './preload';
 import { ScreenStack } from './ScreenStack';
@@ -22,7 +23,11 @@ function MainStack(): ReactNode {
   const desk = desks[useMe().role];
   return (
     <ScreenStack
-      screens={{ ...(desk && { Desk: { component: desk.Navigator } }), Home: { component: Home }, ...everyonesScreens }}
+      screens={{
+        ...(desk && { Desk: { component: desk.Navigator } }),
+        Home: { component: CustomerNavigator },
+        ...everyonesScreens,
+      }}
     />
   );
 }

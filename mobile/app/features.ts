@@ -58,8 +58,6 @@ export const everyonesFeatures: Feature[] = [
   application,
 ];
 
-export const Home = lazyPart(() => import('./CustomerNavigator'));
-
 /** A working role's screens live in its own navigator, which is the main stack's `Desk`. */
 export const desks: Partial<Record<Role, { feature: Feature; Navigator: ComponentType }>> = {
   driver: { feature: driver, Navigator: lazyPart(() => import('./DriverNavigator')) },

@@ -17,3 +17,47 @@ body input:placeholder-shown,
 body textarea:placeholder-shown {
   color: var(--placeholderTextColor);
 }
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* Written by scripts/icon-font.mjs. */
+@font-face {
+  font-family: Ionicons;
+  src: url('../assets/dist/Ionicons.woff2');
+  font-display: block;
+}
+
+/* Both stand among views, which are all positioned and never shrink. */
+.glyph,
+.art {
+  position: relative;
+  flex: none;
+  pointer-events: none;
+  user-select: none;
+}
+
+.glyph {
+  display: block;
+  width: 1em;
+  font: 1em/1 Ionicons;
+  text-align: center;
+}
+
+.art {
+  max-width: none;
+  object-fit: contain;
+}
+
+/* While the app downloads. */
+#root:empty {
+  background: url('../assets/art/scooter-yellow.webp') center / 120px no-repeat;
+}

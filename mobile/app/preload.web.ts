@@ -1,4 +1,6 @@
 import type { Role } from '@moto/contract/route';
+import { keepBuild } from '@/services/build';
+import { whenOnline } from '@/services/network';
 import { whenQuiet } from '@/services/quiet';
 import { featuresOf } from './features';
 
@@ -6,6 +8,8 @@ import { featuresOf } from './features';
 export async function preloadScreens(role: Role): Promise<void> {
   for (const { component } of featuresOf(role).flatMap(({ screens }) => Object.values(screens))) {
     await whenQuiet();
+    await whenOnline();
     await component.preload();
   }
+  await keepBuild();
 }

@@ -2,7 +2,7 @@ import type { ServerEvent } from '@moto/contract/events';
 import type { Route } from '@moto/contract/routes';
 import { createElement, lazy, useState, type ComponentType, type ReactNode } from 'react';
 import type { TextKey } from '@/i18n/start';
-import { whenOnline } from '@/services/network';
+import { restartForPart } from '@/services/build';
 import type { NoticeRules } from '@/services/push';
 import type { IconName } from './common/Icon';
 
@@ -39,10 +39,10 @@ export type LazyPart = ComponentType & { preload: () => Promise<void> };
 export function lazyPart(load: Loader): LazyPart {
   let loaded: ComponentType | undefined;
   const fetch = async (): Promise<{ default: ComponentType }> => {
-    loaded = (await load().catch(() => whenOnline().then(load))).default as ComponentType;
+    loaded = (await load()).default as ComponentType;
     return { default: loaded };
   };
-  const Lazy = lazy(fetch);
+  const Lazy = lazy(() => fetch().catch(restartForPart));
   // Once React has shown a fallback it keeps it for 300 ms, so a part that is already here must not suspend.
   function Part(props: object): ReactNode {
     const [Component] = useState(() => loaded ?? Lazy);

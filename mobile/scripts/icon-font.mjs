@@ -15,8 +15,11 @@ export async function writeTrimmedIconFont() {
     .filter((file) => /\.tsx?$/.test(file))
     .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [])
     .filter((word) => Object.hasOwn(glyphs, word))
-    .map((name) => String.fromCodePoint(glyphs[name]));
-  const font = await subsetFont(readFileSync(resolve(`${vendor}/Fonts/Ionicons.ttf`)), used.join(''));
-  mkdirSync(join(appFolder, 'assets/dist'), { recursive: true });
-  writeFileSync(join(appFolder, 'assets/dist/Ionicons.ttf'), font);
+    .map((name) => [name, glyphs[name]]);
+  const letters = String.fromCodePoint(...used.map(([, code]) => code));
+  const whole = readFileSync(resolve(`${vendor}/Fonts/Ionicons.ttf`));
+  const folder = join(appFolder, 'assets/dist');
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, 'Ionicons.woff2'), await subsetFont(whole, letters, { targetFormat: 'woff2' }));
+  writeFileSync(join(folder, 'Ionicons.json'), JSON.stringify(Object.fromEntries(used)));
 }

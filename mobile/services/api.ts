@@ -2,7 +2,7 @@ import { addressOf } from '@moto/contract/address-of';
 import { MINUTE, SECOND } from '@moto/contract/policy';
 import type { ProblemBody } from '@moto/contract/problems';
 import type { RequestOf, ResponseOf, Route } from '@moto/contract/routes';
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry from 'axios-retry';
 import { randomUUID } from 'expo-crypto';
 import type { ImageSource } from 'expo-image';
@@ -28,7 +28,7 @@ export const http = create({ baseURL: serverUrl, timeout: 10 * SECOND });
 axiosRetry(http, {
   retries: 2,
   shouldResetTimeout: true,
-  retryCondition: (error) => !error.response && !isCancel(error),
+  retryCondition: (error) => (error.response ? isProxyFailure(error.response) : !isCancel(error)),
   retryDelay: (attempt) => attempt * 300,
 });
 
@@ -43,6 +43,10 @@ function problemIn(data: unknown): ProblemBody | undefined {
   } catch {
     return undefined;
   }
+}
+
+function isProxyFailure({ status, data }: AxiosResponse): boolean {
+  return [502, 503, 504].includes(status) && !problemIn(data);
 }
 
 async function multipart(file: PickedFile): Promise<AxiosRequestConfig> {

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
-import { Art, type ArtName } from './Pictures';
+import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors } from './theme';
 

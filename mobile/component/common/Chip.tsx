@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Art, type ArtName } from './Pictures';
+import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors, type Color } from './theme';
 

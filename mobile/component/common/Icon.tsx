@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { Glyph, type GlyphProps } from './Glyph';
 import { colors, type Color } from './theme';
 
 /** Any Ionicons name, or our own `scooter`. */
-export type IconName = keyof typeof Ionicons.glyphMap | 'scooter';
+export type IconName = GlyphProps['name'] | 'scooter';
 
 interface Props {
   name: IconName;
@@ -15,18 +15,15 @@ interface Props {
 
 export function Icon({ name, size = 20, color = 'ink' }: Props): ReactNode {
   const paint = colors[color];
+  if (name !== 'scooter') return <Glyph name={name} size={size} color={paint} />;
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      {name === 'scooter' ? (
-        <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" stroke={paint} strokeWidth={2}>
-          <Path d="M3 5h5.5v4H3z M2 15a4 4 0 0 1 4-4h5v4z" fill={paint} strokeWidth={1} strokeLinejoin="round" />
-          <Path d="M14 5h3l1.5 6-4.5 4.5H9" strokeLinecap="round" strokeLinejoin="round" />
-          <Circle cx={6} cy={17} r={2.5} />
-          <Circle cx={19} cy={17} r={2.5} />
-        </Svg>
-      ) : (
-        <Ionicons name={name} size={size} color={paint} selectable={false} />
-      )}
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" stroke={paint} strokeWidth={2}>
+        <Path d="M3 5h5.5v4H3z M2 15a4 4 0 0 1 4-4h5v4z" fill={paint} strokeWidth={1} strokeLinejoin="round" />
+        <Path d="M14 5h3l1.5 6-4.5 4.5H9" strokeLinecap="round" strokeLinejoin="round" />
+        <Circle cx={6} cy={17} r={2.5} />
+        <Circle cx={19} cy={17} r={2.5} />
+      </Svg>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { errorMessage } from '@/services/errors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -55,17 +55,21 @@ export function Banner({
   className = '',
 }: BannerProps): ReactNode {
   const [box, color] = tones[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} className={`rounded-2xl px-3.5 ${box} ${className}`}>
       <View className="flex-row items-center gap-2.5">
         {icon && <Icon name={icon} color={color} />}
-        <View className="flex-1 py-3">
-          <Text variant="smallStrong" color={color}>
-            {title}
-          </Text>
-          {body && <Text variant="small">{body}</Text>}
+        {/* What trails drops under the words rather than squeeze them. */}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+          <View className="shrink grow py-3" style={{ flexBasis: 120 * fontScale }}>
+            <Text variant="smallStrong" color={color}>
+              {title}
+            </Text>
+            {body && <Text variant="small">{body}</Text>}
+          </View>
+          {trailing}
         </View>
-        {trailing}
       </View>
       {children && <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pb-3">{children}</View>}
     </View>

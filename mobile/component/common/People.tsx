@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Art, ServerImage, type ArtName } from './Pictures';
+import { Art, type ArtName } from './Art';
+import { ServerImage } from './Pictures';
 import { Text } from './Text';
 
 interface AvatarProps {

@@ -1,25 +1,10 @@
 import type { FoodArt, Picture } from '@moto/contract/art';
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type ImageStyle } from 'react-native';
-import { artFiles } from '@/assets/art';
+import { StyleSheet, View } from 'react-native';
 import { authorisedImage } from '@/services/api';
+import { Art, type ArtName } from './Art';
 import { colors, type Color } from './theme';
-
-export type ArtName = keyof typeof artFiles;
-
-/** One of the app's illustrations. Always decoration, so a screen reader skips it. */
-export function Art({ name, size, style }: { name: ArtName; size: number; style?: ImageStyle }): ReactNode {
-  return (
-    <Image
-      source={artFiles[name]}
-      accessibilityLabel=""
-      aria-hidden
-      contentFit="contain"
-      style={[{ width: size, height: size }, style]}
-    />
-  );
-}
 
 interface ServerImageProps extends Pick<ImageProps, 'contentFit' | 'cachePolicy' | 'style'> {
   path: string;

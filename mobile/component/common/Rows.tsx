@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon, IconDisc, type DiscTone, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,13 +21,14 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, label, icon, iconTone, leading, trailing, onPress, disabled, className = '' } = props;
+  const { fontScale } = useWindowDimensions();
   const row = `min-h-11 flex-row items-center gap-3 ${disabled ? 'opacity-50' : ''} ${className}`;
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={iconTone} />)}
       {/* What trails drops under the words rather than squeeze them. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-[104px]">
+        <View className="shrink grow" style={{ flexBasis: 104 * fontScale }}>
           {label && <Text variant="label">{label}</Text>}
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="small">{subtitle}</Text> : null}
@@ -53,9 +54,9 @@ export function ValueRow({ label, value, total }: { label: string; value: string
       accessible
       role="group"
       aria-label={`${label} ${value}`}
-      className="flex-row items-center justify-between gap-4"
+      className="flex-row flex-wrap items-center justify-end gap-x-4"
     >
-      <Text variant={total ? 'heading' : 'text'} color={total ? 'ink' : 'body'} className="shrink">
+      <Text variant={total ? 'heading' : 'text'} color={total ? 'ink' : 'body'} className="shrink grow basis-1/3">
         {label}
       </Text>
       <Text variant={total ? 'title' : 'text'} className="shrink text-right">
@@ -67,7 +68,7 @@ export function ValueRow({ label, value, total }: { label: string; value: string
 
 export function SectionTitle({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   return (
-    <View className="flex-row items-center justify-between gap-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text role="heading" aria-level={2} variant="heading" className="shrink">
         {title}
       </Text>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorMessage, problemCode } from '@/services/errors';
+import { goHome } from '@/services/navigation';
 import { Button, type ButtonProps } from './Button';
 import { ActivityIndicator, ContentLoader, Rect } from './loaders';
-import { Art, type ArtName } from './Pictures';
+import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors } from './theme';
 
@@ -37,7 +38,13 @@ export function EmptyState({ art, title, body, action }: EmptyProps): ReactNode 
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   const { t } = useTranslation();
-  const offline = problemCode(error) === 'network';
+  const code = problemCode(error);
+  // A pasted link that is mangled, or leads to someone else's order, will never load.
+  if (code === 'not_found' || code === 'invalid_request') {
+    const action = { label: t('common.goHome'), onPress: () => goHome() };
+    return <EmptyState art="search" title={t('problems.not_found')} action={action} />;
+  }
+  const offline = code === 'network';
   return (
     <EmptyState
       art={offline ? 'offline' : 'warning'}

@@ -1,10 +1,10 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { observable, useObservable } from '@/utils/observable';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
-import { Art, type ArtName } from './Pictures';
+import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 
 interface Question {
@@ -46,16 +46,18 @@ export function ConfirmHost(): ReactNode {
   const { title, body, art, confirmLabel, cancelLabel = t('common.cancel'), danger, answer } = question;
   return (
     <Overlay name={title} onClose={() => answer(false)} className="justify-center p-6">
-      <View className="w-full max-w-[380px] gap-2.5 rounded-sheet bg-white p-5 pt-6">
-        {art && <Art name={art} size={72} style={{ alignSelf: 'center' }} />}
-        <Text role="heading" variant="heading" className="text-center">
-          {title}
-        </Text>
-        {body && (
-          <Text color="body" className="text-center">
-            {body}
+      <View className="max-h-full w-full max-w-[380px] gap-2.5 rounded-sheet bg-white p-5 pt-6">
+        <ScrollView contentContainerClassName="gap-2.5">
+          {art && <Art name={art} size={72} style={{ alignSelf: 'center' }} />}
+          <Text role="heading" variant="heading" className="text-center">
+            {title}
           </Text>
-        )}
+          {body && (
+            <Text color="body" className="text-center">
+              {body}
+            </Text>
+          )}
+        </ScrollView>
         <Button
           label={confirmLabel}
           variant={danger ? 'danger' : 'primary'}

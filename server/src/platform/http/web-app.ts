@@ -5,8 +5,6 @@ import type { FastifyInstance } from 'fastify';
 import { Problem } from '../problem';
 import { publicPage } from './server';
 
-const hashedName = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
-
 /** Serves the web build under /app/. An address that is no file is one of the app's own links. */
 export async function serveWebApp(http: FastifyInstance, root: string): Promise<void> {
   const entries = await readdir(root, { recursive: true, withFileTypes: true });
@@ -20,7 +18,9 @@ export async function serveWebApp(http: FastifyInstance, root: string): Promise<
   for (const entrance of ['/', '/app']) http.get(entrance, publicPage, (_request, reply) => reply.redirect('/app/'));
   http.get<{ Params: { '*': string } }>('/app/*', publicPage, ({ params: { '*': path } }, reply) => {
     if (!files.has(path) && /\.\w+$/.test(path)) throw new Problem('not_found');
-    reply.header('cache-control', hashedName.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+    // The build names each of these after its content.
+    const hashed = files.has(path) && path.startsWith('static/');
+    reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
     return reply.sendFile(files.has(path) ? path : 'index.html');
   });
 }

@@ -1,0 +1,69 @@
+import { join } from 'node:path';
+import { transformAsync } from '@babel/core';
+import { getConfig } from 'expo/config';
+import tailwind from 'tailwindcss';
+import loadTailwind from 'tailwindcss/loadConfig.js';
+import { defineConfig } from 'vite';
+
+const root = import.meta.dirname;
+const { name, scheme, experiments } = getConfig(root, { skipPlugins: true }).exp;
+const tailwindConfig = loadTailwind(join(root, 'tailwind.config.ts'));
+const endings = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+
+/** Reanimated learns from this Babel plugin which values an animated style reads. */
+const worklets = {
+  name: 'worklets',
+  transform: {
+    filter: { id: { include: /\.tsx?$/, exclude: /node_modules/ }, code: 'react-native-reanimated' },
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['typescript', 'jsx'] },
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      }),
+  },
+};
+
+export default defineConfig({
+  root,
+  base: `${experiments.baseUrl}/`,
+  plugins: [worklets],
+  // The warnings are all about how Expo's packages are written.
+  logLevel: 'error',
+  define: {
+    __DEV__: false,
+    global: 'globalThis',
+    'typeof window': JSON.stringify('object'),
+    'process.env.EXPO_OS': JSON.stringify('web'),
+    'process.env.APP_MANIFEST': JSON.stringify({ name, scheme, experiments }),
+    'import.meta.env.APP_NAME': JSON.stringify(name),
+  },
+  resolve: {
+    extensions: [...endings.map((ending) => `.web${ending}`), ...endings, '.json'],
+    alias: [
+      { find: /^@\//, replacement: `${root}/` },
+      // Written by scripts/icon-font.mjs.
+      { find: /^.*\/Ionicons\.json$/, replacement: join(root, 'assets/dist/Ionicons.json') },
+      { find: /^react-native$/, replacement: 'react-native-web' },
+    ],
+  },
+  oxc: { jsx: { runtime: 'automatic', importSource: '@/web', development: false } },
+  css: {
+    postcss: { plugins: [tailwind({ ...tailwindConfig, experimental: { optimizeUniversalDefaults: true } })] },
+  },
+  build: {
+    assetsDir: 'static',
+    assetsInlineLimit: 0,
+    cssCodeSplit: false,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      // Expo's packages publish JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      // expo-modules-core imports some of its types as if they were values.
+      shimMissingExports: true,
+      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+    },
+  },
+});
