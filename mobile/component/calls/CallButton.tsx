@@ -1,37 +1,23 @@
-import type { CallOption, Party } from '@moto/contract/jobs';
-import { useState, type ReactNode } from 'react';
+import type { Party } from '@moto/contract/jobs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/services/api';
-import { useNow } from '@/services/clock';
 import { CallControl, type CallLook } from './CallControl';
 import { CallSheet } from './CallSheet';
-import { useCall } from './useCall';
+import { useJobCall, type CallableJob } from './useJobCall';
 
 interface Props extends CallLook {
-  job: { id: string; calls: CallOption[] };
+  job: CallableJob;
   to: Party;
 }
 
 /** Draws nothing unless the job's view allows that call, and goes by itself when the time is up. */
 export function CallButton({ job, to, variant = 'disc', label, ...look }: Props): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
-  const until = job.calls.find((option) => option.to === to)?.until;
-  // A refusal outdates this view alone: a later one, with a new driver say, may allow the call again.
-  const [refused, setRefused] = useState<string>();
-  const call = useCall(
-    () => api('POST /calls', { body: { jobId: job.id, to } }),
-    () => setRefused(until),
-  );
-  if (!until || until === refused || Date.parse(until) <= now) return null;
+  const call = useJobCall(job, to);
+  const usualLabel = t(variant === 'disc' ? 'calls.call' : `calls.callTo.${to}`);
   return (
     <>
-      <CallControl
-        {...look}
-        call={call}
-        variant={variant}
-        label={label ?? t(variant === 'disc' ? 'calls.call' : `calls.callTo.${to}`)}
-      />
+      {call.offered && <CallControl {...look} call={call} variant={variant} label={label ?? usualLabel} />}
       <CallSheet call={call} />
     </>
   );

@@ -36,7 +36,7 @@ export const en = {
   },
   problems: {
     call_not_allowed: 'This call is no longer available. Support can still help.',
-    too_many_calls: 'You have used all your calls for this trip. Support can help.',
+    too_many_calls: 'You have used all your calls for this order or ride. Support can help.',
     no_free_number: 'All our lines are busy. Try again shortly, or call support.',
   },
 };
@@ -46,7 +46,7 @@ export const tr: typeof en = {
   callTo: { customer: 'Müşteriyi ara', driver: 'Sürücüyü ara', restaurant: 'Restoranı ara' },
   callSupport: 'Desteği ara',
   callBack: 'Geri ara',
-  title: 'Gizli numarayla arama',
+  title: 'Aracı numarayla arama',
   hidden: 'Numaranız gizli kalır',
   bothHidden: 'İkiniz de yalnızca bu numarayı görürsünüz. Karşı taraf 1’e basana kadar telefon çalar.',
   hiddenFromAgents: 'Temsilcilerimiz sizin numaranızı değil, bu numarayı görür.',
