@@ -4,7 +4,6 @@ import { act, render, renderHook, screen, waitFor } from '@testing-library/react
 import { Modal, Platform, Text } from 'react-native';
 import { Marker as GoogleMarker } from 'react-native-maps';
 import { Layer } from '@/component/common/Layer';
-import { framing } from '@/component/map/framing';
 import { Marker } from '@/component/map/Marker';
 import { server } from '@/testing/network';
 import { KADIKOY, phone, speaker } from '@/testing/phone';
@@ -89,18 +88,4 @@ test('on Android a marker is drawn again when its words change', () => {
   redraw.mockClear();
   for (const label of ['6 min', '5 min']) screen.rerender(marker(label));
   expect(redraw).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
-});
-
-test('a fit fills the room, stops at street level, and survives a map with no room', () => {
-  const fit = [
-    { lat: 60, lng: 0 },
-    { lat: 60, lng: 360 / 2 ** 12 },
-  ];
-  const room = { width: 512 + 80, height: 512 + 80 };
-  expect(framing({ fit }, room)).toEqual({ centre: { lat: 60, lng: 180 / 2 ** 12 }, zoom: 12 });
-  // At 60° a degree of latitude is drawn twice as long.
-  const upright = [-1, 1].map((side) => ({ lat: 60 + (side * 180) / 2 ** 12, lng: 0 }));
-  expect(framing({ fit: upright }, room).zoom).toBeCloseTo(11);
-  expect(framing({ fit: [KADIKOY, KADIKOY] }, room).zoom).toBe(16);
-  expect(framing({ fit }, { width: 0, height: -30 }).zoom).toBeGreaterThan(8);
 });

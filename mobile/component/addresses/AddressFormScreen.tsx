@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { DoorEditor } from './DoorEditor';
 
-export default function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactNode {
+export default function AddressFormScreen({ route, navigation }: ScreenProps<'AddressForm'>): ReactNode {
   const { t } = useTranslation();
   const id = route.params?.id;
   const saved = useApiQuery('GET /addresses', {});
@@ -17,7 +17,15 @@ export default function AddressFormScreen({ route }: ScreenProps<'AddressForm'>)
   if (id && !address) {
     return (
       <Screen title={title}>
-        <QueryView query={saved}>{() => <EmptyState art="map" title={t('problems.not_found')} />}</QueryView>
+        <QueryView query={saved}>
+          {() => (
+            <EmptyState
+              art="map"
+              title={t('problems.not_found')}
+              action={{ label: t('addresses.title'), onPress: () => navigation.popTo('Addresses') }}
+            />
+          )}
+        </QueryView>
       </Screen>
     );
   }

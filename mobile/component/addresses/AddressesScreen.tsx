@@ -7,7 +7,7 @@ import {
   confirm,
   EmptyState,
   FloatingPlus,
-  IconButton,
+  LinkButton,
   ListRow,
   QueryView,
   Screen,
@@ -20,6 +20,7 @@ import { addressDetails, addressIcon, addressTitle } from './wording';
 function AddressCard({ address }: { address: Address }): ReactNode {
   const { t } = useTranslation();
   const { id, label, note } = address;
+  const details = addressDetails(address);
   const deleting = useApiMutation('DELETE /addresses/:id', { invalidates: ['GET /addresses'] });
   const remove = async (): Promise<void> => {
     const question = {
@@ -30,30 +31,32 @@ function AddressCard({ address }: { address: Address }): ReactNode {
     if (await confirm({ ...question, danger: true })) deleting.mutate({ params: { id } });
   };
   return (
-    <Card className="gap-2">
+    <Card>
       <ListRow
         icon={addressIcon(address)}
         iconTone="soft"
         title={label}
         subtitle={addressTitle({ text: address.text })}
-        trailing={
-          <View className="flex-row gap-1">
-            <IconButton
-              icon="create-outline"
-              label={t('addresses.editNamed', { label })}
-              onPress={() => goTo('AddressForm', { id })}
-            />
-            <IconButton
-              icon="trash-outline"
-              label={t('addresses.deleteNamed', { label })}
-              disabled={deleting.isPending}
-              onPress={remove}
-            />
-          </View>
-        }
       />
-      <Text variant="small">{addressDetails(address)}</Text>
-      {note ? <Text variant="small">“{note}”</Text> : null}
+      <View className="ml-[52px]">
+        {details ? <Text variant="small">{details}</Text> : null}
+        {note ? <Text variant="small">“{note}”</Text> : null}
+        <View className="-mb-2 flex-row flex-wrap gap-x-5">
+          <LinkButton
+            icon="create-outline"
+            label={t('common.edit')}
+            name={t('addresses.editNamed', { label })}
+            onPress={() => goTo('AddressForm', { id })}
+          />
+          <LinkButton
+            icon="trash-outline"
+            label={t('common.delete')}
+            name={t('addresses.deleteNamed', { label })}
+            disabled={deleting.isPending}
+            onPress={remove}
+          />
+        </View>
+      </View>
     </Card>
   );
 }

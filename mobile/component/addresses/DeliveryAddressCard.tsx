@@ -28,7 +28,9 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
       iconTone={detailed ? 'soft' : 'white'}
       label={detailed ? undefined : t('addresses.deliveringTo')}
       title={addressTitle(address)}
-      subtitle={detailed ? addressDetails(address) : undefined}
+      subtitle={
+        detailed ? [addressDetails(address), address.note && `“${address.note}”`].filter(Boolean).join('\n') : undefined
+      }
       trailing={<LinkButton label={t('common.change')} name={t('addresses.change')} onPress={pick} />}
     />
   );

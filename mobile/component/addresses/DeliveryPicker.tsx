@@ -1,7 +1,7 @@
 import { deliversTo, type DeliveryArea } from '@moto/contract/addresses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListRow, QueryView, Sheet, Skeleton } from '@/component/common';
+import { Icon, LinkButton, ListRow, QueryView, Sheet, Skeleton } from '@/component/common';
 import { chooseDelivery } from '@/services/deliveryChoice';
 import { goTo } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
@@ -20,10 +20,15 @@ export function DeliveryPicker({ restaurant, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const saved = useApiQuery('GET /addresses', {});
   const { address: current } = useDeliveryAddress(restaurant);
+  const currentId = current?.id;
   const tick = <Icon name="checkmark-circle" size={24} />;
   const openPin = (start?: 'search' | 'chosen'): void => {
     onClose();
     goTo('DeliverHere', { ...(restaurant && { restaurantId: restaurant.id }), ...(start && { start }) });
+  };
+  const edit = (id: string): void => {
+    onClose();
+    goTo('AddressForm', { id });
   };
   return (
     <Sheet title={t('addresses.where')} onClose={onClose}>
@@ -57,7 +62,7 @@ export function DeliveryPicker({ restaurant, onClose }: Props): ReactNode {
                 title={addressTitle(address)}
                 subtitle={tooFar ? t('problems.outside_radius') : addressDetails(address)}
                 disabled={tooFar}
-                trailing={address.id === current?.id && tick}
+                trailing={address.id === currentId && tick}
                 onPress={() => {
                   chooseDelivery({ addressId: address.id });
                   onClose();
@@ -67,6 +72,13 @@ export function DeliveryPicker({ restaurant, onClose }: Props): ReactNode {
           })
         }
       </QueryView>
+      {currentId && (
+        <LinkButton
+          icon="create-outline"
+          label={t('addresses.editNamed', { label: current.label })}
+          onPress={() => edit(currentId)}
+        />
+      )}
     </Sheet>
   );
 }

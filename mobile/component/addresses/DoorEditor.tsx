@@ -1,20 +1,16 @@
-import { addressInput, deliversTo, type Address, type DeliveryArea } from '@moto/contract/addresses';
+import { deliversTo, type Address, type DeliveryArea } from '@moto/contract/addresses';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Chip, ChoiceRow, ErrorLine, IconButton, MapScreen } from '@/component/common';
-import { FormField, useDiscardGuard, useSchemaForm } from '@/component/common/forms';
+import { Button, ChoiceRow, ErrorLine, IconButton, MapScreen } from '@/component/common';
+import { useDiscardGuard, useSchemaForm } from '@/component/common/forms';
 import { LocationBanner } from '@/component/home/LocationBanner';
-import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { goBack } from '@/services/navigation';
+import { useApiQuery } from '@/services/queries';
+import { DoorFields, LabelField, typedFields } from './DoorFields';
 import { PinMap, PinSummary } from './PinParts';
 import { PlacePicker } from './PlacePicker';
 import { usePin } from './usePin';
-import { placeOf } from './wording';
-
-/** What the customer types. The pin gives the rest, so no search result can overwrite these. */
-const typedFields = addressInput.pick({ label: true, building: true, floor: true, flat: true, note: true });
+import { placeOf, suggestedLabel } from './wording';
 
 export type EditedDoor = Omit<Address, 'id'>;
 
@@ -45,6 +41,7 @@ export function DoorEditor({
   const { t } = useTranslation();
   const pin = usePin(initial && placeOf(initial));
   const [searching, setSearching] = useState(startWithSearch);
+  const saved = useApiQuery('GET /addresses', {}).data?.items ?? [];
   const [save, setSave] = useState(!savingOptional);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(typedFields, {
     label: initial?.label ?? (savingOptional ? t('addresses.labels.home') : ''),
@@ -53,7 +50,6 @@ export function DoorEditor({
     flat: initial?.flat ?? '',
     note: initial?.note ?? '',
   });
-  const { label, building, floor, flat, note } = useWatch({ control });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   const { place, point } = pin;
@@ -70,17 +66,11 @@ export function DoorEditor({
     allowLeaving();
     goBack();
   });
-  const labelChips = (['home', 'work'] as const).map((kind) => {
-    const name = t(`addresses.labels.${kind}`);
-    return (
-      <Chip
-        key={kind}
-        label={name}
-        selected={label === name}
-        onPress={() => setValue('label', name, { shouldValidate: true })}
-      />
-    );
-  });
+  const toggleSaving = (): void => {
+    // Unticked, the hidden label must be one that passes the check.
+    setValue('label', save ? t('addresses.labels.home') : suggestedLabel(saved, place?.title ?? ''));
+    setSave(!save);
+  };
 
   return (
     <MapScreen
@@ -101,35 +91,13 @@ export function DoorEditor({
     >
       {!point && <LocationBanner onSearch={() => setSearching(true)} />}
       <PinSummary pin={pin} problem={tooFar ? t('problems.outside_radius') : undefined} />
-      {!savingOptional && (
-        <View className="flex-row items-start gap-2">
-          <FormField control={control} name="label" label={t('addresses.label')} className="flex-1" />
-          <View className="mt-7 flex-row gap-2">{labelChips}</View>
-        </View>
-      )}
-      <View className="flex-row gap-2.5">
-        {(['building', 'floor', 'flat'] as const).map((name) => (
-          <FormField key={name} control={control} name={name} label={t(`addresses.${name}`)} className="flex-1" />
-        ))}
-      </View>
-      <FormField
-        control={control}
-        name="note"
-        label={t('addresses.directions')}
-        placeholder={t('addresses.directionsExample')}
-      />
-      <ContactWarning text={[building, floor, flat, note].join(' ')} />
+      {!savingOptional && <LabelField control={control} />}
+      <DoorFields control={control} />
       {savingOptional && (
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <ChoiceRow
-            kind="checkbox"
-            label={t('addresses.saveThis')}
-            checked={save}
-            onPress={() => setSave(!save)}
-            className="grow"
-          />
-          {save && labelChips}
-        </View>
+        <>
+          <ChoiceRow kind="checkbox" label={t('addresses.saveThis')} checked={save} onPress={toggleSaving} />
+          {save && <LabelField control={control} />}
+        </>
       )}
       {searching && (
         <PlacePicker

@@ -3,19 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner, ErrorLine, IconDisc, LinkButton, StatusChip, Text } from '@/component/common';
 import { AreaCircle, CentrePin, MapView } from '@/component/map';
-import { POOR_ACCURACY_M, useDeviceLocation } from '@/services/location';
+import { useDeviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
 import type { Pin } from './usePin';
 
+interface PinMapProps {
+  pin: Pin;
+  hint: string;
+  /** A street's, unless the device's fix is poor. */
+  zoom?: number;
+  children?: ReactNode;
+}
+
 /** The pin stays in the middle while the map moves under it. */
-export function PinMap({ pin, hint, children }: { pin: Pin; hint: string; children?: ReactNode }): ReactNode {
+export function PinMap({ pin, hint, zoom = 16.5, children }: PinMapProps): ReactNode {
   const { fix } = useDeviceLocation();
-  // On a short phone the hint would lie under the title.
-  const roomy = useWindowDimensions().height >= 700;
-  const zoom = (pin.accuracyM ?? 0) > POOR_ACCURACY_M ? 14.5 : 16.5;
+  const { height, fontScale } = useWindowDimensions();
+  // On a short phone, or above a sheet of large text, the hint would lie under the title.
+  const roomy = height / fontScale >= 700;
   return (
     <MapView
-      camera={pin.point && { centre: pin.point, zoom }}
+      camera={pin.point && { centre: pin.point, zoom: pin.poor ? 14.5 : zoom }}
       cameraKey={pin.jumps}
       onMoved={pin.dragTo}
       onRecentre={pin.toDevice}
@@ -30,8 +38,7 @@ export function PinMap({ pin, hint, children }: { pin: Pin; hint: string; childr
 /** The street under the pin, how sure the device is, and why the pin will not do, if it will not. */
 export function PinSummary({ pin, problem }: { pin: Pin; problem?: string }): ReactNode {
   const { t } = useTranslation();
-  const { place, point, accuracyM, error } = pin;
-  const poor = (accuracyM ?? 0) > POOR_ACCURACY_M;
+  const { place, point, accuracyM, poor, error } = pin;
   const waiting = t(!point ? 'addresses.noPin' : error ? 'addresses.unnamed' : 'addresses.naming');
   return (
     <View className="gap-2">

@@ -12,6 +12,7 @@ interface Props {
   confirmLabel: string;
   /** Where the pin starts. Without it, on the device. */
   initial?: Point | null;
+  zoom?: number;
   /** Why the pin may not go there, if it may not. */
   problemAt?: (point: Point) => string | undefined;
   busy?: boolean;
@@ -26,6 +27,7 @@ export function PinPicker({
   title,
   confirmLabel,
   initial,
+  zoom,
   problemAt,
   busy,
   onPick,
@@ -51,7 +53,7 @@ export function PinPicker({
       }
     >
       <View className="-mx-5" style={{ height: height * 0.48 }}>
-        <PinMap pin={pin} hint={t('addresses.dragMap')}>
+        <PinMap pin={pin} zoom={zoom} hint={t('addresses.dragMap')}>
           {children}
         </PinMap>
       </View>

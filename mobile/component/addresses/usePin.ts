@@ -3,7 +3,7 @@ import type { Place } from '@moto/contract/geo';
 import { HOUR } from '@moto/contract/policy';
 import { useState } from 'react';
 import type { ApiError } from '@/services/errors';
-import { useDeviceLocation } from '@/services/location';
+import { POOR_ACCURACY_M, useDeviceLocation } from '@/services/location';
 import { useApiQuery } from '@/services/queries';
 
 /** A fix this good is not worth moving the pin for again. */
@@ -22,6 +22,8 @@ interface Position {
 export interface Pin extends Position {
   /** The street's name with the pin's own position. Undefined while it is being looked up. */
   place: Place | undefined;
+  /** It stands on a fix too rough to deliver to. */
+  poor: boolean;
   error: ApiError | null;
   retry: () => unknown;
   dragTo: (point: Point) => void;
@@ -47,6 +49,7 @@ export function usePin(initial?: Point | Place | null): Pin {
   return {
     ...position,
     place: position.place ?? (named.data && { ...named.data, ...at }),
+    poor: (accuracyM ?? 0) > POOR_ACCURACY_M,
     error: named.error,
     retry: named.refetch,
     dragTo: (to) => setPosition({ point: to, jumps }),

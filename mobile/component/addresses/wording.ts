@@ -28,6 +28,13 @@ export function addressIcon({ label }: Named): IconName {
   return /^(work|office|[iİ]ş|ofis)$/i.test(label ?? '') ? 'briefcase' : 'location';
 }
 
+export const usualLabels = (): string[] => [t('addresses.labels.home'), t('addresses.labels.work')];
+
+/** "Home" for the first address. After that the street's name, so that no second Home appears unasked. */
+export function suggestedLabel(saved: Named[], street: string): string {
+  return saved.some((address) => addressIcon(address) === 'home') ? street : t('addresses.labels.home');
+}
+
 export function placeOf({ placeId, text, lat, lng }: Omit<Place, 'title' | 'area'>): Place {
   return { placeId, text, lat, lng, ...splitText(text) };
 }

@@ -1,5 +1,5 @@
 import type { JobFeedback } from '@moto/contract/feedback';
-import type { JobKind } from '@moto/contract/jobs';
+import { jobKind, type JobKind } from '@moto/contract/jobs';
 import { limits } from '@moto/contract/limits';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
@@ -62,7 +62,9 @@ function NothingDue({ given }: { given: boolean }): ReactNode {
 
 export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactNode {
   const { t } = useTranslation();
-  const { jobId, kind } = route.params;
+  const { jobId } = route.params;
+  // A link may hold anything.
+  const kind = jobKind.catch('order').parse(route.params.kind);
   const feedback = useApiQuery('GET /jobs/:id/feedback', { params: { id: jobId } });
   const { draft, change, complete, submit, sending, error } = useFeedbackForm(jobId);
   const due = feedback.data?.state === 'due';

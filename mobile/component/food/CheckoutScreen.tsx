@@ -42,12 +42,12 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
           onPress={empty}
         />
       }
-      footer={<PlaceOrder checkout={checkout} />}
+      footer={<PlaceOrder checkout={checkout} onAddItems={onAddItems} />}
     >
       {today && <ClosedBanner restaurant={today} />}
       <BasketLines today={today} />
       <KitchenNote about="order" value={note} onChange={(text) => dispatch(checkoutChanged({ note: text }))} />
-      <DeliveryCard restaurant={restaurant} checkout={checkout} />
+      <DeliveryCard checkout={checkout} />
       <PaymentCard checkout={checkout} />
       <Totals amounts={totals} />
       <Banner

@@ -1,9 +1,12 @@
+import type { Party } from '@moto/contract/jobs';
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { PaymentMethod } from '@moto/contract/payments';
 import type { RestaurantPage } from '@moto/contract/restaurants';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { savedAddress } from '@/testing/fixtures';
+import { Linking } from 'react-native';
+import { invalidate } from '@/services/queryClient';
+import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
 import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
@@ -146,7 +149,12 @@ test('a dish goes from the list to Feedback, under one key until the server give
     server.answers['POST /orders'] = answer;
     await tap(/Place order/);
     await screen.findByText(message);
+    if (answer !== 'card_declined') continue;
+    await tap('Pay another way');
+    await tap(/4242/, 'radio');
   }
+  screen.getByText(/You’ll hear back by/);
+  expect(screen.queryByText(/Arrives in|Any moment/)).toBeNull();
   const [declined, unsure, repeated] = server
     .requestsTo('POST /orders')
     .map(({ headers }) => headers['Idempotency-Key']);
@@ -154,8 +162,9 @@ test('a dish goes from the list to Feedback, under one key until the server give
   expect(repeated).toBe(unsure);
 
   const driver = { firstName: 'Emre', plate: '34 MTO 218', photoUrl: null, position: { ...KADIKOY, at: now } };
-  advance('pickup', { ...placed, version: 2, status: 'picked_up', driver });
+  advance('pickup', { ...placed, version: 2, status: 'picked_up', driver, payment: { ...cash, releasedAt: null } });
   await screen.findByText('Emre is on the way');
+  screen.getByText('Collects ₺140.00 in cash');
   server.answers['GET /jobs/:id/feedback'] = {
     state: 'due',
     code: placed.code,
@@ -170,4 +179,57 @@ test('an order opened after its delivery stays put, and leads to its receipt', a
   await renderApp({ at: `orders/${delivered.id}`, answers: { 'GET /orders/:id': delivered } });
   await tap('Receipt');
   await screen.findByLabelText('Total ₺140.00');
+});
+
+const inAnHour = new Date(Date.now() + 3_600_000).toISOString();
+const callable = (...parties: Party[]) => parties.map((to) => ({ to, until: inAnHour }));
+
+test('the last number is dialled again with no data, and the limit on calls takes every Call button away', async () => {
+  const order = { ...placed, id: uuid(31), calls: callable('driver', 'restaurant') };
+  const session = { id: uuid(40), proxyNumber: '+908500000012', expiresAt: inAnHour };
+  await renderApp({ at: `orders/${order.id}`, answers: { 'GET /orders/:id': order } });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  for (const answer of [session, 'network'] as const) {
+    server.answers['POST /calls'] = answer;
+    openURL.mockClear();
+    await tap('Call courier');
+    await tap('Close');
+    expect(openURL).toHaveBeenCalledWith('tel:+908500000012');
+  }
+
+  server.answers['POST /calls'] = 'too_many_calls';
+  await tap('Call courier');
+  await screen.findByRole('button', { name: 'Call support' });
+  await tap('Close');
+  expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+});
+
+test('a receipt offers no call to a courier whom the customer has blocked', async () => {
+  const block = { id: delivered.id, kind: 'order', code: 'K7M4', firstName: 'Emre', createdAt: now } as const;
+  const answers = { 'GET /orders/:id': { ...delivered, calls: callable('driver') }, 'GET /blocks': listOf() };
+  await renderApp({ at: `orders/${delivered.id}/receipt`, answers });
+  await screen.findByRole('button', { name: 'Call courier' });
+  server.answers['GET /blocks'] = listOf(block);
+  await act(() => invalidate('GET /blocks'));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Call courier' })).toBeNull());
+});
+
+test('a cancelled order goes back into the basket with its note, and a second address is not called Home', async () => {
+  const cancelled = { ...placed, status: 'cancelled', endReason: 'customer', endedAt: now, note: 'Soğansız' } as const;
+  await renderApp({
+    at: `orders/${placed.id}`,
+    answers: {
+      'GET /orders/:id': cancelled,
+      'GET /restaurants/:id': restaurant,
+      'GET /addresses': listOf(savedAddress('Home', 9000)),
+      'GET /geo/reverse': placeNamed('Moda Parkı'),
+    },
+  });
+  await tap('Order again');
+  await screen.findByDisplayValue('Soğansız');
+  await tap('Choose an address that it delivers to');
+  await tap(/A doorstep, a park bench/);
+  await screen.findByText('Moda Parkı');
+  await tap('Save this address', 'checkbox');
+  screen.getByDisplayValue('Moda Parkı');
 });

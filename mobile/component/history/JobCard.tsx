@@ -1,11 +1,10 @@
-import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { addressTitle } from '@/component/addresses/wording';
-import { Button, Card, Text } from '@/component/common';
+import { Card, Text } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
-import { useReorder } from '@/component/food/basket/useReorder';
+import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
 import { goTo } from '@/services/navigation';
 import { setCached } from '@/services/queryClient';
@@ -22,11 +21,6 @@ function open(job: OwnJob): void {
     if (job.endedAt) setCached('GET /rides/:id', { params }, job);
     goTo(job.endedAt ? 'RideReceipt' : 'RideTracking', params);
   }
-}
-
-function ReorderButton({ order }: { order: CustomerOrder }): ReactNode {
-  const { t } = useTranslation();
-  return <Button small label={t('food.reorder.label')} className="mt-3 grow" {...useReorder(order)} />;
 }
 
 export function JobCard({ job }: { job: OwnJob }): ReactNode {
@@ -49,7 +43,7 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
       {job.endedAt && (
         <View className="flex-row flex-wrap gap-x-2">
           <RateButton jobId={job.id} kind={job.kind} small variant="outline" className="mt-3 grow" />
-          {job.kind === 'order' && <ReorderButton order={job} />}
+          {job.kind === 'order' && <ReorderButton order={job} small className="mt-3 grow" />}
         </View>
       )}
     </Card>

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addressDetails, addressTitle } from '@/component/addresses/wording';
-import { Button, Divider, ListRow, QueryView, Screen, Text } from '@/component/common';
-import { useReorder } from '@/component/food/basket/useReorder';
+import { Divider, ListRow, QueryView, Screen, Text } from '@/component/common';
+import { ReorderButton } from '@/component/food/ReorderButton';
 import { Totals } from '@/component/food/Totals';
 import { useOwnOrder } from '@/component/food/useOwnOrders';
 import { lineDetails } from '@/component/food/wording';
@@ -46,7 +46,7 @@ function Delivery({ order: { address, wishes, note, steps } }: { order: Customer
       <Divider />
       <View className="flex-row flex-wrap gap-y-2">
         {steps.map(({ status, at }) => (
-          <View key={status} className="w-1/3">
+          <View key={status} className="min-w-[33%] pr-2">
             <Text variant="caption">{t(`food.statuses.${status}`)}</Text>
             <Text variant="smallStrong">{formatTime(at)}</Text>
           </View>
@@ -56,11 +56,6 @@ function Delivery({ order: { address, wishes, note, steps } }: { order: Customer
   );
 }
 
-function Reorder({ order }: { order: CustomerOrder }): ReactNode {
-  const { t } = useTranslation();
-  return <Button icon="refresh" label={t('food.reorder.label')} {...useReorder(order)} />;
-}
-
 export default function OrderReceiptScreen({ route }: ScreenProps<'OrderReceipt'>): ReactNode {
   const { t } = useTranslation();
   const query = useOwnOrder(route.params.id);
@@ -68,7 +63,7 @@ export default function OrderReceiptScreen({ route }: ScreenProps<'OrderReceipt'
   return (
     <Screen
       title={t(query.data && !ended ? 'history.details' : 'history.receipt')}
-      footer={ended && <Reorder order={ended} />}
+      footer={ended && <ReorderButton order={ended} />}
     >
       <QueryView query={query}>
         {(order) => (

@@ -29,7 +29,13 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
       <PaymentOutcome job={job} amountKurus={amountOf(job)} />
       <Card className="gap-2.5">{places}</Card>
       {job.driver && <DriverCard driver={job.driver} label={t(`history.driver.${job.kind}`)} />}
-      <CallButton job={job} to="driver" variant="pill" tone="outline" />
+      <CallButton
+        job={job}
+        to="driver"
+        variant="pill"
+        tone="outline"
+        label={job.kind === 'order' ? t('food.tracking.callCourier') : undefined}
+      />
       {job.endedAt && <RateButton jobId={job.id} kind={job.kind} variant="outline" />}
       <LinkButton
         icon="help-buoy-outline"

@@ -3,28 +3,19 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/component/common';
-import { CLOSEST_FIT_ZOOM, DEFAULT_ZOOM, FIT_MARGIN, type Camera, type CanvasProps } from './types';
+import { framing } from './framing';
+import type { Camera, CanvasProps } from './types';
 import { useMapInfo } from './useMapInfo';
 import { LiveMap, lngLat, useMapLibre, type Loaded } from './web/maplibre';
-import { styleFor } from './web/style';
+import { floodOnceLoaded, styleFor } from './web/style';
 
 export { AreaCircle, Pin, RouteLine } from './web/shapes';
 
-function show({ map, library }: Loaded, camera: Camera, animate: boolean): void {
-  if ('centre' in camera) {
-    map.easeTo({ center: lngLat(camera.centre), zoom: camera.zoom ?? DEFAULT_ZOOM, animate });
-    return;
-  }
-  const bounds = camera.fit.reduce((all, point) => all.extend(lngLat(point)), new library.LngLatBounds());
+function show({ map }: Loaded, camera: Camera, animate: boolean): void {
   const { top = 0, bottom = 0 } = map.getPadding();
-  const room = Math.min(map.getContainer().clientHeight - top - bottom, map.getContainer().clientWidth);
-  if (room > 0)
-    map.fitBounds(bounds, {
-      padding: Math.min(FIT_MARGIN, room / 4),
-      maxZoom: CLOSEST_FIT_ZOOM,
-      animate,
-      linear: true,
-    });
+  const { clientWidth, clientHeight } = map.getContainer();
+  const { centre, zoom } = framing(camera, { width: clientWidth, height: clientHeight - top - bottom });
+  map.easeTo({ center: lngLat(centre), zoom, animate });
 }
 
 const flatMap = {
@@ -93,6 +84,7 @@ export function Canvas({
     map.on('resize', () => follow(opened, false));
     // A tile that fails to load leaves a gap and is asked for again. Unheard, it would also be logged.
     map.on('error', () => undefined);
+    floodOnceLoaded(map);
     map.once('style.load', () => setLoaded(opened));
     return () => {
       setLoaded(undefined);

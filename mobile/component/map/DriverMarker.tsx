@@ -11,10 +11,11 @@ import { useObservable } from '@/utils/observable';
 import { RouteLine } from './Canvas';
 import { followDriver, type FollowedDriver, type Progress } from './followDriver';
 import { Marker, MarkerDisc } from './Marker';
+import { routeQuery } from './routeQuery';
 
 const STALE_AFTER_MS = 4 * policy.jobs.locationEveryMs;
-
-const written = ({ lat, lng }: Point): string => `${lat},${lng}`;
+/** Nearer than this, a number of minutes would mislead. */
+export const ALMOST_THERE_S = 30;
 
 interface Following {
   /** Whose `driver.location` events to follow. Leave it out on the driver's own screen. */
@@ -26,9 +27,7 @@ interface Following {
 
 /** The result never changes, so a fix redraws only `DriverMarker` and whoever calls `useDriverProgress`. */
 export function useFollowedDriver({ jobId, position, to }: Following): FollowedDriver {
-  const [driver] = useState(() =>
-    followDriver((from, end) => api('GET /geo/route', { query: { from: written(from), to: written(end) } })),
-  );
+  const [driver] = useState(() => followDriver((from, end) => api('GET /geo/route', routeQuery(from, end))));
   const [lat, lng] = [to?.lat, to?.lng];
   useEffect(() => driver.headFor(lat === undefined || lng === undefined ? null : { lat, lng }), [driver, lat, lng]);
   useEffect(() => {
@@ -58,7 +57,7 @@ export function DriverMarker({ driver, name }: { driver: FollowedDriver; name?: 
   const age = staleS && (staleS < 60 ? t('common.seconds', { seconds: staleS }) : formatDuration(staleS));
   const label = age
     ? t('common.lastSeen', { time: age })
-    : [name, etaS !== null && formatDuration(etaS)].filter(Boolean).join(' · ');
+    : [name, etaS !== null && etaS >= ALMOST_THERE_S && formatDuration(etaS)].filter(Boolean).join(' · ');
   return (
     <>
       {ahead.length > 0 && <RouteLine points={behind} dotted />}

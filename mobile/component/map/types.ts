@@ -37,8 +37,3 @@ export interface AreaCircleProps {
   radiusM: number;
   tone?: 'brand' | 'ink';
 }
-
-export const DEFAULT_ZOOM = 15;
-export const CLOSEST_FIT_ZOOM = 16;
-/** Room for the markers at the edges of a fit. */
-export const FIT_MARGIN = 40;

@@ -27,7 +27,8 @@ export function PaymentOutcome({ job, amountKurus }: { job: Job; amountKurus: nu
     <Card tone={job.paymentStatus === 'failed' ? 'trouble' : 'grey'}>
       <ListRow
         leading={<Art name={job.payment.kind} size={40} />}
-        title={`${formatMoney(amountKurus)} · ${methodName(job.payment)}`}
+        label={methodName(job.payment)}
+        title={formatMoney(amountKurus)}
         subtitle={outcome(job)}
       />
     </Card>

@@ -47,8 +47,8 @@ function Destination({ view: { door, dropArea, neighbourhood } }: Props): ReactN
         subtitle={addressDetails(door)}
       />
       {door.note ? <Text color="body">“{door.note}”</Text> : null}
-      {door.dontRing && <StatusChip tone="info" label={t('privacy.courier.dontRing')} className="self-start" />}
-      {door.leaveAtDoor && <StatusChip tone="info" label={t('privacy.courier.leaveAtDoor')} className="self-start" />}
+      {door.dontRing && <StatusChip tone="info" label={t('food.wishes.dontRing')} className="self-start" />}
+      {door.leaveAtDoor && <StatusChip tone="info" label={t('food.wishes.leaveAtDoor')} className="self-start" />}
     </>
   );
 }

@@ -58,7 +58,7 @@ export const tr: typeof en = {
   blocks: {
     title: 'Engellenen sürücüler',
     untold: 'Bundan haberleri olmaz',
-    untoldBody: 'Yolculuk ve siparişleriniz onlara gönderilmez, o kadar.',
+    untoldBody: 'Yolculuk ve siparişleriniz artık bu sürücülere sunulmaz.',
     after: { order: 'Sipariş #{{code}}', ride: 'Yolculuk #{{code}}' },
     formerDriver: 'Eski sürücü',
     lift: 'Engeli kaldır',

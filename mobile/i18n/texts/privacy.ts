@@ -1,13 +1,13 @@
 export const en = {
   title: 'Who sees what',
   hidden: 'Your number stays hidden',
-  hiddenBody: 'Calls go through a {{app}} number that ends {{minutes}} minutes after the job.',
+  hiddenBody: 'Calls go through a {{app}} number, until {{minutes}} minutes after the delivery or ride.',
   sees: 'Sees',
   never: 'Never',
   viewers: {
     driver: {
       name: 'Your courier or driver',
-      when: 'Until the job ends',
+      when: 'Until the delivery or ride ends',
       sees: 'the order code, your pin, door details and the cash to collect',
       never: 'your name, number or feedback',
     },
@@ -37,8 +37,6 @@ export const en = {
     ended: { title: 'Your door is hidden again', body: 'The courier’s history keeps only the neighbourhood.' },
     area: 'Area',
     door: 'Door',
-    dontRing: 'Don’t ring the bell',
-    leaveAtDoor: 'Leave at the door',
     code: 'In place of your name',
     items_one: '{{count}} item',
     items_other: '{{count}} items',
@@ -66,27 +64,28 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  title: 'Kim neyi görür',
+  title: 'Kim neyi görür?',
   hidden: 'Numaranız gizli kalır',
-  hiddenBody: 'Aramalar, iş bittikten {{minutes}} dakika sonra kapanan bir {{app}} numarasından geçer.',
+  hiddenBody:
+    'Aramalar bir {{app}} numarasından geçer. Bu hat, teslimat ya da yolculuktan {{minutes}} dakika sonra kapanır.',
   sees: 'Görür:',
   never: 'Asla görmez:',
   viewers: {
     driver: {
       name: 'Kuryeniz ya da sürücünüz',
-      when: 'İş bitene kadar',
+      when: 'Teslimat ya da yolculuk bitene kadar',
       sees: 'sipariş kodu, konumunuz, kapı bilgileri ve alınacak nakit',
       never: 'adınız, numaranız, değerlendirmeniz',
     },
     restaurant: {
       name: 'Restoran',
-      when: 'Ona verdiğiniz her siparişte',
+      when: 'Verdiğiniz her siparişte',
       sees: 'sipariş kodu, ürünler ve mutfak notu',
       never: 'adınız, numaranız, adresiniz',
     },
     callCentre: {
       name: 'Çağrı merkezi',
-      when: 'Adresinize her bakış kaydedilir',
+      when: 'Adresinizi her açışı kayda geçer',
       sees: 'adınız, ilgili sipariş ya da yolculuk, mesajlarınız ve puanınız',
       never: 'telefon ya da kart numaranız',
     },
@@ -98,14 +97,12 @@ export const tr: typeof en = {
     },
   },
   courier: {
-    title: 'Kuryeniz şu an ne görüyor',
+    title: 'Kuryeniz ne görüyor?',
     waiting: { title: 'Şimdilik yalnızca bölge', body: 'Kurye, adresinizi yemeğinizi teslim alınca görür.' },
     carrying: { title: 'Adresinizi teslimata kadar görür', body: 'Sipariş bitince kuryenin telefonundan silinir.' },
     ended: { title: 'Adresiniz yeniden gizlendi', body: 'Kuryenin geçmişinde yalnızca mahalle kalır.' },
     area: 'Bölge',
     door: 'Kapı',
-    dontRing: 'Zili çalma',
-    leaveAtDoor: 'Kapıya bırak',
     code: 'Adınızın yerine',
     items_one: '{{count}} ürün',
     items_other: '{{count}} ürün',

@@ -6,13 +6,13 @@ import { api } from '@/services/api';
 import { goTo } from '@/services/navigation';
 import { queryClient } from '@/services/queryClient';
 import { showError } from '@/services/toast';
-import { linesAdded } from '@/store/basket';
+import { checkoutChanged, linesAdded, wishesChanged } from '@/store/basket';
 import { store } from '@/store/store';
 import { describeChanges } from '../wording';
 import { startNewBasket } from './addToBasket';
 import { reprice } from './lines';
 
-async function reorder({ restaurantId: id, items }: CustomerOrder): Promise<void> {
+async function reorder({ restaurantId: id, items, note, wishes }: CustomerOrder): Promise<void> {
   const restaurant = await api('GET /restaurants/:id', { params: { id }, query: {} });
   const { lines, changes } = reprice(restaurant.menu, items);
   const nothingLeft = lines.length === 0;
@@ -28,6 +28,9 @@ async function reorder({ restaurantId: id, items }: CustomerOrder): Promise<void
   // Checkout must not hold these lines against an older menu.
   queryClient.removeQueries({ queryKey: ['GET /restaurants/:id'], type: 'inactive' });
   store.dispatch(linesAdded({ restaurant, lines }));
+  // What was asked of the kitchen comes along. What was asked of the courier belongs to that day's door.
+  store.dispatch(checkoutChanged({ note }));
+  store.dispatch(wishesChanged({ noCutlery: wishes.noCutlery }));
   goTo('Checkout');
 }
 

@@ -2,7 +2,7 @@ import { limits } from '@moto/contract/limits';
 import type { RestaurantPage } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Card, DishPicture, StatusChip, Stepper, Text } from '@/component/common';
 import { lineChanged, lineKey, type ShownLine } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
@@ -13,6 +13,7 @@ import { etaRange, lineDetails } from '../wording';
 function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefined }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const [editing, setEditing] = useState(false);
   const { nameSnapshot: name, qty, unitPriceKurus } = line;
   const item = today?.menu.find(({ id }) => id === line.menuItemId);
@@ -28,7 +29,8 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
         accessibilityHint={t('common.edit')}
         disabled={!item}
         onPress={() => setEditing(true)}
-        className="grow basis-[190px] flex-row items-center gap-3 active:opacity-60"
+        className="shrink grow flex-row items-center gap-3 active:opacity-60"
+        style={{ flexBasis: 190 * fontScale }}
       >
         <DishPicture picture={line.picture} size={52} />
         <View className="flex-1">

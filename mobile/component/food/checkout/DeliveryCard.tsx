@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliveryAddressCard } from '@/component/addresses/DeliveryAddressCard';
 import { Card, Divider, SwitchRow } from '@/component/common';
-import { wishesChanged, type BasketRestaurant } from '@/store/basket';
+import { wishesChanged } from '@/store/basket';
 import { useAppDispatch } from '@/store/store';
 import type { Checkout } from './useCheckout';
 
@@ -13,18 +13,12 @@ const switches = [
 ] as const;
 
 /** Where the food goes, and how it should be handed over. */
-export function DeliveryCard({
-  restaurant,
-  checkout,
-}: {
-  restaurant: BasketRestaurant;
-  checkout: Checkout;
-}): ReactNode {
+export function DeliveryCard({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
     <Card bare className="px-3.5 pb-1.5 pt-3.5">
-      <DeliveryAddressCard detailed restaurant={checkout.today ?? restaurant} />
+      <DeliveryAddressCard detailed restaurant={checkout.restaurant} />
       <Divider className="mb-1.5 mt-3" />
       {switches.map(([wish, icon]) => {
         const needsCard = wish === 'leaveAtDoor' && checkout.payment.method?.kind !== 'card';

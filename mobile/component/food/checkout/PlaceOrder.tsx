@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Banner, Button, ErrorLine, Footnote, LinkButton } from '@/component/common';
+import { Banner, Button, LinkButton } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { describeChanges } from '../wording';
+import { Hindrance } from './Hindrance';
 import type { Checkout } from './useCheckout';
 
 /** Checkout's foot: the pill, with whatever the customer must know before tapping it. */
-export function PlaceOrder({ checkout }: { checkout: Checkout }): ReactNode {
+export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
   const { changes, obstacle, placing, totals } = checkout;
   const changed = changes.length > 0 && !placing.busy;
@@ -38,10 +39,8 @@ export function PlaceOrder({ checkout }: { checkout: Checkout }): ReactNode {
           </ScrollView>
           <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />
         </>
-      ) : obstacle ? (
-        <Footnote text={t(`food.checkout.obstacles.${obstacle}`)} />
       ) : (
-        <ErrorLine error={placing.error} />
+        <Hindrance checkout={checkout} onAddItems={onAddItems} />
       )}
       <Button
         label={t('food.checkout.place')}

@@ -12,9 +12,11 @@ import { useRestaurant } from '../useRestaurant';
 import { wishesThatApply } from './cash';
 import { usePlaceOrder, type Placing } from './usePlaceOrder';
 
-export type Obstacle = 'offline' | 'closed' | 'minimum' | 'address' | 'payment';
+type Obstacle = 'offline' | 'closed' | 'minimum' | 'address' | 'loading' | 'payment';
 
 export interface Checkout {
+  /** With today's radius, once that is known. */
+  restaurant: BasketRestaurant;
   /** The restaurant as it is now. Undefined while it loads, and offline after a restart. */
   today: RestaurantPage | undefined;
   totals: Totals;
@@ -27,12 +29,13 @@ export interface Checkout {
   placing: Placing;
 }
 
-export function useCheckout(restaurant: BasketRestaurant, onPlaced: (order: CustomerOrder) => void): Checkout {
+export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOrder) => void): Checkout {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const basket = useAppSelector((state) => state.basket);
-  const { data: today } = useRestaurant(restaurant.id);
-  const { forOrder } = useDeliveryAddress(today ?? restaurant);
+  const { data: today } = useRestaurant(kept.id);
+  const restaurant = today ?? kept;
+  const { forOrder } = useDeliveryAddress(restaurant);
   const payment = usePaymentChoice([
     basket.paymentMethodId,
     (paymentMethodId) => dispatch(checkoutChanged({ paymentMethodId })),
@@ -55,9 +58,11 @@ export function useCheckout(restaurant: BasketRestaurant, onPlaced: (order: Cust
     ['closed', current?.open === false],
     ['minimum', totals.subtotalKurus < policy.orders.minimumKurus],
     ['address', !forOrder],
+    ['loading', payment.methods.isPending],
     ['payment', !method],
   ];
   return {
+    restaurant,
     today,
     totals,
     wishes,

@@ -1,8 +1,8 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { RequestOf } from '@moto/contract/routes';
-import { hashKey, useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { useMutation } from '@tanstack/react-query';
 import { api } from '@/services/api';
+import { attemptAt, isRefusal, requestHash } from '@/services/attempts';
 import type { ApiError } from '@/services/errors';
 import { invalidate, setCached } from '@/services/queryClient';
 import { basketEmptied, checkoutChanged } from '@/store/basket';
@@ -20,14 +20,9 @@ export interface Placing {
   unconfirmed: 'same' | 'changed' | null;
 }
 
-/** Only then is it certain that the attempt made no order. A rate limit answers before the attempt is looked up. */
-const isRefusal = ({ status }: ApiError): boolean => status >= 400 && status < 500 && status !== 429;
-
 /** The key is on the device before the request leaves, so a second tap, a retry or a restart repeats the same attempt. */
 async function send(body: OrderRequest): Promise<CustomerOrder> {
-  const request = hashKey([body]);
-  const earlier = store.getState().basket.attempt;
-  const attempt = earlier?.request === request ? earlier : { request, idempotencyKey: randomUUID() };
+  const attempt = attemptAt(body, store.getState().basket.attempt);
   store.dispatch(checkoutChanged({ attempt }));
   await basketSaved();
   return api('POST /orders', { body, idempotencyKey: attempt.idempotencyKey });
@@ -50,11 +45,11 @@ export function usePlaceOrder(body: OrderRequest | null, onPlaced: (order: Custo
       await invalidate('GET /restaurants/:id', 'GET /addresses', 'GET /payment-methods');
     },
   });
-  const request = hashKey([body]);
+  const request = requestHash(body);
   return {
     place: () => body && mutate(body),
     busy: isPending,
-    error: hashKey([variables]) === request ? error : null,
+    error: requestHash(variables) === request ? error : null,
     unconfirmed: attempt && !isPending ? (attempt.request === request ? 'same' : 'changed') : null,
   };
 }

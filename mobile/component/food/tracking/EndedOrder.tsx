@@ -8,6 +8,7 @@ import { RateButton } from '@/component/feedback/RateButton';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
 import { goHome, goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
+import { ReorderButton } from '../ReorderButton';
 import { headline } from './progress';
 
 /** Delivered, rejected or cancelled: why, and what became of the money. */
@@ -18,9 +19,12 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
   const body = delivered
     ? t('food.tracking.deliveredAt', { name: restaurant.name, time: formatTime(endedAt ?? order.createdAt) })
     : t(`food.endReasons.${endReason ?? 'other'}`);
+  // Unless the kitchen said no, the same dishes may still be wanted: with one more, or at another address.
+  const worthRepeating = endReason === 'customer' || endReason === 'no_courier' || endReason === 'agent';
   const footer = (
     <>
       {delivered && <RateButton jobId={id} kind="order" />}
+      {worthRepeating && <ReorderButton order={order} variant="outline" />}
       <Button
         variant={delivered ? 'secondary' : 'primary'}
         label={t(delivered ? 'common.done' : 'food.browse')}
@@ -33,7 +37,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
       <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
         <PaymentOutcome job={order} amountKurus={order.totalKurus} />
         <CallButton job={order} to="driver" variant="pill" tone="outline" label={t('food.tracking.callCourier')} />
-        <View className="flex-row justify-evenly">
+        <View className="flex-row flex-wrap justify-evenly gap-x-3">
           <LinkButton
             icon="receipt-outline"
             label={t('history.receipt')}

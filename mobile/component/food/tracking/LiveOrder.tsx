@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar, Text } from '@/component/common';
-import { DriverMarker, MapView, Marker, MarkerDisc, useFollowedDriver } from '@/component/map';
+import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
+import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
-import { formatTime } from '@/utils/format';
+import { formatMoney, formatTime } from '@/utils/format';
 import { DriverCard } from '../DriverCard';
-import { RestaurantMarker } from '../RestaurantMarker';
 import { CancelOrder } from './CancelOrder';
-import { Eta } from './Eta';
 import { MovePin } from './MovePin';
 import { OrderCode } from './OrderCode';
-import { PlannedRoute } from './PlannedRoute';
-import { headline, stepIndex } from './progress';
-import { Setbacks } from './Setbacks';
+import { OrderMap } from './OrderMap';
+import { stepIndex } from './progress';
+import { Setbacks, Unreachable } from './Setbacks';
+import { Status } from './Status';
 
 const stepIcons = ['receipt', 'checkmark', 'flame', 'scooter', 'location'] as const;
 
@@ -23,7 +22,7 @@ function Steps({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const steps = orderSteps.map((step) => {
     const at = order.steps.find(({ status }) => status === step)?.at;
-    return [t(`food.statuses.${step}`), ...(at ? [formatTime(at)] : [])].join('\n');
+    return [t(`food.steps.${step}`), ...(at ? [formatTime(at)] : [])].join('\n');
   });
   return <StepBar steps={steps} current={stepIndex(order)} icon={stepIcons[stepIndex(order)]} />;
 }
@@ -32,21 +31,12 @@ function Steps({ order }: { order: CustomerOrder }): ReactNode {
 export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const { id, restaurant, address, driver } = order;
-  const position = driver?.position;
-  const courier = useFollowedDriver({ jobId: id, position, to: address });
-  const map = (
-    <MapView camera={{ fit: [restaurant, address, ...(position ? [position] : [])] }}>
-      <RestaurantMarker restaurant={restaurant} />
-      <Marker at={address} layer={1} name={t('food.tracking.yourDoor')}>
-        <MarkerDisc icon="home" />
-      </Marker>
-      {position ? (
-        <DriverMarker driver={courier} name={driver.firstName} />
-      ) : (
-        <PlannedRoute from={restaurant} to={address} />
-      )}
-    </MapView>
-  );
+  const courier = useFollowedDriver({ jobId: id, position: driver?.position, to: address });
+  const onTheRoad = order.status === 'picked_up' || order.status === 'arriving';
+  const courierLabel =
+    onTheRoad && order.payment.kind === 'cash'
+      ? t('food.tracking.collects', { total: formatMoney(order.totalKurus) })
+      : t('food.tracking.yourCourier');
   const receipt = (
     <IconButton
       icon="receipt-outline"
@@ -56,20 +46,16 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
     />
   );
   return (
-    <MapScreen title={restaurant.name} right={receipt} map={map}>
+    <MapScreen title={restaurant.name} right={receipt} map={<OrderMap order={order} courier={courier} />}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="grow basis-1/2">
-          <Text variant="small" aria-live="polite">
-            {headline(order)}
-          </Text>
-          <Eta order={order} courier={courier} />
-        </View>
+        <Status order={order} courier={courier} />
         <OrderCode code={order.code} />
       </View>
-      <Setbacks order={order} />
+      {order.unreachable && <Unreachable order={order} />}
+      {!onTheRoad && <Setbacks order={order} />}
       <Steps order={order} />
-      {driver && <DriverCard driver={driver} label={t('food.tracking.yourCourier')} />}
-      <View className="-mx-3 flex-row items-start justify-evenly gap-x-2">
+      {driver && <DriverCard driver={driver} label={courierLabel} />}
+      <View className="-mx-3 flex-row flex-wrap items-start justify-evenly gap-x-2 gap-y-3">
         {!order.unreachable && <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />}
         <CallButton job={order} to="restaurant" label={t('food.tracking.callRestaurant')} />
         <MovePin order={order} />
@@ -84,6 +70,8 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         />
         <CancelOrder order={order} />
       </View>
+      {/* Old news by now, which must not push Call out of sight. */}
+      {onTheRoad && <Setbacks order={order} />}
     </MapScreen>
   );
 }

@@ -12,6 +12,8 @@ import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { formatDistance } from '@/utils/format';
 
+const WHOLE_CIRCLE_ZOOM = 15;
+
 /** Draws nothing once the courier is arriving. */
 export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +34,10 @@ export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
       return t('food.tracking.pinLimit', { distance: formatDistance(pinMoveM) });
     return deliversTo(restaurant, point) ? undefined : t('problems.outside_radius');
   };
+  const moveTo = ({ lat, lng }: Point): void => {
+    if (lat === address.lat && lng === address.lng) setOpen(false);
+    else moving.mutate({ params: { id }, body: { lat, lng } });
+  };
   return (
     <>
       <ActionDisc icon="location" label={t('food.tracking.movePin')} onPress={() => setOpen(true)} />
@@ -40,9 +46,10 @@ export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
           title={t('food.tracking.movePin')}
           confirmLabel={t('addresses.deliverHere')}
           initial={{ lat: address.lat, lng: address.lng }}
+          zoom={WHOLE_CIRCLE_ZOOM}
           problemAt={problemAt}
           busy={moving.isPending}
-          onPick={({ lat, lng }) => moving.mutate({ params: { id }, body: { lat, lng } })}
+          onPick={moveTo}
           onClose={() => setOpen(false)}
         >
           <AreaCircle centre={pinOrigin} radiusM={pinMoveM} />

@@ -6,6 +6,27 @@ import { Banner } from '@/component/common';
 import { formatDuration, formatMoney } from '@/utils/format';
 import { linesSummary } from '../wording';
 
+export function Unreachable({ order }: { order: CustomerOrder }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle"
+      title={t('food.notices.unreachable')}
+      body={t('food.tracking.unreachableBody')}
+    >
+      <CallButton
+        job={order}
+        to="driver"
+        variant="pill"
+        small
+        className="grow"
+        label={t('food.tracking.callCourier')}
+      />
+    </Banner>
+  );
+}
+
 /** Whatever makes the order differ from the one that was placed. */
 export function Setbacks({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
@@ -13,23 +34,6 @@ export function Setbacks({ order }: { order: CustomerOrder }): ReactNode {
   const inKitchen = order.status === 'accepted' || order.status === 'preparing';
   return (
     <>
-      {order.unreachable && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title={t('food.notices.unreachable')}
-          body={t('food.tracking.unreachableBody')}
-        >
-          <CallButton
-            job={order}
-            to="driver"
-            variant="pill"
-            small
-            className="grow"
-            label={t('food.tracking.callCourier')}
-          />
-        </Banner>
-      )}
       {removed.length > 0 && (
         <Banner
           icon="remove-circle"

@@ -1,0 +1,53 @@
+import { addressInput } from '@moto/contract/addresses';
+import type { ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { z } from 'zod';
+import { Chip } from '@/component/common';
+import { FormField } from '@/component/common/forms';
+import { ContactWarning } from '@/component/privacy/ContactWarning';
+import { usualLabels } from './wording';
+
+/** What the customer types. The pin gives the rest, so no search result can overwrite these. */
+export const typedFields = addressInput.pick({ label: true, building: true, floor: true, flat: true, note: true });
+
+interface Props {
+  control: Control<z.input<typeof typedFields>, unknown, z.output<typeof typedFields>>;
+}
+
+export function LabelField({ control }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'label' });
+  return (
+    <View className="flex-row items-end gap-2">
+      <FormField control={control} name="label" label={t('addresses.label')} className="flex-1" />
+      <View className="mb-0.5 flex-row gap-2">
+        {usualLabels().map((name) => (
+          <Chip key={name} label={name} selected={field.value === name} onPress={() => field.onChange(name)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function DoorFields({ control }: Props): ReactNode {
+  const { t } = useTranslation();
+  const forTheCourier = useWatch({ control, name: ['building', 'floor', 'flat', 'note'] });
+  return (
+    <>
+      <View className="flex-row gap-2.5">
+        {(['building', 'floor', 'flat'] as const).map((name) => (
+          <FormField key={name} control={control} name={name} label={t(`addresses.${name}`)} className="flex-1" />
+        ))}
+      </View>
+      <FormField
+        control={control}
+        name="note"
+        label={t('addresses.directions')}
+        placeholder={t('addresses.directionsExample')}
+      />
+      <ContactWarning text={forTheCourier.join(' ')} />
+    </>
+  );
+}

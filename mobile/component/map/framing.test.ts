@@ -1,0 +1,27 @@
+import type { Point } from '@moto/contract/common';
+import { shifted } from '@moto/contract/geometry';
+import { framing } from './framing';
+
+const door = { lat: 40.985, lng: 29.026 };
+
+/** Where each point lands, in pixels from the room's top left, by Web Mercator. */
+function onScreen(fit: Point[], room: { width: number; height: number }) {
+  const { centre, zoom } = framing({ fit }, room);
+  const pxPerRadian = (512 * 2 ** zoom) / (2 * Math.PI);
+  const north = ({ lat }: Point) => Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360));
+  return fit.map((point) => ({
+    x: Math.round(room.width / 2 + (((point.lng - centre.lng) * Math.PI) / 180) * pxPerRadian),
+    y: Math.round(room.height / 2 - (north(point) - north(centre)) * pxPerRadian),
+  }));
+}
+
+test('a fit fills the room, but for the label under and beside a marker at its edge', () => {
+  const room = { width: 390, height: 190 };
+  expect(onScreen([door, shifted(door, -900, 0)], room).map(({ y }) => y)).toEqual([32, 190 - 68]);
+  expect(onScreen([door, shifted(door, 0, 2000)], room).map(({ x }) => x)).toEqual([72, 390 - 72]);
+});
+
+test('one point, and a map with no room at all, still have a sensible zoom', () => {
+  expect(framing({ fit: [door, door] }, { width: 390, height: 400 }).zoom).toBe(16);
+  expect(framing({ fit: [door, shifted(door, 900, 900)] }, { width: 0, height: -30 }).zoom).toBeGreaterThan(8);
+});
