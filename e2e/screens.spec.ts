@@ -2,15 +2,16 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { follow, linkTo, screenPaths } from './screens/links';
 import { prepareTours, type Stop } from './screens/stops';
-import { shown } from './support/ordering';
+import { button, shown } from './support/ordering';
 import { expect, test } from './support/test';
 
 const desktop = { viewport: { width: 1280, height: 800 } };
 
-async function expectAccessible(page: Page, name: string) {
+async function expectAccessible(page: Page, name: string, part = 'html') {
   // The app has no frames, so axe needs no second page to gather their results.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .include(part)
     .options({ resultTypes: ['violations'] })
     .analyze();
   const findings = violations
@@ -26,7 +27,16 @@ async function expectLoaded(page: Page, stop: Stop) {
   await expect(page).toHaveURL(`/app/${linkTo(stop)}`);
 }
 
-test('no screen of any role has a serious accessibility finding', async ({ server, open }) => {
+async function expectAccessibleDialog(page: Page, opener: string | RegExp) {
+  await button(page, opener).first().click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toBeVisible();
+  await expectAccessible(page, String(opener), '[role=dialog]');
+  await page.keyboard.press('Escape');
+  await expect(dialog).toHaveCount(0);
+}
+
+test('no screen, sheet or dialog of any role has a serious accessibility finding', async ({ server, open }) => {
   test.slow();
   const tours = await prepareTours(server);
   const visited = Object.values(tours).flatMap(({ stops }) => stops.map(({ screen }) => screen));
@@ -45,6 +55,7 @@ test('no screen of any role has a serious accessibility finding', async ({ serve
         await expectLoaded(page, stop);
         await stop.act?.(page);
         await expectAccessible(page, stop.screen);
+        for (const opener of stop.opens ?? []) await expectAccessibleDialog(page, opener);
       });
     }
     await page.close();

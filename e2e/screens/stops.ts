@@ -1,9 +1,11 @@
 import { policy } from '@moto/contract/policy';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { applicationUpTo } from '../../server/src/testing/applicants';
 import { door, orderUpTo, placeOrder, rideUpTo } from '../../server/src/testing/journeys';
 import { near, type TestServer } from '../../server/src/testing/server';
 import type { TestUser } from '../../server/src/testing/user';
+import { watchDialling } from '../support/browser';
+import { button } from '../support/ordering';
 
 export interface Stop {
   /** Its name in the feature's `screens.ts`. */
@@ -13,6 +15,8 @@ export interface Stop {
   shows: string;
   /** Runs once the screen is open, to reach a state that no link names. */
   act?: (page: Page) => Promise<unknown>;
+  /** Buttons that each open a sheet or a dialog, which is checked too. */
+  opens?: (string | RegExp)[];
 }
 
 export type Tours = Record<
@@ -62,6 +66,16 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
   const day = await aBusyDay(server);
   const { partner, order, pastOrder, pastRide, ticket, application } = day;
   const addDish = (page: Page) => page.getByTestId('dish').first().getByRole('button').last().click();
+  const openDrawer = async (page: Page) => {
+    await button(page, 'Open menu').click();
+    await expect(button(page, 'Sign out')).toBeInViewport();
+  };
+  const getAnOffer = async (page: Page) => {
+    await day.driver.call('POST /orders/:id/deliver', { params: order.params });
+    await day.driver.call('POST /jobs/:id/cash-collected', { params: order.params });
+    await rideUpTo(server, 'searching', { driver: day.driver });
+    await expect(button(page, 'Decline')).toBeVisible();
+  };
   return {
     // First, while its new order still waits for an answer.
     partner: {
@@ -81,14 +95,19 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       user: day.customer,
       stops: [
         { screen: 'FoodTab', shows: restaurantName },
-        { screen: 'DeliverHere', shows: 'Moda Caddesi' },
+        { screen: 'DeliverHere', shows: 'Moda Caddesi', opens: ['Search for an address'] },
         { screen: 'Restaurant', params: { id: partner.restaurant.id }, shows: dish, act: addDish },
-        { screen: 'Checkout', shows: dish },
-        { screen: 'OrderTracking', params: order.params, shows: 'at the door and can’t reach you' },
+        { screen: 'Checkout', shows: dish, opens: [/1 × ₺/, 'Change address', /^Payment: /, 'Empty the basket'] },
+        {
+          screen: 'OrderTracking',
+          params: order.params,
+          shows: 'at the door and can’t reach you',
+          opens: ['Show order code'],
+        },
         { screen: 'CourierView', params: order.params, shows: door.note },
         { screen: 'OrderTracking', params: pastOrder.params, shows: pastOrder.code },
         { screen: 'Feedback', params: { kind: 'order', jobId: pastOrder.id }, shows: pastOrder.code },
-        { screen: 'OrderReceipt', params: pastOrder.params, shows: dish },
+        { screen: 'OrderReceipt', params: pastOrder.params, shows: dish, act: watchDialling, opens: ['Call courier'] },
         { screen: 'History', shows: pastOrder.code },
         { screen: 'Privacy', shows: 'The call centre' },
         { screen: 'Blocks', shows: 'Emre' },
@@ -106,14 +125,6 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'DemoPosition', shows: 'Moda Caddesi' },
       ],
     },
-    driver: {
-      user: day.driver,
-      stops: [
-        { screen: 'ActiveJob', params: { kind: 'order', id: order.id }, shows: door.note },
-        { screen: 'DriverHome', shows: '₺' },
-        { screen: 'PastJobs', shows: pastOrder.code },
-      ],
-    },
     agent: {
       user: day.agent,
       stops: [
@@ -124,6 +135,16 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'FindAccount', shows: 'Caller’s number' },
         { screen: 'AddRestaurant', shows: 'Restaurant name' },
         { screen: 'AddAgent', shows: 'Mobile number' },
+        { screen: 'AgentHome', shows: 'Escalations', act: openDrawer },
+      ],
+    },
+    // After the agent, whose queue holds the order that this driver goes on to finish.
+    driver: {
+      user: day.driver,
+      stops: [
+        { screen: 'ActiveJob', params: { kind: 'order', id: order.id }, shows: door.note },
+        { screen: 'DriverHome', shows: '₺' },
+        { screen: 'PastJobs', shows: pastOrder.code, act: getAnOffer },
       ],
     },
     applicant: { user: application.applicant, stops: [{ screen: 'Application', shows: 'Submitted' }] },
