@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Point } from '@moto/contract/common';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { customerSeesPosition } from '../jobs/contact';
@@ -10,7 +9,7 @@ import type { Platform } from '../platform/platform';
 import { drivers } from './tables';
 
 /** Under load, a pause between batches makes them fewer and larger, and leaves the process time for requests. */
-const GATHER_MS = 8;
+const GATHER_MS = { relay: 4, store: 100 };
 
 export interface JobFix {
   job: Awaited<ReturnType<typeof runningJobsOf>>[number];
@@ -23,6 +22,8 @@ export type FixListener = (fixes: JobFix[]) => Promise<void>;
 interface DriverFix extends Point {
   driverId: string;
   at: Date;
+  /** Known once it has been relayed. */
+  job?: JobFix['job'] | undefined;
 }
 
 const runningJobsOf = prepared((db, $: Slots<{ driverIds: string[] }>) => {
@@ -50,39 +51,42 @@ const storeFixes = prepared((db, $: Slots<{ json: string }>) =>
     ),
 );
 
-async function store(s: Platform, fixes: DriverFix[], onJob: Set<string>): Promise<void> {
-  // In id order, so that two processes writing at once cannot deadlock.
-  const ordered = fixes.toSorted((a, b) => (a.driverId < b.driverId ? -1 : 1));
-  await storeFixes(s, { json: JSON.stringify(ordered.map((fix) => ({ ...fix, onJob: onJob.has(fix.driverId) }))) });
-}
-
 /**
  * Each batch asks the database who may watch whom. A cache would save that query, but could pass a position to a
  * customer whose job has ended on another process.
  */
+async function relay(s: Platform, fixes: DriverFix[]): Promise<void> {
+  const running = await runningJobsOf(s, { driverIds: fixes.map(({ driverId }) => driverId) });
+  const jobOf = new Map(running.map((job) => [job.driverId, job]));
+  for (const fix of fixes) {
+    const { lat, lng, at, driverId } = fix;
+    const job = (fix.job = jobOf.get(driverId));
+    if (!job?.customerId || !customerSeesPosition(job)) continue;
+    tell(s, job.customerId, 'driver.location', { jobId: job.id, lat, lng, at: at.toISOString() });
+  }
+}
+
+async function store(s: Platform, fixes: DriverFix[], listeners: FixListener[]): Promise<void> {
+  const latest = [...new Map(fixes.map((fix) => [fix.driverId, fix])).values()];
+  // In id order, so that two processes writing at once cannot deadlock.
+  latest.sort((a, b) => (a.driverId < b.driverId ? -1 : 1));
+  await storeFixes(s, {
+    json: JSON.stringify(latest.map(({ job, ...fix }) => ({ ...fix, onJob: job !== undefined }))),
+  });
+  const onJobs = latest.flatMap(({ job, ...fix }) => (job ? [{ job, fix }] : []));
+  for (const listener of listeners) await listener(onJobs);
+}
+
+/** Relaying and storing have a queue each, so that a slow write never holds up a customer's map. */
 export function createFixRecorder(
   s: Platform,
   listeners: FixListener[],
 ): (driverId: string, at: Point) => Promise<void> {
-  const record = createBatcher<DriverFix>(async (batch) => {
-    const latest = new Map(batch.map((fix) => [fix.driverId, fix]));
-    const running = await runningJobsOf(s, { driverIds: [...latest.keys()] });
-    const onJobs = running.flatMap((job) => {
-      const fix = latest.get(job.driverId ?? '');
-      return fix ? [{ job, fix }] : [];
-    });
-    for (const { job, fix } of onJobs) {
-      if (!job.customerId || !customerSeesPosition(job)) continue;
-      tell(s, job.customerId, 'driver.location', {
-        jobId: job.id,
-        lat: fix.lat,
-        lng: fix.lng,
-        at: fix.at.toISOString(),
-      });
-    }
-    await store(s, [...latest.values()], new Set(onJobs.map(({ fix }) => fix.driverId)));
-    for (const listener of listeners) await listener(onJobs);
-    if (batch.length > 1) await sleep(GATHER_MS);
-  });
-  return (driverId, { lat, lng }) => record({ driverId, lat, lng, at: s.clock.now() });
+  const toRelay = createBatcher<DriverFix>((fixes) => relay(s, fixes), GATHER_MS.relay);
+  const toStore = createBatcher<DriverFix>((fixes) => store(s, fixes, listeners), GATHER_MS.store);
+  return async (driverId, { lat, lng }) => {
+    const fix = { driverId, lat, lng, at: s.clock.now() };
+    await toRelay(fix);
+    await toStore(fix);
+  };
 }

@@ -1,9 +1,14 @@
 import { TZDate } from '@date-fns/tz';
-import { policy } from '@moto/contract/policy';
+import { MINUTE, policy } from '@moto/contract/policy';
 
-/** The same moment, whose getters (`getHours`, `getDay`) read the city's wall clock. */
+/** Nearly every call asks about now, and each new answer costs a trip through `Intl`. */
+let lastAsked = new TZDate(0, policy.timeZone);
+
+/** That moment's minute, whose getters (`getHours`, `getDay`) read the city's wall clock. */
 export function inCity(moment: Date): TZDate {
-  return new TZDate(moment, policy.timeZone);
+  const minute = Math.floor(+moment / MINUTE) * MINUTE;
+  if (+lastAsked !== minute) lastAsked = new TZDate(minute, policy.timeZone);
+  return lastAsked;
 }
 
 /** Midnight in the city, `days` days from the given moment's day. */

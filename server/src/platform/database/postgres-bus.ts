@@ -39,8 +39,7 @@ export async function openPostgresBus(pool: pg.Pool, log: Logger): Promise<Bus &
 
   const send = createBatcher<string>(async (lines) => {
     await pool.query(`select pg_notify('moto', payload) from unnest($1::text[]) payload`, [pack(sender, lines)]);
-    await sleep(GATHER_MS);
-  });
+  }, GATHER_MS);
 
   function receive({ payload = '' }: pg.Notification): void {
     if (payload.startsWith(sender)) return;

@@ -2,7 +2,7 @@ import { addressOf } from '@moto/contract/address-of';
 import { limits } from '@moto/contract/limits';
 import { DAY, HOUR } from '@moto/contract/policy';
 import { routes, type Route } from '@moto/contract/routes';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { door } from '../../testing/journeys';
 import { startServer } from '../../testing/server';
 import { refusal } from '../../testing/user';
@@ -128,6 +128,31 @@ test('a socket that stops reading is dropped', async () => {
   for (let sent = 0; sent < 10_000 && [...clients][0].readyState === 1; sent++)
     tell(server.s, user.id, 'order.status', change);
   await expect.poll(() => clients.size).toBe(0);
+});
+
+test('a socket that answers no probe is dropped, and one that does stays', async () => {
+  const server = await startServer();
+  const user = await server.signIn();
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const [awake, asleep] = [await user.connect(), await user.connect()];
+  asleep.raw.pause();
+
+  for (let probe = 0; probe < 2; probe++) {
+    vi.advanceTimersByTime(30_000);
+    // The first trip brings the probe, and the second follows its answer.
+    for (let trip = 0; trip < 2; trip++) await awake.heard('pong');
+  }
+  await expect.poll(() => server.app.http.websocketServer.clients.size).toBe(1);
+  expect(awake.raw.readyState).toBe(awake.raw.OPEN);
+});
+
+test('every answer carries the safety headers, a refusal too', async () => {
+  const { url } = await startServer();
+  for (const path of ['/health', '/me', '/nowhere']) {
+    const { headers } = await fetch(url + path);
+    expect(headers.get('content-security-policy'), path).toContain("script-src 'self'");
+  }
 });
 
 test("one user's flood is refused while others are served", async () => {

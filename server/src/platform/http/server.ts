@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -7,6 +6,7 @@ import { limits } from '@moto/contract/limits';
 import { SOCKET_PROTOCOL } from '@moto/contract/socket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { Problem } from '../problem';
 import { sendError, sendProblem } from './problems';
 
@@ -21,6 +21,9 @@ export const publicPage = { config: { declared: true }, schema: { hide: true } }
 
 /** An address gets more, because a carrier puts thousands of phones behind one. */
 const REQUESTS = { perUser: 200, perAddress: 5000, windowMs: 10_000 };
+
+/** Given at the start, they keep Fastify from loading its own, which is a tenth of our start-up time. */
+const zodCompilers = { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler };
 
 export interface HttpSettings {
   /** The addresses of proxies whose `X-Forwarded-For` is believed. */
@@ -47,8 +50,8 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
     trustProxy: settings.trustedProxies,
     requestTimeout: 120_000,
     frameworkErrors: sendError,
+    schemaController: { compilersFactory: zodCompilers as object },
   });
-  http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError).setNotFoundHandler((_request, reply) => sendProblem(reply, new Problem('not_found')));
   acceptEmptyJson(http);
 
@@ -61,7 +64,8 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
     done();
   });
 
-  await http.register(helmet, {
+  // Built once: Fastify's plugin for it would work the headers out again for every request.
+  const setSafetyHeaders = helmet({
     // A card provider's form opens in a pop-up, which needs its opener to hand the token back.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
@@ -77,6 +81,7 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
       },
     },
   });
+  http.addHook('onRequest', (request, reply, done) => setSafetyHeaders(request.raw, reply.raw, () => done()));
   await http.register(rateLimit, {
     global: settings.limitsFloods,
     // After the caller is known and before the body is read.

@@ -39,10 +39,20 @@ function tokenOf(request: FastifyRequest): string {
   return offered?.find((protocol) => protocol !== SOCKET_PROTOCOL) ?? '';
 }
 
+/** A timer each, so that the probes are spread out: pinging thousands at once would hold up every event. */
+function dropWhenSilent(socket: WebSocket): void {
+  let answered = true;
+  const heartbeat = setInterval(() => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+  }, HEARTBEAT_MS).unref();
+  socket.on('pong', () => (answered = true)).on('close', () => clearInterval(heartbeat));
+}
+
 /** `/ws`. Nobody subscribes to anything: a socket hears what is told to its user. */
 export class Sockets {
   private readonly handlers = new Map<ClientEvent, (caller: Caller, data: unknown) => Promise<unknown> | undefined>();
-  private readonly unanswered = new WeakSet<WebSocket>();
 
   constructor(
     http: FastifyInstance,
@@ -59,12 +69,8 @@ export class Sockets {
     });
 
     const { clients } = http.websocketServer;
-    const heartbeat = setInterval(() => clients.forEach((socket) => this.probe(socket)), HEARTBEAT_MS).unref();
     const stopWatching = s.bus.subscribe(GAP, () => clients.forEach((socket) => socket.close(RECONNECT)));
-    http.addHook('onClose', () => {
-      clearInterval(heartbeat);
-      stopWatching();
-    });
+    http.addHook('onClose', () => stopWatching());
   }
 
   on<Name extends ClientEvent>(
@@ -75,12 +81,6 @@ export class Sockets {
     this.handlers.set(event, (caller, data) =>
       caller.role === role ? handler(caller, data as ClientEventData<Name>) : undefined,
     );
-  }
-
-  private probe(socket: WebSocket): void {
-    if (this.unanswered.has(socket)) return socket.terminate();
-    this.unanswered.add(socket);
-    socket.ping();
   }
 
   private serve(socket: WebSocket, signedIn: Caller, token: string): void {
@@ -103,7 +103,7 @@ export class Sockets {
       this.s.bus.subscribe(sessionsOf(caller.id), () => void recheck().catch(report)),
     ];
     socket.on('close', () => subscriptions.forEach((stop) => stop()));
-    socket.on('pong', () => this.unanswered.delete(socket));
+    dropWhenSilent(socket);
     socket.on('message', (bytes: Buffer) => {
       if (socket.readyState !== socket.OPEN) return;
       if (performance.now() - second.startedAt >= SECOND) second = { startedAt: performance.now(), frames: 0 };
