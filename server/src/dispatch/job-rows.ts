@@ -1,8 +1,6 @@
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { desc, type SQL } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { drivers } from '../drivers/tables';
-import type { DriverOnJob } from '../drivers/views';
+import { withDriver, type DriverOnJob } from '../drivers/on-job';
 import { jobs } from '../jobs/tables';
 import type { Payment } from '../payments/tables';
 import { paymentsOfJob } from '../payments/views';
@@ -21,15 +19,9 @@ export interface JobRows<Row> {
   list: (s: Platform, where: SQL | undefined, limit?: number) => Promise<Row[]>;
 }
 
-export const jobColumns = { job: jobs, driver: drivers, driverName: users.firstName };
-
 /** `ofKind` selects `jobColumns` and the kind's own, from `jobs` joined to the kind's tables. */
 export function jobRows<Row extends JobRow>(ofKind: (db: Database) => PgSelect): JobRows<Row> {
-  const select = (db: Database, where: SQL | undefined): PgSelect =>
-    ofKind(db)
-      .leftJoin(drivers, eq(drivers.userId, jobs.driverId))
-      .leftJoin(users, eq(users.id, jobs.driverId))
-      .where(where);
+  const select = (db: Database, where: SQL | undefined): PgSelect => withDriver(ofKind(db)).where(where);
   const byId = lookUp(jobs.id, select, (row) => (row as Row).job.id);
   const withPayments = (s: Platform, rows: Row[]): Promise<Row[]> =>
     Promise.all(rows.map(async (row) => ({ ...row, payments: await paymentsOfJob(s, row.job.id) })));

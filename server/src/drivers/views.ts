@@ -2,18 +2,12 @@ import type { DriverCard } from '@moto/contract/jobs';
 import { eq } from 'drizzle-orm';
 import { contactEndsAt, customerSeesPosition } from '../jobs/contact';
 import { findJob } from '../jobs/jobs';
-import type { Job } from '../jobs/tables';
 import { readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
+import type { DriverOnJob } from './on-job';
 import { lastPosition } from './presence';
-import { drivers, type Driver } from './tables';
-
-export interface DriverOnJob {
-  job: Job;
-  driver: Driver | null;
-  driverName: string | null;
-}
+import { drivers } from './tables';
 
 /** What a customer sees of their driver. */
 export function driverCard({ job, driver, driverName }: DriverOnJob, now: Date): DriverCard | null {

@@ -2,8 +2,7 @@ import type { JobFeedback, Rating, RatingInput } from '@moto/contract/feedback';
 import { policy } from '@moto/contract/policy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, desc, eq, notExists, type SQL } from 'drizzle-orm';
-import { users } from '../accounts/tables';
-import { drivers } from '../drivers/tables';
+import { jobColumns, withDriver, type DriverOnJob } from '../drivers/on-job';
 import { driverCard } from '../drivers/views';
 import { lockJob } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
@@ -38,15 +37,11 @@ async function stateOf(s: Platform, customerId: string, job: Job): Promise<JobFe
 }
 
 export async function feedbackOn(s: Platform, customerId: string, jobId: string): Promise<JobFeedback> {
-  const [row] = await s.db
-    .select({ job: jobs, driver: drivers, driverName: users.firstName })
-    .from(jobs)
-    .leftJoin(drivers, eq(drivers.userId, jobs.driverId))
-    .leftJoin(users, eq(users.id, jobs.driverId))
-    .where(eq(jobs.id, jobId));
-  const { job } = found(row);
+  const rows = await withDriver(s.db.select(jobColumns).from(jobs).$dynamic()).where(eq(jobs.id, jobId));
+  const row = found(rows[0]) as DriverOnJob;
+  const { job } = row;
   const state = await stateOf(s, customerId, job);
-  return { state, code: job.code, endedAt: isoOrNull(job.endedAt), driver: driverCard(found(row), s.clock.now()) };
+  return { state, code: job.code, endedAt: isoOrNull(job.endedAt), driver: driverCard(row, s.clock.now()) };
 }
 
 /** The ratings that a customer gave, newest first. */

@@ -1,5 +1,6 @@
 import { and, count, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
-import { jobColumns, jobRows, type JobRow } from '../dispatch/job-rows';
+import { jobRows, type JobRow } from '../dispatch/job-rows';
+import { jobColumns } from '../drivers/on-job';
 import { jobs } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
 import { startOfCityDay } from '../platform/local-time';

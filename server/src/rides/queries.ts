@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { jobColumns, jobRows, type JobRow } from '../dispatch/job-rows';
+import { jobRows, type JobRow } from '../dispatch/job-rows';
+import { jobColumns } from '../drivers/on-job';
 import { jobs } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';

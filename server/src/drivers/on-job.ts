@@ -1,0 +1,18 @@
+import { eq } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { jobs, type Job } from '../jobs/tables';
+import { drivers, type Driver } from './tables';
+
+export interface DriverOnJob {
+  job: Job;
+  driver: Driver | null;
+  driverName: string | null;
+}
+
+export const jobColumns = { job: jobs, driver: drivers, driverName: users.firstName };
+
+/** Completes a select of `jobColumns` from `jobs`. Its rows are `DriverOnJob`, which Drizzle's types cannot follow. */
+export function withDriver(select: PgSelect): PgSelect {
+  return select.leftJoin(drivers, eq(drivers.userId, jobs.driverId)).leftJoin(users, eq(users.id, jobs.driverId));
+}
