@@ -46,7 +46,9 @@ export const callRoutes = {
     response: callSession,
   },
   'POST /calls/:id/pin': {
-    summary: "A PIN that lets any phone use my side of a session once. It replaces that side's earlier PIN",
+    summary:
+      "A PIN that lets any phone use my side of a session once. It replaces that side's earlier PIN, " +
+      'but a repeat with the same Idempotency-Key gives the same PIN while that works',
     roles: signedIn,
     params: byId,
     response: z.object({ pin: z.string(), expiresAt: instant }),

@@ -36,6 +36,25 @@ test('a PIN works once, for ten minutes, on its own number, for its own side', a
   expect(await keyIn(late)).toBe('wrong-pin');
 });
 
+test('a repeated request gives the same PIN while that works, and never revives a spent or expired one', async () => {
+  const { server, customer, driver, request, keyIn } = await ride();
+  const ask = (idempotencyKey: string, user = customer) =>
+    user.call('POST /calls/:id/pin', { ...request, idempotencyKey });
+  const [first, atOnce] = await Promise.all([ask('one'), ask('one')]);
+  await server.advance(MINUTE);
+  expect([atOnce, await ask('one')]).toEqual([first, first]);
+  expect(await keyIn((await ask('one', driver)).pin)).toBe(customer.phone);
+  expect(await keyIn(first.pin)).toBe(driver.phone);
+
+  await ask('one');
+  expect(await keyIn(first.pin)).toBe('wrong-pin');
+  await server.advance(10 * MINUTE);
+  expect(await keyIn((await ask('one')).pin)).toBe(driver.phone);
+  const replaced = await ask('one');
+  await ask('two');
+  expect(await keyIn(replaced.pin)).toBe('wrong-pin');
+});
+
 test('a PIN is for those in the session, and dies with it', async () => {
   const { server, newPin, keyIn } = await ride();
   expect(await refusal(newPin(await server.customer()))).toMatchObject({ status: 404 });

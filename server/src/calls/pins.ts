@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { transact, type Platform } from '../platform/platform';
@@ -13,10 +13,26 @@ const hashOf = (s: Platform, proxyNumber: string, pin: string): string => s.ciph
 /** Guesses at a number take turns, or a burst of them would all be tried before the tenth was counted. */
 const lockPins = (tx: Platform, proxyNumber: string): Promise<void> => takeTurn(tx, `pins of ${proxyNumber}`);
 
-export function issuePin(s: Platform, userId: string, sessionId: string): Promise<{ pin: string; expiresAt: Date }> {
+interface Pin {
+  pin: string;
+  expiresAt: Date;
+}
+
+/**
+ * Only its hash is stored, so a PIN follows from its request and its end, under the installation's key: the same
+ * request can then be told it again. It never starts with 0, which in the same menu asks for the call centre.
+ */
+function pinOf(s: Platform, request: string, expiresAt: Date): Pin {
+  const secret = Buffer.from(s.cipher.hash('pin-digits', `${request} ${expiresAt.getTime()}`), 'base64url');
+  return { pin: String(100_000 + (secret.readUIntBE(0, 6) % 900_000)), expiresAt };
+}
+
+/** Replaces that side's PIN, unless it came from a request with this key and still works. */
+export function issuePin(s: Platform, userId: string, sessionId: string, key: string = randomUUID()): Promise<Pin> {
   return transact(s, async (tx) => {
+    const now = tx.clock.now();
     const [row] = await tx.db
-      .select({ side: callHolds.side, proxyNumber: callHolds.proxyNumber, live: isLive(tx.clock.now()) })
+      .select({ side: callHolds.side, proxyNumber: callHolds.proxyNumber, live: isLive(now) })
       .from(callHolds)
       .innerJoin(callSessions, eq(callSessions.id, callHolds.sessionId))
       .where(and(eq(callHolds.sessionId, sessionId), eq(callHolds.userId, userId)));
@@ -24,11 +40,18 @@ export function issuePin(s: Platform, userId: string, sessionId: string): Promis
     if (!live) throw new Problem('call_not_allowed');
 
     await lockPins(tx, proxyNumber);
-    await tx.db.delete(callPins).where(and(eq(callPins.sessionId, sessionId), eq(callPins.side, side)));
-    const expiresAt = after(tx.clock.now(), callRules.pinLifeMs);
-    for (;;) {
-      // It never starts with 0, which in the same menu asks for the call centre.
-      const pin = String(randomInt(100_000, 1_000_000));
+    const request = `${sessionId} ${side} ${key}`;
+    const ofThisSide = and(eq(callPins.sessionId, sessionId), eq(callPins.side, side));
+    const [earlier] = await tx.db.select().from(callPins).where(ofThisSide);
+    if (earlier && earlier.expiresAt > now) {
+      const again = pinOf(tx, request, earlier.expiresAt);
+      if (hashOf(tx, proxyNumber, again.pin) === earlier.pinHash) return again;
+    }
+
+    await tx.db.delete(callPins).where(ofThisSide);
+    // When someone else on this number has the same digits, an end one millisecond later gives others.
+    for (let lifeMs = callRules.pinLifeMs; ; lifeMs++) {
+      const { pin, expiresAt } = pinOf(tx, request, after(now, lifeMs));
       const stored = await tx.db
         .insert(callPins)
         .values({ proxyNumber, pinHash: hashOf(tx, proxyNumber, pin), sessionId, side, expiresAt })

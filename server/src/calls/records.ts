@@ -1,17 +1,14 @@
-import type { MissedCall } from '@moto/contract/calls';
 import { HOUR } from '@moto/contract/policy';
-import { and, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { findJob } from '../jobs/jobs';
-import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { tell } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
-import { found } from '../platform/problem';
 import { takeTurn } from './locks';
 import { releaseAllRested } from './pool';
 import { callRules } from './rules';
-import { endSessions, isLive, liveSessions, sessionView } from './sessions';
+import { endSessions, liveSessions } from './sessions';
 import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
 import type { CallOutcome } from './tables';
 
@@ -53,32 +50,6 @@ export function recordEnd(s: Platform, id: string, ending: Ending): Promise<void
     const job = session.jobId ? await findJob(tx, session.jobId) : undefined;
     tell(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });
   });
-}
-
-export async function missedCalls(s: Platform, userId: string): Promise<MissedCall[]> {
-  const rows = await s.db
-    .select({ call: callRecords, session: callSessions, job: { kind: jobs.kind, code: jobs.code } })
-    .from(callRecords)
-    .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
-    .leftJoin(jobs, eq(jobs.id, callSessions.jobId))
-    .where(and(eq(callRecords.calleeId, userId), sql`${callRecords.showsAsMissed}`, isLive(s.clock.now())))
-    .orderBy(desc(callRecords.startedAt));
-  return rows.map(({ call, session, job }) => ({
-    id: call.id,
-    at: call.startedAt.toISOString(),
-    from: found(call.fromSide),
-    job,
-    session: sessionView(s, session),
-  }));
-}
-
-export async function dismissMissedCall(s: Platform, userId: string, callId: string): Promise<void> {
-  const [call] = await s.db
-    .update(callRecords)
-    .set({ showsAsMissed: false })
-    .where(and(eq(callRecords.id, callId), eq(callRecords.calleeId, userId)))
-    .returning();
-  found(call);
 }
 
 /** For account deletion. Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */

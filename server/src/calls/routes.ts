@@ -1,8 +1,10 @@
 import { HOUR } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
+import { wholeList } from '../platform/paging';
 import { dutyOf, setDuty } from './duty';
+import { dismissMissedCall, missedCalls } from './missed';
 import { issuePin } from './pins';
-import { dismissMissedCall, missedCalls, purgeCalls } from './records';
+import { purgeCalls } from './records';
 import { callAboutJob, callAboutTicket } from './requests';
 import type { CallServices } from './services';
 import { sessionView } from './sessions';
@@ -15,12 +17,13 @@ export function registerCalls({ api, due }: Host, s: CallServices): void {
   api.route('POST /calls/tickets/:id', async ({ caller, params }) =>
     sessionView(s, await callAboutTicket(s, caller.id, params.id)),
   );
-  api.route('POST /calls/:id/pin', async ({ caller, params }) => {
-    const { pin, expiresAt } = await issuePin(s, caller.id, params.id);
+  api.route('POST /calls/:id/pin', async ({ caller, params, reply }) => {
+    const key = reply.request.headers['idempotency-key']?.toString();
+    const { pin, expiresAt } = await issuePin(s, caller.id, params.id, key || undefined);
     return { pin, expiresAt: expiresAt.toISOString() };
   });
 
-  api.route('GET /calls/missed', async ({ caller }) => ({ items: await missedCalls(s, caller.id), nextCursor: null }));
+  api.route('GET /calls/missed', async ({ caller }) => wholeList(await missedCalls(s, caller.id)));
   api.route('DELETE /calls/missed/:id', async ({ caller, params }) => {
     await dismissMissedCall(s, caller.id, params.id);
     return {};

@@ -1,0 +1,33 @@
+import type { MissedCall } from '@moto/contract/calls';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { jobs } from '../jobs/tables';
+import type { Platform } from '../platform/platform';
+import { found } from '../platform/problem';
+import { isLive, sessionView } from './sessions';
+import { callRecords, callSessions } from './tables';
+
+export async function missedCalls(s: Platform, userId: string): Promise<MissedCall[]> {
+  const rows = await s.db
+    .select({ call: callRecords, session: callSessions, job: { kind: jobs.kind, code: jobs.code } })
+    .from(callRecords)
+    .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
+    .leftJoin(jobs, eq(jobs.id, callSessions.jobId))
+    .where(and(eq(callRecords.calleeId, userId), sql`${callRecords.showsAsMissed}`, isLive(s.clock.now())))
+    .orderBy(desc(callRecords.startedAt));
+  return rows.map(({ call, session, job }) => ({
+    id: call.id,
+    at: call.startedAt.toISOString(),
+    from: found(call.fromSide),
+    job,
+    session: sessionView(s, session),
+  }));
+}
+
+export async function dismissMissedCall(s: Platform, userId: string, callId: string): Promise<void> {
+  const [call] = await s.db
+    .update(callRecords)
+    .set({ showsAsMissed: false })
+    .where(and(eq(callRecords.id, callId), eq(callRecords.calleeId, userId)))
+    .returning();
+  found(call);
+}
