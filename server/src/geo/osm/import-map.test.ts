@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -51,11 +52,18 @@ describe('importing a map', () => {
     expect((await openMap(mapDir))?.search('kose')).toHaveLength(1);
   });
 
-  it('asks for a new import when the map is of another version', async () => {
+  it('opens and rebuilds an import of release 0.1.0, and asks for a new one when the format differs', async () => {
     const mapDir = newPath();
     await importMap(fileOf(town), mapDir);
     const manifest = join(mapDir, 'current.json');
-    writeFileSync(manifest, JSON.stringify({ ...JSON.parse(readFileSync(manifest, 'utf8')), format: 0 }));
+    const amend = (change: object) =>
+      writeFileSync(manifest, JSON.stringify({ ...JSON.parse(readFileSync(manifest, 'utf8')), ...change }));
+
+    amend({ sourceHash: createHash('sha256').update(town).digest('hex') });
+    expect(await openMap(mapDir)).toBeDefined();
+    expect(await importMap(fileOf(town), mapDir)).not.toBe('unchanged');
+
+    amend({ format: 0 });
     await expect(openMap(mapDir)).rejects.toThrow('moto map import');
     expect(await importMap(fileOf(town), mapDir)).not.toBe('unchanged');
   });

@@ -7,7 +7,7 @@ import { serialize, setFlagsFromString } from 'node:v8';
 import { buildMapData } from './build/map-data';
 import { checkMapFile } from './build/pbf';
 import type { OnProgress } from './build/progress';
-import { MAP_FORMAT } from './map-data';
+import { BUILD_REVISION, MAP_FORMAT } from './map-data';
 import { dataFileIn, graphDirIn, IMPORT_PREFIX, isUsable, putInUse, readManifest, whileLocked } from './map-folder';
 import { buildGraph, loadValhalla } from './valhalla';
 
@@ -19,7 +19,7 @@ interface ImportSummary {
 }
 
 async function hashOf(file: string): Promise<string> {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(String(BUILD_REVISION));
   await pipeline(createReadStream(file), hash);
   return hash.digest('hex');
 }

@@ -89,6 +89,13 @@ describe('routes', () => {
     expect(pathMetres(against!.points)).toBeCloseTo(1100, -1);
   });
 
+  it('keep to the right, so that a left turn takes longer than a right one', async () => {
+    const left = await geo.route(at(0, 300), at(100, 500), night);
+    const right = await geo.route(at(0, 700), at(100, 500), night);
+    expect(left!.distanceM).toBeCloseTo(right!.distanceM, -1);
+    expect(left!.durationS).toBeGreaterThan(right!.durationS);
+  });
+
   it('take longer in the rush hour', async () => {
     const quiet = await geo.route(at(0, 0), at(1400, 2000), night);
     const rush = await geo.route(at(0, 0), at(1400, 2000), new Date('2027-01-06T18:00+03:00'));

@@ -4,8 +4,10 @@ import type { Areas } from './areas';
 import type { Segments } from './segments';
 import type { Shape } from './shapes';
 
-/** Raise it when `MapData` or the way it is built changes, so that maps are imported again. */
+/** Raise it when `MapData` changes, so that an older import is refused. */
 export const MAP_FORMAT = 2;
+/** Raise it when a file would now give a better map. Older imports still open, and importing again rebuilds them. */
+export const BUILD_REVISION = 1;
 
 export const MIN_ZOOM = 6;
 /** Clients magnify these tiles for closer views. */

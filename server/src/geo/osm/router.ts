@@ -39,7 +39,7 @@ export function routeRequest(from: Point, to: Point): object {
   return { ...byMotorcycle, locations: [stopAt(from), stopAt(to)] };
 }
 
-/** Valhalla refuses with 400 when it finds no road or no path. Anything else is a fault. */
+/** Valhalla refuses with 400 when it finds no road or no path, or a track is too short or long. Others are faults. */
 async function unlessRefused(asked: Promise<object>): Promise<Answer | undefined> {
   try {
     return (await asked) as Answer;

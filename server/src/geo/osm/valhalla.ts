@@ -17,6 +17,8 @@ function configFor(graphDir: string): Record<string, unknown> {
       tile_dir: graphDir,
       max_cache_size: 256 * MB,
       concurrency: Math.min(availableParallelism(), MAX_BUILD_THREADS),
+      // With no database of countries, Valhalla would price every turn for traffic that keeps left.
+      data_processing: { use_admin_db: false },
     },
     loki: {
       actions: ['route', 'trace_route'],
