@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { afterAll, beforeAll, describe, test } from 'vitest';
+import { startCallRouter } from '../server/src/calls/router/listener';
 import { startServer, type TestServer } from '../server/src/testing/server';
 import { startBridge, type BridgeOptions } from './testing/bridge';
 import { startCarrier } from './testing/carrier';
@@ -40,6 +41,21 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
     expect(leaks(caller, callee)).toEqual([]);
   });
 
+  test('asks the next router when one is down', async ({ expect }) => {
+    const secret = 's'.repeat(32);
+    const spare = await startCallRouter(server.s, {
+      router: { listen: { host: '127.0.0.1', port: 0 }, secret, numberFormat: 'plus' },
+    });
+    bridges.push(spare);
+    const { carrier, customer, driver, proxy } = await open({
+      settings: { MOTO_ROUTER_SECRET: secret, MOTO_ROUTER_URL: `http://127.0.0.1:9, ${spare.url}/` },
+    });
+    const { caller, callee } = await ring(carrier, customer, proxy, driver);
+    callee.respond(486);
+    expect(await caller.outcome()).toBe(486);
+    await expect.poll(async () => (await driver.call('GET /calls/missed')).items).toHaveLength(1);
+  });
+
   test('takes no call from an unlisted address, nor for a number that is not ours', async ({ expect }) => {
     const { carrier, link, customer, driver, proxy } = await open();
     const unlisted = await startCarrier({ ...link, host: '127.0.0.2' });
@@ -77,7 +93,12 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
     await hangUp(caller, callee);
 
     let answer: [status: number, body: string] | undefined;
-    const impostor = createServer((_, response) => answer && response.writeHead(answer[0]).end(answer[1]));
+    let first: typeof answer;
+    const impostor = createServer((_, response) => {
+      const reply = first ?? answer;
+      first = undefined;
+      if (reply) response.writeHead(reply[0]).end(reply[1]);
+    });
     await once(impostor.listen(Number(new URL(router.url).port), '127.0.0.1'), 'listening');
     const dial = `dial:0a:${driver.phone}:${proxy}`;
     const nonsense: (typeof answer)[] = [
@@ -93,6 +114,9 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
       undefined,
     ];
     for (answer of nonsense) expect(await carrier.dial(customer.phone, proxy).outcome(), String(answer)).toBe(503);
+    first = [200, 'centre'];
+    answer = [500, `${dial}:600`];
+    expect(await carrier.dial(customer.phone, proxy).outcome(), 'an error at the second question').toBe(503);
     expect(carrier.dialled).toEqual([driver.phone]);
 
     answer = [200, `${dial}:3`];

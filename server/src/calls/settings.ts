@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { numberFormats, readNumber, type NumberFormat } from './carrier-numbers';
 import { listed, listenAddress, oneOf, readEnvironment, required, wholeNumber } from '../platform/environment';
 import type { Address, Environment } from '../platform/environment';
+import { numberFormats, readNumber, type NumberFormat } from './carrier-numbers';
 
 export interface CallSettings {
   /** The proxy numbers, in E.164. */

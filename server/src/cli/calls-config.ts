@@ -1,6 +1,5 @@
-import { join } from 'node:path';
 import { writeBridgeFiles } from '../calls/bridge/files';
-import { bridgeFolder, readBridgeSettings } from '../calls/bridge/settings';
+import { bridgeFolder, readBridgeSettings, startCommand } from '../calls/bridge/settings';
 
 /** Without `out`, the folder is MOTO_ASTERISK_DIR. */
 export function callsConfigCommand({ out }: { out?: string }): void {
@@ -8,6 +7,6 @@ export function callsConfigCommand({ out }: { out?: string }): void {
   const folder = bridgeFolder(process.env, out);
   writeBridgeFiles(settings, folder);
   console.log(`Wrote Asterisk's files to ${folder}, for a trunk by ${settings.MOTO_TRUNK_KIND}.`);
-  console.log(`Start or restart it with: asterisk -C ${join(folder, 'asterisk.conf')}`);
+  console.log(`Start or restart it with: ${startCommand(folder)}`);
   console.log(`Then check it with: ${out ? `MOTO_ASTERISK_DIR=${folder} ` : ''}moto doctor`);
 }

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { bridgeFiles } from './files';
-import { routerUrl, type BridgeSettings } from './settings';
+import { routerUrls, startCommand, type BridgeSettings } from './settings';
 
 export interface Finding {
   subject: string;
@@ -24,9 +24,8 @@ async function filesTrouble(files: Map<string, Buffer>, folder: string): Promise
   return `${which} in ${folder}: missing, unreadable or not as the settings say. Run \`moto calls config\`.`;
 }
 
-async function routerTrouble(settings: BridgeSettings): Promise<string | undefined> {
-  const url = routerUrl(settings);
-  const body = new URLSearchParams({ secret: settings.MOTO_ROUTER_SECRET });
+async function routerTrouble(url: string, secret: string): Promise<string | undefined> {
+  const body = new URLSearchParams({ secret });
   const answer = await fetch(`${url}/health`, { method: 'POST', body, signal: AbortSignal.timeout(PATIENCE_MS) }).then(
     (response) => response.text(),
     () => undefined,
@@ -57,8 +56,15 @@ async function checkAsterisk(settings: BridgeSettings, folder: string, modulesCo
     subject,
     trouble: well.test(await ask(command)) ? undefined : trouble,
   });
+  const reaches = (url: string, index: number): Promise<Finding> =>
+    check(
+      `Asterisk reaches the call router at ${url}`,
+      `dialplan eval function CURL(\${CUT(ROUTERS,~,${index + 1})}/health,secret=\${SECRET})`,
+      /^Result: ok$/m,
+      'It runs with an older address or secret, or the server is down. Restart Asterisk.',
+    );
 
-  const start = `It is not on PATH, not running, or closed to this user. Start it: asterisk -C ${configuration}`;
+  const start = `It is not on PATH, not running, or closed to this user. Start it: ${startCommand(folder)}`;
   const running = await check('Asterisk is running', 'core show version', /^Asterisk \d/m, start);
   if (running.trouble) return [running];
   const findings = [
@@ -70,12 +76,7 @@ async function checkAsterisk(settings: BridgeSettings, folder: string, modulesCo
       /Transport: +line /,
       'Its port is taken, or its TLS files cannot be read. See MOTO_SIP_LISTEN.',
     ),
-    await check(
-      'Asterisk reaches the call router',
-      'dialplan eval function CURL(${ROUTER}/health,secret=${SECRET})',
-      /^Result: ok$/m,
-      'It runs with an older address or secret, or the server is down. Restart Asterisk.',
-    ),
+    ...(await Promise.all(routerUrls(settings).map(reaches))),
   ];
   if (settings.MOTO_TRUNK_KIND === 'address') return findings;
   const refused = 'The carrier has not accepted it. Check MOTO_TRUNK_HOST, the user name and the password.';
@@ -85,9 +86,13 @@ async function checkAsterisk(settings: BridgeSettings, folder: string, modulesCo
 /** Looks at the bridge from its files to the trunk. It places no call. */
 export async function checkBridge(settings: BridgeSettings, folder: string): Promise<Finding[]> {
   const files = bridgeFiles(settings, folder);
+  const answers = async (url: string): Promise<Finding> => ({
+    subject: `The call router answers at ${url}`,
+    trouble: await routerTrouble(url, settings.MOTO_ROUTER_SECRET),
+  });
   return [
     { subject: "Asterisk's files match the settings", trouble: await filesTrouble(files, folder) },
-    { subject: 'The call router answers', trouble: await routerTrouble(settings) },
+    ...(await Promise.all(routerUrls(settings).map(answers))),
     ...(await checkAsterisk(settings, folder, String(files.get('modules.conf')))),
   ];
 }

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { packageFile } from '../../platform/package-files';
 import { SetupError } from '../../platform/setup-error';
 import { promptNames, readPrompts } from './prompts';
-import { routerUrl, type BridgeSettings } from './settings';
+import { routerUrls, type BridgeSettings } from './settings';
 
 const HEADER = '; Written by `moto calls config`. Change the settings and run it again, rather than editing this.\n\n';
 const PLACEHOLDER = /\{\{([\w-]+)\}\}/g;
@@ -41,7 +41,7 @@ function dialplanValues(settings: BridgeSettings, folder: string): Values {
   const inEachLanguage = (name: string): string =>
     settings.MOTO_CALL_LANGUAGES.map((language) => join(folder, 'prompts', language, name)).join('&');
   return {
-    routerUrl: routerUrl(settings),
+    routerUrls: routerUrls(settings).join('~'),
     routerSecret: settings.MOTO_ROUTER_SECRET,
     ringSeconds: settings.MOTO_RING_SECONDS,
     // A carrier sends a registered trunk's calls to its account, and names the dialled number only in To.

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
-import { SetupError } from '../../platform/setup-error';
 import { listed, listenAddress, oneOf, readEnvironment, required, wholeNumber } from '../../platform/environment';
 import type { Environment } from '../../platform/environment';
+import { SetupError } from '../../platform/setup-error';
 import { callVariables, centreInPool } from '../settings';
 
 /** What Asterisk's files and its dialplan both read as plain text. */
@@ -16,14 +16,14 @@ const existingPath = plainPath.refine((path) => existsSync(path), 'names a file 
 const hostOrNetwork = z.union([z.cidrv4(), z.hostname()], {
   error: 'must list IPv4 addresses, networks such as 192.0.2.0/24, or host names.',
 });
+const routerUrl = z
+  .string()
+  .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/, 'must list addresses such as http://10.0.0.5:8500.')
+  .transform((url) => url.replace(/\/+$/, ''));
 
 const bridgeVariables = {
   ...callVariables,
-  MOTO_ROUTER_URL: z
-    .string()
-    .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/, 'must be an address such as http://10.0.0.5:8500.')
-    .transform((url) => url.replace(/\/+$/, ''))
-    .optional(),
+  MOTO_ROUTER_URL: z.string().transform(listed).pipe(z.array(routerUrl).min(1, 'lists no address.')).optional(),
   MOTO_TRUNK_HOST: required("Give the carrier's SIP server, such as sip.example.net or 192.0.2.10:5060.")
     .transform((host) => host.replace(/^sips?:/i, ''))
     .pipe(z.string().regex(/^[a-z\d][a-z\d.-]*(:\d{1,5})?$/i, 'must be a host, with or without a :port.')),
@@ -78,14 +78,22 @@ export function readBridgeSettings(env: Environment): BridgeSettings {
   });
 }
 
-/** Where Asterisk finds the router. */
-export function routerUrl({ MOTO_ROUTER_URL, MOTO_ROUTER_LISTEN: { host, port } }: BridgeSettings): string {
-  return MOTO_ROUTER_URL ?? `http://${host}:${port}`;
+/** The routers that Asterisk asks, in turn until one answers. */
+export function routerUrls({ MOTO_ROUTER_URL, MOTO_ROUTER_LISTEN: { host, port } }: BridgeSettings): string[] {
+  return MOTO_ROUTER_URL ?? [`http://${host}:${port}`];
+}
+
+/** The folder that deploy/moto-asterisk.service reads. */
+const SERVICE_FOLDER = '/etc/moto/asterisk';
+
+/** Started by hand as root, Asterisk would run as root, and hold the port against its own service. */
+export function startCommand(folder: string): string {
+  return folder === SERVICE_FOLDER ? 'systemctl restart moto-asterisk' : `asterisk -C ${join(folder, 'asterisk.conf')}`;
 }
 
 /** Where the bridge's files go. */
 export function bridgeFolder(env: Environment, out?: string): string {
-  const folder = plainPath.safeParse(out ?? (env.MOTO_ASTERISK_DIR?.trim() || '/etc/moto/asterisk'));
+  const folder = plainPath.safeParse(out ?? (env.MOTO_ASTERISK_DIR?.trim() || SERVICE_FOLDER));
   if (!folder.success) throw new SetupError(`The folder for Asterisk ${folder.error.issues[0]?.message ?? ''}`);
   return folder.data;
 }
