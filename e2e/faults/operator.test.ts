@@ -21,7 +21,12 @@ test('with nothing set, moto serve names every mistake at once, and each is on t
   onTestFinished(() => rmSync(cwd, { recursive: true }));
   const { status, output } = runMoto(['serve'], {
     cwd,
-    env: { MOTO_KEY: 'short', MOTO_PORT: 'eighty', MOTO_CARD_GATEWAY: 'none.js' },
+    env: {
+      DATABASE_URL: 'postgres://moto:a@short#b@127.0.0.1/moto',
+      MOTO_KEY: 'short',
+      MOTO_PORT: 'eighty',
+      MOTO_CARD_GATEWAY: 'none.js',
+    },
   });
   expect(status).toBe(1);
   for (const named of [
@@ -37,6 +42,14 @@ test('with nothing set, moto serve names every mistake at once, and each is on t
   expect(output).not.toContain('short');
   const pages = ['operating', 'calls'].map((page) => readFileSync(packageFile(`docs/${page}.md`), 'utf8')).join();
   for (const setting of output.match(/MOTO_\w+/g)!) expect(pages).toContain(setting);
+});
+
+test('moto tells its version, and names a data folder that it cannot make, with no stack', () => {
+  expect(runMoto(['--version']).output).toMatch(/^\d+\.\d+\.\d+\n$/);
+  expect(runMoto(['demo', '--data', packageFile('package.json')])).toEqual({
+    status: 1,
+    output: expect.stringMatching(/^The system refused: .*package\.json.*\n$/),
+  });
 });
 
 test('moto gateway check passes a sound module, and fails it on a card that does not decline', async () => {

@@ -1,8 +1,8 @@
-import { readEnvironment } from '../platform/environment';
 import { addAgent } from '../desk/accounts';
 import { createCipher } from '../platform/cipher';
 import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
+import { readEnvironment } from '../platform/environment';
 import { checkInstallation } from '../platform/installation';
 import { createLog } from '../platform/log';
 import { Problem } from '../platform/problem';

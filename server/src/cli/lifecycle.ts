@@ -7,6 +7,11 @@ import { packageFile } from '../platform/package-files';
 import { SetupError } from '../platform/setup-error';
 
 const GRACE_MS = 20 * SECOND;
+const whyNotListening: Partial<Record<string, string>> = {
+  EADDRINUSE: 'another program is using it. Choose another port',
+  EACCES: 'this user may not. Choose a port above 1023',
+  EADDRNOTAVAIL: 'this machine has no such address. See MOTO_HOST',
+};
 
 export async function serveBuiltApp(http: FastifyInstance): Promise<void> {
   const build = packageFile('mobile/dist');
@@ -17,10 +22,9 @@ export async function serveBuiltApp(http: FastifyInstance): Promise<void> {
 /** Returns the port, which the system chooses when asked for 0. */
 export async function listen(http: FastifyInstance, host: string, port: number): Promise<number> {
   await http.listen({ host, port }).catch((error: unknown) => {
-    const { code, syscall } = error as NodeJS.ErrnoException;
+    const { code = '', syscall } = error as NodeJS.ErrnoException;
     if (!syscall) throw error;
-    const why = code === 'EADDRINUSE' ? 'another program is using it' : String(code);
-    throw new SetupError(`Cannot listen on port ${port} of ${host}: ${why}. Choose another port.`);
+    throw new SetupError(`Cannot listen on port ${port} of ${host}: ${whyNotListening[code] ?? code}.`);
   });
   return (http.server.address() as AddressInfo).port;
 }

@@ -1,6 +1,8 @@
 #!/usr/bin/env node
+import { readFileSync } from 'node:fs';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import type { KitCards } from '../payments/gateway-kit';
+import { packageFile } from '../platform/package-files';
 import { SetupError } from '../platform/setup-error';
 import type { DemoOptions } from './demo';
 
@@ -13,8 +15,10 @@ const dataFolder = new Option('--data <folder>', "where the map, and the demo's 
   .env('MOTO_DATA')
   .default('data');
 
+const { version } = JSON.parse(readFileSync(packageFile('package.json'), 'utf8')) as { version: string };
+
 // Each command is loaded when it is run, so that the others cost it no start-up time.
-const moto = new Command('moto').description('Food delivery and motorcycle rides');
+const moto = new Command('moto').description('Food delivery and motorcycle rides').version(version);
 
 moto
   .command('demo')
@@ -72,6 +76,8 @@ moto
   .action(async (file: string, cards: KitCards) => (await import('./gateway-check')).gatewayCheckCommand(file, cards));
 
 await moto.parseAsync().catch((error: unknown) => {
-  if (!(error instanceof SetupError)) throw error;
-  moto.error(error.message);
+  if (error instanceof SetupError) moto.error(error.message);
+  // A folder that is closed to this user, or a full disk, is the operator's to mend, and a stack would not help.
+  if (error instanceof Error && 'syscall' in error) moto.error(`The system refused: ${error.message}`);
+  throw error;
 });

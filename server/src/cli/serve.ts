@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 import { createSmsSender } from '../accounts/sms';
 import { buildApp } from '../app';
-import { readEnvironment } from '../platform/environment';
 import { startCallRouter } from '../calls/router/listener';
 import { readCallSettings } from '../calls/settings';
 import type { Geo } from '../geo/geo';
@@ -9,6 +8,7 @@ import { openMap } from '../geo/osm/open-map';
 import { loadGateway } from '../payments/gateway-module';
 import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
+import { readEnvironment } from '../platform/environment';
 import { createMetricsServer } from '../platform/http/metrics';
 import { createLog } from '../platform/log';
 import { SetupError } from '../platform/setup-error';

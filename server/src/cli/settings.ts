@@ -11,7 +11,9 @@ const ipRange = z.union(
 const port = wholeNumber(0, 65_535);
 
 function address(protocol: RegExp, example: string): z.ZodType<string, string> {
-  return required(`It looks like ${example}`).pipe(z.url({ protocol, error: `must look like ${example}` }));
+  const error = `must look like ${example} (in a password, write # as %23 and / as %2F)`;
+  // A # would end the address there, and the rest of the password and the host would be lost without a word.
+  return required(`It looks like ${example}`).pipe(z.url({ protocol, error }).regex(/^[^#]*$/, error));
 }
 
 export const logLevel = oneOf(['silent', 'error', 'warn', 'info']);
