@@ -18,7 +18,7 @@ export function createBatcher<Item>(
         gathering = undefined;
         return write(items);
       });
-      previous = written.catch(() => undefined).then(() => items.length > 1 && sleep(pauseMs));
+      previous = written.catch(() => undefined).then(() => (items.length > 1 ? sleep(pauseMs) : undefined));
       gathering = { items, written };
     }
     gathering.items.push(item);
