@@ -46,6 +46,8 @@ export default defineConfig({
       { find: /^@\//, replacement: `${root}/` },
       // Written by scripts/icon-font.mjs.
       { find: /^.*\/Ionicons\.json$/, replacement: join(root, 'assets/dist/Ionicons.json') },
+      // Its CommonJS build would keep all of react-native-web in the first download.
+      { find: /^@shopify\/flash-list$/, replacement: '@shopify/flash-list/src/index.ts' },
       { find: /^react-native$/, replacement: 'react-native-web' },
     ],
   },

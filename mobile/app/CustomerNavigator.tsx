@@ -32,7 +32,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               className={`min-h-12 flex-1 flex-row items-center justify-center gap-2 rounded-full active:opacity-60 ${selected ? 'bg-brand' : 'bg-white'}`}
             >
               <Icon name={icon} size={22} color={selected ? 'ink' : 'body'} />
-              <Text variant="strong" color={selected ? 'ink' : 'body'}>
+              <Text
+                variant="strong"
+                color={selected ? 'ink' : 'body'}
+                maxFontSizeMultiplier={1.4}
+                numberOfLines={1}
+                className="shrink"
+              >
                 {t(label)}
               </Text>
             </Pressable>

@@ -4,24 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { signOut } from '@/component/auth/signOut';
-import {
-  Avatar,
-  BrandCard,
-  Button,
-  CountBadge,
-  Divider,
-  IconDisc,
-  ListRow,
-  Segmented,
-  Text,
-  type IconName,
-} from '@/component/common';
+import { Avatar, CountBadge, Divider, IconDisc, ListRow, Segmented, Text, type IconName } from '@/component/common';
 import type { DrawerEntry } from '@/component/feature';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
 import { goHome, goTo, goToDesk, isShowing, type ScreenName } from '@/services/navigation';
 import { useDemo } from '@/services/service';
 import { useMe } from '@/store/store';
 import { useDebounced } from '@/utils/useDebounced';
+import { DriveWithUs } from './DriveWithUs';
 import { desks, everyonesFeatures } from './features';
 
 const CLOSING_MS = 400;
@@ -101,23 +91,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
       {demo && (
         <Row icon="locate-outline" label={t('addresses.setPosition')} onPress={closing(() => goTo('DemoPosition'))} />
       )}
-      <View className="grow py-3">
-        {!desk && (
-          <BrandCard art="scooter">
-            <Text variant="strong">{t('home.drive')}</Text>
-            <Text variant="caption" color="ink">
-              {t('home.driveBody')}
-            </Text>
-            <Button
-              small
-              variant="dark"
-              className="mt-1.5"
-              label={t('home.apply')}
-              onPress={closing(() => goTo('Application'))}
-            />
-          </BrandCard>
-        )}
-      </View>
+      <View className="grow py-3">{!desk && <DriveWithUs onPress={closing(() => goTo('Application'))} />}</View>
       <View className="flex-row items-center gap-3.5 px-1.5">
         <IconDisc icon="language" />
         <Segmented tabs={languages} value={currentLanguage()} onChange={chooseLanguage} className="flex-1" />

@@ -6,21 +6,22 @@ import { useWindowDimensions } from 'react-native';
 import { colors } from '@/component/common';
 import { appName } from '@/environment/settings';
 import { navigationRef } from '@/services/navigation';
-import { useMe } from '@/store/store';
+import { useAppSelector } from '@/store/store';
 import { CustomerNavigator } from './CustomerNavigator';
 import { DrawerContent } from './DrawerContent';
 import { desks, everyonesScreens, featuresOf } from './features';
 import { linkingFor } from './linking';
+import { LiveUpdates } from './LiveUpdates';
 import { preloadScreens } from './preload';
 import { ScreenStack } from './ScreenStack';
-import { useLiveUpdates } from './useLiveUpdates';
 
 const Drawer = createDrawerNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white, primary: colors.ink } };
 const documentTitle = { formatter: () => appName };
 
 function MainStack(): ReactNode {
-  const desk = desks[useMe().role];
+  const role = useAppSelector((state) => state.session.user?.role);
+  const desk = role && desks[role];
   return (
     <ScreenStack
       screens={{
@@ -34,7 +35,6 @@ function MainStack(): ReactNode {
 
 /** One drawer, for every role, around one stack. */
 export function MainNavigator({ token, role }: { token: string; role: Role }): ReactNode {
-  useLiveUpdates(token, role);
   useEffect(() => void preloadScreens(role), [role]);
   const linking = useMemo(() => linkingFor(role), [role]);
   const options: DrawerNavigationOptions = {
@@ -56,6 +56,7 @@ export function MainNavigator({ token, role }: { token: string; role: Role }): R
       >
         <Drawer.Screen name="Main" component={MainStack} />
       </Drawer.Navigator>
+      <LiveUpdates token={token} role={role} />
       {featuresOf(role).map(
         ({ Resident }, index) =>
           Resident && (

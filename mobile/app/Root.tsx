@@ -7,25 +7,34 @@ import { savedQueriesOf } from '@/services/savedQueries';
 import { useService } from '@/services/service';
 import { useAppSelector } from '@/store/store';
 import { Boundary } from './Boundary';
+import { HeadStart } from './HeadStart';
 import { MainNavigator } from './MainNavigator';
 import { OfflineBanner } from './OfflineBanner';
 
 const SignInScreen = lazyPart(() => import('@/component/auth/SignInScreen'));
 
-/** Sign-in stands outside the navigators, so that a pasted link is still there when they start. */
-export function Root(): ReactNode {
-  const { token, user } = useAppSelector((state) => state.session);
+/** A part of its own, so that the server's answer does not redraw the whole app. */
+function CrashReports(): ReactNode {
   const dsn = useService()?.sentryDsn;
   useEffect(() => {
     if (dsn) void startCrashReports(dsn);
   }, [dsn]);
+  return null;
+}
+
+/** Sign-in stands outside the navigators, so that a pasted link is still there when they start. */
+export function Root(): ReactNode {
+  const { token, user } = useAppSelector((state) => state.session);
 
   return (
     <OfflineBanner>
+      <CrashReports />
       <Boundary>
         {token && user?.firstName ? (
           <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>
-            <MainNavigator token={token} role={user.role} />
+            <HeadStart ordering={user.role === 'customer'}>
+              <MainNavigator token={token} role={user.role} />
+            </HeadStart>
           </PersistQueryClientProvider>
         ) : (
           <SignInScreen />

@@ -61,3 +61,15 @@ body,
 #root:empty {
   background: url('../assets/art/scooter-yellow.webp') center / 120px no-repeat;
 }
+
+@media (prefers-reduced-motion: no-preference) {
+  .shimmer {
+    animation: shimmer 0.9s infinite alternate;
+  }
+}
+
+@keyframes shimmer {
+  to {
+    opacity: 0.5;
+  }
+}

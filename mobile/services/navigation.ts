@@ -1,5 +1,6 @@
 import { CommonActions, createNavigationContainerRef, DrawerActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { AppState } from 'react-native';
 
 /** Every screen's parameters, gathered from the features in app/features.ts. */
 export type AppScreens = { [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name] };
@@ -42,8 +43,13 @@ export function openDrawer(): void {
   navigationRef.dispatch(DrawerActions.openDrawer());
 }
 
-/** Whether that screen is in front (for that `id`, if one is given), so that a notice about it can stay silent. */
+/** Whether that screen is in front (for that `id`, if one is given). */
 export function isShowing(name: ScreenName, id?: string): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   return route?.name === name && (!id || (route.params as { id?: string } | undefined)?.id === id);
+}
+
+/** Whether the user is looking at that screen now, so that a notice about it can stay silent. */
+export function isWatching(name: ScreenName, id?: string): boolean {
+  return AppState.currentState === 'active' && isShowing(name, id);
 }

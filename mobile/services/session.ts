@@ -1,4 +1,5 @@
 import type { Me } from '@moto/contract/accounts';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { restoreBasket } from '@/store/basketStorage';
 import { profileChanged, signedIn, signedOut, type Credentials } from '@/store/session';
 import { store } from '@/store/store';
@@ -31,7 +32,7 @@ export async function startSession(credentials: Credentials): Promise<void> {
 
 export async function updateProfile(user: Me): Promise<void> {
   const { token, user: current } = store.getState().session;
-  if (current?.id !== user.id) return;
+  if (current?.id !== user.id || replaceEqualDeep(current, user) === current) return;
   store.dispatch(profileChanged(user));
   await secrets.setItem(KEY, JSON.stringify({ token, user }));
 }

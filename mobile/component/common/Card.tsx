@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
+import { useCramped } from '@/utils/useCramped';
 import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors } from './theme';
@@ -56,7 +57,7 @@ export function BrandCard({ art, children }: { art: ArtName; children: ReactNode
     <View className="flex-row items-center gap-2 overflow-hidden rounded-card bg-brand p-4">
       <View className="absolute -right-12 h-44 w-44 rounded-full bg-white/25" />
       <View className="flex-1 items-start gap-0.5">{children}</View>
-      <Art name={art} size={88} />
+      <Art name={art} size={useCramped() ? 48 : 88} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function SwitchRow(props: SwitchProps): ReactNode {
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      className={`min-h-11 flex-row items-center gap-3 active:opacity-70 ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-11 flex-row items-center gap-3 active:opacity-70 ${className}`}
     >
       {leading ?? (icon && <Icon name={icon} color={dark ? 'white' : 'ink'} />)}
       <View className="shrink grow">
@@ -39,7 +39,9 @@ export function SwitchRow(props: SwitchProps): ReactNode {
           </Text>
         )}
       </View>
-      <View className={`w-[50px] rounded-full p-[3px] ${value ? 'items-end bg-brand' : 'items-start bg-disabled'}`}>
+      <View
+        className={`w-[50px] rounded-full p-[3px] ${value ? 'items-end bg-brand' : 'items-start bg-disabled'} ${disabled ? 'opacity-50' : ''}`}
+      >
         <View className={`h-6 w-6 rounded-full ${value ? 'bg-ink' : 'bg-white'}`} />
       </View>
     </Pressable>

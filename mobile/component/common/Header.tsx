@@ -28,13 +28,7 @@ export function Header({
 }: HeaderProps & { over?: boolean }): ReactNode {
   const { t } = useTranslation();
   const heading = title && (
-    <Text
-      role="heading"
-      variant={over ? 'strong' : 'heading'}
-      numberOfLines={over ? 1 : 2}
-      maxFontSizeMultiplier={1.4}
-      className="text-center"
-    >
+    <Text role="heading" variant={over ? 'strong' : 'heading'} numberOfLines={over ? 1 : 2} className="text-center">
       {title}
     </Text>
   );

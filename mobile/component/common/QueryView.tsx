@@ -24,11 +24,13 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and stays through every state. */
   header?: ReactElement;
   skeleton?: ReactNode;
+  /** How many items fill a screen, where that is few. The rest are drawn after them. */
+  screenful?: number;
 }
 
 /** Scrolls and pads itself, so put it in a `<Screen scroll={false}>`. Pull to refresh; more loads near the end. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  const { query, renderItem, empty, header, skeleton } = props;
+  const { query, renderItem, empty, header, skeleton, screenful = 10 } = props;
   const { t } = useTranslation();
   const [pulled, setPulled] = useState(false);
   const refresh = (): void => {
@@ -40,6 +42,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
       className="flex-1"
       contentContainerClassName="grow gap-3 px-5 pb-24 pt-2"
       keyboardShouldPersistTaps="handled"

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorMessage, problemCode } from '@/services/errors';
 import { goHome } from '@/services/navigation';
+import { useCramped } from '@/utils/useCramped';
 import { Button, type ButtonProps } from './Button';
-import { ActivityIndicator, ContentLoader, Rect } from './loaders';
+import { ActivityIndicator, Shimmer } from './loaders';
 import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors } from './theme';
@@ -18,10 +19,11 @@ export interface EmptyProps {
 
 /** A picture, a sentence, and what to do next. */
 export function EmptyState({ art, title, body, action }: EmptyProps): ReactNode {
+  const cramped = useCramped();
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <View className="mb-2 h-32 w-32 items-center justify-center rounded-full bg-brand-wash">
-        <Art name={art} size={80} />
+    <View className={`grow items-center justify-center gap-2 px-4 ${cramped ? 'py-3' : 'py-8'}`}>
+      <View className={`rounded-full bg-brand-wash ${cramped ? 'p-3' : 'mb-2 p-6'}`}>
+        <Art name={art} size={cramped ? 44 : 80} />
       </View>
       <Text role="heading" aria-level={2} variant="heading" className="text-center">
         {title}
@@ -62,11 +64,12 @@ export function SuccessView({
   body,
   children,
 }: Omit<EmptyProps, 'art' | 'action'> & { art?: ArtName; children?: ReactNode }): ReactNode {
+  const cramped = useCramped();
   return (
     <View className="grow items-center justify-center gap-3 py-6">
-      <View className="mb-3 rounded-full bg-brand-wash p-5">
-        <View className="rounded-full bg-brand-soft p-7">
-          <Art name={art} size={104} />
+      <View className={`rounded-full bg-brand-wash ${cramped ? 'p-2' : 'mb-3 p-5'}`}>
+        <View className={`rounded-full bg-brand-soft ${cramped ? 'p-3' : 'p-7'}`}>
+          <Art name={art} size={cramped ? 56 : 104} />
         </View>
       </View>
       <Text role="heading" variant="title" className="text-center">
@@ -85,19 +88,9 @@ export function SuccessView({
 /** Grey cards where the real ones will be. */
 export function Skeleton({ rows = 3, height = 84 }: { rows?: number; height?: number }): ReactNode {
   const { t } = useTranslation();
-  const pitch = height + 12;
   return (
     <View role="progressbar" aria-label={t('common.loading')}>
-      <ContentLoader
-        width="100%"
-        height={rows * pitch}
-        backgroundColor={colors.field}
-        foregroundColor={colors.hairline}
-      >
-        {Array.from({ length: rows }, (_, row) => (
-          <Rect key={row} transform={`translate(0 ${row * pitch})`} width="100%" height={height} rx={20} />
-        ))}
-      </ContentLoader>
+      <Shimmer rows={rows} height={height} />
     </View>
   );
 }

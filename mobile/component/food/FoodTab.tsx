@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
 import { EmptyState, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
 import { HomeFrame } from '@/component/home/HomeFrame';
 import { goTo } from '@/services/navigation';
@@ -33,6 +34,18 @@ function useEmptyList({ filters, narrowed, change }: RestaurantList): EmptyProps
       };
 }
 
+function Nowhere(): ReactNode {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+  const action = { label: t('addresses.choose'), onPress: () => setPicking(true) };
+  return (
+    <ScrollView contentContainerClassName="grow px-5 pb-20 pt-2">
+      <EmptyState art="pin" title={t('food.list.nowhere')} body={t('food.list.nowhereBody')} action={action} />
+      {picking && <DeliveryPicker onClose={() => setPicking(false)} />}
+    </ScrollView>
+  );
+}
+
 export default function FoodTab(): ReactNode {
   const { t } = useTranslation();
   const list = useRestaurantList();
@@ -42,7 +55,7 @@ export default function FoodTab(): ReactNode {
     .map((each) => <RestaurantMarker key={each.id} restaurant={each} />);
   const header = (
     <View className="-mb-2 gap-2">
-      <ListFilters {...list} />
+      <ListFilters filters={list.filters} change={list.change} />
       {!list.narrowed && <OrderAgain />}
       <SectionTitle title={t('food.list.open')} trailing={<SortButton {...list} />} />
     </View>
@@ -51,12 +64,11 @@ export default function FoodTab(): ReactNode {
     <HomeFrame list deliverTo markers={markers}>
       <UnderWay />
       {list.nowhere ? (
-        <ScrollView contentContainerClassName="grow px-5 pb-20 pt-2">
-          <EmptyState art="pin" title={t('food.list.nowhere')} body={t('food.list.nowhereBody')} />
-        </ScrollView>
+        <Nowhere />
       ) : (
         <PagedList
           query={list.restaurants}
+          screenful={3}
           header={header}
           empty={empty}
           skeleton={<Skeleton rows={2} height={164} />}

@@ -5,6 +5,7 @@ export const en = {
   food: 'Food',
   drive: 'Drive with us',
   driveBody: 'Ride your own hours',
+  myApplication: 'My application',
   apply: 'Apply',
   greeting: {
     morning: 'Good morning, {{name}}',
@@ -30,8 +31,9 @@ export const tr: typeof en = {
   order: 'Yemek ya da yolculuk',
   ride: 'Yolculuk',
   food: 'Yemek',
-  drive: 'Sürücümüz olun',
+  drive: 'Bizimle sürücü olun',
   driveBody: 'Saatlerinizi siz seçin',
+  myApplication: 'Başvurum',
   apply: 'Başvur',
   greeting: {
     morning: 'Günaydın, {{name}}',

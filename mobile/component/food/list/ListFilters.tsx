@@ -1,6 +1,6 @@
 import { limits } from '@moto/contract/limits';
 import { categoryArt, type Category } from '@moto/contract/restaurants';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, ChoiceRow, LinkButton, SearchField, Sheet } from '@/component/common';
 import type { Filters, RestaurantList, Sort } from './useRestaurantList';
@@ -9,7 +9,7 @@ const sorts: Sort[] = ['nearest', 'fastest', 'name'];
 
 type Props = Pick<RestaurantList, 'filters' | 'change'>;
 
-export function ListFilters({ filters, change }: Props): ReactNode {
+export const ListFilters = memo(function ListFilters({ filters, change }: Props): ReactNode {
   const { t } = useTranslation();
   const choosing = (shelf: Filters['shelf']): { selected: boolean; onPress: () => void } => ({
     selected: filters.shelf === shelf,
@@ -37,7 +37,7 @@ export function ListFilters({ filters, change }: Props): ReactNode {
       </ChipRow>
     </>
   );
-}
+});
 
 export function SortButton({ filters, change }: Props): ReactNode {
   const { t } = useTranslation();

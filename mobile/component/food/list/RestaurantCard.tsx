@@ -1,6 +1,6 @@
 import { policy } from '@moto/contract/policy';
 import type { ListedRestaurant } from '@moto/contract/restaurants';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Cover, Icon, StatusChip, Text } from '@/component/common';
@@ -9,7 +9,11 @@ import { formatDistance, formatMoney } from '@/utils/format';
 import { FavouriteButton } from '../FavouriteButton';
 import { etaRange } from '../wording';
 
-export function RestaurantCard({ restaurant }: { restaurant: ListedRestaurant }): ReactNode {
+export const RestaurantCard = memo(function RestaurantCard({
+  restaurant,
+}: {
+  restaurant: ListedRestaurant;
+}): ReactNode {
   const { t } = useTranslation();
   const { id, name, category, coverArt, distanceM, matchedDishes } = restaurant;
   const eta = etaRange(restaurant);
@@ -46,4 +50,4 @@ export function RestaurantCard({ restaurant }: { restaurant: ListedRestaurant })
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { MINUTE } from '@moto/contract/policy';
 import type { Category, ListedRestaurant, restaurantSort } from '@moto/contract/restaurants';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { z } from 'zod';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { usePagedQuery, type PagedQuery } from '@/services/queries';
@@ -27,6 +27,7 @@ export interface RestaurantList {
 export function useRestaurantList(): RestaurantList {
   const { spot, loading } = useDeliveryAddress();
   const [filters, setFilters] = useState<Filters>({ text: '', shelf: 'all', sort: 'nearest' });
+  const change = useCallback((changes: Partial<Filters>) => setFilters((was) => ({ ...was, ...changes })), []);
   const { shelf, sort } = filters;
   const q = useDebounced(filters.text.trim());
   const onShelf = shelf === 'favourites' ? { favourites: 'true' } : shelf !== 'all' && { category: shelf };
@@ -40,7 +41,7 @@ export function useRestaurantList(): RestaurantList {
   );
   return {
     filters,
-    change: (changes) => setFilters({ ...filters, ...changes }),
+    change,
     narrowed: q !== '' || shelf !== 'all',
     nowhere: !spot && !loading,
     restaurants,

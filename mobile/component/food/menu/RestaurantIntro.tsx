@@ -1,6 +1,6 @@
 import { policy } from '@moto/contract/policy';
 import type { Restaurant } from '@moto/contract/restaurants';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,7 @@ import { etaRange } from '../wording';
 import { COVER_HEIGHT } from './useMenuScroll';
 
 /** The top of a restaurant's page: its cover, its terms, and where the food would go. */
-export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): ReactNode {
+export const RestaurantIntro = memo(function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const eta = restaurant.open && etaRange(restaurant);
@@ -49,4 +49,4 @@ export function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): Rea
       </View>
     </>
   );
-}
+});

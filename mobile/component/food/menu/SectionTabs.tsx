@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 import { Text } from '@/component/common';
 import { TABS_HEIGHT } from './useMenuScroll';
@@ -6,17 +6,46 @@ import { TABS_HEIGHT } from './useMenuScroll';
 /** How much of the tab before the chosen one stays in view. */
 const LEAD = 72;
 
-interface Props {
+interface TabProps {
+  section: string;
+  selected: boolean;
+  strip: RefObject<ScrollView | null>;
+  onChange: (section: string) => void;
+}
+
+const Tab = memo(function Tab({ section, selected, strip, onChange }: TabProps): ReactNode {
+  const start = useRef(0);
+  const reveal = useCallback(() => {
+    if (selected) strip.current?.scrollTo({ x: Math.max(0, start.current - LEAD) });
+  }, [selected, strip]);
+  useEffect(reveal, [reveal]);
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => onChange(section)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        start.current = layout.x;
+        reveal();
+      }}
+      className={`min-w-11 items-center justify-center border-b-[3px] active:opacity-60 ${
+        selected ? 'border-brand' : 'border-transparent'
+      }`}
+    >
+      <Text variant="strong" color={selected ? 'ink' : 'body'} maxFontSizeMultiplier={1.6}>
+        {section}
+      </Text>
+    </Pressable>
+  );
+});
+
+interface Props extends Pick<TabProps, 'onChange'> {
   sections: string[];
   value: string | undefined;
-  onChange: (section: string) => void;
 }
 
 export function SectionTabs({ sections, value, onChange }: Props): ReactNode {
   const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<ReadonlyMap<string | undefined, number>>(new Map());
-  const start = starts.get(value) ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - LEAD) }), [start]);
   return (
     <ScrollView
       ref={strip}
@@ -28,20 +57,7 @@ export function SectionTabs({ sections, value, onChange }: Props): ReactNode {
       style={{ height: TABS_HEIGHT }}
     >
       {sections.map((section) => (
-        <Pressable
-          key={section}
-          role="tab"
-          aria-selected={section === value}
-          onPress={() => onChange(section)}
-          onLayout={({ nativeEvent: { layout } }) => setStarts((known) => new Map(known).set(section, layout.x))}
-          className={`min-w-11 items-center justify-center border-b-[3px] active:opacity-60 ${
-            section === value ? 'border-brand' : 'border-transparent'
-          }`}
-        >
-          <Text variant="strong" color={section === value ? 'ink' : 'body'} maxFontSizeMultiplier={1.6}>
-            {section}
-          </Text>
-        </Pressable>
+        <Tab key={section} section={section} selected={section === value} strip={strip} onChange={onChange} />
       ))}
     </ScrollView>
   );

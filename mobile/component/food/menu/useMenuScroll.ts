@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useState, type RefObject } from 'react';
+import { useCallback, useState, type RefObject } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import { isSection, type MenuRow } from './rows';
 
@@ -40,10 +40,13 @@ export function useMenuScroll(
     );
     setAtEnd(contentOffset.y + layoutMeasurement.height >= contentSize.height - TABS_HEIGHT);
   };
-  const jumpTo = (section: string): void => {
-    setTapped(section);
-    void list.current?.scrollToIndex({ index: rows.indexOf(section), viewOffset: -covered });
-  };
+  const jumpTo = useCallback(
+    (section: string): void => {
+      setTapped(section);
+      void list.current?.scrollToIndex({ index: rows.indexOf(section), viewOffset: -covered });
+    },
+    [list, rows, covered],
+  );
   // The last few sections cannot reach the top, so at the end of the list a tapped one counts as reached.
   const section = atEnd && rows.indexOf(tapped) > rows.indexOf(reached) ? tapped : reached;
   return { pastCover, pinned, section: section || rows.find(isSection), onScroll, jumpTo };

@@ -1,5 +1,5 @@
 import type { Role } from '@moto/contract/route';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { presentNotice } from '@/services/notifications';
 import { socketPushChannel } from '@/services/push';
 import { useApiQuery } from '@/services/queries';
@@ -9,7 +9,7 @@ import { connectSocket, serverFrames } from '@/services/socket';
 import { featuresOf } from './features';
 
 /** Keeps the socket open, applies each feature's rules to its events, and follows changes to the user's role. */
-export function useLiveUpdates(token: string, role: Role): void {
+export function LiveUpdates({ token, role }: { token: string; role: Role }): ReactNode {
   // The server knows a socket by the role that it connected with.
   useEffect(() => connectSocket(token), [token, role]);
 
@@ -30,4 +30,5 @@ export function useLiveUpdates(token: string, role: Role): void {
   useEffect(() => {
     if (me) void updateProfile(me);
   }, [me]);
+  return null;
 }
