@@ -17,5 +17,6 @@ const page = new NetworkOnly({
 registerRoute(new NavigationRoute(page));
 
 precache(SHELL);
-addRoute();
+// The app asks for its folder to learn of a new build, so that must not be answered from here.
+addRoute({ directoryIndex: '' });
 void self.skipWaiting();
