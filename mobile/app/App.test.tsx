@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY, phone } from '@/testing/phone';
@@ -45,7 +45,8 @@ describe('Sign-in', () => {
 
     server.answers['DELETE /addresses/:id'] = 'not_signed_in';
     await tap('Delete Gym');
-    await tap('Delete');
+    await screen.findByRole('button', { name: 'Cancel' });
+    await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
     await screen.findByText('Welcome');
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(phone.keychain.size).toBe(0);

@@ -1,7 +1,7 @@
 import { SECOND } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useSecondsLeft } from '@/services/clock';
 import { formatCountdown } from '@/utils/format';
@@ -81,6 +81,7 @@ interface StepBarProps {
 
 export function StepBar({ steps, current, icon = 'ellipse' }: StepBarProps): ReactNode {
   const { t } = useTranslation();
+  const narrow = useWindowDimensions().width < 360;
   const now = Math.min(current, steps.length - 1) + 1;
   const said = t('common.step', { step: now, steps: steps.length, name: steps[now - 1] });
   return (
@@ -120,6 +121,7 @@ export function StepBar({ steps, current, icon = 'ellipse' }: StepBarProps): Rea
             variant="tiny"
             color={index === current ? 'ink' : 'body'}
             maxFontSizeMultiplier={1.2}
+            style={narrow && { fontSize: 9.5 }}
             className={`-mx-1 text-center ${index === current ? 'font-bold' : ''}`}
           >
             {step}
