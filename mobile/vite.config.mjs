@@ -2,12 +2,10 @@ import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
 import { getConfig } from 'expo/config';
 import tailwind from 'tailwindcss';
-import loadTailwind from 'tailwindcss/loadConfig.js';
 import { defineConfig } from 'vite';
 
 const root = import.meta.dirname;
 const { name, scheme, experiments } = getConfig(root, { skipPlugins: true }).exp;
-const tailwindConfig = loadTailwind(join(root, 'tailwind.config.ts'));
 const endings = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 /** Reanimated learns from this Babel plugin which values an animated style reads. */
@@ -53,7 +51,7 @@ export default defineConfig({
   },
   oxc: { jsx: { runtime: 'automatic', importSource: '@/web', development: false } },
   css: {
-    postcss: { plugins: [tailwind({ ...tailwindConfig, experimental: { optimizeUniversalDefaults: true } })] },
+    postcss: { plugins: [tailwind()] },
   },
   build: {
     assetsDir: 'static',

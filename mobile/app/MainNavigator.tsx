@@ -44,6 +44,7 @@ export function MainNavigator({ token, role }: { token: string; role: Role }): R
     swipeEdgeWidth: 0,
     drawerStyle: {
       width: Math.min(useWindowDimensions().width * 0.8, 340),
+      overflow: 'hidden',
       borderTopRightRadius: 28,
       borderBottomRightRadius: 28,
     },

@@ -55,7 +55,7 @@ export function SampleAccounts(): ReactNode {
       <Text variant="label" color="night-text" className="text-center">
         {t('auth.samples')}
       </Text>
-      <View className="flex-row gap-1.5">
+      <View className="flex-row flex-wrap gap-1.5">
         {(['customer', 'partner', 'driver', 'agent'] as const).map((kind) => {
           const first = samples.find((sample) => kindOf(sample) === kind);
           return (

@@ -2,8 +2,9 @@ import { createContext, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/utils/useWide';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Header, type HeaderProps } from './Header';
-import { AboveKeyboard, Footer } from './Screen';
+import { Footer } from './Screen';
 import { floating } from './theme';
 
 export const HEADER_HEIGHT = 60;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Layer, type LayerProps } from './Layer';
-import { AboveKeyboard } from './Screen';
 import { Toasts } from './Toasts';
 
 interface Props extends Pick<LayerProps, 'name' | 'urgent'> {

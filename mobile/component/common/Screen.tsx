@@ -1,21 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Header, type HeaderProps } from './Header';
-
-export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
-  const frame = useRef<View>(null);
-  const [top, setTop] = useState(0);
-  // KeyboardAvoidingView takes its parent for the top of the screen, which is wrong under the offline banner.
-  const measure = (): void => frame.current?.measure((_x, _y, _width, _height, _left, pageY) => setTop(pageY));
-  return (
-    <View ref={frame} onLayout={measure} className="flex-1">
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
-        {children}
-      </KeyboardAvoidingView>
-    </View>
-  );
-}
 
 /** The main action, pinned under the content and clear of the home bar. Without children, just that clearance. */
 export function Footer({ children }: { children?: ReactNode }): ReactNode {

@@ -1,4 +1,5 @@
 // Forms are in ./forms, so that a screen without one does not load their libraries.
+export * from './AboveKeyboard';
 export * from './Art';
 export * from './Button';
 export * from './Card';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ErrorState, Screen, Skeleton } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
 import { useAppSelector } from '@/store/store';
@@ -9,7 +9,8 @@ import { useRestaurant } from './useRestaurant';
 export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
   const { id } = route.params;
   const { data: restaurant, error, refetch } = useRestaurant(id);
-  const inBasket = useAppSelector((state) => state.basket.restaurant?.id === id);
+  // The tapped dish shows its count first. The bar follows, since it resizes the whole list.
+  const inBasket = useDeferredValue(useAppSelector((state) => state.basket.restaurant?.id === id));
   if (!restaurant)
     return <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rows={6} />}</Screen>;
   return (

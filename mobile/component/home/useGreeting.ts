@@ -10,9 +10,9 @@ function partOfDay(hour: number): 'morning' | 'day' | 'evening' | 'night' {
   return hour < 18 ? 'day' : 'evening';
 }
 
-/** "Good evening, Defne", by the city's clock. */
+/** "Good evening, Defne", by the city's clock. Of a double name, only the first fits. */
 export function useGreeting(): string {
   const { t } = useTranslation();
   const hour = parseInt(formatTime(useNow(5 * MINUTE)), 10);
-  return t(`home.greeting.${partOfDay(hour)}`, { name: useMe().firstName });
+  return t(`home.greeting.${partOfDay(hour)}`, { name: useMe().firstName?.split(' ')[0] });
 }

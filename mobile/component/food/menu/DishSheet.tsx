@@ -61,14 +61,14 @@ export function DishSheet({ item, editing, onDone, onClose }: Props): ReactNode 
       {overlooked.length > 0 && (
         <ErrorLine message={t('food.dish.chooseFirst', { groups: overlooked.map(({ name }) => name).join(', ') })} />
       )}
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-center gap-2.5">
         <Stepper large name={item.name} value={qty} max={limits.lineQuantity} onChange={setQty} />
         <Button
           label={t(!item.available ? 'food.menu.soldOut' : editing ? 'food.dish.update' : 'food.dish.add')}
           amount={formatMoney(unitKurus * qty)}
           disabled={!item.available}
           onPress={submit}
-          className="flex-1"
+          className="shrink grow"
         />
       </View>
     </>
@@ -76,7 +76,7 @@ export function DishSheet({ item, editing, onDone, onClose }: Props): ReactNode 
   return (
     <Sheet title={item.name} onClose={onClose} cover={<Cover picture={item} height={160} />} footer={footer}>
       <View className="gap-0.5">
-        <View className="flex-row items-baseline justify-between gap-3">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text role="heading" variant="title" className="shrink">
             {item.name}
           </Text>

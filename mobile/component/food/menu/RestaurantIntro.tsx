@@ -28,12 +28,12 @@ export const RestaurantIntro = memo(function RestaurantIntro({ restaurant }: { r
           <Text role="heading" variant="title">
             {restaurant.name}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-1">
+          <View className="flex-row flex-wrap items-center gap-x-3">
             {eta && (
-              <>
+              <View className="flex-row items-center gap-1">
                 <Icon name="time-outline" size={16} color="body" />
-                <Text variant="small">{eta} ·</Text>
-              </>
+                <Text variant="small">{eta}</Text>
+              </View>
             )}
             <View className="shrink flex-row items-center gap-1">
               <Icon name="scooter" size={16} color="body" />
