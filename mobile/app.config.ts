@@ -12,6 +12,8 @@ const config: ExpoConfig = {
   slug: 'moto',
   scheme: 'moto',
   version: '0.1.0',
+  // Vite builds the web app.
+  platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',

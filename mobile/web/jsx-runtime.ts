@@ -27,4 +27,5 @@ export function jsx(type: ElementType, props: Props, key?: Key): ReactElement {
   return reactJsx(type, rest, key);
 }
 
+/** @alias */
 export const jsxs = jsx;
