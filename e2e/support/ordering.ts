@@ -30,6 +30,6 @@ export async function trackedOrder(page: Page) {
 
 /** Waits for the map's worker first: cut off while it loads, it logs an error. */
 export async function goOffline(page: Page) {
-  await expect.poll(() => page.workers()[0]?.evaluate(() => 'worker' in self)).toBe(true);
+  await expect.poll(() => page.workers()[0]?.evaluate(() => 'worker' in globalThis)).toBe(true);
   await page.context().setOffline(true);
 }
