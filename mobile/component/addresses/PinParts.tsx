@@ -38,25 +38,28 @@ export function PinMap({ pin, hint, zoom = 16.5, children }: PinMapProps): React
 /** The street under the pin, how sure the device is, and why the pin will not do, if it will not. */
 export function PinSummary({ pin, problem }: { pin: Pin; problem?: string }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { place, point, accuracyM, poor, error } = pin;
   const waiting = t(!point ? 'addresses.noPin' : error ? 'addresses.unnamed' : 'addresses.naming');
   return (
     <View className="gap-2">
       <View aria-live="polite" className="min-h-12 flex-row items-center gap-3">
         <IconDisc icon="location" tone="soft" size={46} />
-        <View className="flex-1">
-          <Text variant={place ? 'heading' : 'text'} color={place ? 'ink' : 'body'}>
-            {place?.title ?? waiting}
-          </Text>
-          {place?.area ? <Text variant="small">{place.area}</Text> : null}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="shrink grow" style={{ flexBasis: 140 * fontScale }}>
+            <Text variant={place ? 'heading' : 'text'} color={place ? 'ink' : 'body'}>
+              {place?.title ?? waiting}
+            </Text>
+            {place?.area ? <Text variant="small">{place.area}</Text> : null}
+          </View>
+          {accuracyM !== undefined && (
+            <StatusChip
+              icon="locate"
+              tone={poor ? 'danger' : 'success'}
+              label={t('addresses.within', { distance: formatDistance(accuracyM) })}
+            />
+          )}
         </View>
-        {accuracyM !== undefined && (
-          <StatusChip
-            icon="locate"
-            tone={poor ? 'danger' : 'success'}
-            label={t('addresses.within', { distance: formatDistance(accuracyM) })}
-          />
-        )}
       </View>
       {poor && <Banner icon="hand-left" title={t('addresses.poorPin')} />}
       <ErrorLine error={error} message={problem} />

@@ -14,7 +14,11 @@ export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }
   const demo = useDemo();
   const ownPhone = useMe().role === 'partner' ? 'calls.dialFromKitchen' : 'calls.dialByHand';
   return (
-    <Sheet title={t('calls.title')} onClose={onClose}>
+    <Sheet
+      title={t('calls.title')}
+      onClose={onClose}
+      footer={<Button icon="call" label={t('calls.dialAgain')} onPress={() => dial(line)} />}
+    >
       <View className="items-center gap-1.5 rounded-card border border-brand bg-brand-wash p-4">
         <IconDisc icon="shield-checkmark" tone="brand" size={48} />
         <Text variant="strong" className="text-center">
@@ -27,10 +31,9 @@ export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }
           {t(line.id ? 'calls.bothHidden' : 'calls.hiddenFromAgents')}
         </Text>
       </View>
-      {demo && <Banner tone="neutral" icon="flask-outline" title={t('calls.madeUp')} body={t('calls.madeUpWhy')} />}
-      <Button icon="call" label={t('calls.dialAgain')} onPress={() => dial(line)} />
-      <Footnote text={t(line.id ? ownPhone : 'calls.dialFromAnywhere')} />
       {line.id && <OtherPhonePin sessionId={line.id} />}
+      {demo && <Banner tone="neutral" icon="flask-outline" title={t('calls.madeUp')} body={t('calls.madeUpWhy')} />}
+      <Footnote text={t(line.id ? ownPhone : 'calls.dialFromAnywhere')} />
     </Sheet>
   );
 }

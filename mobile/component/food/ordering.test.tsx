@@ -227,7 +227,7 @@ test('a cancelled order goes back into the basket with its note, and a second ad
   });
   await tap('Order again');
   await screen.findByDisplayValue('Soğansız');
-  await tap('Choose an address that it delivers to');
+  await tap('Choose a delivery address');
   await tap(/A doorstep, a park bench/);
   await screen.findByText('Moda Parkı');
   await tap('Save this address', 'checkbox');

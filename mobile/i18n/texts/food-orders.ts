@@ -17,7 +17,8 @@ const en = {
       offline: 'You can order once you are back online',
       closed: 'You can order once the restaurant opens',
       minimum: 'Add a little more to reach the minimum order',
-      address: 'Choose an address that it delivers to',
+      tooFar: 'Too far away: choose another address',
+      address: 'Choose a delivery address',
       payment: 'Choose how to pay',
     },
     unconfirmed: {
@@ -115,7 +116,8 @@ const tr: typeof en = {
       offline: 'Bağlantı gelince sipariş verebilirsiniz',
       closed: 'Restoran açılınca sipariş verebilirsiniz',
       minimum: 'Minimum sipariş tutarı için biraz daha ürün ekleyin',
-      address: 'Teslimat bölgesinde bir adres seçin',
+      tooFar: 'Adres çok uzak: başka bir adres seçin',
+      address: 'Teslimat adresini seçin',
       payment: 'Ödeme yöntemini seçin',
     },
     unconfirmed: {

@@ -4,7 +4,7 @@ import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
 import { Banner, Footnote, LinkButton } from '@/component/common';
 import { PaymentPicker } from '@/component/payments/PaymentPicker';
 import { errorMessage, type ApiError } from '@/services/errors';
-import type { Checkout } from './useCheckout';
+import type { Checkout, Obstacle } from './useCheckout';
 
 const mendedByAnotherMethod: ApiError['code'][] = [
   'card_declined',
@@ -21,27 +21,26 @@ export function Hindrance({ checkout, onAddItems }: { checkout: Checkout; onAddI
   const { obstacle, restaurant, payment, placing } = checkout;
   const error = obstacle ? null : placing.error;
   const close = (): void => setPicking(undefined);
+  const pickAddress = (): void => setPicking('address');
+  const pickPayment = (): void => setPicking('payment');
+  const remedies: Partial<Record<Obstacle, () => void>> = {
+    minimum: onAddItems,
+    tooFar: pickAddress,
+    address: pickAddress,
+    payment: pickPayment,
+  };
+  const remedy = obstacle && remedies[obstacle];
+  const notice = obstacle && obstacle !== 'loading' ? t(`food.checkout.obstacles.${obstacle}`) : null;
   return (
     <>
-      {(obstacle === 'offline' || obstacle === 'closed') && (
-        <Footnote text={t(`food.checkout.obstacles.${obstacle}`)} />
-      )}
-      {(obstacle === 'minimum' || obstacle === 'address' || obstacle === 'payment') && (
-        <LinkButton
-          icon="alert-circle"
-          label={t(`food.checkout.obstacles.${obstacle}`)}
-          onPress={obstacle === 'minimum' ? onAddItems : () => setPicking(obstacle)}
-          className="-my-2"
-        />
+      {notice !== null && !remedy && <Footnote text={notice} />}
+      {notice !== null && remedy && (
+        <LinkButton icon="alert-circle" label={notice} onPress={remedy} className="-my-2" />
       )}
       {error && (
         <Banner tone="danger" icon="alert-circle" title={errorMessage(error)}>
           {mendedByAnotherMethod.includes(error.code) && (
-            <LinkButton
-              label={t('payments.another')}
-              onPress={() => setPicking('payment')}
-              className="-my-3 ml-[30px]"
-            />
+            <LinkButton label={t('payments.another')} onPress={pickPayment} className="-my-3 ml-[30px]" />
           )}
         </Banner>
       )}

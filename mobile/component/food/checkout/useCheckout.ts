@@ -12,7 +12,7 @@ import { useRestaurant } from '../useRestaurant';
 import { wishesThatApply } from './cash';
 import { usePlaceOrder, type Placing } from './usePlaceOrder';
 
-type Obstacle = 'offline' | 'closed' | 'minimum' | 'address' | 'loading' | 'payment';
+export type Obstacle = 'offline' | 'closed' | 'minimum' | 'tooFar' | 'address' | 'loading' | 'payment';
 
 export interface Checkout {
   /** With today's radius, once that is known. */
@@ -35,7 +35,7 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
   const basket = useAppSelector((state) => state.basket);
   const { data: today } = useRestaurant(kept.id);
   const restaurant = today ?? kept;
-  const { forOrder } = useDeliveryAddress(restaurant);
+  const { forOrder, outOfReach } = useDeliveryAddress(restaurant);
   const payment = usePaymentChoice([
     basket.paymentMethodId,
     (paymentMethodId) => dispatch(checkoutChanged({ paymentMethodId })),
@@ -57,6 +57,7 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
     ['offline', !online],
     ['closed', current?.open === false],
     ['minimum', totals.subtotalKurus < policy.orders.minimumKurus],
+    ['tooFar', outOfReach],
     ['address', !forOrder],
     ['loading', payment.methods.isPending],
     ['payment', !method],

@@ -46,12 +46,16 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
     />
   );
   return (
-    <MapScreen title={restaurant.name} right={receipt} map={<OrderMap order={order} courier={courier} />}>
+    <MapScreen
+      title={restaurant.name}
+      right={receipt}
+      footer={order.unreachable && <Unreachable order={order} />}
+      map={<OrderMap order={order} courier={courier} />}
+    >
       <View className="flex-row flex-wrap items-center gap-2">
         <Status order={order} courier={courier} />
         <OrderCode code={order.code} />
       </View>
-      {order.unreachable && <Unreachable order={order} />}
       {!onTheRoad && <Setbacks order={order} />}
       <Steps order={order} />
       {driver && <DriverCard driver={driver} label={courierLabel} />}

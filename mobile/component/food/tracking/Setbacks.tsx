@@ -6,6 +6,7 @@ import { Banner } from '@/component/common';
 import { formatDuration, formatMoney } from '@/utils/format';
 import { linesSummary } from '../wording';
 
+/** For the sheet's foot, where no scrolling can hide it. */
 export function Unreachable({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   return (
