@@ -22,15 +22,15 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
   const pick = (): void => setPicking(true);
   const deliverHere = (): void => goTo('DeliverHere', { restaurantId: restaurant.id });
 
+  // A bench has no number: its directions are all that tell it apart.
+  const directions = address?.note && !address.building ? `\n“${address.note}”` : '';
   const row = address && (
     <ListRow
       icon={addressIcon(address)}
       iconTone={detailed ? 'soft' : 'white'}
       label={detailed ? undefined : t('addresses.deliveringTo')}
       title={addressTitle(address)}
-      subtitle={
-        detailed ? [addressDetails(address), address.note && `“${address.note}”`].filter(Boolean).join('\n') : undefined
-      }
+      subtitle={detailed ? addressDetails(address) + directions : undefined}
       trailing={<LinkButton label={t('common.change')} name={t('addresses.change')} onPress={pick} />}
     />
   );

@@ -72,13 +72,7 @@ export function DeliveryPicker({ restaurant, onClose }: Props): ReactNode {
           })
         }
       </QueryView>
-      {currentId && (
-        <LinkButton
-          icon="create-outline"
-          label={t('addresses.editNamed', { label: current.label })}
-          onPress={() => edit(currentId)}
-        />
-      )}
+      {currentId && <LinkButton icon="create-outline" label={t('addresses.edit')} onPress={() => edit(currentId)} />}
     </Sheet>
   );
 }

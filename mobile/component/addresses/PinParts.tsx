@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner, ErrorLine, IconDisc, LinkButton, StatusChip, Text } from '@/component/common';
 import { AreaCircle, CentrePin, MapView } from '@/component/map';
+import { isRefusal } from '@/services/attempts';
 import { useDeviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
 import type { Pin } from './usePin';
@@ -63,7 +64,7 @@ export function PinSummary({ pin, problem }: { pin: Pin; problem?: string }): Re
       </View>
       {poor && <Banner icon="hand-left" title={t('addresses.poorPin')} />}
       <ErrorLine error={error} message={problem} />
-      {error?.code === 'network' && <LinkButton label={t('common.retry')} onPress={pin.retry} />}
+      {error && !isRefusal(error) && <LinkButton label={t('common.retry')} onPress={pin.retry} />}
     </View>
   );
 }

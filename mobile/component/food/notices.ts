@@ -1,7 +1,6 @@
 import type { ServerEventData } from '@moto/contract/events';
 import { t } from 'i18next';
-import { AppState } from 'react-native';
-import { goTo, isShowing } from '@/services/navigation';
+import { goTo, isWatching } from '@/services/navigation';
 import type { Notice } from '@/services/toast';
 
 const newsworthy = [
@@ -21,7 +20,7 @@ const newsworthy = [
 export function orderNotice({ id, code, audience, action }: ServerEventData<'order.status'>): Notice | null {
   const news = newsworthy.find((each) => each === action);
   if (audience !== 'customer' || !news) return null;
-  if (AppState.currentState === 'active' && isShowing('OrderTracking', id)) return null;
+  if (isWatching('OrderTracking', id)) return null;
   return {
     title: t(`food.notices.${news}`),
     body: t('food.notices.order', { code }),

@@ -164,7 +164,7 @@ test('a dish goes from the list to Feedback, under one key until the server give
   const driver = { firstName: 'Emre', plate: '34 MTO 218', photoUrl: null, position: { ...KADIKOY, at: now } };
   advance('pickup', { ...placed, version: 2, status: 'picked_up', driver, payment: { ...cash, releasedAt: null } });
   await screen.findByText('Emre is on the way');
-  screen.getByText('Collects ₺140.00 in cash');
+  screen.getByText('Cash due: ₺140.00');
   server.answers['GET /jobs/:id/feedback'] = {
     state: 'due',
     code: placed.code,
@@ -222,13 +222,16 @@ test('a cancelled order goes back into the basket with its note, and a second ad
       'GET /orders/:id': cancelled,
       'GET /restaurants/:id': restaurant,
       'GET /addresses': listOf(savedAddress('Home', 9000)),
-      'GET /geo/reverse': placeNamed('Moda Parkı'),
+      'GET /geo/reverse': 'server_error',
     },
   });
   await tap('Order again');
   await screen.findByDisplayValue('Soğansız');
   await tap('Choose a delivery address');
   await tap(/A doorstep, a park bench/);
+  await screen.findByText('No street found');
+  server.answers['GET /geo/reverse'] = placeNamed('Moda Parkı');
+  await tap('Try again');
   await screen.findByText('Moda Parkı');
   await tap('Save this address', 'checkbox');
   screen.getByDisplayValue('Moda Parkı');

@@ -36,7 +36,7 @@ export const tr: typeof en = {
   title: 'Ödeme yöntemleri',
   label: 'Ödeme',
   choose: 'Nasıl ödemek istersiniz?',
-  another: 'Başka bir yöntemle öde',
+  another: 'Ödemeyi değiştir',
   unchosen: 'Seçin',
   chip: 'Ödeme: {{method}}',
   cash: 'Nakit',

@@ -38,11 +38,16 @@ export function Hindrance({ checkout, onAddItems }: { checkout: Checkout; onAddI
         <LinkButton icon="alert-circle" label={notice} onPress={remedy} className="-my-2" />
       )}
       {error && (
-        <Banner tone="danger" icon="alert-circle" title={errorMessage(error)}>
-          {mendedByAnotherMethod.includes(error.code) && (
-            <LinkButton label={t('payments.another')} onPress={pickPayment} className="-my-3 ml-[30px]" />
-          )}
-        </Banner>
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={errorMessage(error)}
+          trailing={
+            mendedByAnotherMethod.includes(error.code) && (
+              <LinkButton label={t('payments.another')} onPress={pickPayment} className="shrink" />
+            )
+          }
+        />
       )}
       {picking === 'address' && <DeliveryPicker restaurant={restaurant} onClose={close} />}
       {picking === 'payment' && <PaymentPicker choice={payment} onClose={close} />}

@@ -1,7 +1,7 @@
 import { orderSteps, type CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Art, Card, ChipRow, Icon, ListRow, ProgressRing } from '@/component/common';
 import { RunningRide, useRunningRide } from '@/component/rides/RunningRide';
 import { goTo } from '@/services/navigation';
@@ -12,7 +12,7 @@ import { useOwnOrders } from '../useOwnOrders';
 function OrderBanner({ order, className }: { order: CustomerOrder; className: string }): ReactNode {
   const { t } = useTranslation();
   const { id, restaurant, etaAt } = order;
-  const eta = etaAt ? [t('food.tracking.around', { time: formatTime(etaAt) })] : [];
+  const eta = etaAt && order.status !== 'placed' ? [t('food.tracking.around', { time: formatTime(etaAt) })] : [];
   return (
     <Card
       bare
@@ -38,9 +38,10 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
 export function UnderWay(): ReactNode {
   const orders = useOwnOrders('running');
   const ride = useRunningRide();
+  const { fontScale } = useWindowDimensions();
   const count = orders.length + (ride ? 1 : 0);
   if (count === 0) return null;
-  const width = count > 1 ? 'w-[280px]' : 'w-full';
+  const width = count === 1 ? 'w-full' : fontScale > 1.3 ? 'w-[340px]' : 'w-[280px]';
   const banners = (
     <>
       {orders.map((order) => (

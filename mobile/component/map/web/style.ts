@@ -6,7 +6,7 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
-import { colors } from '@/component/common';
+import { colors } from '@/component/common/theme';
 import { serverUrl } from '@/environment/server';
 import { blocksAround } from './blocks';
 import { sea, seaLabelAt } from './shoreline';
