@@ -28,6 +28,7 @@ test('the web app starts offline, stores only its own files, and gives way to a 
   await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
 
   await page.context().setOffline(true);
+  writeFileSync(join(build, 'index.html'), '<h1>The next build</h1>');
   await page.reload();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await button(page, /Deneme Dürüm.*Delivered/).click();
@@ -35,7 +36,6 @@ test('the web app starts offline, stores only its own files, and gives way to a 
   const stored = await page.evaluate<string[]>(storedPaths);
   expect(stored.filter((path) => !path.startsWith('/app/static/'))).toEqual(['/app/index.html']);
 
-  writeFileSync(join(build, 'index.html'), '<h1>The next build</h1>');
   await page.context().setOffline(false);
   await page.getByText('A new version is ready').dispatchEvent('click');
   await expect(page.getByRole('heading', { name: 'The next build' })).toBeVisible();

@@ -3,7 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY, phone } from '@/testing/phone';
-import { fill, listOf, renderApp, tap, userAs } from '@/testing/renderApp';
+import { fill, listOf, renderApp, tap, userAs, uuid } from '@/testing/renderApp';
 
 const greeting = /, Defne$/;
 
@@ -81,8 +81,14 @@ describe('Home', () => {
   });
 });
 
+test('a link to nothing leads Home', async () => {
+  await renderApp({ at: `restaurants/${uuid(99)}` });
+  await tap('Go to Home');
+  await screen.findByRole('heading', { name: greeting });
+});
+
 describe('Addresses', () => {
-  test('a search moves the pin and leaves what was typed, and a save with no answer is repeated under one key', async () => {
+  test('a search moves the pin and leaves what was typed, and a save with no verdict is repeated under one key', async () => {
     const found = placeNamed('Moda Caddesi', 400);
     await renderApp({
       at: 'addresses',
@@ -104,6 +110,11 @@ describe('Addresses', () => {
     await tap('Save address');
     await screen.findByText(/Can’t reach the server/);
     expect(server.requestsTo('POST /addresses')).toHaveLength(3);
+
+    server.answers['POST /addresses'] = () =>
+      server.requestsTo('POST /addresses').length > 4 ? 'server_error' : 'proxy';
+    await tap('Save address');
+    await screen.findByText(/wrong on our side/);
 
     const saved = savedAddress('Home', 400);
     Object.assign(server.answers, { 'POST /addresses': saved, 'GET /addresses': listOf(saved) });

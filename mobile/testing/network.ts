@@ -13,8 +13,8 @@ export interface Received {
   headers: Record<string, unknown>;
 }
 
-/** A view, a refusal's code, or `network` for no answer at all. */
-type Answer<Key extends Route> = ResponseOf<Key> | ProblemCode | 'network';
+/** A view, a refusal's code, `network` for no answer at all, or `proxy` for a proxy's own error page. */
+type Answer<Key extends Route> = ResponseOf<Key> | ProblemCode | 'network' | 'proxy';
 export type Answers = { [Key in Route]?: Answer<Key> | ((request: Received) => Answer<Key>) };
 
 let socket: FakeSocket | undefined;
@@ -71,6 +71,10 @@ http.defaults.adapter = async (config) => {
   const answer = typeof given === 'function' ? given(request) : given;
   const response = { config, headers: {}, statusText: '', status: 200 };
   if (answer === 'network') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  if (answer === 'proxy') {
+    const page = { status: 502, statusText: '', data: 'Bad Gateway', headers: {}, config };
+    throw new AxiosError('Bad Gateway', undefined, config, undefined, page);
+  }
   if (typeof answer !== 'string') return { ...response, data: checked(spec.response, answer, route) };
   const status = problemStatuses[answer];
   throw new AxiosError(answer, undefined, config, {}, { ...response, status, data: { code: answer, status } });

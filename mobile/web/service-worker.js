@@ -1,4 +1,4 @@
-/* global self, SHELL */
+/* global SHELL */
 // Keeps the app's own files, listed by scripts/build-web.mjs. No request to the API is answered or stored here.
 import { addRoute, precache, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
