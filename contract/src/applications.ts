@@ -60,6 +60,7 @@ export const applicationRoutes = {
     query: z.object({ type: documentType, expiresOn: calendarDate.optional(), consent: z.literal('true').optional() }),
     uploadBytes: limits.photoBytes,
     response: application,
+    creates: true,
   },
   'GET /application/documents/:id/photo': {
     ...asApplicant,

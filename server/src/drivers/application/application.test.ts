@@ -114,7 +114,11 @@ test('a replacement leaves the old document in force until it lapses, and restor
   const { applicant, agent, documentOf } = await applicationUpTo(server, 'approved');
   const body = { verdict: 'ok', expiresOn: inDays(server, 0) } as const;
   await agent.call('POST /desk/documents/:id/review', { params: documentOf('insurance'), body });
-  const replacement = (await uploadDocument(server, applicant, 'insurance')).documents.at(-1)!;
+  const query = { type: 'insurance', expiresOn: inDays(server, 365) } as const;
+  const upload = { query, file: await documentFile(), idempotencyKey: 'renewal' };
+  const renew = async () => (await applicant.call('POST /application/documents', upload)).documents.at(-1)!;
+  const [replacement, repeated] = await Promise.all([renew(), renew()]);
+  expect(repeated).toEqual(replacement);
   await applicant.call('POST /driver/online', goOnline);
   expect(await agent.call('GET /desk/counts')).toMatchObject({ applications: 1 });
 
@@ -122,6 +126,7 @@ test('a replacement leaves the old document in force until it lapses, and restor
   expect(await applicant.call('GET /driver/me')).toMatchObject({ online: false, barredBy: 'documents' });
   const file = await agent.call('POST /desk/documents/:id/review', { params: replacement, body: { verdict: 'ok' } });
   expect([file.barredBy, file.documents.length]).toEqual([null, 5]);
+  expect(await renew()).toMatchObject({ id: replacement.id, status: 'ok' });
 });
 
 test('the criminal-record scan goes 30 days after the decision, and its verdict stays', async () => {

@@ -15,7 +15,7 @@ import { applications, driverDocuments } from './tables';
 const DOCUMENT_SIDE = 2000;
 const PORTRAIT_SIDE = 512;
 
-type DocumentInput = ParsedRequestOf<'POST /application/documents'>['query'];
+type DocumentInput = ParsedRequestOf<'POST /application/documents'>['query'] & { id?: string };
 
 /** The first thing that someone adds begins their application. */
 function editFile(s: Platform, userId: string, edit: (tx: Platform, file: DriverFile) => Promise<void>): Promise<void> {
@@ -32,19 +32,21 @@ export async function addDocument(
   input: DocumentInput,
   upload: Uint8Array,
 ): Promise<void> {
-  const { type, expiresOn = null } = input;
+  const { id, type, expiresOn = null } = input;
   const needsConsent = type === 'criminal_record';
   if (needsConsent && !input.consent) throw new Problem('consent_needed');
   if (expiringDocuments.includes(type) && !expiresOn) throw new Problem('expiry_needed');
   if (hasExpired(s, expiresOn)) throw new Problem('document_expired');
   const webp = await cleanPicture(upload, DOCUMENT_SIDE);
   await editFile(s, userId, async (tx, { driver, documents }) => {
+    // A repeat of this request got the lock first.
+    if (documents.some((row) => row.id === id)) return;
     const superseded = documents.filter((row) => row.type === type && row.status !== 'ok');
     await discardDocuments(tx, superseded);
     const [pictureId, consentAt] = [await storePicture(tx, webp), needsConsent ? tx.clock.now() : null];
     await tx.db
       .insert(driverDocuments)
-      .values({ driverId: userId, type, status: 'pending', expiresOn, pictureId, consentAt });
+      .values({ id, driverId: userId, type, status: 'pending', expiresOn, pictureId, consentAt });
     if (driver.status !== 'draft') await refreshDesks(tx);
   });
 }

@@ -15,9 +15,13 @@ export function registerApplications({ api, due }: Host, s: Platform): void {
   }
 
   api.route('GET /application', ({ caller }) => viewAfter(caller.id));
-  api.route('POST /application/documents', ({ caller, query, file }) =>
-    viewAfter(caller.id, addDocument(s, caller.id, query, file.bytes)),
-  );
+  api.creates('POST /application/documents', {
+    create: ({ caller, query, file }, id) => viewAfter(caller.id, addDocument(s, caller.id, { ...query, id }, file.bytes)),
+    replay: async ({ caller }, id) => {
+      const view = await viewAfter(caller.id);
+      return view.documents.some((document) => document.id === id) ? view : undefined;
+    },
+  });
   api.route('PUT /application/plate', ({ caller, body }) => viewAfter(caller.id, setPlate(s, caller.id, body.plate)));
   api.route('POST /application/portrait', ({ caller, file }) =>
     viewAfter(caller.id, setPortrait(s, caller.id, file.bytes)),
