@@ -24,6 +24,8 @@ test('a ride goes from request to cash collected, on the customer’s screen and
     .getByRole('button', { name: /Caddebostan/ })
     .first()
     .click();
+  await expect(button(page, 'Request')).toBeEnabled();
+  await page.reload();
   await button(page, 'Request').click();
 
   const offer = phone.getByRole('dialog', { name: 'Job offer' });
@@ -64,21 +66,28 @@ test('a courier follows a moved pin, and steps tapped in a dead zone are sent on
 }) => {
   const wishes = { dontRing: true, payingWithKurus: 30_000 };
   const { id, params, customer, driver } = await orderUpTo(server, 'assigned', { cash: true, checkout: { wishes } });
-  const phone = await open(driver, { at: near(450) });
+  const phone = await open(driver, { at: near(450), viewport: { width: 320, height: 568 } });
   await expect(phone.getByText('Deneme Dürüm')).toBeVisible();
   await expect(phone.getByText(door.note)).toBeHidden();
 
   await button(phone, 'I have the order').click();
-  for (const text of [door.note, 'Don’t ring the bell', 'Bring change for ₺300.00', '₺255.00']) {
+  const change = '₺45.00 change from ₺300.00';
+  for (const text of [door.note, 'Don’t ring the bell', change, '₺255.00']) {
     await expect(phone.getByText(text)).toBeVisible();
   }
+  for (const action of ['Call', 'Navigate']) await expect(button(phone, action)).toBeInViewport({ ratio: 1 });
   await customer.call('POST /orders/:id/move-pin', { params, body: near(0, 100) });
   await expect(phone.getByText('The pin moved 100 m')).toBeVisible();
 
   const steps = /\/(arriving|deliver|cash-collected)$/;
   await phone.route(steps, (route) => route.abort());
-  for (const step of ['I’m at the door', 'Mark as delivered', 'Cash collected']) await button(phone, step).click();
-  await expect(phone.getByText('3 steps are waiting for a signal').last()).toBeVisible();
+  for (const step of ['I’m at the door', 'Mark as delivered']) await button(phone, step).click();
+  await expect(button(phone, 'Not paid')).toBeVisible();
+  for (const text of ['₺255.00', change]) await expect(phone.getByText(text)).toBeInViewport({ ratio: 1 });
+  await button(phone, 'Cash collected').click();
+  await button(phone, 'Back to driver home').click();
+  await expect(phone.getByText('3 steps are waiting for a signal').first()).toBeVisible();
+  await expect(phone.getByText('Tap to go back to it')).toBeHidden();
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ status: 'picked_up' });
 
   const stored = await phone.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));

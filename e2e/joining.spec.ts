@@ -42,9 +42,14 @@ test('a new person signs in, applies, passes the interview and the test, and is 
     await inSheet(phone, name, 'Save', async () => {
       await choosePhoto(phone);
       if (expiring.includes(name)) await phone.getByLabel('Valid until').fill('1/3/2099');
-      if (name === 'Criminal record') await phone.getByRole('checkbox', { name: /I consent/ }).click();
+      if (name !== 'Criminal record') return;
+      await button(phone, 'Save').click();
+      await expect(phone.getByText(/^We need your consent/)).toBeVisible();
+      await phone.getByRole('checkbox', { name: /I consent/ }).click();
     });
   }
+  const uploads = server.logLines.filter((line) => JSON.parse(line).route === '/application/documents');
+  expect(uploads, 'no scan is sent without consent').toHaveLength(documents.length);
   await inSheet(phone, 'Number plate', 'Save', () => phone.getByLabel('Your motorcycle’s plate').fill('34brn218'));
   await inSheet(phone, 'Portrait', 'Save', () => choosePhoto(phone));
   await button(phone, 'Submit application').click();

@@ -3,7 +3,7 @@ import { store } from '@/store/store';
 import { observable } from '@/utils/observable';
 import { accountStorage, readJson } from './accountStorage';
 import { api } from './api';
-import { ApiError } from './errors';
+import { isRefusal } from './attempts';
 import { invalidate, setCached } from './queryClient';
 import { showError } from './toast';
 
@@ -46,9 +46,6 @@ function keep(userId: string, steps: Step[], stalled: boolean): Promise<void> {
   outbox.set({ steps, stalled });
   return accountStorage(userId).setItem(KEY, JSON.stringify(steps));
 }
-
-const isRefusal = (error: unknown): boolean =>
-  error instanceof ApiError && error.status >= 400 && error.status < 500 && error.status !== 429;
 
 async function sendInOrder(): Promise<void> {
   for (;;) {

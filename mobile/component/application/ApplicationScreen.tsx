@@ -6,7 +6,8 @@ import { useApiMutation, useApiQuery } from '@/services/queries';
 import { useMe } from '@/store/store';
 import { Checklist } from './Checklist';
 import { requirementNames } from './documents';
-import { ApplicationSteps, Standing } from './Progress';
+import { ApplicationSteps } from './Progress';
+import { Standing } from './Standing';
 
 export default function ApplicationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,15 +33,16 @@ export default function ApplicationScreen(): ReactNode {
       />
     </>
   );
-  const driving = role === 'driver' && <Button label={t('application.startDriving')} onPress={goToDesk} />;
+  const approved = role === 'driver';
+  const driving = approved && <Button label={t('application.startDriving')} onPress={goToDesk} />;
 
   return (
-    <Screen title={t('application.title')} footer={submitting || driving}>
+    <Screen title={t(approved ? 'application.myDocuments' : 'application.title')} footer={submitting || driving}>
       <QueryView query={application} skeleton={<Skeleton rows={6} height={72} />}>
         {(data) => (
           <>
             <Standing application={data} />
-            <ApplicationSteps status={data.status} />
+            {!approved && <ApplicationSteps status={data.status} />}
             <Checklist application={data} insist={incomplete} />
           </>
         )}

@@ -4,8 +4,9 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, ListRow, NumberPlate, StatusChip } from '@/component/common';
 import { DocumentSheet } from './DocumentSheet';
-import { documentChip, documentIcons, documentLine } from './documents';
-import { PlateSheet, PortraitSheet } from './ProfileSheets';
+import { documentChip, documentIcons, documentLine, latestDocuments } from './documents';
+import { PlateSheet } from './PlateSheet';
+import { PortraitSheet } from './PortraitSheet';
 
 interface Props {
   application: Application;
@@ -17,10 +18,10 @@ interface Props {
 export function Checklist({ application, insist }: Props): ReactNode {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<Requirement>();
-  const { status, documents, missing, plate, portraitVersion } = application;
+  const { status, missing, plate, portraitVersion } = application;
   const locked = status !== 'draft' && status !== 'rejected';
   const portraitPath = portraitVersion ? `/application/portrait?v=${portraitVersion}` : undefined;
-  const latest = new Map(documents.map((document) => [document.type, document]));
+  const latest = latestDocuments(application);
   const editedType = documentType.options.find((type) => type === editing);
   const close = (): void => setEditing(undefined);
 

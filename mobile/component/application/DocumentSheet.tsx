@@ -3,12 +3,14 @@ import type { DocumentType } from '@moto/contract/driving';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Banner, Button, ChoiceRow, ErrorLine, Footnote, Sheet } from '@/component/common';
+import { Banner, ChoiceRow, Footnote } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
+import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
 import { useApiMutation } from '@/services/queries';
-import { PhotoChooser } from './PhotoChooser';
-import { typedDate } from './typed';
+import { documentIcons } from './documents';
+import { PhotoSheet } from './PhotoSheet';
+import { printedDate, typedDate } from './typed';
 
 const expiryForm = z.object({ expiresOn: typedDate.optional() });
 
@@ -21,43 +23,48 @@ interface Props {
 export function DocumentSheet({ type, current, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const expires = expiringDocuments.includes(type);
-  const [file, setFile] = useState<PickedFile>();
+  const needsConsent = type === 'criminal_record';
   const [consents, setConsents] = useState(false);
-  const { control, handleSubmit } = useSchemaForm(expiryForm, expires ? { expiresOn: '' } : {});
+  const [askedToConsent, setAskedToConsent] = useState(false);
+  // A better photo of the same document has the same date.
+  const sameDate = current?.status !== 'ok' && !current?.expired && current?.expiresOn;
+  const { control, handleSubmit } = useSchemaForm(
+    expiryForm,
+    expires ? { expiresOn: sameDate ? printedDate(sameDate) : '' } : {},
+  );
   const upload = useApiMutation('POST /application/documents', {
     invalidates: ['GET /application'],
     inlineError: true,
     onSuccess: onClose,
   });
-  const save = handleSubmit(({ expiresOn }) =>
-    upload.mutate({ query: { type, expiresOn, consent: consents ? 'true' : undefined }, file }),
-  );
+  const save = async (file: PickedFile): Promise<void> => {
+    // Without consent, the scan must not even leave the phone.
+    if (needsConsent && !consents) return setAskedToConsent(true);
+    const consent = consents ? 'true' : undefined;
+    await handleSubmit(({ expiresOn }) => upload.mutate({ query: { type, expiresOn, consent }, file }))();
+  };
+  const unconsented = askedToConsent && !consents;
 
   return (
-    <Sheet
-      title={t(`application.requirement.${type}`)}
-      onClose={onClose}
-      footer={
-        <>
-          <ErrorLine error={upload.error} />
-          <Button label={t('common.save')} disabled={!file} busy={upload.isPending} onPress={save} />
-        </>
+    <PhotoSheet
+      of={type}
+      icon={documentIcons[type]}
+      savedPath={current?.hasPhoto ? `/application/documents/${current.id}/photo` : undefined}
+      busy={upload.isPending}
+      error={unconsented ? t('problems.consent_needed') : upload.error && errorMessage(upload.error)}
+      banner={
+        current?.status === 'rejected' && (
+          <Banner
+            tone="danger"
+            icon="close-circle"
+            title={t('application.notAccepted')}
+            body={current.note || undefined}
+          />
+        )
       }
+      onSave={save}
+      onClose={onClose}
     >
-      {current?.status === 'rejected' && (
-        <Banner
-          tone="danger"
-          icon="close-circle"
-          title={t('application.notAccepted')}
-          body={current.note || undefined}
-        />
-      )}
-      <PhotoChooser
-        art="id-card"
-        savedPath={current?.hasPhoto ? `/application/documents/${current.id}/photo` : undefined}
-        picked={file}
-        onPick={setFile}
-      />
       {expires && (
         <FormField
           control={control}
@@ -67,7 +74,7 @@ export function DocumentSheet({ type, current, onClose }: Props): ReactNode {
           inputMode="decimal"
         />
       )}
-      {type === 'criminal_record' && (
+      {needsConsent && (
         <ChoiceRow
           kind="checkbox"
           label={t('application.consent', { days: SCAN_KEPT_DAYS })}
@@ -76,6 +83,6 @@ export function DocumentSheet({ type, current, onClose }: Props): ReactNode {
         />
       )}
       <Footnote icon="lock-closed" text={t('application.onlyAgents')} />
-    </Sheet>
+    </PhotoSheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { DriverDocument, Requirement } from '@moto/contract/applications';
+import type { Application, DriverDocument, Requirement } from '@moto/contract/applications';
 import type { DocumentType } from '@moto/contract/driving';
 import { DAY } from '@moto/contract/policy';
 import { t } from 'i18next';
@@ -28,6 +28,21 @@ function stateOf({ status, expired, expiresOn }: DriverDocument): keyof typeof c
   if (status === 'rejected') return status;
   if (expired) return 'expired';
   return status === 'ok' && expiresOn && Date.parse(expiresOn) - serverNow() < WARN_AHEAD_MS ? 'expiring' : status;
+}
+
+/** A replacement stands in for the document that it replaces. */
+export function latestDocuments({ documents }: Application): Map<DocumentType, DriverDocument> {
+  return new Map(documents.map((document) => [document.type, document]));
+}
+
+/** Those that are rejected, expired or about to expire, with no replacement sent yet. */
+export function documentsToRenew(application: Application): DriverDocument[] {
+  return [...latestDocuments(application).values()].filter((each) => !['ok', 'pending'].includes(stateOf(each)));
+}
+
+/** "Renew: Traffic insurance". */
+export function renewalLine(due: DriverDocument[]): string {
+  return t('application.renew', { names: requirementNames(due.map(({ type }) => type)) });
 }
 
 export function documentChip(document: DriverDocument): { label: string; tone: StatusTone; icon: IconName } {

@@ -1,16 +1,31 @@
 import type { DriverJob } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen, Skeleton } from '@/component/common';
+import { QueryView, Screen } from '@/component/common';
+import { isRefusal } from '@/services/attempts';
 import { jobRoutes, outbox } from '@/services/driverSteps';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
-import { CashStage, JobFinished, JobLost } from './JobEndings';
+import { CashStage, changeLine } from './Cash';
+import { JobCancelled, JobFinished, JobGone } from './JobEndings';
 import { RunningJob } from './RunningJob';
 import { currentStage, wasCancelled } from './stages';
 import { useDriverHome } from './useDriverHome';
+
+function Job({ job }: { job: DriverJob }): ReactNode {
+  const stage = currentStage(job, useObservable(outbox).steps);
+  // An ended job's view has no door, and does not say whether it was paid.
+  const [change, setChange] = useState<string>();
+  const [unpaid, setUnpaid] = useState(false);
+  if (!job.endedAt && changeLine(job) !== change) setChange(changeLine(job));
+
+  if (wasCancelled(job)) return <JobCancelled job={job} />;
+  if (!stage) return <JobFinished job={job} unpaid={unpaid} />;
+  if (stage === 'cash') return <CashStage job={job} change={change} onUnpaid={() => setUnpaid(true)} />;
+  return <RunningJob job={job} stage={stage} />;
+}
 
 /** One screen for a delivery and a ride, from acceptance to the last word. */
 export default function ActiveJobScreen({ route: { params } }: ScreenProps<'ActiveJob'>): ReactNode {
@@ -18,7 +33,8 @@ export default function ActiveJobScreen({ route: { params } }: ScreenProps<'Acti
   const { kind, id } = params;
   const accepted = useDriverHome().data?.job;
   const query = useApiQuery(
-    jobRoutes[kind],
+    // A mistyped link then finds no such job.
+    kind === 'ride' ? jobRoutes.ride : jobRoutes.order,
     { params: { id } },
     {
       initialData: accepted?.id === id ? accepted : undefined,
@@ -29,19 +45,11 @@ export default function ActiveJobScreen({ route: { params } }: ScreenProps<'Acti
       select: (view): DriverJob | null => (view.audience === 'driver' ? view : null),
     },
   );
-  const job = query.data;
-  const { steps } = useObservable(outbox);
-
-  if (query.error?.code === 'not_found' || job === null) return <JobLost why="gone" />;
-  if (!job) {
-    return (
-      <Screen title={t('driver.job.title')}>
-        <QueryView query={query}>{() => <Skeleton />}</QueryView>
-      </Screen>
-    );
-  }
-  if (wasCancelled(job)) return <JobLost why="cancelled" />;
-  const stage = currentStage(job, steps);
-  if (!stage) return <JobFinished job={job} />;
-  return stage === 'cash' ? <CashStage job={job} /> : <RunningJob key={id} job={job} stage={stage} />;
+  if (isRefusal(query.error) || query.data === null) return <JobGone />;
+  if (query.data) return <Job key={id} job={query.data} />;
+  return (
+    <Screen title={t('driver.job.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
 }

@@ -1,11 +1,10 @@
-import type { DriverBar, DriverHome } from '@moto/contract/driving';
+import type { DriverHome, DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Banner,
   BrandCard,
-  Button,
+  Footnote,
   Card,
   IconButton,
   ListRow,
@@ -18,11 +17,16 @@ import {
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { useGreeting } from '@/component/home/useGreeting';
 import { MapView, Marker, MarkerDisc } from '@/component/map';
+import { outbox } from '@/services/driverSteps';
 import { useDeviceLocation } from '@/services/location';
 import { goTo, goToDesk } from '@/services/navigation';
 import { useDemo } from '@/services/service';
 import { formatMoney, formatNumber } from '@/utils/format';
+import { useObservable } from '@/utils/observable';
+import { DocumentsTile, EligibilityBanner } from './Eligibility';
 import { OnlineSwitch } from './OnlineSwitch';
+import { currentStage } from './stages';
+import { useCramped } from './useCramped';
 import { useDriverHome } from './useDriverHome';
 import { PositionWarning, WaitingSteps } from './Warnings';
 
@@ -39,18 +43,20 @@ function HomeMap({ online }: { online: boolean }): ReactNode {
   );
 }
 
-function Barred({ by }: { by: DriverBar }): ReactNode {
+/** The way back to the job. One that was finished in a dead zone needs none, though the server still has it running. */
+function OpenJob({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
-  const suspended = by === 'suspended';
+  const stage = currentStage(job, useObservable(outbox).steps);
+  if (!stage) return null;
   return (
-    <Banner tone="danger" icon="alert-circle" title={t(`driver.barred.${by}`)} body={t(`driver.barred.${by}Body`)}>
-      <Button
-        small
-        variant="dark"
-        label={t(suspended ? 'driver.barred.contact' : 'driver.barred.open')}
-        onPress={() => (suspended ? goTo('Support') : goTo('Application'))}
+    <Card tone="live" onPress={() => goToDesk('ActiveJob', { kind: job.kind, id: job.id })}>
+      <ListRow
+        icon="scooter"
+        iconTone="brand"
+        title={`${t(`driver.job.active.${job.kind}`)} #${job.code}`}
+        subtitle={t(stage === 'cash' ? 'driver.home.confirmCash' : 'driver.home.backToJob')}
       />
-    </Banner>
+    </Card>
   );
 }
 
@@ -58,20 +64,13 @@ function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome
   const { t } = useTranslation();
   return (
     <>
-      {barredBy && <Barred by={barredBy} />}
-      {job && (
-        <Card tone="live" onPress={() => goToDesk('ActiveJob', { kind: job.kind, id: job.id })}>
-          <ListRow
-            icon="scooter"
-            iconTone="brand"
-            title={`${t(`driver.job.active.${job.kind}`)} #${job.code}`}
-            subtitle={t(job.endedAt ? 'driver.home.confirmCash' : 'driver.home.backToJob')}
-          />
-        </Card>
-      )}
+      <EligibilityBanner barredBy={barredBy} />
+      {job && <OpenJob job={job} />}
       <BrandCard art="scooter">
         <Text variant="smallStrong">{t('driver.home.earnings')}</Text>
-        <Text variant="display">{formatMoney(today.earningsKurus)}</Text>
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
+          {formatMoney(today.earningsKurus)}
+        </Text>
         <Text variant="small" color="ink">
           {t('driver.home.rides', { count: today.rides })} · {t('driver.home.deliveries', { count: today.deliveries })}
         </Text>
@@ -83,13 +82,7 @@ function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome
           label={t('driver.home.rating')}
           className="min-w-[120px] grow"
         />
-        <Card bare tone="grey" onPress={() => goTo('Application')} className="min-w-[120px] grow">
-          <StatTile
-            art="id-card"
-            value={t(barredBy === 'documents' ? 'driver.home.renew' : 'driver.home.valid')}
-            label={t('driver.home.documents')}
-          />
-        </Card>
+        <DocumentsTile barredBy={barredBy} />
       </View>
       <Card bare className="px-3.5 py-1.5">
         <ListRow icon="receipt-outline" title={t('driver.past.title')} onPress={() => goToDesk('PastJobs')} />
@@ -101,7 +94,10 @@ function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome
 export default function DriverHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const home = useDriverHome();
-  const setPosition = useDemo() && (
+  const demo = useDemo();
+  const cramped = useCramped();
+  const onlineSwitch = home.data && <OnlineSwitch home={home.data} />;
+  const setPosition = demo && (
     <IconButton icon="location" tone="white" label={t('addresses.setPosition')} onPress={() => goTo('DemoPosition')} />
   );
   return (
@@ -110,8 +106,12 @@ export default function DriverHomeScreen(): ReactNode {
       title={useGreeting()}
       right={setPosition}
       map={<HomeMap online={home.data?.online ?? false} />}
-      overlay={home.data && <OnlineSwitch home={home.data} />}
+      overlay={!cramped && onlineSwitch}
     >
+      {cramped && onlineSwitch}
+      {demo && home.data?.online && !home.data.job && (
+        <Footnote icon="information-circle-outline" text={t('driver.demo.hint')} />
+      )}
       <WaitingSteps />
       <PositionWarning />
       <LocationBanner />

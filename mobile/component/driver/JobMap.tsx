@@ -37,7 +37,7 @@ export function JobMap({ kind, stage, target }: { kind: JobKind; stage: Stage; t
           <MarkerDisc icon={isBeforeStart(stage) ? pickupIcons[kind] : 'flag'} />
         </Marker>
       )}
-      {fix && <OwnRoute fix={fix} to={target} />}
+      {fix && <OwnRoute fix={fix} to={stage === 'atPickup' ? null : target} />}
     </MapView>
   );
 }

@@ -10,6 +10,7 @@ import { Overlay } from '@/component/common/Overlay';
 import { useAlarm } from '@/services/alarm';
 import { useSecondsLeft } from '@/services/clock';
 import { OfferDetails } from './OfferDetails';
+import { useCramped } from './useCramped';
 import { useOfferAnswer, type Answer } from './useOfferAnswer';
 
 const SWIPE_PX = 120;
@@ -65,6 +66,7 @@ export function JobOffer({ offer }: { offer: Offer }): ReactNode {
   const seconds = useSecondsLeft(offer.expiresAt);
   const [answer, giveAnswer] = useOfferAnswer(offer);
   const asking = seconds > 0 && !answer;
+  const cramped = useCramped();
   useAlarm(asking);
   if (!asking && answer !== 'accept') return null;
 
@@ -76,22 +78,22 @@ export function JobOffer({ offer }: { offer: Offer }): ReactNode {
             <OfferDetails offer={offer} />
           </ScrollView>
           <View className="gap-2 p-4 pb-3">
-            <View className="flex-row gap-2.5">
+            <View className="flex-row flex-wrap gap-2.5">
               <Button
                 label={t('driver.offer.decline')}
                 variant="secondary"
                 disabled={!asking}
                 onPress={() => giveAnswer('decline')}
-                className="flex-[2]"
+                className="grow"
               />
               <Button
                 label={t('driver.offer.accept')}
                 busy={!asking}
                 onPress={() => giveAnswer('accept')}
-                className="flex-[3]"
+                className="grow-[3]"
               />
             </View>
-            <Footnote text={t('driver.offer.swipe')} />
+            {!cramped && <Footnote text={t('driver.offer.swipe')} />}
           </View>
           <DrainingBar seconds={seconds} />
         </View>

@@ -5,10 +5,9 @@ import type { DriverRide } from '@moto/contract/rides';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '@/component/calls/CallButton';
 import { Card, DishPicture, ListRow, StatusChip, Text } from '@/component/common';
-import { formatDistance, formatMoney, formatTime } from '@/utils/format';
-import { isBeforeStart, type Stage } from './stages';
+import { formatDistance, formatTime } from '@/utils/format';
+import { isBeforeStart, type JobAtStage } from './stages';
 import { areaName } from './wording';
 
 function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
@@ -20,7 +19,6 @@ function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
         leading={<DishPicture picture={restaurant} size={48} />}
         title={restaurant.name}
         subtitle={restaurant.area}
-        trailing={<CallButton job={order} to="restaurant" variant="icon" />}
       />
       <View className="flex-row flex-wrap gap-2">
         {readyAt ? (
@@ -44,11 +42,6 @@ function DoorCard({ door }: { door: NonNullable<DriverOrder['door']> }): ReactNo
   const wishes = [
     door.dontRing && ({ icon: 'notifications-off-outline', label: t('driver.door.dontRing') } as const),
     door.leaveAtDoor && ({ icon: 'home-outline', label: t('driver.door.leaveAtDoor') } as const),
-    door.payingWithKurus !== null &&
-      ({
-        icon: 'cash-outline',
-        label: t('driver.door.payingWith', { note: formatMoney(door.payingWithKurus) }),
-      } as const),
   ].filter((wish) => wish !== false);
   return (
     <Card className="gap-2.5">
@@ -66,7 +59,7 @@ function DoorCard({ door }: { door: NonNullable<DriverOrder['door']> }): ReactNo
           {parts.map((part) => (
             <View
               key={part}
-              className="shrink grow flex-row items-center justify-between gap-2 rounded-xl bg-field px-3 py-2"
+              className="shrink grow flex-row flex-wrap items-center gap-x-2 rounded-xl bg-field px-3 py-2"
             >
               <Text variant="label">{t(`driver.door.${part}`)}</Text>
               <Text variant="heading" className="shrink">
@@ -111,7 +104,7 @@ function RideCard({ ride, started }: { ride: DriverRide; started: boolean }): Re
 }
 
 /** Where to go now, in as much detail as the driver may know at this stage. */
-export function JobPlace({ job, stage }: { job: DriverJob; stage: Stage }): ReactNode {
+export function JobPlace({ job, stage }: JobAtStage): ReactNode {
   const { t } = useTranslation();
   if (job.kind === 'ride') return <RideCard ride={job} started={!isBeforeStart(stage)} />;
   if (isBeforeStart(stage)) return <RestaurantCard order={job} />;

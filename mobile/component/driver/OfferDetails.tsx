@@ -2,15 +2,23 @@ import type { Offer } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Countdown, DishPicture, Divider, ListRow, StatTile, Text } from '@/component/common';
+import { View } from 'react-native';
+import {
+  Countdown,
+  DishPicture,
+  Divider,
+  IconDisc,
+  StatusChip,
+  Text,
+  type DiscTone,
+  type IconName,
+} from '@/component/common';
 import { AreaCircle, MapView, Marker, MarkerDisc, RouteLine } from '@/component/map';
 import { formatDistance, formatMoney } from '@/utils/format';
+import { useCramped } from './useCramped';
 import { areaName, pickupIcons, rideArt } from './wording';
 
 const AREA_RADIUS_M = policy.jobs.coarseGridM * Math.SQRT1_2;
-/** On a shorter screen the map gives way, so that both addresses show without scrolling. */
-const HEIGHT_WITH_MAP = 700;
 
 /** Areas and a straight line: an offer gives no route to anybody's door. */
 function OfferMap({ offer: { kind, pickup, drop } }: { offer: Offer }): ReactNode {
@@ -31,48 +39,80 @@ function OfferMap({ offer: { kind, pickup, drop } }: { offer: Offer }): ReactNod
   );
 }
 
+interface StopProps {
+  icon: IconName;
+  tone: DiscTone;
+  label: string;
+  title: string;
+  detail: string | undefined;
+}
+
+/** Two lines at most, since there is no time to scroll. */
+function Stop({ icon, tone, label, title, detail }: StopProps): ReactNode {
+  const cramped = useCramped();
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconDisc icon={icon} tone={tone} size={cramped ? 32 : 40} />
+      <View className="flex-1">
+        <Text variant="label" maxFontSizeMultiplier={1.6}>
+          {label}
+        </Text>
+        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.6}>
+          {title}
+        </Text>
+        {detail && !cramped ? <Text variant="small">{detail}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
 export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const roomForMap = height / fontScale >= HEIGHT_WITH_MAP;
+  const cramped = useCramped();
   const { kind, restaurant, pickup, drop, toPickupM, distanceM, cashToCollectKurus: cash } = offer;
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <DishPicture picture={restaurant ?? rideArt} size={52} />
+        {!cramped && <DishPicture picture={restaurant ?? rideArt} size={52} />}
         <View className="flex-1">
-          <Text variant="label">{t('driver.offer.new')}</Text>
-          <Text role="heading" variant="title">
+          {!cramped && <Text variant="label">{t('driver.offer.new')}</Text>}
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
             {t(`driver.kind.${kind}`)}
           </Text>
         </View>
         <Countdown deadline={offer.expiresAt} totalMs={policy.matching.offerMs} />
       </View>
-      {roomForMap && <OfferMap offer={offer} />}
+      {!cramped && <OfferMap offer={offer} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
-          <Text variant="label">{t('driver.offer.earn')}</Text>
-          <Text variant="display">{formatMoney(offer.earningsKurus)}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1.6}>
+            {t('driver.offer.earn')}
+          </Text>
+          <Text variant="display" maxFontSizeMultiplier={1.2}>
+            {formatMoney(offer.earningsKurus)}
+          </Text>
         </View>
-        <StatTile
-          value={cash ? formatMoney(cash) : t('driver.offer.card')}
-          label={t(cash ? 'driver.job.cash' : 'driver.job.noCash')}
+        <StatusChip
+          tone={cash ? 'brand' : 'neutral'}
+          icon={cash ? 'cash-outline' : 'card-outline'}
+          label={cash ? t('driver.offer.cash', { amount: formatMoney(cash) }) : t('driver.job.paidByCard')}
+          className="shrink"
         />
       </View>
       <Divider />
-      <ListRow
+      <Stop
         icon={pickupIcons[kind]}
-        iconTone="brand"
+        tone="brand"
         label={t('driver.offer.pickup', { distance: formatDistance(toPickupM) })}
         title={restaurant?.name ?? areaName(pickup)}
-        subtitle={restaurant ? areaName(pickup) : undefined}
+        detail={restaurant ? areaName(pickup) : undefined}
       />
-      <ListRow
+      <Stop
         icon="flag"
-        iconTone="dark"
+        tone="dark"
         label={t('driver.offer.drop', { distance: formatDistance(distanceM) })}
         title={areaName(drop)}
-        subtitle={t(`driver.later.${kind}`)}
+        detail={t(`driver.later.${kind}`)}
       />
     </>
   );

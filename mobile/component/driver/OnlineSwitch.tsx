@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, SwitchRow } from '@/component/common';
 import { useDeviceLocation } from '@/services/location';
+import { useOnline } from '@/services/network';
 import { useApiMutation } from '@/services/queries';
-import { rememberHome } from './useDriverHome';
+import { refreshHome, rememberHome } from './useDriverHome';
 
 function hintFor(
   { online, barredBy, job }: DriverHome,
@@ -20,17 +21,21 @@ function hintFor(
 export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
   const { t } = useTranslation();
   const { fix } = useDeviceLocation();
-  const change = useApiMutation('POST /driver/online', { onSuccess: rememberHome, invalidates: ['GET /driver/me'] });
+  const change = useApiMutation('POST /driver/online', { onSuccess: rememberHome, onError: refreshHome });
   const { online, barredBy } = home;
+  // On duty or not, nothing can be offered without a signal.
+  const connected = useOnline();
+  const lit = online && connected;
+  const hint = connected ? hintFor(home, fix !== null) : 'unconnected';
   return (
     <Card bare tone="night" className="px-4 py-2.5">
       <SwitchRow
         dark
-        label={t(online ? 'driver.home.online' : 'driver.home.offline')}
-        hint={t(`driver.home.hint.${hintFor(home, fix !== null)}`)}
+        label={t(`driver.home.${lit ? 'online' : online ? 'noSignal' : 'offline'}`)}
+        hint={t(`driver.home.hint.${hint}`)}
         leading={
-          <View className={`rounded-full p-1.5 ${online ? 'bg-online/25' : 'bg-night-field'}`}>
-            <View className={`h-2.5 w-2.5 rounded-full ${online ? 'bg-online' : 'bg-line'}`} />
+          <View className={`rounded-full p-1.5 ${lit ? 'bg-online/25' : 'bg-night-field'}`}>
+            <View className={`h-2.5 w-2.5 rounded-full ${lit ? 'bg-online' : 'bg-line'}`} />
           </View>
         }
         value={online}

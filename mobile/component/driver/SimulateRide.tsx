@@ -3,7 +3,7 @@ import { pointAlong } from '@moto/contract/geometry';
 import { SECOND } from '@moto/contract/policy';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionDisc } from '@/component/common';
+import { IconButton } from '@/component/common';
 import { lengthOf, type Path } from '@/component/map/path';
 import { api } from '@/services/api';
 import { deviceLocation, setPositionByHand } from '@/services/location';
@@ -42,7 +42,8 @@ function Simulation({ to }: { to: Point }): ReactNode {
     setPath([{ lat: fix.lat, lng: fix.lng }, ...points]);
   };
   return (
-    <ActionDisc
+    <IconButton
+      tone="dark"
       icon={path ? 'pause' : 'play'}
       label={t(path ? 'driver.demo.stop' : 'driver.demo.simulate')}
       onPress={() => (path ? setPath(null) : start().catch(showError))}

@@ -8,7 +8,7 @@ import { takeStep } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
 import { sendPosition } from './positions';
-import { stepOfStage, targetOf, type Stage } from './stages';
+import { stepOfStage, targetOf, type JobAtStage, type Stage } from './stages';
 
 /** Each step's button takes the place of the last, so the second half of a double tap must miss it. */
 const SETTLE_MS = 700;
@@ -24,7 +24,7 @@ async function meansToFinishHere(job: DriverJob, stage: Stage): Promise<boolean>
   });
 }
 
-export function StepButton({ job, stage }: { job: DriverJob; stage: Stage }): ReactNode {
+export function StepButton({ job, stage, className }: JobAtStage & { className?: string }): ReactNode {
   const [settled, setSettled] = useState<Stage>();
   useEffect(() => {
     const timer = setTimeout(() => setSettled(stage), SETTLE_MS);
@@ -36,5 +36,13 @@ export function StepButton({ job, stage }: { job: DriverJob; stage: Stage }): Re
     void sendPosition();
     await takeStep({ route: stepOfStage[stage], jobId: job.id });
   };
-  return <Button label={t(`driver.step.${stage}`)} iconAfter="arrow-forward" busy={settled !== stage} onPress={take} />;
+  return (
+    <Button
+      label={t(`driver.step.${stage}`)}
+      iconAfter="arrow-forward"
+      busy={settled !== stage}
+      onPress={take}
+      className={className}
+    />
+  );
 }

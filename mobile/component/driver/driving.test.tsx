@@ -1,10 +1,11 @@
+import type { Application, DriverDocument } from '@moto/contract/applications';
 import type { DriverHome, Offer } from '@moto/contract/driving';
 import { shifted } from '@moto/contract/geometry';
 import type { DriverRide } from '@moto/contract/rides';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
 import { server } from '@/testing/network';
-import { KADIKOY } from '@/testing/phone';
+import { KADIKOY, phone } from '@/testing/phone';
 import { renderApp, tap, uuid } from '@/testing/renderApp';
 
 const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
@@ -55,12 +56,43 @@ const ride: DriverRide = {
   drop: null,
 };
 
-test('an expired document keeps the switch off, and says why', async () => {
-  await renderApp({ as: 'driver', answers: { 'GET /driver/me': { ...home, online: false, barredBy: 'documents' } } });
-  expect(await screen.findByText('A document has expired or isn’t approved')).toBeOnTheScreen();
-  expect(screen.getByRole('switch')).toBeDisabled();
+const insurance: DriverDocument = {
+  id: uuid(4),
+  type: 'insurance',
+  status: 'ok',
+  expiresOn: inMinutes(3 * 24 * 60).slice(0, 10),
+  expired: false,
+  hasPhoto: true,
+  note: '',
+};
+
+const holding = (...documents: DriverDocument[]): Application => ({
+  status: 'approved',
+  plate: '34 MTO 218',
+  portraitVersion: null,
+  documents,
+  missing: [],
+  interview: null,
+  testPassed: true,
+  notes: '',
+});
+
+test('a document is named before it expires, then keeps the switch off until its replacement is approved', async () => {
+  await renderApp({ as: 'driver', answers: { 'GET /driver/me': home, 'GET /application': holding(insurance) } });
+  expect(await screen.findByText('Time to renew: Traffic insurance')).toBeOnTheScreen();
   expect(screen.getByText('4 rides · 1 delivery')).toBeOnTheScreen();
   expect(screen.getByText('New')).toBeOnTheScreen();
+
+  const expired = { ...insurance, expired: true };
+  server.answers['GET /driver/me'] = { ...home, online: false, barredBy: 'documents' };
+  server.answers['GET /application'] = holding(expired);
+  act(() => server.emit('driver.changed', {}));
+  expect(await screen.findByText('Replace it, and you can go online once it is approved.')).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).toBeDisabled();
+
+  server.answers['GET /application'] = holding(expired, { ...insurance, id: uuid(5), status: 'pending' });
+  act(() => server.emit('driver.changed', {}));
+  expect(await screen.findByText('We’re checking your new document')).toBeOnTheScreen();
 });
 
 test('an offer vibrates, is accepted over HTTP when the socket stays silent, and ends in a no-show', async () => {
@@ -92,4 +124,9 @@ test('an offer vibrates, is accepted over HTTP when the socket stays silent, and
   await tap('Passenger didn’t come');
   await tap('Cancel the ride');
   expect(await screen.findByText('This job was cancelled')).toBeOnTheScreen();
+
+  await tap('Back to driver home');
+  expect(await screen.findByText('Looking for jobs near you')).toBeOnTheScreen();
+  act(() => phone.setOnline(false));
+  expect(await screen.findByText('No signal')).toBeOnTheScreen();
 });

@@ -4,9 +4,9 @@ import { serverNow } from '@/services/clock';
 import { sendsFromBackground } from '@/services/driverBackground';
 import { outbox } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
-import { invalidate } from '@/services/queryClient';
 import { send } from '@/services/socket';
 import { observable } from '@/utils/observable';
+import { refreshHome } from './useDriverHome';
 
 /** The server's word on our last fix is up to one poll old, so only a longer silence means trouble. */
 export const SILENT_AFTER_MS = policy.jobs.refetchMs + 3 * policy.jobs.locationEveryMs;
@@ -24,5 +24,5 @@ export async function sendPosition(lastFixAt?: string | null): Promise<void> {
   if (!unheard && send('driver.location', body)) return;
   // `PositionWarning` tells the driver of a failure that lasts.
   const answer = await api('POST /driver/location', { body }).catch(() => null);
-  if (answer && unheard) await invalidate('GET /driver/me');
+  if (answer && unheard) refreshHome();
 }

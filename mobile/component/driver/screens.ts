@@ -23,7 +23,8 @@ export const driver: Feature<DriverScreens> = {
   refetch: {
     'offer.new': home,
     'offer.expired': home,
-    'driver.changed': home,
+    'driver.changed': [...home, 'GET /application'],
+    'application.changed': home,
     'order.status': [...home, 'GET /driver/jobs', 'GET /orders/:id'],
     'ride.status': [...home, 'GET /driver/jobs', 'GET /rides/:id'],
   },

@@ -15,6 +15,11 @@ export const stepOfStage = {
 
 export type Stage = keyof typeof stepOfStage;
 
+export interface JobAtStage {
+  job: DriverJob;
+  stage: Stage;
+}
+
 const roadStages = {
   order: ['toRestaurant', 'toDoor', 'atDoor'],
   ride: ['toPassenger', 'atPickup', 'onTrip'],
@@ -47,6 +52,7 @@ export function currentStage(job: DriverJob, waiting: Step[]): Stage | undefined
 }
 
 export const isBeforeStart = (stage: Stage): boolean => ['toRestaurant', 'toPassenger', 'atPickup'].includes(stage);
+export const isWaiting = (stage: Stage): boolean => stage === 'atDoor' || stage === 'atPickup';
 
 /** Where to ride now. Until the server has heard of the pickup, the destination is known only as an area. */
 export function targetOf(job: DriverJob, stage: Stage): Point | null {

@@ -3,10 +3,9 @@ import { SECOND } from '@moto/contract/policy';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { api } from '@/services/api';
-import { invalidate } from '@/services/queryClient';
 import { send, useSocketEvent } from '@/services/socket';
 import { showError, showToast } from '@/services/toast';
-import { rememberHome } from './useDriverHome';
+import { refreshHome, rememberHome } from './useDriverHome';
 
 /** A socket that died in a tunnel still takes frames, and an offer cannot wait for the heartbeat to notice. */
 const SOCKET_PATIENCE_MS = 2 * SECOND;
@@ -24,7 +23,7 @@ export function useOfferAnswer({ id }: Offer): [Answer | null, (answer: Answer) 
         if (answer === 'decline') return;
         showError(error);
         setAnswer(null);
-        void invalidate('GET /driver/me');
+        refreshHome();
       });
     const timer = setTimeout(overHttp, send(`offer.${answer}`, { id }) ? SOCKET_PATIENCE_MS : 0);
     return () => clearTimeout(timer);

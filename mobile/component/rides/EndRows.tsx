@@ -3,36 +3,44 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/component/common';
 import { Marker, MarkerDisc } from '@/component/map';
-import type { EndName, RideEnd } from './ends';
+import { endNames, type EndName, type RideEnd } from './ends';
 
 const looks = {
   pickup: { icon: 'person', tone: 'brand' },
   destination: { icon: 'flag', tone: 'dark' },
 } as const;
 
+/** The street and the neighbourhood. The district would only cost a line. */
+const shortened = ({ text }: RideEnd): string => text.split(', ').slice(0, 2).join(', ');
+
+export function EndRow({ name, end, onPress }: { name: EndName; end?: RideEnd; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={looks[name].icon}
+      iconTone={looks[name].tone}
+      label={t(`rides.${name}`)}
+      title={end ? shortened(end) : t(`rides.choose.${name}`)}
+      onPress={onPress}
+    />
+  );
+}
+
 type Props = Partial<Record<EndName, RideEnd>> & { onPress?: (name: EndName) => void };
 
 export function EndRows({ onPress, ...ends }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="gap-2.5">
-      {(['pickup', 'destination'] as const).map((name) => (
-        <ListRow
-          key={name}
-          icon={looks[name].icon}
-          iconTone={looks[name].tone}
-          label={t(`rides.${name}`)}
-          title={ends[name]?.text ?? t(`rides.choose.${name}`)}
-          onPress={onPress && (() => onPress(name))}
-        />
+      {endNames.map((name) => (
+        <EndRow key={name} name={name} end={ends[name]} onPress={onPress && (() => onPress(name))} />
       ))}
     </View>
   );
 }
 
-export function EndMarker({ name, at, label }: { name: EndName; at: RideEnd; label?: string }): ReactNode {
+export function EndMarker({ name, at }: { name: EndName; at: RideEnd }): ReactNode {
   return (
-    <Marker at={at} label={label}>
+    <Marker at={at}>
       <MarkerDisc {...looks[name]} />
     </Marker>
   );

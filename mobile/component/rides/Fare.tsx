@@ -10,9 +10,9 @@ import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
 export function FareCard({ trip, caption }: { trip: Trip & { fareKurus: number }; caption: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card bare tone="live" className="px-3.5 py-2">
+    <Card bare tone="live" className="px-3 py-2">
       <ListRow
-        leading={<Art name="motorcycle" size={48} />}
+        leading={<Art name="motorcycle" size={40} />}
         title={t('rides.product')}
         subtitle={`${formatDistance(trip.distanceM)} · ${formatDuration(trip.durationS)}`}
         trailing={
@@ -36,7 +36,7 @@ export function HowFaresWork(): ReactNode {
       <LinkButton
         icon="information-circle-outline"
         color="body"
-        label={t('rides.fares.title')}
+        label={t('rides.fares.link')}
         onPress={() => setOpen(true)}
       />
       {open && (

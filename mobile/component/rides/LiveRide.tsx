@@ -1,3 +1,4 @@
+import type { DriverCard as Driver } from '@moto/contract/jobs';
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ import { methodName } from '@/component/payments/wording';
 import { goTo } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { formatDuration } from '@/utils/format';
-import { EndMarker, EndRows } from './EndRows';
+import { EndMarker, EndRow, EndRows } from './EndRows';
 import { endsOf } from './ends';
 import { FareCard } from './Fare';
 
@@ -28,7 +29,9 @@ function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver
   const { status } = ride;
   const moving = status === 'assigned' || status === 'on_trip';
   const eta = moving && etaS !== null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
-  const waiting = (status === 'searching' || status === 'arrived') && t(`rides.hint.${status}`);
+  const handedBack = status === 'searching' && ride.steps.some((step) => step.status === 'assigned');
+  const waiting =
+    (status === 'searching' || status === 'arrived') && t(`rides.hint.${handedBack ? 'handedBack' : status}`);
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <View className="grow basis-1/2">
@@ -64,15 +67,26 @@ function CancelButton({ ride }: { ride: CustomerRide }): ReactNode {
     if (sure) cancel.mutate({ params: { id: ride.id } });
   };
   return (
+    <Button
+      variant="secondary"
+      label={t('rides.cancel.label')}
+      busy={cancel.isPending}
+      disabled={!ride.canCancel}
+      onPress={ask}
+    />
+  );
+}
+
+function YourDriver({ ride, driver }: { ride: CustomerRide; driver: Driver }): ReactNode {
+  const { t } = useTranslation();
+  return (
     <>
-      {!ride.canCancel && <Footnote text={t('rides.cancel.tooLate')} />}
-      <Button
-        variant="secondary"
-        label={t('rides.cancel.label')}
-        busy={cancel.isPending}
-        disabled={!ride.canCancel}
-        onPress={ask}
-      />
+      <DriverCard driver={driver} label={t('rides.yourDriver')} />
+      <View className="flex-row justify-evenly">
+        <CallButton job={ride} to="driver" />
+        <ActionDisc icon="help-buoy" label={t('rides.help')} onPress={() => goTo('NewTicket', { jobId: ride.id })} />
+      </View>
+      <Footnote icon="shield-checkmark" text={t('calls.hidden')} />
     </>
   );
 }
@@ -92,25 +106,20 @@ export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
           {ride.status === 'searching' && <AreaCircle centre={pickup} radiusM={180} />}
           {!onTrip && <EndMarker name="pickup" at={pickup} />}
           <EndMarker name="destination" at={destination} />
-          {ride.driver && <DriverMarker driver={driver} name={ride.driver.firstName} />}
+          {ride.driver && <DriverMarker driver={driver} />}
         </MapView>
       }
       footer={!onTrip && <CancelButton ride={ride} />}
     >
       <Headline ride={ride} driver={driver} />
+      {ride.driver && <YourDriver ride={ride} driver={ride.driver} />}
       {ride.driver ? (
-        <DriverCard driver={ride.driver} label={t('rides.yourDriver')} />
+        <EndRow name={onTrip ? 'destination' : 'pickup'} end={target} />
       ) : (
         <EndRows pickup={pickup} destination={destination} />
       )}
       <FareCard trip={ride} caption={methodName(ride.payment)} />
-      {ride.driver && (
-        <View className="flex-row justify-evenly">
-          <CallButton job={ride} to="driver" />
-          <ActionDisc icon="help-buoy" label={t('rides.help')} onPress={() => goTo('NewTicket', { jobId: ride.id })} />
-        </View>
-      )}
-      {ride.driver && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
+      {!onTrip && !ride.canCancel && <Footnote text={t('rides.cancel.tooLate')} />}
     </MapScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlacePicker } from '@/component/addresses/PlacePicker';
@@ -13,14 +13,16 @@ import { useOnline } from '@/services/network';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { setCached } from '@/services/queryClient';
 import { EndMarker, EndRows } from './EndRows';
-import type { EndName } from './ends';
+import { endNames, type EndName } from './ends';
 import { FareCard, HowFaresWork } from './Fare';
+import { RunningRide, useRunningRide } from './RunningRide';
 import { useRideEnds } from './useRideEnds';
 
 export default function RideRequestScreen({ route, navigation }: ScreenProps<'RideRequest'>): ReactNode {
   const { t } = useTranslation();
   const { pickup, destination, choose } = useRideEnds(route.params);
-  const [picking, setPicking] = useState<EndName | undefined>(route.params?.pick);
+  const picking = endNames.find((name) => name === route.params?.pick);
+  const setPicking = (pick: EndName | undefined): void => navigation.setParams({ pick });
   const payment = usePaymentChoice();
   const online = useOnline();
 
@@ -35,6 +37,8 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
       navigation.replace('RideTracking', { id: ride.id });
     },
   });
+  // A request whose answer was lost may have become this ride.
+  const underWay = useRunningRide() !== undefined && !request.isPending;
   const trip = estimate.data;
   const body = ends &&
     trip &&
@@ -53,17 +57,21 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
       }
       footer={
         <>
-          <ErrorLine error={request.error} className="justify-center" />
-          <Footnote text={t('rides.freeToCancel')} />
+          {!underWay && <ErrorLine error={request.error} className="justify-center" />}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <PaymentChip choice={payment} />
+            <HowFaresWork />
+          </View>
           <Button
             label={t('rides.request')}
             busy={request.isPending}
-            disabled={!online || !body}
+            disabled={!online || !body || underWay}
             onPress={() => body && request.mutate({ body })}
           />
         </>
       }
     >
+      {underWay && <RunningRide />}
       {!pickup && <LocationBanner onSearch={() => setPicking('pickup')} />}
       <EndRows pickup={pickup} destination={destination} onPress={setPicking} />
       {trip && <FareCard trip={trip} caption={t('rides.estimate')} />}
@@ -78,10 +86,7 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
           }
         />
       )}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <PaymentChip choice={payment} />
-        <HowFaresWork />
-      </View>
+      <Footnote text={t('rides.freeToCancel')} />
       {picking && (
         <PlacePicker
           title={t(`rides.${picking}`)}
@@ -89,7 +94,7 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
           onPick={(place) => {
             choose(picking, place);
             request.reset();
-            setPicking(undefined);
+            navigation.setParams({ pick: undefined, draft: 'yes' });
           }}
           onClose={() => setPicking(undefined)}
         />

@@ -1,9 +1,10 @@
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, QueryView, Screen } from '@/component/common';
+import { EmptyState, QueryView, Screen } from '@/component/common';
 import { useLeadToFeedback } from '@/component/feedback/useLeadToFeedback';
-import type { ScreenProps } from '@/services/navigation';
+import { isRefusal } from '@/services/attempts';
+import { goHome, type ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { isFromThisRun } from '@/services/queryClient';
 import { showToast } from '@/services/toast';
@@ -38,7 +39,15 @@ export default function RideTrackingScreen({ route, navigation }: ScreenProps<'R
   if (!ride) {
     return (
       <Screen title={t('rides.title')}>
-        <QueryView query={query}>{() => <ErrorState error={null} onRetry={query.refetch} />}</QueryView>
+        {ride === null || isRefusal(query.error) ? (
+          <EmptyState
+            art="search"
+            title={t('rides.notFound')}
+            action={{ label: t('common.done'), onPress: () => goHome('RideTab') }}
+          />
+        ) : (
+          <QueryView query={query}>{() => null}</QueryView>
+        )}
       </Screen>
     );
   }

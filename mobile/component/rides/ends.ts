@@ -5,7 +5,8 @@ export interface RideEnd extends Point {
   text: string;
 }
 
-export type EndName = 'pickup' | 'destination';
+export const endNames = ['pickup', 'destination'] as const;
+export type EndName = (typeof endNames)[number];
 
 export function endsOf(ride: CustomerRide): Record<EndName, RideEnd> {
   return {

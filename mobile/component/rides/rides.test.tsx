@@ -1,5 +1,5 @@
 import type { CustomerRide } from '@moto/contract/rides';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
@@ -34,14 +34,18 @@ const searching: CustomerRide = {
   payment: { kind: 'cash', last4: null, releasedAt: null },
 };
 
+const booking = {
+  'GET /addresses': listOf(work),
+  'GET /geo/reverse': placeNamed('Moda Caddesi'),
+  'GET /payment-methods': { ...listOf(cash), cardsAccepted: false },
+  'POST /rides/estimate': { ...trip, points: [KADIKOY, work] },
+};
+
 test('a ride is requested at the fare that was shown, and a detour’s fare is shown before Feedback', async () => {
   await renderApp({
     at: 'ride',
     answers: {
-      'GET /addresses': listOf(work),
-      'GET /geo/reverse': placeNamed('Moda Caddesi'),
-      'GET /payment-methods': { ...listOf(cash), cardsAccepted: false },
-      'POST /rides/estimate': { ...trip, points: [KADIKOY, work] },
+      ...booking,
       'POST /rides': searching,
       'GET /rides/:id': searching,
     },
@@ -54,9 +58,27 @@ test('a ride is requested at the fare that was shown, and a detour’s fare is s
     { body: { ...ends, fareKurus: 8010, paymentMethodId: cash.id } },
   ]);
 
+  const handedBack = { ...searching, version: 3, steps: [{ status: 'assigned' as const, at: searching.createdAt }] };
+  server.answers['GET /rides/:id'] = handedBack;
+  act(() => server.emit('ride.status', { ...handedBack, action: 'unassign' }));
+  expect(await screen.findByText(/^Your driver couldn’t come/)).toBeOnTheScreen();
+
   const change = { version: 5, status: 'completed' } as const;
   server.answers['GET /rides/:id'] = { ...searching, ...change, endedAt: searching.createdAt, fareKurus: 9800 };
   act(() => server.emit('ride.status', { ...searching, ...change, action: 'complete' }));
   expect(await screen.findByText('Please pay your driver ₺98.00 in cash.')).toBeOnTheScreen();
   expect(screen.getByText(/above the ₺80.10 estimate/)).toBeOnTheScreen();
+});
+
+test('a request whose answer was lost leads to the ride that it became', async () => {
+  await renderApp({
+    at: `rides/new?to=${work.id}`,
+    answers: { ...booking, 'POST /rides': 'network', 'GET /rides/:id': searching },
+  });
+  await tap('Request');
+  server.answers['GET /rides'] = listOf(searching);
+  act(() => server.emit('ride.status', { ...searching, action: 'request' }));
+  await waitFor(() => expect(server.requestsTo('POST /rides')).toHaveLength(3));
+  await tap(/Ride in progress/);
+  expect(await screen.findByRole('button', { name: 'Cancel ride' })).toBeOnTheScreen();
 });

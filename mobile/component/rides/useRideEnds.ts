@@ -1,15 +1,18 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { HOUR } from '@moto/contract/policy';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { accountStorage, readJson } from '@/services/accountStorage';
 import { useDeviceLocation } from '@/services/location';
 import { useApiQuery } from '@/services/queries';
+import { useMe } from '@/store/store';
 import { endsOf, type EndName, type RideEnd } from './ends';
 import type { RidesScreens } from './screens';
 
 /** A fix that drifts less leaves the pickup, and so the fare, as it is. */
 const DRIFT_M = 30;
+const DRAFT_KEY = 'ride-ends';
 
 function useDevicePlace(): RideEnd | undefined {
   const { t } = useTranslation();
@@ -20,19 +23,31 @@ function useDevicePlace(): RideEnd | undefined {
   return held ? { ...held, text: named?.text ?? t('rides.myLocation') } : undefined;
 }
 
-export type RideEnds = Partial<Record<EndName, RideEnd>> & { choose: (name: EndName, end: RideEnd) => void };
+type Ends = Partial<Record<EndName, RideEnd>>;
+
+/** Kept in the account's storage, which sign-out wipes, and not in the link, which a browser remembers. */
+function useChosenEnds(resume: boolean): [Ends, (name: EndName, end: RideEnd) => void] {
+  const { id } = useMe();
+  const [chosen, setChosen] = useState<Ends>({});
+  useEffect(() => {
+    if (!resume) return;
+    void readJson(accountStorage(id), DRAFT_KEY).then((saved) => setChosen((now) => ({ ...(saved as Ends), ...now })));
+  }, [id, resume]);
+  const choose = (name: EndName, { lat, lng, text }: RideEnd): void => {
+    const ends = { ...chosen, [name]: { lat, lng, text } };
+    setChosen(ends);
+    void accountStorage(id).setItem(DRAFT_KEY, JSON.stringify(ends));
+  };
+  return [chosen, choose];
+}
 
 /** Each end is the one chosen by hand, or else the earlier ride's, or else the device and the saved address. */
-export function useRideEnds({ to, again }: NonNullable<RidesScreens['RideRequest']> = {}): RideEnds {
-  const [chosen, setChosen] = useState<Partial<Record<EndName, RideEnd>>>({});
+export function useRideEnds({ to, again, draft }: NonNullable<RidesScreens['RideRequest']> = {}): Ends & {
+  choose: (name: EndName, end: RideEnd) => void;
+} {
+  const [chosen, choose] = useChosenEnds(draft !== undefined);
   const pickup = useDevicePlace();
   const destination = useApiQuery('GET /addresses', to ? {} : null).data?.items.find(({ id }) => id === to);
   const earlier = useApiQuery('GET /rides/:id', again ? { params: { id: again } } : null).data;
-  return {
-    pickup,
-    destination,
-    ...(earlier?.audience === 'customer' && endsOf(earlier)),
-    ...chosen,
-    choose: (name, end) => setChosen({ ...chosen, [name]: end }),
-  };
+  return { pickup, destination, ...(earlier?.audience === 'customer' && endsOf(earlier)), ...chosen, choose };
 }

@@ -4,7 +4,9 @@ export const en = {
   home: {
     online: 'You’re online',
     offline: 'You’re offline',
+    noSignal: 'No signal',
     hint: {
+      unconnected: 'Offers need a connection',
       on: 'Looking for jobs near you',
       off: 'Go online to get jobs',
       busy: 'Offers resume after this job',
@@ -21,6 +23,7 @@ export const en = {
     documents: 'Documents',
     valid: 'Valid',
     renew: 'Renew',
+    checking: 'In review',
     backToJob: 'Tap to go back to it',
     confirmCash: 'Confirm the cash to get new offers',
   },
@@ -31,6 +34,9 @@ export const en = {
     suspendedBody: 'The call centre can tell you what happens next.',
     documents: 'A document has expired or isn’t approved',
     documentsBody: 'Replace it, and you can go online once it is approved.',
+    renewSoon: 'Send a new one in time, and you can keep driving.',
+    checking: 'We’re checking your new document',
+    checkingBody: 'You can go online as soon as it is approved.',
     open: 'Open my documents',
     contact: 'Contact support',
   },
@@ -49,7 +55,7 @@ export const en = {
     title: 'Job offer',
     new: 'New job',
     earn: 'You earn',
-    card: 'Card',
+    cash: 'Collect {{amount}}',
     pickup: 'Pickup · {{distance}} away',
     drop: 'Drop-off · {{distance}} further',
     accept: 'Accept',
@@ -65,7 +71,6 @@ export const en = {
     title: 'Active job',
     active: { order: 'Active delivery', ride: 'Active ride' },
     code: { order: 'Order code', ride: 'Ride code' },
-    step: 'Step {{step}} of {{steps}} · {{name}}',
     cash: 'Cash to collect',
     noCash: 'Collect nothing',
     paidByCard: 'Paid by card',
@@ -104,7 +109,6 @@ export const en = {
     flat: 'Flat',
     dontRing: 'Don’t ring the bell',
     leaveAtDoor: 'Leave at the door',
-    payingWith: 'Bring change for {{note}}',
     moved: 'The pin moved {{distance}}',
   },
   far: {
@@ -115,7 +119,7 @@ export const en = {
   handBack: {
     label: 'Hand back',
     title: 'Hand this job back?',
-    body: 'It goes to another driver. Handing back often alerts the call centre.',
+    body: 'It goes to another driver. After {{most}} in one day, the call centre is told.',
     confirm: 'Hand it back',
     keep: 'Keep the job',
   },
@@ -135,6 +139,7 @@ export const en = {
   },
   cash: {
     body: 'Confirm once it is in your hand.',
+    change: '{{change}} change from {{note}}',
     notPaid: 'Not paid',
     notPaidTitle: 'The customer didn’t pay?',
     notPaidBody: 'The call centre takes it from here, and you are free for the next job.',
@@ -145,9 +150,13 @@ export const en = {
     ride: 'Trip finished. Well done!',
     earned: 'You earned {{amount}}.',
     cancelled: 'This job was cancelled',
-    cancelledBody: 'There is nothing more to do. You are free for the next one.',
+    cancelledBody: {
+      order: 'You are free for the next one. If you already have the food, ask the call centre what to do with it.',
+      ride: 'There is nothing more to do. You are free for the next one.',
+    },
+    unpaid: 'Reported as not paid',
     gone: 'This job is no longer yours',
-    goneBody: 'It was passed on to another driver.',
+    goneBody: 'It was handed back, or passed to another driver.',
     back: 'Back to driver home',
   },
   notice: {
@@ -164,7 +173,11 @@ export const en = {
     empty: 'No jobs yet',
     emptyBody: 'Go online, and the jobs you finish are listed here.',
   },
-  demo: { simulate: 'Simulate', stop: 'Stop' },
+  demo: {
+    simulate: 'Simulate the ride',
+    stop: 'Stop the simulation',
+    hint: 'Demo: to get a job, order as Customer in another tab.',
+  },
   problems: {},
 };
 

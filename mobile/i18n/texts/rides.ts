@@ -12,6 +12,7 @@ export const en = {
   product: 'Motorcycle ride',
   estimate: 'Fare estimate',
   fares: {
+    link: 'How fares work',
     title: 'How fares work',
     baseKurus: 'Base fare',
     perKmKurus: 'Per kilometre',
@@ -32,6 +33,7 @@ export const en = {
   },
   hint: {
     searching: 'We ask the nearest first. It can take up to three minutes.',
+    handedBack: 'Your driver couldn’t come after all, so we’re asking the others.',
     arrived: 'Check the plate before you get on.',
   },
   eta: { assigned: 'Pickup in {{time}}', on_trip: 'Arrives in {{time}}' },
@@ -54,6 +56,7 @@ export const en = {
     free: 'You pay nothing.',
   },
   again: 'Request again',
+  notFound: 'We couldn’t find this ride among yours',
   receipt: 'Receipt',
   problems: {},
 };
@@ -72,6 +75,7 @@ export const tr: typeof en = {
   product: 'Motosiklet',
   estimate: 'Tahmini ücret',
   fares: {
+    link: 'Ücret tarifesi',
     title: 'Ücret nasıl hesaplanır?',
     baseKurus: 'Açılış',
     perKmKurus: 'Kilometre başına',
@@ -92,6 +96,7 @@ export const tr: typeof en = {
   },
   hint: {
     searching: 'Önce en yakındakine soruyoruz. Üç dakika kadar sürebilir.',
+    handedBack: 'Sürücünüz gelemiyor; size başka bir sürücü buluyoruz.',
     arrived: 'Binmeden önce plakayı kontrol edin.',
   },
   eta: { assigned: '{{time}} içinde yanınızda', on_trip: 'Varışa {{time}}' },
@@ -107,13 +112,14 @@ export const tr: typeof en = {
     tooLate: 'Sürücü geldikten sonra yolculuk iptal edilemez',
   },
   payCash: 'Lütfen sürücünüze {{fare}} nakit ödeyin.',
-  refared: 'Yol planlanandan epey uzun sürdüğü için ücret, {{estimate}} olan tahminin üzerinde.',
+  refared: 'Yol planlanandan epey uzadığı için ücret, tahmin edilen {{estimate}} tutarını aştı.',
   ended: {
     no_show: 'Sürücünüz beş dakika bekledi, ancak sizi bulamadı.',
     agent: 'Çağrı merkezi iptal etti.',
     free: 'Ücret ödemezsiniz.',
   },
   again: 'Yeniden çağır',
+  notFound: 'Yolculuklarınız arasında böyle bir yolculuk yok',
   receipt: 'Makbuz',
   problems: {},
 };

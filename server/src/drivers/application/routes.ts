@@ -16,7 +16,8 @@ export function registerApplications({ api, due }: Host, s: Platform): void {
 
   api.route('GET /application', ({ caller }) => viewAfter(caller.id));
   api.creates('POST /application/documents', {
-    create: ({ caller, query, file }, id) => viewAfter(caller.id, addDocument(s, caller.id, { ...query, id }, file.bytes)),
+    create: ({ caller, query, file }, id) =>
+      viewAfter(caller.id, addDocument(s, caller.id, { ...query, id }, file.bytes)),
     replay: async ({ caller }, id) => {
       const view = await viewAfter(caller.id);
       return view.documents.some((document) => document.id === id) ? view : undefined;

@@ -1,12 +1,10 @@
 import { applicationRoutes } from '@moto/contract/applications';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorLine, Footnote, Sheet } from '@/component/common';
+import { Button, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
-import type { PickedFile } from '@/services/files';
 import { useApiMutation } from '@/services/queries';
-import { PhotoChooser } from './PhotoChooser';
 
 export function PlateSheet({ plate, onClose }: { plate: string | null; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -37,36 +35,6 @@ export function PlateSheet({ plate, onClose }: { plate: string | null; onClose: 
         error={change.error ? errorMessage(change.error) : undefined}
         onSubmitEditing={() => void save()}
       />
-    </Sheet>
-  );
-}
-
-export function PortraitSheet({ path, onClose }: { path: string | undefined; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const [file, setFile] = useState<PickedFile>();
-  const upload = useApiMutation('POST /application/portrait', {
-    invalidates: ['GET /application'],
-    inlineError: true,
-    onSuccess: onClose,
-  });
-  return (
-    <Sheet
-      title={t('application.requirement.portrait')}
-      onClose={onClose}
-      footer={
-        <>
-          <ErrorLine error={upload.error} />
-          <Button
-            label={t('common.save')}
-            disabled={!file}
-            busy={upload.isPending}
-            onPress={() => upload.mutate({ file })}
-          />
-        </>
-      }
-    >
-      <PhotoChooser art="motorcycle" savedPath={path} picked={file} onPick={setFile} />
-      <Footnote icon="eye-outline" text={t('application.customersSee')} />
     </Sheet>
   );
 }
