@@ -59,25 +59,23 @@ export function Standing({ application }: { application: Application }): ReactNo
   const { status, missing, notes, testPassed } = application;
   if (status === 'draft') return <Draft {...application} />;
   const due = documentsToRenew(application);
-  const trouble = status === 'rejected' || missing.length > 0;
+  const decided = status === 'approved' || status === 'rejected';
   const renewing = status === 'approved' && due.length > 0;
+  const resend = missing.length > 0 && t('application.sendAgain', { names: requirementNames(missing) });
+  const toDo = renewing ? renewalLine(due) : resend;
   return (
-    <Card tone={trouble ? 'trouble' : 'live'} className="gap-3">
+    <Card tone={status === 'rejected' || missing.length > 0 ? 'trouble' : 'live'} className="gap-3">
       <View className="flex-row items-center gap-3">
-        {renewing ? (
-          <Words title={renewalLine(due)} next={t('application.next.renew')} />
-        ) : (
-          <Words
-            title={t(`application.status.${status}`)}
-            notes={status === 'approved' || status === 'rejected' ? notes : undefined}
-            next={whatComesNext(application)}
-          />
-        )}
+        <Words
+          title={t(`application.status.${status}`)}
+          notes={decided ? notes : undefined}
+          next={whatComesNext(application)}
+        />
         <Art name={renewing ? 'id-card' : pictures[status]} size={56} />
       </View>
-      {!renewing && missing.length > 0 && (
-        <Text variant="smallStrong" color="danger">
-          {t('application.sendAgain', { names: requirementNames(missing) })}
+      {toDo && (
+        <Text variant="smallStrong" color="danger-deep">
+          {toDo}
         </Text>
       )}
       {status === 'test' && testPassed === false && (

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/component/calls/CallButton';
-import { Art, Button, Card, confirm, ListRow, Screen, Text } from '@/component/common';
+import { Button, Card, confirm, IconDisc, ListRow, Screen, Text } from '@/component/common';
 import { takeStep } from '@/services/driverSteps';
 import { formatMoney } from '@/utils/format';
 import { StepButton } from './StepButton';
@@ -72,7 +72,8 @@ export function CashStage({ job, change, onUnpaid }: Props): ReactNode {
         </>
       }
     >
-      <Card tone="live" className="grow items-center justify-center gap-1">
+      <Card tone="live" className="grow items-center justify-center gap-2">
+        <IconDisc icon="cash-outline" tone="brand" size={64} />
         <Text role="heading" variant="heading" className="text-center">
           {t('driver.job.cash')}
         </Text>
@@ -84,7 +85,6 @@ export function CashStage({ job, change, onUnpaid }: Props): ReactNode {
             {change}
           </Text>
         )}
-        <Art name="cash" size={96} />
         <Text color="body" className="text-center">
           {t('driver.cash.body')}
         </Text>

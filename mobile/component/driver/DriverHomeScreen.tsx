@@ -23,10 +23,10 @@ import { goTo, goToDesk } from '@/services/navigation';
 import { useDemo } from '@/services/service';
 import { formatMoney, formatNumber } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
+import { useCramped } from '@/utils/useCramped';
 import { DocumentsTile, EligibilityBanner } from './Eligibility';
 import { OnlineSwitch } from './OnlineSwitch';
 import { currentStage } from './stages';
-import { useCramped } from './useCramped';
 import { useDriverHome } from './useDriverHome';
 import { PositionWarning, WaitingSteps } from './Warnings';
 

@@ -41,7 +41,7 @@ export function JobHeading({ job, stage }: JobAtStage): ReactNode {
             #{job.code}
           </Text>
         </View>
-        <View className="shrink flex-row gap-1">
+        <View className="shrink grow flex-row justify-around">
           {stage === 'toRestaurant' ? (
             <CallButton key="restaurant" job={job} to="restaurant" label={t('driver.job.restaurant')} />
           ) : (

@@ -9,8 +9,8 @@ import { Button, colors, Footnote } from '@/component/common';
 import { Overlay } from '@/component/common/Overlay';
 import { useAlarm } from '@/services/alarm';
 import { useSecondsLeft } from '@/services/clock';
+import { useCramped } from '@/utils/useCramped';
 import { OfferDetails } from './OfferDetails';
-import { useCramped } from './useCramped';
 import { useOfferAnswer, type Answer } from './useOfferAnswer';
 
 const SWIPE_PX = 120;

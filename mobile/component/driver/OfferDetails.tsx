@@ -15,7 +15,7 @@ import {
 } from '@/component/common';
 import { AreaCircle, MapView, Marker, MarkerDisc, RouteLine } from '@/component/map';
 import { formatDistance, formatMoney } from '@/utils/format';
-import { useCramped } from './useCramped';
+import { useCramped } from '@/utils/useCramped';
 import { areaName, pickupIcons, rideArt } from './wording';
 
 const AREA_RADIUS_M = policy.jobs.coarseGridM * Math.SQRT1_2;

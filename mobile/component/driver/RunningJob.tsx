@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { IconButton, MapScreen } from '@/component/common';
+import { Footnote, IconButton, MapScreen } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { goTo } from '@/services/navigation';
+import { useDemo } from '@/services/service';
 import { CashLine } from './Cash';
 import { JobHeading } from './JobHeading';
 import { JobMap } from './JobMap';
@@ -34,6 +35,7 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
   const { t } = useTranslation();
   // The phone is on the handlebars, out of a glove's reach.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const demo = useDemo();
   const target = targetOf(job, stage);
   const askForHelp = (): void => goTo('NewTicket', { jobId: job.id });
   return (
@@ -43,7 +45,7 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
       map={<JobMap kind={job.kind} stage={stage} target={target} />}
       footer={
         <View className="flex-row items-center gap-2">
-          {target && <SimulateRide to={target} />}
+          {demo && target && <SimulateRide key={`${target.lat},${target.lng}`} to={target} />}
           <StepButton job={job} stage={stage} className="flex-1" />
         </View>
       }
@@ -52,10 +54,11 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
       <PositionWarning />
       <LocationBanner />
       <JobHeading job={job} stage={stage} />
+      {isWaiting(stage) && <NobodyCame job={job} />}
       <JobPlace job={job} stage={stage} />
       <CashLine job={job} />
-      {isWaiting(stage) && <NobodyCame job={job} />}
       <OtherActions job={job} stage={stage} />
+      {demo && <Footnote icon="play" text={t('driver.demo.simulateHint')} />}
     </MapScreen>
   );
 }

@@ -4,10 +4,10 @@ import { SECOND } from '@moto/contract/policy';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/component/common';
+import { routeQuery } from '@/component/map';
 import { lengthOf, type Path } from '@/component/map/path';
 import { api } from '@/services/api';
 import { deviceLocation, setPositionByHand } from '@/services/location';
-import { useDemo } from '@/services/service';
 import { showError } from '@/services/toast';
 import { sendPosition } from './positions';
 
@@ -28,7 +28,8 @@ function ride(path: Path, onArrival: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-function Simulation({ to }: { to: Point }): ReactNode {
+/** In the demo, rides the route for a driver who sits at a desk. Key it by `to`: a new destination ends the ride. */
+export function SimulateRide({ to }: { to: Point }): ReactNode {
   const { t } = useTranslation();
   const [path, setPath] = useState<Path | null>(null);
   useEffect(() => (path ? ride(path, () => setPath(null)) : undefined), [path]);
@@ -36,8 +37,7 @@ function Simulation({ to }: { to: Point }): ReactNode {
   const start = async (): Promise<void> => {
     const { fix, byHand } = deviceLocation.get();
     if (!fix) return;
-    const query = { from: `${fix.lat},${fix.lng}`, to: `${to.lat},${to.lng}` };
-    const { points } = await api('GET /geo/route', { query });
+    const { points } = await api('GET /geo/route', routeQuery(fix, to));
     if (!byHand) setPositionByHand(fix);
     setPath([{ lat: fix.lat, lng: fix.lng }, ...points]);
   };
@@ -49,9 +49,4 @@ function Simulation({ to }: { to: Point }): ReactNode {
       onPress={() => (path ? setPath(null) : start().catch(showError))}
     />
   );
-}
-
-/** In the demo, rides the route for a driver who sits at a desk. A new destination ends the ride. */
-export function SimulateRide({ to }: { to: Point }): ReactNode {
-  return useDemo() && <Simulation key={`${to.lat},${to.lng}`} to={to} />;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlacePicker } from '@/component/addresses/PlacePicker';
-import { Banner, Button, ErrorLine, Footnote, LinkButton, MapScreen, Skeleton } from '@/component/common';
+import { Banner, Button, ErrorLine, Footnote, LinkButton, MapScreen, Skeleton, Text } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { MapView, RouteLine } from '@/component/map';
 import { PaymentChip } from '@/component/payments/PaymentChip';
@@ -12,6 +12,8 @@ import type { ScreenProps } from '@/services/navigation';
 import { useOnline } from '@/services/network';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { setCached } from '@/services/queryClient';
+import { formatMoney } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { EndMarker, EndRows } from './EndRows';
 import { endNames, type EndName } from './ends';
 import { FareCard, HowFaresWork } from './Fare';
@@ -43,6 +45,8 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
   const body = ends &&
     trip &&
     payment.method && { ...ends, fareKurus: trip.fareKurus, paymentMethodId: payment.method.id };
+  // Nobody should request a ride with its fare scrolled out of sight.
+  const fareInFooter = useCramped() && trip !== undefined;
   const known = [pickup, destination].filter((end) => end !== undefined);
 
   return (
@@ -60,7 +64,7 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
           {!underWay && <ErrorLine error={request.error} className="justify-center" />}
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <PaymentChip choice={payment} />
-            <HowFaresWork />
+            {fareInFooter ? <Text variant="heading">{formatMoney(trip.fareKurus)}</Text> : <HowFaresWork />}
           </View>
           <Button
             label={t('rides.request')}
@@ -87,6 +91,7 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
         />
       )}
       <Footnote text={t('rides.freeToCancel')} />
+      {fareInFooter && <HowFaresWork />}
       {picking && (
         <PlacePicker
           title={t(`rides.${picking}`)}

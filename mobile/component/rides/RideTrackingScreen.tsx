@@ -1,10 +1,10 @@
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, Screen } from '@/component/common';
+import { QueryView, Screen } from '@/component/common';
 import { useLeadToFeedback } from '@/component/feedback/useLeadToFeedback';
-import { isRefusal } from '@/services/attempts';
-import { goHome, type ScreenProps } from '@/services/navigation';
+import { ownView } from '@/component/food/useOwnOrders';
+import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { isFromThisRun } from '@/services/queryClient';
 import { showToast } from '@/services/toast';
@@ -20,7 +20,7 @@ export default function RideTrackingScreen({ route, navigation }: ScreenProps<'R
     { params: { id } },
     {
       refetchInterval: ({ state }) => (state.data?.endedAt ? false : policy.jobs.refetchMs),
-      select: (view) => (view.audience === 'customer' ? view : null),
+      select: ownView,
     },
   );
   const ride = query.data;
@@ -39,15 +39,7 @@ export default function RideTrackingScreen({ route, navigation }: ScreenProps<'R
   if (!ride) {
     return (
       <Screen title={t('rides.title')}>
-        {ride === null || isRefusal(query.error) ? (
-          <EmptyState
-            art="search"
-            title={t('rides.notFound')}
-            action={{ label: t('common.done'), onPress: () => goHome('RideTab') }}
-          />
-        ) : (
-          <QueryView query={query}>{() => null}</QueryView>
-        )}
+        <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );
   }

@@ -18,7 +18,6 @@ export const en = {
   next: {
     draft: 'Add a clear photo of each document.',
     almost: 'Still to add: {{names}}',
-    renew: 'Tap a document to send a new photo of it.',
     ready: 'An interview and a riding test come next.',
     submitted: 'We’re checking your documents. Your interview date will show here.',
     interview: 'Your interview date will show here.',
@@ -112,7 +111,6 @@ export const tr: typeof en = {
   next: {
     draft: 'Her belgenin net bir fotoğrafını ekleyin.',
     almost: 'Eklenecekler: {{names}}',
-    renew: 'Yeni fotoğrafını göndermek için belgeye dokunun.',
     ready: 'Sırada mülakat ve sürüş testi var.',
     submitted: 'Belgelerinizi inceliyoruz. Mülakat tarihiniz burada görünecek.',
     interview: 'Mülakat tarihiniz burada görünecek.',

@@ -177,6 +177,7 @@ export const tr: typeof en = {
   },
   demo: {
     simulate: 'Sürüşü canlandır',
+    simulateHint: 'Demo: siyah düğme rotayı sizin yerinize sürer.',
     stop: 'Canlandırmayı durdur',
     hint: 'Demo: iş almak için başka bir sekmede Müşteri olarak sipariş verin.',
   },

@@ -175,6 +175,7 @@ export const en = {
   },
   demo: {
     simulate: 'Simulate the ride',
+    simulateHint: 'Demo: the black button rides the route for you.',
     stop: 'Stop the simulation',
     hint: 'Demo: to get a job, order as Customer in another tab.',
   },

@@ -56,7 +56,6 @@ export const en = {
     free: 'You pay nothing.',
   },
   again: 'Request again',
-  notFound: 'We couldn’t find this ride among yours',
   receipt: 'Receipt',
   problems: {},
 };
@@ -119,7 +118,6 @@ export const tr: typeof en = {
     free: 'Ücret ödemezsiniz.',
   },
   again: 'Yeniden çağır',
-  notFound: 'Yolculuklarınız arasında böyle bir yolculuk yok',
   receipt: 'Makbuz',
   problems: {},
 };
