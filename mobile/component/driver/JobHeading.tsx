@@ -1,4 +1,3 @@
-import type { DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
