@@ -16,7 +16,7 @@ test('a ride goes from request to cash collected, on the customer’s screen and
   await phone.getByRole('switch', { name: /You’re offline/ }).click();
   await expect(phone.getByText('Looking for jobs near you')).toBeVisible();
 
-  const page = await open(customer, { path: 'ride' });
+  const page = await open(customer, { path: 'ride', viewport: { width: 320, height: 568 } });
   await button(page, 'Where to?').click();
   await page.getByRole('dialog').getByLabel('Street, place or neighbourhood').fill('caddebostan');
   await page
@@ -26,6 +26,7 @@ test('a ride goes from request to cash collected, on the customer’s screen and
     .click();
   await expect(button(page, 'Request')).toBeEnabled();
   await page.reload();
+  await expect(page.getByText(/^₺\d/), 'the fare stands beside Request too').toHaveCount(2);
   await button(page, 'Request').click();
 
   const offer = phone.getByRole('dialog', { name: 'Job offer' });

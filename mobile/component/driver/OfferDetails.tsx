@@ -2,7 +2,7 @@ import type { Offer } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Countdown,
   DishPicture,
@@ -19,6 +19,8 @@ import { useCramped } from '@/utils/useCramped';
 import { areaName, pickupIcons, rideArt } from './wording';
 
 const AREA_RADIUS_M = policy.jobs.coarseGridM * Math.SQRT1_2;
+/** On a shorter screen the map gives way, so that both addresses show without scrolling. */
+const HEIGHT_WITH_MAP = 720;
 
 /** Areas and a straight line: an offer gives no route to anybody's door. */
 function OfferMap({ offer: { kind, pickup, drop } }: { offer: Offer }): ReactNode {
@@ -69,6 +71,7 @@ function Stop({ icon, tone, label, title, detail }: StopProps): ReactNode {
 export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const cramped = useCramped();
+  const { height, fontScale } = useWindowDimensions();
   const { kind, restaurant, pickup, drop, toPickupM, distanceM, cashToCollectKurus: cash } = offer;
   return (
     <>
@@ -82,7 +85,7 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         </View>
         <Countdown deadline={offer.expiresAt} totalMs={policy.matching.offerMs} />
       </View>
-      {!cramped && <OfferMap offer={offer} />}
+      {height / fontScale >= HEIGHT_WITH_MAP && <OfferMap offer={offer} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
           <Text variant="label" maxFontSizeMultiplier={1.6}>

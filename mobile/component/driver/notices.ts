@@ -2,7 +2,7 @@ import type { ServerEventData } from '@moto/contract/events';
 import type { JobKind } from '@moto/contract/jobs';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
-import { goToDesk, isShowing } from '@/services/navigation';
+import { goToDesk, isWatching } from '@/services/navigation';
 import type { NoticeRules } from '@/services/push';
 import type { Notice } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
@@ -13,9 +13,8 @@ function jobNotice(kind: JobKind, change: ServerEventData<'order.status' | 'ride
   const { id, code, audience } = change;
   const action = worthTelling.find((each) => each === change.action);
   if (audience !== 'driver' || !action) return null;
-  const watching = AppState.currentState !== 'background' && isShowing('ActiveJob', id);
   // The screen itself then says so.
-  if (watching && (action === 'cancel' || action === 'unassign')) return null;
+  if (isWatching('ActiveJob', id) && (action === 'cancel' || action === 'unassign')) return null;
   return { title: t(`driver.notice.${action}`, { code }), open: () => goToDesk('ActiveJob', { kind, id }) };
 }
 

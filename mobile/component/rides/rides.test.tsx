@@ -51,8 +51,7 @@ test('a ride is requested at the fare that was shown, and a detour’s fare is s
     },
   });
   await tap('Ride to Work');
-  // Under jest the text is at 200%, so the fare stands beside Request too.
-  expect(await screen.findAllByText('₺80.10')).toHaveLength(2);
+  expect(await screen.findByText('₺80.10')).toBeOnTheScreen();
   await tap('Request');
   expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
   expect(server.requestsTo('POST /rides')).toMatchObject([
