@@ -22,6 +22,7 @@ const flatMap = {
   dragRotate: false,
   touchPitch: false,
   attributionControl: false,
+  trackResize: false,
   minZoom: 9,
   maxZoom: 19,
 } satisfies Partial<MapOptions>;
@@ -36,6 +37,18 @@ function openMap(library: Loaded['library'], options: MapOptions): Loaded | unde
   } catch {
     return undefined;
   }
+}
+
+/** A covered screen has no size. MapLibre's own tracking would redraw the map for that, in the frame that answers a tap. */
+function followSize({ map }: Loaded): ResizeObserver {
+  const sizes = new ResizeObserver(() => {
+    const { clientWidth, clientHeight } = map.getContainer();
+    const { style } = map.getCanvas();
+    const changed = style.width !== `${clientWidth}px` || style.height !== `${clientHeight}px`;
+    if (clientWidth > 0 && changed) map.resize().redraw();
+  });
+  sizes.observe(map.getContainer());
+  return sizes;
 }
 
 export function Canvas({
@@ -70,6 +83,7 @@ export function Canvas({
     const opened = open({ container: container.current, style: styleFor(info, seaName) });
     if (!opened) return;
     const { map } = opened;
+    const sizes = followSize(opened);
     let byUser = false;
     map.on('movestart', ({ originalEvent }) => {
       if (!originalEvent) return;
@@ -88,6 +102,7 @@ export function Canvas({
     map.once('style.load', () => setLoaded(opened));
     return () => {
       setLoaded(undefined);
+      sizes.disconnect();
       map.remove();
     };
   }, [info, library, seaName]);
