@@ -1,5 +1,5 @@
 import type { MapOptions } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/component/common';
@@ -63,7 +63,8 @@ export function Canvas({
 }: CanvasProps): ReactNode {
   const { t } = useTranslation();
   const info = useMapInfo();
-  const library = useMapLibre();
+  // Opening WebGL is slow, so the rest of the screen is painted first.
+  const library = useDeferredValue(useMapLibre(), null);
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<Loaded>();
 
@@ -71,7 +72,8 @@ export function Canvas({
   const moved = useEffectEvent(onMoved);
   const follow = useEffectEvent((target: Loaded, animate: boolean) => camera && show(target, camera, animate));
   const open = useEffectEvent((options: MapOptions): Loaded | undefined => {
-    const opened = library && openMap(library, { ...options, interactive, locale: { 'Map.Title': t('common.map') } });
+    if (!library) return undefined;
+    const opened = openMap(library, { ...options, interactive, locale: { 'Map.Title': t('common.map') } });
     opened?.map.setPadding({ ...insets, left: 0, right: 0 });
     if (opened) show(opened, initialCamera, false);
     return opened;

@@ -1,7 +1,7 @@
 import { orderSteps, type CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
 import { useFollowedDriver } from '@/component/map';
@@ -32,6 +32,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const { id, restaurant, address, driver } = order;
   const courier = useFollowedDriver({ jobId: id, position: driver?.position, to: address });
+  const largeText = useWindowDimensions().fontScale > 1.15;
   const onTheRoad = order.status === 'picked_up' || order.status === 'arriving';
   const courierLabel =
     onTheRoad && order.payment.kind === 'cash'
@@ -59,7 +60,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       {!onTheRoad && <Setbacks order={order} />}
       <Steps order={order} />
       {driver && <DriverCard driver={driver} label={courierLabel} />}
-      <View className="-mx-3 flex-row flex-wrap items-start justify-evenly gap-x-2 gap-y-3">
+      <View className={`-mx-3 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${largeText ? 'flex-wrap' : ''}`}>
         {!order.unreachable && <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />}
         <CallButton job={order} to="restaurant" label={t('food.tracking.callRestaurant')} />
         <MovePin order={order} />
