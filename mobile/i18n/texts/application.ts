@@ -1,6 +1,5 @@
 export const en = {
   title: 'Driver application',
-  mine: 'My application',
   myDocuments: 'My documents',
   news: 'There is news of your driver application',
   toGo_one: 'One document to go',
@@ -93,7 +92,6 @@ export const en = {
 
 export const tr: typeof en = {
   title: 'Sürücü başvurusu',
-  mine: 'Başvurum',
   myDocuments: 'Belgelerim',
   news: 'Sürücü başvurunuzda yeni bir gelişme var',
   toGo_one: 'Son bir belge kaldı',
