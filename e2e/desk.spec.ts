@@ -15,8 +15,9 @@ test('a ticket about a trip is answered, and closed, from an agent’s phone', a
   await button(page, 'Send').click();
   await expect(page.getByRole('log').getByText('I left my <b>scarf</b> in the top box')).toBeVisible();
 
-  const desk = await open(await server.agent(), { path: 'desk' });
-  await button(desk, 'Escalations 1').click();
+  const [ticket] = (await customer.call('GET /tickets')).items;
+  const desk = await open(await server.agent(), { path: `desk/escalations?id=${ticket!.id}` });
+  await button(desk, 'Back').click();
   await button(desk, new RegExp(`^Lost item.*Ride #${code}`)).click();
   await desk.getByLabel('Write a reply').fill('Emre has it: 0532 000 00 01');
   await button(desk, 'Reply').click();
@@ -58,6 +59,8 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
 
   await desk.getByRole('link', { name: 'Add a restaurant' }).click();
   await desk.getByLabel('Restaurant name').fill('Yeni Fırın');
+  await desk.getByRole('link', { name: 'Home' }).click();
+  await button(desk, 'Keep editing').click();
   await desk.getByLabel('Partner’s mobile number').fill('0532 000 00 03');
   await button(desk, /Choose where it is/).click();
   await desk.getByRole('dialog').getByRole('textbox').fill('caddebostan');
@@ -74,4 +77,16 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await desk.getByLabel('Caller’s number').fill('+90 532 000 00 03');
   await button(desk, 'Find').click();
   await expect(desk.getByText('Restaurant', { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await desk.getByRole('link', { name: 'Activity record' }).click();
+  await expect(button(desk, new RegExp(`^Nehir.*Looked at door details Order #${code}`))).toBeVisible();
+  await desk.getByRole('link', { name: 'Agents' }).click();
+  await expect(desk.getByText('You', { exact: true })).toBeVisible();
+  await expect(button(desk, 'Remove: Nehir')).toBeHidden();
+  await desk.getByLabel('Their mobile number').fill('0532 000 00 04');
+  await button(desk, 'Add agent').click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Add agent' }).click();
+  await button(desk, 'Remove: No name').click();
+  await button(desk, 'Remove').click();
+  await expect(desk.getByText('Hasn’t signed in yet')).toBeHidden();
 });

@@ -171,12 +171,13 @@ test('a menu comes from a Turkish Excel file, is exported unchanged, and takes p
   open,
 }) => {
   const partner = await server.partner({ menu: [] });
-  const page = await open(partner, { path: 'kitchen/menu' });
+  const page = await open(partner);
   async function choose(path: string) {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
     await chooser.setFiles(path);
   }
 
+  await button(page, 'Add dishes').click();
   await button(page, 'Import menu').click();
   await choose('server/src/restaurants/testing/menus/turkish-excel.csv');
   await button(page, 'Import 8 rows').click();
@@ -188,7 +189,7 @@ test('a menu comes from a Turkish Excel file, is exported unchanged, and takes p
   await choose(await download.path());
   await expect(page.getByRole('group', { name: '8 unchanged' })).toBeVisible();
 
-  await button(page, 'Change').click();
+  await button(page, 'Back').click();
   await page.getByRole('textbox', { name: 'Or paste cells' }).fill('Ürün\tFiyat\nİskender\t350\nLahmacun\t9O,00');
   await button(page, 'Preview').click();
   await expect(page.getByText('Row 3 · Lahmacun')).toBeVisible();

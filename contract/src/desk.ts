@@ -3,6 +3,7 @@ import { typedPhone } from './accounts';
 import { door } from './addresses';
 import { application, calendarDate, requirement, typedPlate } from './applications';
 import { byId, id, instant, lat, listOf, lng, note, nothing, paging, text } from './common';
+import { deskAgent, recordEntry } from './desk-record';
 import { driverBar, driverStatus } from './driving';
 import { actor, attention, coarsePlace, party } from './jobs';
 import { limits } from './limits';
@@ -215,7 +216,6 @@ export const deskRoutes = {
   },
   'POST /desk/accounts/hand-back': { ...onNumber, summary: 'Give a number back to the account that it had before' },
   'POST /desk/accounts/allow-cash': { ...onNumber, summary: 'Let this account pay cash again' },
-  'POST /desk/agents': { ...onNumber, summary: "Make this number's account an agent", response: nothing },
   'POST /desk/restaurants': {
     ...asAgent,
     summary: "Add a restaurant, and make that number's account its partner",
@@ -223,9 +223,35 @@ export const deskRoutes = {
     response: z.object({ id, name: z.string() }),
     creates: true,
   },
+
+  'GET /desk/agents': { ...asAgent, summary: 'Every agent, by first name', response: listOf(deskAgent) },
+  'POST /desk/agents': { ...onNumber, summary: "Make this number's account an agent", response: nothing },
+  'DELETE /desk/agents/:id': {
+    ...asAgent,
+    summary: 'Make an agent a customer again. The last one cannot be removed.',
+    params: byId,
+    response: nothing,
+  },
+  'GET /desk/record': {
+    ...asAgent,
+    summary: "Agents' looks and actions, newest first. `q` is a reference or a job's code.",
+    query: search.extend({
+      agent: id.optional(),
+      cursor: z
+        .string()
+        .regex(/^\d{1,15}$/)
+        .optional(),
+    }),
+    response: listOf(recordEntry),
+  },
 } as const satisfies RouteTable;
 
-export const deskProblems = { own_case: 403, interview_in_past: 400, approval_incomplete: 409 } as const;
+export const deskProblems = {
+  own_case: 403,
+  interview_in_past: 400,
+  approval_incomplete: 409,
+  last_agent: 409,
+} as const;
 
 export const deskEvents = {
   /** To agents: a queue or a thread changed. */

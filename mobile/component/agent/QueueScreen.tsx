@@ -2,11 +2,11 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, Screen, Skeleton, Text, type EmptyProps } from '@/component/common';
-import type { ScreenProps } from '@/services/navigation';
+import { EmptyState, PagedList, Skeleton, Text, type EmptyProps } from '@/component/common';
+import { goBack, type ScreenProps } from '@/services/navigation';
 import type { PagedQuery } from '@/services/queries';
 import { useWide } from '@/utils/useWide';
-import { DeskFrame } from './DeskFrame';
+import { DeskScreen } from './DeskScreen';
 
 type QueueProps = ScreenProps<'Escalations' | 'StuckJobs' | 'Applications'>;
 
@@ -41,6 +41,11 @@ export function QueueScreen<Item extends { id: string }>(props: Props<Item>): Re
   const { name, params } = useRoute<QueueProps['route']>();
   const title = t(`agent.section.${name}`);
   const open = (id: string): void => (wide ? navigation.setParams({ id }) : navigation.push(name, { id }));
+  // An item that a link or a notice opened has only Home under it, so its list takes its place.
+  const back = (): void =>
+    params?.id && navigation.getState().routes.at(-2)?.name === 'AgentHome'
+      ? navigation.setParams({ id: undefined })
+      : goBack();
 
   const detail = params?.id ? <Detail key={params.id} id={params.id} /> : null;
   const list = (
@@ -54,24 +59,24 @@ export function QueueScreen<Item extends { id: string }>(props: Props<Item>): Re
 
   if (!wide) {
     return (
-      <Screen title={detail ? itemTitle : title} scroll={false}>
+      <DeskScreen title={detail ? itemTitle : title} onBack={back} scroll={false}>
         {detail ?? list}
-      </Screen>
+      </DeskScreen>
     );
   }
   return (
-    <DeskFrame>
-      <Screen wide header={false} scroll={false}>
-        <View className="flex-1 flex-row">
-          <View className="w-[340px] border-r border-hairline">
-            <Text role="heading" variant="title" className="px-5 pb-2 pt-5">
-              {title}
-            </Text>
-            {list}
-          </View>
-          <View className="flex-1">{detail ?? <EmptyState art="clipboard" title={t('agent.pickOne')} />}</View>
+    <DeskScreen wide header={false} scroll={false}>
+      <View className="flex-1 flex-row">
+        <View className="w-[340px] border-r border-hairline">
+          <Text role="heading" variant="title" className="px-5 pb-2 pt-5">
+            {title}
+          </Text>
+          {list}
         </View>
-      </Screen>
-    </DeskFrame>
+        <View className="flex-1">
+          {detail ?? (query.data?.length ? <EmptyState art="clipboard" title={t('agent.pickOne')} /> : null)}
+        </View>
+      </View>
+    </DeskScreen>
   );
 }

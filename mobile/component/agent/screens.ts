@@ -13,7 +13,8 @@ export type AgentScreens = {
   Applications: Queue;
   FindAccount: undefined;
   AddRestaurant: undefined;
-  AddAgent: undefined;
+  Agents: undefined;
+  AgentRecord: undefined;
 };
 
 export const deskViews: Route[] = [
@@ -24,6 +25,8 @@ export const deskViews: Route[] = [
   'GET /desk/jobs/:id',
   'GET /desk/drivers',
   'GET /desk/drivers/:id',
+  'GET /desk/agents',
+  'GET /desk/record',
 ];
 
 export const agent: Feature<AgentScreens> = {
@@ -34,7 +37,8 @@ export const agent: Feature<AgentScreens> = {
     Applications: screen('desk/applications', () => import('./drivers/ApplicationsScreen')),
     FindAccount: screen('desk/find', () => import('./accounts/FindAccountScreen')),
     AddRestaurant: screen('desk/add-restaurant', () => import('./accounts/AddRestaurantScreen')),
-    AddAgent: screen('desk/add-agent', () => import('./accounts/AddAgentScreen')),
+    Agents: screen('desk/agents', () => import('./team/AgentsScreen')),
+    AgentRecord: screen('desk/record', () => import('./team/RecordScreen')),
   },
   drawer: [{ screen: 'AgentHome', icon: 'headset-outline', label: 'agent.title' }],
   refetch: { 'desk.changed': deskViews, 'desk.alert': deskViews },

@@ -18,7 +18,8 @@ export const sections: Section[] = [
   { screen: 'Applications', icon: 'document-text-outline', art: 'id-card', count: 'applications' },
   { screen: 'FindAccount', icon: 'search-outline', art: 'search' },
   { screen: 'AddRestaurant', icon: 'restaurant-outline', art: 'cook' },
-  { screen: 'AddAgent', icon: 'person-add-outline', art: 'phone' },
+  { screen: 'Agents', icon: 'people-outline', art: 'phone' },
+  { screen: 'AgentRecord', icon: 'eye-outline', art: 'shield' },
 ];
 
 /** Events are hints, so whatever an agent has open is also fetched on a timer. */

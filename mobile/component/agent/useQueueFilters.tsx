@@ -1,12 +1,15 @@
 import { limits } from '@moto/contract/limits';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, SearchField } from '@/component/common';
+import { Chip, SearchField, type EmptyProps } from '@/component/common';
 import { useDebounced } from '@/utils/useDebounced';
 
 interface Filters<Filter> {
   query: { filter: Filter | undefined; q: string };
   controls: ReactElement;
+  /** What an empty list says while something is typed. */
+  noMatch: EmptyProps | undefined;
 }
 
 /** A queue's search field and filter chips. It starts on the first filter. */
@@ -15,6 +18,7 @@ export function useQueueFilters<Filter extends string>(
   options: readonly Filter[],
   wordFor: (filter: Filter) => string,
 ): Filters<Filter> {
+  const { t } = useTranslation();
   const [filter, setFilter] = useState(options[0]);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
@@ -28,5 +32,6 @@ export function useQueueFilters<Filter extends string>(
       </View>
     </View>
   );
-  return { query: { filter, q }, controls };
+  const noMatch = { art: 'search', title: t('agent.noMatch'), body: t('agent.noMatchBody') } as const;
+  return { query: { filter, q }, controls, noMatch: q ? noMatch : undefined };
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, LinkButton } from '@/component/common';
+import { goToDesk } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
-import { changesRestaurant, useBoard, useOwnRestaurant, useWaitingCount } from './queries';
+import { changesRestaurant, useBoard, useOwnMenu, useOwnRestaurant, useWaitingCount } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
 /** Each reason why the kitchen might miss an order. */
@@ -11,7 +12,8 @@ export function DeskBanners(): ReactNode {
   const { t } = useTranslation();
   const silent = useObservable(soundBlocked);
   const stale = useBoard().isRefetchError;
-  const away = useOwnRestaurant().data?.away;
+  const { away, switchedOn } = useOwnRestaurant().data ?? {};
+  const switchOn = useApiMutation('PATCH /partner/restaurant', changesRestaurant);
   const resume = useApiMutation('DELETE /partner/pause', changesRestaurant);
   return (
     <>
@@ -24,6 +26,18 @@ export function DeskBanners(): ReactNode {
         />
       )}
       {stale && <Banner tone="danger" icon="cloud-offline" title={t('partner.board.stale')} />}
+      {switchedOn === false && (
+        <Banner
+          icon="moon"
+          title={t('partner.off.title')}
+          trailing={
+            <LinkButton
+              label={t('partner.off.switchOn')}
+              onPress={() => switchOn.mutate({ body: { switchedOn: true } })}
+            />
+          }
+        />
+      )}
       {away && (
         <Banner tone="danger" icon="pause-circle" title={t('partner.away.title')} body={t('partner.away.body')}>
           <Button
@@ -39,7 +53,21 @@ export function DeskBanners(): ReactNode {
   );
 }
 
-export function WaitingBanner({ onShow }: { onShow: () => void }): ReactNode {
+/** A new restaurant's first step. */
+export function EmptyMenuBanner(): ReactNode {
+  const { t } = useTranslation();
+  if (useOwnMenu().data?.items.length !== 0) return null;
+  return (
+    <Banner
+      icon="book"
+      title={t('partner.board.noMenu')}
+      trailing={<LinkButton label={t('partner.board.addDishes')} onPress={() => goToDesk('PartnerMenu')} />}
+      className="mb-2"
+    />
+  );
+}
+
+export function WaitingBanner({ onShow, className }: { onShow: () => void; className?: string }): ReactNode {
   const { t } = useTranslation();
   const count = useWaitingCount();
   if (count === 0) return null;
@@ -48,6 +76,7 @@ export function WaitingBanner({ onShow }: { onShow: () => void }): ReactNode {
       icon="notifications"
       title={t('partner.board.waiting', { count })}
       trailing={<LinkButton label={t('partner.board.show')} onPress={onShow} />}
+      className={className}
     />
   );
 }

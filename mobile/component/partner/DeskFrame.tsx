@@ -25,7 +25,7 @@ function Nameplate(): ReactNode {
         </Text>
         <View className="flex-row items-center gap-1.5">
           <View className={`h-2 w-2 rounded-full ${restaurant.open ? 'bg-success' : 'bg-danger'}`} />
-          <Text variant="small" numberOfLines={1} className="shrink">
+          <Text variant="small" className="shrink">
             {openingWords(restaurant)}
           </Text>
         </View>
@@ -36,13 +36,12 @@ function Nameplate(): ReactNode {
 
 interface Props {
   tab: (typeof tabs)[number];
-  floating?: ReactNode;
   /** Scrolls itself. */
   children: ReactNode;
 }
 
 /** What the restaurant's four pages share: its name and state, the tabs, the pause, and whatever needs attention. */
-export function DeskFrame({ tab, floating, children }: Props): ReactNode {
+export function DeskFrame({ tab, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   const onBoard = tab === 'PartnerHome';
@@ -73,10 +72,7 @@ export function DeskFrame({ tab, floating, children }: Props): ReactNode {
   );
   return (
     <Screen wide scroll={false} header={header}>
-      <View className={`w-full flex-1 self-center ${onBoard ? '' : 'max-w-[760px]'}`}>
-        {children}
-        {floating}
-      </View>
+      <View className={`w-full flex-1 self-center ${onBoard ? '' : 'max-w-[760px]'}`}>{children}</View>
     </Screen>
   );
 }

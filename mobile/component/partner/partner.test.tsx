@@ -3,16 +3,9 @@ import type { OwnMenu, OwnRestaurant } from '@moto/contract/partner';
 import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { server } from '@/testing/network';
-import { KADIKOY } from '@/testing/phone';
+import { KADIKOY, speaker } from '@/testing/phone';
 import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
 
-const mockPlayer = {
-  loop: false,
-  playing: false,
-  play: () => (mockPlayer.playing = true),
-  pause: () => void (mockPlayer.playing = false),
-};
-jest.mock('expo-audio', () => ({ useAudioPlayer: () => mockPlayer, setAudioModeAsync: async () => {} }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: async () => {},
@@ -58,14 +51,43 @@ test('the board keeps the screen awake, and rings until the order is accepted', 
     answers: { ...answers, 'GET /partner/board': boardOf(order), 'POST /orders/:id/accept': accepted },
   });
   await screen.findByText('Deneme Dürüm');
-  await waitFor(() => expect(mockPlayer).toMatchObject({ playing: true, loop: true }));
+  await waitFor(() => expect(speaker).toMatchObject({ playing: true, loop: true }));
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
+  expect(screen.getAllByRole('radio')).toHaveLength(5);
   server.answers['GET /partner/board'] = boardOf(accepted);
   await tap('Accept');
   await screen.findByRole('button', { name: 'Ready' });
-  expect(mockPlayer.playing).toBe(false);
+  expect(speaker.playing).toBe(false);
   expect(server.requestsTo('POST /orders/:id/accept')).toMatchObject([{ body: { preparationMinutes: 15 } }]);
+});
+
+test('the food that is due first leads its lane, and a switched-off kitchen opens from the board', async () => {
+  const due = (n: number, code: string) =>
+    ({
+      ...order,
+      id: uuid(n),
+      code,
+      status: 'accepted',
+      foodDueAt: new Date(Date.now() + n * 60_000).toISOString(),
+    }) as const;
+  await renderApp({
+    as: 'partner',
+    at: 'kitchen',
+    answers: {
+      'GET /partner/restaurant': { ...restaurant, open: false, switchedOn: false },
+      'GET /partner/board': boardOf(due(45, 'B2B2'), due(20, 'C3C3')),
+      'PATCH /partner/restaurant': restaurant,
+    },
+  });
+  expect((await screen.findAllByTestId(/^order-/)).map(({ props }) => props.testID)).toEqual([
+    'order-C3C3',
+    'order-B2B2',
+  ]);
+  await tap('Take orders');
+  await waitFor(() =>
+    expect(server.requestsTo('PATCH /partner/restaurant')).toMatchObject([{ body: { switchedOn: true } }]),
+  );
 });
 
 test('the menu leads to the editor, which names what a choice lacks', async () => {

@@ -18,8 +18,8 @@ export function useOwnRestaurant(): ApiQuery<OwnRestaurant> {
   return useApiQuery('GET /partner/restaurant', {});
 }
 
-export function useOwnMenu(): ApiQuery<OwnMenu> {
-  return useApiQuery('GET /partner/menu', {});
+export function useOwnMenu(options?: { refetchInterval: number }): ApiQuery<OwnMenu> {
+  return useApiQuery('GET /partner/menu', {}, options);
 }
 
 export function awaitsAnswer(order: RestaurantOrder): boolean {

@@ -2,7 +2,7 @@ import { limits } from '@moto/contract/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ErrorLine, Field } from '@/component/common';
+import { ErrorLine, Field, IconButton } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ApiMutation } from '@/services/queries';
 import { useMe } from '@/store/store';
@@ -48,15 +48,15 @@ export function Composer({ ticketId, label, sendLabel, send }: Props): ReactNode
         error={tooLong ? t('common.tooLong', { most }) : undefined}
         style={{ maxHeight: 140 }}
         trailing={
-          <Button
-            small
-            label={sendLabel}
-            iconAfter="send"
-            busy={send.isPending}
-            disabled={tooLong || text.trim() === ''}
-            onPress={submit}
-            className="-mr-2 mb-2 self-end"
-          />
+          <View className="-mr-2 mb-2 self-end">
+            <IconButton
+              icon="send"
+              tone="brand"
+              label={sendLabel}
+              disabled={send.isPending || tooLong || text.trim() === ''}
+              onPress={submit}
+            />
+          </View>
         }
       />
     </View>

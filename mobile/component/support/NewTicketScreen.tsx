@@ -8,6 +8,7 @@ import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { ChipField } from './ChipField';
+import { ticketViews } from './screens';
 import { TripPicker } from './TripPicker';
 
 export default function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactNode {
@@ -16,7 +17,7 @@ export default function NewTicketScreen({ route, navigation }: ScreenProps<'NewT
   const [text, jobId] = useWatch({ control, name: ['text', 'jobId'] });
   const leaveFreely = useDiscardGuard(text.trim() !== '');
   const send = useApiMutation('POST /tickets', {
-    invalidates: ['GET /tickets', 'GET /tickets/counts'],
+    invalidates: ticketViews,
     inlineError: true,
     onSuccess: ({ id }) => {
       leaveFreely();

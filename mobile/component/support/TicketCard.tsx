@@ -1,9 +1,8 @@
 import type { TicketSummary } from '@moto/contract/support';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card, ListRow, StatusChip, Text } from '@/component/common';
-import { formatAgo } from '@/utils/format';
+import { CardFoot } from './CardFoot';
 import { categoryIcons, statusTones, ticketLine, whyOpened } from './wording';
 
 interface Props {
@@ -21,15 +20,12 @@ export function TicketCard({ ticket, onPress }: Props): ReactNode {
         icon={categoryIcons[category]}
         iconTone={unread ? 'brand' : 'mist'}
         title={t(`support.category.${category}`)}
-        subtitle={ticketLine(ticket)}
         trailing={<StatusChip label={t(`support.status.${status}`)} tone={unread ? 'dark' : statusTones[status]} />}
       />
-      <View className="flex-row items-center gap-3">
-        <Text variant={unread ? 'smallStrong' : 'small'} numberOfLines={1} className="flex-1">
-          {preview ?? whyOpened(category)}
-        </Text>
-        <Text variant="caption">{formatAgo(lastMessage?.at ?? createdAt)}</Text>
-      </View>
+      <Text variant={unread ? 'smallStrong' : 'small'} numberOfLines={2}>
+        {preview ?? whyOpened(category)}
+      </Text>
+      <CardFoot text={ticketLine(ticket)} at={lastMessage?.at ?? createdAt} />
     </Card>
   );
 }

@@ -7,19 +7,17 @@ import { Banner, QueryView, Screen, Skeleton, StatusChip, Text } from '@/compone
 import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { Composer } from './Composer';
+import { ticketViews } from './screens';
 import { Thread } from './Thread';
 import { statusTones, ticketLine, whyOpened } from './wording';
 
-const invalidates = ['GET /tickets', 'GET /tickets/counts', 'GET /tickets/:id'] as const;
+const changesTicket = { invalidates: ticketViews, inlineError: true };
 
 function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation();
   const { id, status, unread } = ticket;
-  const send = useApiMutation('POST /tickets/:id/messages', { invalidates: [...invalidates], inlineError: true });
-  const markRead = useApiMutation('POST /tickets/:id/read', {
-    invalidates: [...invalidates],
-    inlineError: true,
-  }).mutate;
+  const send = useApiMutation('POST /tickets/:id/messages', changesTicket);
+  const markRead = useApiMutation('POST /tickets/:id/read', changesTicket).mutate;
   useEffect(() => {
     if (unread) markRead({ params: { id } });
   }, [id, unread, markRead]);
@@ -27,7 +25,7 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center justify-between gap-3 border-b border-hairline px-5 pb-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-b border-hairline px-5 pb-3">
         <Text variant="small" className="shrink">
           {ticketLine(ticket)}
         </Text>

@@ -1,3 +1,4 @@
+import type { Route } from '@moto/contract/routes';
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
 import { goTo, isShowing } from '@/services/navigation';
@@ -8,6 +9,8 @@ export type SupportScreens = {
   NewTicket: { jobId?: string } | undefined;
   Ticket: { id: string };
 };
+
+export const ticketViews: Route[] = ['GET /tickets', 'GET /tickets/counts', 'GET /tickets/:id'];
 
 function useUnreadReplies(): number {
   return useApiQuery('GET /tickets/counts', {}).data?.unread ?? 0;
@@ -20,7 +23,7 @@ export const support: Feature<SupportScreens> = {
     Ticket: screen('support/tickets/:id', () => import('./TicketScreen')),
   },
   drawer: [{ screen: 'Support', icon: 'headset-outline', label: 'support.title', useCount: useUnreadReplies }],
-  refetch: { 'ticket.changed': ['GET /tickets', 'GET /tickets/counts', 'GET /tickets/:id'] },
+  refetch: { 'ticket.changed': ticketViews },
   notices: {
     'ticket.changed': ({ id, status }) =>
       status === 'answered' && !isShowing('Ticket', id)

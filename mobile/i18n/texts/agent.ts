@@ -1,7 +1,9 @@
-import * as drivers from './agent-drivers';
-import * as jobs from './agent-jobs';
+import * as drivers from './agent/drivers';
+import * as jobs from './agent/jobs';
+import * as team from './agent/team';
 
 export const en = {
+  ...team.en,
   title: 'Call centre',
   section: {
     AgentHome: 'Home',
@@ -10,9 +12,12 @@ export const en = {
     Applications: 'Applications',
     FindAccount: 'Find an account',
     AddRestaurant: 'Add a restaurant',
-    AddAgent: 'Add an agent',
+    Agents: 'Agents',
+    AgentRecord: 'Activity record',
   },
   pickOne: 'Choose one from the list',
+  noMatch: 'Nothing matches that',
+  noMatchBody: 'Check what you typed, or try another filter.',
   noNumbers: 'No phone numbers here',
   allRecorded: 'Calls are masked, and every action and look is recorded.',
   lookRecorded: 'This look is recorded',
@@ -62,22 +67,14 @@ export const en = {
     since: 'Since {{date}}',
     trips: 'Latest trips',
     former: 'An earlier account: {{name}}',
-    lastUsed: 'Last used {{date}}',
+    lastSeen: 'Last seen {{date}}',
     handBack: 'Hand back',
     askHandBack: 'Hand the earlier account back?',
     handBackEffect:
       'Do this only once you are sure that the caller is its owner. The present account is signed out, and the number opens the earlier one.',
   },
-  addAgent: {
-    intro: 'They sign in with this number and get the call centre’s screens.',
-    phone: 'Their mobile number',
-    submit: 'Add agent',
-    ask: 'Make {{phone}} an agent?',
-    effect: 'Check the number: agents can see cases, documents and door details.',
-    done: 'Agent added',
-  },
   addRestaurant: {
-    intro: 'Its partner signs in with this number, then adds the menu and hours.',
+    intro: 'Its partner signs in with the number you enter, then adds the menu and hours.',
     name: 'Restaurant name',
     phone: 'Partner’s mobile number',
     address: 'Address',
@@ -90,12 +87,14 @@ export const en = {
   },
   problems: {
     own_case: 'You are part of this, so another agent must handle it.',
+    last_agent: 'The last agent can’t be removed. Add another first.',
     interview_in_past: 'That time has passed. Choose a later one.',
     approval_incomplete: 'Approval needs five accepted documents, the interview and a passed riding test.',
   },
 };
 
 export const tr: typeof en = {
+  ...team.tr,
   title: 'Çağrı merkezi',
   section: {
     AgentHome: 'Ana sayfa',
@@ -104,16 +103,19 @@ export const tr: typeof en = {
     Applications: 'Başvurular',
     FindAccount: 'Hesap bul',
     AddRestaurant: 'Restoran ekle',
-    AddAgent: 'Temsilci ekle',
+    Agents: 'Temsilciler',
+    AgentRecord: 'İşlem geçmişi',
   },
   pickOne: 'Listeden birini seçin',
+  noMatch: 'Eşleşen sonuç yok',
+  noMatchBody: 'Yazdığınızı kontrol edin ya da başka bir filtre seçin.',
   noNumbers: 'Burada telefon numarası yok',
   allRecorded: 'Aramalar maskelenir; her işlem ve görüntüleme kaydedilir.',
   lookRecorded: 'Bu görüntüleme kaydedilir',
   noName: 'İsimsiz',
   deletedAccount: 'Silinmiş hesap',
   cashBarred: 'Bu hesapta nakit ödeme kapalı',
-  allowCash: 'Nakdi aç',
+  allowCash: 'Nakit ödemeyi aç',
   role: {
     customer: 'Müşteri',
     driver: 'Sürücü',
@@ -156,22 +158,14 @@ export const tr: typeof en = {
     since: 'Üyelik: {{date}}',
     trips: 'Son yolculuk ve siparişler',
     former: 'Önceki hesap: {{name}}',
-    lastUsed: 'Son kullanım: {{date}}',
+    lastSeen: 'Son görülme: {{date}}',
     handBack: 'Geri ver',
     askHandBack: 'Önceki hesap geri verilsin mi?',
     handBackEffect:
       'Bunu yalnızca arayanın hesabın sahibi olduğundan eminseniz yapın. Şimdiki hesabın oturumu kapanır ve numara önceki hesabı açar.',
   },
-  addAgent: {
-    intro: 'Bu numarayla giriş yaptığında çağrı merkezi ekranlarını görür.',
-    phone: 'Cep telefonu numarası',
-    submit: 'Temsilciyi ekle',
-    ask: '{{phone}} temsilci yapılsın mı?',
-    effect: 'Numarayı kontrol edin: temsilciler kayıtları, belgeleri ve kapı bilgilerini görebilir.',
-    done: 'Temsilci eklendi',
-  },
   addRestaurant: {
-    intro: 'İşletmeci bu numarayla giriş yapar, ardından menüyü ve saatleri ekler.',
+    intro: 'İşletmeci, yazdığınız numarayla giriş yapar, ardından menüyü ve saatleri ekler.',
     name: 'Restoran adı',
     phone: 'İşletmecinin cep telefonu',
     address: 'Adres',
@@ -184,6 +178,7 @@ export const tr: typeof en = {
   },
   problems: {
     own_case: 'Bu konunun tarafı olduğunuz için başka bir temsilci ilgilenmeli.',
+    last_agent: 'Son temsilci çıkarılamaz. Önce başka birini ekleyin.',
     interview_in_past: 'Bu saat geçti. Daha ileri bir zaman seçin.',
     approval_incomplete: 'Onay için beş belgenin kabul edilmesi, mülakat ve başarılı bir sürüş testi gerekir.',
   },

@@ -28,6 +28,7 @@ export const en = {
     blocked: 'The browser has muted the bell',
     turnOn: 'Turn on',
   },
+  off: { title: 'Customers see you as closed', switchOn: 'Take orders' },
   away: {
     title: 'We paused your orders',
     body: 'Two orders in a row got no answer, so customers see you as closed.',
@@ -78,6 +79,7 @@ export const tr: typeof en = {
     blocked: 'Tarayıcı zili sessize aldı',
     turnOn: 'Sesi aç',
   },
+  off: { title: 'Müşteriler sizi kapalı görüyor', switchOn: 'Siparişe aç' },
   away: {
     title: 'Siparişlerinizi durdurduk',
     body: 'Üst üste iki sipariş yanıtsız kaldığı için müşteriler sizi kapalı görüyor.',

@@ -12,7 +12,7 @@ import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import { addRestaurant } from '../restaurants/restaurants';
 import { restaurants } from '../restaurants/tables';
-import { accountView, addAgent, allowCash, formerAccountView } from './accounts';
+import { accountView, allowCash, formerAccountView } from './accounts';
 import { requireOutsider } from './impartiality';
 import { record, recordChange } from './record';
 
@@ -24,7 +24,7 @@ export function registerAccountTools({ api }: Host, s: AccountServices & GeoServ
   /** The record names the account that the number leads to, never the number. */
   function onNumber(
     { caller, body }: ApiRequest<'POST /desk/accounts/find'>,
-    action: string,
+    action: 'find' | 'hand_back' | 'allow_cash',
     work?: (tx: Platform, number: string) => Promise<unknown>,
   ): Promise<FoundAccount> {
     const { number } = parseMobile(body.phone, s.countries);
@@ -48,10 +48,6 @@ export function registerAccountTools({ api }: Host, s: AccountServices & GeoServ
     ),
   );
 
-  api.route('POST /desk/agents', async ({ caller, body }) => {
-    await transact(s, async (tx) => recordChange(tx, caller.id, 'account.make_agent', await addAgent(tx, body.phone)));
-    return {};
-  });
   api.creates('POST /desk/restaurants', {
     create({ caller, body: { partnerPhone, ...fields } }, id) {
       if (hasContactDetails(fields.name)) throw new Problem('name_has_contact_details');

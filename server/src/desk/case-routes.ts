@@ -13,7 +13,7 @@ import { recordChange, recordOpening, type AgentRequest } from './record';
 export function registerCases({ api }: Host, s: Platform): void {
   async function act(
     { caller, params }: AgentRequest,
-    action: string,
+    action: 'reply' | 'close' | 'allow_cash',
     work: (tx: Platform, ownerId: string | undefined) => Promise<void>,
   ): Promise<DeskCase> {
     await transact(s, async (tx) => {

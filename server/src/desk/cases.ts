@@ -9,7 +9,7 @@ import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { tickets } from '../support/tables';
 import { threadOf, ticketReference, ticketSummaries } from '../support/views';
-import { jobOfOthers, partiesOf, requireOutsider } from './impartiality';
+import { caseOfOthers, partiesOf, requireOutsider } from './impartiality';
 
 const unclosed = ne(tickets.status, 'closed');
 
@@ -20,11 +20,15 @@ const filters: Record<CaseFilter, SQL | undefined> = {
   closed: eq(tickets.status, 'closed'),
 };
 
-export function casesFor(agentId: string, filter: CaseFilter, typed = ''): SQL | undefined {
+/** A ticket's reference or its job's code, as someone reads it out. Nothing typed matches everything. */
+export function hasCode(typed: string): SQL | undefined {
   const code = typed.toUpperCase().replace(/[\s#]/g, '');
-  const matches = or(sql`strpos(${ticketReference}, ${code}) > 0`, sql`starts_with(${jobs.code}, ${code})`);
-  const ofOthers = and(sql`${tickets.userId} is distinct from ${agentId}`, jobOfOthers(agentId));
-  return and(filters[filter], ofOthers, code ? matches : undefined);
+  return code ? or(sql`strpos(${ticketReference}, ${code}) > 0`, sql`starts_with(${jobs.code}, ${code})`) : undefined;
+}
+
+/** A search under `all` also finds closed cases, since a caller does not know that theirs is one. */
+export function casesFor(agentId: string, filter: CaseFilter, typed = ''): SQL | undefined {
+  return and(typed && filter === 'all' ? undefined : filters[filter], caseOfOthers(agentId), hasCode(typed));
 }
 
 export async function countCases(s: Platform, which: SQL | undefined): Promise<number> {

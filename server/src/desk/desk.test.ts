@@ -2,6 +2,8 @@ import type { JobRemedy } from '@moto/contract/desk';
 import type { Party } from '@moto/contract/jobs';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
+import { isLive } from '../calls/sessions';
+import { callSessions } from '../calls/tables';
 import { applicationUpTo } from '../testing/applicants';
 import { destination, door, offerTo, orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, spot, startServer, type TestServer } from '../testing/server';
@@ -22,7 +24,9 @@ test('a low rating is a case with its comment, found by the code of its job', as
   await customer.call('POST /ratings', {
     body: { jobId: id, stars: 1, comment: 'Kırmızıda geçti', blockDriver: true },
   });
-  const { reference } = await customer.call('POST /tickets', { body: { category: 'account', text: 'Merhaba' } });
+  const { reference, ...ticket } = await customer.call('POST /tickets', {
+    body: { category: 'account', text: 'Merhaba' },
+  });
 
   const find = async (query: object) => (await agent.call('GET /desk/cases', { query })).items;
   const rated = [{ category: 'low_rating', rating: { stars: 1, comment: 'Kırmızıda geçti', blockDriver: true } }];
@@ -30,6 +34,8 @@ test('a low rating is a case with its comment, found by the code of its job', as
   expect(await find({ q: `#${code.toLowerCase()}` })).toMatchObject(rated);
   expect(await find({ q: reference })).toMatchObject([{ category: 'account', rating: null }]);
   expect(await agent.call('GET /desk/counts')).toEqual({ escalations: 2, applications: 0, jobs: 0 });
+  await agent.call('POST /desk/cases/:id/close', { params: ticket });
+  expect([await find({}), await find({ q: reference })]).toMatchObject([rated, [{ status: 'closed' }]]);
 });
 
 test('a suspension moves an offer on at once, and holds until it is lifted', async () => {
@@ -169,6 +175,23 @@ test('no agent handles a job, case, application or account of their own', async 
 
   await other.call('GET /desk/documents/:id/photo', { params: documentOf('licence') });
   expect(await recorded(server)).toEqual(['document.look']);
+
+  await other.call('GET /desk/cases/:id', { params: ticket });
+  await other.call('GET /desk/jobs/:id/door', { params });
+  expect((await own.call('GET /desk/record')).items).toEqual([]);
+  const read = (query: object) => other.call('GET /desk/record', { query });
+  const newest = await read({ limit: 2 });
+  expect(newest.items).toMatchObject([
+    { agentName: 'Nehir', action: 'job.door', trip: { id }, ticket: null },
+    { action: 'case.open', trip: { id }, ticket: { reference: ticket.reference } },
+  ]);
+  expect((await read({ cursor: newest.nextCursor })).items).toMatchObject([
+    { action: 'document.look', applicationId: file.id, name: 'Defne', trip: null },
+  ]);
+  expect((await read({ q: ticket.trip!.code })).items).toEqual(newest.items);
+  const [defne, nehir] = (await other.call('GET /desk/agents')).items;
+  expect((await read({ agent: defne!.id })).items).toEqual([]);
+  expect((await read({ agent: nehir!.id })).items).toHaveLength(3);
 });
 
 test('a number finds its account without coming back, and a recycled one is handed back', async () => {
@@ -203,4 +226,28 @@ test('agents add agents, and restaurants with their partners, one working role t
   expect((await refusal(agent.call('POST /desk/agents', { body: { phone: '5320000003' } }))).code).toBe('role_taken');
   expect((await refusal(add('0216 345 67 89'))).code).toBe('phone_not_mobile');
   expect(await recorded(server)).toEqual(['account.make_agent', 'restaurant.add']);
+});
+
+test('an agent who leaves loses the desk, the duty and their calls, but the last one stays', async () => {
+  const server = await startServer();
+  const [staying, leaving] = [await server.agent(), await server.agent({ firstName: 'Ali' })];
+  const ticket = await (await server.customer()).call('POST /tickets', { body: { category: 'other', text: 'Alo' } });
+  await leaving.call('PUT /calls/duty', { body: { onDuty: true } });
+  await leaving.call('POST /calls/tickets/:id', { params: ticket });
+  const { items } = await staying.call('GET /desk/agents');
+  expect(items).toMatchObject([
+    { firstName: 'Ali', isMe: false },
+    { firstName: 'Nehir', isMe: true },
+  ]);
+  expect(items[0]!.id).not.toBe(leaving.id);
+
+  await staying.call('DELETE /desk/agents/:id', { params: items[0]! });
+  expect((await refusal(leaving.call('GET /desk/counts'))).status).toBe(403);
+  expect((await leaving.call('GET /me')).role).toBe('customer');
+  expect((await staying.call('GET /calls/duty')).othersOnDuty).toBe(0);
+  expect(await server.s.db.$count(callSessions, isLive(server.s.clock.now()))).toBe(0);
+  expect((await staying.call('GET /desk/record')).items).toMatchObject([
+    { action: 'account.remove_agent', name: 'Ali' },
+  ]);
+  expect((await refusal(staying.call('DELETE /desk/agents/:id', { params: items[1]! }))).code).toBe('last_agent');
 });

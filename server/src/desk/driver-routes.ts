@@ -1,4 +1,5 @@
 import type { DeskApplication } from '@moto/contract/desk';
+import type { AgentAction } from '@moto/contract/desk-record';
 import { and } from 'drizzle-orm';
 import type { DispatchServices } from '../dispatch/services';
 import { findFile, lockFile, requireStatus, type DriverFile } from '../drivers/application/file';
@@ -17,7 +18,7 @@ import { record, recordChange, recordOpening, type AgentRequest } from './record
 export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   async function act(
     { caller, params }: AgentRequest,
-    action: `${'driver' | 'document'}.${string}`,
+    action: Extract<AgentAction, `${'driver' | 'document'}.${string}`>,
     work: (tx: DispatchServices, file: DriverFile) => Promise<void>,
   ): Promise<DeskApplication> {
     const table = action.startsWith('document') ? driverDocuments : applications;

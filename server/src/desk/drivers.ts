@@ -1,5 +1,5 @@
 import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk';
-import { and, desc, eq, gt, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import { withdrawOfferTo } from '../dispatch/offers';
@@ -23,10 +23,12 @@ const pendingDocuments = sql<number>`(
   where ${driverDocuments.driverId} = ${drivers.userId} and ${driverDocuments.status} = 'pending'
 )`;
 
+const hasPendingDocument = sql`${drivers.userId} in (select driver_id from ${driverDocuments} where status = 'pending')`;
+
 const approved = eq(drivers.status, 'approved');
 
 const filters: Record<DriverFilter, SQL | undefined> = {
-  waiting: or(inArray(drivers.status, underReview), and(approved, gt(pendingDocuments, 0))),
+  waiting: or(inArray(drivers.status, underReview), and(approved, hasPendingDocument)),
   approved,
   suspended: eq(users.suspended, true),
   rejected: eq(drivers.status, 'rejected'),
@@ -35,8 +37,15 @@ const filters: Record<DriverFilter, SQL | undefined> = {
 /** A draft is its writer's own: agents see nothing of it. */
 const submitted = ne(drivers.status, 'draft');
 
-/** Blind to case, spaces and Turkish letters, whatever the database's locale. */
-const folded = (text: unknown): SQL => sql`lower(translate(${text}, 'ÇĞİIÖŞÜçğıöşü ', 'cgiiosucgiosu'))`;
+const PLAIN = { c: 'Çç', g: 'Ğğ', i: 'İIı', o: 'Öö', s: 'Şş', u: 'Üü', '': ' ' };
+
+/** Blind to case, spaces and Turkish letters, whatever the database's locale. `translate` would depend on its encoding. */
+function folded(text: unknown): SQL {
+  let plain = sql`${text}`;
+  for (const [to, letters] of Object.entries(PLAIN))
+    for (const letter of letters) plain = sql`replace(${plain}, ${letter}, ${to})`;
+  return sql`lower(${plain})`;
+}
 
 export function driversFor(agentId: string, filter: DriverFilter, typed = ''): SQL | undefined {
   const matches = [users.firstName, drivers.plate].map(

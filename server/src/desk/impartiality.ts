@@ -1,6 +1,8 @@
-import { sql, type SQL } from 'drizzle-orm';
-import { jobs, type Job } from '../jobs/tables';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { onAnySide } from '../jobs/sides';
+import type { Job } from '../jobs/tables';
 import { Problem } from '../platform/problem';
+import { tickets } from '../support/tables';
 
 // No agent handles an application, job or case that they are part of: their queues leave it out, and asking is refused.
 
@@ -14,5 +16,9 @@ export function partiesOf(job: Job | null): (string | null)[] {
 
 /** Also true of the empty side of an outer join. */
 export function jobOfOthers(agentId: string): SQL {
-  return sql`(${agentId} in (${jobs.customerId}, ${jobs.driverId}, ${jobs.partnerId})) is not true`;
+  return sql`${onAnySide(agentId)} is not true`;
+}
+
+export function caseOfOthers(agentId: string): SQL | undefined {
+  return and(sql`${tickets.userId} is distinct from ${agentId}`, jobOfOthers(agentId));
 }

@@ -1,3 +1,4 @@
+import type { AgentAction } from '@moto/contract/desk-record';
 import { HOUR } from '@moto/contract/policy';
 import { and, eq, gt } from 'drizzle-orm';
 import { refreshDesks } from '../accounts/agents';
@@ -12,20 +13,33 @@ export interface AgentRequest {
   params: { id: string };
 }
 
-type Action = `${'case' | 'job' | 'driver' | 'document' | 'account' | 'restaurant'}.${string}`;
-
-export async function record(s: Platform, agentId: string, action: Action, subjectId: string | null): Promise<void> {
+export async function record(
+  s: Platform,
+  agentId: string,
+  action: AgentAction,
+  subjectId: string | null,
+): Promise<void> {
   await s.db.insert(agentActions).values({ agentId, action, subjectId, at: s.clock.now() });
 }
 
 /** Call it in the transaction that makes the change, so that neither stands without the other. */
-export async function recordChange(tx: Platform, agentId: string, action: Action, subjectId: string): Promise<void> {
+export async function recordChange(
+  tx: Platform,
+  agentId: string,
+  action: AgentAction,
+  subjectId: string,
+): Promise<void> {
   await record(tx, agentId, action, subjectId);
   await refreshDesks(tx);
 }
 
 /** An open screen fetches its subject again and again, so this is written at most once an hour. */
-export async function recordOpening(s: Platform, agentId: string, action: Action, subjectId: string): Promise<void> {
+export async function recordOpening(
+  s: Platform,
+  agentId: string,
+  action: AgentAction,
+  subjectId: string,
+): Promise<void> {
   const lately = and(
     eq(agentActions.subjectId, subjectId),
     eq(agentActions.agentId, agentId),

@@ -5,6 +5,7 @@ import type { GeoServices } from '../geo/geo';
 import { jobs } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import { registerAccountTools } from './account-routes';
+import { registerAgents } from './agent-routes';
 import { registerCases } from './case-routes';
 import { casesFor, countCases } from './cases';
 import { registerDriverFiles } from './driver-routes';
@@ -22,4 +23,5 @@ export function registerDesk(host: Host, s: AccountServices & DispatchServices &
   registerStuckJobs(host, s);
   registerDriverFiles(host, s);
   registerAccountTools(host, s);
+  registerAgents(host, s);
 }

@@ -1,3 +1,4 @@
+import type { AgentAction } from '@moto/contract/desk-record';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../platform/database/columns';
 
@@ -7,7 +8,7 @@ export const agentActions = pgTable(
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     agentId: uuid().notNull(),
-    action: text().notNull(),
+    action: text().$type<AgentAction>().notNull(),
     /** A ticket, job, application, document, restaurant or account. Null for a number that matched none. */
     subjectId: uuid(),
     at: moment().notNull(),

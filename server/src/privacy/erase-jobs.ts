@@ -1,6 +1,7 @@
 import { DAY } from '@moto/contract/policy';
 import { and, eq, exists, gt, inArray, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { engagements } from '../dispatch/tables';
+import { onAnySide } from '../jobs/sides';
 import { jobs, type Job } from '../jobs/tables';
 import { orders } from '../orders/tables';
 import { paymentMethods, payments } from '../payments/tables';
@@ -8,9 +9,6 @@ import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import { rides, trackPoints } from '../rides/tables';
 import { isUndisputed } from './retention';
-
-const onAnySide = (userId: string): SQL | undefined =>
-  or(eq(jobs.customerId, userId), eq(jobs.driverId, userId), eq(jobs.partnerId, userId));
 
 const idsOf = (s: Platform, which: SQL | undefined): SQLWrapper => s.db.select({ id: jobs.id }).from(jobs).where(which);
 

@@ -1,5 +1,5 @@
 import type { Ticket } from '@moto/contract/support';
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Host } from '../platform/host';
 import { pageOf, wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
@@ -8,7 +8,9 @@ import { tickets } from './tables';
 import { messageExists, openTicket, ownTicket, writeAsOwner } from './tickets';
 import { findTicket, latestTrips, ticketsAfter, ticketSummaries } from './views';
 
-const inState = { active: ne(tickets.status, 'closed'), closed: eq(tickets.status, 'closed') };
+/** A ticket that is answered and closed in one go stays among the active ones until the answer is read. */
+const done = sql`(${tickets.status} = 'closed' and not ${tickets.unread})`;
+const inState = { active: not(done), closed: done };
 
 export function registerSupport({ api }: Host, s: Platform): void {
   const view = async (userId: string, id: string): Promise<Ticket> => found(await findTicket(s, ownTicket(userId, id)));

@@ -26,8 +26,9 @@ test('a ticket is answered, read, closed and opened again, and carries no number
   expect((await server.s.db.select().from(ticketMessages))[0]!.text.includes('Atkım')).toBe(false);
   expect(await customer.call('GET /tickets/counts')).toEqual({ active: 1, closed: 0, unread: 1 });
 
-  await customer.call('POST /tickets/:id/read', { params });
   await agent.call('POST /desk/cases/:id/close', { params });
+  expect((await customer.call('GET /tickets', { query: { state: 'active' } })).items).toMatchObject([{ unread: true }]);
+  await customer.call('POST /tickets/:id/read', { params });
   expect(await customer.call('GET /tickets/counts')).toEqual({ active: 0, closed: 1, unread: 0 });
   expect((await socket.heard('ticket.changed')).map(({ status }) => status)).toEqual(['answered', 'closed']);
   expect((await agent.call('GET /desk/cases')).items).toEqual([]);

@@ -1,6 +1,7 @@
 import type { Ticket, TicketMessage, TicketSummary, Trip } from '@moto/contract/support';
-import { desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { onAnySide } from '../jobs/sides';
 import { jobs, type Job } from '../jobs/tables';
 import { olderThanCursor } from '../platform/older-than';
 import type { Page } from '../platform/paging';
@@ -17,8 +18,8 @@ export function tripOf({ id, kind, code, createdAt }: Job): Trip {
 }
 
 export async function latestTrips(s: Platform, userId: string): Promise<Trip[]> {
-  const mine = or(eq(jobs.customerId, userId), eq(jobs.driverId, userId), eq(jobs.partnerId, userId));
-  return (await s.db.select().from(jobs).where(mine).orderBy(desc(jobs.seq)).limit(LATEST_TRIPS)).map(tripOf);
+  const latest = await s.db.select().from(jobs).where(onAnySide(userId)).orderBy(desc(jobs.seq)).limit(LATEST_TRIPS);
+  return latest.map(tripOf);
 }
 
 function messageView(s: Platform, { from, text, at }: MessageRow): TicketMessage {

@@ -46,7 +46,7 @@ export default function FindAccountScreen(): ReactNode {
         <Banner
           icon="swap-horizontal"
           title={t('agent.find.former', { name: found.former.firstName ?? t('agent.noName') })}
-          body={t('agent.find.lastUsed', { date: formatDate(found.former.lastSeenAt) })}
+          body={t('agent.find.lastSeen', { date: formatDate(found.former.lastSeenAt) })}
           trailing={<LinkButton label={t('agent.find.handBack')} onPress={() => askToHandBack(found)} />}
         />
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Art, Screen, Text, type ArtName } from '@/component/common';
-import { useWide } from '@/utils/useWide';
-import { DeskFrame } from '../DeskFrame';
+import { Art, Text, type ArtName } from '@/component/common';
+import { DeskScreen } from '../DeskScreen';
 
 export const phoneField = { inputMode: 'tel', autoComplete: 'off', placeholder: '05xx xxx xx xx' } as const;
 
@@ -16,14 +15,12 @@ interface Props {
 /** A picture and a sentence above a form. */
 export function ToolScreen({ title, art, intro, footer, children }: Props): ReactNode {
   return (
-    <DeskFrame>
-      <Screen title={title} left={useWide() ? 'none' : 'back'} footer={footer}>
-        <Art name={art} size={84} style={{ alignSelf: 'center' }} />
-        <Text color="body" className="text-center">
-          {intro}
-        </Text>
-        {children}
-      </Screen>
-    </DeskFrame>
+    <DeskScreen title={title} footer={footer}>
+      <Art name={art} size={84} style={{ alignSelf: 'center' }} />
+      <Text color="body" className="text-center">
+        {intro}
+      </Text>
+      {children}
+    </DeskScreen>
   );
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, StatusChip, Text } from '@/component/common';
+import { CardFoot } from '@/component/support/CardFoot';
 import { statusTones, ticketLine } from '@/component/support/wording';
 import { usePagedQuery } from '@/services/queries';
-import { formatAgo } from '@/utils/format';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
 import { keptFresh } from '../sections';
 import { useQueueFilters } from '../useQueueFilters';
@@ -30,26 +30,21 @@ function CaseCard({ item, selected, onPress }: QueueCardProps<CaseSummary>): Rea
           {preview}
         </Text>
       ) : null}
-      <View className="flex-row justify-between gap-2">
-        <Text variant="caption" className="shrink">
-          {ticketLine(item)}
-        </Text>
-        <Text variant="caption">{formatAgo(lastMessage?.at ?? createdAt)}</Text>
-      </View>
+      <CardFoot text={ticketLine(item)} at={lastMessage?.at ?? createdAt} />
     </Card>
   );
 }
 
 export default function EscalationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, controls } = useQueueFilters(t('agent.cases.search'), caseFilter.options, (filter) =>
+  const { query, controls, noMatch } = useQueueFilters(t('agent.cases.search'), caseFilter.options, (filter) =>
     t(`agent.cases.filter.${filter}`),
   );
   return (
     <QueueScreen
       query={usePagedQuery('GET /desk/cases', { query }, { ...keptFresh, keepPrevious: true })}
       filters={controls}
-      empty={{ art: 'headphones', title: t('agent.cases.empty'), body: t('agent.cases.emptyBody') }}
+      empty={noMatch ?? { art: 'headphones', title: t('agent.cases.empty'), body: t('agent.cases.emptyBody') }}
       itemTitle={t('agent.cases.one')}
       ItemCard={CaseCard}
       Detail={CaseDetail}

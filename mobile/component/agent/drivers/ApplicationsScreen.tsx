@@ -10,14 +10,14 @@ import { ApplicationDetail } from './ApplicationDetail';
 
 export default function ApplicationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, controls } = useQueueFilters(t('agent.drivers.search'), driverFilter.options, (filter) =>
+  const { query, controls, noMatch } = useQueueFilters(t('agent.drivers.search'), driverFilter.options, (filter) =>
     t(`agent.drivers.filter.${filter}`),
   );
   return (
     <QueueScreen
       query={usePagedQuery('GET /desk/drivers', { query }, { ...keptFresh, keepPrevious: true })}
       filters={controls}
-      empty={{ art: 'id-card', title: t('agent.drivers.empty'), body: t('agent.drivers.emptyBody') }}
+      empty={noMatch ?? { art: 'id-card', title: t('agent.drivers.empty'), body: t('agent.drivers.emptyBody') }}
       itemTitle={t('agent.drivers.one')}
       ItemCard={ApplicantCard}
       Detail={ApplicationDetail}

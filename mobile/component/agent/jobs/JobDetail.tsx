@@ -24,7 +24,7 @@ export function JobHeading({ job }: { job: DeskJobSummary }): ReactNode {
   const { t } = useTranslation();
   const finished = job.status === 'completed' || job.status === 'delivered';
   return (
-    <View className="flex-row items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       <Text variant="heading" className="shrink">
         {tripName(job)}
       </Text>

@@ -1,10 +1,9 @@
 import type { DeskJobSummary } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card, Text } from '@/component/common';
+import { CardFoot } from '@/component/support/CardFoot';
 import { usePagedQuery } from '@/services/queries';
-import { formatAgo } from '@/utils/format';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
 import { keptFresh } from '../sections';
 import { JobDetail, JobHeading, routeLine } from './JobDetail';
@@ -19,12 +18,7 @@ function JobCard({ item, selected, onPress }: QueueCardProps<DeskJobSummary>): R
           {t(`agent.attention.${item.attention}`)}
         </Text>
       )}
-      <View className="flex-row justify-between gap-2">
-        <Text variant="caption" className="shrink">
-          {routeLine(item)}
-        </Text>
-        <Text variant="caption">{formatAgo(item.createdAt)}</Text>
-      </View>
+      <CardFoot text={routeLine(item)} at={item.createdAt} />
     </Card>
   );
 }

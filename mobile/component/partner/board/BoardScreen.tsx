@@ -1,104 +1,54 @@
 import type { RestaurantOrder } from '@moto/contract/orders';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Art, CountBadge, CountTabs, QueryView, Skeleton, Text } from '@/component/common';
-import { useWide } from '@/utils/useWide';
-import { WaitingBanner } from '../DeskBanners';
+import { useWindowDimensions, View } from 'react-native';
+import { QueryView, Skeleton } from '@/component/common';
+import { EmptyMenuBanner } from '../DeskBanners';
 import { DeskFrame } from '../DeskFrame';
-import { useBoard } from '../queries';
+import { useBoard, type Board } from '../queries';
 import { DayTotals } from './DayTotals';
-import { lanes, ordersByLane, useShownLane, type Lane, type OrdersByLane } from './lanes';
-import { OrderCard } from './OrderCard';
+import { lanes, ordersByLane } from './lanes';
+import { LaneColumn, LaneTabs } from './LaneViews';
 import { OrderSheet } from './OrderSheet';
 
-const emptyArt = { new: 'bell', preparing: 'cook', ready: 'scooter' } as const;
+/** An upright tablet has room to keep New in sight, beside the other two lanes. */
+const TWO_COLUMNS_FROM = 680;
+const THREE_COLUMNS_FROM = 1000;
 
-interface LanesProps {
-  orders: OrdersByLane;
-  onMore: (order: RestaurantOrder) => void;
-}
-
-function LaneCards({ lane, orders, onMore }: LanesProps & { lane: Lane }): ReactNode {
-  const { t } = useTranslation();
-  if (orders[lane].length > 0)
-    return orders[lane].map((order) => <OrderCard key={order.id} order={order} onMore={() => onMore(order)} />);
-  return (
-    <View className="grow items-center justify-center gap-3 p-6">
-      <Art name={emptyArt[lane]} size={64} />
-      <Text color="body" className="text-center">
-        {t(`partner.board.empty.${lane}`)}
-      </Text>
-    </View>
-  );
-}
-
-function Columns(props: LanesProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-1 flex-row gap-3 px-4 pt-1">
-      {lanes.map((lane) => (
-        <View
-          key={lane}
-          role="region"
-          aria-label={t(`partner.board.lanes.${lane}`)}
-          className="flex-1 overflow-hidden rounded-card bg-field"
-        >
-          <View className="flex-row items-center gap-2 px-4 py-3">
-            <Text role="heading" aria-level={2} variant="heading">
-              {t(`partner.board.lanes.${lane}`)}
-            </Text>
-            <CountBadge count={props.orders[lane].length} />
-            {lane === 'new' && (
-              <Text variant="caption" className="flex-1 text-right">
-                {t('partner.board.answerWithin')}
-              </Text>
-            )}
-          </View>
-          <ScrollView contentContainerClassName="grow gap-2.5 px-2.5 pb-2.5">
-            <LaneCards lane={lane} {...props} />
-          </ScrollView>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-function Tabs(props: LanesProps): ReactNode {
-  const { t } = useTranslation();
-  const [lane, showLane] = useShownLane(props.orders);
-  const tabs = lanes.map((key) => ({ key, label: t(`partner.board.lanes.${key}`), count: props.orders[key].length }));
+function Lanes({ board, onMore }: { board: Board; onMore: (order: RestaurantOrder) => void }): ReactNode {
+  const { width } = useWindowDimensions();
+  const props = { orders: ordersByLane(board.orders), onMore };
+  const totals = <DayTotals today={board.today} />;
+  if (width < TWO_COLUMNS_FROM) return <LaneTabs among={lanes} foot={totals} {...props} />;
   return (
     <>
-      <CountTabs tabs={tabs} value={lane} onChange={showLane} className="mx-4" />
-      <ScrollView contentContainerClassName="grow gap-3 px-4 py-3">
-        <LaneCards lane={lane} {...props} />
-      </ScrollView>
-      <View className="px-4">{lane !== 'new' && <WaitingBanner onShow={() => showLane('new')} />}</View>
+      <View className="flex-1 flex-row gap-3 pt-1">
+        <LaneColumn lane="new" {...props} />
+        {width >= THREE_COLUMNS_FROM ? (
+          <>
+            <LaneColumn lane="preparing" {...props} />
+            <LaneColumn lane="ready" {...props} />
+          </>
+        ) : (
+          <LaneTabs among={['preparing', 'ready']} {...props} />
+        )}
+      </View>
+      {totals}
     </>
   );
 }
 
 export default function BoardScreen(): ReactNode {
   const board = useBoard();
-  const Lanes = useWide() ? Columns : Tabs;
   const [openId, setOpenId] = useState<string>();
   const opened = board.data?.orders.find(({ id, endedAt }) => id === openId && !endedAt);
-  const skeleton = (
-    <View className="p-4">
-      <Skeleton height={180} />
-    </View>
-  );
   return (
     <DeskFrame tab="PartnerHome">
-      <QueryView query={board} skeleton={skeleton}>
-        {({ orders, today }) => (
-          <>
-            <Lanes orders={ordersByLane(orders)} onMore={({ id }) => setOpenId(id)} />
-            <DayTotals today={today} />
-          </>
-        )}
-      </QueryView>
+      <View className="flex-1 px-4">
+        {board.data?.orders.length === 0 && <EmptyMenuBanner />}
+        <QueryView query={board} skeleton={<Skeleton rows={2} height={180} />}>
+          {(data) => <Lanes board={data} onMore={({ id }) => setOpenId(id)} />}
+        </QueryView>
+      </View>
       {opened && <OrderSheet order={opened} onClose={() => setOpenId(undefined)} />}
     </DeskFrame>
   );

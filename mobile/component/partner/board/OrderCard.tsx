@@ -43,7 +43,7 @@ function NewOrder({ order, onMore }: Props): ReactNode {
   const [preparationMinutes = usual, setMinutes] = useState<number>();
   const [rejecting, setRejecting] = useState(false);
   const accept = useApiMutation('POST /orders/:id/accept', changesBoard);
-  const lastMinute = Date.parse(order.answerBy) - useNow() <= MINUTE;
+  const lastMinute = Date.parse(order.answerBy) - useNow(TICK_MS) <= MINUTE;
   return (
     <Card tone={lastMinute ? 'trouble' : 'live'} testID={`order-${order.code}`} className="gap-2.5">
       <OrderHeading order={order}>
@@ -53,7 +53,12 @@ function NewOrder({ order, onMore }: Props): ReactNode {
         </View>
       </OrderHeading>
       <OrderContents order={order} />
-      <PreparationChips label={t('partner.board.preparation')} value={preparationMinutes} onChange={setMinutes} />
+      <PreparationChips
+        label={t('partner.board.preparation')}
+        value={preparationMinutes}
+        around={usual}
+        onChange={setMinutes}
+      />
       <View className="flex-row gap-2">
         <Button variant="danger" label={t('partner.board.reject')} onPress={() => setRejecting(true)} />
         <Button
@@ -139,13 +144,12 @@ function CookingOrder({ order, onMore }: Props): ReactNode {
 }
 
 function ReadyOrder({ order, onMore, since }: Props & { since: string }): ReactNode {
-  const { t } = useTranslation();
   const time = formatDuration((useNow(TICK_MS) - Date.parse(since)) / SECOND);
   return (
     <Card testID={`order-${order.code}`} className="gap-2.5">
       <OrderHeading order={order}>
-        <View className="flex-row items-center gap-1.5">
-          <StatusChip tone="success" label={t('partner.board.readyFor', { time })} />
+        <View className="flex-row items-center gap-1">
+          <StatusChip tone="success" icon="hourglass-outline" label={time} />
           <MoreButton order={order} onMore={onMore} />
         </View>
       </OrderHeading>

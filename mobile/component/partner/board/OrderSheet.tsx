@@ -19,7 +19,7 @@ function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNo
   return (
     <>
       <Text variant="label">{t('partner.order.delay', { time: formatTime(due) })}</Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-1.5">
         {DELAY_MINUTES.map((minutes) => (
           <Button
             key={minutes}
@@ -30,7 +30,7 @@ function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNo
             onPress={() =>
               delay.mutate({ params: { id: order.id }, body: { delayMinutes: order.delayMinutes + minutes } })
             }
-            className="flex-1"
+            className="grow"
           />
         ))}
       </View>

@@ -47,11 +47,15 @@ export function ImportPreview({
           trailing={<LinkButton label={t('common.change')} onPress={onChangeFile} />}
         />
       </Card>
-      <View className="flex-row gap-1.5">
-        <CountTile kind="add" count={added.length} />
-        <CountTile kind="change" count={changed.length} />
-        <CountTile kind="keep" count={items.length - count} />
-        <CountTile kind="problems" count={problems.length} />
+      <View className="flex-row flex-wrap gap-1.5">
+        <View className="grow flex-row gap-1.5">
+          <CountTile kind="add" count={added.length} />
+          <CountTile kind="change" count={changed.length} />
+        </View>
+        <View className="grow flex-row gap-1.5">
+          <CountTile kind="keep" count={items.length - count} />
+          <CountTile kind="problems" count={problems.length} />
+        </View>
       </View>
       {ignoredColumns.length > 0 && (
         <Banner tone="neutral" title={t('partner.importing.ignored', { columns: ignoredColumns.join(', ') })} />
@@ -97,7 +101,7 @@ export function ImportPreview({
     </>
   );
   return (
-    <Screen title={t('partner.importing.title')} scroll={false} footer={footer}>
+    <Screen title={t('partner.importing.title')} onBack={onChangeFile} scroll={false} footer={footer}>
       <FlatList
         data={[...problems, ...changed, ...added]}
         keyExtractor={({ sheet, row }) => `${sheet ?? ''} ${row}`}

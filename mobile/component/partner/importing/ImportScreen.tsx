@@ -8,7 +8,7 @@ import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
 import { useApiMutation } from '@/services/queries';
 import { showError, showToast } from '@/services/toast';
-import { downloadMenu } from '../menu/ExportSheet';
+import { downloadMenu } from '../menu/downloadMenu';
 import { ImportPreview } from './ImportPreview';
 import { textFile } from './textFile';
 
@@ -17,6 +17,8 @@ export default function ImportScreen(): ReactNode {
   const [pasted, setPasted] = useState('');
   const preview = useApiMutation('POST /partner/menu/import', { inlineError: true });
   const look = (file: PickedFile): void => preview.mutate({ query: { preview: 'true' }, file });
+  const pastedName = t('partner.importing.pasted');
+  const reading = preview.isPending && (preview.variables.file?.name === pastedName ? 'cells' : 'file');
 
   async function chooseFile(): Promise<void> {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0];
@@ -38,7 +40,7 @@ export default function ImportScreen(): ReactNode {
       <Button
         icon="document-text-outline"
         label={t('partner.importing.choose')}
-        busy={preview.isPending}
+        busy={reading === 'file'}
         onPress={chooseFile}
       />
       <LinkButton label={t('partner.importing.template')} onPress={() => downloadMenu('xlsx').catch(showError)} />
@@ -55,8 +57,9 @@ export default function ImportScreen(): ReactNode {
       <Button
         variant="secondary"
         label={t('partner.importing.preview')}
-        disabled={!pasted.trim() || preview.isPending}
-        onPress={() => look(textFile(t('partner.importing.pasted'), pasted))}
+        disabled={!pasted.trim()}
+        busy={reading === 'cells'}
+        onPress={() => look(textFile(pastedName, pasted))}
       />
     </Screen>
   );

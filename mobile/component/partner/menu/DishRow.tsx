@@ -20,7 +20,7 @@ export function DishRow({ dish, children }: { dish: OwnDish; children: ReactNode
         leading={<DishPicture picture={dish} size={52} faded={!dish.available || dish.soldOutToday} />}
         trailing={false}
         onPress={() => goTo('PartnerDish', { id: dish.id })}
-        className="grow basis-[180px]"
+        className="grow basis-[170px]"
       />
       {children}
     </View>

@@ -2,14 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, Sheet, Text } from '@/component/common';
-import { currentLanguage } from '@/i18n/language';
-import { download } from '@/services/api';
-
-type Format = 'xlsx' | 'csv';
-
-export function downloadMenu(format: Format): Promise<void> {
-  return download(`menu.${format}`, 'GET /partner/menu/export', { query: { format, language: currentLanguage() } });
-}
+import { downloadMenu } from './downloadMenu';
 
 export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -2,8 +2,17 @@ import type { OwnDish } from '@moto/contract/menu-editing';
 import type { OwnMenu } from '@moto/contract/partner';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import { Chip, ChipRow, EmptyState, IconButton, SearchField, SectionTitle } from '@/component/common';
+import { FlatList, Keyboard, View } from 'react-native';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  FloatingPlus,
+  IconButton,
+  SearchField,
+  SectionTitle,
+} from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { changesMenu } from '../queries';
@@ -75,21 +84,23 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
     );
   }
 
+  const tools = (
+    <ChipRow>
+      <Chip icon="document-text-outline" label={t('partner.menu.import')} onPress={() => goTo('PartnerImport')} />
+      <Chip icon="trending-up" label={t('partner.reprice.chip')} onPress={() => setSheet('reprice')} />
+      <Chip icon="swap-vertical" label={t('partner.menu.arrange')} onPress={() => setArranging(true)} />
+      <Chip icon="download-outline" label={t('partner.menu.export')} onPress={() => setSheet('export')} />
+    </ChipRow>
+  );
+
   return (
     <>
-      <View className="gap-2 px-5 pt-1">
-        {!arranging && <SearchField label={t('partner.menu.search')} value={search} onChangeText={setSearch} />}
-        <ChipRow>
-          <Chip icon="document-text-outline" label={t('partner.menu.import')} onPress={() => goTo('PartnerImport')} />
-          <Chip icon="trending-up" label={t('partner.reprice.chip')} onPress={() => setSheet('reprice')} />
-          <Chip
-            icon={arranging ? 'checkmark-sharp' : 'swap-vertical'}
-            outlined={arranging}
-            label={t(arranging ? 'common.done' : 'partner.menu.arrange')}
-            onPress={() => setArranging(!arranging)}
-          />
-          <Chip icon="download-outline" label={t('partner.menu.export')} onPress={() => setSheet('export')} />
-        </ChipRow>
+      <View className="px-5 py-1">
+        {arranging ? (
+          <Button small icon="checkmark-sharp" label={t('common.done')} onPress={() => setArranging(false)} />
+        ) : (
+          <SearchField label={t('partner.menu.search')} value={search} onChangeText={setSearch} />
+        )}
       </View>
       <FlatList
         data={dishes}
@@ -98,9 +109,11 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
         className="flex-1"
         contentContainerClassName="grow px-5 pb-24"
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        ListHeaderComponent={arranging ? null : tools}
         ListEmptyComponent={<EmptyState art="search" title={t('partner.menu.noMatch')} />}
       />
+      {!arranging && <FloatingPlus label={t('partner.menu.add')} onPress={() => goTo('PartnerNewDish')} />}
       {sheet === 'export' && <ExportSheet onClose={close} />}
       {sheet === 'reprice' && <RepriceSheet menu={menu} onClose={close} />}
       {typeof sheet === 'object' && <RenameSheet section={sheet.rename} onClose={close} />}

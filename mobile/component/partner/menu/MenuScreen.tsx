@@ -1,16 +1,20 @@
+import { MINUTE } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, EmptyState, FloatingPlus, QueryView, Skeleton } from '@/component/common';
+import { ScrollView, View } from 'react-native';
+import { Button, EmptyState, QueryView, Skeleton } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { DeskFrame } from '../DeskFrame';
 import { useOwnMenu } from '../queries';
 import { MenuList } from './MenuList';
 
+/** No event tells of a dish that another tablet marks sold out, or that comes back in the morning. */
+const sharedWithOtherDevices = { refetchInterval: MINUTE };
+
 function EmptyMenu(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="grow justify-center px-5">
+    <ScrollView contentContainerClassName="grow justify-center px-5 pb-5">
       <View className="items-center">
         <EmptyState
           art="clipboard"
@@ -25,23 +29,19 @@ function EmptyMenu(): ReactNode {
           className="-mt-5 min-w-[200px]"
         />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 export default function MenuScreen(): ReactNode {
-  const { t } = useTranslation();
-  const menu = useOwnMenu();
-  const plus = menu.data?.items.length ? (
-    <FloatingPlus label={t('partner.menu.add')} onPress={() => goTo('PartnerNewDish')} />
-  ) : null;
+  const menu = useOwnMenu(sharedWithOtherDevices);
   const skeleton = (
     <View className="p-5">
       <Skeleton rows={6} height={64} />
     </View>
   );
   return (
-    <DeskFrame tab="PartnerMenu" floating={plus}>
+    <DeskFrame tab="PartnerMenu">
       <QueryView query={menu} skeleton={skeleton}>
         {(data) => (data.items.length > 0 ? <MenuList menu={data} /> : <EmptyMenu />)}
       </QueryView>

@@ -4,6 +4,9 @@ import { t } from 'i18next';
 /** A day's ranges as they are typed. With none, the day is closed. */
 export type TypedDay = { from: string; to: string }[];
 
+/** What a day starts with when it is switched on. */
+export const USUAL = { from: 10 * 60, to: 22 * 60 };
+
 export const dayNames = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
 
 export function writeTime(minutes: number): string {

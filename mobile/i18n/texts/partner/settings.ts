@@ -50,7 +50,7 @@ export const tr: typeof en = {
     switch: 'Sipariş alıyoruz',
     onHint: 'Müşteriler çalışma saatlerinizde sipariş verebilir.',
     offHint: 'Bunu açana kadar kapalı görünürsünüz.',
-    preparation: 'Olağan hazırlık süresi (dakika)',
+    preparation: 'Ortalama hazırlık süresi (dakika)',
     cover: 'Kapak fotoğrafı',
   },
   hours: {

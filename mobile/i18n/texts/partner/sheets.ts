@@ -21,7 +21,7 @@ export const en = {
       add: 'to add',
       change: 'to change',
       keep: 'unchanged',
-      problems: 'problems',
+      problems: 'to fix',
     },
     row: 'Row {{row}}',
     add: 'Add',

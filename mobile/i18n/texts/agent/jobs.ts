@@ -116,8 +116,8 @@ export const tr: typeof en = {
   },
   showDoor: 'Kapı bilgilerini göster',
   door: 'Kapı bilgileri',
-  pickup: 'Biniş noktası',
-  drop: 'Bırakış noktası',
+  pickup: 'Nereden',
+  drop: 'Nereye',
   contact: 'Yaz veya ara',
   timeline: 'Zaman akışı',
   status: {
@@ -141,7 +141,7 @@ export const tr: typeof en = {
     cancel: 'İşi iptal et',
     refund: 'İade et',
     approve_fare: 'Ücreti onayla',
-    seen: 'Görüldü say',
+    seen: 'Görüldü olarak işaretle',
   },
   ask: {
     reassign: 'Başka bir sürücü aransın mı?',
@@ -161,7 +161,7 @@ export const tr: typeof en = {
     reject: 'Reddedildi',
     prepare: 'Hazırlanıyor',
     ready: 'Sipariş hazır',
-    delay: 'Geciktirildi',
+    delay: 'Süre eklendi',
     remove_line: 'Bir ürün çıkarıldı',
     move_pin: 'Konum değiştirildi',
     assign: 'Sürücü atandı',
@@ -186,6 +186,6 @@ export const tr: typeof en = {
     payment_released: 'Tutar iade edildi',
     payment_declined: 'Kart reddedildi',
     payment_failed: 'Ödeme alınamadı',
-    attention_cleared: 'Görüldü sayıldı',
+    attention_cleared: 'Görüldü olarak işaretlendi',
   },
 };

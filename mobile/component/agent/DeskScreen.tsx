@@ -1,10 +1,10 @@
-import { useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, CountBadge, Icon, NightGradient, Text, type IconName } from '@/component/common';
-import { goToDesk, openDrawer } from '@/services/navigation';
+import { Avatar, CountBadge, Icon, NightGradient, Screen, Text, type IconName } from '@/component/common';
+import { openDrawer, type ScreenProps } from '@/services/navigation';
 import { useMe } from '@/store/store';
 import { useWide } from '@/utils/useWide';
 import type { AgentScreens } from './screens';
@@ -18,13 +18,15 @@ interface RowProps {
 
 function SideRow({ screen, icon, count }: RowProps): ReactNode {
   const { t } = useTranslation();
+  // Not `goToDesk`, which would drop a half-filled form without its question.
+  const navigation = useNavigation<ScreenProps<'AgentHome'>['navigation']>();
   const active = useRoute().name === screen;
   const color = active ? 'ink' : 'white';
   return (
     <Pressable
       role="link"
       aria-current={active ? 'page' : undefined}
-      onPress={() => goToDesk(screen)}
+      onPress={() => navigation.navigate(screen, undefined, { pop: true })}
       className={`min-h-12 flex-row items-center gap-3 rounded-full pl-4 pr-3 active:opacity-60 ${active ? 'bg-brand' : 'bg-transparent'}`}
     >
       <Icon name={icon} color={color} />
@@ -70,12 +72,13 @@ function SideBar(): ReactNode {
   );
 }
 
-/** On a desktop, sets the side bar beside a screen. */
-export function DeskFrame({ children }: { children: ReactNode }): ReactNode {
+/** A screen of the desk. On a desktop the side bar stands beside it, in place of its back or menu button. */
+export function DeskScreen(props: ComponentProps<typeof Screen>): ReactNode {
+  const wide = useWide();
   return (
     <View className="flex-1 flex-row bg-white">
-      {useWide() && <SideBar />}
-      <View className="flex-1">{children}</View>
+      {wide && <SideBar />}
+      <Screen {...props} left={wide ? 'none' : props.left} />
     </View>
   );
 }

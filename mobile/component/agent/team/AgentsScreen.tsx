@@ -1,38 +1,44 @@
 import { phoneInput } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm } from '@/component/common';
+import { Button, confirm, SectionTitle } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
 import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
-import { phoneField, ToolScreen } from './ToolScreen';
+import { phoneField } from '../accounts/ToolScreen';
+import { DeskScreen } from '../DeskScreen';
+import { AgentList } from './AgentList';
 
-export default function AddAgentScreen(): ReactNode {
+export default function AgentsScreen(): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useSchemaForm(phoneInput, { phone: '' });
   const add = useApiMutation('POST /desk/agents', {
+    invalidates: ['GET /desk/agents'],
     inlineError: true,
     onSuccess: () => {
       reset();
-      showToast({ title: t('agent.addAgent.done'), tone: 'success' });
+      showToast({ title: t('agent.team.added'), tone: 'success' });
     },
   });
-  const label = t('agent.addAgent.submit');
+  const label = t('agent.team.submit');
   const submit = handleSubmit(async (body) => {
-    const question = { title: t('agent.addAgent.ask', body), body: t('agent.addAgent.effect'), confirmLabel: label };
+    const question = { title: t('agent.team.askAdd', body), body: t('agent.team.addEffect'), confirmLabel: label };
     if (await confirm(question)) add.mutate({ body });
   });
   return (
-    <ToolScreen title={t('agent.section.AddAgent')} art="phone" intro={t('agent.addAgent.intro')}>
+    <DeskScreen title={t('agent.section.Agents')}>
+      <AgentList />
+      <SectionTitle title={t('agent.team.add')} />
       <FormField
         {...phoneField}
         control={control}
         name="phone"
-        label={t('agent.addAgent.phone')}
+        label={t('agent.team.phone')}
+        hint={t('agent.team.phoneHint')}
         error={add.error ? errorMessage(add.error) : undefined}
       />
       <Button label={label} busy={add.isPending} onPress={submit} />
-    </ToolScreen>
+    </DeskScreen>
   );
 }

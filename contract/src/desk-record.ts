@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { id, instant } from './common';
+import { trip } from './support';
+
+/** `id` names the agent on the desk's routes. It is not their account's. */
+export const deskAgent = z.object({ id, firstName: z.string().nullable(), isMe: z.boolean(), lastSeenAt: instant });
+export type DeskAgent = z.infer<typeof deskAgent>;
+
+export const agentAction = z.enum([
+  ...(['case.open', 'case.reply', 'case.close', 'case.allow_cash'] as const),
+  ...(['job.open', 'job.door', 'job.contact_customer', 'job.contact_driver', 'job.contact_restaurant'] as const),
+  ...(['job.reassign', 'job.cancel', 'job.refund', 'job.approve_fare', 'job.seen'] as const),
+  ...(['document.look', 'document.ok', 'document.rejected'] as const),
+  ...(['driver.open', 'driver.portrait', 'driver.interview', 'driver.interview_passed'] as const),
+  ...(['driver.test_passed', 'driver.test_failed', 'driver.approved', 'driver.rejected'] as const),
+  ...(['driver.suspend', 'driver.lift'] as const),
+  ...(['account.find', 'account.hand_back', 'account.allow_cash'] as const),
+  ...(['account.make_agent', 'account.remove_agent', 'restaurant.add'] as const),
+]);
+export type AgentAction = z.infer<typeof agentAction>;
+
+/** One look or action. Whatever does not apply to it, or has since been deleted, is null. */
+export const recordEntry = z.object({
+  id: z.string(),
+  at: instant,
+  agentName: z.string().nullable(),
+  action: agentAction,
+  ticket: z.object({ id, reference: z.string() }).nullable(),
+  trip: trip.nullable(),
+  applicationId: id.nullable(),
+  /** Of the applicant, account or restaurant. */
+  name: z.string().nullable(),
+});
+export type RecordEntry = z.infer<typeof recordEntry>;

@@ -1,0 +1,64 @@
+import type { RecordEntry } from '@moto/contract/desk-record';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, PagedList, type IconName } from '@/component/common';
+import { tripName } from '@/component/support/wording';
+import { goTo } from '@/services/navigation';
+import { useApiQuery, usePagedQuery } from '@/services/queries';
+import { formatDateTime } from '@/utils/format';
+import { DeskScreen } from '../DeskScreen';
+import { keptFresh } from '../sections';
+import { useQueueFilters } from '../useQueueFilters';
+
+const EVERYONE = 'everyone';
+
+/** The looks at what is most private stand out. */
+const marked: Partial<Record<RecordEntry['action'], IconName>> = {
+  'job.door': 'eye',
+  'document.look': 'eye',
+  'account.find': 'search',
+};
+
+function openerOf({ ticket, trip, applicationId }: RecordEntry): (() => void) | undefined {
+  if (ticket) return () => goTo('Escalations', { id: ticket.id });
+  if (trip) return () => goTo('StuckJobs', { id: trip.id });
+  return applicationId ? () => goTo('Applications', { id: applicationId }) : undefined;
+}
+
+function Entry({ entry }: { entry: RecordEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { at, agentName, action, ticket, trip, name } = entry;
+  return (
+    <Card>
+      <ListRow
+        icon={marked[action] ?? 'time-outline'}
+        iconTone={marked[action] ? 'brand' : 'mist'}
+        label={`${agentName ?? t('agent.deletedAccount')} · ${formatDateTime(at)}`}
+        title={t(`agent.record.did.${action}`)}
+        subtitle={[ticket && `#${ticket.reference}`, trip && tripName(trip), name].filter(Boolean).join(' · ')}
+        onPress={openerOf(entry)}
+      />
+    </Card>
+  );
+}
+
+export default function RecordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const agents = useApiQuery('GET /desk/agents', {}).data?.items.filter(({ firstName }) => firstName) ?? [];
+  const { query, controls, noMatch } = useQueueFilters(
+    t('agent.cases.search'),
+    [EVERYONE, ...agents.map(({ id }) => id)],
+    (filter) => agents.find(({ id }) => id === filter)?.firstName ?? t('agent.record.everyone'),
+  );
+  const wanted = { q: query.q, agent: query.filter === EVERYONE ? undefined : query.filter };
+  return (
+    <DeskScreen title={t('agent.section.AgentRecord')} scroll={false}>
+      <PagedList
+        query={usePagedQuery('GET /desk/record', { query: wanted }, { ...keptFresh, staleTime: 0, keepPrevious: true })}
+        header={controls}
+        empty={noMatch ?? { art: 'shield', title: t('agent.record.empty'), body: t('agent.record.emptyBody') }}
+        renderItem={(entry) => <Entry entry={entry} />}
+      />
+    </DeskScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { DeskAgent } from '@moto/contract/desk-record';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { setDuty } from '../calls/duty';
+import { endSessions } from '../calls/sessions';
+import { callSessions } from '../calls/tables';
+import { recheckSockets, tell } from '../platform/events';
+import type { Platform } from '../platform/platform';
+import { found, Problem } from '../platform/problem';
+
+/** Names an agent to other agents, since no view carries another user's id: a hash, shaped as a version 8 UUID. */
+export function handleOf(userId: PgColumn): SQL<string> {
+  return sql`overlay(overlay(md5(${userId}::text) placing '8' from 13) placing '8' from 17)::uuid`;
+}
+
+const isAgent = eq(users.role, 'agent');
+
+export async function agentList(s: Platform, viewerId: string): Promise<DeskAgent[]> {
+  const rows = await s.db
+    .select({ id: handleOf(users.id), user: users })
+    .from(users)
+    .where(isAgent)
+    .orderBy(users.firstName, users.createdAt);
+  return rows.map(({ id, user }) => ({
+    id,
+    firstName: user.firstName,
+    isMe: user.id === viewerId,
+    lastSeenAt: user.lastSeenAt.toISOString(),
+  }));
+}
+
+/** Leaves them a customer, and returns their id. The lock keeps the last two from removing each other at once. */
+export async function removeAgent(tx: Platform, handle: string): Promise<string> {
+  const agents = await tx.db
+    .select({ id: users.id, handle: handleOf(users.id) })
+    .from(users)
+    .where(isAgent)
+    .orderBy(users.id)
+    .for('no key update');
+  const { id } = found(agents.find((agent) => agent.handle === handle));
+  if (agents.length === 1) throw new Problem('last_agent');
+  await tx.db.update(users).set({ role: 'customer' }).where(eq(users.id, id));
+  await setDuty(tx, id, false);
+  await endSessions(tx, eq(callSessions.agentId, id));
+  recheckSockets(tx, id);
+  tell(tx, id, 'account.changed', {});
+  return id;
+}

@@ -1,0 +1,55 @@
+import type { RecordEntry } from '@moto/contract/desk-record';
+import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { applications, driverDocuments } from '../drivers/application/tables';
+import { jobs } from '../jobs/tables';
+import type { Page } from '../platform/paging';
+import type { Platform } from '../platform/platform';
+import { restaurants } from '../restaurants/tables';
+import { tickets } from '../support/tables';
+import { ticketReference, tripOf } from '../support/views';
+import { handleOf } from './agents';
+import { hasCode } from './cases';
+import { caseOfOthers } from './impartiality';
+import { agentActions } from './tables';
+
+const agents = alias(users, 'agent');
+
+type Wanted = Page & { agent?: string | undefined; q: string };
+
+/** Newest first, and one more than the limit. Like the queues, it leaves out what is about the viewer. */
+export async function recordEntries(s: Platform, viewerId: string, wanted: Wanted): Promise<RecordEntry[]> {
+  const { agent, q, cursor, limit } = wanted;
+  const { id, agentId, subjectId, action, at } = agentActions;
+  const rows = await s.db
+    .select({
+      ...{ id, action, at, agentName: agents.firstName, applicationId: applications.id, job: jobs },
+      ticket: { id: tickets.id, reference: ticketReference },
+      name: sql<string | null>`coalesce(${users.firstName}, ${restaurants.name})`,
+    })
+    .from(agentActions)
+    .leftJoin(agents, eq(agents.id, agentId))
+    .leftJoin(tickets, eq(tickets.id, subjectId))
+    .leftJoin(jobs, eq(jobs.id, sql`coalesce(${tickets.jobId}, ${subjectId})`))
+    .leftJoin(driverDocuments, eq(driverDocuments.id, subjectId))
+    .leftJoin(applications, or(eq(applications.id, subjectId), eq(applications.driverId, driverDocuments.driverId)))
+    .leftJoin(users, eq(users.id, sql`coalesce(${applications.driverId}, ${subjectId})`))
+    .leftJoin(restaurants, eq(restaurants.id, subjectId))
+    .where(
+      and(
+        caseOfOthers(viewerId),
+        sql`${users.id} is distinct from ${viewerId}`,
+        hasCode(q),
+        agent ? eq(handleOf(agentId), agent) : undefined,
+        cursor ? lt(id, Number(cursor)) : undefined,
+      ),
+    )
+    .orderBy(desc(id))
+    .limit(limit + 1);
+  return rows.map(({ job, ticket, ...row }) => ({
+    ...{ ...row, id: String(row.id), at: row.at.toISOString() },
+    ticket: ticket?.id ? ticket : null,
+    trip: job && tripOf(job),
+  }));
+}
