@@ -3,6 +3,7 @@ import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { onAnySide } from '../jobs/sides';
 import { jobs, type Job } from '../jobs/tables';
+import { lookUp } from '../platform/database/look-up';
 import { olderThanCursor } from '../platform/older-than';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
@@ -59,14 +60,21 @@ export async function ticketSummaries(s: Platform, which: SQL | undefined, limit
   });
 }
 
+const messagesOf = lookUp(
+  ticketMessages.ticketId,
+  (db, hasKey) =>
+    db
+      .select({ message: ticketMessages, firstName: users.firstName })
+      .from(ticketMessages)
+      .leftJoin(users, eq(users.id, ticketMessages.authorId))
+      .where(hasKey)
+      .orderBy(ticketMessages.seq),
+  ({ message }) => message.ticketId,
+);
+
 /** The authors' names are for agents: the owner's view drops them. */
 export async function threadOf(s: Platform, id: string): Promise<(TicketMessage & { firstName: string | null })[]> {
-  const rows = await s.db
-    .select({ message: ticketMessages, firstName: users.firstName })
-    .from(ticketMessages)
-    .leftJoin(users, eq(users.id, ticketMessages.authorId))
-    .where(eq(ticketMessages.ticketId, id))
-    .orderBy(ticketMessages.seq);
+  const rows = await messagesOf(s, id.toLowerCase());
   return rows.map(({ message, firstName }) => ({ ...messageView(s, message), firstName }));
 }
 
