@@ -28,14 +28,24 @@ export async function hasRunningJob(s: Platform, userId: string): Promise<boolea
 }
 
 /** The neighbourhood stays, since the driver's history shows it. */
-async function forgetPlaces(tx: Platform, job: Job): Promise<void> {
+function withoutPlaces({ cipher }: Platform, job: Job): object {
   const pickupArea = job.kind === 'ride' ? { ...job.pickupArea, street: '' } : job.pickupArea;
   const dropArea = { ...job.dropArea, street: '' };
-  const places = tx.cipher.seal({
+  const places = cipher.seal({
     pickup: { lat: pickupArea.lat, lng: pickupArea.lng, text: '' },
     drop: { lat: dropArea.lat, lng: dropArea.lng, text: '', note: '', building: '', floor: '', flat: '' },
   });
-  await tx.db.update(jobs).set({ places, pickupArea, dropArea }).where(eq(jobs.id, job.id));
+  return { id: job.id, places: places.toString('hex'), pickup: pickupArea, drop: dropArea };
+}
+
+/** The jobs travel as one JSON value, so years of them are one statement. */
+async function forgetPlaces(tx: Platform, which: SQL): Promise<void> {
+  const json = JSON.stringify((await tx.db.select().from(jobs).where(which)).map((job) => withoutPlaces(tx, job)));
+  await tx.db
+    .update(jobs)
+    .set({ places: sql`decode(bare.places, 'hex')`, pickupArea: sql`bare.pickup`, dropArea: sql`bare."drop"` })
+    .from(sql`jsonb_to_recordset(${json}::text::jsonb) bare (id uuid, places text, pickup jsonb, "drop" jsonb)`)
+    .where(eq(jobs.id, sql`bare.id`));
 }
 
 /** An attempt that is still open needs its card to be released; retention takes that one afterwards. */
@@ -43,10 +53,10 @@ async function forgetCards(tx: Platform, userId: string): Promise<void> {
   const methods = tx.db.select({ id: paymentMethods.id }).from(paymentMethods).where(eq(paymentMethods.userId, userId));
   const theirJobs = idsOf(tx, eq(jobs.customerId, userId));
   const declined = and(inArray(payments.methodId, methods), eq(payments.state, 'declined'));
-  await tx.db
-    .update(payments)
-    .set({ cardToken: null, last4: null, methodId: sql`gen_random_uuid()` })
-    .where(or(inArray(payments.jobId, theirJobs), declined));
+  const noCard = { cardToken: null, last4: null, methodId: sql`gen_random_uuid()` };
+  // Joined by `or`, the two would read every payment ever made.
+  for (const theirs of [inArray(payments.jobId, theirJobs), declined])
+    await tx.db.update(payments).set(noCard).where(theirs);
   await tx.db.update(rides).set({ meteredKurus: null }).where(inArray(rides.id, theirJobs));
 }
 
@@ -58,7 +68,7 @@ function eachOf(array: SQLWrapper, changed: SQL): SQL {
 /** Leaves each job as a receipt that is tied to nobody. It raises no version, so the other sides are told nothing. */
 export async function detachFromJobs(tx: Platform, userId: string): Promise<void> {
   const ordered = eq(jobs.customerId, userId);
-  for (const job of await tx.db.select().from(jobs).where(ordered)) await forgetPlaces(tx, job);
+  await forgetPlaces(tx, ordered);
   await forgetCards(tx, userId);
   await tx.db
     .update(orders)
