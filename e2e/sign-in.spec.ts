@@ -31,6 +31,11 @@ test('Sign-in names bad input, keeps a pasted link and the language, and a 401 w
   await button('Continue').click();
   await expect(page.getByText('No saved addresses yet')).toBeVisible();
 
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('');
+  await expect(otherTab.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await otherTab.close();
+
   const elsewhere = await server.signIn('05321112233');
   await elsewhere.call('POST /addresses', { body: { label: 'Gym', text: 'Spor Sokak', lat: 40.98, lng: 29.03 } });
   await page.reload();
@@ -43,4 +48,29 @@ test('Sign-in names bad input, keeps a pasted link and the language, and a 401 w
   await expect(button('Send code')).toBeVisible();
   await expect.poll(stored).toBe(JSON.stringify([{ language: 'en' }, {}]));
   await expect(page).toHaveURL(/\/app\/$/);
+});
+
+test('where the code comes by text, a new tab is signed in too, until the account signs out', async ({
+  server,
+  open,
+}) => {
+  const customer = await server.customer();
+  const page = await open(null, { path: 'addresses' });
+  let texted = '';
+  await page.route('**/auth/otp', async (route) => {
+    texted = (await (await route.fetch()).json()).demoCode;
+    await route.fulfill({ json: {} });
+  });
+  await page.getByLabel('Phone number').fill(customer.phone);
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Six-digit code').waitFor();
+  await page.getByLabel('Six-digit code').fill(texted);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('No saved addresses yet')).toBeVisible();
+
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('addresses');
+  await expect(otherTab.getByText('No saved addresses yet')).toBeVisible();
+  await customer.call('POST /auth/sign-out', { body: { everywhere: true } });
+  await expect.poll(() => otherTab.evaluate(() => localStorage.getItem('session'))).toBeNull();
 });

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { observable, useObservable } from '@/utils/observable';
 import { readJson } from './accountStorage';
 import { offerLocationSettings, watchReadings, type LocationFailure, type Reading } from './locationSource';
-import { secrets } from './secrets';
+import { tabSecrets } from './secrets';
 
 const GIVE_UP_MS = 10 * SECOND;
 /** A fix that moved less is the same fix, so that GPS jitter redraws nothing. */
@@ -61,7 +61,7 @@ focusManager.subscribe((focused) => {
 /** Asks the device again, and drops a position set by hand. */
 export async function retryLocation(): Promise<void> {
   deviceLocation.set(locating);
-  await Promise.all([secrets.removeItem(BY_HAND_KEY), offerLocationSettings()]);
+  await Promise.all([tabSecrets.removeItem(BY_HAND_KEY), offerLocationSettings()]);
   watch();
 }
 
@@ -69,11 +69,11 @@ export async function retryLocation(): Promise<void> {
 export function setPositionByHand({ lat, lng }: Point): void {
   stop();
   deviceLocation.set({ status: 'found', fix: { lat, lng, accuracyM: 15 }, byHand: true });
-  void secrets.setItem(BY_HAND_KEY, JSON.stringify({ lat, lng }));
+  void tabSecrets.setItem(BY_HAND_KEY, JSON.stringify({ lat, lng }));
 }
 
 export async function restorePositionByHand(): Promise<void> {
-  const saved = (await readJson(secrets, BY_HAND_KEY)) as Point | undefined;
+  const saved = (await readJson(tabSecrets, BY_HAND_KEY)) as Point | undefined;
   if (saved) setPositionByHand(saved);
 }
 

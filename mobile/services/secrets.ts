@@ -14,3 +14,6 @@ export const secrets: TextStorage = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
   removeItem: (key) => SecureStore.deleteItemAsync(key, options),
 };
+
+/** What one browser tab keeps to itself. A phone is a single tab. */
+export const tabSecrets = secrets;

@@ -1,8 +1,10 @@
 import type { TextStorage } from './secrets';
 
-/** Per tab, so that each tab keeps its own sign-in. */
-export const secrets: TextStorage = {
-  getItem: (key) => Promise.resolve(sessionStorage.getItem(key)),
-  setItem: (key, value) => Promise.resolve(sessionStorage.setItem(key, value)),
-  removeItem: (key) => Promise.resolve(sessionStorage.removeItem(key)),
-};
+const over = (storage: Storage): TextStorage => ({
+  getItem: (key) => Promise.resolve(storage.getItem(key)),
+  setItem: (key, value) => Promise.resolve(storage.setItem(key, value)),
+  removeItem: (key) => Promise.resolve(storage.removeItem(key)),
+});
+
+export const secrets = over(localStorage);
+export const tabSecrets = over(sessionStorage);

@@ -8,9 +8,12 @@ import { forgetLink } from './currentLink';
 import { restoreDelivery } from './deliveryChoice';
 import { forgetFiles } from './files';
 import { queryClient } from './queryClient';
-import { secrets } from './secrets';
+import { secrets, tabSecrets } from './secrets';
 
 const KEY = 'session';
+
+/** Where this session is stored. */
+let home = secrets;
 
 async function enter(credentials: Credentials): Promise<void> {
   await Promise.all([restoreBasket(credentials.user.id), restoreDelivery(credentials.user.id)]);
@@ -20,13 +23,17 @@ async function enter(credentials: Credentials): Promise<void> {
 /** At start-up, and in a background task. Needs no network. */
 export async function restoreSession(): Promise<void> {
   if (store.getState().session.restored) return;
-  const saved = (await readJson(secrets, KEY)) as Credentials | undefined;
+  const ofThisTab = await readJson(tabSecrets, KEY);
+  home = ofThisTab ? tabSecrets : secrets;
+  const saved = (ofThisTab ?? (await readJson(secrets, KEY))) as Credentials | undefined;
   if (saved) await enter(saved);
   else store.dispatch(signedOut());
 }
 
-export async function startSession(credentials: Credentials): Promise<void> {
-  await secrets.setItem(KEY, JSON.stringify(credentials));
+/** In the demo each browser tab keeps its own sign-in, so that one person can play every part. */
+export async function startSession(credentials: Credentials, { demo = false } = {}): Promise<void> {
+  home = demo ? tabSecrets : secrets;
+  await home.setItem(KEY, JSON.stringify(credentials));
   await enter(credentials);
 }
 
@@ -34,7 +41,7 @@ export async function updateProfile(user: Me): Promise<void> {
   const { token, user: current } = store.getState().session;
   if (current?.id !== user.id || replaceEqualDeep(current, user) === current) return;
   store.dispatch(profileChanged(user));
-  await secrets.setItem(KEY, JSON.stringify({ token, user }));
+  await home.setItem(KEY, JSON.stringify({ token, user }));
 }
 
 /** Returns to Sign-in and leaves nothing of the account on this device. Does not tell the server. */
@@ -44,6 +51,6 @@ export async function endSession(): Promise<void> {
   store.dispatch(signedOut());
   queryClient.clear();
   forgetLink();
-  await Promise.all([secrets.removeItem(KEY), wipeAccountStorage(user.id)]);
+  await Promise.all([home.removeItem(KEY), wipeAccountStorage(user.id)]);
   forgetFiles();
 }
