@@ -24,7 +24,7 @@ export function jobRows<Row extends JobRow>(ofKind: (db: Database) => PgSelect):
   const select = (db: Database, where: SQL | undefined): PgSelect => withDriver(ofKind(db)).where(where);
   const byId = lookUp(jobs.id, select, (row) => (row as Row).job.id);
   const withPayments = (s: Platform, rows: Row[]): Promise<Row[]> =>
-    Promise.all(rows.map(async (row) => ({ ...row, payments: await paymentsOfJob(s, row.job.id) })));
+    Promise.all(rows.map(async (row) => Object.assign(row, { payments: await paymentsOfJob(s, row.job.id) })));
 
   return {
     find: async (s, id) => (await withPayments(s, (await byId(s, id)) as Row[]))[0],

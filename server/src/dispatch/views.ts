@@ -28,8 +28,8 @@ const notForTheDriver = /^(refund|payment:|attention:)/;
 
 export function driverJobBaseView(job: Job, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
   return {
-    ...jobBaseView(job, 'driver', now),
     audience: 'driver',
+    ...jobBaseView(job, 'driver', now),
     version: job.version - job.timeline.filter(({ action }) => notForTheDriver.test(action)).length,
     neighbourhood: job.dropArea.neighbourhood,
     earningsKurus: job.endedAt && !job.completed ? 0 : job.earningsKurus,

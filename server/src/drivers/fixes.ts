@@ -71,7 +71,7 @@ async function store(s: Platform, fixes: DriverFix[], listeners: FixListener[]):
   // In id order, so that two processes writing at once cannot deadlock.
   latest.sort((a, b) => (a.driverId < b.driverId ? -1 : 1));
   await storeFixes(s, {
-    json: JSON.stringify(latest.map(({ job, ...fix }) => ({ ...fix, onJob: job !== undefined }))),
+    json: JSON.stringify(latest.map(({ job, ...fix }) => ({ onJob: job !== undefined, ...fix }))),
   });
   const onJobs = latest.flatMap(({ job, ...fix }) => (job ? [{ job, fix }] : []));
   for (const listener of listeners) await listener(onJobs);

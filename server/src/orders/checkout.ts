@@ -4,6 +4,7 @@ import { limits } from '@moto/contract/limits';
 import type { Checkout, CustomerOrder, Wishes } from '@moto/contract/orders';
 import type { PaymentKind } from '@moto/contract/payments';
 import { policy } from '@moto/contract/policy';
+import type { MenuItem } from '@moto/contract/restaurants';
 import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
@@ -31,12 +32,7 @@ function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): 
   return { lat, lng, ...fieldsWithoutContactDetails({ text, building, floor, flat, note }) };
 }
 
-async function priceAsShown(s: Platform, { restaurantId, items, totalKurus }: Checkout): Promise<PricedBasket> {
-  const menu = await menuItemsById(
-    s,
-    restaurantId,
-    items.map((line) => line.menuItemId),
-  );
+function priceAsShown(menu: MenuItem[], { items, totalKurus }: Checkout): PricedBasket {
   const basket = priceBasket(
     menu,
     items.map((line) => ({ ...line, note: withoutContactDetails(line.note) })),
@@ -90,14 +86,22 @@ export async function placeOrder(
   request: Checkout,
 ): Promise<CustomerOrder> {
   const now = s.clock.now();
-  const restaurant = await restaurantById(s, request.restaurantId);
+  const [restaurant, chosen, menu, ownMethod] = await Promise.all([
+    restaurantById(s, request.restaurantId),
+    request.addressId ? findAddress(s, customerId, request.addressId) : request.address,
+    menuItemsById(
+      s,
+      request.restaurantId,
+      request.items.map((line) => line.menuItemId),
+    ),
+    findMethod(s, customerId, request.paymentMethodId),
+  ]);
   if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
-  const chosen = request.addressId ? await findAddress(s, customerId, request.addressId) : request.address;
   const drop = doorForCourier(found(chosen));
   if (!deliversTo(restaurant, drop)) throw new Problem('outside_radius');
   const dropArea = coarsePlaceAt(s, drop);
-  const basket = await priceAsShown(s, request);
-  const method = found(await findMethod(s, customerId, request.paymentMethodId));
+  const basket = priceAsShown(menu, request);
+  const method = found(ownMethod);
   const wishes = wishesFor(method.kind, request);
 
   return withPayment(s, { jobId: id, method, amountKurus: basket.totalKurus }, async (tx, payment) => {
@@ -120,7 +124,7 @@ export async function placeOrder(
       id,
       restaurantId: restaurant.id,
       addressId: request.addressId,
-      items: basket.items.map((line) => ({ ...line, removed: false })),
+      items: basket.items.map((line) => ({ removed: false, ...line })),
       subtotalKurus: basket.subtotalKurus,
       deliveryFeeKurus: basket.deliveryFeeKurus,
       note: withoutContactDetails(request.note),

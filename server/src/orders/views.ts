@@ -26,9 +26,9 @@ function progress({ job, order }: OrderRow): Progress {
 function contents(row: OrderRow, side: Party, now: Date): Contents {
   const { items, subtotalKurus, deliveryFeeKurus, note, delayMinutes, endReason } = row.order;
   return {
+    items,
     ...jobBaseView(row.job, side, now),
     ...progress(row),
-    items,
     subtotalKurus,
     deliveryFeeKurus,
     totalKurus: row.job.amountKurus,
@@ -45,9 +45,9 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
   const places = s.cipher.open(job.places);
   const pinMoves = orderRules.move_pin.from.customer.some((status) => status === job.status);
   return {
+    audience: 'customer',
     ...contents(row, 'customer', now),
     ...receiptPayment(row.payments),
-    audience: 'customer',
     restaurantId: order.restaurantId,
     restaurant: restaurantSummary(row.restaurant),
     addressId: order.addressId,
@@ -67,8 +67,8 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
   const now = s.clock.now();
   const awayMs = courierAwayMs(row, now);
   return {
-    ...contents(row, 'restaurant', now),
     audience: 'restaurant',
+    ...contents(row, 'restaurant', now),
     noCutlery: row.order.wishes.noCutlery,
     acceptedAt: stepTimes(row.job).find(({ status }) => status === 'accepted')?.at ?? null,
     courierMinutes: awayMs === undefined ? null : Math.ceil(awayMs / MINUTE),
@@ -80,9 +80,9 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
 export function courierView(s: Platform, row: OrderRow): DriverOrder {
   const { job, order } = row;
   return {
+    restaurant: restaurantSummary(row.restaurant),
     ...driverJobBaseView(job, row.payments, s.clock.now()),
     ...progress(row),
-    restaurant: restaurantSummary(row.restaurant),
     itemCount: order.items.reduce((count, line) => count + (line.removed ? 0 : line.qty), 0),
     dropArea: job.endedAt ? null : job.dropArea,
     door: job.startedAt && !job.endedAt ? { ...s.cipher.open(job.places).drop, ...order.wishes } : null,

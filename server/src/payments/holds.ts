@@ -46,7 +46,7 @@ const closeAttempt = prepared((db, $: Slots<Pick<Payment, 'reference' | 'state' 
 async function recordPayment(s: Platform, { method, ...charge }: Charge, state: PaymentState): Promise<Payment> {
   const { id: methodId, kind, last4, cardToken } = method;
   return onlyRow(
-    await insertPayment(s, { ...charge, methodId, kind, last4, cardToken, state, createdAt: s.clock.now() }),
+    await insertPayment(s, { methodId, kind, last4, cardToken, state, createdAt: s.clock.now(), ...charge }),
   );
 }
 

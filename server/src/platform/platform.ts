@@ -30,7 +30,7 @@ export async function transact<Services extends Platform, Result>(
   for (let tries = 1; ; tries++) {
     const onCommit: (() => void)[] = [];
     try {
-      const result = await s.db.transaction((db) => work({ ...s, db, onCommit }));
+      const result = await s.db.transaction((db) => work({ onCommit, ...s, db }));
       for (const followUp of onCommit) followUp();
       return result;
     } catch (error) {

@@ -61,7 +61,7 @@ export async function listRestaurants(s: Platform, userId: string, query: Query)
     .orderBy(key, restaurants.id)
     .limit(query.limit + 1);
   return pageOf(
-    rows.map(({ row, favourite, matchedDishes }) => ({ ...restaurantView(row, favourite, now, query), matchedDishes })),
+    rows.map(({ row, favourite, matchedDishes }) => ({ matchedDishes, ...restaurantView(row, favourite, now, query) })),
     query,
   );
 }

@@ -8,17 +8,18 @@ import { restaurantById } from './restaurants';
 import type { RestaurantRow } from './tables';
 import { isSoldOut, menuItemView, restaurantView } from './views';
 
-const CACHE_CHARACTERS = 20_000_000;
+const CACHE_BYTES = 20_000_000;
 
 interface KeptMenu {
   version: number;
   /** When the first sold-out dish comes back. */
   goodUntil: number;
   items: MenuItem[];
-  json: string;
+  /** The end of the page's JSON, from the menu on. */
+  json: Buffer;
 }
 
-type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: string }>;
+type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: Buffer }>;
 
 /**
  * The most read answer of all, so each process keeps menus ready as JSON. Every read still fetches the restaurant's
@@ -26,7 +27,7 @@ type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{
  */
 export function createPageReader(s: Platform): ReadPage {
   const menus = new LRUCache<string, KeptMenu>({
-    maxSize: CACHE_CHARACTERS,
+    maxSize: CACHE_BYTES,
     sizeCalculation: ({ json }) => json.length,
   });
 
@@ -36,7 +37,7 @@ export function createPageReader(s: Platform): ReadPage {
     const rows = await menuRows(s, id);
     const items = restaurantPage.shape.menu.parse(rows.map((row) => menuItemView(row, now)));
     const goodUntil = Math.min(...rows.filter((row) => isSoldOut(row, now)).map((row) => Number(row.soldOutUntil)));
-    const menu = { version: menuVersion, goodUntil, items, json: JSON.stringify(items) };
+    const menu = { version: menuVersion, goodUntil, items, json: Buffer.from(`,"menu":${JSON.stringify(items)}}`) };
     menus.set(id, menu);
     return menu;
   }
@@ -46,6 +47,7 @@ export function createPageReader(s: Platform): ReadPage {
     const [row, favourite] = await Promise.all([restaurantById(s, id), isFavourite(s, userId, id)]);
     const head = restaurant.parse(restaurantView(row, favourite, now, to));
     const menu = await menuOf(row, now);
-    return { page: { ...head, menu: menu.items }, json: `${JSON.stringify(head).slice(0, -1)},"menu":${menu.json}}` };
+    const json = Buffer.concat([Buffer.from(JSON.stringify(head).slice(0, -1)), menu.json]);
+    return { page: { menu: menu.items, ...head }, json };
   };
 }

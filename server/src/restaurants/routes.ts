@@ -14,8 +14,8 @@ export function registerRestaurants(host: Host, s: AccountServices): void {
   api.route('GET /restaurants/:id', async ({ caller, params, query: { lat, lng }, reply }) => {
     const to = lat === undefined || lng === undefined ? undefined : { lat, lng };
     const { page, json } = await readPage(params.id, caller.id, to);
-    // The reader has passed it through the view already.
-    reply.type('application/json; charset=utf-8').serializer(() => json);
+    // The reader has passed it through the view already. A serializer may give bytes, though its type says text.
+    reply.type('application/json; charset=utf-8').serializer(() => json as unknown as string);
     return page;
   });
   api.route('GET /menu-photos/:id', async ({ params, reply }) => {

@@ -33,8 +33,8 @@ function etaMinutes(row: RestaurantRow, to: Point, now: Date): Restaurant['etaMi
 export function restaurantView(row: RestaurantRow, favourite: boolean, now: Date, to: Point | undefined): Restaurant {
   const opening = opensAt(row, now);
   return {
-    ...restaurantSummary(row),
     id: row.id,
+    ...restaurantSummary(row),
     category: row.category,
     coverArt: row.coverArt,
     open: opening === now,

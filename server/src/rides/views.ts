@@ -12,9 +12,9 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
   const now = s.clock.now();
   const { pickup, drop } = s.cipher.open(job.places);
   return {
+    audience: 'customer',
     ...jobBaseView(job, 'customer', now),
     ...receiptPayment(row.payments),
-    audience: 'customer',
     kind: 'ride',
     status: job.status as RideStatus,
     pickupLat: pickup.lat,
@@ -37,8 +37,8 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
 export function driverView(s: Platform, { job, payments }: RideRow): DriverRide {
   const places = job.endedAt ? undefined : s.cipher.open(job.places);
   return {
-    ...driverJobBaseView(job, payments, s.clock.now()),
     kind: 'ride',
+    ...driverJobBaseView(job, payments, s.clock.now()),
     status: job.status as RideStatus,
     pickup: places?.pickup ?? null,
     dropArea: places ? job.dropArea : null,
