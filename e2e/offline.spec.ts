@@ -26,6 +26,8 @@ test('the web app starts offline, stores only its own files, and gives way to a 
   await page.goto('history');
   await page.waitForFunction(() => Object.values(localStorage).some((kept) => kept.includes('"delivered"')));
   await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  // Only from the next visit on do the page's requests pass through the worker.
+  await Promise.all([page.waitForResponse('**/service'), page.reload()]);
 
   await page.context().setOffline(true);
   writeFileSync(join(build, 'index.html'), '<h1>The next build</h1>');

@@ -5,7 +5,7 @@ import { run } from './lib/run.mjs';
 
 const browser = { needs: ['chromium'], built: true };
 
-/** Two lanes of about equal length run side by side. Metro must not run twice at once, so its users share the first. */
+/** Two lanes of about equal length run side by side. */
 const lanes = [
   {
     browser: { ...browser, command: 'playwright test' },

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { byId, id, lat, listOf, lng, note, nothing, text, type Point } from './common';
-import { metresBetween } from './geometry';
+import { byId, id, lat, listOf, lng, note, nothing, text } from './common';
 import { signedIn, type RouteTable } from './route';
 
 /** Where a courier goes. `note` holds the directions. */
@@ -30,25 +29,6 @@ export type Door = z.infer<typeof door>;
 export const addressInput = doorInput.extend({ label: text(40).min(1) });
 export const address = door.extend({ id, label: z.string(), placeId: z.string() });
 export type Address = z.infer<typeof address>;
-
-export interface DeliveryArea extends Point {
-  radiusKm: number;
-}
-
-export function deliversTo(area: DeliveryArea, spot: Point): boolean {
-  return metresBetween(area, spot) <= area.radiusKm * 1000;
-}
-
-/** Of the addresses within the restaurant's radius of both the restaurant and the device, the nearest to the device. */
-export function autoSelectedAddress<Saved extends Point>(
-  saved: readonly Saved[],
-  area: DeliveryArea,
-  device: Point,
-): Saved | undefined {
-  return saved
-    .filter((each) => deliversTo(area, each) && deliversTo({ ...device, radiusKm: area.radiusKm }, each))
-    .sort((a, b) => metresBetween(a, device) - metresBetween(b, device))[0];
-}
 
 export const addressRoutes = {
   'GET /addresses': { summary: 'My saved addresses', roles: signedIn, response: listOf(address) },

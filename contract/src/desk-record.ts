@@ -23,6 +23,8 @@ export type AgentAction = z.infer<typeof agentAction>;
 export const recordEntry = z.object({
   id: z.string(),
   at: instant,
+  /** As in the list of agents. Unlike their name, it never changes. */
+  agent: id,
   agentName: z.string().nullable(),
   action: agentAction,
   ticket: z.object({ id, reference: z.string() }).nullable(),

@@ -5,11 +5,11 @@ import { basketLine, pricedLine, totals } from './basket';
 import { byId, id, instant, kurus, lat, listOf, lng, note, point } from './common';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
 import { limits } from './limits';
+import { orderSteps } from './order-steps';
 import { receiptPayment } from './payments';
 import { policy } from './policy';
 import { signedIn, type RouteTable } from './route';
 
-export const orderSteps = ['placed', 'accepted', 'preparing', 'picked_up', 'arriving', 'delivered'] as const;
 export const orderStatus = z.enum([...orderSteps, 'rejected', 'cancelled']);
 export type OrderStatus = z.infer<typeof orderStatus>;
 

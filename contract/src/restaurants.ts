@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { foodArt, picture, type FoodArt } from './art';
+import { foodArt, picture } from './art';
 import { byId, id, instant, kurus, lat, listOf, lng, nothing, paging, text } from './common';
 import { queryPoint } from './geo';
 import { limits } from './limits';
@@ -18,19 +18,6 @@ export const category = z.enum([
   'healthy',
 ]);
 export type Category = z.infer<typeof category>;
-
-export const categoryArt: Record<Category, FoodArt> = {
-  kebab: 'burrito',
-  coffee: 'hot-beverage',
-  burger: 'hamburger',
-  pide: 'flatbread',
-  pizza: 'pizza',
-  home_cooking: 'pot-of-food',
-  breakfast: 'cooking',
-  seafood: 'fish',
-  dessert: 'shortcake',
-  healthy: 'green-salad',
-};
 
 export const allergen = z.enum([
   'gluten',

@@ -1,4 +1,2 @@
-import { config } from 'zod';
-
-// Before any schema is built: zod would try `eval`, which the web page's security policy forbids.
-config({ jitless: true });
+// Zod would try `eval`, which the web page's security policy forbids. Told this way, it stays out of the first download.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });

@@ -18,9 +18,12 @@ async function writeCompressed(file) {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
+/** Few visits need Sentry, and none the phones' icon font, which Paper brings along. */
+const leftToTheServer = /^sentry-|\.(ttf|map)$/;
+
 /** Workbox needs a revision only for a file whose name holds no hash. */
 function shellFiles() {
-  const hashed = readdirSync(join(dist, 'static')).filter((file) => !file.endsWith('.map'));
+  const hashed = readdirSync(join(dist, 'static')).filter((file) => !leftToTheServer.test(file));
   const revision = createHash('sha256')
     .update(readFileSync(join(dist, 'index.html')))
     .digest('hex');

@@ -2,9 +2,9 @@ import { addressOf } from '@moto/contract/address-of';
 import { MINUTE, SECOND } from '@moto/contract/policy';
 import type { ProblemBody } from '@moto/contract/problems';
 import type { RequestOf, ResponseOf, Route } from '@moto/contract/routes';
+import { nanoid } from '@reduxjs/toolkit';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry from 'axios-retry';
-import { randomUUID } from 'expo-crypto';
 import type { ImageSource } from 'expo-image';
 import { serverUrl } from '@/environment/server';
 import { store } from '@/store/store';
@@ -67,7 +67,7 @@ async function request(route: Route, call: AnyCall = {}, config: AxiosRequestCon
       signal: call.signal,
       headers: {
         ...bearer(token),
-        ...(method === 'POST' && { 'Idempotency-Key': call.idempotencyKey ?? randomUUID() }),
+        ...(method === 'POST' && { 'Idempotency-Key': call.idempotencyKey ?? nanoid() }),
         // Left alone, axios would label an empty POST as a form.
         ...(call.file ? { 'Content-Type': 'multipart/form-data' } : !call.body && { 'Content-Type': false }),
       },

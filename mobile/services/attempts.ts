@@ -1,5 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { hashKey } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { ApiError } from './errors';
 
 /** A try at a request whose outcome is not known yet. Keep it until the request succeeds or is refused. */
@@ -13,7 +13,7 @@ export const requestHash = (request: unknown): string => hashKey([request]);
 /** The earlier attempt if it was at this very request, so that the server creates nothing twice. Otherwise a new one. */
 export function attemptAt(request: unknown, earlier: Attempt | null | undefined): Attempt {
   const hash = requestHash(request);
-  return earlier?.request === hash ? earlier : { request: hash, idempotencyKey: randomUUID() };
+  return earlier?.request === hash ? earlier : { request: hash, idempotencyKey: nanoid() };
 }
 
 /** Only then is it certain that the request did nothing. A rate limit answers before the attempt is looked up. */

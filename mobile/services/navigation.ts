@@ -1,4 +1,4 @@
-import { CommonActions, createNavigationContainerRef, DrawerActions } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef, DrawerActions, StackActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { AppState } from 'react-native';
 
@@ -36,6 +36,12 @@ export function goToDesk(...[screen, params]: Destination | []): void {
 
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
+  else goHome();
+}
+
+/** Back to the first screen of whichever navigator is in front: Home, or the role's own. */
+export function goToStart(): void {
+  if (navigationRef.canGoBack()) navigationRef.dispatch(StackActions.popToTop());
   else goHome();
 }
 

@@ -8,3 +8,7 @@ const over = (storage: Storage): TextStorage => ({
 
 export const secrets = over(localStorage);
 export const tabSecrets = over(sessionStorage);
+
+export function onSharedSecret(key: string, listener: (value: string | null) => void): void {
+  addEventListener('storage', (change) => change.key === key && listener(change.newValue));
+}

@@ -8,7 +8,7 @@ import { forgetLink } from './currentLink';
 import { restoreDelivery } from './deliveryChoice';
 import { forgetFiles } from './files';
 import { queryClient } from './queryClient';
-import { secrets, tabSecrets } from './secrets';
+import { onSharedSecret, secrets, tabSecrets } from './secrets';
 
 const KEY = 'session';
 
@@ -46,11 +46,24 @@ export async function updateProfile(user: Me): Promise<void> {
 
 /** Returns to Sign-in and leaves nothing of the account on this device. Does not tell the server. */
 export async function endSession(): Promise<void> {
-  const { user } = store.getState().session;
+  const { user, token } = store.getState().session;
   if (!user) return;
   store.dispatch(signedOut());
   queryClient.clear();
   forgetLink();
+  // A tab that slept through a sign-out must not undo the sign-in that followed it.
+  const stored = (await readJson(home, KEY)) as Credentials | undefined;
+  if (stored && stored.token !== token) return enter(stored);
   await Promise.all([home.removeItem(KEY), wipeAccountStorage(user.id)]);
   forgetFiles();
 }
+
+// Tabs that share the stored session sign in and out together.
+onSharedSecret(KEY, (value) => {
+  const { user, token } = store.getState().session;
+  const stored = value === null ? undefined : (JSON.parse(value) as Credentials);
+  if ((user && home !== secrets) || stored?.token === token) return;
+  home = secrets;
+  if (user) void endSession();
+  else if (stored) void enter(stored);
+});

@@ -22,7 +22,6 @@ jest.mock('expo-audio', () => require('./phone').audio);
 jest.mock('expo-location', () => require('./phone').location);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('react-native-maps', () => require('./phone').maps);
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-constants', () => ({
   __esModule: true,
   ExecutionEnvironment: { Bare: 'bare' },

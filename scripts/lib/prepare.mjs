@@ -55,7 +55,7 @@ export const buildServer = () =>
 
 export const buildWeb = () =>
   refresh({
-    title: 'Building the web app (a minute or two, the first time)',
+    title: 'Building the web app (about 20 seconds)',
     command: 'npm run --silent build:web',
     from: ['contract', 'mobile'],
     stamp: 'mobile/dist/.stamp',

@@ -1,4 +1,4 @@
-import { deliversTo, type DeliveryArea } from '@moto/contract/addresses';
+import { deliversTo, type DeliveryArea } from '@moto/contract/delivery-area';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, LinkButton, ListRow, QueryView, Sheet, Skeleton } from '@/component/common';

@@ -1,4 +1,5 @@
-import { deliversTo, type Address, type DeliveryArea } from '@moto/contract/addresses';
+import type { Address } from '@moto/contract/addresses';
+import { deliversTo, type DeliveryArea } from '@moto/contract/delivery-area';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceRow, ErrorLine, IconButton, MapScreen } from '@/component/common';

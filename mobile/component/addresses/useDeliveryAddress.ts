@@ -1,11 +1,6 @@
-import {
-  autoSelectedAddress,
-  deliversTo,
-  type Address,
-  type DeliveryArea,
-  type DoorInput,
-} from '@moto/contract/addresses';
+import type { Address, DoorInput } from '@moto/contract/addresses';
 import type { Point } from '@moto/contract/common';
+import { autoSelectedAddress, deliversTo, type DeliveryArea } from '@moto/contract/delivery-area';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
 import { useDeviceLocation } from '@/services/location';

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
-import { goTo, isShowing } from '@/services/navigation';
+import { goTo, isWatching } from '@/services/navigation';
 
 export type ApplicationScreens = {
   Application: undefined;
@@ -13,6 +13,6 @@ export const application: Feature<ApplicationScreens> = {
   refetch: { 'application.changed': ['GET /application'] },
   notices: {
     'application.changed': () =>
-      isShowing('Application') ? null : { title: t('application.news'), open: () => goTo('Application') },
+      isWatching('Application') ? null : { title: t('application.news'), open: () => goTo('Application') },
   },
 };

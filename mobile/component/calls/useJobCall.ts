@@ -1,6 +1,6 @@
 import type { CallSession } from '@moto/contract/calls';
 import type { CallOption, Party } from '@moto/contract/jobs';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { api } from '@/services/api';
 import { serverNow, useNow } from '@/services/clock';
 import { problemCode } from '@/services/errors';
@@ -18,6 +18,9 @@ export interface CallableJob {
 /** A person's calls are counted over a whole job, so reaching the limit takes away all its buttons. */
 const usedUp = observable<string[]>([]);
 
+/** By user, job and whom it reaches. */
+const lastSessions = new Map<string, CallSession>();
+
 /** Only the customer's own screen follows a block. The session stays as it is, or the driver could tell. */
 function useNotBlocked(jobId: string, couldBe: boolean): boolean {
   const blocks = useApiQuery('GET /blocks', couldBe ? {} : null);
@@ -31,17 +34,19 @@ export function useJobCall(job: CallableJob, to: Party): Call & { offered: boole
   const until = job.calls.find((option) => option.to === to)?.until;
   // A refusal outdates this view alone: a later one, with a new driver say, may allow the call again.
   const [refused, setRefused] = useState<string>();
-  const last = useRef<CallSession>(undefined);
 
   const connect = async (): Promise<CallSession> => {
+    const key = `${mine}:${to}`;
     try {
-      last.current = await api('POST /calls', { body: { jobId: job.id, to } });
-      return last.current;
+      const session = await api('POST /calls', { body: { jobId: job.id, to } });
+      lastSessions.set(key, session);
+      return session;
     } catch (error) {
       if (problemCode(error) === 'too_many_calls') usedUp.set([...usedUp.get(), mine]);
       // A phone with no data can often still dial, and the server checks the call when it arrives.
-      const known = last.current && Date.parse(last.current.expiresAt) > serverNow() ? last.current : undefined;
-      if (known && problemCode(error) === 'network') return known;
+      const known = lastSessions.get(key);
+      if (problemCode(error) === 'network' && known && Date.parse(known.expiresAt) > serverNow()) return known;
+      lastSessions.delete(key);
       throw error;
     }
   };

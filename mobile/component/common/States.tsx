@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorMessage, problemCode } from '@/services/errors';
-import { goHome } from '@/services/navigation';
+import { goToStart } from '@/services/navigation';
 import { useCramped } from '@/utils/useCramped';
 import { Button, type ButtonProps } from './Button';
 import { ActivityIndicator, Shimmer } from './loaders';
@@ -43,7 +43,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const code = problemCode(error);
   // A pasted link that is mangled, or leads to someone else's order, will never load.
   if (code === 'not_found' || code === 'invalid_request') {
-    const action = { label: t('common.goHome'), onPress: () => goHome() };
+    const action = { label: t('common.goHome'), onPress: goToStart };
     return <EmptyState art="search" title={t('problems.not_found')} action={action} />;
   }
   const offline = code === 'network';

@@ -1,6 +1,6 @@
 import type { DriverJob } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '@/component/common';
 import { isRefusal } from '@/services/attempts';
@@ -14,16 +14,20 @@ import { RunningJob } from './RunningJob';
 import { currentStage, wasCancelled } from './stages';
 import { useDriverHome } from './useDriverHome';
 
+/** An ended job's view has no door, and so no longer names the note that the customer pays with. */
+const changeDue = new Map<string, string | undefined>();
+
 function Job({ job }: { job: DriverJob }): ReactNode {
   const stage = currentStage(job, useObservable(outbox).steps);
-  // An ended job's view has no door, and does not say whether it was paid.
-  const [change, setChange] = useState<string>();
+  // An ended job's view does not say whether it was paid.
   const [unpaid, setUnpaid] = useState(false);
-  if (!job.endedAt && changeLine(job) !== change) setChange(changeLine(job));
+  useEffect(() => {
+    if (!job.endedAt) changeDue.set(job.id, changeLine(job));
+  }, [job]);
 
   if (wasCancelled(job)) return <JobCancelled job={job} />;
   if (!stage) return <JobFinished job={job} unpaid={unpaid} />;
-  if (stage === 'cash') return <CashStage job={job} change={change} onUnpaid={() => setUnpaid(true)} />;
+  if (stage === 'cash') return <CashStage job={job} change={changeDue.get(job.id)} onUnpaid={() => setUnpaid(true)} />;
   return <RunningJob job={job} stage={stage} />;
 }
 

@@ -1,6 +1,7 @@
 import type { Point } from '@moto/contract/common';
 import type { DriverJob } from '@moto/contract/driving';
 import type { Step, StepRoute } from '@/services/driverSteps';
+import { wasFulfilled } from '@/utils/fulfilled';
 
 /** Each stage of a job, and the step that ends it. */
 export const stepOfStage = {
@@ -35,7 +36,7 @@ const stepsBehind: Partial<Record<DriverJob['status'], number>> = {
 };
 
 export function wasCancelled({ endedAt, status }: DriverJob): boolean {
-  return endedAt !== null && status !== 'delivered' && status !== 'completed';
+  return endedAt !== null && !wasFulfilled(status);
 }
 
 export function stagesOf(job: DriverJob): Stage[] {

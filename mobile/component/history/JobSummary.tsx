@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { addressTitle } from '@/component/addresses/wording';
 import { DishPicture, StatusChip, Text } from '@/component/common';
 import { formatDateTime } from '@/utils/format';
+import { wasFulfilled } from '@/utils/fulfilled';
 
 export type OwnJob = CustomerOrder | CustomerRide;
 
@@ -15,7 +16,7 @@ export const amountOf = (job: OwnJob): number => (job.kind === 'order' ? job.tot
 export function JobSummary({ job }: { job: OwnJob }): ReactNode {
   const { t } = useTranslation();
   const isOrder = job.kind === 'order';
-  const fulfilled = job.status === 'delivered' || job.status === 'completed';
+  const fulfilled = wasFulfilled(job.status);
   return (
     <View className="flex-row items-center gap-3">
       <DishPicture picture={isOrder ? job.restaurant : { art: 'motorcycle' }} size={48} />

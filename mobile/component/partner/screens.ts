@@ -1,8 +1,7 @@
 import type { ServerEventData } from '@moto/contract/events';
 import { t } from 'i18next';
-import { AppState } from 'react-native';
 import { lazyPart, screen, type Feature } from '@/component/feature';
-import { goToDesk, isShowing } from '@/services/navigation';
+import { goToDesk, isWatching } from '@/services/navigation';
 import type { Notice } from '@/services/toast';
 import { useWaitingCount } from './queries';
 
@@ -18,8 +17,7 @@ export type PartnerScreens = {
 };
 
 function orderNotice({ audience, action, code }: ServerEventData<'order.status'>): Notice | null {
-  const watching = AppState.currentState === 'active' && isShowing('PartnerHome');
-  if (audience !== 'restaurant' || action !== 'request' || watching) return null;
+  if (audience !== 'restaurant' || action !== 'request' || isWatching('PartnerHome')) return null;
   return { title: t('partner.board.newOrder', { code }), open: () => goToDesk('PartnerHome') };
 }
 

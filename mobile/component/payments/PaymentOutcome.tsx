@@ -4,12 +4,13 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Art, Card, ListRow } from '@/component/common';
 import { formatDateTime, formatMoney } from '@/utils/format';
+import { wasFulfilled } from '@/utils/fulfilled';
 import { methodName } from './wording';
 
 type Job = CustomerOrder | CustomerRide;
 
 function outcome({ status, endedAt, paymentStatus, payment }: Job): string {
-  const abandoned = endedAt !== null && status !== 'delivered' && status !== 'completed';
+  const abandoned = endedAt !== null && !wasFulfilled(status);
   if (payment.kind === 'card' && payment.releasedAt) {
     return t('payments.outcome.released', { when: formatDateTime(payment.releasedAt) });
   }

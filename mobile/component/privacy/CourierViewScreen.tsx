@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addressDetails, addressTitle } from '@/component/addresses/wording';
 import { Card, LinkButton, ListRow, QueryView, Screen, StatusChip, Text } from '@/component/common';
+import { areaName } from '@/component/driver/wording';
 import { AreaCircle, MapView, Marker, MarkerDisc } from '@/component/map';
 import { goTo, type ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
@@ -35,7 +36,7 @@ function Whereabouts({ view: { door, dropArea } }: Props): ReactNode {
 function Destination({ view: { door, dropArea, neighbourhood } }: Props): ReactNode {
   const { t } = useTranslation();
   if (!door) {
-    const area = [dropArea?.street, neighbourhood].filter(Boolean).join(', ');
+    const area = dropArea ? areaName(dropArea) : neighbourhood;
     return <ListRow icon="map-outline" label={t('privacy.courier.area')} title={area} />;
   }
   return (

@@ -12,16 +12,18 @@ import type { ScreenProps } from '@/services/navigation';
 import { useOnline } from '@/services/network';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { setCached } from '@/services/queryClient';
+import { useMe } from '@/store/store';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { EndMarker, EndRows } from './EndRows';
 import { endNames, type EndName } from './ends';
 import { FareCard, HowFaresWork } from './Fare';
 import { RunningRide, useRunningRide } from './RunningRide';
-import { useRideEnds } from './useRideEnds';
+import { forgetRideDraft, useRideEnds } from './useRideEnds';
 
 export default function RideRequestScreen({ route, navigation }: ScreenProps<'RideRequest'>): ReactNode {
   const { t } = useTranslation();
+  const me = useMe();
   const { pickup, destination, choose } = useRideEnds(route.params);
   const picking = endNames.find((name) => name === route.params?.pick);
   const setPicking = (pick: EndName | undefined): void => navigation.setParams({ pick });
@@ -35,6 +37,7 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
     inlineError: true,
     invalidates: ['GET /rides', 'POST /rides/estimate'],
     onSuccess: (ride) => {
+      void forgetRideDraft(me.id);
       setCached('GET /rides/:id', { params: { id: ride.id } }, ride);
       navigation.replace('RideTracking', { id: ride.id });
     },

@@ -41,6 +41,10 @@ function useChosenEnds(resume: boolean): [Ends, (name: EndName, end: RideEnd) =>
   return [chosen, choose];
 }
 
+export function forgetRideDraft(userId: string): Promise<void> {
+  return accountStorage(userId).removeItem(DRAFT_KEY);
+}
+
 /** Each end is the one chosen by hand, or else the earlier ride's, or else the device and the saved address. */
 export function useRideEnds({ to, again, draft }: NonNullable<RidesScreens['RideRequest']> = {}): Ends & {
   choose: (name: EndName, end: RideEnd) => void;

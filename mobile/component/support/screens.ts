@@ -1,7 +1,7 @@
 import type { Route } from '@moto/contract/routes';
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
-import { goTo, isShowing } from '@/services/navigation';
+import { goTo, isWatching } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 
 export type SupportScreens = {
@@ -26,7 +26,7 @@ export const support: Feature<SupportScreens> = {
   refetch: { 'ticket.changed': ticketViews },
   notices: {
     'ticket.changed': ({ id, status }) =>
-      status === 'answered' && !isShowing('Ticket', id)
+      status === 'answered' && !isWatching('Ticket', id)
         ? { title: t('support.replied'), open: () => goTo('Ticket', { id }) }
         : null,
   },

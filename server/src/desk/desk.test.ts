@@ -1,6 +1,7 @@
 import type { JobRemedy } from '@moto/contract/desk';
 import type { Party } from '@moto/contract/jobs';
 import { MINUTE, policy } from '@moto/contract/policy';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { isLive } from '../calls/sessions';
 import { callSessions } from '../calls/tables';
@@ -191,7 +192,9 @@ test('no agent handles a job, case, application or account of their own', async 
   expect((await read({ q: ticket.trip!.code })).items).toEqual(newest.items);
   const [defne, nehir] = (await other.call('GET /desk/agents')).items;
   expect((await read({ agent: defne!.id })).items).toEqual([]);
-  expect((await read({ agent: nehir!.id })).items).toHaveLength(3);
+  expect((await read({ agent: nehir!.id })).items.map(({ agent }) => agent)).toEqual(Array(3).fill(nehir!.id));
+  await server.s.db.execute(sql`delete from driver_documents`);
+  expect((await read({ cursor: newest.nextCursor })).items).toMatchObject([{ applicationId: file.id }]);
 });
 
 test('a number finds its account without coming back, and a recycled one is handed back', async () => {

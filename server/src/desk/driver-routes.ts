@@ -24,8 +24,10 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
     const table = action.startsWith('document') ? driverDocuments : applications;
     const userId = await admitToFile(s, caller.id, table, params.id);
     await transact(s, async (tx) => {
-      await work(tx, await lockFile(tx, userId));
-      await recordChange(tx, caller.id, action, params.id);
+      const file = await lockFile(tx, userId);
+      await work(tx, file);
+      // A document can be replaced, so the record names its application.
+      await recordChange(tx, caller.id, action, file.application.id);
       const onStanding = action === 'driver.suspend' || action === 'driver.lift';
       if (!onStanding) tell(tx, userId, 'application.changed', {});
       tell(tx, userId, 'driver.changed', {});
@@ -49,9 +51,9 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
     return portrait;
   });
   api.route('GET /desk/documents/:id/photo', async ({ caller, params }) => {
-    const file = await findFile(s, await admitToFile(s, caller.id, driverDocuments, params.id));
-    const photo = await readPicture(s, found(file?.documents.find(({ id }) => id === params.id)?.pictureId));
-    await record(s, caller.id, 'document.look', params.id);
+    const file = found(await findFile(s, await admitToFile(s, caller.id, driverDocuments, params.id)));
+    const photo = await readPicture(s, found(file.documents.find(({ id }) => id === params.id)?.pictureId));
+    await record(s, caller.id, 'document.look', file.application.id);
     return photo;
   });
 

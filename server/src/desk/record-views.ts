@@ -24,7 +24,15 @@ export async function recordEntries(s: Platform, viewerId: string, wanted: Wante
   const { id, agentId, subjectId, action, at } = agentActions;
   const rows = await s.db
     .select({
-      ...{ id, action, at, agentName: agents.firstName, applicationId: applications.id, job: jobs },
+      ...{
+        id,
+        action,
+        at,
+        agent: handleOf(agentId),
+        agentName: agents.firstName,
+        applicationId: applications.id,
+        job: jobs,
+      },
       ticket: { id: tickets.id, reference: ticketReference },
       name: sql<string | null>`coalesce(${users.firstName}, ${restaurants.name})`,
     })
@@ -32,6 +40,7 @@ export async function recordEntries(s: Platform, viewerId: string, wanted: Wante
     .leftJoin(agents, eq(agents.id, agentId))
     .leftJoin(tickets, eq(tickets.id, subjectId))
     .leftJoin(jobs, eq(jobs.id, sql`coalesce(${tickets.jobId}, ${subjectId})`))
+    // Entries stored by 0.1.0 name the document itself.
     .leftJoin(driverDocuments, eq(driverDocuments.id, subjectId))
     .leftJoin(applications, or(eq(applications.id, subjectId), eq(applications.driverId, driverDocuments.driverId)))
     .leftJoin(users, eq(users.id, sql`coalesce(${applications.driverId}, ${subjectId})`))

@@ -1,9 +1,11 @@
-import { deliversTo, type Door } from '@moto/contract/addresses';
-import { priceBasket, type PricedBasket } from '@moto/contract/basket';
+import type { Door } from '@moto/contract/addresses';
+import type { PricedBasket } from '@moto/contract/basket';
+import { deliversTo } from '@moto/contract/delivery-area';
 import { limits } from '@moto/contract/limits';
 import type { Checkout, CustomerOrder, Wishes } from '@moto/contract/orders';
 import type { PaymentKind } from '@moto/contract/payments';
 import { policy } from '@moto/contract/policy';
+import { priceBasket } from '@moto/contract/pricing';
 import type { MenuItem } from '@moto/contract/restaurants';
 import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';

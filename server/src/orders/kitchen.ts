@@ -1,6 +1,6 @@
-import { totalsOf } from '@moto/contract/basket';
 import type { OrderEndReason } from '@moto/contract/orders';
 import { MINUTE, policy } from '@moto/contract/policy';
+import { totalsOf } from '@moto/contract/pricing';
 import { stopSearch } from '../dispatch/engagements';
 import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';

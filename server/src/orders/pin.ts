@@ -1,5 +1,5 @@
-import { deliversTo } from '@moto/contract/addresses';
 import type { Point } from '@moto/contract/common';
+import { deliversTo } from '@moto/contract/delivery-area';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
 import type { BookingServices } from '../dispatch/services';

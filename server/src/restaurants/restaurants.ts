@@ -1,7 +1,8 @@
 import type { FoodArt } from '@moto/contract/art';
+import { categoryArt } from '@moto/contract/category-art';
 import type { Point } from '@moto/contract/common';
 import { roundTheClock, type OpeningRange } from '@moto/contract/hours';
-import { categoryArt, type Category } from '@moto/contract/restaurants';
+import type { Category } from '@moto/contract/restaurants';
 import { grantRole } from '../accounts/accounts';
 import type { GeoServices } from '../geo/geo';
 import { onlyRow } from '../platform/database/database';

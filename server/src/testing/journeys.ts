@@ -1,4 +1,4 @@
-import { priceBasket } from '@moto/contract/basket';
+import { priceBasket } from '@moto/contract/pricing';
 import type { RequestOf } from '@moto/contract/routes';
 import { near, spot, type Courier, type Customer, type Partner, type TestServer } from './server';
 

@@ -6,6 +6,7 @@ import { Banner, Button, Card, StatusChip, Text } from '@/component/common';
 import { tripName } from '@/component/support/wording';
 import { useApiQuery } from '@/services/queries';
 import { formatDateTime, formatMoney } from '@/utils/format';
+import { wasFulfilled } from '@/utils/fulfilled';
 import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
 import { Fact } from '../Fact';
@@ -22,7 +23,7 @@ export function routeLine({ pickup, drop }: DeskJobSummary): string {
 
 export function JobHeading({ job }: { job: DeskJobSummary }): ReactNode {
   const { t } = useTranslation();
-  const finished = job.status === 'completed' || job.status === 'delivered';
+  const finished = wasFulfilled(job.status);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       <Text variant="heading" className="shrink">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, confirm, LinkButton, ListRow, QueryView, Skeleton } from '@/component/common';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { formatDate } from '@/utils/format';
+import { agentLabel } from './wording';
 
 function AgentRow({ agent, removable }: { agent: DeskAgent; removable: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ function AgentRow({ agent, removable }: { agent: DeskAgent; removable: boolean }
   return (
     <ListRow
       leading={<Avatar name={firstName} size={44} />}
-      title={name}
+      title={agentLabel(id, name)}
       subtitle={
         isMe
           ? t('agent.team.you')

@@ -9,6 +9,7 @@ import { formatDateTime } from '@/utils/format';
 import { DeskScreen } from '../DeskScreen';
 import { keptFresh } from '../sections';
 import { useQueueFilters } from '../useQueueFilters';
+import { agentLabel } from './wording';
 
 const EVERYONE = 'everyone';
 
@@ -27,13 +28,13 @@ function openerOf({ ticket, trip, applicationId }: RecordEntry): (() => void) | 
 
 function Entry({ entry }: { entry: RecordEntry }): ReactNode {
   const { t } = useTranslation();
-  const { at, agentName, action, ticket, trip, name } = entry;
+  const { at, agent, agentName, action, ticket, trip, name } = entry;
   return (
     <Card>
       <ListRow
         icon={marked[action] ?? 'time-outline'}
         iconTone={marked[action] ? 'brand' : 'mist'}
-        label={`${agentName ?? t('agent.deletedAccount')} · ${formatDateTime(at)}`}
+        label={`${agentLabel(agent, agentName)} · ${formatDateTime(at)}`}
         title={t(`agent.record.did.${action}`)}
         subtitle={[ticket && `#${ticket.reference}`, trip && tripName(trip), name].filter(Boolean).join(' · ')}
         onPress={openerOf(entry)}
@@ -48,7 +49,10 @@ export default function RecordScreen(): ReactNode {
   const { query, controls, noMatch } = useQueueFilters(
     t('agent.cases.search'),
     [EVERYONE, ...agents.map(({ id }) => id)],
-    (filter) => agents.find(({ id }) => id === filter)?.firstName ?? t('agent.record.everyone'),
+    (filter) =>
+      filter === EVERYONE
+        ? t('agent.record.everyone')
+        : agentLabel(filter, agents.find(({ id }) => id === filter)?.firstName ?? null),
   );
   const wanted = { q: query.q, agent: query.filter === EVERYONE ? undefined : query.filter };
   return (

@@ -1,4 +1,4 @@
-import { totalsOf } from '@moto/contract/basket';
+import { totalsOf } from '@moto/contract/pricing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

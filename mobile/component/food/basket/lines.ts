@@ -1,4 +1,5 @@
-import { priceLine, type BasketLine, type DroppedLine, type PricedLine } from '@moto/contract/basket';
+import type { BasketLine, DroppedLine, PricedLine } from '@moto/contract/basket';
+import { priceLine } from '@moto/contract/pricing';
 import type { MenuItem } from '@moto/contract/restaurants';
 import type { ShownLine } from '@/store/basket';
 

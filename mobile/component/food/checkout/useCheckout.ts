@@ -1,6 +1,7 @@
-import { totalsOf, type Totals } from '@moto/contract/basket';
+import type { Totals } from '@moto/contract/basket';
 import type { CustomerOrder, Wishes } from '@moto/contract/orders';
 import { policy } from '@moto/contract/policy';
+import { totalsOf } from '@moto/contract/pricing';
 import type { RestaurantPage } from '@moto/contract/restaurants';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { usePaymentChoice, type PaymentChoice } from '@/component/payments/usePaymentChoice';

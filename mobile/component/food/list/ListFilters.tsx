@@ -1,5 +1,6 @@
+import { categoryArt } from '@moto/contract/category-art';
 import { limits } from '@moto/contract/limits';
-import { categoryArt, type Category } from '@moto/contract/restaurants';
+import type { Category } from '@moto/contract/restaurants';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, ChoiceRow, LinkButton, SearchField, Sheet } from '@/component/common';

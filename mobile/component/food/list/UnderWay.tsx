@@ -1,4 +1,5 @@
-import { orderSteps, type CustomerOrder } from '@moto/contract/orders';
+import { orderSteps } from '@moto/contract/order-steps';
+import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';

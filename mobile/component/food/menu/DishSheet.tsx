@@ -1,5 +1,5 @@
-import { priceLine } from '@moto/contract/basket';
 import { limits } from '@moto/contract/limits';
+import { priceLine } from '@moto/contract/pricing';
 import type { MenuItem } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { priceLine } from '@moto/contract/basket';
+import { priceLine } from '@moto/contract/pricing';
 import type { MenuItem, RestaurantPage } from '@moto/contract/restaurants';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { deliversTo } from '@moto/contract/addresses';
 import type { Point } from '@moto/contract/common';
+import { deliversTo } from '@moto/contract/delivery-area';
 import { metresBetween } from '@moto/contract/geometry';
 import type { CustomerOrder } from '@moto/contract/orders';
 import { policy } from '@moto/contract/policy';

@@ -3,6 +3,7 @@ import type { CustomerOrder } from '@moto/contract/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DriverMarker, MapView, Marker, MarkerDisc, PlannedRoute, type FollowedDriver } from '@/component/map';
+import { useObservable } from '@/utils/observable';
 import { RestaurantMarker } from '../RestaurantMarker';
 
 /** The marker glides behind the newest fix, so the one before must stay in view too. */
@@ -16,7 +17,7 @@ function useLastTwo(point: Point): Point[] {
 export function OrderMap({ order, courier }: { order: CustomerOrder; courier: FollowedDriver }): ReactNode {
   const { t } = useTranslation();
   const { restaurant, address, driver } = order;
-  const food = useLastTwo(driver?.position ?? restaurant);
+  const food = useLastTwo(useObservable(courier.progress).fix ?? driver?.position ?? restaurant);
   return (
     <MapView camera={{ fit: [...food, address] }}>
       <RestaurantMarker restaurant={restaurant} />

@@ -1,4 +1,5 @@
-import { orderSteps, type CustomerOrder } from '@moto/contract/orders';
+import { orderSteps } from '@moto/contract/order-steps';
+import type { CustomerOrder } from '@moto/contract/orders';
 import { t } from 'i18next';
 
 export function stepIndex({ status }: CustomerOrder): number {

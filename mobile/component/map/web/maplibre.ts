@@ -19,7 +19,7 @@ async function load(): Promise<Pick<Loaded, 'library'>> {
   // A browser remembers a failed import, so each new try needs a new address.
   const address = `${webBase}/maplibre/maplibre-gl.mjs?try=${failures}`;
   try {
-    return { library: (await import(/* @metro-ignore */ address)) as typeof MapLibre };
+    return { library: (await import(/* @vite-ignore */ address)) as typeof MapLibre };
   } catch (error) {
     failures++;
     throw error;

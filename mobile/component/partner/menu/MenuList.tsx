@@ -15,13 +15,14 @@ import {
 } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
+import { dishesMatching } from '@/utils/dishSearch';
 import { changesMenu } from '../queries';
 import { sectionWords } from '../wording';
 import { DishRow, MoveButtons, SoldOutButton } from './DishRow';
 import { ExportSheet } from './ExportSheet';
 import { RenameSheet } from './RenameSheet';
 import { RepriceSheet } from './RepriceSheet';
-import { dishesMatching, sectionsOf } from './sections';
+import { sectionsOf } from './sections';
 
 type OpenSheet = 'export' | 'reprice' | { rename: string };
 

@@ -16,6 +16,7 @@ import {
   Text,
   ValueRow,
 } from '@/component/common';
+import { isRefusal } from '@/services/attempts';
 import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
@@ -48,7 +49,7 @@ export function RepriceSheet({ menu, onClose }: { menu: OwnMenu; onClose: () => 
       showToast({ title: t('partner.reprice.done', { count: changed }), tone: 'success' });
       onClose();
     },
-    onError: ({ code }, { body }) => setVersion(code === 'network' ? body.version : undefined),
+    onError: (error, { body }) => setVersion(isRefusal(error) ? undefined : body.version),
   });
 
   const percent = readPercent(typed) * (direction === 'raise' ? 1 : -1);

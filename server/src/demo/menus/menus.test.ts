@@ -1,4 +1,4 @@
-import { deliversTo } from '@moto/contract/addresses';
+import { deliversTo } from '@moto/contract/delivery-area';
 import { HOUR } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { spot, startServer } from '../../testing/server';

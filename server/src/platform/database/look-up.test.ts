@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addressesOf } from '../../addresses/addresses';
 import { door } from '../../testing/journeys';
 import { startServer } from '../../testing/server';
 
@@ -17,6 +18,10 @@ test('requests that share a statement each get their own account and rows', asyn
     answers.map(async (answer) => (answer.ok ? (await answer.json()).items.map(({ label }) => label) : answer.status)),
   );
   expect(seen).toEqual([labels[0], [], 401, labels[0], [], 401, labels[0]]);
+
+  // Asked in one turn, so these are sure to share.
+  const shared = await Promise.all([2, 0, 1, 2].map((n) => addressesOf(server.s, people[n]!.id)));
+  expect(shared.map((saved) => saved.map(({ label }) => label))).toEqual([['c1'], ['a1', 'a2'], [], ['c1']]);
 });
 
 test('an id in capitals names the same thing', async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { autoSelectedAddress } from './addresses';
+import { autoSelectedAddress } from './delivery-area';
 import { shifted } from './geometry';
 
 const restaurant = { lat: 41, lng: 29, radiusKm: 3 };

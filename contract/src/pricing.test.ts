@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { priceBasket, totalsOf } from './basket';
+import { priceBasket, totalsOf } from './pricing';
 
 const seed = 2027;
 const lines = fc.array(
