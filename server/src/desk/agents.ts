@@ -1,6 +1,5 @@
 import type { DeskAgent } from '@moto/contract/desk-record';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { setDuty } from '../calls/duty';
 import { endSessions } from '../calls/sessions';
@@ -8,11 +7,7 @@ import { callSessions } from '../calls/tables';
 import { recheckSockets, tell } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
-
-/** Names an agent to other agents, since no view carries another user's id: a hash, shaped as a version 8 UUID. */
-export function handleOf(userId: PgColumn): SQL<string> {
-  return sql`overlay(overlay(md5(${userId}::text) placing '8' from 13) placing '8' from 17)::uuid`;
-}
+import { handleOf } from './handle';
 
 const isAgent = eq(users.role, 'agent');
 

@@ -9,8 +9,8 @@ import type { Platform } from '../platform/platform';
 import { restaurants } from '../restaurants/tables';
 import { tickets } from '../support/tables';
 import { ticketReference, tripOf } from '../support/views';
-import { handleOf } from './agents';
 import { hasCode } from './cases';
+import { handleOf } from './handle';
 import { caseOfOthers } from './impartiality';
 import { agentActions } from './tables';
 

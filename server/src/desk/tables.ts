@@ -1,6 +1,8 @@
 import type { AgentAction } from '@moto/contract/desk-record';
+import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../platform/database/columns';
+import { handleOf } from './handle';
 
 /** What each agent did and looked at. No foreign keys: the record outlives both the agent and the subject. */
 export const agentActions = pgTable(
@@ -13,5 +15,9 @@ export const agentActions = pgTable(
     subjectId: uuid(),
     at: moment().notNull(),
   },
-  (table) => [index().on(table.subjectId, table.at), index().on(table.agentId, table.at)],
+  (table) => [
+    index().on(table.subjectId, table.at),
+    index().on(table.agentId, table.at),
+    index('actions_by_handle').on(sql`(${handleOf(table.agentId)})`, table.id),
+  ],
 );

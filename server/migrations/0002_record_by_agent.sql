@@ -1,0 +1,1 @@
+CREATE INDEX "actions_by_handle" ON "agent_actions" USING btree ((overlay(overlay(md5("agent_id"::text) placing '8' from 13) placing '8' from 17)::uuid),"id");
