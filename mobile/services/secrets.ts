@@ -16,7 +16,7 @@ export const secrets: TextStorage = {
 };
 
 /** What one browser tab keeps to itself. A phone is a single tab. */
-export const tabSecrets = secrets;
+export const tabSecrets: TextStorage = { ...secrets };
 
 /** Hears another browser tab change a secret. A phone has no other. */
 export const onSharedSecret: (key: string, listener: (value: string | null) => void) => void = () => undefined;
