@@ -5,29 +5,23 @@ import { run } from './lib/run.mjs';
 
 const browser = { needs: ['chromium'], built: true };
 
-/** Two lanes of about equal length run side by side. */
-const lanes = [
-  {
-    browser: { ...browser, command: 'playwright test' },
-    native: { command: 'npm run --silent check:native -w mobile' },
-    calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
-    faults: {
-      needs: ['postgresql', 'kannel-extras'],
-      built: true,
-      command: 'vitest run -c e2e/faults/vitest.config.ts',
-    },
-  },
-  {
-    format: { command: 'prettier --check --log-level warn .' },
-    types: { command: 'tsc -p . && tsc -p mobile' },
-    lint: { command: 'eslint --max-warnings 0 .' },
-    walls: { command: 'depcruise contract/src server/src mobile' },
-    unused: { command: 'knip' },
-    server: { command: 'vitest run --project contract --project pglite' },
-    postgres: { needs: ['postgresql'], command: 'vitest run --project postgres' },
-    app: { command: 'npm test --silent -w mobile' },
-  },
-];
+const AT_ONCE = 2;
+
+/** Longest first, so that the last two end at about the same time. */
+const all = {
+  browser: { ...browser, command: 'playwright test' },
+  lint: { command: 'eslint --max-warnings 0 .' },
+  postgres: { needs: ['postgresql'], command: 'vitest run --project postgres' },
+  server: { command: 'vitest run --project contract --project pglite' },
+  app: { command: 'npm test --silent -w mobile' },
+  calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
+  faults: { needs: ['postgresql', 'kannel-extras'], built: true, command: 'vitest run -c e2e/faults/vitest.config.ts' },
+  native: { command: 'npm run --silent check:native -w mobile' },
+  types: { command: 'tsc -p . && tsc -p mobile' },
+  format: { command: 'prettier --check --log-level warn .' },
+  unused: { command: 'knip' },
+  walls: { command: 'depcruise contract/src server/src mobile' },
+};
 
 /** Parts of the suites above, to run alone. */
 const parts = {
@@ -40,20 +34,23 @@ const parts = {
 };
 
 const [only, ...extra] = process.argv.slice(2);
-const known = Object.assign({}, ...lanes, parts);
+const known = { ...all, ...parts };
 if (only && !known[only]) {
   console.error(`There is no suite "${only}". Choose from: ${Object.keys(known).join(', ')}.`);
   process.exit(1);
 }
-const chosen = only ? [{ [only]: known[only] }] : lanes;
-const suites = chosen.flatMap(Object.values);
+const chosen = only ? { [only]: known[only] } : all;
+const suites = Object.values(chosen);
 
 const [missing] = await Promise.all([provide([...new Set(suites.flatMap(({ needs = [] }) => needs))]), install()]);
 const built = suites.some((suite) => suite.built) ? buildServer().then(buildWeb) : undefined;
 const results = [];
 
-async function runLane(lane) {
-  for (const [name, suite] of Object.entries(lane)) {
+// The lanes share one iterator, so each takes the next suite when it is free.
+const waiting = Object.entries(chosen).values();
+
+async function runLane() {
+  for (const [name, suite] of waiting) {
     const lacking = (suite.needs ?? []).filter((needed) => missing.includes(needed));
     if (lacking.length > 0) {
       results.push({ name, outcome: process.env.CI ? 'failed' : 'skipped', note: `install ${lacking.join(' and ')}` });
@@ -72,7 +69,7 @@ async function runLane(lane) {
   }
 }
 
-await Promise.all(chosen.map(runLane));
+await Promise.all(Array.from({ length: AT_ONCE }, runLane));
 
 console.log();
 for (const { name, outcome, note } of results) console.log(`${name.padEnd(12)}${outcome.padEnd(9)}${note}`);
