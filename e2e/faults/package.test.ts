@@ -33,7 +33,7 @@ test.each(Object.keys(sources))(
     const options = { cwd, bin: join(cwd, 'node_modules/.bin/moto') };
     const demo = await startMoto(['demo', '--port', '0', '--no-bots'], options);
     const page = await (await fetch(demo.url)).text();
-    const script = await fetch(demo.url + /<script src="([^"]+)"/.exec(page)![1]);
+    const script = await fetch(demo.url + /<script [^>]*src="([^"]+)"/.exec(page)![1]);
     expect(script.headers.get('content-type')).toContain('javascript');
     expect(runMoto(['demo', '--port', '0'], options)).toMatchObject({
       status: 1,
