@@ -7,7 +7,7 @@ export const deskAgent = z.object({ id, firstName: z.string().nullable(), isMe: 
 export type DeskAgent = z.infer<typeof deskAgent>;
 
 export const agentAction = z.enum([
-  ...(['case.open', 'case.reply', 'case.close', 'case.allow_cash'] as const),
+  ...(['case.open', 'case.reply', 'case.call_back', 'case.close', 'case.allow_cash'] as const),
   ...(['job.open', 'job.door', 'job.contact_customer', 'job.contact_driver', 'job.contact_restaurant'] as const),
   ...(['job.reassign', 'job.cancel', 'job.refund', 'job.approve_fare', 'job.seen'] as const),
   ...(['document.look', 'document.ok', 'document.rejected'] as const),

@@ -22,6 +22,11 @@ export async function record(
   await s.db.insert(agentActions).values({ agentId, action, subjectId, at: s.clock.now() });
 }
 
+/** For the calls feature, which cannot import the desk. */
+export function recordCallBack(tx: Platform, agentId: string, ticketId: string): Promise<void> {
+  return record(tx, agentId, 'case.call_back', ticketId);
+}
+
 /** Call it in the transaction that makes the change, so that neither stands without the other. */
 export async function recordChange(
   tx: Platform,

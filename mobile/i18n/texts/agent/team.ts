@@ -19,7 +19,13 @@ export const en = {
     empty: 'Nothing is recorded yet',
     emptyBody: 'Every agent’s looks and actions are listed here.',
     did: {
-      case: { open: 'Opened a case', reply: 'Replied', close: 'Closed a case', allow_cash: 'Allowed cash' },
+      case: {
+        open: 'Opened a case',
+        reply: 'Replied',
+        call_back: 'Started a call-back',
+        close: 'Closed a case',
+        allow_cash: 'Allowed cash',
+      },
       job: {
         open: 'Opened a job',
         door: 'Looked at door details',
@@ -81,6 +87,7 @@ export const tr: typeof en = {
       case: {
         open: 'Kaydı görüntüledi',
         reply: 'Yanıt yazdı',
+        call_back: 'Geri arama başlattı',
         close: 'Kaydı kapattı',
         allow_cash: 'Nakit ödemeyi açtı',
       },
