@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './e2e/support/chromium';
+import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,10 +13,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
-    // Maps draw in software here, and compositing the page through that too would cost far more.
-    launchOptions: {
-      executablePath: chromiumPath(),
-      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
-    },
+    launchOptions,
   },
 });

@@ -53,7 +53,7 @@ test('no screen, sheet or dialog of any role has a serious accessibility finding
       await test.step(`${role}: ${stop.screen}`, async () => {
         if (stop !== stops[0]) await follow(page, linkTo(stop));
         await expectLoaded(page, stop);
-        await stop.act?.(page);
+        await stop.act?.(page, (name) => name);
         await expectAccessible(page, stop.screen);
         for (const opener of stop.opens ?? []) await expectAccessibleDialog(page, opener);
       });

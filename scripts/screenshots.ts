@@ -3,7 +3,7 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { newPhone } from '../e2e/support/browser';
-import { chromiumPath } from '../e2e/support/chromium';
+import { launchOptions } from '../e2e/support/chromium';
 import { scratchFolder, startMoto } from '../e2e/support/moto';
 
 const [WIDTH, HEIGHT, GAP] = [585, 1266, 36];
@@ -13,7 +13,7 @@ const corners = Buffer.from(
 
 const data = scratchFolder();
 const demo = await startMoto(['demo', '--port', '0', '--data', data]);
-const browser = await chromium.launch({ executablePath: chromiumPath(), args: ['--enable-unsafe-swiftshader'] });
+const browser = await chromium.launch(launchOptions);
 const page = await newPhone(browser, demo.url, { deviceScaleFactor: 1.5 });
 page.setDefaultTimeout(180_000);
 

@@ -7,6 +7,9 @@ import type { TestUser } from '../../server/src/testing/user';
 import { watchDialling } from '../support/browser';
 import { button } from '../support/ordering';
 
+/** Turns a button's English name into the language on show. */
+export type Say = (name: string | RegExp) => string | RegExp;
+
 export interface Stop {
   /** Its name in the feature's `screens.ts`. */
   screen: string;
@@ -14,15 +17,14 @@ export interface Stop {
   /** Something that only its full state shows. */
   shows: string;
   /** Runs once the screen is open, to reach a state that no link names. */
-  act?: (page: Page) => Promise<unknown>;
+  act?: (page: Page, say: Say) => Promise<unknown>;
   /** Buttons that each open a sheet or a dialog, which is checked too. */
   opens?: (string | RegExp)[];
 }
 
-export type Tours = Record<
-  'customer' | 'driver' | 'partner' | 'agent' | 'applicant',
-  { user: TestUser; stops: Stop[] }
->;
+export const roles = ['customer', 'driver', 'partner', 'agent', 'applicant'] as const;
+export type Role = (typeof roles)[number];
+type Tours = Record<Role, { user: TestUser; stops: Stop[] }>;
 
 const restaurantName = 'Tarihi Kadıköy Çarşısı Közde Dürüm ve Kebap Salonu';
 const dish = 'Közlenmiş Patlıcanlı Acılı Adana Dürüm (bol yeşillikli)';
@@ -66,15 +68,15 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
   const day = await aBusyDay(server);
   const { partner, order, pastOrder, pastRide, ticket, application } = day;
   const addDish = (page: Page) => page.getByTestId('dish').first().getByRole('button').last().click();
-  const openDrawer = async (page: Page) => {
-    await button(page, 'Open menu').click();
-    await expect(button(page, 'Sign out')).toBeInViewport();
+  const openDrawer = async (page: Page, say: Say) => {
+    await button(page, say('Open menu')).click();
+    await expect(button(page, say('Sign out'))).toBeInViewport();
   };
-  const getAnOffer = async (page: Page) => {
+  const getAnOffer = async (page: Page, say: Say) => {
     await day.driver.call('POST /orders/:id/deliver', { params: order.params });
     await day.driver.call('POST /jobs/:id/cash-collected', { params: order.params });
     await rideUpTo(server, 'searching', { driver: day.driver });
-    await expect(button(page, 'Decline')).toBeVisible();
+    await expect(button(page, say('Decline'))).toBeVisible();
   };
   return {
     // First, while its new order still waits for an answer.
