@@ -12,6 +12,10 @@ export function metresBetween(a: Point, b: Point): number {
   return ((2 * Math.asin(Math.min(1, Math.sqrt(chord))) * 180) / Math.PI) * METRES_PER_DEGREE;
 }
 
+export function pathMetres(path: readonly Point[]): number {
+  return path.reduce((sum, point, index) => sum + metresBetween(path[index - 1] ?? point, point), 0);
+}
+
 export function nearestOf<Item extends Point>(items: Iterable<Item>, to: Point, withinM = Infinity): Item | undefined {
   let best: Item | undefined;
   let bestM = withinM;

@@ -1,11 +1,11 @@
 import type { Point } from '@moto/contract/common';
-import { pointAlong } from '@moto/contract/geometry';
+import { pathMetres, pointAlong } from '@moto/contract/geometry';
 import { SECOND } from '@moto/contract/policy';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/component/common';
 import { routeQuery } from '@/component/map';
-import { lengthOf, type Path } from '@/component/map/path';
+import { type Path } from '@/component/map/path';
 import { api } from '@/services/api';
 import { deviceLocation, setPositionByHand } from '@/services/location';
 import { showError } from '@/services/toast';
@@ -16,7 +16,7 @@ const LONGEST_S = 25;
 
 /** Moves the device's fix along a path, a step a second. The steps are not stored: the last is a customer's door. */
 function ride(path: Path, onArrival: () => void): () => void {
-  const lengthM = lengthOf(path);
+  const lengthM = pathMetres(path);
   const stepM = Math.max(SLOWEST_M_PER_S, lengthM / LONGEST_S);
   let riddenM = 0;
   const timer = setInterval(() => {

@@ -1,11 +1,11 @@
 import type { Point } from '@moto/contract/common';
 import type { RoadRoute } from '@moto/contract/geo';
-import { pointAlong } from '@moto/contract/geometry';
+import { pathMetres, pointAlong } from '@moto/contract/geometry';
 import type { Fix } from '@moto/contract/jobs';
 import { policy, SECOND } from '@moto/contract/policy';
 import { observable, type Observable } from '@/utils/observable';
 import { glide } from './glide';
-import { lengthOf, locateOn, stretchOf, type Path } from './path';
+import { locateOn, stretchOf, type Path } from './path';
 
 /** Further from the route than this, the driver has taken another road. */
 const OFF_ROUTE_M = 50;
@@ -74,7 +74,7 @@ export function followDriver(findRoute: (from: Point, to: Point) => Promise<Road
     const found = await findRoute(fix, to).catch(() => null);
     if (!found || to !== destination) return;
     const path: Path = [found.points[0] ?? fix, ...found.points.slice(1)];
-    route = { ...found, path, lengthM: lengthOf(path) };
+    route = { ...found, path, lengthM: pathMetres(path) };
     report(progress.get().fix ?? fix);
     draw(drawing.get().marker ?? fix);
   }
@@ -89,7 +89,7 @@ export function followDriver(findRoute: (from: Point, to: Point) => Promise<Road
     const { marker } = drawing.get();
     if (!marker) return draw(fix);
     const way = wayBetween(marker, fix);
-    const metres = lengthOf(way);
+    const metres = pathMetres(way);
     if (metres > 0)
       stopGlide = glide(Math.min(sinceMs, policy.jobs.locationEveryMs), (share) =>
         draw(pointAlong(way, metres * share)),

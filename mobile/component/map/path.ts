@@ -3,10 +3,6 @@ import { between, metresBetween, pointAlong } from '@moto/contract/geometry';
 
 export type Path = readonly [Point, ...Point[]];
 
-export function lengthOf(points: readonly Point[]): number {
-  return points.reduce((sum, point, index) => sum + metresBetween(points[index - 1] ?? point, point), 0);
-}
-
 /** How far from `a` to `b` (0 to 1) the point nearest to `spot` lies. */
 function nearestShare(a: Point, b: Point, spot: Point): number {
   const squeeze = Math.cos((a.lat * Math.PI) / 180);

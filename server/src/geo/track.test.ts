@@ -1,8 +1,8 @@
-import { shifted } from '@moto/contract/geometry';
+import { pathMetres, shifted } from '@moto/contract/geometry';
 import { describe, expect, it } from 'vitest';
 import { noisyTrack } from './testing/noisy-track';
 import { seeded } from './testing/random';
-import { filteredTrack, pathMetres } from './track';
+import { filteredTrack } from './track';
 
 const at = (northM: number, eastM: number) => shifted({ lat: 41, lng: 29 }, northM, eastM);
 const threeKilometres = [at(0, 0), at(1000, 0), at(1000, 1200), at(1800, 1200)];

@@ -16,10 +16,6 @@ function stepsOf(path: readonly Point[]): number[] {
   return path.slice(1).map((point, index) => metresBetween(path[index] ?? point, point));
 }
 
-export function pathMetres(path: readonly Point[]): number {
-  return stepsOf(path).reduce((sum, step) => sum + step, 0);
-}
-
 function withoutSpikes(track: readonly Point[]): Point[] {
   const spikeM = Math.max(SHORTEST_STRIDE_M, quantile(stepsOf(track), 0.5)) * SPIKE_IN_STEPS;
   return track.filter((fix, index) => {

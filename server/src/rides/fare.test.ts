@@ -1,12 +1,12 @@
 import type { Point } from '@moto/contract/common';
 import { fareKurusFor, finalFareKurus } from '@moto/contract/fares';
+import { pathMetres } from '@moto/contract/geometry';
 import { SECOND } from '@moto/contract/policy';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createStandInGeo } from '../geo/stand-in';
 import { noisyTrack } from '../geo/testing/noisy-track';
 import { seeded } from '../geo/testing/random';
-import { pathMetres } from '../geo/track';
 import { findJob } from '../jobs/jobs';
 import { sandboxHolds } from '../payments/sandbox/tables';
 import { destination, rideEnds, rideUpTo } from '../testing/journeys';

@@ -1,4 +1,4 @@
-import { metresBetween } from '@moto/contract/geometry';
+import { metresBetween, pathMetres } from '@moto/contract/geometry';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Geo } from '../geo';
 import { noisyTrack } from '../testing/noisy-track';
@@ -6,7 +6,6 @@ import { seeded } from '../testing/random';
 import { istanbulFile, monacoFile, realMaps, recordedSearches, unmistakableStreets } from '../testing/real-maps';
 import { scratchFolder } from '../testing/scratch';
 import { rankOf, shareWithin, typedSearches } from '../testing/typed-searches';
-import { pathMetres } from '../track';
 
 const IMPORT_TIMEOUT_MS = 180_000;
 const { mapOf } = scratchFolder();

@@ -1,7 +1,8 @@
 import type { Point } from '@moto/contract/common';
+import { pathMetres } from '@moto/contract/geometry';
 import type { Actor } from '@valhallajs/valhallajs';
 import type { Geo } from '../geo';
-import { filteredTrack, pathMetres } from '../track';
+import { filteredTrack } from '../track';
 import { inTraffic, rideS } from '../travel-time';
 import { ROAD_REACH_M } from './locator';
 import { decodePolyline } from './polyline';

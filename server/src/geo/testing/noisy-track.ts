@@ -1,6 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import { pointAlong, shifted } from '@moto/contract/geometry';
-import { pathMetres } from '../track';
+import { pathMetres, pointAlong, shifted } from '@moto/contract/geometry';
 import type { Random } from './random';
 
 interface Riding {
