@@ -53,7 +53,7 @@ export const geoRoutes = {
   },
   'GET /geo/map': { summary: 'What the web map should draw', roles: 'public', response: mapInfo },
   'GET /geo/tiles/:z/:x/:y': {
-    summary: 'A vector tile of the web map; empty where there is only sea',
+    summary: 'A vector tile of the web map; empty while no map is imported',
     roles: 'public',
     params: z.object({ z: tileNumber, x: tileNumber, y: tileNumber }),
     response: 'application/vnd.mapbox-vector-tile',

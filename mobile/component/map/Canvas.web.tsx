@@ -7,7 +7,7 @@ import { framing } from './framing';
 import type { Camera, CanvasProps } from './types';
 import { useMapInfo } from './useMapInfo';
 import { LiveMap, lngLat, useMapLibre, type Loaded } from './web/maplibre';
-import { floodOnceLoaded, styleFor } from './web/style';
+import { styleFor } from './web/style';
 
 export { AreaCircle, Pin, RouteLine } from './web/shapes';
 
@@ -100,7 +100,6 @@ export function Canvas({
     map.on('resize', () => follow(opened, false));
     // A tile that fails to load leaves a gap and is asked for again. Unheard, it would also be logged.
     map.on('error', () => undefined);
-    floodOnceLoaded(map);
     map.once('style.load', () => setLoaded(opened));
     return () => {
       setLoaded(undefined);

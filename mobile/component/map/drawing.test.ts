@@ -2,7 +2,7 @@ import type { Point } from '@moto/contract/common';
 import { shifted } from '@moto/contract/geometry';
 import { colors } from '@/component/common/theme';
 import { framing } from './framing';
-import { floodOnceLoaded, styleFor } from './web/style';
+import { styleFor } from './web/style';
 
 jest.mock('./web/maplibre.css', () => ({}));
 
@@ -30,17 +30,11 @@ test('one point, and a map with no room at all, still have a sensible zoom', () 
   expect(framing({ fit: [door, shifted(door, 900, 900)] }, { width: 0, height: -30 }).zoom).toBeGreaterThan(8);
 });
 
-test('the street map is land until its tiles are in, and only then has a sea', () => {
+test('the street map is land where no tile has come yet, and each tile draws its sea under its land', () => {
   const tiles = { path: '/tiles', minZoom: 8, maxZoom: 14 };
-  const [background] = styleFor({ centre: door, tiles, places: [] }, 'Sea').layers;
-  expect(background?.paint).toEqual({ 'background-color': colors.land });
-
-  const map = { on: jest.fn().mockReturnValue({ unsubscribe() {} }), setPaintProperty: jest.fn() };
-  floodOnceLoaded(map as never);
-  const heard = map.on.mock.calls[0][1];
-  heard({ sourceId: 'town', isSourceLoaded: true });
-  heard({ sourceId: 'town', tile: {}, isSourceLoaded: false });
-  expect(map.setPaintProperty).not.toHaveBeenCalled();
-  heard({ sourceId: 'town', tile: {}, isSourceLoaded: true });
-  expect(map.setPaintProperty).toHaveBeenCalledWith(background?.id, 'background-color', colors.sea);
+  expect(styleFor({ centre: door, tiles, places: [] }, 'Sea').layers.slice(0, 3)).toMatchObject([
+    { type: 'background', paint: { 'background-color': colors.land } },
+    { 'source-layer': 'sea', paint: { 'fill-color': colors.sea } },
+    { 'source-layer': 'land', paint: { 'fill-color': colors.land } },
+  ]);
 });

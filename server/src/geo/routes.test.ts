@@ -49,7 +49,7 @@ describe('the map over HTTP', () => {
     expect(town.headers.get('cache-control')).toMatch(/^public, max-age=\d+/);
     expect(await town.text()).toContain('Çınar Sk.');
     const sea = await tile('14/9580/6177');
-    expect([sea.status, await sea.text()]).toEqual([200, '']);
+    expect([sea.status, await sea.text()]).toEqual([200, expect.stringContaining('sea')]);
     expect((await tile('14/x/-1')).ok).toBe(false);
   });
 });

@@ -2,7 +2,6 @@ import type { MapInfo } from '@moto/contract/geo';
 import type {
   ExpressionSpecification,
   LayerSpecification,
-  Map as LiveMap,
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
@@ -64,6 +63,7 @@ function streetMap({ path, minZoom, maxZoom }: NonNullable<MapInfo['tiles']>): S
     sources: { town: { type: 'vector', tiles: [serverUrl + path], minzoom: minZoom, maxzoom: maxZoom } },
     layers: [
       background(colors.land),
+      { id: 'sea', type: 'fill', ...from('sea'), paint: { 'fill-color': colors.sea } },
       { id: 'land', type: 'fill', ...from('land'), paint: { 'fill-color': colors.land } },
       { id: 'parks', type: 'fill', ...from('parks'), paint: { 'fill-color': colors.park } },
       { id: 'water', type: 'fill', ...from('water'), paint: { 'fill-color': colors.sea } },
@@ -80,15 +80,6 @@ function streetMap({ path, minZoom, maxZoom }: NonNullable<MapInfo['tiles']>): S
       },
     ],
   };
-}
-
-/** Tiles draw land on a background of sea. Until the first of them are in, that would put the whole town under water. */
-export function floodOnceLoaded(map: LiveMap): void {
-  const waiting = map.on('sourcedata', ({ sourceId, tile, isSourceLoaded }) => {
-    if (sourceId !== 'town' || !tile || !isSourceLoaded) return;
-    map.setPaintProperty('background', 'background-color', colors.sea);
-    waiting.unsubscribe();
-  });
 }
 
 function sketchMap({ centre, places }: MapInfo, seaName: string): StyleSpecification {

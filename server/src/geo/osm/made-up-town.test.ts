@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
-import { metresBetween } from '@moto/contract/geometry';
+import { metresBetween, pathMetres } from '@moto/contract/geometry';
 import Pbf from 'pbf';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Geo } from '../geo';
@@ -8,7 +8,6 @@ import { at, madeUpTown } from '../testing/made-up-town';
 import { noisyTrack } from '../testing/noisy-track';
 import { seeded } from '../testing/random';
 import { scratchFolder } from '../testing/scratch';
-import { pathMetres } from '../track';
 
 const { fileOf, mapOf } = scratchFolder();
 const night = new Date('2027-01-06T02:00+03:00');
@@ -148,7 +147,7 @@ describe('tiles', () => {
 
   it('show everything from close by', () => {
     const layers = propertiesIn(14, 9580, 6172);
-    expect(Object.keys(layers).sort()).toEqual(['land', 'parks', 'places', 'roads', 'spots', 'water']);
+    expect(Object.keys(layers).sort()).toEqual(['land', 'parks', 'places', 'roads', 'sea', 'spots', 'water']);
     expect(layers.roads).toContainEqual({ class: 'minor', name: 'Çınar Sk.' });
     expect(layers.places).toContainEqual({ name: 'Yalı' });
   });
@@ -159,7 +158,11 @@ describe('tiles', () => {
     expect(places).toEqual([{ name: 'Örnekkent' }]);
   });
 
-  it('are absent on the open sea', () => {
-    expect(geo.tile(14, 9580, 6177)).toBeUndefined();
+  it('are all sea away from the land, and the same when asked for again', () => {
+    const { layers } = new VectorTile(new Pbf(gunzipSync(geo.tile(14, 9580, 6177)!)));
+    expect(Object.keys(layers)).toEqual(['sea']);
+    expect(layers.sea.feature(0).bbox()).toEqual([-64, -64, layers.sea.extent + 64, layers.sea.extent + 64]);
+    expect(propertiesIn(12, 2395, 1543).land).toBeDefined();
+    expect(propertiesIn(12, 2395, 1543).land).toBeDefined();
   });
 });

@@ -8,6 +8,7 @@ import { createLocator } from './locator';
 import { MAP_FORMAT, MAX_ZOOM, MIN_ZOOM, tileKey, type MapData } from './map-data';
 import { dataFileIn, graphDirIn, isUsable, readManifest } from './map-folder';
 import { createRouter } from './router';
+import { tilesOverSea } from './sea';
 import { actorFor } from './valhalla';
 
 /** The map last imported into the folder, if there is one. */
@@ -22,13 +23,14 @@ export async function openMap(mapDir: string): Promise<Geo | undefined> {
   const importDir = resolve(mapDir, manifest.folder);
   const map = deserialize(await readFile(dataFileIn(importDir))) as MapData;
   const { serves, ...naming } = createLocator(map);
-  // Tiles are cached for long, so their address changes with the map.
-  const path = `/geo/tiles/{z}/{x}/{y}?v=${MAP_FORMAT}-${manifest.sourceHash.slice(0, 12)}`;
+  const tileAt = tilesOverSea(map.tiles);
+  // Tiles are cached for long, so their address changes with the map and with their layers.
+  const path = `/geo/tiles/{z}/{x}/{y}?v=${MAP_FORMAT}-sea-${manifest.sourceHash.slice(0, 12)}`;
   return {
     info: { centre: map.centre, tiles: { path, minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM }, places: [] },
     search: createSearch(map.entries, map.centre),
     ...naming,
     ...createRouter(await actorFor(graphDirIn(importDir)), serves),
-    tile: (z, x, y) => map.tiles.get(tileKey(z, x, y)),
+    tile: (z, x, y) => tileAt(tileKey(z, x, y)),
   };
 }
