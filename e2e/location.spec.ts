@@ -1,18 +1,24 @@
-import type { Page } from '@playwright/test';
 import { spot } from '../server/src/testing/server';
 import { moveDevice } from './support/browser';
-import { goOffline } from './support/ordering';
+import { button, goOffline } from './support/ordering';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 test('with location denied, a searched address serves; going offline shows the banner', async ({ server, open }) => {
   const customer = await server.customer();
-  const page = await open(customer, { at: null });
+  const page = await open(customer, { at: null, viewport: { width: 320, height: 568 } });
   await expect(page.getByText('Location permission is off')).toBeVisible();
   await button(page, 'Search address').click();
   await page.getByLabel('Street, place or neighbourhood').fill('moda');
   await button(page, /^Moda/).first().click();
+  await test.step('on a small phone the map keeps its room, until the grip raises the sheet', async () => {
+    const mapHeight = async () => (await page.getByRole('region', { name: 'Map' }).first().boundingBox())!.height;
+    const saveThis = page.getByRole('checkbox', { name: 'Save this address' });
+    await expect(button(page, 'Deliver here')).toBeEnabled();
+    expect(await mapHeight()).toBeGreaterThan(280);
+    await expect(saveThis).not.toBeInViewport();
+    await button(page, 'Show more').click();
+    await expect(saveThis).toBeInViewport();
+  });
   await button(page, 'Deliver here').click();
   await expect(button(page, /Deliver to\s*Moda/)).toBeVisible();
   expect((await customer.call('GET /addresses')).items).toEqual([]);

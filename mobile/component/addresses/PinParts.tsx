@@ -19,16 +19,13 @@ interface PinMapProps {
 /** The pin stays in the middle while the map moves under it. */
 export function PinMap({ pin, hint, zoom = 16.5, children }: PinMapProps): ReactNode {
   const { fix } = useDeviceLocation();
-  const { height, fontScale } = useWindowDimensions();
-  // On a short phone, or above a sheet of large text, the hint would lie under the title.
-  const roomy = height / fontScale >= 700;
   return (
     <MapView
       camera={pin.point && { centre: pin.point, zoom: pin.poor ? 14.5 : zoom }}
       cameraKey={pin.jumps}
       onMoved={pin.dragTo}
       onRecentre={pin.toDevice}
-      centrePin={<CentrePin hint={roomy ? hint : undefined} />}
+      centrePin={<CentrePin hint={hint} />}
     >
       {fix && <AreaCircle centre={fix} radiusM={fix.accuracyM} />}
       {children}

@@ -2,7 +2,7 @@ import type { Point } from '@moto/contract/common';
 import type { Place } from '@moto/contract/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Sheet } from '@/component/common';
 import { PinMap, PinSummary } from './PinParts';
 import { usePin } from './usePin';
@@ -35,12 +35,12 @@ export function PinPicker({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const pin = usePin(initial);
   const { place, point } = pin;
   const problem = point ? problemAt?.(point) : undefined;
   return (
     <Sheet
+      tall
       title={title}
       onClose={onClose}
       footer={
@@ -52,7 +52,7 @@ export function PinPicker({
         />
       }
     >
-      <View className="-mx-5" style={{ height: height * 0.48 }}>
+      <View className="-mx-5 min-h-56 grow">
         <PinMap pin={pin} zoom={zoom} hint={t('addresses.dragMap')}>
           {children}
         </PinMap>

@@ -6,6 +6,7 @@ import { MapScreen } from '@/component/common';
 import { DeviceMarker, MapView, Marker, MarkerDisc } from '@/component/map';
 import { useDeviceLocation } from '@/services/location';
 import { goTo } from '@/services/navigation';
+import { useCramped } from '@/utils/useCramped';
 import { ListSheet } from './ListSheet';
 import { LocationBanner } from './LocationBanner';
 import { useGreeting } from './useGreeting';
@@ -29,6 +30,9 @@ export function HomeFrame({ list, deliverTo, onSearch = searchForAddress, marker
   const insets = useSafeAreaInsets();
   const { fix } = useDeviceLocation();
   const { address, byHand } = useDeliveryAddress();
+  const greeting = useGreeting();
+  // On a short phone the address takes the greeting's place, and leaves its own to the map.
+  const title = useCramped() && deliverTo ? undefined : greeting;
   const chosen = deliverTo && byHand;
   const centre = chosen ? address : (fix ?? address);
   const Frame = list ? ListSheet : MapScreen;
@@ -46,7 +50,7 @@ export function HomeFrame({ list, deliverTo, onSearch = searchForAddress, marker
   return (
     // The tab bar already keeps clear of the home bar.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      <Frame left="menu" title={useGreeting()} map={map} overlay={deliverTo && <DeliverToChip />}>
+      <Frame left="menu" title={title} map={map} overlay={deliverTo && <DeliverToChip />}>
         {!chosen && <LocationBanner onSearch={onSearch} className={list ? 'mx-5 mb-2' : ''} />}
         {children}
       </Frame>

@@ -1,25 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  AboveKeyboard,
-  floating,
-  HEADER_HEIGHT,
-  MapArea,
-  SHEET_OVERLAP,
-  SheetHandle,
-  type MapAreaProps,
-} from '@/component/common';
+import { AboveKeyboard, floating, HEADER_HEIGHT, MapArea, SHEET_OVERLAP, type MapAreaProps } from '@/component/common';
 import { useWide } from '@/utils/useWide';
 import { SheetLift } from './SheetLift';
 
-/** A map above a sheet that holds a long list. The handle pulls the sheet up over the map. */
+/** A map above a sheet that holds a long list. The grip pulls the sheet up over the map. */
 export function ListSheet({ children, ...area }: MapAreaProps & { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const wide = useWide();
   const header = useSafeAreaInsets().top + HEADER_HEIGHT;
-  const travel = Math.max(130, useWindowDimensions().height * 0.23);
+  const travel = Math.max(140, useWindowDimensions().height * 0.23);
   const [raised, setRaised] = useState(false);
 
   if (wide) {
@@ -36,16 +26,7 @@ export function ListSheet({ children, ...area }: MapAreaProps & { children: Reac
         <MapArea {...area} />
       </View>
       <View pointerEvents="none" style={{ height: header }} />
-      <SheetLift travel={travel} raised={raised} onChange={setRaised}>
-        <Pressable
-          role="button"
-          aria-label={t(raised ? 'common.collapse' : 'common.expand')}
-          onPress={() => setRaised(!raised)}
-          className="h-11 w-28 justify-end"
-        >
-          <SheetHandle />
-        </Pressable>
-      </SheetLift>
+      <SheetLift travel={travel} raised={raised} onChange={setRaised} />
       <View className="flex-1 rounded-t-sheet bg-white pt-5" style={floating}>
         {children}
       </View>

@@ -77,12 +77,12 @@ export function MarkerDisc({
 }
 
 /** For `MapView`'s `centrePin`. Its tip marks the middle of the map. */
-export function CentrePin({ hint }: { hint?: string }): ReactNode {
+export function CentrePin({ hint }: { hint: string }): ReactNode {
   return (
     <View className="h-0 w-full">
       <View className="absolute inset-x-0 -bottom-0.5 items-center">
-        {hint && <MapLabel text={hint} />}
-        <View className="mt-2 h-11 w-11 items-center justify-center rounded-full border-[3px] border-ink bg-brand">
+        <MapLabel text={hint} />
+        <View className="mt-1.5 h-11 w-11 items-center justify-center rounded-full border-[3px] border-ink bg-brand">
           <View className="h-3 w-3 rounded-full bg-ink" />
         </View>
         <View className="h-5 w-[3px] bg-ink" />

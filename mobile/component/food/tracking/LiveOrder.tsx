@@ -8,6 +8,7 @@ import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from
 import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
 import { formatMoney, formatTime } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { DriverCard } from '../DriverCard';
 import { CancelOrder } from './CancelOrder';
 import { MovePin } from './MovePin';
@@ -34,11 +35,14 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { id, restaurant, address, driver } = order;
   const courier = useFollowedDriver({ jobId: id, position: driver?.position, to: address });
   const largeText = useWindowDimensions().fontScale > 1.15;
+  // In a short sheet, Call comes before the courier's card.
+  const cramped = useCramped();
   const onTheRoad = order.status === 'picked_up' || order.status === 'arriving';
   const courierLabel =
     onTheRoad && order.payment.kind === 'cash'
       ? t('food.tracking.collects', { total: formatMoney(order.totalKurus) })
       : t('food.tracking.yourCourier');
+  const courierCard = driver && <DriverCard driver={driver} label={courierLabel} />;
   const receipt = (
     <IconButton
       icon="receipt-outline"
@@ -60,7 +64,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       </View>
       {!onTheRoad && <Setbacks order={order} />}
       <Steps order={order} />
-      {driver && <DriverCard driver={driver} label={courierLabel} />}
+      {!cramped && courierCard}
       <View className={`-mx-3 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${largeText ? 'flex-wrap' : ''}`}>
         {!order.unreachable && <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />}
         <CallButton job={order} to="restaurant" label={t('food.tracking.callRestaurant')} />
@@ -68,6 +72,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />
       </View>
       {order.calls.length > 0 && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
+      {cramped && courierCard}
       <View className="-my-3 flex-row flex-wrap justify-evenly gap-x-3">
         <LinkButton
           icon="eye-outline"

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Art, Button, Icon, Text } from '@/component/common';
+import { Layer } from '@/component/common/Layer';
 
 function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -10,13 +11,7 @@ function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }
   const { width, height } = useWindowDimensions();
   const fontSize = Math.min(width / (code.length + 0.4), height / 3);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('food.tracking.code')}
-      onRequestClose={onClose}
-    >
+    <Layer name={t('food.tracking.code')} onBack={onClose}>
       <View className="flex-1 items-center bg-brand px-5" style={{ paddingTop: top, paddingBottom: bottom + 20 }}>
         <View className="flex-1 items-center justify-center gap-3">
           <Art name="scooter" size={120} />
@@ -34,7 +29,7 @@ function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }
         </View>
         <Button variant="dark" label={t('common.close')} onPress={onClose} className="w-full max-w-[420px]" />
       </View>
-    </Modal>
+    </Layer>
   );
 }
 
