@@ -1,13 +1,9 @@
-import type { JobFeedback } from '@moto/contract/feedback';
-import { jobKind, type JobKind } from '@moto/contract/jobs';
+import { jobKind } from '@moto/contract/jobs';
 import { limits } from '@moto/contract/limits';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
-  Art,
-  Avatar,
   Button,
   Card,
   EmptyState,
@@ -17,36 +13,15 @@ import {
   QueryView,
   Screen,
   SwitchRow,
-  Text,
 } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { PrivacyNote } from '@/component/privacy/PrivacyNote';
 import { goHome, type ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
-import { formatDateTime } from '@/utils/format';
+import { CashDue } from './CashDue';
+import { Question } from './Question';
 import { Stars } from './Stars';
 import { useFeedbackForm } from './useFeedbackForm';
-
-function Question({ kind, job: { driver, code, endedAt } }: { kind: JobKind; job: JobFeedback }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="items-center gap-1">
-      <View className="mb-2 flex-row items-center gap-5">
-        <Art name="party" size={44} style={{ transform: [{ scaleX: -1 }] }} />
-        <View className="rounded-full bg-brand-wash p-2">
-          <Avatar name={driver?.firstName} photoUrl={driver?.photoUrl} size={100} />
-        </View>
-        <Art name="party" size={44} />
-      </View>
-      <Text role="heading" aria-level={2} variant="title" className="text-center">
-        {t(`feedback.question.${kind}`)}
-      </Text>
-      <Text variant="small" className="text-center">
-        {[driver?.firstName, `#${code}`, endedAt && formatDateTime(endedAt)].filter(Boolean).join(' · ')}
-      </Text>
-    </View>
-  );
-}
 
 function NothingDue({ given }: { given: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -86,6 +61,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
         {(job) =>
           due ? (
             <>
+              <CashDue jobId={jobId} kind={kind} />
               <Question kind={kind} job={job} />
               <Stars value={draft.stars} onChange={(stars) => change({ stars })} />
               <Field

@@ -8,7 +8,7 @@ interface Watch {
   running: boolean;
   /** It ended well, and left nothing that the customer must read first. */
   finished: boolean;
-  onLeave: () => void;
+  onLeave?: () => void;
 }
 
 /** A job that finishes before the customer's eyes leads to Feedback. One that is opened afterwards stays put. */
@@ -18,7 +18,7 @@ export function useLeadToFeedback({ jobId, kind, running, finished, onLeave }: W
   if (running && watched !== jobId) setWatched(jobId);
   const due = useIsFocused() && watched === jobId && finished;
   const leave = useEffectEvent(() => {
-    onLeave();
+    onLeave?.();
     navigation.dispatch(StackActions.replace('Feedback', { jobId, kind }));
   });
   useEffect(() => {

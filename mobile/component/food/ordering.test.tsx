@@ -4,7 +4,7 @@ import type { PaymentMethod } from '@moto/contract/payments';
 import type { RestaurantPage } from '@moto/contract/restaurants';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { invalidate } from '@/services/queryClient';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
@@ -171,8 +171,14 @@ test('a dish goes from the list to Feedback, under one key until the server give
     endedAt: now,
     driver: { firstName: 'Emre', photoUrl: null },
   };
-  advance('deliver', delivered);
+  AppState.currentState = 'active';
+  advance('deliver', { ...delivered, paymentStatus: 'cash_due' });
   await screen.findByText('How was your delivery?');
+  // The news and the sum are on the page, where no toast covers the courier's photo.
+  expect(screen.queryByText('Delivered. Enjoy!')).toBeNull();
+  screen.getByText('Please pay your courier ₺140.00 in cash');
+  advance('cash_collected', { ...delivered, version: 4 });
+  await waitFor(() => expect(screen.queryByText(/Please pay/)).toBeNull());
 });
 
 test('an order opened after its delivery stays put, and leads to its receipt', async () => {

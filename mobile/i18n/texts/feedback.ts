@@ -1,6 +1,8 @@
 export const en = {
   title: 'Feedback',
   rate: { order: 'Rate this delivery', ride: 'Rate this ride' },
+  ended: { order: 'Delivered', ride: 'Ride completed' },
+  payCash: { order: 'Please pay your courier {{amount}} in cash', ride: 'Please pay your driver {{amount}} in cash' },
   question: { order: 'How was your delivery?', ride: 'How was your ride?' },
   stars: 'Your rating',
   star_one: '{{count}} star',
@@ -39,6 +41,8 @@ export const en = {
 export const tr: typeof en = {
   title: 'Değerlendirme',
   rate: { order: 'Teslimatı değerlendir', ride: 'Yolculuğu değerlendir' },
+  ended: { order: 'Teslim edildi', ride: 'Yolculuk tamamlandı' },
+  payCash: { order: 'Lütfen kuryenize {{amount}} nakit ödeyin', ride: 'Lütfen sürücünüze {{amount}} nakit ödeyin' },
   question: { order: 'Teslimat nasıldı?', ride: 'Yolculuk nasıldı?' },
   stars: 'Puanınız',
   star_one: '{{count}} yıldız',
@@ -49,7 +53,7 @@ export const tr: typeof en = {
   block: 'Beni bu sürücüyle eşleştirme',
   blockHint: 'Yolculuklarda ve teslimatlarda',
   confidential: 'Sürücünüz bunu asla görmez',
-  confidentialBody: '{{stars}} yıldız ya da daha azını verirseniz çağrı merkezimiz konuyu inceler.',
+  confidentialBody: '{{stars}} ya da daha az yıldız verirseniz çağrı merkezimiz konuyu inceler.',
   skip: 'Atla',
   submit: 'Gönder',
   thanks: 'Değerlendirmeniz için teşekkürler',

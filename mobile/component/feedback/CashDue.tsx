@@ -1,0 +1,17 @@
+import type { JobKind } from '@moto/contract/jobs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/component/common';
+import { ownView } from '@/component/food/useOwnOrders';
+import { amountOf } from '@/component/history/JobSummary';
+import { useApiQuery } from '@/services/queries';
+import { formatMoney } from '@/utils/format';
+
+/** Feedback opens while the driver still stands there, so the sum to pay stays until they confirm it. */
+export function CashDue({ jobId, kind }: { jobId: string; kind: JobKind }): ReactNode {
+  const { t } = useTranslation();
+  const route = kind === 'order' ? 'GET /orders/:id' : 'GET /rides/:id';
+  const job = useApiQuery(route, { params: { id: jobId } }, { select: ownView }).data;
+  if (job?.paymentStatus !== 'cash_due') return null;
+  return <Banner icon="cash-outline" title={t(`feedback.payCash.${kind}`, { amount: formatMoney(amountOf(job)) })} />;
+}
