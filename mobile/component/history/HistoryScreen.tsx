@@ -1,5 +1,5 @@
 import type { JobKind } from '@moto/contract/jobs';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountTabs, PagedList, Screen, Skeleton } from '@/component/common';
 import { isOwn } from '@/component/food/useOwnOrders';
@@ -46,8 +46,6 @@ function Rides(): ReactNode {
 export default function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const [kind, setKind] = useState<JobKind>('order');
-  // The web build fetches each screen on first use, which would be too late once the connection is gone.
-  useEffect(() => void Promise.allSettled([import('./OrderReceiptScreen'), import('./RideReceiptScreen')]), []);
   const tabs = [
     { key: 'order', label: t('history.orders') },
     { key: 'ride', label: t('history.rides') },

@@ -85,7 +85,7 @@ export const tr: typeof en = {
     },
     callCentre: {
       name: 'Çağrı merkezi',
-      when: 'Adresinizi her açışı kayda geçer',
+      when: 'Adresinize her bakışı kayda geçer',
       sees: 'adınız, ilgili sipariş ya da yolculuk, mesajlarınız ve puanınız',
       never: 'telefon ya da kart numaranız',
     },
@@ -97,8 +97,8 @@ export const tr: typeof en = {
     },
   },
   courier: {
-    title: 'Kuryeniz ne görüyor?',
-    waiting: { title: 'Şimdilik yalnızca bölge', body: 'Kurye, adresinizi yemeğinizi teslim alınca görür.' },
+    title: 'Kurye ne görüyor?',
+    waiting: { title: 'Şimdilik yalnızca bölge', body: 'Kurye, adresinizi ancak siparişi restorandan alınca görür.' },
     carrying: { title: 'Adresinizi teslimata kadar görür', body: 'Sipariş bitince kuryenin telefonundan silinir.' },
     ended: { title: 'Adresiniz yeniden gizlendi', body: 'Kuryenin geçmişinde yalnızca mahalle kalır.' },
     area: 'Bölge',
