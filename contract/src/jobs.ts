@@ -26,8 +26,14 @@ export type Attention = z.infer<typeof attention>;
 export const fix = z.object({ lat, lng, at: instant });
 export type Fix = z.infer<typeof fix>;
 
-/** Whom the viewer may call now. `until` moves ahead while the job runs. */
-export const callOption = z.object({ to: party, until: instant });
+/** Whom the viewer may call now: nobody, once they have used up their calls on this job. */
+export const callOption = z.object({
+  to: party,
+  /** It moves ahead while the job runs. */
+  until: instant,
+  /** For a call to or from the driver: when they took the job. A number that was given before then is void. */
+  since: instant.optional(),
+});
 export type CallOption = z.infer<typeof callOption>;
 
 export const jobBase = z.object({
@@ -61,6 +67,8 @@ export const driverJobBase = jobBase.extend({
   earningsKurus: z.int(),
   /** 0 means "collect nothing". */
   cashToCollectKurus: z.int(),
+  /** The driver has reported that the customer did not pay. */
+  unpaid: z.boolean(),
   /** From when the driver may report that nobody came. */
   waitEndsAt: instant.nullable(),
   /** The call centre is looking into it. */

@@ -89,6 +89,10 @@ export const driverOrder = driverJobBase.extend(orderProgress).extend({
   dropArea: coarsePlace.nullable(),
   /** From pickup until the job ends. */
   door: door.extend(wishes.omit({ noCutlery: true }).shape).nullable(),
+  /** How far `door` is from where it was at pickup. */
+  pinMovedM: z.int(),
+  /** The note to bring change for, from pickup until the cash is answered for. */
+  payingWithKurus: z.int().nullable(),
 });
 export type DriverOrder = z.infer<typeof driverOrder>;
 

@@ -7,9 +7,11 @@ import type { SignInServices } from './accounts/services';
 import { createAuthenticator } from './accounts/sessions';
 import { registerAddresses } from './addresses/routes';
 import { registerCalls } from './calls/routes';
+import type { CallBackServices } from './calls/services';
 import { followJobWithCalls } from './calls/sessions';
 import type { CallSettings } from './calls/settings';
 import { alertAgents } from './desk/alerts';
+import { recordCallBack } from './desk/record';
 import { registerDesk } from './desk/routes';
 import { followJobWithDispatch } from './dispatch/engagements';
 import { registerDispatch } from './dispatch/routes';
@@ -56,7 +58,7 @@ export interface AppOptions
   demo: DemoTown | null;
 }
 
-export type Services = SignInServices & BookingServices & { calls: CallSettings };
+export type Services = SignInServices & BookingServices & CallBackServices;
 
 export interface App extends Host {
   services: Services;
@@ -68,6 +70,7 @@ function createServices(options: AppOptions): Services {
     ...{ db: store.db, bus: store.bus, cipher: createCipher(key), clock, log },
     ...{ geo, gateway, calls, countries, codeSender, codesPerCountryAndHour },
     onAccountCreated: restoreStanding,
+    onCallBack: recordCallBack,
     // Money first: dispatch frees a driver only when no cash is left to confirm.
     jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, alertAgents],
     jobKinds: { order: orderDispatch, ride: rideDispatch },

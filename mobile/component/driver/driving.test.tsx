@@ -51,6 +51,7 @@ const ride: DriverRide = {
   cashToCollectKurus: 0,
   waitEndsAt: inMinutes(-1),
   withAgent: false,
+  unpaid: false,
   pickup: { lat: 40.99, lng: 29.03, text: 'Şair Nefi Sokağı 14' },
   dropArea: area,
   drop: null,

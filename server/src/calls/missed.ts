@@ -3,6 +3,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { jobs } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
+import { hasCallsLeft } from './allowance';
 import { isLive, sessionView } from './sessions';
 import { callRecords, callSessions } from './tables';
 
@@ -14,13 +15,16 @@ export async function missedCalls(s: Platform, userId: string): Promise<MissedCa
     .leftJoin(jobs, eq(jobs.id, callSessions.jobId))
     .where(and(eq(callRecords.calleeId, userId), sql`${callRecords.showsAsMissed}`, isLive(s.clock.now())))
     .orderBy(desc(callRecords.startedAt));
-  return rows.map(({ call, session, job }) => ({
-    id: call.id,
-    at: call.startedAt.toISOString(),
-    from: found(call.fromSide),
-    job,
-    session: sessionView(s, session),
-  }));
+  const returnable = await Promise.all(rows.map(({ session }) => hasCallsLeft(s, session, userId)));
+  return rows
+    .filter((_, index) => returnable[index])
+    .map(({ call, session, job }) => ({
+      id: call.id,
+      at: call.startedAt.toISOString(),
+      from: found(call.fromSide),
+      job,
+      session: sessionView(s, session),
+    }));
 }
 
 export async function dismissMissedCall(s: Platform, userId: string, callId: string): Promise<void> {

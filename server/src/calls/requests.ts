@@ -7,11 +7,11 @@ import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
 import { restaurants } from '../restaurants/tables';
 import { tickets } from '../support/tables';
+import { hasCallsLeft } from './allowance';
 import { callableUntil } from './options';
 import { sessionFor, type End } from './pool';
 import { callRules } from './rules';
-import type { CallServices } from './services';
-import { hasCallsLeft } from './sessions';
+import type { CallBackServices, CallServices } from './services';
 import type { Session } from './tables';
 
 async function endOf(s: Platform, job: Job, side: Party): Promise<End> {
@@ -38,12 +38,13 @@ export function callAboutJob(s: CallServices, userId: string, jobId: string, ask
 }
 
 /** The session between an agent and a ticket's owner. No agent calls about a case that they are part of. */
-export function callAboutTicket(s: CallServices, agentId: string, ticketId: string): Promise<Session> {
+export function callAboutTicket(s: CallBackServices, agentId: string, ticketId: string): Promise<Session> {
   return transact(s, async (tx) => {
     const [row] = await tx.db.select().from(tickets).where(eq(tickets.id, ticketId));
     const ticket = found(row);
     const job = ticket.jobId ? await findJob(tx, ticket.jobId) : undefined;
     if (ticket.userId === agentId || (job && sidesOf(job, agentId).length > 0)) throw new Problem('own_case');
+    await tx.onCallBack(tx, agentId, ticketId);
     return sessionFor(tx, { ticketId, agentId, endsAt: after(tx.clock.now(), callRules.ticketSessionMs) }, [
       { side: 'agent', userId: agentId },
       { side: 'customer', userId: found(ticket.userId, 'call_not_allowed') },

@@ -6,10 +6,10 @@ import { dismissMissedCall, missedCalls } from './missed';
 import { issuePin } from './pins';
 import { purgeCalls } from './records';
 import { callAboutJob, callAboutTicket } from './requests';
-import type { CallServices } from './services';
+import type { CallBackServices } from './services';
 import { sessionView } from './sessions';
 
-export function registerCalls({ api, due }: Host, s: CallServices): void {
+export function registerCalls({ api, due }: Host, s: CallBackServices): void {
   api.route('POST /calls', async ({ caller, body }) =>
     sessionView(s, await callAboutJob(s, caller.id, body.jobId, body.to)),
   );

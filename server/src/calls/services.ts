@@ -6,3 +6,8 @@ export interface CallServices extends Platform {
   calls: CallSettings;
   countries: Countries;
 }
+
+export interface CallBackServices extends CallServices {
+  /** Runs in the transaction that gives an agent the number of a ticket's owner. */
+  onCallBack: (tx: Platform, agentId: string, ticketId: string) => Promise<void>;
+}

@@ -4,8 +4,10 @@ import { storeNumber } from '../accounts/phones/directory';
 import { transact } from '../platform/platform';
 import { orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, startServer } from '../testing/server';
-import { refusal } from '../testing/user';
-import { forgetCallsOf } from './records';
+import { refusal, type TestUser } from '../testing/user';
+import { forgetCallsOf, recordEnd } from './records';
+import type { Dial } from './router/dialling';
+import { routeCall } from './router/route-call';
 import { standInCalls } from './settings';
 import { callRecords } from './tables';
 import { sessionOf, whoRings } from './testing/calling';
@@ -53,8 +55,15 @@ test('a cancellation, a hand-back and a deleted account each end the session at 
   const [old, kitchen] = [await sessionOf(driver, id), await sessionOf(customer, id, 'restaurant')];
   await driver.call('POST /jobs/:id/hand-back', { params });
   expect(await refusal(sessionOf(driver, id))).toMatchObject(notAllowed);
+  await server.advance(MINUTE);
   const next = await server.driver({ at: near(700) });
+  await server.advance(MINUTE / 2);
   await takeOffer(server, next);
+  const { calls } = await customer.call('GET /orders/:id', { params });
+  expect(calls.map(({ to, since }) => [to, since])).toEqual([
+    ['driver', server.s.clock.now().toISOString()],
+    ['restaurant', undefined],
+  ]);
   const fresh = await sessionOf(customer, id);
   expect(await whoRings(server, customer.phone, old.proxyNumber)).toBe('no-session');
   expect(await whoRings(server, customer.phone, fresh.proxyNumber)).toBe(next.phone);
@@ -107,14 +116,24 @@ test('a used number rests two hours; meanwhile the pool is exhausted and only th
   expect(await whoRings(server, driver.phone, proxyNumber)).toBe(next.customer.phone);
 });
 
-test('each person has ten calls a job, over all its sessions', async () => {
+test('each person has ten calls a job, over all its sessions, and is then offered no more', async () => {
   const server = await startServer();
-  const { id, customer, driver, partner } = await orderUpTo(server, 'assigned');
+  const { id, params, customer, driver, partner } = await orderUpTo(server, 'assigned');
   const [toDriver, toKitchen] = [await sessionOf(customer, id), await sessionOf(customer, id, 'restaurant')];
   for (let call = 0; call < 9; call++) {
     expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe(driver.phone);
   }
+  const offered = async (user: TestUser) => (await user.call('GET /orders/:id', { params })).calls.map(({ to }) => to);
+  const missed = await routeCall(server.s, { from: driver.phone, dialled: toDriver.proxyNumber });
+  await recordEnd(server.s, (missed as Dial).callId, { outcome: 'unanswered', seconds: 0 });
+  expect(await offered(customer)).toEqual(['driver', 'restaurant']);
+  expect((await customer.call('GET /calls/missed')).items).toHaveLength(1);
+
   expect(await whoRings(server, customer.phone, toKitchen.proxyNumber)).toBe(partner.phone);
+  expect(await offered(customer)).toEqual([]);
+  expect((await customer.call('GET /orders')).items).toMatchObject([{ calls: [] }]);
+  expect((await customer.call('GET /calls/missed')).items).toEqual([]);
+  expect(await offered(driver)).toEqual(['customer', 'restaurant']);
   expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe('limit');
   expect(await refusal(sessionOf(customer, id))).toMatchObject({ status: 429, code: 'too_many_calls' });
   expect(await whoRings(server, driver.phone, toDriver.proxyNumber)).toBe(customer.phone);

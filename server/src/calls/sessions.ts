@@ -1,16 +1,14 @@
 import type { CallSession } from '@moto/contract/calls';
 import type { Party } from '@moto/contract/jobs';
-import { limits } from '@moto/contract/limits';
 import { policy } from '@moto/contract/policy';
-import { and, count, eq, gt, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { hashesOf } from '../accounts/phones/directory';
 import type { JobListener } from '../jobs/services';
 import { after } from '../platform/clock';
-import { onlyRow } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import { callableUntil } from './options';
-import { callHolds, callRecords, callSessions, type Hold, type Session } from './tables';
+import { callHolds, callSessions, type Hold, type Session } from './tables';
 
 export interface HeldSession extends Session {
   holds: Hold[];
@@ -60,19 +58,6 @@ export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now(
 export function sessionView(s: Platform, { id, proxyNumber, endsAt }: Session): CallSession {
   const expiresAt = endsAt ?? after(s.clock.now(), policy.calls.afterCompletionMs);
   return { id, proxyNumber, expiresAt: expiresAt.toISOString() };
-}
-
-const callsMade = prepared((db, $: Slots<Pick<Session, 'id' | 'jobId'> & { callerId: string }>) =>
-  db
-    .select({ made: count() })
-    .from(callRecords)
-    .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
-    .where(and(eq(callRecords.callerId, $.callerId), or(eq(callSessions.jobId, $.jobId), eq(callSessions.id, $.id)))),
-);
-
-/** The limit spans all the sessions of a job. */
-export async function hasCallsLeft(s: Platform, { id, jobId }: Session, callerId: string): Promise<boolean> {
-  return onlyRow(await callsMade(s, { id, jobId, callerId })).made < limits.callsPerPersonAndJob;
 }
 
 /** Gives a job's sessions their end when the job ends or leaves its driver. */

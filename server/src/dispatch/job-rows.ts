@@ -1,5 +1,6 @@
 import { desc, type SQL } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
+import { withCalls, type JobWithCalls } from '../calls/options';
 import { withDriver, type DriverOnJob } from '../drivers/on-job';
 import { jobs } from '../jobs/tables';
 import type { Payment } from '../payments/tables';
@@ -10,6 +11,7 @@ import type { Platform } from '../platform/platform';
 
 /** What the views of any kind of job are made from, beside that kind's own tables. */
 export interface JobRow extends DriverOnJob {
+  job: JobWithCalls;
   payments: Payment[];
 }
 
@@ -23,12 +25,21 @@ export interface JobRows<Row> {
 export function jobRows<Row extends JobRow>(ofKind: (db: Database) => PgSelect): JobRows<Row> {
   const select = (db: Database, where: SQL | undefined): PgSelect => withDriver(ofKind(db)).where(where);
   const byId = lookUp(jobs.id, select, (row) => (row as Row).job.id);
-  const withPayments = (s: Platform, rows: Row[]): Promise<Row[]> =>
-    Promise.all(rows.map(async (row) => Object.assign(row, { payments: await paymentsOfJob(s, row.job.id) })));
+
+  async function completed(s: Platform, selected: unknown): Promise<Row> {
+    const row = selected as Row;
+    const [job, payments] = await Promise.all([withCalls(s, row.job), paymentsOfJob(s, row.job.id)]);
+    return Object.assign({}, row, { job, payments });
+  }
 
   return {
-    find: async (s, id) => (await withPayments(s, (await byId(s, id)) as Row[]))[0],
-    list: async (s, where, limit = Number.MAX_SAFE_INTEGER) =>
-      withPayments(s, (await select(s.db, where).orderBy(desc(jobs.seq)).limit(limit)) as Row[]),
+    async find(s, id) {
+      const [row] = await byId(s, id);
+      return row && completed(s, row);
+    },
+    async list(s, where, limit = Number.MAX_SAFE_INTEGER) {
+      const rows = await select(s.db, where).orderBy(desc(jobs.seq)).limit(limit);
+      return Promise.all(rows.map((row) => completed(s, row)));
+    },
   };
 }

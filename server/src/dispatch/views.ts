@@ -3,10 +3,10 @@ import type { DriverHome, DriverJob } from '@moto/contract/driving';
 import { jobKind, type driverJobBase, type jobBase, type Party } from '@moto/contract/jobs';
 import { and, count, desc, eq, gte, sum } from 'drizzle-orm';
 import type { z } from 'zod';
-import { callOptions } from '../calls/options';
+import { callOptions, type JobWithCalls } from '../calls/options';
 import { driverById } from '../drivers/presence';
-import { jobsOf } from '../jobs/jobs';
-import { jobs, type Job } from '../jobs/tables';
+import { jobsOf, versionFor } from '../jobs/jobs';
+import { jobs } from '../jobs/tables';
 import { waitEndsAt } from '../jobs/waiting';
 import type { Payment } from '../payments/tables';
 import { cashToCollect } from '../payments/views';
@@ -17,23 +17,20 @@ import type { Platform } from '../platform/platform';
 import { engagementBy } from './engagements';
 import type { DispatchServices } from './services';
 
-export function jobBaseView(job: Job, side: Party, now: Date): z.infer<typeof jobBase> {
-  const { id, code, version } = job;
+export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<typeof jobBase> {
+  const { id, code } = job;
   const times = { createdAt: job.createdAt.toISOString(), endedAt: isoOrNull(job.endedAt) };
-  return { id, code, version, ...times, calls: callOptions(job, side, now) };
+  return { id, code, version: versionFor(job, side), ...times, calls: callOptions(job, side, now) };
 }
 
-/** Left out of a driver's version, whose rise would point at the trip that a customer complained of. */
-const notForTheDriver = /^(refund|payment:|attention:)/;
-
-export function driverJobBaseView(job: Job, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
+export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
   return {
     audience: 'driver',
     ...jobBaseView(job, 'driver', now),
-    version: job.version - job.timeline.filter(({ action }) => notForTheDriver.test(action)).length,
     neighbourhood: job.dropArea.neighbourhood,
     earningsKurus: job.endedAt && !job.completed ? 0 : job.earningsKurus,
     cashToCollectKurus: cashToCollect(job, payments),
+    unpaid: job.timeline.some(({ action }) => action === 'not_paid'),
     waitEndsAt: isoOrNull(waitEndsAt(job)),
     withAgent: job.attention === 'customer_unreachable',
   };

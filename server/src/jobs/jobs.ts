@@ -64,9 +64,17 @@ export function coarsePlaceAt({ geo }: GeoServices, exact: Point): CoarsePlace {
   return { street, neighbourhood, ...snappedToGrid(exact, policy.jobs.coarseGridM) };
 }
 
+/** Left out of a driver's version, whose rise would point at the trip that a customer complained of. */
+const notForTheDriver = /^(refund|payment:|attention:)/;
+
+export function versionFor({ version, timeline }: Job, side: Party): number {
+  return side === 'driver' ? version - timeline.filter(({ action }) => notForTheDriver.test(action)).length : version;
+}
+
 export function announce(s: Platform, job: Job, action: string, sides: readonly Party[]): void {
-  const { id, code, version, status } = job;
+  const { id, code, status } = job;
   for (const audience of sides) {
+    const version = versionFor(job, audience);
     const userId = userOf(job, audience);
     const data = { id, code, version, status, action, audience } as ServerEventData<`${Job['kind']}.status`>;
     if (userId) tell(s, userId, `${job.kind}.status`, data);

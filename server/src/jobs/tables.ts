@@ -26,6 +26,8 @@ export interface JobPlaces {
   drop: Door;
   /** Where the drop was first put, once it has been moved. */
   firstDrop?: Point;
+  /** Where the courier first saw the drop, once it has been moved after pickup. */
+  dropAtPickup?: Point;
 }
 
 /** What rides and orders share. */

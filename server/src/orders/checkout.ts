@@ -134,7 +134,7 @@ export async function placeOrder(
       roadS: Math.round(estimatedRideS(restaurant, drop, now)),
     });
     await schedule(tx, orderTasks.unanswered, id, answerBy(job));
-    const order = onlyRow(inserted);
-    return customerView(tx, { job, order, restaurant, payments: [payment], driver: null, driverName: null });
+    const row = { job: { outOfCalls: [], ...job }, order: onlyRow(inserted), restaurant, payments: [payment] };
+    return customerView(tx, { driver: null, driverName: null, ...row });
   });
 }

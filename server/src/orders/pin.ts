@@ -27,7 +27,13 @@ export function movePin(s: BookingServices, id: string, taker: Taker, to: Point)
     if (metresBetween(firstDrop, to) > policy.orders.pinMoveM) throw new Problem('pin_too_far');
     if (!deliversTo(await restaurantById(tx, order.restaurantId), to)) throw new Problem('outside_radius');
     const text = movedM < SAME_DOOR_M ? before.drop.text : found(tx.geo.reverse(to), 'off_map').text;
-    const places = { ...before, firstDrop, drop: { ...before.drop, ...to, text } };
+    const { lat, lng } = before.dropAtPickup ?? before.drop;
+    const places = {
+      ...before,
+      firstDrop,
+      ...(job.startedAt && { dropAtPickup: { lat, lng } }),
+      drop: { ...before.drop, ...to, text },
+    };
     return {
       job: { places: tx.cipher.seal(places), dropArea: coarsePlaceAt(tx, to) },
       order: { roadS: await roadSeconds(tx, places, tx.clock.now()) },

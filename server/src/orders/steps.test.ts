@@ -143,12 +143,18 @@ test('a courier found in a later round takes the order off the agents’ list', 
 
 test('the pin moves up to 300 m from where it was first put, until Arriving, and only the courier is told', async () => {
   const server = await startServer();
-  const { params, customer, partner, driver } = await orderUpTo(server, 'picked_up');
-  const [courierSocket, kitchenSocket] = [await driver.connect(), await partner.connect()];
+  const { params, customer, partner, driver } = await orderUpTo(server, 'assigned');
   const move = (eastM: number) => customer.call('POST /orders/:id/move-pin', { params, body: near(0, eastM) });
+  await move(100);
+  expect(await driver.call('POST /orders/:id/pickup', { params })).toMatchObject({ pinMovedM: 0 });
+  await move(200);
+  const [courierSocket, kitchenSocket] = [await driver.connect(), await partner.connect()];
   await move(299);
   expect((await refusal(move(301))).code).toBe('pin_too_far');
-  expect(await driver.call('GET /orders/:id', { params })).toMatchObject({ door: { ...near(0, 299), flat: '7' } });
+  expect(await driver.call('GET /orders/:id', { params })).toMatchObject({
+    door: { ...near(0, 299), flat: '7' },
+    pinMovedM: 199,
+  });
   expect(await courierSocket.heard('order.status')).toMatchObject([{ action: 'move_pin' }]);
   expect(await kitchenSocket.heard('order.status')).toEqual([]);
 
@@ -168,6 +174,24 @@ test('after five minutes at the door, "unreachable" goes to an agent', async () 
   expect(await driver.call('POST /orders/:id/unreachable', { params })).toMatchObject({ withAgent: true });
   expect((await findJob(server.s, id))?.attention).toBe('customer_unreachable');
   expect(await seenBy(customer, params)).toMatchObject({ unreachable: true });
+});
+
+test("the courier's view keeps the banknote until the cash is answered for, and its events carry its version", async () => {
+  const server = await startServer();
+  const checkout = { wishes: { payingWithKurus: 40_000 } };
+  const { params, driver } = await orderUpTo(server, 'assigned', { cash: true, checkout });
+  const socket = await driver.connect();
+  expect(await driver.call('GET /orders/:id', { params })).toMatchObject({ payingWithKurus: null });
+  await driver.call('POST /orders/:id/pickup', { params });
+  // The silence is flagged for the agents, which the courier must not be able to tell.
+  await server.advance(3 * MINUTE);
+  const delivered = await driver.call('POST /orders/:id/deliver', { params });
+  expect(delivered).toMatchObject({ door: null, payingWithKurus: 40_000, unpaid: false });
+  expect((await socket.heard('order.status')).at(-1)).toMatchObject({ action: 'deliver', version: delivered.version });
+  expect(await driver.call('POST /jobs/:id/not-paid', { params })).toMatchObject({
+    payingWithKurus: null,
+    unpaid: true,
+  });
 });
 
 test('a partner who ordered from their own kitchen can cancel after accepting', async () => {

@@ -1,3 +1,4 @@
+import { metresBetween } from '@moto/contract/geometry';
 import type { Party } from '@moto/contract/jobs';
 import type { CustomerOrder, DriverOrder, OrderStatus, OrderView, RestaurantOrder } from '@moto/contract/orders';
 import { MINUTE } from '@moto/contract/policy';
@@ -79,13 +80,17 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
 /** The door appears at pickup, so that accepting and handing back reveals none, and goes when the job ends. */
 export function courierView(s: Platform, row: OrderRow): DriverOrder {
   const { job, order } = row;
+  const base = driverJobBaseView(job, row.payments, s.clock.now());
+  const places = job.startedAt && !job.endedAt ? s.cipher.open(job.places) : undefined;
   return {
     restaurant: restaurantSummary(row.restaurant),
-    ...driverJobBaseView(job, row.payments, s.clock.now()),
+    ...base,
     ...progress(row),
     itemCount: order.items.reduce((count, line) => count + (line.removed ? 0 : line.qty), 0),
     dropArea: job.endedAt ? null : job.dropArea,
-    door: job.startedAt && !job.endedAt ? { ...s.cipher.open(job.places).drop, ...order.wishes } : null,
+    door: places ? { ...places.drop, ...order.wishes } : null,
+    pinMovedM: places?.dropAtPickup ? Math.round(metresBetween(places.dropAtPickup, places.drop)) : 0,
+    payingWithKurus: job.startedAt && base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
   };
 }
 

@@ -1,7 +1,9 @@
 import { expiringDocuments } from '@moto/contract/applications';
 import { documentType, type DocumentType } from '@moto/contract/driving';
 import { DAY } from '@moto/contract/policy';
+import { eq } from 'drizzle-orm';
 import { drawDocument, makeApplicant } from '../demo/applicant';
+import { applications } from '../drivers/application/tables';
 import { after } from '../platform/clock';
 import { cityDate } from '../platform/local-time';
 import type { TestServer } from './server';
@@ -28,7 +30,8 @@ export async function applicationUpTo(server: TestServer, stage: (typeof stages)
   await makeApplicant(server.s, applicant.id);
   await uploadDocument(server, applicant, documentType.enum.criminal_record);
   const { documents } = await applicant.call('POST /application/submit');
-  const params = { id: (await agent.call('GET /desk/drivers')).items[0]!.id };
+  const [stored] = await server.s.db.select().from(applications).where(eq(applications.driverId, applicant.id));
+  const params = { id: stored!.id };
   const steps = [
     async () => {
       for (const { id } of documents)

@@ -4,11 +4,12 @@ import { phoneHash } from '../../accounts/phones/directory';
 import { onlyRow } from '../../platform/database/database';
 import { pick, prepared, type Slots } from '../../platform/database/prepared';
 import { transact } from '../../platform/platform';
+import { hasCallsLeft } from '../allowance';
 import { takeTurn } from '../locks';
 import { redeemPin } from '../pins';
 import { callRules } from '../rules';
 import type { CallServices } from '../services';
-import { hasCallsLeft, liveSessions, stillHasItsPhones } from '../sessions';
+import { liveSessions, stillHasItsPhones } from '../sessions';
 import { callHolds, callRecords, type Hold, type Seat } from '../tables';
 import { diallableNumber, mayDial, type Dial } from './dialling';
 
