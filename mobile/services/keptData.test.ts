@@ -1,15 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { store } from '@/store/store';
 import { scrubbed } from './crashReports';
 import { queryClient } from './queryClient';
 import { savedQueriesOf } from './savedQueries';
+import { secrets } from './secrets';
 import { endSession, startSession } from './session';
 
 const user = { id: 'user-1', role: 'driver', firstName: 'Emre' } as const;
 
+const storedText = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
 async function savedText() {
   await persistQueryClientSave({ queryClient, ...savedQueriesOf(user.id) });
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  return storedText();
 }
 
 beforeEach(() => startSession({ token: 'token', user }));
@@ -40,6 +44,19 @@ test('a write that arrives after sign-out is dropped', async () => {
   await endSession();
   queryClient.setQueryData(['GET /addresses', {}], { items: [{ label: 'Home' }] });
   expect(await savedText()).toBe('[]');
+});
+
+test.each([
+  ['another account', 'user-2', false],
+  ['the same account', user.id, true],
+])('a tab that wakes to a new sign-in of %s joins it, and keeps only what is that account’s', async (_, id, kept) => {
+  queryClient.setQueryData(['GET /addresses', {}], { items: [{ label: 'Gym' }] });
+  await savedText();
+  await secrets.setItem('session', JSON.stringify({ token: 'newer', user: { ...user, id } }));
+
+  await endSession();
+  expect(store.getState().session).toMatchObject({ token: 'newer', user: { id } });
+  expect((await storedText()).includes('Gym')).toBe(kept);
 });
 
 test('a job never goes back to an older version', () => {

@@ -53,9 +53,11 @@ export async function endSession(): Promise<void> {
   forgetLink();
   // A tab that slept through a sign-out must not undo the sign-in that followed it.
   const stored = (await readJson(home, KEY)) as Credentials | undefined;
-  if (stored && stored.token !== token) return enter(stored);
-  await Promise.all([home.removeItem(KEY), wipeAccountStorage(user.id)]);
+  const newer = stored?.token === token ? undefined : stored;
+  if (!newer) await home.removeItem(KEY);
+  if (newer?.user.id !== user.id) await wipeAccountStorage(user.id);
   forgetFiles();
+  if (newer) await enter(newer);
 }
 
 // Tabs that share the stored session sign in and out together.
