@@ -24,13 +24,25 @@ test('Acceptance 1: a new customer has no addresses, and adding "Home" lists it'
 
   await test.step('editing asks before typed text is lost, and deleting asks too', async () => {
     await button('Edit Home').click();
+    await page.getByLabel('Flat').waitFor();
+    const link = page.url();
+    await page.reload();
     await page.getByLabel('Flat').fill('7');
     await page.getByLabel('Directions for the courier').fill('Call 0532 000 00 01');
     await expect(page.getByRole('status')).toContainText('Contact details will be removed');
     await button('Back').click();
     await button('Keep editing').click();
+    await page.goBack();
+    await button('Keep editing').click();
+    await expect(page).toHaveURL(link);
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate('setTimeout(() => location.reload())');
+    await (await asked).dismiss();
     await button('Save address').click();
-    await expect(page.getByText('No. 14, Flat 7')).toBeVisible();
+    await expect(page).toHaveURL('food');
+    await button('Open menu').click();
+    await button('Addresses').click();
+    await expect(page.getByText('No. 14, Flat 7').filter({ visible: true })).toBeVisible();
 
     await button('Delete Home').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

@@ -1,8 +1,9 @@
 import type { RestaurantOrder } from '@moto/contract/orders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { goToDesk } from '@/services/navigation';
 import { server } from '@/testing/network';
 import { KADIKOY, speaker } from '@/testing/phone';
-import { renderApp, tap, uuid } from '@/testing/renderApp';
+import { fill, listOf, renderApp, tap, uuid } from '@/testing/renderApp';
 
 const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
 const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered: 0, salesKurus: 0, lost: 0 } });
@@ -67,4 +68,27 @@ test('a partner starts on the board, where a new order rings until it is accepte
   // The drawer unhides itself by animated props, which jest does not apply.
   fireEvent.press(await screen.findByText('Order food or a ride', { includeHiddenElements: true }));
   await screen.findByText('No restaurants deliver here yet');
+});
+
+test('a new order’s notice asks before it drops a half-written dish', async () => {
+  await renderApp({
+    as: 'partner',
+    at: 'kitchen/new-dish',
+    answers: {
+      'GET /partner/restaurant': restaurant,
+      'GET /partner/board': boardOf(),
+      'GET /partner/menu': { ...listOf(), version: 1 },
+    },
+  });
+  await fill('Name', 'Ezogelin');
+  server.answers['GET /partner/board'] = boardOf(placed);
+  act(() => server.emit('order.status', { ...placed, action: 'request' }));
+
+  fireEvent.press(await screen.findByText('New order #K7M4'));
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ezogelin');
+
+  act(() => goToDesk('PartnerHome'));
+  await tap('Discard');
+  await screen.findByRole('button', { name: 'Accept' });
 });

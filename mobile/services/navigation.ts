@@ -29,9 +29,18 @@ export function goHome(tab?: 'FoodTab' | 'RideTab'): void {
   navigate('Home', tab && { screen: tab }, true);
 }
 
+/** The key of the working role's navigator, once it is mounted. */
+function deskKey(): string | undefined {
+  const main = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state : undefined;
+  return main?.routes.find(({ name }) => name === 'Desk')?.state?.key;
+}
+
 /** Back to the working role's navigator from anywhere, and optionally to one of its screens. */
 export function goToDesk(...[screen, params]: Destination | []): void {
-  navigate('Desk', screen && { screen, params, initial: false, pop: true }, true);
+  const target = deskKey();
+  // Nested parameters would drop a half-filled form without its question, so a mounted desk is addressed itself.
+  if (screen && target) navigationRef.dispatch({ ...CommonActions.navigate(screen, params, { pop: true }), target });
+  navigate('Desk', screen && !target ? { screen, params, initial: false } : undefined, true);
 }
 
 export function goBack(): void {

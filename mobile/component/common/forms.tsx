@@ -12,6 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { usePageGuard } from '@/utils/usePageGuard';
 import { confirm } from './confirm';
 import { Field, type FieldProps } from './Field';
 
@@ -59,6 +60,7 @@ export function FormField<Input extends FieldValues, Output>({
 export function useDiscardGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
+  const stay = usePageGuard(dirty);
   usePreventRemove(dirty, ({ data }) => {
     const question = {
       title: t('common.discardTitle'),
@@ -67,6 +69,7 @@ export function useDiscardGuard(dirty: boolean): () => void {
     };
     void (saved.current ? Promise.resolve(true) : confirm({ ...question, danger: true })).then((leave) => {
       if (leave) navigation.dispatch(data.action);
+      else stay();
     });
   });
   return () => {
