@@ -2,7 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/component/common';
+import { Icon, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { lazyPart } from '@/component/feature';
 import FoodTab from '@/component/food/FoodTab';
 import type { HomeTabs } from './features';
@@ -35,7 +35,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               <Text
                 variant="strong"
                 color={selected ? 'ink' : 'body'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
                 numberOfLines={1}
                 className="shrink"
               >

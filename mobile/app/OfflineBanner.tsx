@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text } from '@/component/common';
+import { Icon, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { useOnline } from '@/services/network';
 
 /** Pushes the app down rather than covering its header. */
@@ -19,7 +19,7 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactNode 
           className="flex-row items-center justify-center gap-2 bg-night-deep px-4 py-2"
         >
           <Icon name="cloud-offline" size={16} color="brand" />
-          <Text variant="smallStrong" color="white" className="shrink">
+          <Text variant="smallStrong" color="white" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
             {t('common.offline')}
           </Text>
         </View>

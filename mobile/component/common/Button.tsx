@@ -36,7 +36,11 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', small, icon, iconAfter, count, amount, busy, disabled } = props;
   const look = variants[disabled ? 'disabled' : variant];
-  const type = small ? 'smallStrong' : 'strong';
+  const words = (text: string): ReactNode => (
+    <Text variant={small ? 'smallStrong' : 'strong'} color={look.text} className="shrink text-center">
+      {text}
+    </Text>
+  );
   return (
     <Pressable
       role="button"
@@ -54,17 +58,16 @@ export function Button(props: ButtonProps): ReactNode {
         icon && <Icon name={icon} size={small ? 16 : 19} color={look.icon} />
       )}
       {count !== undefined && <CountBadge count={count} size={28} />}
-      <Text variant={type} color={look.text} className={amount ? 'shrink' : 'shrink text-center'}>
-        {label}
-      </Text>
-      {iconAfter && <Icon name={iconAfter} size={small ? 16 : 19} color={look.icon} />}
-      {amount && (
-        <View className="grow items-end">
-          <Text variant={type} color={look.text}>
-            {amount}
-          </Text>
+      {amount ? (
+        // The amount drops under the label rather than squeeze it.
+        <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+          {words(label)}
+          {words(amount)}
         </View>
+      ) : (
+        words(label)
       )}
+      {iconAfter && <Icon name={iconAfter} size={small ? 16 : 19} color={look.icon} />}
     </Pressable>
   );
 }

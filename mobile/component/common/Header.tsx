@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { goBack, openDrawer } from '@/services/navigation';
 import { IconButton } from './RoundButtons';
 import { Text } from './Text';
-import { floating } from './theme';
+import { floating, PINNED_TEXT_SCALE } from './theme';
 
 export interface HeaderProps {
   title?: string;
@@ -28,7 +28,13 @@ export function Header({
 }: HeaderProps & { over?: boolean }): ReactNode {
   const { t } = useTranslation();
   const heading = title && (
-    <Text role="heading" variant={over ? 'strong' : 'heading'} numberOfLines={over ? 1 : 2} className="text-center">
+    <Text
+      role="heading"
+      variant={over ? 'strong' : 'heading'}
+      numberOfLines={over ? 1 : 2}
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      className="text-center"
+    >
       {title}
     </Text>
   );

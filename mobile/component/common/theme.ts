@@ -43,3 +43,6 @@ export type Color = keyof typeof colors;
 
 /** For whatever floats over a map or a list. */
 export const floating = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.14)' } as const;
+
+/** The most that text grows in a bar that never scrolls away, so that large text leaves room for the page. */
+export const PINNED_TEXT_SCALE = 1.4;
