@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { store } from '@/store/store';
+import { phone } from '@/testing/phone';
 import { scrubbed } from './crashReports';
 import { queryClient } from './queryClient';
 import { savedQueriesOf } from './savedQueries';
@@ -40,8 +41,10 @@ test("the phone keeps a driver's own orders, and never a customer's door or anot
   expect(text).not.toContain('SECRET');
 });
 
-test('a write that arrives after sign-out is dropped', async () => {
+test('sign-out clears the notifications, and a write that arrives after it is dropped', async () => {
+  phone.tray = ['Your order #K7M4 is on its way'];
   await endSession();
+  expect(phone.tray).toEqual([]);
   queryClient.setQueryData(['GET /addresses', {}], { items: [{ label: 'Home' }] });
   expect(await savedText()).toBe('[]');
 });

@@ -29,6 +29,12 @@ async function notify({ title, body, open }: Notice): Promise<void> {
   if (open) openers.set(id, open);
 }
 
+/** What the tray still says of an account's orders, and the taps that would open them. */
+export function forgetNotifications(): void {
+  openers.clear();
+  void Notifications.dismissAllNotificationsAsync();
+}
+
 /** In the app while it is in front, otherwise as a local notification. */
 export function presentNotice(notice: Notice): void {
   if (AppState.currentState === 'background') void notify(notice);

@@ -4,3 +4,5 @@ export { showToast as presentNotice } from './toast';
 export function allowNotifications(): Promise<void> {
   return Promise.resolve();
 }
+
+export const forgetNotifications = (): void => undefined;

@@ -7,6 +7,7 @@ import { readJson, wipeAccountStorage } from './accountStorage';
 import { forgetLink } from './currentLink';
 import { restoreDelivery } from './deliveryChoice';
 import { forgetFiles } from './files';
+import { forgetNotifications } from './notifications';
 import { queryClient } from './queryClient';
 import { onSharedSecret, secrets, tabSecrets } from './secrets';
 
@@ -57,6 +58,7 @@ export async function endSession(): Promise<void> {
   if (!newer) await home.removeItem(KEY);
   if (newer?.user.id !== user.id) await wipeAccountStorage(user.id);
   forgetFiles();
+  forgetNotifications();
   if (newer) await enter(newer);
 }
 

@@ -12,6 +12,8 @@ export const phone = {
   location: { ...KADIKOY, accuracyM: 20 } as { lat: number; lng: number; accuracyM: number } | 'denied' | 'off',
   /** How often the system has asked the user about location. */
   locationPrompts: 0,
+  /** The notifications on show. */
+  tray: [] as string[],
   setOnline(online: boolean) {
     networkListeners.forEach((listener) => listener({ isConnected: online, isInternetReachable: online }));
   },
@@ -67,6 +69,7 @@ export const notifications = {
   AndroidImportance: {},
   addNotificationResponseReceivedListener() {},
   async setNotificationChannelAsync() {},
+  dismissAllNotificationsAsync: async () => void (phone.tray = []),
   requestPermissionsAsync: async () => ({ granted: false }),
 };
 
