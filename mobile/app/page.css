@@ -66,10 +66,20 @@ body,
   .shimmer {
     animation: shimmer 0.9s infinite alternate;
   }
+
+  .pop-in {
+    animation: pop-in 0.5s cubic-bezier(0.3, 1.6, 0.5, 1);
+  }
 }
 
 @keyframes shimmer {
   to {
     opacity: 0.5;
+  }
+}
+
+@keyframes pop-in {
+  from {
+    transform: scale(0);
   }
 }

@@ -7,6 +7,7 @@ import { useCramped } from '@/utils/useCramped';
 import { Button, type ButtonProps } from './Button';
 import { ActivityIndicator, Shimmer } from './loaders';
 import { Art, type ArtName } from './Art';
+import { PopIn } from './PopIn';
 import { Text } from './Text';
 import { colors } from './theme';
 
@@ -67,11 +68,13 @@ export function SuccessView({
   const cramped = useCramped();
   return (
     <View className="grow items-center justify-center gap-3 py-6">
-      <View className={`rounded-full bg-brand-wash ${cramped ? 'p-2' : 'mb-3 p-5'}`}>
-        <View className={`rounded-full bg-brand-soft ${cramped ? 'p-3' : 'p-7'}`}>
-          <Art name={art} size={cramped ? 56 : 104} />
+      <PopIn>
+        <View className={`rounded-full bg-brand-wash ${cramped ? 'p-2' : 'mb-3 p-5'}`}>
+          <View className={`rounded-full bg-brand-soft ${cramped ? 'p-3' : 'p-7'}`}>
+            <Art name={art} size={cramped ? 56 : 104} />
+          </View>
         </View>
-      </View>
+      </PopIn>
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
