@@ -104,7 +104,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
           screen: 'OrderTracking',
           params: order.params,
           shows: 'at the door and can’t reach you',
-          opens: ['Show order code'],
+          opens: [/^Show order code/],
         },
         { screen: 'CourierView', params: order.params, shows: door.note },
         { screen: 'OrderTracking', params: pastOrder.params, shows: pastOrder.code },

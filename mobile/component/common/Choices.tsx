@@ -26,7 +26,7 @@ export function SwitchRow(props: SwitchProps): ReactNode {
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      className={`min-h-11 flex-row items-center gap-3 active:opacity-70 ${className}`}
+      className={`min-h-11 flex-row items-center gap-3 py-1 active:opacity-70 ${className}`}
     >
       {leading ?? (icon && <Icon name={icon} color={dark ? 'white' : 'ink'} />)}
       <View className="shrink grow">
@@ -68,7 +68,7 @@ export function ChoiceRow({ kind, label, detail, checked, onPress, disabled, cla
       aria-checked={checked}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-3 active:opacity-60 ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-11 flex-row items-center gap-3 py-1 active:opacity-60 ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       <View
         className={`h-6 w-6 items-center justify-center border-[1.5px] ${kind === 'radio' ? 'rounded-full' : 'rounded-[7px]'} ${
