@@ -74,6 +74,8 @@ export type DeskJob = z.infer<typeof deskJob>;
 const doorDetails = z.object({ pickup: z.string(), drop: door });
 
 export const caseSummary = ticketSummary.extend({
+  /** When the first thing that is still unanswered was said. Null unless the case is open. */
+  waitingSince: instant.nullable(),
   rating: z.object({ stars: z.int().nullable(), comment: z.string(), blockDriver: z.boolean() }).nullable(),
 });
 export type CaseSummary = z.infer<typeof caseSummary>;
@@ -145,6 +147,13 @@ export type RestaurantInput = z.infer<typeof restaurantInput>;
 
 const search = paging.extend({ q: text(limits.searchLength).default('') });
 
+const queuePaging = paging.extend({
+  cursor: z
+    .string()
+    .regex(/^\d{1,16}_\d{1,16}$/)
+    .optional(),
+});
+const queueSearch = search.extend(queuePaging.shape);
 const asAgent = { roles: ['agent'] } as const;
 const onCase = { ...asAgent, params: byId, response: deskCase } as const;
 const onJob = { ...asAgent, params: byId, response: deskJob } as const;
@@ -157,8 +166,9 @@ export const deskRoutes = {
 
   'GET /desk/cases': {
     ...asAgent,
-    summary: "Escalations: low ratings and unclosed tickets, newest first. `q` is a reference or a job's code.",
-    query: search.extend({ filter: caseFilter.default('all') }),
+    summary:
+      "Escalations: low ratings and unclosed tickets, longest unanswered first. `q` is a reference or a job's code.",
+    query: queueSearch.extend({ filter: caseFilter.default('all') }),
     response: listOf(caseSummary),
   },
   'GET /desk/cases/:id': { ...onCase, summary: 'A ticket, with its rating and thread' },
@@ -168,8 +178,8 @@ export const deskRoutes = {
 
   'GET /desk/jobs': {
     ...asAgent,
-    summary: 'The jobs that need an agent, newest first',
-    query: paging,
+    summary: 'The jobs that need an agent: running ones first, the oldest leading',
+    query: queuePaging,
     response: listOf(deskJobSummary),
   },
   'GET /desk/jobs/:id': { ...onJob, summary: 'A job, with its timeline' },
@@ -187,8 +197,9 @@ export const deskRoutes = {
 
   'GET /desk/drivers': {
     ...asAgent,
-    summary: 'Applications that wait (replaced documents too), or decided ones. `q` is a first name or a plate.',
-    query: search.extend({ filter: driverFilter.default('waiting') }),
+    summary:
+      'Applications that wait (replaced documents too), longest waiting first, or decided ones. `q` is a first name or a plate.',
+    query: queueSearch.extend({ filter: driverFilter.default('waiting') }),
     response: listOf(deskDriver),
   },
   'GET /desk/drivers/:id': { ...onDriver, summary: 'An application, with the state of its documents' },

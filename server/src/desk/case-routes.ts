@@ -1,13 +1,10 @@
 import type { DeskCase } from '@moto/contract/desk';
-import { and } from 'drizzle-orm';
 import type { Host } from '../platform/host';
-import { pageOf } from '../platform/paging';
 import { transact, type Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { closeTicket, messageExists, replyAsAgent } from '../support/tickets';
-import { ticketsAfter } from '../support/views';
 import { allowCash } from './accounts';
-import { admitToCase, casesFor, caseSummaries, caseView } from './cases';
+import { admitToCase, caseQueue, casesFor, caseView } from './cases';
 import { recordChange, recordOpening, type AgentRequest } from './record';
 
 export function registerCases({ api }: Host, s: Platform): void {
@@ -23,10 +20,8 @@ export function registerCases({ api }: Host, s: Platform): void {
     return caseView(s, caller.id, params.id);
   }
 
-  api.route('GET /desk/cases', async ({ caller, query }) => {
-    const which = and(casesFor(caller.id, query.filter, query.q), ticketsAfter(query));
-    return pageOf(await caseSummaries(s, which, query.limit + 1), query);
-  });
+  api.route('GET /desk/cases', ({ caller, query }) => caseQueue(s, casesFor(caller.id, query.filter, query.q), query));
+
   api.route('GET /desk/cases/:id', async ({ caller, params }) => {
     const view = await caseView(s, caller.id, params.id);
     await recordOpening(s, caller.id, 'case.open', params.id);

@@ -1,15 +1,20 @@
+import type { List } from '@moto/contract/common';
 import type { CaseFilter, CaseSummary, DeskCase } from '@moto/contract/desk';
 import { and, count, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { users, type User } from '../accounts/tables';
 import { ratings } from '../feedback/tables';
 import { sidesOf } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
+import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
+import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
-import { tickets } from '../support/tables';
+import { ticketMessages, tickets } from '../support/tables';
 import { threadOf, ticketReference, ticketSummaries } from '../support/views';
 import { caseOfOthers, partiesOf, requireOutsider } from './impartiality';
+import { queueOrder, queuePage } from './queue';
+import { agentActions } from './tables';
 
 const unclosed = ne(tickets.status, 'closed');
 
@@ -19,6 +24,15 @@ const filters: Record<CaseFilter, SQL | undefined> = {
   tickets: and(unclosed, ne(tickets.category, 'low_rating')),
   closed: eq(tickets.status, 'closed'),
 };
+
+/** A reminder does not send its writer to the back of the queue, and a case that is reopened starts a new wait. */
+const waitingSince = sql<Date | null>`case when ${tickets.status} = 'open' then coalesce((
+  select min(said.at)
+  from ${ticketMessages} said, (
+    select max(at) as at from ${agentActions} where subject_id = ${tickets.id} and action in ('case.reply', 'case.close')
+  ) handled
+  where said.ticket_id = ${tickets.id} and said.sender = 'user' and said.at >= handled.at
+), ${tickets.createdAt}) end`;
 
 /** A ticket's reference or its job's code, as someone reads it out. Nothing typed matches everything. */
 export function hasCode(typed: string): SQL | undefined {
@@ -36,14 +50,40 @@ export async function countCases(s: Platform, which: SQL | undefined): Promise<n
   return onlyRow(rows).n;
 }
 
-export async function caseSummaries(s: Platform, which: SQL | undefined, limit: number): Promise<CaseSummary[]> {
-  const summaries = await ticketSummaries(s, which, limit);
-  const jobIds = summaries.flatMap(({ trip }) => trip?.id ?? []);
-  const given = await s.db.select().from(ratings).where(inArray(ratings.jobId, jobIds));
+async function caseSummaries(s: Platform, ids: string[]): Promise<CaseSummary[]> {
+  const summaries = await ticketSummaries(s, inArray(tickets.id, ids), ids.length);
+  const rows = await s.db
+    .select({ id: tickets.id, since: waitingSince.mapWith(tickets.createdAt), rating: ratings })
+    .from(tickets)
+    .leftJoin(ratings, and(eq(ratings.jobId, tickets.jobId), eq(ratings.ticketId, tickets.id)))
+    .where(inArray(tickets.id, ids));
   return summaries.map((summary) => {
-    const rating = given.find(({ ticketId }) => ticketId === summary.id);
-    return { ...summary, rating: rating ? { ...rating, comment: s.cipher.open(rating.comment) } : null };
+    const { since, rating } = found(rows.find(({ id }) => id === summary.id));
+    return {
+      ...summary,
+      waitingSince: isoOrNull(since),
+      rating: rating && { ...rating, comment: s.cipher.open(rating.comment) },
+    };
   });
+}
+
+export async function caseQueue(s: Platform, which: SQL | undefined, page: Page): Promise<List<CaseSummary>> {
+  const { fields, afterCursor, order } = queueOrder(tickets, waitingSince, page);
+  const places = await s.db
+    .select(fields)
+    .from(tickets)
+    .leftJoin(jobs, eq(jobs.id, tickets.jobId))
+    .where(and(which, afterCursor))
+    .orderBy(order)
+    .limit(page.limit + 1);
+  return queuePage(
+    places,
+    await caseSummaries(
+      s,
+      places.map(({ id }) => id),
+    ),
+    page,
+  );
 }
 
 /** The people of a case that this agent may handle. */
@@ -66,7 +106,7 @@ export async function admitToCase(
 export async function caseView(s: Platform, agentId: string, id: string): Promise<DeskCase> {
   const { owner, job } = await admitToCase(s, agentId, id);
   return {
-    ...onlyRow(await caseSummaries(s, eq(tickets.id, id), 1)),
+    ...onlyRow(await caseSummaries(s, [id])),
     owner: owner && { ...owner, side: (job && sidesOf(job, owner.id)[0]) ?? null },
     messages: await threadOf(s, id),
   };

@@ -39,6 +39,51 @@ test('a low rating is a case with its comment, found by the code of its job', as
   expect([await find({}), await find({ q: reference })]).toMatchObject([rated, [{ status: 'closed' }]]);
 });
 
+test('whoever has waited longest for an answer leads the cases, page after page', async () => {
+  const server = await startServer();
+  const [agent, customer] = [await server.agent(), await server.customer()];
+  const body = { text: 'Alo' };
+  const cases: Record<string, { id: string }> = {};
+  for (const name of ['reopened', 'asks again', 'reminds', 'silent', 'answered']) {
+    cases[name] = { id: (await customer.call('POST /tickets', { body: { ...body, category: 'other' } })).id };
+    await server.advance(MINUTE);
+  }
+  await agent.call('POST /desk/cases/:id/close', { params: cases.reopened! });
+  for (const name of ['asks again', 'answered'])
+    await agent.call('POST /desk/cases/:id/reply', { params: cases[name]!, body });
+  for (const name of ['asks again', 'reopened', 'reminds', 'asks again']) {
+    await server.advance(MINUTE);
+    await customer.call('POST /tickets/:id/messages', { params: cases[name]!, body });
+  }
+
+  const first = await agent.call('GET /desk/cases', { query: { limit: 2 } });
+  await agent.call('POST /desk/cases/:id/close', { params: cases.silent! });
+  const rest = await agent.call('GET /desk/cases', { query: { cursor: first.nextCursor! } });
+  const minutesWaited = (since: string | null) => since && (+server.s.clock.now() - Date.parse(since)) / MINUTE;
+  expect([...first.items, ...rest.items].map(({ id, waitingSince }) => [{ id }, minutesWaited(waitingSince)])).toEqual([
+    [cases.reminds, 7],
+    [cases.silent, 6],
+    [cases['asks again'], 3],
+    [cases.reopened, 2],
+    [cases.answered, null],
+  ]);
+});
+
+test('the oldest running job and the oldest unread application lead their queues', async () => {
+  const server = await startServer();
+  const { agent, params: interviewed } = await applicationUpTo(server, 'interview');
+  const { params: earlier } = await applicationUpTo(server, 'submitted', { agent });
+  const running = [];
+  for (let count = 0; count < 2; count++) {
+    running.push((await orderUpTo(server, 'picked_up')).params);
+    await server.advance(policy.jobs.silenceMs + MINUTE);
+  }
+  await applicationUpTo(server, 'submitted', { agent });
+
+  expect((await agent.call('GET /desk/jobs')).items).toMatchObject(running);
+  expect((await agent.call('GET /desk/drivers')).items).toMatchObject([earlier, { status: 'submitted' }, interviewed]);
+});
+
 test('a suspension moves an offer on at once, and holds until it is lifted', async () => {
   const server = await startServer();
   const agent = await server.agent();
@@ -249,8 +294,9 @@ test('an agent who leaves loses the desk, the duty and their calls, but the last
   expect((await leaving.call('GET /me')).role).toBe('customer');
   expect((await staying.call('GET /calls/duty')).othersOnDuty).toBe(0);
   expect(await server.s.db.$count(callSessions, isLive(server.s.clock.now()))).toBe(0);
-  expect((await staying.call('GET /desk/record')).items).toMatchObject([
-    { action: 'account.remove_agent', name: 'Ali' },
-  ]);
+  expect((await staying.call('GET /desk/record')).items[0]).toMatchObject({
+    action: 'account.remove_agent',
+    name: 'Ali',
+  });
   expect((await refusal(staying.call('DELETE /desk/agents/:id', { params: items[1]! }))).code).toBe('last_agent');
 });

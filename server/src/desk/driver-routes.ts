@@ -1,19 +1,17 @@
 import type { DeskApplication } from '@moto/contract/desk';
 import type { AgentAction } from '@moto/contract/desk-record';
-import { and } from 'drizzle-orm';
 import type { DispatchServices } from '../dispatch/services';
 import { findFile, lockFile, requireStatus, type DriverFile } from '../drivers/application/file';
 import { decide, passInterview, recordTest, reviewDocument, scheduleInterview } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
 import { tell } from '../platform/events';
 import type { Host } from '../platform/host';
-import { olderThanCursor } from '../platform/older-than';
-import { pageOf } from '../platform/paging';
 import { readPicture } from '../platform/pictures';
 import { transact } from '../platform/platform';
 import { found } from '../platform/problem';
-import { admitToFile, driversFor, driverSummaries, fileView, setSuspended, suspend } from './drivers';
+import { admitToFile, driverQueue, driversFor, fileView } from './drivers';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
+import { setSuspended, suspend } from './suspension';
 
 export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   async function act(
@@ -35,10 +33,10 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
     return fileView(s, userId);
   }
 
-  api.route('GET /desk/drivers', async ({ caller, query }) => {
-    const which = and(driversFor(caller.id, query.filter, query.q), olderThanCursor(applications, query));
-    return pageOf(await driverSummaries(s, which, query.limit + 1), query);
-  });
+  api.route('GET /desk/drivers', ({ caller, query }) =>
+    driverQueue(s, driversFor(caller.id, query.filter, query.q), query),
+  );
+
   api.route('GET /desk/drivers/:id', async ({ caller, params }) => {
     const userId = await admitToFile(s, caller.id, applications, params.id);
     await recordOpening(s, caller.id, 'driver.open', params.id);

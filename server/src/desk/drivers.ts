@@ -1,22 +1,19 @@
+import type { List } from '@moto/contract/common';
 import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk';
-import { and, desc, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { canReassign, reassignJob } from '../dispatch/hand-backs';
-import { withdrawOfferTo } from '../dispatch/offers';
-import type { DispatchServices } from '../dispatch/services';
 import { applicationView, findFile, missingToApprove } from '../drivers/application/file';
 import { underReview } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
 import { barOnDriver } from '../drivers/eligibility';
-import { goOffline } from '../drivers/presence';
 import { drivers } from '../drivers/tables';
-import { flagJob } from '../jobs/changes';
-import { jobs } from '../jobs/tables';
 import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
+import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
 import { requireOutsider } from './impartiality';
+import { queueOrder, queuePage } from './queue';
 
 const pendingDocuments = sql<number>`(
   select count(*)::int from ${driverDocuments}
@@ -54,7 +51,7 @@ export function driversFor(agentId: string, filter: DriverFilter, typed = ''): S
   return and(filters[filter], ne(drivers.userId, agentId), typed ? or(...matches) : undefined);
 }
 
-export async function driverSummaries(s: Platform, which: SQL | undefined, limit: number): Promise<DeskDriver[]> {
+async function driverSummaries(s: Platform, which: SQL): Promise<DeskDriver[]> {
   const rows = await s.db
     .select({
       application: applications,
@@ -66,17 +63,34 @@ export async function driverSummaries(s: Platform, which: SQL | undefined, limit
     .from(applications)
     .innerJoin(drivers, eq(drivers.userId, applications.driverId))
     .innerJoin(users, eq(users.id, drivers.userId))
-    .where(and(submitted, which))
-    .orderBy(desc(applications.seq))
-    .limit(limit);
+    .where(and(submitted, which));
   return rows.map(({ application, driver: { plate, status, ratingAvg, portraitId }, user, ...worked }) => ({
     ...{ id: application.id, firstName: user.firstName, suspended: user.suspended, plate, status, ratingAvg },
     ...{ ...worked, hasPortrait: portraitId !== null, submittedAt: isoOrNull(application.submittedAt) },
   }));
 }
 
+/** With an interview or a test ahead and no document to review, nobody is waiting for an agent. */
+const waitingSince = sql`case
+  when ${filters.waiting} and (${drivers.status} = 'submitted' or ${hasPendingDocument}) then ${applications.submittedAt}
+end`;
+
+export async function driverQueue(s: Platform, which: SQL | undefined, page: Page): Promise<List<DeskDriver>> {
+  const { fields, afterCursor, order } = queueOrder(applications, waitingSince, page);
+  const places = await s.db
+    .select(fields)
+    .from(applications)
+    .innerJoin(drivers, eq(drivers.userId, applications.driverId))
+    .innerJoin(users, eq(users.id, drivers.userId))
+    .where(and(submitted, which, afterCursor))
+    .orderBy(order)
+    .limit(page.limit + 1);
+  const ids = places.map(({ id }) => id);
+  return queuePage(places, await driverSummaries(s, inArray(applications.id, ids)), page);
+}
+
 export async function driverSummary(s: Platform, userId: string | null | undefined): Promise<DeskDriver | null> {
-  return (userId ? (await driverSummaries(s, eq(drivers.userId, userId), 1))[0] : null) ?? null;
+  return (userId ? (await driverSummaries(s, eq(drivers.userId, userId)))[0] : null) ?? null;
 }
 
 /** The user behind an application, or behind one of its documents, if this agent may handle it. */
@@ -98,27 +112,6 @@ export async function admitToFile(
 
 export async function fileView(s: Platform, userId: string): Promise<DeskApplication> {
   const file = found(await findFile(s, userId));
-  const summary = onlyRow(await driverSummaries(s, eq(drivers.userId, userId), 1));
+  const summary = onlyRow(await driverSummaries(s, eq(drivers.userId, userId)));
   return { ...applicationView(s, file), ...summary, missing: missingToApprove(s, file) };
-}
-
-export async function setSuspended(tx: Platform, userId: string, suspended: boolean): Promise<void> {
-  await tx.db.update(users).set({ suspended }).where(eq(users.id, userId));
-}
-
-/**
- * A job that has not started leaves the driver at once, before its door is theirs to know. The offer goes first: one
- * accepted at this very moment is then found as a running job.
- */
-export async function suspend(tx: DispatchServices, userId: string, agentId: string): Promise<void> {
-  await setSuspended(tx, userId, true);
-  await withdrawOfferTo(tx, userId);
-  const running = and(eq(jobs.driverId, userId), isNull(jobs.endedAt));
-  const [job] = await tx.db.select().from(jobs).where(running).for('no key update');
-  if (job) {
-    const author = { by: 'agent', userId: agentId } as const;
-    const held = canReassign(job) ? await reassignJob(tx, job, author) : job;
-    if (held.attention !== 'driver_suspended') await flagJob(tx, held, 'driver_suspended', author);
-  }
-  await goOffline(tx, userId);
 }

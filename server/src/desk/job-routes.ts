@@ -2,12 +2,11 @@ import type { DispatchServices } from '../dispatch/services';
 import { findJob, lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
-import { pageOf } from '../platform/paging';
 import { transact } from '../platform/platform';
 import { found } from '../platform/problem';
 import { caseView } from './cases';
 import { partiesOf, requireOutsider } from './impartiality';
-import { jobView, remedies, stuckJobs, ticketWith } from './jobs';
+import { jobQueue, jobView, remedies, ticketWith } from './jobs';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
 
 export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
@@ -17,7 +16,7 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
     return job;
   }
 
-  api.route('GET /desk/jobs', async ({ caller, query }) => pageOf(await stuckJobs(s, caller.id, query), query));
+  api.route('GET /desk/jobs', ({ caller, query }) => jobQueue(s, caller.id, query));
   api.route('GET /desk/jobs/:id', async (request) => {
     const job = await admit(request);
     await recordOpening(s, request.caller.id, 'job.open', job.id);

@@ -1,6 +1,7 @@
+import type { List } from '@moto/contract/common';
 import { jobRemedy, type DeskJob, type DeskJobSummary, type JobRemedy } from '@moto/contract/desk';
 import { party, type Party } from '@moto/contract/jobs';
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
 import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
@@ -13,7 +14,6 @@ import { loadOrder } from '../orders/queries';
 import { refundJob } from '../payments/outcomes';
 import type { Payment } from '../payments/tables';
 import { paymentStatusOf } from '../payments/views';
-import { olderThanCursor } from '../platform/older-than';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { approveFare, canChargeMore } from '../rides/meter';
@@ -24,6 +24,7 @@ import { tickets } from '../support/tables';
 import { tripOf } from '../support/views';
 import { driverSummary } from './drivers';
 import { jobOfOthers } from './impartiality';
+import { queueOrder, queuePage } from './queue';
 
 /** Each is called with the job's lock held, and refuses when it no longer applies. */
 export const remedies: Record<JobRemedy, (tx: DispatchServices, job: Job, agent: Author) => Promise<Job>> = {
@@ -67,16 +68,23 @@ export function stuckJobsFor(agentId: string): SQL | undefined {
   return and(isNotNull(jobs.attention), jobOfOthers(agentId));
 }
 
-export async function stuckJobs(s: Platform, agentId: string, page: Page): Promise<DeskJobSummary[]> {
-  const which = and(stuckJobsFor(agentId), olderThanCursor(jobs, page));
-  return (
-    await s.db
-      .select()
-      .from(jobs)
-      .where(which)
-      .orderBy(desc(jobs.seq))
-      .limit(page.limit + 1)
-  ).map(summaryOf);
+export async function jobQueue(s: Platform, agentId: string, page: Page): Promise<List<DeskJobSummary>> {
+  const { fields, afterCursor, order } = queueOrder(
+    jobs,
+    sql`case when ${jobs.endedAt} is null then ${jobs.createdAt} end`,
+    page,
+  );
+  const places = await s.db
+    .select({ ...fields, job: jobs })
+    .from(jobs)
+    .where(and(stuckJobsFor(agentId), afterCursor))
+    .orderBy(order)
+    .limit(page.limit + 1);
+  return queuePage(
+    places,
+    places.map(({ job }) => summaryOf(job)),
+    page,
+  );
 }
 
 type Particulars = Pick<DeskJob, 'restaurantName' | 'items' | 'meteredKurus'> & { payments: Payment[] };
