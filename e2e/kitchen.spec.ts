@@ -71,7 +71,7 @@ test('on a tablet the board rings until each order and cancellation is answered'
   await expectRinging(true);
   await partner.call('POST /orders/:id/acknowledge', { params });
   await expectRinging(false);
-  await expect(page.getByRole('group', { name: 'Lost today 1' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Rejected or cancelled 1' })).toBeVisible();
 });
 
 test('on a phone the kitchen rejects, comes back after missed orders, pauses and sets its hours', async ({
@@ -83,10 +83,15 @@ test('on a phone the kitchen rejects, comes back after missed orders, pauses and
   const page = await open(partner);
 
   await button(page, 'Reject').click();
-  await page.getByRole('radio', { name: 'Too busy' }).click();
+  await page.getByRole('radio', { name: 'Sold out' }).click();
+  await page.setViewportSize(tablet);
+  await expect(page.getByText('Answer within 5 minutes')).toBeVisible();
+  await page.setViewportSize({ width: 390, height: 844 });
   await button(page, 'Reject order').click();
   await expect(page.getByText('No new orders')).toBeVisible();
-  expect(await customer.call('GET /orders/:id', { params: { id } })).toMatchObject({ endReason: 'too_busy' });
+  expect(await customer.call('GET /orders/:id', { params: { id } })).toMatchObject({ endReason: 'sold_out' });
+  await expect.poll(async () => (await partner.call('GET /partner/menu')).items[0]!.soldOutToday).toBe(true);
+  await partner.call('PATCH /partner/menu/items/:id', { params: partner.menu[0]!, body: { soldOutToday: false } });
 
   await Promise.all([1, 2].map(() => placeOrder(customer, partner)));
   await server.advance(5 * MINUTE);
@@ -152,9 +157,14 @@ test('a dish is added with a photo and a choice, and keeps them through an edit 
     optionGroups: [{ min: 1, max: 1 }],
   });
   await field('Price').fill('100');
+  await partner.call('PATCH /partner/menu/items/:id', { params: first, body: { soldOutToday: true } });
   await button(page, 'Save').click();
   await expect(button(page, /^Latte ₺100\.00/)).toBeVisible();
-  expect(await saved()).toEqual({ ...first, priceKurus: 10_000 });
+  expect(await saved(), 'what another tablet changed meanwhile stays').toEqual({
+    ...first,
+    priceKurus: 10_000,
+    soldOutToday: true,
+  });
 
   await button(page, 'Prices').click();
   await field('By how many per cent?').fill('%12,5');

@@ -2,41 +2,55 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnDutySwitch } from '@/component/calls/OnDutySwitch';
-import { Art, Banner, Card, CountBadge, Text } from '@/component/common';
+import { Art, Banner, Card, CountBadge, ErrorLine, ListRow, Text } from '@/component/common';
 import { useGreeting } from '@/component/home/useGreeting';
 import { goToDesk } from '@/services/navigation';
-import { useWide } from '@/utils/useWide';
 import { DeskScreen } from './DeskScreen';
-import { sections, useDeskCounts } from './sections';
+import { queues, tools, useDeskCounts } from './sections';
+
+function Queues(): ReactNode {
+  const { t } = useTranslation();
+  const counts = useDeskCounts();
+  return (
+    <>
+      {queues.map(({ screen, art, count }) => {
+        const waiting = counts.data?.[count] ?? 0;
+        return (
+          <Card key={screen} tone={waiting > 0 ? 'live' : 'quiet'} onPress={() => goToDesk(screen)}>
+            <View className="flex-row items-center gap-3">
+              <ListRow
+                leading={<Art name={art} size={48} />}
+                title={t(`agent.section.${screen}`)}
+                subtitle={t(`agent.holds.${count}`)}
+                className="flex-1"
+              />
+              {waiting > 0 && <CountBadge count={waiting} size={32} />}
+            </View>
+          </Card>
+        );
+      })}
+      <ErrorLine error={counts.error} />
+    </>
+  );
+}
 
 export default function AgentHomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const wide = useWide();
-  const counts = useDeskCounts();
   return (
     <DeskScreen title={useGreeting()} left="menu">
       <Card tone="night">
         <OnDutySwitch dark />
       </Card>
+      <Queues />
       <View className="flex-row flex-wrap gap-3">
-        {sections.map(({ screen, art, count }) => {
-          const waiting = (count && counts?.[count]) ?? 0;
-          const wideBasis = count ? 'basis-1/4' : 'basis-1/5';
-          return (
-            <Card
-              key={screen}
-              tone={waiting > 0 ? 'live' : 'quiet'}
-              onPress={() => goToDesk(screen)}
-              className={`min-h-36 grow items-center justify-center gap-2 ${wide ? wideBasis : 'basis-2/5'}`}
-            >
-              <Art name={art} size={72} />
-              <Text variant="strong" maxFontSizeMultiplier={1.5} className="text-center">
-                {t(`agent.section.${screen}`)}
-              </Text>
-              <View className="absolute right-3 top-3">{waiting > 0 && <CountBadge count={waiting} size={28} />}</View>
-            </Card>
-          );
-        })}
+        {tools.map(({ screen, art }) => (
+          <Card key={screen} onPress={() => goToDesk(screen)} className="grow basis-2/5 items-center gap-1.5">
+            <Art name={art} size={56} />
+            <Text variant="strong" maxFontSizeMultiplier={1.3} className="text-center">
+              {t(`agent.section.${screen}`)}
+            </Text>
+          </Card>
+        ))}
       </View>
       <Banner icon="lock-closed" title={t('agent.noNumbers')} body={t('agent.allRecorded')} />
     </DeskScreen>

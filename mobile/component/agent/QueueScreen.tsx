@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, Skeleton, Text, type EmptyProps } from '@/component/common';
+import { EmptyState, PagedList, Text, type EmptyProps } from '@/component/common';
 import { goBack, type ScreenProps } from '@/services/navigation';
 import type { PagedQuery } from '@/services/queries';
 import { useWide } from '@/utils/useWide';
@@ -26,12 +26,6 @@ interface Props<Item> {
   Detail: ComponentType<{ id: string }>;
 }
 
-export const detailSkeleton = (
-  <View className="p-5">
-    <Skeleton />
-  </View>
-);
-
 /** A list and the item that is open: side by side on a desktop, one after the other on a phone. */
 export function QueueScreen<Item extends { id: string }>(props: Props<Item>): ReactNode {
   const { query, filters, empty, itemTitle, ItemCard, Detail } = props;
@@ -47,35 +41,39 @@ export function QueueScreen<Item extends { id: string }>(props: Props<Item>): Re
       ? navigation.setParams({ id: undefined })
       : goBack();
 
-  const detail = params?.id ? <Detail key={params.id} id={params.id} /> : null;
-  const list = (
-    <PagedList
-      query={query}
-      header={filters}
-      empty={empty}
-      renderItem={(item) => <ItemCard item={item} selected={item.id === params?.id} onPress={() => open(item.id)} />}
-    />
-  );
-
-  if (!wide) {
-    return (
-      <DeskScreen title={detail ? itemTitle : title} onBack={back} scroll={false}>
-        {detail ?? list}
-      </DeskScreen>
-    );
-  }
+  const id = params?.id;
+  // One tree for both layouts, so that turning a tablet closes no sheet and drops nothing typed.
   return (
-    <DeskScreen wide header={false} scroll={false}>
+    <DeskScreen
+      wide={wide}
+      header={wide ? false : undefined}
+      title={id ? itemTitle : title}
+      onBack={back}
+      scroll={false}
+    >
       <View className="flex-1 flex-row">
-        <View className="w-[340px] border-r border-hairline">
-          <Text role="heading" variant="title" className="px-5 pb-2 pt-5">
-            {title}
-          </Text>
-          {list}
-        </View>
-        <View className="flex-1">
-          {detail ?? (query.data?.length ? <EmptyState art="clipboard" title={t('agent.pickOne')} /> : null)}
-        </View>
+        {(wide || !id) && (
+          <View className={wide ? 'w-[350px] border-r border-hairline' : 'flex-1'}>
+            {wide && (
+              <Text role="heading" variant="title" className="px-5 pb-2 pt-5">
+                {title}
+              </Text>
+            )}
+            <PagedList
+              query={query}
+              header={filters}
+              empty={empty}
+              renderItem={(item) => <ItemCard item={item} selected={item.id === id} onPress={() => open(item.id)} />}
+            />
+          </View>
+        )}
+        {id ? (
+          <View className="flex-1">
+            <Detail key={id} id={id} />
+          </View>
+        ) : (
+          wide && Boolean(query.data?.length) && <EmptyState art="clipboard" title={t('agent.pickOne')} />
+        )}
       </View>
     </DeskScreen>
   );

@@ -2,8 +2,9 @@ import { limits } from '@moto/contract/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, SearchField, type EmptyProps } from '@/component/common';
+import { Chip, ChipRow, SearchField, type EmptyProps } from '@/component/common';
 import { useDebounced } from '@/utils/useDebounced';
+import { useWide } from '@/utils/useWide';
 
 interface Filters<Filter> {
   query: { filter: Filter | undefined; q: string };
@@ -22,14 +23,18 @@ export function useQueueFilters<Filter extends string>(
   const [filter, setFilter] = useState(options[0]);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
+  const chips = (
+    <View role="radiogroup" className="flex-row flex-wrap gap-x-1.5">
+      {options.map((each) => (
+        <Chip key={each} label={wordFor(each)} selected={each === filter} onPress={() => setFilter(each)} />
+      ))}
+    </View>
+  );
   const controls = (
     <View className="gap-2">
       <SearchField label={searchLabel} maxLength={limits.searchLength} value={typed} onChangeText={setTyped} />
-      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-        {options.map((each) => (
-          <Chip key={each} label={wordFor(each)} selected={each === filter} onPress={() => setFilter(each)} />
-        ))}
-      </View>
+      {/* A mouse cannot swipe, so on a desktop the chips wrap. */}
+      {useWide() ? chips : <ChipRow>{chips}</ChipRow>}
     </View>
   );
   const noMatch = { art: 'search', title: t('agent.noMatch'), body: t('agent.noMatchBody') } as const;

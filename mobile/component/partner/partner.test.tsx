@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { server } from '@/testing/network';
 import { KADIKOY, speaker } from '@/testing/phone';
 import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
+import { readWeek } from './settings/hours';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -90,12 +91,20 @@ test('the food that is due first leads its lane, and a switched-off kitchen open
   );
 });
 
-test('the menu leads to the editor, which names what a choice lacks', async () => {
-  await renderApp({ as: 'partner', at: 'kitchen/menu', answers });
+test('the menu leads to the editor, which tells of a waiting order and names what a choice lacks', async () => {
+  await renderApp({ as: 'partner', at: 'kitchen/menu', answers: { ...answers, 'GET /partner/board': boardOf(order) } });
   await tap(/^Tavuk Dürüm/);
+  await screen.findByText('Edit dish');
+  expect(screen.getByText('1 order needs an answer')).toBeVisible();
   await tap('Add a choice');
   await tap('Save');
   expect(await screen.findAllByText('Please fill this in')).toHaveLength(2);
+});
+
+test('a time is read with any separator or none, and must be on the clock', () => {
+  const read = (to: string) => readWeek([[{ from: '0', to }]])[0]!.to;
+  expect(['9:30', '09.30', '9,30', ' 930', '9', '24:00'].map(read)).toEqual([570, 570, 570, 570, 540, 0]);
+  expect(['24:01', '9:75', '9:3', ''].map(read)).toEqual(Array(4).fill(NaN));
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import type { RestaurantOrder } from '@moto/contract/orders';
 import type { OwnMenu, OwnRestaurant } from '@moto/contract/partner';
 import type { ResponseOf } from '@moto/contract/routes';
-import { useApiQuery, type ApiQuery } from '@/services/queries';
+import { useApiMutation, useApiQuery, type ApiQuery } from '@/services/queries';
 
 export type Board = ResponseOf<'GET /partner/board'>;
 
@@ -20,6 +20,11 @@ export function useOwnRestaurant(): ApiQuery<OwnRestaurant> {
 
 export function useOwnMenu(options?: { refetchInterval: number }): ApiQuery<OwnMenu> {
   return useApiQuery('GET /partner/menu', {}, options);
+}
+
+export function useMarkSoldOut(): (dishId: string) => void {
+  const { mutate } = useApiMutation('PATCH /partner/menu/items/:id', changesMenu);
+  return (id) => mutate({ params: { id }, body: { soldOutToday: true } });
 }
 
 export function awaitsAnswer(order: RestaurantOrder): boolean {

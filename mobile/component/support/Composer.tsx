@@ -2,7 +2,7 @@ import { limits } from '@moto/contract/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorLine, Field, IconButton } from '@/component/common';
+import { Chip, ChipRow, ErrorLine, Field, IconButton } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ApiMutation } from '@/services/queries';
 import { useMe } from '@/store/store';
@@ -14,11 +14,13 @@ interface Props {
   ticketId: string;
   label: string;
   sendLabel: string;
+  /** Offered while the field is empty. A tap fills it in, and sends nothing. */
+  openings?: { label: string; text: string }[];
   send: ApiMutation<'POST /tickets/:id/messages'> | ApiMutation<'POST /desk/cases/:id/reply'>;
 }
 
 /** Give it the ticket's id as its `key`. */
-export function Composer({ ticketId, label, sendLabel, send }: Props): ReactNode {
+export function Composer({ ticketId, label, sendLabel, openings, send }: Props): ReactNode {
   const { t } = useTranslation();
   const draftKey = `${useMe().id} ${ticketId}`;
   const [text, setText] = useState(drafts.get(draftKey) ?? '');
@@ -36,6 +38,13 @@ export function Composer({ ticketId, label, sendLabel, send }: Props): ReactNode
 
   return (
     <View className="gap-2 px-5 py-3">
+      {openings && !text && (
+        <ChipRow>
+          {openings.map((each) => (
+            <Chip key={each.label} outlined label={each.label} onPress={() => write(each.text)} />
+          ))}
+        </ChipRow>
+      )}
       <ContactWarning text={text} />
       <ErrorLine error={send.error} />
       <Field
@@ -46,9 +55,10 @@ export function Composer({ ticketId, label, sendLabel, send }: Props): ReactNode
         onChangeText={write}
         readOnly={send.isPending}
         error={tooLong ? t('common.tooLong', { most }) : undefined}
-        style={{ maxHeight: 140 }}
+        numberOfLines={text ? undefined : 1}
+        style={{ minHeight: text ? 96 : 52, maxHeight: 140, paddingVertical: 14 }}
         trailing={
-          <View className="-mr-2 mb-2 self-end">
+          <View className="-mr-3 mb-1 self-end">
             <IconButton
               icon="send"
               tone="brand"

@@ -2,7 +2,7 @@ import type { TicketMessage } from '@moto/contract/support';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Footnote, Text } from '@/component/common';
+import { Footnote, Skeleton, Text } from '@/component/common';
 import { formatDateTime } from '@/utils/format';
 
 interface Props<Message> {
@@ -14,6 +14,12 @@ interface Props<Message> {
   /** Above the messages. */
   children?: ReactNode;
 }
+
+export const threadSkeleton = (
+  <View className="p-5">
+    <Skeleton />
+  </View>
+);
 
 /** A ticket's messages, kept scrolled to the newest. */
 export function Thread<Message extends TicketMessage>(props: Props<Message>): ReactNode {

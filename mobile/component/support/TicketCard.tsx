@@ -1,9 +1,9 @@
 import type { TicketSummary } from '@moto/contract/support';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, StatusChip, Text } from '@/component/common';
-import { CardFoot } from './CardFoot';
-import { categoryIcons, statusTones, ticketLine, whyOpened } from './wording';
+import { Card, ListRow, Text } from '@/component/common';
+import { CardFoot, TicketStatusChip } from './TicketParts';
+import { categoryIcons, ticketLine, whyOpened } from './wording';
 
 interface Props {
   ticket: TicketSummary;
@@ -20,7 +20,7 @@ export function TicketCard({ ticket, onPress }: Props): ReactNode {
         icon={categoryIcons[category]}
         iconTone={unread ? 'brand' : 'mist'}
         title={t(`support.category.${category}`)}
-        trailing={<StatusChip label={t(`support.status.${status}`)} tone={unread ? 'dark' : statusTones[status]} />}
+        trailing={<TicketStatusChip status={status} unread={unread} />}
       />
       <Text variant={unread ? 'smallStrong' : 'small'} numberOfLines={2}>
         {preview ?? whyOpened(category)}

@@ -3,13 +3,14 @@ import type { Ticket } from '@moto/contract/support';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, QueryView, Screen, Skeleton, StatusChip, Text } from '@/component/common';
+import { Banner, QueryView, Screen, Text } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { Composer } from './Composer';
 import { ticketViews } from './screens';
-import { Thread } from './Thread';
-import { statusTones, ticketLine, whyOpened } from './wording';
+import { Thread, threadSkeleton } from './Thread';
+import { TicketStatusChip } from './TicketParts';
+import { ticketLine, whyOpened } from './wording';
 
 const changesTicket = { invalidates: ticketViews, inlineError: true };
 
@@ -29,7 +30,7 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
         <Text variant="small" className="shrink">
           {ticketLine(ticket)}
         </Text>
-        <StatusChip label={t(`support.status.${status}`)} tone={statusTones[status]} />
+        <TicketStatusChip status={status} />
       </View>
       <Thread
         openedAt={ticket.createdAt}
@@ -56,14 +57,7 @@ export default function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactNod
   const ticket = useApiQuery('GET /tickets/:id', { params }, { refetchInterval: policy.jobs.refetchMs });
   return (
     <Screen title={t(ticket.data ? `support.category.${ticket.data.category}` : 'support.title')} scroll={false}>
-      <QueryView
-        query={ticket}
-        skeleton={
-          <View className="p-5">
-            <Skeleton />
-          </View>
-        }
-      >
+      <QueryView query={ticket} skeleton={threadSkeleton}>
         {(data) => <Conversation ticket={data} />}
       </QueryView>
     </Screen>

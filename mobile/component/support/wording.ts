@@ -1,12 +1,6 @@
-import {
-  caseCause,
-  type TicketCategory,
-  type TicketStatus,
-  type TicketSummary,
-  type Trip,
-} from '@moto/contract/support';
+import { caseCause, type TicketCategory, type TicketSummary, type Trip } from '@moto/contract/support';
 import { t } from 'i18next';
-import type { IconName, StatusTone } from '@/component/common';
+import type { IconName } from '@/component/common';
 
 export const categoryIcons: Record<TicketCategory, IconName> = {
   order: 'fast-food-outline',
@@ -21,8 +15,6 @@ export const categoryIcons: Record<TicketCategory, IconName> = {
   call_centre: 'headset-outline',
   not_paid: 'cash-outline',
 };
-
-export const statusTones: Record<TicketStatus, StatusTone> = { open: 'brand', answered: 'info', closed: 'neutral' };
 
 /** "Ride #R8D2". */
 export function tripName({ kind, code }: Pick<Trip, 'kind' | 'code'>): string {

@@ -294,9 +294,9 @@ test('an agent who leaves loses the desk, the duty and their calls, but the last
   expect((await leaving.call('GET /me')).role).toBe('customer');
   expect((await staying.call('GET /calls/duty')).othersOnDuty).toBe(0);
   expect(await server.s.db.$count(callSessions, isLive(server.s.clock.now()))).toBe(0);
-  expect((await staying.call('GET /desk/record')).items[0]).toMatchObject({
-    action: 'account.remove_agent',
-    name: 'Ali',
-  });
+  expect((await staying.call('GET /desk/record')).items).toMatchObject([
+    { action: 'account.remove_agent', name: 'Ali' },
+    { action: 'case.call_back', agentName: 'Ali', ticket: { id: ticket.id } },
+  ]);
   expect((await refusal(staying.call('DELETE /desk/agents/:id', { params: items[1]! }))).code).toBe('last_agent');
 });

@@ -2,6 +2,7 @@ import type { FoundAccount } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Banner, Card, LinkButton, ListRow, Text } from '@/component/common';
+import { TicketStatusChip } from '@/component/support/TicketParts';
 import { categoryIcons, ticketLine, tripName } from '@/component/support/wording';
 import { goTo } from '@/services/navigation';
 import { formatDate, formatDateTime } from '@/utils/format';
@@ -44,6 +45,7 @@ export function AccountCard({ account, onAllowCash }: Props): ReactNode {
           icon={categoryIcons[ticket.category]}
           title={t(`support.category.${ticket.category}`)}
           subtitle={ticketLine(ticket)}
+          trailing={<TicketStatusChip status={ticket.status} />}
           onPress={() => goTo('Escalations', { id: ticket.id })}
         />
       ))}

@@ -6,8 +6,11 @@ import { Banner, Card, LinkButton, StatusChip, Text } from '@/component/common';
 import { Composer } from '@/component/support/Composer';
 import { Thread } from '@/component/support/Thread';
 import { useApiMutation } from '@/services/queries';
+import { useCramped } from '@/utils/useCramped';
 import { deskViews } from '../screens';
 import { RatingStars } from './RatingStars';
+
+const openings = ['sorry', 'details', 'looking'] as const;
 
 function RatingCard({ rating }: { rating: NonNullable<DeskCase['rating']> }): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +29,7 @@ function RatingCard({ rating }: { rating: NonNullable<DeskCase['rating']> }): Re
 export function CaseThread({ ticket }: { ticket: DeskCase }): ReactNode {
   const { t } = useTranslation();
   const { id, rating, owner } = ticket;
+  const cramped = useCramped();
   const reply = useApiMutation('POST /desk/cases/:id/reply', { invalidates: deskViews, inlineError: true });
   const allowCash = useApiMutation('POST /desk/cases/:id/allow-cash', { invalidates: deskViews });
   return (
@@ -51,6 +55,9 @@ export function CaseThread({ ticket }: { ticket: DeskCase }): ReactNode {
           ticketId={id}
           label={t('agent.cases.write')}
           sendLabel={t('agent.cases.reply')}
+          openings={
+            cramped ? undefined : openings.map((key) => t(`agent.cases.openings.${key}`, { returnObjects: true }))
+          }
           send={reply}
         />
       )}

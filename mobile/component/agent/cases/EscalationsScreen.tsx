@@ -2,9 +2,9 @@ import { caseFilter, type CaseSummary } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, StatusChip, Text } from '@/component/common';
-import { CardFoot } from '@/component/support/CardFoot';
-import { statusTones, ticketLine } from '@/component/support/wording';
+import { Card, Text } from '@/component/common';
+import { CardFoot, TicketStatusChip } from '@/component/support/TicketParts';
+import { ticketLine } from '@/component/support/wording';
 import { usePagedQuery } from '@/services/queries';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
 import { keptFresh } from '../sections';
@@ -14,23 +14,26 @@ import { RatingStars } from './RatingStars';
 
 function CaseCard({ item, selected, onPress }: QueueCardProps<CaseSummary>): ReactNode {
   const { t } = useTranslation();
-  const { category, status, rating, lastMessage, createdAt } = item;
-  const preview = lastMessage?.text ?? rating?.comment;
+  const { category, status, rating, lastMessage, waitingSince, createdAt } = item;
+  const preview =
+    lastMessage?.from === 'agent'
+      ? t('agent.cases.weWrote', { text: lastMessage.text })
+      : (lastMessage?.text ?? rating?.comment);
   return (
     <Card tone={selected ? 'live' : 'quiet'} onPress={onPress} className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Text variant="strong" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="strong" className="shrink grow">
           {t(`support.category.${category}`)}
         </Text>
         {rating?.stars ? <RatingStars stars={rating.stars} /> : null}
-        <StatusChip label={t(`support.status.${status}`)} tone={statusTones[status]} />
+        <TicketStatusChip status={status} />
       </View>
       {preview ? (
         <Text variant="small" color="ink" numberOfLines={1}>
           {preview}
         </Text>
       ) : null}
-      <CardFoot text={ticketLine(item)} at={lastMessage?.at ?? createdAt} />
+      <CardFoot text={ticketLine(item)} at={waitingSince ?? lastMessage?.at ?? createdAt} />
     </Card>
   );
 }

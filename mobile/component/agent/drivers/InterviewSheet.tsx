@@ -1,16 +1,23 @@
 import { interviewInput, type DeskApplication } from '@moto/contract/desk';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { typedDate, typedTime } from '@/component/application/typed';
+import { z } from 'zod';
+import { typedDate } from '@/component/application/typed';
 import { Button, ErrorLine, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { useApiMutation } from '@/services/queries';
+import { readTime, writeTime } from '@/utils/clockTime';
 import { deskViews } from '../screens';
 
-const interviewForm = interviewInput.extend({ date: typedDate, time: typedTime });
+const clockTime = z
+  .string()
+  .transform((typed) => writeTime(readTime(typed)))
+  .refine((time) => interviewInput.shape.time.safeParse(time).success, { error: () => t('partner.hours.badTime') });
+const interviewForm = interviewInput.extend({ date: typedDate, time: clockTime });
 
 export function InterviewSheet({ file, onClose }: { file: DeskApplication; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { DriverDocument } from '@moto/contract/applications';
 import { documentReview, type DeskApplication, type DocumentReview } from '@moto/contract/desk';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { printedDate, typedDate } from '@/component/application/typed';
@@ -9,7 +9,7 @@ import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { useApiMutation } from '@/services/queries';
 import { deskViews } from '../screens';
-import { DocumentPhoto } from './DocumentPhoto';
+import { DocumentPhoto, type PhotoState } from './DocumentPhoto';
 import { Verdicts } from './Verdicts';
 
 const reviewForm = documentReview.omit({ verdict: true }).extend({ expiresOn: typedDate.optional() });
@@ -23,6 +23,7 @@ interface Props {
 export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, note }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const title = t(`application.requirement.${type}`);
+  const [photo, setPhoto] = useState<PhotoState>('loading');
   const plate = type === 'registration' ? file.plate : null;
   const { control, handleSubmit } = useSchemaForm(reviewForm, {
     note,
@@ -43,10 +44,18 @@ export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, n
     <Sheet
       title={title}
       onClose={onClose}
-      footer={reviewable && <Verdicts mutation={review} onGive={(approves) => give(approves ? 'ok' : 'rejected')} />}
+      footer={
+        reviewable && (
+          <Verdicts
+            mutation={review}
+            mayApprove={!hasPhoto || photo === 'shown'}
+            onGive={(approves) => give(approves ? 'ok' : 'rejected')}
+          />
+        )
+      }
     >
       {hasPhoto ? (
-        <DocumentPhoto id={id} label={title} />
+        <DocumentPhoto id={id} label={title} state={photo} onChange={setPhoto} />
       ) : (
         <Banner tone="neutral" icon="eye-off-outline" title={t('agent.drivers.noPhoto')} />
       )}

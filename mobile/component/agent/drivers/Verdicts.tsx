@@ -15,19 +15,19 @@ export function Verdicts({ mutation: { error, isPending }, mayApprove = true, on
   return (
     <>
       <ErrorLine error={error} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         <Button
           variant="danger"
           label={t('agent.drivers.reject')}
           disabled={isPending}
           onPress={() => onGive(false)}
-          className="flex-1"
+          className="grow"
         />
         <Button
           label={t('agent.drivers.approve')}
           disabled={isPending || !mayApprove}
           onPress={() => onGive(true)}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </>

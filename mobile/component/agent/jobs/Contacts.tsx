@@ -6,6 +6,8 @@ import { Card, Chip, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 
+const icons = { customer: 'person-outline', driver: 'scooter', restaurant: 'restaurant-outline' } as const;
+
 /** Each side leads to a case with that person, which has the thread and the masked call. */
 export function Contacts({ job: { id, contacts } }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +22,7 @@ export function Contacts({ job: { id, contacts } }: { job: DeskJob }): ReactNode
         {contacts.map((to) => (
           <Chip
             key={to}
+            icon={icons[to]}
             label={t(`agent.role.${to}`)}
             name={`${t('agent.jobs.contact')}: ${t(`agent.role.${to}`)}`}
             onPress={() => contact.mutate({ params: { id }, body: { to } })}

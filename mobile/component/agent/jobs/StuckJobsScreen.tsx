@@ -2,11 +2,12 @@ import type { DeskJobSummary } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/component/common';
-import { CardFoot } from '@/component/support/CardFoot';
+import { CardFoot } from '@/component/support/TicketParts';
 import { usePagedQuery } from '@/services/queries';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
 import { keptFresh } from '../sections';
-import { JobDetail, JobHeading, routeLine } from './JobDetail';
+import { JobDetail } from './JobDetail';
+import { JobHeading, routeLine } from './JobFacts';
 
 function JobCard({ item, selected, onPress }: QueueCardProps<DeskJobSummary>): ReactNode {
   const { t } = useTranslation();

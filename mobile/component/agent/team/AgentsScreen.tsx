@@ -37,6 +37,7 @@ export default function AgentsScreen(): ReactNode {
         label={t('agent.team.phone')}
         hint={t('agent.team.phoneHint')}
         error={add.error ? errorMessage(add.error) : undefined}
+        onSubmitEditing={() => void submit()}
       />
       <Button label={label} busy={add.isPending} onPress={submit} />
     </DeskScreen>

@@ -1,9 +1,25 @@
 import type { OrderLine, RestaurantOrder } from '@moto/contract/orders';
+import { SECOND } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, StatusChip, Text } from '@/component/common';
+import { Icon, IconButton, StatusChip, Text } from '@/component/common';
 import { orderSummary } from '../wording';
+
+/** How often a card's minutes are redrawn. */
+export const TICK_MS = 5 * SECOND;
+
+export interface OrderProps {
+  order: RestaurantOrder;
+  onMore: () => void;
+}
+
+export function MoreButton({ order, onMore }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton icon="ellipsis-horizontal" label={t('partner.board.more', { code: order.code })} onPress={onMore} />
+  );
+}
 
 /** The code stands for the customer, whose name the kitchen never sees. */
 export function OrderHeading({ order, children }: { order: RestaurantOrder; children: ReactNode }): ReactNode {

@@ -6,7 +6,7 @@ import { CallButton } from '@/component/calls/CallButton';
 import { Button, confirm, Footnote, LinkButton, Sheet, SwitchRow, Text } from '@/component/common';
 import { useApiMutation } from '@/services/queries';
 import { formatTime } from '@/utils/format';
-import { changesBoard, changesMenu } from '../queries';
+import { changesBoard, useMarkSoldOut } from '../queries';
 import { Line } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -41,7 +41,7 @@ function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNo
 function Lines({ order }: { order: RestaurantOrder }): ReactNode {
   const { t } = useTranslation();
   const [alsoOnMenu, setAlsoOnMenu] = useState(true);
-  const soldOut = useApiMutation('PATCH /partner/menu/items/:id', changesMenu);
+  const markSoldOut = useMarkSoldOut();
   const remove = useApiMutation('POST /orders/:id/remove-line', changesBoard);
   const removable = order.items.filter((line) => !line.removed).length > 1;
 
@@ -49,7 +49,7 @@ function Lines({ order }: { order: RestaurantOrder }): ReactNode {
     const question = { title: t('partner.order.removeTitle', { name }), body: t('partner.order.removeBody') };
     if (!(await confirm({ ...question, confirmLabel: t('partner.order.remove'), danger: true }))) return;
     remove.mutate({ params: { id: order.id }, body: { index } });
-    if (alsoOnMenu) soldOut.mutate({ params: { id: menuItemId }, body: { soldOutToday: true } });
+    if (alsoOnMenu) markSoldOut(menuItemId);
   }
 
   return (
@@ -89,7 +89,7 @@ export function OrderSheet({ order, onClose }: { order: RestaurantOrder; onClose
       {order.foodDueAt && !order.readyAt && <Delay order={order} due={order.foodDueAt} />}
       <Lines order={order} />
       <CallButton job={order} to="customer" variant="pill" />
-      <CallButton job={order} to="driver" variant="pill" tone="secondary" />
+      <CallButton job={order} to="driver" variant="pill" tone="secondary" label={t('partner.courier.call')} />
       {order.calls.length > 0 && <Footnote icon="lock-closed" text={t('partner.order.masked')} />}
     </Sheet>
   );

@@ -19,7 +19,7 @@ function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
         <View className="items-end gap-1">
           <StatusChip
             tone={status === 'delivered' ? 'success' : endedAt ? 'danger' : 'brand'}
-            label={t(`partner.status.${status}`)}
+            label={t(`food.statuses.${status}`)}
           />
           <Text variant="caption">{formatDateTime(order.createdAt)}</Text>
         </View>

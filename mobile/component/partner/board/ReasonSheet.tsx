@@ -4,22 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceRow, Sheet, Text } from '@/component/common';
 import { useApiMutation } from '@/services/queries';
-import { changesBoard } from '../queries';
+import { changesBoard, useMarkSoldOut } from '../queries';
 
 /** Rejects a new order, or cancels an accepted one. */
 export function ReasonSheet({ order, onClose }: { order: RestaurantOrder; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [reason, setReason] = useState<(typeof kitchenReason.options)[number]>();
+  const dishes = new Map(
+    order.items.filter((line) => !line.removed).map((line) => [line.menuItemId, line.nameSnapshot]),
+  );
+  const [ranOut, setRanOut] = useState(dishes.size === 1 ? [...dishes.keys()] : []);
+  const markSoldOut = useMarkSoldOut();
   const step = order.status === 'placed' ? 'reject' : 'cancel';
   const end = useApiMutation(`POST /orders/:id/${step}`, changesBoard);
   const title = t(`partner.ending.${step}Title`, { code: order.code });
+  const submit = (): void => {
+    end.mutate({ params: { id: order.id }, body: { reason } });
+    if (reason === 'sold_out') ranOut.forEach(markSoldOut);
+  };
   const footer = (
     <Button
       variant="danger"
       label={t(`partner.ending.${step}`)}
       disabled={!reason}
       busy={end.isPending}
-      onPress={() => end.mutate({ params: { id: order.id }, body: { reason } })}
+      onPress={submit}
     />
   );
   return (
@@ -36,6 +45,20 @@ export function ReasonSheet({ order, onClose }: { order: RestaurantOrder; onClos
           />
         ))}
       </View>
+      {reason === 'sold_out' && (
+        <View>
+          <Text variant="label">{t('partner.ending.markSoldOut')}</Text>
+          {[...dishes].map(([id, name]) => (
+            <ChoiceRow
+              key={id}
+              kind="checkbox"
+              label={name}
+              checked={ranOut.includes(id)}
+              onPress={() => setRanOut(ranOut.includes(id) ? ranOut.filter((each) => each !== id) : [...ranOut, id])}
+            />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

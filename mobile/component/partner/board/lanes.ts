@@ -2,10 +2,19 @@ import type { RestaurantOrder } from '@moto/contract/orders';
 import { useState } from 'react';
 import { awaitsAnswer } from '../queries';
 
-export const lanes = ['new', 'preparing', 'ready'] as const;
+const lanes = ['new', 'preparing', 'ready'] as const;
 export type Lane = (typeof lanes)[number];
-export type Lanes = readonly [Lane, ...Lane[]];
-export type OrdersByLane = Record<Lane, RestaurantOrder[]>;
+type OrdersByLane = Record<Lane, RestaurantOrder[]>;
+
+/** An upright tablet has room to keep New in sight, beside the other two lanes. */
+const TWO_COLUMNS_FROM = 680;
+const THREE_COLUMNS_FROM = 1000;
+
+/** The lanes that share one column at this width. */
+export function lanesAsTabs(width: number): readonly Lane[] {
+  if (width >= THREE_COLUMNS_FROM) return [];
+  return width >= TWO_COLUMNS_FROM ? ['preparing', 'ready'] : lanes;
+}
 
 const dueAt = ({ foodDueAt, createdAt }: RestaurantOrder): number => Date.parse(foodDueAt ?? createdAt);
 
@@ -22,12 +31,19 @@ export function ordersByLane(orders: RestaurantOrder[]): OrdersByLane {
   return byLane;
 }
 
-/** The lane on show stays while it has orders; when they move on and leave it empty, the view follows. */
-export function useShownLane(orders: OrdersByLane, among: Lanes): [Lane, (lane: Lane) => void] {
-  const counts = among.map((lane) => orders[lane].length).join();
-  const [shown, setShown] = useState({ lane: among[0], counts: '' });
-  if (shown.counts !== counts) {
-    setShown({ counts, lane: [shown.lane, ...among].find((lane) => orders[lane].length > 0) ?? among[0] });
+/**
+ * The tab on show is the lane that was last chosen, or touched while it was a column. When its orders move on and
+ * leave it empty, the view follows.
+ */
+export function useShownLane(orders: OrdersByLane, tabs: readonly Lane[]): [Lane, (lane: Lane) => void] {
+  const counts = tabs.map((lane) => orders[lane].length).join();
+  const [state, setState] = useState<{ recent: readonly Lane[]; counts: string }>({ recent: lanes, counts: '' });
+  const show = (lane: Lane): void => setState({ counts, recent: [...new Set([lane, ...state.recent])] });
+  const shown = state.recent.find((lane) => tabs.includes(lane)) ?? 'new';
+  if (state.counts !== counts) {
+    const emptied = orders[shown].length === 0 && tabs.length > 0;
+    if (emptied) show(tabs.find((lane) => orders[lane].length > 0) ?? tabs[0] ?? shown);
+    else setState({ ...state, counts });
   }
-  return [shown.lane, (lane) => setShown({ lane, counts })];
+  return [shown, show];
 }

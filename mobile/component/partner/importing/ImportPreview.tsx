@@ -2,11 +2,12 @@ import type { ImportReport } from '@moto/contract/menu-editing';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { Banner, Button, Card, ChoiceRow, ErrorLine, LinkButton, ListRow, Screen, Text } from '@/component/common';
+import { Banner, Button, Card, ChoiceRow, ErrorLine, LinkButton, ListRow, SectionTitle } from '@/component/common';
 import type { PickedFile } from '@/services/files';
 import { goToDesk } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
+import { EditorScreen } from '../EditorScreen';
 import { changesMenu } from '../queries';
 import { ChangeRow, CountTile, ProblemRow } from './PreviewRows';
 
@@ -68,11 +69,7 @@ export function ImportPreview({
           onPress={() => setHideOthers(!hideOthers)}
         />
       )}
-      {problems.length > 0 && (
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('partner.importing.needFixing', { count: problems.length })}
-        </Text>
-      )}
+      {problems.length > 0 && <SectionTitle title={t('partner.importing.needFixing', { count: problems.length })} />}
     </View>
   );
   const footer = (
@@ -101,15 +98,20 @@ export function ImportPreview({
     </>
   );
   return (
-    <Screen title={t('partner.importing.title')} onBack={onChangeFile} scroll={false} footer={footer}>
+    <EditorScreen title={t('partner.importing.title')} onBack={onChangeFile} scroll={false} footer={footer}>
       <FlatList
         data={[...problems, ...changed, ...added]}
         keyExtractor={({ sheet, row }) => `${sheet ?? ''} ${row}`}
-        renderItem={({ item }) => ('code' in item ? <ProblemRow problem={item} /> : <ChangeRow dish={item} />)}
+        renderItem={({ item, index }) => (
+          <>
+            {index === problems.length && <SectionTitle title={t('partner.importing.changes')} />}
+            {'code' in item ? <ProblemRow problem={item} /> : <ChangeRow dish={item} />}
+          </>
+        )}
         ListHeaderComponent={header}
         initialNumToRender={20}
         contentContainerClassName="px-5 pb-4 pt-2"
       />
-    </Screen>
+    </EditorScreen>
   );
 }

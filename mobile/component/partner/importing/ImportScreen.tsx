@@ -3,11 +3,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Art, Banner, Button, Field, LinkButton, Screen, Text } from '@/component/common';
+import { Art, Banner, Button, Field, LinkButton, Text } from '@/component/common';
 import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
 import { useApiMutation } from '@/services/queries';
 import { showError, showToast } from '@/services/toast';
+import { EditorScreen } from '../EditorScreen';
 import { downloadMenu } from '../menu/downloadMenu';
 import { ImportPreview } from './ImportPreview';
 import { textFile } from './textFile';
@@ -30,7 +31,7 @@ export default function ImportScreen(): ReactNode {
   if (preview.data && preview.variables.file)
     return <ImportPreview file={preview.variables.file} report={preview.data} onChangeFile={preview.reset} />;
   return (
-    <Screen title={t('partner.importing.title')}>
+    <EditorScreen title={t('partner.importing.title')}>
       <View className="items-center gap-2 py-3">
         <Art name="clipboard" size={80} />
         <Text color="body" className="text-center">
@@ -61,6 +62,6 @@ export default function ImportScreen(): ReactNode {
         busy={reading === 'cells'}
         onPress={() => look(textFile(pastedName, pasted))}
       />
-    </Screen>
+    </EditorScreen>
   );
 }

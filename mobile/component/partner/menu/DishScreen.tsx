@@ -13,7 +13,6 @@ import {
   ErrorLine,
   IconButton,
   QueryView,
-  Screen,
   SectionTitle,
   SwitchRow,
   Text,
@@ -21,6 +20,7 @@ import {
 import { FormField } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ScreenProps } from '@/services/navigation';
+import { EditorScreen } from '../EditorScreen';
 import { useOwnMenu } from '../queries';
 import { publicText, type DishForm } from './dishForm';
 import { DishPhoto } from './DishPhoto';
@@ -94,7 +94,7 @@ function Editor({ dish, menu }: { dish: OwnDish | undefined; menu: OwnDish[] }):
     </>
   );
   return (
-    <Screen
+    <EditorScreen
       title={t(dish ? 'partner.dish.edit' : 'partner.dish.new')}
       right={
         dish && <IconButton icon="trash-outline" tone="danger" label={t('partner.dish.delete')} onPress={remove} />
@@ -124,7 +124,7 @@ function Editor({ dish, menu }: { dish: OwnDish | undefined; menu: OwnDish[] }):
       <OptionGroups control={control} others={menu.filter((other) => other !== dish)} />
       <SectionTitle title={t('partner.dish.allergens')} />
       <Allergens control={control} />
-    </Screen>
+    </EditorScreen>
   );
 }
 
@@ -135,8 +135,8 @@ export default function DishScreen({ route }: ScreenProps<'PartnerDish' | 'Partn
   const dish = menu.data?.items.find((each) => each.id === id);
   if (menu.data && (dish || !id)) return <Editor key={id} dish={dish} menu={menu.data.items} />;
   return (
-    <Screen title={t('partner.dish.edit')}>
+    <EditorScreen title={t(id ? 'partner.dish.edit' : 'partner.dish.new')}>
       <QueryView query={menu}>{() => <EmptyState art="search" title={t('problems.not_found')} />}</QueryView>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -32,7 +32,8 @@ export const dishForm = dishFields.extend({
   ),
 });
 export type TypedDish = z.input<typeof dishForm>;
-export type DishForm = UseFormReturn<TypedDish, unknown, z.output<typeof dishForm>>;
+export type DishFields = z.output<typeof dishForm>;
+export type DishForm = UseFormReturn<TypedDish, unknown, DishFields>;
 type TypedGroup = TypedDish['optionGroups'][number];
 
 const priceText = (kurus: number): string => (kurus ? writePrice(kurus, currentLanguage() === 'tr' ? ',' : '.') : '');
@@ -62,6 +63,13 @@ export function copyOfGroup(group: OptionGroup): TypedGroup {
 
 export function typedDish({ id, photoUrl, ...dish }: OwnDish): TypedDish {
   return { ...dish, priceKurus: priceText(dish.priceKurus), optionGroups: dish.optionGroups.map(typedGroup) };
+}
+
+/** A field that was left alone is not sent, or it would undo what another tablet has changed meanwhile. */
+export function onlyEdited(fields: DishFields, before: Record<string, unknown> = {}): Partial<DishFields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
+  );
 }
 
 /** Everything typed that customers will read. */

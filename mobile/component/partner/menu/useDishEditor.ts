@@ -10,7 +10,7 @@ import { goToDesk } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { invalidate } from '@/services/queryClient';
 import { changesMenu } from '../queries';
-import { blankDish, dishForm, typedDish, type DishForm } from './dishForm';
+import { blankDish, dishForm, onlyEdited, typedDish, type DishFields, type DishForm } from './dishForm';
 
 /** Undefined leaves the photo as it is, and null removes it. */
 export type PhotoChoice = PickedFile | null | undefined;
@@ -29,7 +29,7 @@ export function useDishEditor(dish: OwnDish | undefined): DishEditor {
   const form = useSchemaForm(dishForm, dish ? typedDish(dish) : blankDish);
   const [photo, setPhoto] = useState<PhotoChoice>();
   // A new dish whose photo failed to upload exists already, so saving again changes it.
-  const [savedId, setSavedId] = useState(dish?.id);
+  const [saved, setSaved] = useState(() => dish && { id: dish.id, fields: dishForm.safeParse(typedDish(dish)).data });
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photo !== undefined);
   const leave = (): void => {
     allowLeaving();
@@ -38,11 +38,11 @@ export function useDishEditor(dish: OwnDish | undefined): DishEditor {
   const add = useApiMutation('POST /partner/menu/items', { inlineError: true });
   const deletion = useApiMutation('DELETE /partner/menu/items/:id', { ...changesMenu, onSuccess: leave });
   const saving = useMutation({
-    mutationFn: async (body: ReturnType<typeof dishForm.parse>) => {
-      const { id } = await (savedId
-        ? api('PATCH /partner/menu/items/:id', { params: { id: savedId }, body })
+    mutationFn: async (body: DishFields) => {
+      const { id } = await (saved
+        ? api('PATCH /partner/menu/items/:id', { params: { id: saved.id }, body: onlyEdited(body, saved.fields) })
         : add.mutateAsync({ body }));
-      setSavedId(id);
+      setSaved({ id, fields: body });
       if (photo) await api('PUT /partner/menu/items/:id/photo', { params: { id }, file: photo });
       if (photo === null) await api('DELETE /partner/menu/items/:id/photo', { params: { id } });
       await invalidate(...changesMenu.invalidates);

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Field, IconButton, LinkButton, SwitchRow, Text } from '@/component/common';
-import { readTime, USUAL, writeTime, type TypedDay } from './hours';
+import { readTime, writeTime } from '@/utils/clockTime';
+import { USUAL, type TypedDay } from './hours';
 
 const usualRange = { from: writeTime(USUAL.from), to: writeTime(USUAL.to) };
 

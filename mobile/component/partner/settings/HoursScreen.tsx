@@ -1,10 +1,11 @@
 import { everyDay, roundTheClock, weeklyHours, type OpeningRange } from '@moto/contract/hours';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ErrorLine, Footnote, QueryView, Screen, SwitchRow } from '@/component/common';
+import { Button, Card, ErrorLine, Footnote, QueryView, SwitchRow } from '@/component/common';
 import { useDiscardGuard } from '@/component/common/forms';
 import { goToDesk } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
+import { EditorScreen } from '../EditorScreen';
 import { changesRestaurant, useOwnRestaurant } from '../queries';
 import { DayHours } from './DayHours';
 import { dayNames, isRoundTheClock, readWeek, typedWeek, USUAL } from './hours';
@@ -35,7 +36,7 @@ function Editor({ saved }: { saved: OpeningRange[] }): ReactNode {
     </>
   );
   return (
-    <Screen title={t('partner.hours.title')} footer={footer}>
+    <EditorScreen title={t('partner.hours.title')} footer={footer}>
       <Card tone="wash">
         <SwitchRow label={t('partner.hours.always')} value={always} onChange={setAlways} />
       </Card>
@@ -53,7 +54,7 @@ function Editor({ saved }: { saved: OpeningRange[] }): ReactNode {
           );
         })}
       <Footnote text={t('partner.hours.zone')} />
-    </Screen>
+    </EditorScreen>
   );
 }
 
@@ -62,8 +63,8 @@ export default function HoursScreen(): ReactNode {
   const restaurant = useOwnRestaurant();
   if (restaurant.data) return <Editor saved={restaurant.data.hours} />;
   return (
-    <Screen title={t('partner.hours.title')}>
+    <EditorScreen title={t('partner.hours.title')}>
       <QueryView query={restaurant}>{() => null}</QueryView>
-    </Screen>
+    </EditorScreen>
   );
 }

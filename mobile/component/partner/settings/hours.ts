@@ -1,5 +1,6 @@
 import { MINUTES_A_DAY, roundTheClock, weekDays, type OpeningRange } from '@moto/contract/hours';
 import { t } from 'i18next';
+import { readTime, writeTime } from '@/utils/clockTime';
 
 /** A day's ranges as they are typed. With none, the day is closed. */
 export type TypedDay = { from: string; to: string }[];
@@ -9,17 +10,6 @@ export const USUAL = { from: 10 * 60, to: 22 * 60 };
 
 export const dayNames = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
 
-export function writeTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, '0')).join(':');
-}
-
-/** Reads 9, 930, 9.30, 09:30 and 24:00, since a number pad has no colon. NaN for anything else. */
-export function readTime(typed: string): number {
-  const [, hours, minutes = '0'] = /^(\d{1,2}?)(?:[:., ]?([0-5]\d))?$/.exec(typed.trim()) ?? [];
-  const total = Number(hours) * 60 + Number(minutes);
-  return total <= MINUTES_A_DAY ? total % MINUTES_A_DAY : NaN;
-}
-
 export function typedWeek(hours: OpeningRange[]): TypedDay[] {
   return weekDays.map((day) =>
     hours.filter((range) => range.day === day).map(({ from, to }) => ({ from: writeTime(from), to: writeTime(to) })),
@@ -27,7 +17,8 @@ export function typedWeek(hours: OpeningRange[]): TypedDay[] {
 }
 
 export function readWeek(week: TypedDay[]): OpeningRange[] {
-  return week.flatMap((ranges, day) => ranges.map(({ from, to }) => ({ day, from: readTime(from), to: readTime(to) })));
+  const read = (typed: string): number => readTime(typed) % MINUTES_A_DAY;
+  return week.flatMap((ranges, day) => ranges.map(({ from, to }) => ({ day, from: read(from), to: read(to) })));
 }
 
 export function isRoundTheClock(hours: OpeningRange[]): boolean {

@@ -85,9 +85,9 @@ export const tr: typeof en = {
     title: 'Aramalar için numara',
     set: 'Aramalar restoranın hattına gelir',
     unset: 'Aramalar giriş yaptığınız numaraya gelir',
-    body: 'Müşteriler ve kuryeler size bir {{app}} numarası üzerinden ulaşır. Numaranız burada bile kimseye gösterilmez.',
+    body: 'Müşteriler ve kuryeler size bir {{app}} numarası üzerinden ulaşır. Numaranız kimseye gösterilmez, bu ekranda da görünmez.',
     number: 'Sabit hat ya da cep telefonu',
     notAllowed: 'Servis numarası değil, sabit hat ya da cep numarası yazın.',
-    remove: 'Yine giriş numaramı kullan',
+    remove: 'Giriş numaramı kullan',
   },
 };

@@ -1,0 +1,85 @@
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, CountBadge, Icon, NightGradient, PINNED_TEXT_SCALE, Text, type IconName } from '@/component/common';
+import { appName } from '@/environment/settings';
+import { goToDesk, openDrawer } from '@/services/navigation';
+import { useMe } from '@/store/store';
+import type { AgentScreens } from './screens';
+import { queues, tools, useDeskCounts } from './sections';
+
+interface RowProps {
+  screen: keyof AgentScreens;
+  icon: IconName;
+  count?: number;
+}
+
+function SideRow({ screen, icon, count }: RowProps): ReactNode {
+  const { t } = useTranslation();
+  const active = useRoute().name === screen;
+  const color = active ? 'ink' : 'white';
+  return (
+    <Pressable
+      role="link"
+      aria-current={active ? 'page' : undefined}
+      onPress={() => goToDesk(screen)}
+      className={`min-h-12 flex-row items-center gap-3 rounded-full pl-4 pr-3 active:opacity-60 ${active ? 'bg-brand' : 'bg-transparent'}`}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="smallStrong" color={color} maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="flex-1">
+        {t(`agent.section.${screen}`)}
+      </Text>
+      {count ? <CountBadge count={count} /> : null}
+    </Pressable>
+  );
+}
+
+export function SideBar(): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { firstName } = useMe();
+  const counts = useDeskCounts().data;
+  return (
+    <View role="navigation" className="w-[220px]" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <NightGradient />
+      <ScrollView contentContainerClassName="grow gap-1 px-3 py-5">
+        <View className="flex-row flex-wrap items-baseline gap-x-2 px-4 pb-4">
+          <Text variant="title" color="brand" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {appName}
+          </Text>
+          <Text role="heading" variant="small" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {t('agent.title')}
+          </Text>
+        </View>
+        <SideRow screen="AgentHome" icon="home-outline" />
+        {queues.map(({ screen, icon, count }) => (
+          <SideRow key={screen} screen={screen} icon={icon} count={counts?.[count]} />
+        ))}
+        <View className="mx-4 my-2 h-px bg-night-field" />
+        {tools.map(({ screen, icon }) => (
+          <SideRow key={screen} screen={screen} icon={icon} />
+        ))}
+        <View className="grow" />
+        <Pressable
+          role="button"
+          aria-label={t('common.menu')}
+          onPress={openDrawer}
+          className="flex-row items-center gap-3 px-2 active:opacity-60"
+        >
+          <Avatar name={firstName} size={44} />
+          <View className="flex-1">
+            <Text variant="smallStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+              {firstName}
+            </Text>
+            <Text variant="caption" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+              {t('agent.role.agent')}
+            </Text>
+          </View>
+          <Icon name="menu" color="white" />
+        </Pressable>
+      </ScrollView>
+    </View>
+  );
+}

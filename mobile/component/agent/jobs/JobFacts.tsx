@@ -1,0 +1,69 @@
+import type { DeskJob, DeskJobSummary } from '@moto/contract/desk';
+import { orderStatus } from '@moto/contract/orders';
+import { rideStatus } from '@moto/contract/rides';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, StatusChip, Text } from '@/component/common';
+import { tripName } from '@/component/support/wording';
+import { formatDateTime, formatMoney } from '@/utils/format';
+import { wasFulfilled } from '@/utils/fulfilled';
+import { Fact } from '../Fact';
+import { DoorSheet } from './DoorSheet';
+import { JobMap } from './JobMap';
+
+/** "Caferağa → Caddebostan". */
+export function routeLine({ pickup, drop }: DeskJobSummary): string {
+  return [pickup, drop].map(({ neighbourhood, street }) => neighbourhood || street).join(' → ');
+}
+
+export function JobHeading({ job }: { job: DeskJobSummary }): ReactNode {
+  const { t } = useTranslation();
+  const status =
+    job.kind === 'order'
+      ? t(`food.statuses.${orderStatus.parse(job.status)}`)
+      : t(`history.rideStatuses.${rideStatus.parse(job.status)}`);
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <Text variant="heading" className="shrink">
+        {tripName(job)}
+      </Text>
+      <StatusChip label={status} tone={wasFulfilled(job.status) ? 'success' : 'info'} />
+    </View>
+  );
+}
+
+export function JobFacts({ job }: { job: DeskJob }): ReactNode {
+  const { t } = useTranslation();
+  const [showsDoor, setShowsDoor] = useState(false);
+  const method = t(job.paysCash ? 'agent.jobs.cash' : 'agent.jobs.card');
+  const paid = job.released && job.paymentStatus !== 'failed' ? 'released' : job.paymentStatus;
+  return (
+    <Card bare>
+      <JobMap job={job} />
+      <View className="gap-1.5 p-3.5">
+        <JobHeading job={job} />
+        <Fact label={t('agent.jobs.requested')} value={formatDateTime(job.createdAt)} />
+        <Fact label={t('agent.role.customer')} value={job.customerName} />
+        <Fact label={t('agent.role.restaurant')} value={job.restaurantName} />
+        <Fact label={t('agent.jobs.items')} value={job.items.map(({ qty, name }) => `${qty}× ${name}`).join('\n')} />
+        <Fact label={t('agent.jobs.route')} value={routeLine(job)} />
+        <Fact label={t('agent.jobs.amount')} value={`${formatMoney(job.amountKurus)} · ${method}`} />
+        <Fact
+          label={t('agent.jobs.metered')}
+          value={job.meteredKurus === null ? null : formatMoney(job.meteredKurus)}
+        />
+        <Fact label={t('agent.jobs.payment')} value={t(`agent.jobs.paid.${paid}`)} />
+        <Button
+          small
+          variant="outline"
+          icon="eye-outline"
+          label={t('agent.jobs.showDoor')}
+          onPress={() => setShowsDoor(true)}
+          className="mt-1.5"
+        />
+      </View>
+      {showsDoor && <DoorSheet id={job.id} onClose={() => setShowsDoor(false)} />}
+    </Card>
+  );
+}

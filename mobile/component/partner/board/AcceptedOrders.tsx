@@ -1,0 +1,85 @@
+import { SECOND } from '@moto/contract/policy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { Button, Card, Divider, ListRow, ProgressBar, StatusChip } from '@/component/common';
+import { useNow } from '@/services/clock';
+import { useApiMutation } from '@/services/queries';
+import { formatDuration } from '@/utils/format';
+import { changesBoard } from '../queries';
+import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
+
+function Courier({ order }: Pick<OrderProps, 'order'>): ReactNode {
+  const { t } = useTranslation();
+  const minutes = order.courierMinutes;
+  if (minutes === null) return order.readyAt && <ListRow icon="search" title={t('partner.courier.searching')} />;
+  return (
+    <ListRow
+      icon="scooter"
+      iconTone={minutes === 0 ? 'success' : 'soft'}
+      title={t(minutes === 0 ? 'partner.courier.here' : 'partner.courier.coming')}
+      subtitle={minutes === 0 ? t('partner.courier.checkCode') : t('partner.courier.away', { minutes })}
+      trailing={<CallButton job={order} to="driver" variant="icon" label={t('partner.courier.call')} />}
+    />
+  );
+}
+
+export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(TICK_MS);
+  const ready = useApiMutation('POST /orders/:id/ready', changesBoard);
+  const from = Date.parse(order.acceptedAt ?? order.createdAt);
+  const due = Date.parse(order.foodDueAt ?? order.createdAt);
+  const late = now > due;
+  const time = formatDuration(Math.abs(due - now) / SECOND);
+  return (
+    <Card tone={late ? 'trouble' : 'quiet'} testID={`order-${order.code}`} className="gap-2.5">
+      <OrderHeading order={order}>
+        <StatusChip
+          tone={late ? 'danger' : 'brand'}
+          icon="time-outline"
+          label={t(late ? 'partner.board.late' : 'partner.board.left', { time })}
+        />
+      </OrderHeading>
+      <ProgressBar share={(now - from) / (due - from)} />
+      <OrderContents order={order} />
+      <Courier order={order} />
+      <View className="flex-row items-center gap-2">
+        <Button
+          variant="dark"
+          icon="checkmark-sharp"
+          label={t('partner.board.ready')}
+          busy={ready.isPending}
+          onPress={() => ready.mutate({ params: { id: order.id } })}
+          className="flex-1"
+        />
+        <MoreButton order={order} onMore={onMore} />
+      </View>
+    </Card>
+  );
+}
+
+export function ReadyOrder({ order, onMore, since }: OrderProps & { since: string }): ReactNode {
+  const { t } = useTranslation();
+  const time = formatDuration((useNow(TICK_MS) - Date.parse(since)) / SECOND);
+  return (
+    <Card testID={`order-${order.code}`} className="gap-2.5">
+      <OrderHeading order={order}>
+        {order.courierMinutes === 0 ? (
+          <StatusChip tone="success" icon="checkmark-circle" label={t('partner.courier.handOver')} />
+        ) : (
+          <StatusChip tone="neutral" label={t('partner.board.readyFor', { time })} />
+        )}
+      </OrderHeading>
+      <OrderContents order={order} />
+      <Divider />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Courier order={order} />
+        </View>
+        <MoreButton order={order} onMore={onMore} />
+      </View>
+    </Card>
+  );
+}
