@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Card, ErrorLine, LinkButton, ListRow, Text } from '@/component/common';
+import { Banner, Button, Card, ErrorLine, LinkButton, ListRow, Skeleton, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { formatDistance } from '@/utils/format';
 import { DeliveryPicker, type DeliveringRestaurant } from './DeliveryPicker';
@@ -17,10 +17,12 @@ interface Props {
 /** The address with its Change button, the far-away hint, or the picker when there is no address yet. */
 export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode {
   const { t } = useTranslation();
-  const { address, farM, outOfReach } = useDeliveryAddress(restaurant);
+  const { address, saved, farM, outOfReach } = useDeliveryAddress(restaurant);
   const [picking, setPicking] = useState(false);
   const pick = (): void => setPicking(true);
   const deliverHere = (): void => goTo('DeliverHere', { restaurantId: restaurant.id });
+
+  if (!address && saved.isPending) return <Skeleton rows={1} height={48} />;
 
   // A bench has no number: its directions are all that tell it apart.
   const directions = address?.note && !address.building ? `\n“${address.note}”` : '';
@@ -44,6 +46,14 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
             <LinkButton label={t('addresses.elsewhere')} onPress={pick} />
           </View>
         </Card>
+      )}
+      {!row && !saved.data && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={t('addresses.notLoaded')}
+          trailing={<LinkButton label={t('common.retry')} onPress={saved.refetch} />}
+        />
       )}
       {row && (detailed ? row : <View className="rounded-card bg-field py-2 pl-2.5 pr-4">{row}</View>)}
       {outOfReach && <ErrorLine message={t('problems.outside_radius')} />}

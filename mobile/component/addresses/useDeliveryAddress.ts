@@ -1,10 +1,10 @@
 import type { Address, DoorInput } from '@moto/contract/addresses';
-import type { Point } from '@moto/contract/common';
+import type { List, Point } from '@moto/contract/common';
 import { autoSelectedAddress, deliversTo, type DeliveryArea } from '@moto/contract/delivery-area';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
 import { useDeviceLocation } from '@/services/location';
-import { useApiQuery } from '@/services/queries';
+import { useApiQuery, type ApiQuery } from '@/services/queries';
 import type { DeliveryChoice } from '@/store/session';
 import { useAppSelector } from '@/store/store';
 
@@ -19,6 +19,7 @@ export interface Delivery {
   spot: Point | null;
   /** The saved addresses or the device's fix are still to come, so `address` and `spot` may yet appear. */
   loading: boolean;
+  saved: ApiQuery<List<Address>>;
   /** Set when an auto-selected address is far from the device. */
   farM: number | null;
   /** The chosen address is outside the restaurant's radius. */
@@ -58,6 +59,7 @@ export function useDeliveryAddress(restaurant?: DeliveryArea): Delivery {
     byHand: chosen !== undefined,
     spot: address ? { lat: address.lat, lng: address.lng } : fix && rounded(fix),
     loading: !address && (saved.isPending || status === 'locating'),
+    saved,
     farM: awayM > policy.orders.farAddressM ? awayM : null,
     outOfReach,
     forOrder: address && !outOfReach ? orderFields(address) : null,

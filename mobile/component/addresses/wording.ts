@@ -19,7 +19,9 @@ export function addressTitle({ label, text }: Named): string {
 /** "No. 14, floor 3, flat 7 · Caferağa, Kadıköy" */
 export function addressDetails(door: Door): string {
   const parts = (['building', 'floor', 'flat'] as const).filter((part) => door[part]);
-  const inside = parts.map((part) => t(`addresses.short.${part}`, { value: door[part] })).join(', ');
+  const inside = parts
+    .map((part) => t(`addresses.short.${part}`, { value: door[part] }).replace(' ', '\u00a0'))
+    .join(', ');
   return [inside, splitText(door.text).area].filter(Boolean).join(' · ');
 }
 

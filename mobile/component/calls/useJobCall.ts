@@ -5,8 +5,8 @@ import { api } from '@/services/api';
 import { serverNow, useNow } from '@/services/clock';
 import { problemCode } from '@/services/errors';
 import { useApiQuery } from '@/services/queries';
+import { queryClient } from '@/services/queryClient';
 import { useMe } from '@/store/store';
-import { observable, useObservable } from '@/utils/observable';
 import { useCall, type Call } from './useCall';
 
 export interface CallableJob {
@@ -15,11 +15,24 @@ export interface CallableJob {
   calls: CallOption[];
 }
 
-/** A person's calls are counted over a whole job, so reaching the limit takes away all its buttons. */
-const usedUp = observable<string[]>([]);
-
-/** By user, job and whom it reaches. */
+/** For redialling with no data. By user, job, whom it reaches, and since when: a new driver has a new number. */
 const lastSessions = new Map<string, CallSession>();
+
+async function connect(key: string, jobId: string, to: Party): Promise<CallSession> {
+  try {
+    const session = await api('POST /calls', { body: { jobId, to } });
+    lastSessions.set(key, session);
+    return session;
+  } catch (error) {
+    // A phone with no data can often still dial, and the server checks the call when it arrives.
+    const known = lastSessions.get(key);
+    if (problemCode(error) === 'network' && known && Date.parse(known.expiresAt) > serverNow()) return known;
+    lastSessions.delete(key);
+    // No event tells of the last call, and any list or page may hold the view that still offers one.
+    if (problemCode(error) === 'too_many_calls') void queryClient.invalidateQueries();
+    throw error;
+  }
+}
 
 /** Only the customer's own screen follows a block. The session stays as it is, or the driver could tell. */
 function useNotBlocked(jobId: string, couldBe: boolean): boolean {
@@ -30,30 +43,22 @@ function useNotBlocked(jobId: string, couldBe: boolean): boolean {
 /** The call to another side of a job, and whether to offer it now. */
 export function useJobCall(job: CallableJob, to: Party): Call & { offered: boolean } {
   const now = useNow();
-  const mine = `${useMe().id}:${job.id}`;
-  const until = job.calls.find((option) => option.to === to)?.until;
+  const { until, since } = job.calls.find((option) => option.to === to) ?? {};
+  const key = [useMe().id, job.id, to, since].join(' ');
+  const [dialled, setDialled] = useState<string>();
   // A refusal outdates this view alone: a later one, with a new driver say, may allow the call again.
   const [refused, setRefused] = useState<string>();
-
-  const connect = async (): Promise<CallSession> => {
-    const key = `${mine}:${to}`;
-    try {
-      const session = await api('POST /calls', { body: { jobId: job.id, to } });
-      lastSessions.set(key, session);
-      return session;
-    } catch (error) {
-      if (problemCode(error) === 'too_many_calls') usedUp.set([...usedUp.get(), mine]);
-      // A phone with no data can often still dial, and the server checks the call when it arrives.
-      const known = lastSessions.get(key);
-      if (problemCode(error) === 'network' && known && Date.parse(known.expiresAt) > serverNow()) return known;
-      lastSessions.delete(key);
-      throw error;
-    }
-  };
-  const call = useCall(connect, () => setRefused(until));
+  const call = useCall(
+    () => {
+      setDialled(key);
+      return connect(key, job.id, to);
+    },
+    () => setRefused(until),
+  );
 
   const allowed = until !== undefined && until !== refused && Date.parse(until) > now;
-  const hasCallsLeft = !useObservable(usedUp).includes(mine);
   const notBlocked = useNotBlocked(job.id, allowed && to === 'driver' && job.endedAt !== null);
-  return { ...call, offered: allowed && hasCallsLeft && notBlocked };
+  // A sheet left open behind the dialler must not go on offering a number that has ended.
+  const line = allowed && dialled === key ? call.line : undefined;
+  return { ...call, line, offered: allowed && notBlocked };
 }

@@ -188,9 +188,9 @@ test('an order opened after its delivery stays put, and leads to its receipt', a
 });
 
 const inAnHour = new Date(Date.now() + 3_600_000).toISOString();
-const callable = (...parties: Party[]) => parties.map((to) => ({ to, until: inAnHour }));
+const callable = (...parties: Party[]) => parties.map((to) => ({ to, until: inAnHour, since: now }));
 
-test('the last number is dialled again with no data, and the limit on calls takes every Call button away', async () => {
+test('with no data the last number is dialled again, until the courier changes; the limit on calls takes the buttons', async () => {
   const order = { ...placed, id: uuid(31), calls: callable('driver', 'restaurant') };
   const session = { id: uuid(40), proxyNumber: '+908500000012', expiresAt: inAnHour };
   await renderApp({ at: `orders/${order.id}`, answers: { 'GET /orders/:id': order } });
@@ -199,15 +199,22 @@ test('the last number is dialled again with no data, and the limit on calls take
     server.answers['POST /calls'] = answer;
     openURL.mockClear();
     await tap('Call courier');
-    await tap('Close');
+    await screen.findByText('0850 000 00 12');
     expect(openURL).toHaveBeenCalledWith('tel:+908500000012');
+    if (answer === session) await tap('Close');
   }
 
-  server.answers['POST /calls'] = 'too_many_calls';
+  advance('assign', { ...order, version: 2, calls: order.calls.map((option) => ({ ...option, since: inAnHour })) });
+  await waitFor(() => expect(screen.queryByText('0850 000 00 12')).toBeNull());
   await tap('Call courier');
-  await screen.findByRole('button', { name: 'Call support' });
+  await screen.findByText('We couldn’t start the call');
+
+  server.answers['POST /calls'] = 'too_many_calls';
+  server.answers['GET /orders/:id'] = { ...order, version: 2, calls: [] };
+  await tap('Try again');
+  await screen.findByText(/You have used all your calls/);
   await tap('Close');
-  expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull());
 });
 
 test('a receipt offers no call to a courier whom the customer has blocked', async () => {

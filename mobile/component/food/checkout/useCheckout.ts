@@ -36,7 +36,7 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
   const basket = useAppSelector((state) => state.basket);
   const { data: today } = useRestaurant(kept.id);
   const restaurant = today ?? kept;
-  const { forOrder, outOfReach } = useDeliveryAddress(restaurant);
+  const { forOrder, outOfReach, saved } = useDeliveryAddress(restaurant);
   const payment = usePaymentChoice([
     basket.paymentMethodId,
     (paymentMethodId) => dispatch(checkoutChanged({ paymentMethodId })),
@@ -59,8 +59,8 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
     ['closed', current?.open === false],
     ['minimum', totals.subtotalKurus < policy.orders.minimumKurus],
     ['tooFar', outOfReach],
+    ['loading', (!forOrder && saved.isPending) || payment.methods.isPending],
     ['address', !forOrder],
-    ['loading', payment.methods.isPending],
     ['payment', !method],
   ];
   return {
