@@ -4,7 +4,8 @@ body textarea {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, sans-serif;
 }
 
-/* A field shows focus by its border. */
+/* A field shows focus by its border, and a dialog's scrim takes it only to hold the keyboard inside. */
+[role='dialog'] [tabindex='-1'],
 body input,
 body textarea {
   outline: none;

@@ -81,7 +81,7 @@ export function Footnote({ text, icon, dark }: { text: string; icon?: IconName; 
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       {icon && <Icon name={icon} size={15} color={dark ? 'brand' : 'ink'} />}
-      <Text variant="caption" color={dark ? 'night-text' : 'body'} className="shrink text-center">
+      <Text variant="caption" color={dark ? 'night-text' : 'body'} className={icon ? 'shrink' : 'shrink text-center'}>
         {text}
       </Text>
     </View>

@@ -58,7 +58,8 @@ interface CountdownProps {
 /** A ring that empties by the server's clock, and turns red for its last fifth. */
 export function Countdown({ deadline, totalMs, size }: CountdownProps): ReactNode {
   const { t } = useTranslation();
-  const seconds = useSecondsLeft(deadline);
+  // Our idea of the server's time lags by half a round trip.
+  const seconds = Math.min(useSecondsLeft(deadline), Math.ceil(totalMs / SECOND));
   const share = (seconds * SECOND) / totalMs;
   const urgent = share <= 0.2;
   return (
