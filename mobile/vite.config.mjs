@@ -55,7 +55,8 @@ export default defineConfig({
   },
   build: {
     assetsDir: 'static',
-    assetsInlineLimit: 0,
+    // These two show when the server cannot be reached to fetch them.
+    assetsInlineLimit: (file) => /(offline|warning)\.webp$/.test(file),
     cssCodeSplit: false,
     reportCompressedSize: false,
     rolldownOptions: {
