@@ -1,7 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, test } from 'vitest';
 import { startCallRouter } from '../server/src/calls/router/listener';
+import { callRecords } from '../server/src/calls/tables';
 import { startServer, type TestServer } from '../server/src/testing/server';
 import { startBridge, type BridgeOptions } from './testing/bridge';
 import { startCarrier } from './testing/carrier';
@@ -41,18 +45,25 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
     expect(leaks(caller, callee)).toEqual([]);
   });
 
-  test('asks the next router when one is down', async ({ expect }) => {
+  test('asks the next router when one is down or its answer is lost, and the call counts once', async ({ expect }) => {
     const secret = 's'.repeat(32);
     const spare = await startCallRouter(server.s, {
       router: { listen: { host: '127.0.0.1', port: 0 }, secret, numberFormat: 'plus' },
     });
     bridges.push(spare);
+    const lossy = createServer(async (request, response) => {
+      await fetch(spare.url + request.url, { method: 'POST', body: new URLSearchParams(await text(request)) });
+      response.destroy();
+    });
+    await once(lossy.listen(0, '127.0.0.1').unref(), 'listening');
+    const lossyUrl = `http://127.0.0.1:${(lossy.address() as AddressInfo).port}`;
     const { carrier, customer, driver, proxy } = await open({
-      settings: { MOTO_ROUTER_SECRET: secret, MOTO_ROUTER_URL: `http://127.0.0.1:9, ${spare.url}/` },
+      settings: { MOTO_ROUTER_SECRET: secret, MOTO_ROUTER_URL: `http://127.0.0.1:9, ${lossyUrl}, ${spare.url}/` },
     });
     const { caller, callee } = await ring(carrier, customer, proxy, driver);
     callee.respond(486);
     expect(await caller.outcome()).toBe(486);
+    expect(await server.s.db.$count(callRecords, eq(callRecords.callerId, customer.id))).toBe(1);
     await expect.poll(async () => (await driver.call('GET /calls/missed')).items).toHaveLength(1);
   });
 

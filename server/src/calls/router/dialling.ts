@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR } from '@moto/contract/policy';
 import { sql } from 'drizzle-orm';
 import { parseLine, type Phone } from '../../accounts/phones/parse';
@@ -15,6 +16,16 @@ export interface Dial {
   number: string;
   shown: string;
   longestMs: number;
+}
+
+/**
+ * The id of the call that a question opens. The bridge repeats a question's `key` when it passes over a slow router,
+ * so both routers arrive at the same call.
+ */
+export function callIdFor(s: Platform, key: string | undefined, ...question: (string | undefined)[]): string {
+  if (!key) return randomUUID();
+  const hex = Buffer.from(s.cipher.hash('call', [key, ...question].join()), 'base64url').toString('hex');
+  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
 /** Someone's number, unless it is gone or the service no longer dials its country. */

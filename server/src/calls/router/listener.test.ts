@@ -125,6 +125,32 @@ test('agents on duty ring in turn, each once a call and never for their own', as
   expect(await first.call('GET /calls/duty')).toEqual({ onDuty: false, othersOnDuty: 0 });
 });
 
+test('a question that a slow router has already decided gets the same answer, and counts once', async () => {
+  const { server, ask } = await start();
+  const { id, customer } = await rideUpTo(server, 'assigned');
+  const session = await sessionOf(customer, id);
+  async function askTwice(path: string, form: Record<string, string>) {
+    const [first, second] = await Promise.all([ask(path, form), ask(path, form)]);
+    expect(first).toMatch(/^dial:/);
+    expect([second, await ask(path, form)]).toEqual([first, first]);
+    return first;
+  }
+
+  const { pin } = await customer.call('POST /calls/:id/pin', { params: { id: session.id } });
+  const byPin = { from: '', dialled: session.proxyNumber, pin };
+  await askTwice('route', { ...byPin, key: 'pin' });
+  expect(await ask('route', { ...byPin, key: 'another' })).toBe('wrong-pin');
+  const direct = { from: customer.phone, dialled: session.proxyNumber };
+  for (let call = 2; call <= 10; call++) await askTwice('route', { ...direct, key: `${call}` });
+  expect(await ask('route', { ...direct, key: '11' })).toBe('limit');
+
+  const agents = [await server.agent(), await server.agent()];
+  for (const agent of agents) await setDuty(agent, true);
+  const first = await askTwice('centre', { from: '', call: '', key: 'a', rung: '0' });
+  const second = await askTwice('centre', { from: '', call: field(first, 1), key: 'b', rung: '1' });
+  expect([field(first, 2), field(second, 2)]).toEqual(agents.map(({ phone }) => phone));
+});
+
 test('an agent calls back from a ticket, masked, unless the case is their own', async () => {
   const { server } = await start();
   const [agent, colleague] = [await server.agent(), await server.agent()];

@@ -4,6 +4,7 @@ import { SECOND } from '@moto/contract/policy';
 import { sql } from 'drizzle-orm';
 import { fastify } from 'fastify';
 import { z } from 'zod';
+import { closePromptly } from '../../platform/http/prompt-close';
 import { SetupError } from '../../platform/setup-error';
 import { readNumber, writeNumber } from '../carrier-numbers';
 import { recordEnd } from '../records';
@@ -16,7 +17,8 @@ import { routeCall } from './route-call';
 
 const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
 const withSecret = z.object({ secret: z.string() });
-const callReport = z.object({ call: z.uuid(), outcome: z.enum(callOutcomes), seconds: z.coerce.number().int().min(0) });
+const count = z.coerce.number().int().min(0);
+const callReport = z.object({ call: z.uuid(), outcome: z.enum(callOutcomes), seconds: count });
 
 /**
  * What the bridge asks about each call: forms in, one line of text out (see telephony/asterisk/extensions.conf).
@@ -28,8 +30,9 @@ export async function startCallRouter(
 ): Promise<{ url: string; close(): Promise<void> }> {
   const [home] = s.countries;
   const number = z.string().transform((sent) => readNumber(sent, home));
-  const routeQuestion = z.object({ from: number, dialled: number, pin: z.string().optional() });
-  const centreQuestion = z.object({ from: number, call: z.uuid().or(z.literal('')) });
+  const question = z.object({ from: number, key: z.string().optional() });
+  const routeQuestion = question.extend({ dialled: number, pin: z.string().optional() });
+  const centreQuestion = question.extend({ call: z.uuid().or(z.literal('')), rung: count.optional() });
 
   function answer(decision: Dial | string): string {
     if (typeof decision === 'string') return decision;
@@ -38,6 +41,7 @@ export async function startCallRouter(
   }
 
   const http = fastify({ bodyLimit: 1024, forceCloseConnections: 'idle' });
+  closePromptly(http);
   await http.register(formBody);
   http.addHook('preHandler', async (request, reply) => {
     const secret = withSecret.safeParse(request.body).data?.secret ?? '';
@@ -54,8 +58,8 @@ export async function startCallRouter(
     return answer(decision);
   });
   http.post('/centre', async ({ body }) => {
-    const { from, call } = centreQuestion.parse(body);
-    return answer(await ringNextAgent(s, { from, callId: call }));
+    const { call, ...asked } = centreQuestion.parse(body);
+    return answer(await ringNextAgent(s, { ...asked, callId: call }));
   });
   http.post('/ended', async ({ body }) => {
     const { call, ...ending } = callReport.parse(body);

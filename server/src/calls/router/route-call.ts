@@ -1,9 +1,8 @@
 import type { CallSide } from '@moto/contract/calls';
 import { and, eq } from 'drizzle-orm';
 import { phoneHash } from '../../accounts/phones/directory';
-import { onlyRow } from '../../platform/database/database';
 import { pick, prepared, type Slots } from '../../platform/database/prepared';
-import { transact } from '../../platform/platform';
+import { transact, type Platform } from '../../platform/platform';
 import { hasCallsLeft } from '../allowance';
 import { takeTurn } from '../locks';
 import { redeemPin } from '../pins';
@@ -11,13 +10,14 @@ import { callRules } from '../rules';
 import type { CallServices } from '../services';
 import { liveSessions, stillHasItsPhones } from '../sessions';
 import { callHolds, callRecords, type Hold, type Seat } from '../tables';
-import { diallableNumber, mayDial, type Dial } from './dialling';
+import { callIdFor, diallableNumber, mayDial, type Dial } from './dialling';
 
 export interface IncomingCall {
   /** In E.164, or undefined when it is withheld. */
   from: string | undefined;
   dialled: string | undefined;
   pin?: string | undefined;
+  key?: string | undefined;
 }
 
 /** The last three play their message and then the menu, which takes a PIN or leads to the call centre. */
@@ -30,15 +30,31 @@ const holdOf = prepared((db, $: Slots<Pick<Hold, 'phoneHash' | 'proxyNumber'>>) 
     .where(and(eq(callHolds.phoneHash, $.phoneHash), eq(callHolds.proxyNumber, $.proxyNumber))),
 );
 
-const openRecord = prepared(
-  (db, $: Slots<{ sessionId: string; fromSide: CallSide; callerId: string; calleeId: string; startedAt: Date }>) =>
-    db
-      .insert(callRecords)
-      .values(pick($, 'sessionId', 'fromSide', 'callerId', 'calleeId', 'startedAt'))
-      .returning({ id: callRecords.id }),
+interface NewRecord {
+  id: string;
+  sessionId: string;
+  fromSide: CallSide;
+  callerId: string;
+  calleeId: string;
+  startedAt: Date;
+}
+
+/** Gives no row when another router has opened it. */
+const openRecord = prepared((db, $: Slots<NewRecord>) =>
+  db
+    .insert(callRecords)
+    .values(pick($, 'id', 'sessionId', 'fromSide', 'callerId', 'calleeId', 'startedAt'))
+    .onConflictDoNothing()
+    .returning({ id: callRecords.id }),
 );
 
-async function connect(s: CallServices, { sessionId, side }: Seat): Promise<Decision> {
+/** Whose call it is, if another router has let it through. */
+async function seatOfCall(s: Platform, callId: string): Promise<Seat | undefined> {
+  const [call] = await s.db.select().from(callRecords).where(eq(callRecords.id, callId));
+  return call?.sessionId && call.fromSide ? { sessionId: call.sessionId, side: call.fromSide } : undefined;
+}
+
+async function connect(s: CallServices, callId: string, { sessionId, side }: Seat): Promise<Decision> {
   const [session] = await liveSessions.withId(s, sessionId);
   const caller = session?.holds.find((hold) => hold.side === side);
   const callee = session?.holds.find((hold) => hold.side !== side && hold.rings);
@@ -47,15 +63,15 @@ async function connect(s: CallServices, { sessionId, side }: Seat): Promise<Deci
   // Checked after the number is read, so that a change in between cannot slip through.
   if (!phone || !(await stillHasItsPhones(s, session))) return 'no-session';
 
-  const callId = await transact(s, async (tx) => {
+  const opened = await transact(s, async (tx) => {
     await takeTurn(tx, caller.userId);
-    if (!(await hasCallsLeft(tx, session, caller.userId))) return undefined;
-    const record = { sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
-    return onlyRow(await openRecord(tx, { ...record, startedAt: tx.clock.now() })).id;
+    if (!(await hasCallsLeft(tx, session, caller.userId))) return false;
+    const record = { id: callId, sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
+    return (await openRecord(tx, { ...record, startedAt: tx.clock.now() })).length > 0;
   });
-  if (!callId) return 'limit';
+  if (!opened && !(await seatOfCall(s, callId))) return 'limit';
   // Every call counts in the same row. Inside the transaction, they would all queue for its lock.
-  if (!(await mayDial(s, phone, 'session'))) {
+  if (opened && !(await mayDial(s, phone, 'session'))) {
     await s.db.delete(callRecords).where(eq(callRecords.id, callId));
     return 'limit';
   }
@@ -63,14 +79,21 @@ async function connect(s: CallServices, { sessionId, side }: Seat): Promise<Deci
   return { callId, number: phone.number, shown: session.proxyNumber, longestMs };
 }
 
+/** In one transaction, so that a second router never finds the PIN spent and its call not yet opened. */
+function connectByPin(s: CallServices, callId: string, proxyNumber: string, pin: string): Promise<Decision> {
+  return transact(s, async (tx) => {
+    await takeTurn(tx, callId);
+    const seat = (await seatOfCall(tx, callId)) ?? (await redeemPin(tx, proxyNumber, pin));
+    return seat ? connect(tx, callId, seat) : 'wrong-pin';
+  });
+}
+
 /** Who gets this call. It is decided as the call arrives, so a saved number is worth nothing after its session. */
-export async function routeCall(s: CallServices, { from, dialled, pin }: IncomingCall): Promise<Decision> {
+export async function routeCall(s: CallServices, { from, dialled, pin, key }: IncomingCall): Promise<Decision> {
   if (dialled === s.calls.centreNumber) return 'centre';
   if (!dialled || !s.calls.pool.includes(dialled)) return 'not-ours';
-  if (pin) {
-    const seat = await redeemPin(s, dialled, pin);
-    return seat ? connect(s, seat) : 'wrong-pin';
-  }
+  const callId = callIdFor(s, key, from, dialled, pin);
+  if (pin) return connectByPin(s, callId, dialled, pin);
   const [seat] = from ? await holdOf(s, { phoneHash: phoneHash(s, from), proxyNumber: dialled }) : [];
-  return seat ? connect(s, seat) : 'no-session';
+  return seat ? connect(s, callId, seat) : 'no-session';
 }
