@@ -1,9 +1,14 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { DAY, MINUTE, policy } from '@moto/contract/policy';
 import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import { expect, test } from 'vitest';
+import { createLog } from '../platform/log';
 import { startServer, type TestServer } from '../testing/server';
 import { refusal } from '../testing/user';
 import { handBackAccount } from './accounts';
+import { createSmsSender } from './sms';
 
 const phone = '+905320000001';
 const ask = (server: TestServer, typed = phone) => server.anonymous.call('POST /auth/otp', { body: { phone: typed } });
@@ -67,7 +72,7 @@ test('a code works once, for five minutes and five tries', async () => {
 
 test('with a real sender, codes are limited per number and per country, and never shown', async () => {
   const sent: string[] = [];
-  const codeSender = { send: async (number: string) => void sent.push(number) };
+  const codeSender = { send: async (number: string) => (sent.push(number), 'sent' as const) };
   const server = await startServer({ codeSender, codesPerCountryAndHour: 11 });
   const askFive = async () => {
     for (let count = 0; count < 5; count++) expect(await ask(server)).toEqual({});
@@ -83,6 +88,24 @@ test('with a real sender, codes are limited per number and per country, and neve
   await server.advance(DAY);
   await ask(server);
   expect(sent).toHaveLength(12);
+});
+
+test('a code that the SMS gateway refused uses up no limit, and leaves the one before it working', async () => {
+  const texts: string[] = [];
+  let status = 202;
+  const gateway = createServer(({ url }, response) => {
+    texts.push(new URL(url!, 'http://gateway').searchParams.get('text')!);
+    response.writeHead(status).end();
+  });
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+  const gatewayUrl = `http://127.0.0.1:${(gateway.address() as AddressInfo).port}`;
+  const server = await startServer({ codeSender: createSmsSender(gatewayUrl, createLog('silent')) });
+  await ask(server);
+  status = 503;
+  for (let tries = 0; tries < 5; tries++) expect((await refusal(ask(server))).code).toBe('code_not_sent');
+  await once(gateway.close(), 'close');
+  for (let tries = 0; tries < 5; tries++) expect((await refusal(ask(server))).code).toBe('code_not_sent');
+  expect((await verify(server, texts[0]!.slice(0, 6))).user.role).toBe('customer');
 });
 
 test('signing out closes that session and its socket; everywhere closes the rest', async () => {

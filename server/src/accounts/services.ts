@@ -2,7 +2,8 @@ import type { Platform } from '../platform/platform';
 import type { Countries } from './phones/parse';
 
 export interface CodeSender {
-  send(number: string, code: string): Promise<void>;
+  /** `unknown`: the gateway did not answer in time, and may have sent it. */
+  send(number: string, code: string): Promise<'sent' | 'refused' | 'unknown'>;
 }
 
 export interface AccountServices extends Platform {

@@ -1,6 +1,5 @@
 import { SECOND } from '@moto/contract/policy';
 import type { Logger } from 'pino';
-import { Problem } from '../platform/problem';
 import type { CodeSender } from './services';
 
 /** Any gateway that takes Kannel's `sendsms` form: a GET with `to` and `text` added to the operator's address. */
@@ -11,11 +10,12 @@ export function createSmsSender(gatewayUrl: string, log: Logger): CodeSender {
       url.searchParams.set('to', number);
       // Plain ASCII, so it is one message in any gateway's default alphabet.
       url.searchParams.set('text', `${code} Moto kodunuz. Kimseyle paylasmayin. / Your Moto code. Never share it.`);
-      const response = await fetch(url, { signal: AbortSignal.timeout(8 * SECOND) }).catch(() => undefined);
+      const signal = AbortSignal.timeout(8 * SECOND);
+      const response = await fetch(url, { signal }).catch(() => undefined);
       await response?.body?.cancel();
-      if (response?.ok) return;
+      if (response?.ok) return 'sent';
       log.error({ statusCode: response?.status }, 'the SMS gateway did not take a code');
-      throw new Problem('code_not_sent');
+      return signal.aborted ? 'unknown' : 'refused';
     },
   };
 }
