@@ -17,11 +17,12 @@ import { followJobWithDispatch } from './dispatch/engagements';
 import { registerDispatch } from './dispatch/routes';
 import type { BookingServices } from './dispatch/services';
 import { registerApplications } from './drivers/application/routes';
+import { batchedFixListener } from './drivers/fixes';
 import { registerDrivers } from './drivers/routes';
 import { registerFeedback } from './feedback/routes';
 import type { Geo } from './geo/geo';
 import { registerGeo } from './geo/routes';
-import { noticeArrivals } from './orders/courier';
+import { noticeArrival } from './orders/courier';
 import { orderDispatch } from './orders/dispatching';
 import { registerOrders } from './orders/routes';
 import type { CardGateway } from './payments/gateway';
@@ -30,7 +31,7 @@ import { registerPayments } from './payments/routes';
 import { createCipher } from './platform/cipher';
 import type { Clock } from './platform/clock';
 import type { Store } from './platform/database/database';
-import { DueWorker } from './platform/due-work';
+import { DueWorker } from './platform/due-worker';
 import type { Host } from './platform/host';
 import { Api } from './platform/http/api';
 import { forgetOldKeys } from './platform/http/idempotency';
@@ -84,12 +85,8 @@ export async function buildApp(options: AppOptions): Promise<App> {
 
   const http = await createHttpServer(s.log, options);
   const authenticate = createAuthenticator(s);
-  const host: Host = {
-    http,
-    api: new Api(http, s, authenticate),
-    sockets: new Sockets(http, s, authenticate),
-    due: new DueWorker(s),
-  };
+  const sockets = new Sockets(http, s, authenticate);
+  const host: Host = { http, sockets, api: new Api(http, s, authenticate, sockets), due: new DueWorker(s) };
 
   host.api.route('GET /health', async () => {
     await s.db.execute(sql`select 1`);
@@ -106,7 +103,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   registerGeo(host, s);
   registerAddresses(host, s);
   registerRestaurants(host, s);
-  registerDrivers(host, s, [(fixes) => noticeArrivals(s, fixes), (fixes) => recordTracks(s, fixes)]);
+  registerDrivers(host, s, [(fix) => noticeArrival(s, fix), batchedFixListener((fixes) => recordTracks(s, fixes))]);
   registerApplications(host, s);
   registerSupport(host, s);
   registerPayments(host, s);
@@ -119,6 +116,11 @@ export async function buildApp(options: AppOptions): Promise<App> {
   registerPrivacy(host, s);
 
   await host.due.scheduleSweeps();
+  // Due work winds down while the last requests do, so that the two waits do not add up.
+  http.addHook('preClose', (done) => {
+    void host.due.stop();
+    done();
+  });
   http.addHook('onClose', () => host.due.stop());
   return { ...host, services: s };
 }

@@ -1,6 +1,9 @@
 import { HOUR, MINUTE, SECOND } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { findJob } from '../jobs/jobs';
+import type { JobListener } from '../jobs/services';
+import { GAP } from '../platform/bus';
+import { after } from '../platform/clock';
 import { offerTo, orderUpTo, rideUpTo } from '../testing/journeys';
 import { near, spot, startServer, type TestServer } from '../testing/server';
 
@@ -63,4 +66,51 @@ test('a long delay puts off a search that has begun, so that it does not give up
   await driver.moveTo(near(900));
   await server.advance(SECOND);
   expect((await offerTo(driver))?.jobId).toBe(id);
+});
+
+test('an order handed back during a long delay waits for its time too, or for Ready', async () => {
+  const server = await startServer();
+  const { id, params, customer, partner, driver } = await orderUpTo(server, 'assigned');
+  await partner.call('POST /orders/:id/delay', { params, body: { delayMinutes: 30 } });
+  await driver.call('POST /jobs/:id/hand-back', { params });
+  await server.advance(20 * MINUTE);
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ status: 'preparing', courierLate: false });
+  await driver.moveTo(near(900));
+  await partner.call('POST /orders/:id/ready', { params });
+  await server.advance();
+  expect((await offerTo(driver))?.jobId).toBe(id);
+});
+
+test("the server's own outage is not a driver's silence", async () => {
+  const first = await startServer();
+  const { id, driver } = await rideUpTo(first, 'arrived');
+  await first.close();
+  let now = after(first.s.clock.now(), 10 * MINUTE);
+  const server = await startServer({ keepData: true, clock: { now: () => now } });
+  async function driverAfter(ms: number) {
+    now = after(now, ms);
+    await server.advance();
+    return (await findJob(server.s, id))?.driverId;
+  }
+  expect(await driverAfter(2 * MINUTE)).toBe(driver.id);
+  server.s.bus.publish(GAP, '');
+  expect(await driverAfter(2 * MINUTE)).toBe(driver.id);
+  expect(await driverAfter(MINUTE)).toBeNull();
+});
+
+test('a job that cannot be moved on keeps no other from its deadline', async () => {
+  const server = await startServer();
+  const ids = [(await rideUpTo(server, 'on_trip')).id, (await rideUpTo(server, 'on_trip')).id];
+  let broken: string | undefined;
+  const failsForTheFirst: JobListener = async (_tx, { id }) => {
+    if ((broken ??= id) === id) throw new Error('on purpose');
+  };
+  server.s.jobListeners = [...server.s.jobListeners, failsForTheFirst];
+  await server.advance(3 * MINUTE);
+  expect(
+    await attentionOf(
+      server,
+      ids.find((id) => id !== broken)!,
+    ),
+  ).toBe('driver_silent');
 });

@@ -2,6 +2,7 @@ import type { DriverJob } from '@moto/contract/driving';
 import { SECOND } from '@moto/contract/policy';
 import { goOffline, goOnline } from '../drivers/presence';
 import { reportCash } from '../payments/outcomes';
+import { GAP } from '../platform/bus';
 import { onlyRow } from '../platform/database/database';
 import { tell } from '../platform/events';
 import type { Host } from '../platform/host';
@@ -14,7 +15,7 @@ import type { DispatchServices } from './services';
 import { driverHome, driverJobs, pastJobs } from './views';
 import { watchAssignedJobs } from './watch';
 
-export function registerDispatch({ api, sockets, due }: Host, s: DispatchServices): void {
+export function registerDispatch({ api, sockets, due, http }: Host, s: DispatchServices): void {
   api.route('GET /driver/me', ({ caller }) => driverHome(s, caller.id));
   api.route('GET /driver/jobs', ({ caller, query }) => pastJobs(s, caller.id, query));
   api.route('POST /driver/online', async ({ caller, body: { online, lat, lng } }) => {
@@ -54,5 +55,8 @@ export function registerDispatch({ api, sockets, due }: Host, s: DispatchService
   api.route('POST /jobs/:id/not-paid', ({ caller, params }) => answerForCash(caller.id, params.id, false));
 
   due.on(ADVANCE, (jobId) => advanceSearch(s, jobId));
-  due.every('dispatch.watch', 10 * SECOND, () => watchAssignedJobs(s));
+  let listeningSince = s.clock.now();
+  const stopWatching = s.bus.subscribe(GAP, () => (listeningSince = s.clock.now()));
+  http.addHook('onClose', () => stopWatching());
+  due.every('dispatch.watch', 10 * SECOND, () => watchAssignedJobs(s, listeningSince));
 }

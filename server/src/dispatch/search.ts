@@ -25,9 +25,10 @@ const roundedMetres = (a: Point, b: Point): number => Math.round(metresBetween(a
 
 /** Does nothing if the job has a driver, has ended, or is searching already. The caller holds the job's lock. */
 export async function startSearch(tx: DispatchServices, job: Job, declined: string[] = []): Promise<void> {
-  if (job.driverId || job.endedAt) return;
+  const kind = tx.jobKinds[job.kind];
+  if (job.driverId || job.endedAt || (await kind.putsOffSearch?.(tx, job))) return;
   const now = tx.clock.now();
-  const endsAt = after(now, tx.jobKinds[job.kind].searchMs);
+  const endsAt = after(now, kind.searchMs);
   await tx.db
     .insert(searches)
     .values({ jobId: job.id, endsAt, roundEndsAt: after(now, policy.matching.roundMs), declined, timedOut: [] })

@@ -11,6 +11,8 @@ import type { Platform } from '../platform/platform';
 export interface Dispatchable {
   /** How long a search goes on, in rounds of three minutes. */
   searchMs: number;
+  /** Whether it is too early for a search, in which case the kind has arranged a later one. */
+  putsOffSearch?(tx: Platform, job: Job): Promise<boolean>;
   offerDetails(tx: Platform, job: Job): Promise<Pick<Offer, 'restaurant'>>;
   assign(tx: JobServices, job: Job, driverId: string): Promise<Job>;
   /** Throws `wrong_step` when it is too late. */

@@ -13,10 +13,11 @@ import { engagements } from './tables';
 /**
  * Gives a deadline to everything that holds a driver. A silent driver loses a job that has not started. After the
  * start, or when a job or its cash simply takes too long, an agent is told: once for each reason, so "seen" sticks.
+ * Silence counts from `listeningSince` at the earliest, since nobody could be heard during our own outage.
  */
-export async function watchAssignedJobs(s: DispatchServices): Promise<void> {
+export async function watchAssignedJobs(s: DispatchServices, listeningSince: Date): Promise<void> {
   const ago = (ms: number): string => after(s.clock.now(), -ms).toISOString();
-  const lastHeard = sql`greatest(${drivers.lastSeenAt}, ${jobs.assignedAt})`;
+  const lastHeard = sql`greatest(${drivers.lastSeenAt}, ${jobs.assignedAt}, ${listeningSince.toISOString()})`;
   const silent = sql<boolean>`(${jobs.endedAt} is null and ${lastHeard} <= ${ago(policy.jobs.silenceMs)})`;
   const overdue = sql<boolean>`${jobs.assignedAt} <= ${ago(policy.jobs.overdueMs)}`;
   const stalled = await s.db
@@ -36,6 +37,6 @@ export async function watchAssignedJobs(s: DispatchServices): Promise<void> {
       );
       if (seen.silent && canReassign(job)) await reassignJob(tx, job, bySystem);
       else if (untold && !job.attention) await flagJob(tx, job, untold);
-    });
+    }).catch((err: unknown) => s.log.error({ err, jobId: seen.id }, 'a stalled job could not be moved on'));
   }
 }

@@ -16,8 +16,8 @@ export interface JobFix {
   fix: Point & { at: Date };
 }
 
-/** Hears each batch of fixes from drivers who are on a job. */
-export type FixListener = (fixes: JobFix[]) => Promise<void>;
+/** Hears each fix from a driver who is on a job. */
+export type FixListener = (fix: JobFix) => Promise<void>;
 
 interface DriverFix extends Point {
   driverId: string;
@@ -66,27 +66,34 @@ async function relay(s: Platform, fixes: DriverFix[]): Promise<void> {
   }
 }
 
-async function store(s: Platform, fixes: DriverFix[], listeners: FixListener[]): Promise<void> {
+async function store(s: Platform, fixes: DriverFix[]): Promise<void> {
   const latest = [...new Map(fixes.map((fix) => [fix.driverId, fix])).values()];
   // In id order, so that two processes writing at once cannot deadlock.
   latest.sort((a, b) => (a.driverId < b.driverId ? -1 : 1));
   await storeFixes(s, {
     json: JSON.stringify(latest.map(({ job, ...fix }) => ({ onJob: job !== undefined, ...fix }))),
   });
-  const onJobs = latest.flatMap(({ job, ...fix }) => (job ? [{ job, fix }] : []));
-  for (const listener of listeners) await listener(onJobs);
 }
 
-/** Relaying and storing have a queue each, so that a slow write never holds up a customer's map. */
+/** For a listener that writes something for every fix. */
+export function batchedFixListener(write: (fixes: JobFix[]) => Promise<void>): FixListener {
+  return createBatcher(write, GATHER_MS.store);
+}
+
+/**
+ * Relaying and storing have a queue each, so that a slow write never holds up a customer's map. Listeners run outside
+ * both, so that a job which is locked or broken holds up no other driver.
+ */
 export function createFixRecorder(
   s: Platform,
   listeners: FixListener[],
 ): (driverId: string, at: Point) => Promise<void> {
   const toRelay = createBatcher<DriverFix>((fixes) => relay(s, fixes), GATHER_MS.relay);
-  const toStore = createBatcher<DriverFix>((fixes) => store(s, fixes, listeners), GATHER_MS.store);
+  const toStore = createBatcher<DriverFix>((fixes) => store(s, fixes), GATHER_MS.store);
   return async (driverId, { lat, lng }) => {
-    const fix = { driverId, lat, lng, at: s.clock.now() };
+    const fix: DriverFix = { driverId, lat, lng, at: s.clock.now() };
     await toRelay(fix);
-    await toStore(fix);
+    const { job } = fix;
+    await Promise.all([toStore(fix), ...(job ? listeners.map((listener) => listener({ job, fix })) : [])]);
   };
 }

@@ -32,15 +32,13 @@ export function reportUnreachable(s: JobServices, id: string, taker: Taker): Pro
 }
 
 /** Coming near the door counts as the courier's own tap, so a tap that follows it is a harmless repeat. */
-export async function noticeArrivals(s: JobServices, fixes: JobFix[]): Promise<void> {
-  for (const { job, fix } of fixes) {
-    if (job.status !== 'picked_up' || !job.driverId) continue;
-    // The coarse point rules most fixes out, which spares decrypting the door.
-    if (metresBetween(fix, job.dropArea) > policy.orders.arrivingWithinM + policy.jobs.coarseGridM) continue;
-    if (metresBetween(fix, s.cipher.open(job.places).drop) > policy.orders.arrivingWithinM) continue;
-    await markArriving(s, job.id, { userId: job.driverId }).catch((error: unknown) => {
-      // Delivered or cancelled since the fix was read.
-      if (!(error instanceof Problem)) throw error;
-    });
-  }
+export async function noticeArrival(s: JobServices, { job, fix }: JobFix): Promise<void> {
+  if (job.status !== 'picked_up' || !job.driverId) return;
+  // The coarse point rules most fixes out, which spares decrypting the door.
+  if (metresBetween(fix, job.dropArea) > policy.orders.arrivingWithinM + policy.jobs.coarseGridM) return;
+  if (metresBetween(fix, s.cipher.open(job.places).drop) > policy.orders.arrivingWithinM) return;
+  await markArriving(s, job.id, { userId: job.driverId }).catch((error: unknown) => {
+    // Delivered or cancelled since the fix was read.
+    if (!(error instanceof Problem)) throw error;
+  });
 }

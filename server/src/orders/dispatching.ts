@@ -4,11 +4,14 @@ import { startSearch } from '../dispatch/search';
 import type { Dispatchable, DispatchServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
 import { lockJob } from '../jobs/jobs';
+import { schedule } from '../platform/due-work';
 import { transact } from '../platform/platform';
 import { restaurantSummary } from '../restaurants/views';
 import { cancelOrder } from './cancellation';
+import { searchStartsAt } from './kitchen';
 import { findOrder, loadOrder } from './queries';
-import { stepOrder } from './steps';
+import { orderById, stepOrder } from './steps';
+import { orderTasks } from './tasks';
 import { courierView } from './views';
 
 export function findCourier(s: DispatchServices, id: string): Promise<void> {
@@ -17,6 +20,13 @@ export function findCourier(s: DispatchServices, id: string): Promise<void> {
 
 export const orderDispatch: Dispatchable = {
   searchMs: policy.orders.searchGivesUpMs,
+  async putsOffSearch(tx, { id }) {
+    const { readyAt, foodDueAt } = await orderById(tx, id);
+    const startsAt = foodDueAt && !readyAt ? searchStartsAt(foodDueAt) : undefined;
+    if (!startsAt || startsAt <= tx.clock.now()) return false;
+    await schedule(tx, orderTasks.findCourier, id, startsAt);
+    return true;
+  },
   offerDetails: async (tx, job) => ({ restaurant: restaurantSummary((await loadOrder(tx, job.id)).restaurant) }),
   assign: (s, { id }, userId) =>
     stepOrder(s, id, 'assign', { by: 'driver', userId }, ({ job }) => ({

@@ -19,9 +19,13 @@ export function answerBy(job: Job): Date {
   return after(job.createdAt, policy.orders.answerWithinMs);
 }
 
+export function searchStartsAt(foodDueAt: Date): Date {
+  return after(foodDueAt, -policy.orders.searchLeadMs);
+}
+
 /** A search that began for an earlier time would give up before the food is due, so it starts again. */
 async function planCourierSearch(tx: Platform, job: Job, foodDueAt: Date): Promise<void> {
-  const startsAt = after(foodDueAt, -policy.orders.searchLeadMs);
+  const startsAt = searchStartsAt(foodDueAt);
   if (job.status !== 'placed' && !job.driverId && startsAt > tx.clock.now()) await stopSearch(tx, job.id);
   await schedule(tx, orderTasks.findCourier, job.id, startsAt);
 }

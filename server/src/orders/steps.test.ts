@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
+import { createStandInGeo } from '../geo/stand-in';
 import { findJob } from '../jobs/jobs';
 import { sandboxHolds } from '../payments/sandbox/tables';
 import { offerTo, orderUpTo, placeOrder, takeOffer } from '../testing/journeys';
@@ -27,6 +28,12 @@ test('an order unanswered for five minutes is rejected and its hold released; tw
   });
   expect((await refusal(placeOrder(customer, partner))).code).toBe('restaurant_closed');
   expect(await server.s.db.select().from(sandboxHolds)).toMatchObject([{ refunded: true }, { refunded: true }]);
+});
+
+test('a router that fails does not keep a kitchen from accepting', async () => {
+  const geo = { ...createStandInGeo(), route: () => Promise.reject(new Error('on purpose')) };
+  const { params, customer } = await orderUpTo(await startServer({ geo }), 'accepted');
+  expect(await seenBy(customer, params)).toMatchObject({ status: 'accepted', etaAt: expect.any(String) });
 });
 
 test('steps go in order, each by its own party, and repeating one changes nothing', async () => {

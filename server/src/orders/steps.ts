@@ -7,6 +7,7 @@ import { transitionOf, type StepRule, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
+import type { Platform } from '../platform/platform';
 import { orders, type Order } from './tables';
 
 const inKitchen = ['accepted', 'preparing'] as const;
@@ -42,8 +43,12 @@ export const orderRules = {
   acknowledge: { from: { restaurant: ['cancelled'] }, tell: ['restaurant'] },
 } as const satisfies Record<string, StepRule<OrderStatus>>;
 
-const orderById = rowsBy(orders, 'id');
+const selectOrder = rowsBy(orders, 'id');
 const transition = transitionOf('order', orderRules);
+
+export async function orderById(s: Platform, id: string): Promise<Order> {
+  return onlyRow(await selectOrder(s, id));
+}
 
 interface Writes {
   job?: JobFields;
@@ -62,7 +67,7 @@ export function stepOrder<Services extends JobServices>(
 ): Promise<Job> {
   return transition(s, id, action, taker, async (tx, job, by) => {
     if (!decide) return {};
-    const order = onlyRow(await orderById(tx, id));
+    const order = await orderById(tx, id);
     const writes = await decide({ tx, job, order, by });
     if (writes === 'unchanged') return writes;
     if (writes.order) await tx.db.update(orders).set(writes.order).where(eq(orders.id, id));

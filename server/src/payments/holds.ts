@@ -7,6 +7,7 @@ import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
+import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { SETTLE } from './settlement';
 import { payments, type Method, type Payment, type PaymentState } from './tables';
@@ -52,15 +53,12 @@ async function recordPayment(s: Platform, { method, ...charge }: Charge, state: 
 
 /** The attempt is on record before the gateway is asked, so no crash can leave a hold that we do not know of. */
 async function placeHold(s: PaymentServices, charge: Charge): Promise<string> {
-  const gateway = found(s.gateway, 'cards_not_accepted');
+  if (!s.gateway) throw new Problem('cards_not_accepted');
   const attempt = await recordPayment(s, charge, 'attempted');
   if (attempt.state === 'declined') throw new Problem('card_declined');
   if (attempt.state !== 'attempted' || attempt.amountKurus !== charge.amountKurus) throw new Problem('payment_expired');
   const token = s.cipher.open(found(attempt.cardToken));
-  const hold = await gateway.authorize(attempt.amountKurus, token, attempt.reference).catch((err: unknown) => {
-    s.log.warn({ err }, 'the card gateway did not answer');
-    throw new Problem('payment_unavailable');
-  });
+  const hold = await askProvider(s, (gateway) => gateway.authorize(attempt.amountKurus, token, attempt.reference));
   if (hold !== 'declined') return hold.id;
   await closeAttempt(s, { reference: attempt.reference, state: 'declined', holdId: null });
   throw new Problem('card_declined');

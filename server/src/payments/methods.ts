@@ -4,6 +4,7 @@ import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/problem';
+import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { paymentMethods, type Method } from './tables';
 
@@ -26,7 +27,7 @@ export async function findMethod(s: Platform, userId: string, id: string): Promi
 }
 
 export async function addCard(s: PaymentServices, userId: string, token: string, id?: string): Promise<Method> {
-  const { last4 } = found(await found(s.gateway, 'cards_not_accepted').describeCard(token), 'card_unknown');
+  const { last4 } = found(await askProvider(s, (gateway) => gateway.describeCard(token)), 'card_unknown');
   const card = { id, userId, kind: 'card', cardToken: s.cipher.seal(token), last4 } as const;
   return onlyRow(await s.db.insert(paymentMethods).values(card).returning());
 }

@@ -1,8 +1,9 @@
 import { MINUTE } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
+import { AT_ONCE } from '../platform/due-lane';
 import { tickets } from '../support/tables';
 import { faultyGateway } from '../testing/gateway';
-import { checkoutBody, orderUpTo, placeOrder } from '../testing/journeys';
+import { checkoutBody, offerTo, orderUpTo, placeOrder, rideUpTo } from '../testing/journeys';
 import { spot, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
 import { checkGateway } from './gateway-kit';
@@ -138,4 +139,28 @@ test('the gateway kit passes the sandbox, and fails a gateway that ignores our r
     authorize: (amount: number, token: string) => gateway.authorize(amount, token, crypto.randomUUID()),
   };
   expect(await failures(forgetful)).toContain('one reference gives one hold, even when asked twice at once');
+});
+
+test('a provider that hangs holds up no offer, and one that is down is named as the cause', async () => {
+  const { server, gateway, customer, partner } = await start();
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  gateway.refund = () => answered;
+  const cancelled = async () =>
+    customer.call('POST /orders/:id/cancel', { params: { id: (await placeOrder(customer, partner)).id } });
+  await Promise.all(Array.from({ length: AT_ONCE }, cancelled));
+  server.app.due.start();
+  const { id, driver } = await rideUpTo(server, 'searching', { customer, cash: true });
+  await expect
+    .poll(() => offerTo(driver))
+    .toMatchObject({ jobId: id })
+    .finally(answer);
+
+  gateway.describeCard = gateway.cardFormUrl = () => Promise.reject(new Error('down'));
+  for (const asking of [
+    () => customer.call('POST /payment-methods', { body: { cardToken: testCards.working.token } }),
+    () => customer.call('POST /payment-methods/card-form', { body: { returnUrl: 'moto://cards' } }),
+  ]) {
+    expect((await refusal(asking())).code).toBe('payment_unavailable');
+  }
 });

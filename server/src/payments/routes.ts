@@ -1,9 +1,9 @@
 import { SECOND } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
-import { found } from '../platform/problem';
 import { releaseOrphanedHolds } from './holds';
 import { addCard, deleteCard, findMethod, makeDefault, methodsOf } from './methods';
+import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { settle, SETTLE } from './settlement';
 
@@ -13,7 +13,7 @@ export function registerPayments({ api, due }: Host, s: PaymentServices): void {
     cardsAccepted: s.gateway !== undefined,
   }));
   api.route('POST /payment-methods/card-form', async ({ body }) => ({
-    url: await found(s.gateway, 'cards_not_accepted').cardFormUrl(body.returnUrl, body.language),
+    url: await askProvider(s, (gateway) => gateway.cardFormUrl(body.returnUrl, body.language)),
   }));
   api.creates('POST /payment-methods', {
     create: ({ caller, body }, id) => addCard(s, caller.id, body.cardToken, id),
@@ -28,6 +28,6 @@ export function registerPayments({ api, due }: Host, s: PaymentServices): void {
     return {};
   });
 
-  due.on(SETTLE, (reference, attempt) => settle(s, reference, attempt));
+  due.onSlow(SETTLE, (reference, attempt) => settle(s, reference, attempt));
   due.every('payments.release-orphans', 30 * SECOND, () => releaseOrphanedHolds(s));
 }

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { DueWorker } from './due-work';
+import type { DueWorker } from './due-worker';
 import type { Api } from './http/api';
 import type { Sockets } from './http/sockets';
 

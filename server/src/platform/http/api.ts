@@ -6,14 +6,9 @@ import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyReques
 import { z } from 'zod';
 import type { Platform } from '../platform';
 import { found, Problem } from '../problem';
-import type { Authenticate, Caller } from './caller';
+import { tokenOf, type Authenticate, type Caller } from './caller';
 import { createOnce } from './idempotency';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    caller: Caller | undefined;
-  }
-}
+import type { Sockets } from './sockets';
 
 export type ApiRequest<Key extends Route> = ParsedRequestOf<Key> & {
   caller: Routes[Key]['roles'] extends 'public' ? undefined : Caller;
@@ -66,9 +61,8 @@ export class Api {
     private readonly http: FastifyInstance,
     private readonly s: Platform,
     private readonly authenticate: Authenticate,
-  ) {
-    http.decorateRequest('caller');
-  }
+    private readonly sockets: Sockets,
+  ) {}
 
   route<Key extends Exclude<Route, CreatingRoute>>(
     key: Key,
@@ -100,9 +94,10 @@ export class Api {
       url,
       schema: schemaOf(spec),
       config: { ...config, declared: true },
-      onRequest: async (request, reply) => {
+      // After the flood limit, and before the body is read.
+      preParsing: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        request.caller = await this.admit(request, spec);
+        await this.admit(request, spec);
       },
       preValidation: (request, _reply, done) => {
         request.body ??= {};
@@ -120,11 +115,11 @@ export class Api {
     });
   }
 
-  private async admit(request: FastifyRequest, { roles }: RouteSpec): Promise<Caller | undefined> {
-    if (roles === 'public') return undefined;
-    const token = found(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1], 'not_signed_in');
-    const caller = found(await this.authenticate(token), 'not_signed_in');
-    if (!roles.includes(caller.role)) throw new Problem('forbidden');
-    return caller;
+  private async admit(request: FastifyRequest, { roles }: RouteSpec): Promise<void> {
+    if (roles === 'public') return;
+    const token = found(tokenOf(request), 'not_signed_in');
+    request.caller = found(await this.authenticate(token), 'not_signed_in');
+    if (!roles.includes(request.caller.role)) throw new Problem('forbidden');
+    await this.sockets.framesHandled(request.caller.id);
   }
 }

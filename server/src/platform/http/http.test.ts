@@ -1,8 +1,12 @@
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import { addressOf } from '@moto/contract/address-of';
 import { limits } from '@moto/contract/limits';
 import { DAY, HOUR } from '@moto/contract/policy';
 import { routes, type Route } from '@moto/contract/routes';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { endSessions } from '../../accounts/sessions';
+import { driverById } from '../../drivers/presence';
 import { door } from '../../testing/journeys';
 import { startServer } from '../../testing/server';
 import { refusal } from '../../testing/user';
@@ -155,14 +159,63 @@ test('every answer carries the safety headers, a refusal too', async () => {
   }
 });
 
-test("one user's flood is refused while others are served", async () => {
+test("one user's flood is refused before any look-up, while others are served", async () => {
   const server = await startServer({ limitsFloods: true });
   const [flooder, neighbour] = [await server.signIn(), await server.signIn()];
-  let status = 200;
-  for (let rounds = 0; rounds < 100 && status === 200; rounds++) {
-    const answers = await Promise.all(Array.from({ length: 50 }, () => flooder.send('GET /me')));
-    status = Math.max(...answers.map((answer) => answer.status));
-  }
-  expect(status).toBe(429);
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  await flooder.call('GET /me');
+  const answers = await Promise.all(Array.from({ length: 200 }, () => flooder.send('GET /driver/me')));
+  expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([403]));
+  // A look-up would now answer 401.
+  await endSessions(server.s, flooder.id);
+  expect((await flooder.send('GET /me')).status).toBe(429);
   expect((await neighbour.send('GET /me')).status).toBe(200);
 });
+
+test('a bad token counts against its address, and a whole IPv6 network is one address', async () => {
+  const { url } = await startServer({ limitsFloods: true, trustedProxies: ['127.0.0.1'] });
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const left = [];
+  for (const from of ['2001:db8::1', '2001:db8::2', '192.0.2.1']) {
+    const answer = await fetch(`${url}/me`, { headers: { authorization: `Bearer ${from}`, 'x-forwarded-for': from } });
+    left.push([answer.status, answer.headers.get('x-ratelimit-remaining')].join());
+  }
+  expect(left).toEqual(['401,4999', '401,4998', '401,4999']);
+});
+
+// The timeout is the grace that a stopping process has.
+test(
+  'stopping finishes the requests and frames in hand, and waits for no idle or sleeping phone',
+  { timeout: 20_000 },
+  async () => {
+    const server = await startServer();
+    const driver = await server.driver();
+    let finishFrame = () => {};
+    const done: string[] = [];
+    server.app.sockets.on('offer.decline', 'driver', async () => {
+      await new Promise<void>((resolve) => (finishFrame = resolve));
+      await driverById(server.s, driver.id);
+      done.push('frame');
+    });
+    const asleep = await driver.connect();
+    asleep.send('offer.decline', { id: driver.id });
+    await asleep.heard('pong');
+    asleep.raw.pause();
+    const slow = request(`${server.url}/auth/otp`, {
+      method: 'POST',
+      agent: new Agent({ keepAlive: true }),
+      headers: { 'content-type': 'application/json', expect: '100-continue' },
+    });
+    await once(slow, 'continue');
+
+    const stopped = server.app.http.close().then(() => done.push('stopped'));
+    server.app.http.server.once('close', () => setImmediate(finishFrame));
+    await expect.poll(() => server.app.http.server.listening).toBe(false);
+    const [answer] = await once(slow.end(JSON.stringify({ phone: driver.phone })), 'response');
+    expect(answer.resume().statusCode).toBe(200);
+    await stopped;
+    expect(done).toEqual(['frame', 'stopped']);
+  },
+);

@@ -1,14 +1,16 @@
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { limits } from '@moto/contract/limits';
+import { SECOND } from '@moto/contract/policy';
 import { SOCKET_PROTOCOL } from '@moto/contract/socket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { Problem } from '../problem';
+import { limitFloods } from './floods';
 import { sendError, sendProblem } from './problems';
+import { closePromptly } from './prompt-close';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -19,8 +21,12 @@ declare module 'fastify' {
 /** Marks a route outside the contract, which answers everyone alike and holds nobody's data. */
 export const publicPage = { config: { declared: true }, schema: { hide: true } } as const;
 
-/** An address gets more, because a carrier puts thousands of phones behind one. */
-const REQUESTS = { perUser: 200, perAddress: 5000, windowMs: 10_000 };
+/** A sleeping phone never answers a closing frame, and would hold up a process that is stopping. */
+const socketOptions = {
+  maxPayload: limits.socketFrameBytes,
+  handleProtocols: () => SOCKET_PROTOCOL,
+  closeTimeout: SECOND,
+};
 
 /** Given at the start, they keep Fastify from loading its own, which is a tenth of our start-up time. */
 const zodCompilers = { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler };
@@ -53,7 +59,9 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
     schemaController: { compilersFactory: zodCompilers as object },
   });
   http.setErrorHandler(sendError).setNotFoundHandler((_request, reply) => sendProblem(reply, new Problem('not_found')));
+  http.decorateRequest('caller');
   acceptEmptyJson(http);
+  closePromptly(http);
 
   http.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.declared) throw new Error(`${String(method)} ${url} declares no roles and no view in the contract`);
@@ -82,20 +90,9 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
     },
   });
   http.addHook('onRequest', (request, reply, done) => setSafetyHeaders(request.raw, reply.raw, () => done()));
-  await http.register(rateLimit, {
-    global: settings.limitsFloods,
-    // After the caller is known and before the body is read.
-    hook: 'preParsing',
-    keyGenerator: ({ caller, ip }) => caller?.id ?? ip,
-    max: ({ caller }) => (caller ? REQUESTS.perUser : REQUESTS.perAddress),
-    timeWindow: REQUESTS.windowMs,
-    cache: 50_000,
-  });
+  if (settings.limitsFloods) await limitFloods(http);
   await http.register(multipart);
-  await http.register(websocket, {
-    options: { maxPayload: limits.socketFrameBytes, handleProtocols: () => SOCKET_PROTOCOL },
-    errorHandler: (_error, socket) => socket.terminate(),
-  });
+  await http.register(websocket, { options: socketOptions, errorHandler: (_error, socket) => socket.terminate() });
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -3,14 +3,14 @@ import { clientEvents, type ClientEvent, type ClientEventData } from '@moto/cont
 import { limits } from '@moto/contract/limits';
 import { SECOND } from '@moto/contract/policy';
 import type { Role } from '@moto/contract/route';
-import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT } from '@moto/contract/socket';
+import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { GAP } from '../bus';
 import { eventsOf, sessionsOf } from '../events';
 import type { Platform } from '../platform';
 import { Problem } from '../problem';
-import type { Authenticate, Caller } from './caller';
+import { tokenOf, type Authenticate, type Caller } from './caller';
 import { publicPage } from './server';
 
 const HEARTBEAT_MS = 30 * SECOND;
@@ -34,11 +34,6 @@ function readFrame(bytes: Buffer): { event: ClientEvent; data: unknown } | undef
   }
 }
 
-function tokenOf(request: FastifyRequest): string {
-  const offered = request.headers['sec-websocket-protocol']?.split(',').map((protocol) => protocol.trim());
-  return offered?.find((protocol) => protocol !== SOCKET_PROTOCOL) ?? '';
-}
-
 /** A timer each, so that the probes are spread out: pinging thousands at once would hold up every event. */
 function dropWhenSilent(socket: WebSocket): void {
   let answered = true;
@@ -53,24 +48,33 @@ function dropWhenSilent(socket: WebSocket): void {
 /** `/ws`. Nobody subscribes to anything: a socket hears what is told to its user. */
 export class Sockets {
   private readonly handlers = new Map<ClientEvent, (caller: Caller, data: unknown) => Promise<unknown> | undefined>();
+  private readonly inHand = new Map<string, Promise<unknown>>();
 
   constructor(
     http: FastifyInstance,
     private readonly s: Platform,
     private readonly authenticate: Authenticate,
   ) {
-    const onRequest = async (request: FastifyRequest): Promise<void> => {
-      request.caller = await authenticate(tokenOf(request));
+    const preParsing = async (request: FastifyRequest): Promise<void> => {
+      request.caller = await authenticate(tokenOf(request) ?? '');
     };
-    http.get('/ws', { ...publicPage, websocket: true, onRequest }, (socket, request) => {
+    http.get('/ws', { ...publicPage, websocket: true, preParsing }, (socket, request) => {
       // A browser cannot read the status of a refused handshake, but it can read a close code.
-      if (request.caller) this.serve(socket, request.caller, tokenOf(request));
+      if (request.caller) this.serve(socket, request.caller, tokenOf(request) ?? '');
       else socket.close(SOCKET_SIGNED_OUT);
     });
 
     const { clients } = http.websocketServer;
     const stopWatching = s.bus.subscribe(GAP, () => clients.forEach((socket) => socket.close(RECONNECT)));
-    http.addHook('onClose', () => stopWatching());
+    http.addHook('onClose', async () => {
+      stopWatching();
+      await Promise.all(this.inHand.values());
+    });
+  }
+
+  /** Waits for the frames that this process has from a user, so that their request does not overtake their last fix. */
+  framesHandled(userId: string): Promise<unknown> | undefined {
+    return this.inHand.get(userId);
   }
 
   on<Name extends ClientEvent>(
@@ -81,6 +85,13 @@ export class Sockets {
     this.handlers.set(event, (caller, data) =>
       caller.role === role ? handler(caller, data as ClientEventData<Name>) : undefined,
     );
+  }
+
+  private keepInHand(userId: string, handling: Promise<unknown>): void {
+    const all: Promise<unknown> = Promise.all([this.inHand.get(userId), handling]).then(
+      () => this.inHand.get(userId) === all && this.inHand.delete(userId),
+    );
+    this.inHand.set(userId, all);
   }
 
   private serve(socket: WebSocket, signedIn: Caller, token: string): void {
@@ -100,7 +111,8 @@ export class Sockets {
     };
     const subscriptions = [
       this.s.bus.subscribe(eventsOf(caller.id), send),
-      this.s.bus.subscribe(sessionsOf(caller.id), () => void recheck().catch(report)),
+      // Where the token cannot be checked now, it is checked when the socket comes back.
+      this.s.bus.subscribe(sessionsOf(caller.id), () => void recheck().catch(() => socket.close(RECONNECT))),
     ];
     socket.on('close', () => subscriptions.forEach((stop) => stop()));
     dropWhenSilent(socket);
@@ -111,7 +123,8 @@ export class Sockets {
       const frame = readFrame(bytes);
       if (!frame) return socket.close(BAD_FRAME, 'not a known event');
       if (frame.event === 'ping') return send('{"event":"pong","data":{}}');
-      this.handlers.get(frame.event)?.(caller, frame.data)?.catch(report);
+      const handling = this.handlers.get(frame.event)?.(caller, frame.data);
+      if (handling) this.keepInHand(caller.id, handling.catch(report));
     });
   }
 }
