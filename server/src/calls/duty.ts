@@ -1,8 +1,8 @@
 import { and, eq, gt, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { after } from '../platform/clock';
+import { takeTurn } from '../platform/database/turns';
 import type { Platform } from '../platform/platform';
-import { takeTurn } from './locks';
 import { callRules } from './rules';
 import { agentShifts } from './tables';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { after } from '../platform/clock';
+import { takeTurn } from '../platform/database/turns';
 import { transact, type Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
-import { takeTurn } from './locks';
 import { callRules } from './rules';
 import { isLive } from './sessions';
 import { callHolds, callPins, callSessions, wrongPins, type Seat } from './tables';

@@ -5,9 +5,9 @@ import { hashesOf } from '../accounts/phones/directory';
 import { after } from '../platform/clock';
 import { onlyRow, type Database } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
+import { takeTurn } from '../platform/database/turns';
 import type { Platform } from '../platform/platform';
 import { found, Problem } from '../platform/problem';
-import { takeTurn } from './locks';
 import { callRules } from './rules';
 import type { CallServices } from './services';
 import { endSessions, liveSessions, type HeldSession } from './sessions';
@@ -78,7 +78,7 @@ function stillServes(s: CallServices, { holds, proxyNumber }: HeldSession, phone
 export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End]): Promise<Session> {
   const phones = await phonesOf(tx, ends);
   const hashes = phones.map(({ phoneHash }) => phoneHash);
-  await takeTurn(tx, ...hashes);
+  await takeTurn(tx, ...hashes.map((hash) => `calls of ${hash}`));
 
   const sides: Session['sides'] = [ends[0].side, ends[1].side];
   const existing =

@@ -1,16 +1,11 @@
-import { HOUR } from '@moto/contract/policy';
-import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { findJob } from '../jobs/jobs';
-import { after } from '../platform/clock';
 import { prepared, type Slots } from '../platform/database/prepared';
+import { takeTurn } from '../platform/database/turns';
 import { tell } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
-import { takeTurn } from './locks';
-import { releaseAllRested } from './pool';
-import { callRules } from './rules';
-import { endSessions, liveSessions } from './sessions';
-import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
-import type { CallOutcome } from './tables';
+import { liveSessions } from './sessions';
+import { callRecords, type CallOutcome } from './tables';
 
 interface Ending {
   outcome: CallOutcome;
@@ -50,22 +45,4 @@ export function recordEnd(s: Platform, id: string, ending: Ending): Promise<void
     const job = session.jobId ? await findJob(tx, session.jobId) : undefined;
     tell(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });
   });
-}
-
-/** For account deletion. Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
-export async function forgetCallsOf(tx: Platform, userId: string): Promise<void> {
-  const theirs = tx.db.select({ id: callHolds.sessionId }).from(callHolds).where(eq(callHolds.userId, userId));
-  await endSessions(tx, inArray(callSessions.id, theirs));
-  await tx.db.delete(callRecords).where(or(eq(callRecords.callerId, userId), eq(callRecords.calleeId, userId)));
-  await tx.db.delete(agentShifts).where(eq(agentShifts.agentId, userId));
-}
-
-export async function purgeCalls(s: Platform): Promise<void> {
-  const ago = (ms: number): Date => after(s.clock.now(), -ms);
-  await releaseAllRested(s);
-  await s.db.delete(callRecords).where(lt(callRecords.startedAt, ago(callRules.recordsKeptMs)));
-  await s.db.delete(callSessions).where(lt(callSessions.endsAt, ago(callRules.recordsKeptMs)));
-  await s.db.delete(callPins).where(lt(callPins.expiresAt, ago(0)));
-  await s.db.delete(wrongPins).where(lt(wrongPins.at, ago(callRules.pinLifeMs)));
-  await s.db.delete(callTallies).where(lt(callTallies.hour, ago(HOUR)));
 }

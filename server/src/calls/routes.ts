@@ -4,8 +4,8 @@ import { wholeList } from '../platform/paging';
 import { dutyOf, setDuty } from './duty';
 import { dismissMissedCall, missedCalls } from './missed';
 import { issuePin } from './pins';
-import { purgeCalls } from './records';
 import { callAboutJob, callAboutTicket } from './requests';
+import { purgeCalls } from './retention';
 import type { CallBackServices } from './services';
 import { sessionView } from './sessions';
 

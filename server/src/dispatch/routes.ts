@@ -8,11 +8,11 @@ import { tell } from '../platform/events';
 import type { Host } from '../platform/host';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
+import { driverHome, driverJobs, pastJobs } from './driver-home';
 import { handBack } from './hand-backs';
 import { acceptOffer, declineOffer, withdrawOfferTo } from './offers';
 import { ADVANCE, advanceSearch } from './search';
 import type { DispatchServices } from './services';
-import { driverHome, driverJobs, pastJobs } from './views';
 import { watchAssignedJobs } from './watch';
 
 export function registerDispatch({ api, sockets, due, http }: Host, s: DispatchServices): void {

@@ -1,21 +1,11 @@
-import type { List } from '@moto/contract/common';
-import type { DriverHome, DriverJob } from '@moto/contract/driving';
-import { jobKind, type driverJobBase, type jobBase, type Party } from '@moto/contract/jobs';
-import { and, count, desc, eq, gte, sum } from 'drizzle-orm';
+import type { driverJobBase, jobBase, Party } from '@moto/contract/jobs';
 import type { z } from 'zod';
 import { callOptions, type JobWithCalls } from '../calls/options';
-import { driverById } from '../drivers/presence';
-import { jobsOf, versionFor } from '../jobs/jobs';
-import { jobs } from '../jobs/tables';
+import { versionFor } from '../jobs/jobs';
 import { waitEndsAt } from '../jobs/waiting';
 import type { Payment } from '../payments/tables';
 import { cashToCollect } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
-import { startOfCityDay } from '../platform/local-time';
-import { pageOf, type Page } from '../platform/paging';
-import type { Platform } from '../platform/platform';
-import { engagementBy } from './engagements';
-import type { DispatchServices } from './services';
 
 export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<typeof jobBase> {
   const { id, code } = job;
@@ -33,58 +23,5 @@ export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: D
     unpaid: job.timeline.some(({ action }) => action === 'not_paid'),
     waitEndsAt: isoOrNull(waitEndsAt(job)),
     withAgent: job.attention === 'customer_unreachable',
-  };
-}
-
-/** Those of the jobs that are this driver's now, in the order of `ids`. */
-export async function driverJobs(s: DispatchServices, driverId: string, ids: string[]): Promise<DriverJob[]> {
-  const views = ids.flatMap((id) => jobKind.options.map((kind) => s.jobKinds[kind].driverView(s, id, driverId)));
-  return (await Promise.all(views)).filter((view) => view !== undefined);
-}
-
-export async function pastJobs(s: DispatchServices, driverId: string, page: Page): Promise<List<DriverJob>> {
-  const rows = await s.db
-    .select({ id: jobs.id })
-    .from(jobs)
-    .where(jobsOf(driverId, 'driver', { ...page, state: 'ended' }))
-    .orderBy(desc(jobs.seq))
-    .limit(page.limit + 1);
-  return pageOf(
-    await driverJobs(
-      s,
-      driverId,
-      rows.map(({ id }) => id),
-    ),
-    page,
-  );
-}
-
-async function earningsToday(s: Platform, driverId: string): Promise<DriverHome['today']> {
-  const kinds = await s.db
-    .select({ kind: jobs.kind, done: count(), earned: sum(jobs.earningsKurus).mapWith(Number) })
-    .from(jobs)
-    .where(and(eq(jobs.driverId, driverId), eq(jobs.completed, true), gte(jobs.endedAt, startOfCityDay(s.clock.now()))))
-    .groupBy(jobs.kind);
-  return {
-    earningsKurus: kinds.reduce((total, { earned }) => total + earned, 0),
-    rides: kinds.find(({ kind }) => kind === 'ride')?.done ?? 0,
-    deliveries: kinds.find(({ kind }) => kind === 'order')?.done ?? 0,
-  };
-}
-
-export async function driverHome(s: DispatchServices, driverId: string): Promise<DriverHome> {
-  const { status, online, barredBy, ratingAvg, lastSeenAt } = await driverById(s, driverId);
-  const engagement = await engagementBy(s, 'driverId', driverId);
-  const offer = engagement?.offer;
-  const [job] = engagement && !offer ? await driverJobs(s, driverId, [engagement.jobId]) : [];
-  return {
-    status,
-    online: online && !barredBy,
-    barredBy,
-    ratingAvg,
-    lastFixAt: isoOrNull(lastSeenAt),
-    today: await earningsToday(s, driverId),
-    offer: offer && s.clock.now() < new Date(offer.expiresAt) ? offer : null,
-    job: job ?? null,
   };
 }

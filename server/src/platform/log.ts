@@ -17,10 +17,13 @@ function describeError(error: unknown): object {
   };
 }
 
+/** For the fields in which Fastify and its plugins log a request's address. */
+const leftOut = (): undefined => undefined;
+
 /** Logs hold user ids, and never numbers, tokens, coordinates, search text or bodies. */
 export function createLog(level: string, destination?: DestinationStream): Logger {
   return pino(
-    { level, base: null, serializers: { err: describeError, req: () => undefined, res: () => undefined } },
+    { level, base: null, serializers: { err: describeError, req: leftOut, res: leftOut, path: leftOut } },
     destination,
   );
 }

@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { eraseNumber } from '../accounts/phones/directory';
 import { endSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { forgetCallsOf } from '../calls/records';
+import { forgetCallsOf } from '../calls/retention';
 import { withdrawOfferTo } from '../dispatch/offers';
 import { discardDocuments } from '../drivers/application/documents';
 import { findFile } from '../drivers/application/file';

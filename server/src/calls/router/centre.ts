@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { ownerOfNumber, phoneHash } from '../../accounts/phones/directory';
+import { takeTurn } from '../../platform/database/turns';
 import { transact } from '../../platform/platform';
 import { takeNextAgent } from '../duty';
-import { takeTurn } from '../locks';
 import { callRules } from '../rules';
 import type { CallServices } from '../services';
 import { callRecords } from '../tables';

@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { tryLock } from 'fs-native-extensions';
 import { z } from 'zod';
-import { SetupError } from '../../platform/setup-error';
+import { lockFile } from '../../platform/file-lock';
 import { MAP_FORMAT } from './map-data';
 
 /** Each import has a folder of its own. This file names the one in use, and is swapped by rename. */
@@ -21,16 +20,13 @@ export async function readManifest(mapDir: string): Promise<Manifest | undefined
   return existsSync(file) ? manifest.parse(JSON.parse(await readFile(file, 'utf8'))) : undefined;
 }
 
-/** One import at a time, or each would clear away the other's folder. The lock ends with its process. */
+/** One import at a time, or each would clear away the other's folder. */
 export async function whileLocked<Result>(mapDir: string, work: () => Promise<Result>): Promise<Result> {
-  await mkdir(mapDir, { recursive: true });
-  const lock = await open(join(mapDir, 'lock'), 'a');
-  try {
-    if (!tryLock(lock.fd)) throw new SetupError(`Another import into ${mapDir} is under way. Wait for it to finish.`);
-    return await work();
-  } finally {
-    await lock.close();
-  }
+  const lock = await lockFile(
+    join(mapDir, 'lock'),
+    `Another import into ${mapDir} is under way. Wait for it to finish.`,
+  );
+  return work().finally(() => lock.close());
 }
 
 /** Whether this version can open the import. */

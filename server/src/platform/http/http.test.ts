@@ -4,8 +4,11 @@ import { addressOf } from '@moto/contract/address-of';
 import { limits } from '@moto/contract/limits';
 import { DAY, HOUR } from '@moto/contract/policy';
 import { routes, type Route } from '@moto/contract/routes';
+import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { WebSocket } from 'ws';
 import { endSessions } from '../../accounts/sessions';
+import { sessions } from '../../accounts/tables';
 import { driverById } from '../../drivers/presence';
 import { door } from '../../testing/journeys';
 import { startServer } from '../../testing/server';
@@ -116,6 +119,12 @@ test('a socket answers pings, and is closed for a broken, oversized or too frequ
   expect(await closeCodeAfter(...Array(200).fill('{"event":"ping"}'))).toBe(1008);
 });
 
+test('a socket opened on the wrong route leaves its address out of the log', async () => {
+  const server = await startServer();
+  await once(new WebSocket(`${server.url.replace('http', 'ws')}/service?q=secret`), 'close');
+  expect(server.logLines.join()).not.toContain('secret');
+});
+
 test('a socket that stops reading is dropped', async () => {
   const server = await startServer();
   const user = await server.signIn();
@@ -134,7 +143,7 @@ test('a socket that stops reading is dropped', async () => {
   await expect.poll(() => clients.size).toBe(0);
 });
 
-test('a socket that answers no probe is dropped, and one that does stays', async () => {
+test('a socket that answers no probe is dropped, and one that does stays for as long as its session', async () => {
   const server = await startServer();
   const user = await server.signIn();
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
@@ -142,13 +151,23 @@ test('a socket that answers no probe is dropped, and one that does stays', async
   const [awake, asleep] = [await user.connect(), await user.connect()];
   asleep.raw.pause();
 
-  for (let probe = 0; probe < 2; probe++) {
-    vi.advanceTimersByTime(30_000);
-    // The first trip brings the probe, and the second follows its answer.
-    for (let trip = 0; trip < 2; trip++) await awake.heard('pong');
+  async function probe(times: number) {
+    for (let count = 0; count < times; count++) {
+      vi.advanceTimersByTime(30_000);
+      // The first trip brings the probe, and the second follows its answer.
+      for (let trip = 0; trip < 2; trip++) await awake.heard('pong');
+    }
   }
+  await probe(2);
   await expect.poll(() => server.app.http.websocketServer.clients.size).toBe(1);
   expect(awake.raw.readyState).toBe(awake.raw.OPEN);
+
+  // As if it had been signed out on another process, whose word of that was lost.
+  await server.s.db.delete(sessions);
+  await probe(17);
+  vi.advanceTimersByTime(30_000);
+
+  expect(await awake.closed).toBe(SOCKET_SIGNED_OUT);
 });
 
 test('every answer carries the safety headers, a refusal too', async () => {

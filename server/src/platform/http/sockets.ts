@@ -1,7 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 import { clientEvents, type ClientEvent, type ClientEventData } from '@moto/contract/events';
 import { limits } from '@moto/contract/limits';
-import { SECOND } from '@moto/contract/policy';
+import { MINUTE, SECOND } from '@moto/contract/policy';
 import type { Role } from '@moto/contract/route';
 import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -14,6 +14,8 @@ import { tokenOf, type Authenticate, type Caller } from './caller';
 import { publicPage } from './server';
 
 const HEARTBEAT_MS = 30 * SECOND;
+/** Word of a sign-out on another process can be lost, so a socket checks its token this often anyway. */
+const RECHECK_MS = 10 * MINUTE;
 /** A reader this far behind is dropped; it catches up over HTTP when it returns. */
 const BACKLOG_BYTES = 256 * 1024;
 const BAD_FRAME = 1007;
@@ -104,15 +106,17 @@ export class Sockets {
       if (socket.bufferedAmount > BACKLOG_BYTES) socket.terminate();
       else socket.send(frame);
     };
-    const recheck = async (): Promise<void> => {
-      const current = await this.authenticate(token);
-      if (current) caller = current;
-      else socket.close(SOCKET_SIGNED_OUT);
-    };
+    // Where the token cannot be checked now, it is checked when the socket comes back.
+    const recheck = (): void =>
+      void this.authenticate(token).then(
+        (current) => (current ? (caller = current) : socket.close(SOCKET_SIGNED_OUT)),
+        () => socket.close(RECONNECT),
+      );
+    const rechecking = setInterval(recheck, RECHECK_MS).unref();
     const subscriptions = [
       this.s.bus.subscribe(eventsOf(caller.id), send),
-      // Where the token cannot be checked now, it is checked when the socket comes back.
-      this.s.bus.subscribe(sessionsOf(caller.id), () => void recheck().catch(() => socket.close(RECONNECT))),
+      this.s.bus.subscribe(sessionsOf(caller.id), recheck),
+      () => clearInterval(rechecking),
     ];
     socket.on('close', () => subscriptions.forEach((stop) => stop()));
     dropWhenSilent(socket);

@@ -1,0 +1,26 @@
+import { HOUR } from '@moto/contract/policy';
+import { eq, inArray, lt, or } from 'drizzle-orm';
+import { after } from '../platform/clock';
+import type { Platform } from '../platform/platform';
+import { releaseAllRested } from './pool';
+import { callRules } from './rules';
+import { endSessions } from './sessions';
+import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
+
+/** For account deletion. Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
+export async function forgetCallsOf(tx: Platform, userId: string): Promise<void> {
+  const theirs = tx.db.select({ id: callHolds.sessionId }).from(callHolds).where(eq(callHolds.userId, userId));
+  await endSessions(tx, inArray(callSessions.id, theirs));
+  await tx.db.delete(callRecords).where(or(eq(callRecords.callerId, userId), eq(callRecords.calleeId, userId)));
+  await tx.db.delete(agentShifts).where(eq(agentShifts.agentId, userId));
+}
+
+export async function purgeCalls(s: Platform): Promise<void> {
+  const ago = (ms: number): Date => after(s.clock.now(), -ms);
+  await releaseAllRested(s);
+  await s.db.delete(callRecords).where(lt(callRecords.startedAt, ago(callRules.recordsKeptMs)));
+  await s.db.delete(callSessions).where(lt(callSessions.endsAt, ago(callRules.recordsKeptMs)));
+  await s.db.delete(callPins).where(lt(callPins.expiresAt, ago(0)));
+  await s.db.delete(wrongPins).where(lt(wrongPins.at, ago(callRules.pinLifeMs)));
+  await s.db.delete(callTallies).where(lt(callTallies.hour, ago(HOUR)));
+}
