@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 const growTexts = (scale: number) => `
   const capOf = (text) => {
     let fiber = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-    for (let up = 0; fiber && up < 4; up++, fiber = fiber.return) {
+    for (let up = 0; fiber && up < 6; up++, fiber = fiber.return) {
       if (fiber.memoizedProps?.allowFontScaling === false) return 1;
       if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
     }

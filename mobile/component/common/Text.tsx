@@ -20,6 +20,9 @@ export type TextVariant = keyof typeof variants;
 
 const usualColors: Partial<Record<TextVariant, Color>> = { small: 'body', caption: 'body', label: 'label' };
 
+/** As in the systems' own apps, what is large already grows less, so that a long word still fits its line. */
+const largestScales: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5, heading: 1.75 };
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: Color;
@@ -29,7 +32,7 @@ interface Props extends TextProps {
 export function Text({ variant = 'text', color, className = '', style, ...rest }: Props): ReactNode {
   return (
     <PlainText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={largestScales[variant] ?? 2}
       className={`${variants[variant]} ${className}`}
       style={[{ color: colors[color ?? usualColors[variant] ?? 'ink'] }, style]}
       {...rest}
