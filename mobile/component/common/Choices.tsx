@@ -80,7 +80,11 @@ export function ChoiceRow({ kind, label, detail, checked, onPress, disabled, cla
       <Text variant={checked ? 'strong' : 'text'} className="shrink grow">
         {label}
       </Text>
-      {detail && <Text variant="small">{detail}</Text>}
+      {detail && (
+        <Text variant="small" className="shrink-0">
+          {detail}
+        </Text>
+      )}
     </Pressable>
   );
 }
