@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, id, instant, lat, listOf, lng, point } from './common';
+import { byId, id, instant, lat, listOf, lng, point, text } from './common';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
 import { receiptPayment } from './payments';
 import { signedIn, type RouteTable } from './route';
@@ -20,6 +20,16 @@ export type RideEndReason = z.infer<typeof rideEndReason>;
 
 const ends = z.object({ pickupLat: lat, pickupLng: lng, dropLat: lat, dropLng: lng });
 export type RideEnds = z.infer<typeof ends>;
+
+/** What the passenger picked. An end without a name gets the map's. */
+const endName = text(200).optional();
+const rideRequest = ends.extend({
+  pickupText: endName,
+  dropText: endName,
+  paymentMethodId: id,
+  fareKurus: z.int().optional(),
+});
+export type RideRequest = z.infer<typeof rideRequest>;
 
 const fare = z.object({ fareKurus: z.int(), distanceM: z.int(), durationS: z.int() });
 const namedPoint = point.extend({ text: z.string() });
@@ -67,7 +77,7 @@ export const rideRoutes = {
   'POST /rides': {
     summary: 'Request a ride. With `fareKurus`, the estimate that was shown, a higher fare is refused.',
     roles: signedIn,
-    body: ends.extend({ paymentMethodId: id, fareKurus: z.int().optional() }),
+    body: rideRequest,
     response: customerRide,
     creates: true,
   },

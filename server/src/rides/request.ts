@@ -2,7 +2,8 @@ import type { Point } from '@moto/contract/common';
 import { fareKurusFor } from '@moto/contract/fares';
 import type { RoadRoute } from '@moto/contract/geo';
 import { metresBetween } from '@moto/contract/geometry';
-import type { RideEnds } from '@moto/contract/rides';
+import type { RideEnds, RideRequest } from '@moto/contract/rides';
+import { fieldsWithoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { startSearch } from '../dispatch/search';
@@ -19,13 +20,17 @@ const SHORTEST_RIDE_M = 50;
 
 type Named = Point & { text: string };
 
-function namedEnds({ geo }: BookingServices, ends: RideEnds): { pickup: Named; drop: Named } {
-  const named = (lat: number, lng: number): Named => ({
-    lat,
-    lng,
-    text: found(geo.reverse({ lat, lng }), 'off_map').text,
-  });
-  return { pickup: named(ends.pickupLat, ends.pickupLng), drop: named(ends.dropLat, ends.dropLng) };
+/** The names are the passenger's, where given. The driver reads them too, but never in an offer. */
+function namedEnds({ geo }: BookingServices, ends: RideEnds & Partial<RideRequest>): { pickup: Named; drop: Named } {
+  const picked = fieldsWithoutContactDetails({ pickup: ends.pickupText ?? '', drop: ends.dropText ?? '' });
+  const named = (at: Point, name: string): Named => {
+    const onMap = found(geo.reverse(at), 'off_map');
+    return { ...at, text: name || onMap.text };
+  };
+  return {
+    pickup: named({ lat: ends.pickupLat, lng: ends.pickupLng }, picked.pickup),
+    drop: named({ lat: ends.dropLat, lng: ends.dropLng }, picked.drop),
+  };
 }
 
 export async function estimateRide(s: BookingServices, ends: RideEnds): Promise<RoadRoute & { fareKurus: number }> {
@@ -44,7 +49,7 @@ export async function requestRide(
   s: BookingServices,
   customerId: string,
   id: string,
-  request: RideEnds & { paymentMethodId: string; fareKurus?: number | undefined },
+  request: RideRequest,
 ): Promise<void> {
   const { fareKurus, distanceM, durationS } = await estimateRide(s, request);
   if (fareKurus > (request.fareKurus ?? fareKurus)) throw new Problem('fare_changed');

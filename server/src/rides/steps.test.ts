@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { findJob } from '../jobs/jobs';
 import { sandboxHolds } from '../payments/sandbox/tables';
-import { destination, rideEnds, rideUpTo, takeOffer } from '../testing/journeys';
+import { destination, offerTo, rideEnds, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, spot, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
 
@@ -34,6 +34,22 @@ test('a ride goes through its steps in order, each once, and the destination sho
     job: null,
     today: { earningsKurus: fareKurus, rides: 1 },
   });
+});
+
+test('the ends keep the names that were picked, less contact details, and an offer has the map’s alone', async () => {
+  const server = await startServer();
+  const [customer, driver] = [await server.customer(), await server.driver({ at: near(1000) })];
+  const names = { pickupText: 'Ayşe’nin evi 0532 111 22 33', dropText: 'Bale okulu' };
+  const ride = await customer.call('POST /rides', { body: { ...rideEnds, ...names, paymentMethodId: customer.cashId } });
+  expect(ride).toMatchObject({ pickupText: expect.stringMatching(/^Ayşe’nin evi\D*$/), dropText: names.dropText });
+
+  await server.advance();
+  const offer = await offerTo(driver);
+  expect(offer?.pickup).toMatchObject(server.s.geo.locality(spot)!);
+  expect(JSON.stringify(offer)).not.toMatch(/Ayşe|Bale/);
+  const { job } = await takeOffer(server, driver);
+  expect(job).toMatchObject({ pickup: { text: ride.pickupText } });
+  expect(JSON.stringify(job)).not.toContain('Bale');
 });
 
 test('only its own driver takes a step, and to anyone else the ride does not exist', async () => {

@@ -129,6 +129,20 @@ test('a replacement leaves the old document in force until it lapses, and restor
   expect(await renew()).toMatchObject({ id: replacement.id, status: 'ok' });
 });
 
+test('a late repeat of an upload leaves a newer one in place', async () => {
+  const server = await startServer();
+  const [applicant, file] = [await server.signIn(), await documentFile()];
+  const upload = (days: number) => {
+    const query = { type: 'licence', expiresOn: inDays(server, days) } as const;
+    return applicant.call('POST /application/documents', { query, file, idempotencyKey: `valid-for-${days}` });
+  };
+  await upload(100);
+  await server.advance(1);
+  const { documents } = await upload(200);
+  expect(documents).toMatchObject([{ expiresOn: inDays(server, 200) }]);
+  expect((await upload(100)).documents).toEqual(documents);
+});
+
 test('the criminal-record scan goes 30 days after the decision, and its verdict stays', async () => {
   const server = await startServer();
   const { applicant, agent, params, documentOf } = await applicationUpTo(server, 'test_passed');

@@ -5,7 +5,7 @@ import { cleanPicture, deletePictures, storePicture } from '../../platform/pictu
 import { transact, type Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { drivers } from '../tables';
-import { discardDocuments } from './documents';
+import { anySentAfter, discardDocuments } from './documents';
 import { hasExpired, lockFile, missingToSubmit, requireStatus, updateApplication, updateDriver } from './file';
 import type { DriverFile } from './file';
 import { parsePlate } from './plate';
@@ -39,9 +39,10 @@ export async function addDocument(
   if (hasExpired(s, expiresOn)) throw new Problem('document_expired');
   const webp = await cleanPicture(upload, DOCUMENT_SIDE);
   await editFile(s, userId, async (tx, { driver, documents }) => {
-    // A repeat of this request got the lock first.
-    if (documents.some((row) => row.id === id)) return;
-    const superseded = documents.filter((row) => row.type === type && row.status !== 'ok');
+    const ofType = documents.filter((row) => row.type === type);
+    // A repeat of this request got the lock first, or this is a late repeat of one that has been replaced.
+    if (id && (ofType.some((row) => row.id === id) || (await anySentAfter(tx, id, ofType)))) return;
+    const superseded = ofType.filter((row) => row.status !== 'ok');
     await discardDocuments(tx, superseded);
     const [pictureId, consentAt] = [await storePicture(tx, webp), needsConsent ? tx.clock.now() : null];
     await tx.db

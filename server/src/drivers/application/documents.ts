@@ -1,9 +1,10 @@
 import { SCAN_KEPT_DAYS } from '@moto/contract/applications';
 import { DAY } from '@moto/contract/policy';
-import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 import { after } from '../../platform/clock';
 import { deletePictures } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
+import { idempotencyKeys } from '../../platform/tables';
 import { driverDocuments, type DocumentRow } from './tables';
 
 function deletePhotos(s: Platform, rows: DocumentRow[]): Promise<void> {
@@ -15,6 +16,17 @@ export async function discardDocuments(tx: Platform, rows: DocumentRow[]): Promi
   const ids = rows.map(({ id }) => id);
   await tx.db.delete(driverDocuments).where(inArray(driverDocuments.id, ids));
   await deletePhotos(tx, rows);
+}
+
+/** Whether one of these was first sent after the upload `id`. An upload's key records when it was first sent. */
+export async function anySentAfter(s: Platform, id: string, rows: DocumentRow[]): Promise<boolean> {
+  if (rows.length === 0) return false;
+  const sent = await s.db
+    .select({ id: idempotencyKeys.resultId })
+    .from(idempotencyKeys)
+    .where(inArray(idempotencyKeys.resultId, [id, ...rows.map((row) => row.id)]))
+    .orderBy(desc(idempotencyKeys.createdAt));
+  return sent.findIndex((upload) => upload.id === id) > 0;
 }
 
 /** The verdict on a criminal record stays; its scan does not. */
