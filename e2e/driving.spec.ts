@@ -38,6 +38,7 @@ test('a ride goes from request to cash collected, on the customer’s screen and
   await expect(page.getByRole('img', { name: 'Plate 34 MTO 218' })).toBeVisible();
   await expect(page.getByText(/^Pickup in \d+ min$/)).toBeVisible();
   await expect(button(page, 'Cancel ride')).toBeEnabled();
+  await expect(button(page, 'Call')).toBeInViewport({ ratio: 1 });
   const [ride] = (await customer.call('GET /rides')).items;
   const fare = `₺${(ride!.fareKurus / 100).toFixed(2)}`;
 
@@ -76,15 +77,17 @@ test('a courier follows a moved pin, and steps tapped in a dead zone are sent on
   for (const text of [door.note, 'Don’t ring the bell', change, '₺255.00']) {
     await expect(phone.getByText(text)).toBeVisible();
   }
-  for (const action of ['Call', 'Navigate']) await expect(button(phone, action)).toBeInViewport({ ratio: 1 });
+  for (const action of ['Call customer', 'Navigate']) await expect(button(phone, action)).toBeInViewport({ ratio: 1 });
   await customer.call('POST /orders/:id/move-pin', { params, body: near(0, 100) });
+  await expect(phone.getByText('The pin moved 100 m')).toBeVisible();
+  await phone.reload();
   await expect(phone.getByText('The pin moved 100 m')).toBeVisible();
 
   const steps = /\/(arriving|deliver|cash-collected)$/;
   await phone.route(steps, (route) => route.abort());
   for (const step of ['I’m at the door', 'Mark as delivered']) await button(phone, step).click();
   await expect(button(phone, 'Not paid')).toBeVisible();
-  for (const text of ['₺255.00', change]) await expect(phone.getByText(text)).toBeInViewport({ ratio: 1 });
+  for (const text of ['₺255.00', '₺45.00']) await expect(phone.getByText(text)).toBeInViewport({ ratio: 1 });
   await button(phone, 'Cash collected').click();
   await button(phone, 'Back to driver home').click();
   await expect(phone.getByText('3 steps are waiting for a signal').first()).toBeVisible();

@@ -16,7 +16,7 @@ async function inSheet(page: Page, row: string, confirm: string, fill?: () => Pr
   await button(page, new RegExp(`^${row}`)).click();
   await fill?.();
   await page.getByRole('dialog').getByRole('button', { name: confirm, exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function choosePhoto(page: Page) {
@@ -51,6 +51,15 @@ test('a new person signs in, applies, passes the interview and the test, and is 
   const uploads = server.logLines.filter((line) => JSON.parse(line).route === '/application/documents');
   expect(uploads, 'no scan is sent without consent').toHaveLength(documents.length);
   await inSheet(phone, 'Number plate', 'Save', () => phone.getByLabel('Your motorcycle’s plate').fill('34brn218'));
+  // An upload that hangs ends with its sheet, so that it cannot arrive after the next one.
+  await phone.route('**/application/portrait', () => undefined, { times: 1 });
+  const givenUp = phone.waitForEvent('requestfailed', (request) => request.url().endsWith('/portrait'));
+  await inSheet(phone, 'Portrait', 'Discard', async () => {
+    await choosePhoto(phone);
+    await Promise.all([phone.waitForRequest('**/application/portrait'), button(phone, 'Save').click()]);
+    await phone.keyboard.press('Escape');
+  });
+  await givenUp;
   await inSheet(phone, 'Portrait', 'Save', () => choosePhoto(phone));
   await button(phone, 'Submit application').click();
   await expect(phone.getByText('We’re checking your documents')).toBeVisible();
@@ -74,7 +83,7 @@ test('a new person signs in, applies, passes the interview and the test, and is 
   await desk.close();
 
   await expect(phone.getByText('Welcome aboard')).toBeVisible();
-  await button(phone, 'Go to driving').click();
+  await button(phone, 'Go to driver home').click();
   await phone.getByRole('switch', { name: /You’re offline/ }).click();
   await expect(phone.getByText('Looking for jobs near you')).toBeVisible();
 

@@ -17,7 +17,7 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('./notifications', () => ({ presentNotice: jest.fn() }));
+jest.mock('./notifications', () => ({ presentNotice: jest.fn(), forgetNotifications: jest.fn() }));
 jest.mock('./toast', () => ({ showError: jest.fn() }));
 
 // Defined by the import alone, as a start in the background needs.

@@ -5,7 +5,7 @@ import { goToDesk } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { useMe } from '@/store/store';
 import { Checklist } from './Checklist';
-import { requirementNames } from './documents';
+import { missingLine } from './documents';
 import { ApplicationSteps } from './Progress';
 import { Standing } from './Standing';
 
@@ -20,12 +20,7 @@ export default function ApplicationScreen(): ReactNode {
   const submitting = (status === 'draft' || status === 'rejected') && (
     <>
       {!incomplete && <ErrorLine error={submit.error} />}
-      {incomplete && missing.length > 0 && (
-        <ErrorLine
-          message={t('application.stillMissing', { names: requirementNames(missing) })}
-          className="self-center"
-        />
-      )}
+      {incomplete && missing.length > 0 && <ErrorLine message={missingLine(missing)} className="self-center" />}
       <Button
         label={t(status === 'draft' ? 'application.submit' : 'application.submitAgain')}
         busy={submit.isPending}

@@ -2,7 +2,7 @@ import type { Application, Requirement } from '@moto/contract/applications';
 import { documentType } from '@moto/contract/driving';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, ListRow, NumberPlate, StatusChip } from '@/component/common';
+import { Avatar, Card, Footnote, ListRow, NumberPlate, StatusChip } from '@/component/common';
 import { DocumentSheet } from './DocumentSheet';
 import { documentChip, documentIcons, documentLine, latestDocuments } from './documents';
 import { PlateSheet } from './PlateSheet';
@@ -63,6 +63,7 @@ export function Checklist({ application, insist }: Props): ReactNode {
         },
         locked,
       )}
+      {locked && <Footnote text={t('application.locked')} />}
       {editedType && <DocumentSheet type={editedType} current={latest.get(editedType)} onClose={close} />}
       {editing === 'plate' && <PlateSheet plate={plate} onClose={close} />}
       {editing === 'portrait' && <PortraitSheet path={portraitPath} onClose={close} />}

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner, ChoiceRow, Footnote } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
-import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
-import { useApiMutation } from '@/services/queries';
 import { documentIcons } from './documents';
 import { PhotoSheet } from './PhotoSheet';
 import { printedDate, typedDate } from './typed';
+import { useUpload } from './useUpload';
 
 const expiryForm = z.object({ expiresOn: typedDate.optional() });
 
@@ -32,16 +31,12 @@ export function DocumentSheet({ type, current, onClose }: Props): ReactNode {
     expiryForm,
     expires ? { expiresOn: sameDate ? printedDate(sameDate) : '' } : {},
   );
-  const upload = useApiMutation('POST /application/documents', {
-    invalidates: ['GET /application'],
-    inlineError: true,
-    onSuccess: onClose,
-  });
+  const upload = useUpload('POST /application/documents', onClose);
   const save = async (file: PickedFile): Promise<void> => {
     // Without consent, the scan must not even leave the phone.
     if (needsConsent && !consents) return setAskedToConsent(true);
     const consent = consents ? 'true' : undefined;
-    await handleSubmit(({ expiresOn }) => upload.mutate({ query: { type, expiresOn, consent }, file }))();
+    await handleSubmit(({ expiresOn }) => upload.send({ query: { type, expiresOn, consent }, file }))();
   };
   const unconsented = askedToConsent && !consents;
 
@@ -50,8 +45,8 @@ export function DocumentSheet({ type, current, onClose }: Props): ReactNode {
       of={type}
       icon={documentIcons[type]}
       savedPath={current?.hasPhoto ? `/application/documents/${current.id}/photo` : undefined}
-      busy={upload.isPending}
-      error={unconsented ? t('problems.consent_needed') : upload.error && errorMessage(upload.error)}
+      busy={upload.busy}
+      error={unconsented ? t('problems.consent_needed') : upload.error}
       banner={
         current?.status === 'rejected' && (
           <Banner

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, confirm, ErrorLine, IconDisc, ServerImage, Sheet, Text, type IconName } from '@/component/common';
 import type { PickedFile } from '@/services/files';
 import { pickPhoto } from '@/services/photos';
+import { useCramped } from '@/utils/useCramped';
 
 interface Props {
   of: DocumentType | 'portrait';
@@ -27,6 +28,7 @@ const sourceIcons = { camera: 'camera', library: 'images' } as const;
 export function PhotoSheet({ of, icon, savedPath, busy, error, banner, onSave, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [file, setFile] = useState<PickedFile>();
+  const cramped = useCramped();
   const close = async (): Promise<void> => {
     const question = {
       title: t('application.discardPhoto'),
@@ -47,7 +49,9 @@ export function PhotoSheet({ of, icon, savedPath, busy, error, banner, onSave, o
       }
     >
       {banner}
-      <View className="min-h-44 items-center justify-center overflow-hidden rounded-card bg-field">
+      <View
+        className={`items-center justify-center overflow-hidden rounded-card bg-field ${cramped ? 'min-h-28' : 'min-h-44'}`}
+      >
         {file ? (
           <Image
             source={file.uri}
@@ -59,7 +63,7 @@ export function PhotoSheet({ of, icon, savedPath, busy, error, banner, onSave, o
           <ServerImage path={savedPath} label={t('application.savedPhoto')} contentFit="contain" />
         ) : (
           <View className="items-center gap-2 p-4">
-            <IconDisc icon={icon} tone="brand" size={56} />
+            {!cramped && <IconDisc icon={icon} tone="brand" size={56} />}
             <Text variant="small" className="text-center">
               {t(`application.howTo.${of}`)}
             </Text>
@@ -72,7 +76,7 @@ export function PhotoSheet({ of, icon, savedPath, busy, error, banner, onSave, o
             key={source}
             small
             variant="secondary"
-            icon={sourceIcons[source]}
+            icon={cramped ? undefined : sourceIcons[source]}
             label={t(`application.${source}`)}
             onPress={() => pickPhoto(source).then((photo) => photo && setFile(photo))}
             className="shrink grow"

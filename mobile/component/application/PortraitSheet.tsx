@@ -1,25 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/component/common';
-import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
 import { PhotoSheet } from './PhotoSheet';
+import { useUpload } from './useUpload';
 
 export function PortraitSheet({ path, onClose }: { path: string | undefined; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const upload = useApiMutation('POST /application/portrait', {
-    invalidates: ['GET /application'],
-    inlineError: true,
-    onSuccess: onClose,
-  });
+  const upload = useUpload('POST /application/portrait', onClose);
   return (
     <PhotoSheet
       of="portrait"
       icon="person-outline"
       savedPath={path}
-      busy={upload.isPending}
-      error={upload.error && errorMessage(upload.error)}
-      onSave={(file) => upload.mutate({ file })}
+      busy={upload.busy}
+      error={upload.error}
+      onSave={(file) => upload.send({ file })}
       onClose={onClose}
     >
       <Footnote icon="eye-outline" text={t('application.customersSee')} />

@@ -61,21 +61,19 @@ export function Standing({ application }: { application: Application }): ReactNo
   const due = documentsToRenew(application);
   const decided = status === 'approved' || status === 'rejected';
   const renewing = status === 'approved' && due.length > 0;
-  const resend = missing.length > 0 && t('application.sendAgain', { names: requirementNames(missing) });
-  const toDo = renewing ? renewalLine(due) : resend;
   return (
     <Card tone={status === 'rejected' || missing.length > 0 ? 'trouble' : 'live'} className="gap-3">
       <View className="flex-row items-center gap-3">
         <Words
-          title={t(`application.status.${status}`)}
-          notes={decided ? notes : undefined}
+          title={renewing ? renewalLine(due) : t(`application.status.${status}`)}
+          notes={decided && !renewing ? notes : undefined}
           next={whatComesNext(application)}
         />
         <Art name={renewing ? 'id-card' : pictures[status]} size={56} />
       </View>
-      {toDo && (
+      {!renewing && missing.length > 0 && (
         <Text variant="smallStrong" color="danger-deep">
-          {toDo}
+          {t('application.sendAgain', { names: requirementNames(missing) })}
         </Text>
       )}
       {status === 'test' && testPassed === false && (

@@ -60,3 +60,9 @@ export function documentLine({ note, expiresOn, hasPhoto, type }: DriverDocument
 export function requirementNames(missing: Requirement[]): string {
   return missing.map((each) => t(`application.requirement.${each}`)).join(', ');
 }
+
+/** Short enough for a footer. The list above it marks them all. */
+export function missingLine(missing: Requirement[]): string {
+  const [names, more] = [requirementNames(missing.slice(0, 2)), missing.length - 2];
+  return more > 0 ? t('application.stillMissingMore', { names, more }) : t('application.stillMissing', { names });
+}

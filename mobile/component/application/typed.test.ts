@@ -1,4 +1,4 @@
-import { printedDate, typedDate, typedTime } from './typed';
+import { printedDate, typedDate } from './typed';
 
 test.each(['1.3.2031', '01/03/2031', ' 01032031 ', '1,3,2031', '01 03 2031', '2031-03-01', printedDate('2031-03-01')])(
   '%j is the first of March',
@@ -7,9 +7,4 @@ test.each(['1.3.2031', '01/03/2031', ' 01032031 ', '1,3,2031', '01 03 2031', '20
 
 test.each(['', '30.02.2031', '03/13/2031', '1.3.31', '1132031'])('%j is no date', (typed) => {
   expect(typedDate.safeParse(typed).success).toBe(false);
-});
-
-test('a time is read with any separator or none, and must be on the clock', () => {
-  expect(['9:30', '09.30', '930', '0930'].map((typed) => typedTime.parse(typed))).toEqual(Array(4).fill('09:30'));
-  expect(['24:00', '9:75', '9', ''].filter((typed) => typedTime.safeParse(typed).success)).toEqual([]);
 });

@@ -1,5 +1,4 @@
 import { calendarDate } from '@moto/contract/applications';
-import { interviewInput } from '@moto/contract/desk';
 import { t } from 'i18next';
 import { z } from 'zod';
 
@@ -14,16 +13,6 @@ export const typedDate = z
     return parts ? `${parts[3] ?? ''}-${twoDigits(parts[2])}-${twoDigits(parts[1])}` : typed;
   })
   .refine((date) => calendarDate.safeParse(date).success, { error: () => t('application.dateInvalid') });
-
-/** "9:30", "09.30" and "930" all give 09:30. */
-export const typedTime = z
-  .string()
-  .trim()
-  .transform((typed) => {
-    const parts = /^(\d{1,2})\D?(\d\d)$/.exec(typed);
-    return parts ? `${twoDigits(parts[1])}:${twoDigits(parts[2])}` : typed;
-  })
-  .refine((time) => interviewInput.shape.time.safeParse(time).success, { error: () => t('application.timeInvalid') });
 
 /** 2031-03-01 as 01.03.2031, the way that the document itself shows it. */
 export function printedDate(date: string): string {

@@ -1,6 +1,6 @@
 import type { DriverJob } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '@/component/common';
 import { isRefusal } from '@/services/attempts';
@@ -8,27 +8,19 @@ import { jobRoutes, outbox } from '@/services/driverSteps';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
-import { CashStage, changeLine } from './Cash';
+import { CashStage } from './CashStage';
 import { JobCancelled, JobFinished, JobGone } from './JobEndings';
 import { RunningJob } from './RunningJob';
-import { currentStage, wasCancelled } from './stages';
+import { breakOf, currentStage } from './stages';
 import { useDriverHome } from './useDriverHome';
 
-/** An ended job's view has no door, and so no longer names the note that the customer pays with. */
-const changeDue = new Map<string, string | undefined>();
-
 function Job({ job }: { job: DriverJob }): ReactNode {
-  const stage = currentStage(job, useObservable(outbox).steps);
-  // An ended job's view does not say whether it was paid.
-  const [unpaid, setUnpaid] = useState(false);
-  useEffect(() => {
-    if (!job.endedAt) changeDue.set(job.id, changeLine(job));
-  }, [job]);
-
-  if (wasCancelled(job)) return <JobCancelled job={job} />;
-  if (!stage) return <JobFinished job={job} unpaid={unpaid} />;
-  if (stage === 'cash') return <CashStage job={job} change={changeDue.get(job.id)} onUnpaid={() => setUnpaid(true)} />;
-  return <RunningJob job={job} stage={stage} />;
+  const { steps } = useObservable(outbox);
+  const [stage, broke] = [currentStage(job, steps), breakOf(job, steps)];
+  if (broke === 'handedBack') return <JobGone />;
+  if (broke === 'cancelled') return <JobCancelled job={job} />;
+  if (!stage) return <JobFinished job={job} unpaid={broke === 'unpaid'} />;
+  return stage === 'cash' ? <CashStage job={job} /> : <RunningJob job={job} stage={stage} />;
 }
 
 /** One screen for a delivery and a ride, from acceptance to the last word. */

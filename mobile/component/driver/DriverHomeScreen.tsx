@@ -1,32 +1,15 @@
-import type { DriverHome, DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  BrandCard,
-  Footnote,
-  Card,
-  IconButton,
-  ListRow,
-  MapScreen,
-  QueryView,
-  Skeleton,
-  StatTile,
-  Text,
-} from '@/component/common';
+import { Footnote, IconButton, MapScreen, QueryView, Skeleton } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { useGreeting } from '@/component/home/useGreeting';
 import { MapView, Marker, MarkerDisc } from '@/component/map';
-import { outbox } from '@/services/driverSteps';
 import { useDeviceLocation } from '@/services/location';
-import { goTo, goToDesk } from '@/services/navigation';
+import { goTo } from '@/services/navigation';
 import { useDemo } from '@/services/service';
-import { formatMoney, formatNumber } from '@/utils/format';
-import { useObservable } from '@/utils/observable';
 import { useCramped } from '@/utils/useCramped';
-import { DocumentsTile, EligibilityBanner } from './Eligibility';
 import { OnlineSwitch } from './OnlineSwitch';
-import { currentStage } from './stages';
+import { Today } from './Today';
 import { useDriverHome } from './useDriverHome';
 import { PositionWarning, WaitingSteps } from './Warnings';
 
@@ -40,54 +23,6 @@ function HomeMap({ online }: { online: boolean }): ReactNode {
         </Marker>
       )}
     </MapView>
-  );
-}
-
-/** The way back to the job. One that was finished in a dead zone needs none, though the server still has it running. */
-function OpenJob({ job }: { job: DriverJob }): ReactNode {
-  const { t } = useTranslation();
-  const stage = currentStage(job, useObservable(outbox).steps);
-  if (!stage) return null;
-  return (
-    <Card tone="live" onPress={() => goToDesk('ActiveJob', { kind: job.kind, id: job.id })}>
-      <ListRow
-        icon="scooter"
-        iconTone="brand"
-        title={`${t(`driver.job.active.${job.kind}`)} #${job.code}`}
-        subtitle={t(stage === 'cash' ? 'driver.home.confirmCash' : 'driver.home.backToJob')}
-      />
-    </Card>
-  );
-}
-
-function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <EligibilityBanner barredBy={barredBy} />
-      {job && <OpenJob job={job} />}
-      <BrandCard art="scooter">
-        <Text variant="smallStrong">{t('driver.home.earnings')}</Text>
-        <Text variant="display" maxFontSizeMultiplier={1.2}>
-          {formatMoney(today.earningsKurus)}
-        </Text>
-        <Text variant="small" color="ink">
-          {t('driver.home.rides', { count: today.rides })} · {t('driver.home.deliveries', { count: today.deliveries })}
-        </Text>
-      </BrandCard>
-      <View className="flex-row flex-wrap gap-3">
-        <StatTile
-          art="star"
-          value={ratingAvg === null ? t('driver.home.new') : formatNumber(ratingAvg, 1)}
-          label={t('driver.home.rating')}
-          className="min-w-[120px] grow"
-        />
-        <DocumentsTile barredBy={barredBy} />
-      </View>
-      <Card bare className="px-3.5 py-1.5">
-        <ListRow icon="receipt-outline" title={t('driver.past.title')} onPress={() => goToDesk('PastJobs')} />
-      </Card>
-    </>
   );
 }
 
@@ -109,9 +44,7 @@ export default function DriverHomeScreen(): ReactNode {
       overlay={!cramped && onlineSwitch}
     >
       {cramped && onlineSwitch}
-      {demo && home.data?.online && !home.data.job && (
-        <Footnote icon="information-circle-outline" text={t('driver.demo.hint')} />
-      )}
+      {demo && home.data?.online && !home.data.job && <Footnote text={t('driver.demo.hint')} />}
       <WaitingSteps />
       <PositionWarning />
       <LocationBanner />

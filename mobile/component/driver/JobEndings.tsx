@@ -6,6 +6,8 @@ import { CallSupportButton } from '@/component/calls/CallSupportButton';
 import { Button, EmptyState, Screen, SuccessView } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
+import { TodaysEarnings } from './AmountCard';
+import { useDriverHome } from './useDriverHome';
 import { WaitingSteps } from './Warnings';
 
 const goToDriverHome = (): void => goToDesk('DriverHome');
@@ -28,6 +30,8 @@ function Ending({ job, children }: { job?: DriverJob; children: ReactNode }): Re
 
 export function JobFinished({ job, unpaid }: { job: DriverJob; unpaid: boolean }): ReactNode {
   const { t } = useTranslation();
+  const home = useDriverHome().data;
+  const counted = home && home.job?.id !== job.id;
   return (
     <Ending job={job}>
       {unpaid ? (
@@ -36,7 +40,9 @@ export function JobFinished({ job, unpaid }: { job: DriverJob; unpaid: boolean }
         <SuccessView
           title={t(`driver.end.${job.kind}`)}
           body={t('driver.end.earned', { amount: formatMoney(job.earningsKurus) })}
-        />
+        >
+          {counted && <TodaysEarnings {...home.today} />}
+        </SuccessView>
       )}
     </Ending>
   );

@@ -3,21 +3,17 @@ import { policy, SECOND } from '@moto/contract/policy';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Button, colors, Footnote } from '@/component/common';
 import { Overlay } from '@/component/common/Overlay';
 import { useAlarm } from '@/services/alarm';
 import { useSecondsLeft } from '@/services/clock';
 import { useCramped } from '@/utils/useCramped';
 import { OfferDetails } from './OfferDetails';
-import { useOfferAnswer, type Answer } from './useOfferAnswer';
-
-const SWIPE_PX = 120;
+import { Swipeable } from './Swipeable';
+import { useOfferAnswer } from './useOfferAnswer';
 
 const styles = StyleSheet.create({
-  root: { width: '100%', maxWidth: 420, maxHeight: '92%' },
-  card: { flexShrink: 1 },
   bar: { height: 10, backgroundColor: colors.brand, transformOrigin: 'left' },
 });
 
@@ -33,30 +29,6 @@ function DrainingBar({ seconds }: { seconds: number }): ReactNode {
     <View className="bg-brand-soft">
       <Animated.View style={[styles.bar, drained]} />
     </View>
-  );
-}
-
-function Swipeable({ onAnswer, children }: { onAnswer: (answer: Answer) => void; children: ReactNode }): ReactNode {
-  const offset = useSharedValue(0);
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-30, 30])
-    .onUpdate(({ translationX }) => offset.set(translationX))
-    .onEnd(({ translationX }, finished) => {
-      if (finished && Math.abs(translationX) > SWIPE_PX) onAnswer(translationX > 0 ? 'accept' : 'decline');
-      offset.set(withSpring(0));
-    });
-  const dragged = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }, { rotate: `${offset.get() / 40}deg` }],
-  }));
-  return (
-    // Android needs a gesture root inside each modal.
-    <GestureHandlerRootView style={styles.root}>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.card, dragged]}>{children}</Animated.View>
-      </GestureDetector>
-    </GestureHandlerRootView>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { DriverJob } from '@moto/contract/driving';
-import { metresBetween } from '@moto/contract/geometry';
 import type { DriverOrder } from '@moto/contract/orders';
 import type { DriverRide } from '@moto/contract/rides';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, DishPicture, ListRow, StatusChip, Text } from '@/component/common';
@@ -33,11 +32,9 @@ function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
   );
 }
 
-function DoorCard({ door }: { door: NonNullable<DriverOrder['door']> }): ReactNode {
+/** A notice is easy to miss on the road, so a move of the pin stays on the card. */
+function DoorCard({ door, movedM }: { door: NonNullable<DriverOrder['door']>; movedM: number }): ReactNode {
   const { t } = useTranslation();
-  // A notice is easy to miss on the road, so a move stays on the card.
-  const [firstSeen] = useState(door);
-  const movedM = metresBetween(firstSeen, door);
   const parts = (['building', 'floor', 'flat'] as const).filter((part) => door[part]);
   const wishes = [
     door.dontRing && ({ icon: 'notifications-off-outline', label: t('driver.door.dontRing') } as const),
@@ -108,7 +105,7 @@ export function JobPlace({ job, stage }: JobAtStage): ReactNode {
   const { t } = useTranslation();
   if (job.kind === 'ride') return <RideCard ride={job} started={!isBeforeStart(stage)} />;
   if (isBeforeStart(stage)) return <RestaurantCard order={job} />;
-  if (job.door) return <DoorCard door={job.door} />;
+  if (job.door) return <DoorCard door={job.door} movedM={job.pinMovedM} />;
   return (
     <Card>
       <DropArea job={job} hint={t('driver.later.signal')} />

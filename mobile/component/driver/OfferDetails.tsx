@@ -2,13 +2,14 @@ import type { Offer } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Countdown,
   DishPicture,
   Divider,
   IconDisc,
   StatusChip,
+  PINNED_TEXT_SCALE,
   Text,
   type DiscTone,
   type IconName,
@@ -56,10 +57,10 @@ function Stop({ icon, tone, label, title, detail }: StopProps): ReactNode {
     <View className="flex-row items-center gap-3">
       <IconDisc icon={icon} tone={tone} size={cramped ? 32 : 40} />
       <View className="flex-1">
-        <Text variant="label" maxFontSizeMultiplier={1.6}>
+        <Text variant="label" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {label}
         </Text>
-        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.6}>
+        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {title}
         </Text>
         {detail && !cramped ? <Text variant="small">{detail}</Text> : null}
@@ -71,7 +72,7 @@ function Stop({ icon, tone, label, title, detail }: StopProps): ReactNode {
 export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const cramped = useCramped();
-  const { height, fontScale } = useWindowDimensions();
+  const mapless = useCramped(HEIGHT_WITH_MAP);
   const { kind, restaurant, pickup, drop, toPickupM, distanceM, cashToCollectKurus: cash } = offer;
   return (
     <>
@@ -79,19 +80,19 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         {!cramped && <DishPicture picture={restaurant ?? rideArt} size={52} />}
         <View className="flex-1">
           {!cramped && <Text variant="label">{t('driver.offer.new')}</Text>}
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {t(`driver.kind.${kind}`)}
           </Text>
         </View>
         <Countdown deadline={offer.expiresAt} totalMs={policy.matching.offerMs} />
       </View>
-      {height / fontScale >= HEIGHT_WITH_MAP && <OfferMap offer={offer} />}
+      {!mapless && <OfferMap offer={offer} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
-          <Text variant="label" maxFontSizeMultiplier={1.6}>
+          <Text variant="label" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {t('driver.offer.earn')}
           </Text>
-          <Text variant="display" maxFontSizeMultiplier={1.2}>
+          <Text variant="display" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {formatMoney(offer.earningsKurus)}
           </Text>
         </View>

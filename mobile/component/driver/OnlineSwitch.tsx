@@ -6,7 +6,7 @@ import { Card, SwitchRow } from '@/component/common';
 import { useDeviceLocation } from '@/services/location';
 import { useOnline } from '@/services/network';
 import { useApiMutation } from '@/services/queries';
-import { refreshHome, rememberHome } from './useDriverHome';
+import { rememberHome, showErrorUnless } from './useDriverHome';
 
 function hintFor(
   { online, barredBy, job }: DriverHome,
@@ -21,17 +21,21 @@ function hintFor(
 export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
   const { t } = useTranslation();
   const { fix } = useDeviceLocation();
-  const change = useApiMutation('POST /driver/online', { onSuccess: rememberHome, onError: refreshHome });
+  const change = useApiMutation('POST /driver/online', {
+    onSuccess: rememberHome,
+    inlineError: true,
+    onError: (error, { body }) => showErrorUnless((now) => now.online === body.online, error),
+  });
   const { online, barredBy } = home;
   // On duty or not, nothing can be offered without a signal.
   const connected = useOnline();
-  const lit = online && connected;
+  const lit = online && connected && fix !== null;
   const hint = connected ? hintFor(home, fix !== null) : 'unconnected';
   return (
     <Card bare tone="night" className="px-4 py-2.5">
       <SwitchRow
         dark
-        label={t(`driver.home.${lit ? 'online' : online ? 'noSignal' : 'offline'}`)}
+        label={t(`driver.home.${!online ? 'offline' : connected ? 'online' : 'noSignal'}`)}
         hint={t(`driver.home.hint.${hint}`)}
         leading={
           <View className={`rounded-full p-1.5 ${lit ? 'bg-online/25' : 'bg-night-field'}`}>

@@ -6,11 +6,12 @@ import { CallButton } from '@/component/calls/CallButton';
 import { Card, DishPicture, ListRow, PagedList, Screen, StatusChip, Text } from '@/component/common';
 import { usePagedQuery } from '@/services/queries';
 import { formatDateTime, formatMoney } from '@/utils/format';
-import { wasCancelled } from './stages';
+import { breakOf } from './stages';
 import { rideArt } from './wording';
 
 function PastJob({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
+  const broke = breakOf(job, []);
   return (
     <Card>
       <ListRow
@@ -20,8 +21,11 @@ function PastJob({ job }: { job: DriverJob }): ReactNode {
         subtitle={`${job.neighbourhood}\n${formatDateTime(job.endedAt ?? job.createdAt)}`}
         trailing={
           <View className="flex-row items-center gap-2">
-            {wasCancelled(job) ? (
-              <StatusChip tone="neutral" label={t('driver.past.cancelled')} />
+            {broke ? (
+              <StatusChip
+                tone="neutral"
+                label={t(broke === 'unpaid' ? 'driver.cash.notPaid' : 'driver.past.cancelled')}
+              />
             ) : (
               <Text variant="heading">{formatMoney(job.earningsKurus)}</Text>
             )}

@@ -7,11 +7,13 @@ import { Footnote, IconButton, MapScreen } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { goTo } from '@/services/navigation';
 import { useDemo } from '@/services/service';
-import { CashLine } from './Cash';
+import { useCramped } from '@/utils/useCramped';
+import { CashLine } from './CashLine';
+import { HandBack } from './HandBack';
 import { JobHeading } from './JobHeading';
 import { JobMap } from './JobMap';
 import { JobPlace } from './JobPlace';
-import { HandBack, NobodyCame } from './JobTrouble';
+import { NobodyCame } from './NobodyCame';
 import { SimulateRide } from './SimulateRide';
 import { isBeforeStart, isWaiting, targetOf, type JobAtStage } from './stages';
 import { StepButton } from './StepButton';
@@ -36,11 +38,12 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
   // The phone is on the handlebars, out of a glove's reach.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const demo = useDemo();
+  const cramped = useCramped();
   const target = targetOf(job, stage);
   const askForHelp = (): void => goTo('NewTicket', { jobId: job.id });
   return (
     <MapScreen
-      title={t(`driver.job.active.${job.kind}`)}
+      title={cramped ? `#${job.code}` : t(`driver.job.active.${job.kind}`)}
       right={<IconButton icon="help-buoy-outline" tone="white" label={t('driver.job.help')} onPress={askForHelp} />}
       map={<JobMap kind={job.kind} stage={stage} target={target} />}
       footer={
@@ -58,7 +61,7 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
       <JobPlace job={job} stage={stage} />
       <CashLine job={job} />
       <OtherActions job={job} stage={stage} />
-      {demo && <Footnote icon="play" text={t('driver.demo.simulateHint')} />}
+      {demo && <Footnote text={t('driver.demo.simulateHint')} />}
     </MapScreen>
   );
 }

@@ -7,7 +7,6 @@ import { Button, confirm } from '@/component/common';
 import { takeStep } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
-import { sendPosition } from './positions';
 import { stepOfStage, targetOf, type JobAtStage, type Stage } from './stages';
 
 /** Each step's button takes the place of the last, so the second half of a double tap must miss it. */
@@ -21,6 +20,7 @@ async function meansToFinishHere(job: DriverJob, stage: Stage): Promise<boolean>
     title: t('driver.far.title', { distance: formatDistance(awayM) }),
     body: t('driver.far.body'),
     confirmLabel: t('driver.far.confirm'),
+    cancelLabel: t('driver.far.keep'),
   });
 }
 
@@ -31,10 +31,7 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
     return () => clearTimeout(timer);
   }, [stage]);
   const take = async (): Promise<void> => {
-    if (!(await meansToFinishHere(job, stage))) return;
-    // The server judges where a job ended by the last fix, which may be five seconds old.
-    void sendPosition();
-    await takeStep({ route: stepOfStage[stage], jobId: job.id });
+    if (await meansToFinishHere(job, stage)) await takeStep({ route: stepOfStage[stage], jobId: job.id });
   };
   return (
     <Button

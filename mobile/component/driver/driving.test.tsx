@@ -4,9 +4,14 @@ import { shifted } from '@moto/contract/geometry';
 import type { DriverRide } from '@moto/contract/rides';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { http } from '@/services/api';
+import { sendSteps } from '@/services/driverSteps';
 import { server } from '@/testing/network';
 import { KADIKOY, phone } from '@/testing/phone';
 import { renderApp, tap, uuid } from '@/testing/renderApp';
+
+http.defaults['axios-retry'] = { retryDelay: () => 0 };
 
 const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
 const area = { street: 'Moda Caddesi', neighbourhood: 'Caferağa', ...shifted(KADIKOY, 900, 0) };
@@ -96,6 +101,44 @@ test('a document is named before it expires, then keeps the switch off until its
   expect(await screen.findByText('We’re checking your new document')).toBeOnTheScreen();
 });
 
+test('going online, accepting and handing back show no error when only their answers are lost', async () => {
+  const lostOnceHomeIs = (now: DriverHome) => () => {
+    server.answers['GET /driver/me'] = now;
+    return 'network' as const;
+  };
+  await renderApp({
+    as: 'driver',
+    answers: {
+      'GET /driver/me': { ...home, online: false },
+      'GET /rides/:id': ride,
+      'POST /driver/online': lostOnceHomeIs({ ...home, offer }),
+      'POST /driver/offers/:id/accept': lostOnceHomeIs({ ...home, job: ride }),
+      'POST /jobs/:id/hand-back': 'network',
+    },
+  });
+  const showToast = jest.spyOn(Toast, 'show');
+  await tap(/You’re offline/, 'switch');
+  await tap('Accept');
+  await tap('Hand back');
+  await tap('Hand it back');
+  expect(await screen.findByText('1 step is waiting for a signal')).toBeOnTheScreen();
+  expect(screen.queryByText('Tap to go back to it')).toBeNull();
+
+  // The job was taken away during the silence.
+  Object.assign(server.answers, { 'GET /driver/me': home, 'POST /jobs/:id/hand-back': 'not_found' });
+  await act(sendSteps);
+  expect(await screen.findByText('Looking for jobs near you')).toBeOnTheScreen();
+  expect(screen.queryByText(/waiting for a signal/)).toBeNull();
+  expect(showToast).not.toHaveBeenCalled();
+});
+
+test('a job that was not paid says so when its link is opened', async () => {
+  const unpaid: DriverRide = { ...ride, status: 'completed', endedAt: inMinutes(0), unpaid: true };
+  const answers = { 'GET /driver/me': home, 'GET /rides/:id': unpaid };
+  await renderApp({ as: 'driver', at: `driver/jobs/ride/${ride.id}`, answers });
+  expect(await screen.findByText('Reported as not paid')).toBeOnTheScreen();
+});
+
 test('an offer vibrates, is accepted over HTTP when the socket stays silent, and ends in a no-show', async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -125,6 +168,11 @@ test('an offer vibrates, is accepted over HTTP when the socket stays silent, and
   await tap('Passenger didn’t come');
   await tap('Cancel the ride');
   expect(await screen.findByText('This job was cancelled')).toBeOnTheScreen();
+  await act(sendSteps);
+  expect(server.received.filter(({ route }) => route.startsWith('POST')).slice(-2)).toMatchObject([
+    { route: 'POST /driver/location', body: KADIKOY },
+    { route: 'POST /rides/:id/cancel' },
+  ]);
 
   await tap('Back to driver home');
   expect(await screen.findByText('Looking for jobs near you')).toBeOnTheScreen();

@@ -35,7 +35,7 @@ const stepsBehind: Partial<Record<DriverJob['status'], number>> = {
   completed: 3,
 };
 
-export function wasCancelled({ endedAt, status }: DriverJob): boolean {
+function wasCancelled({ endedAt, status }: DriverJob): boolean {
   return endedAt !== null && !wasFulfilled(status);
 }
 
@@ -43,10 +43,22 @@ export function stagesOf(job: DriverJob): Stage[] {
   return [...roadStages[job.kind], ...(job.cashToCollectKurus > 0 ? (['cash'] as const) : [])];
 }
 
-/** Where the driver stands, counting the steps that still wait for a signal. Undefined once nothing is left to do. */
+export function stepsOf({ id }: DriverJob, waiting: Step[]): StepRoute[] {
+  return waiting.filter(({ jobId }) => jobId === id).map(({ route }) => route);
+}
+
+/** How the job broke off, if it did, counting the steps that still wait for a signal. */
+export function breakOf(job: DriverJob, waiting: Step[]): 'handedBack' | 'cancelled' | 'unpaid' | undefined {
+  const tapped = stepsOf(job, waiting);
+  if (tapped.includes('POST /jobs/:id/hand-back')) return 'handedBack';
+  if (wasCancelled(job) || tapped.includes('POST /rides/:id/cancel')) return 'cancelled';
+  return job.unpaid || tapped.includes('POST /jobs/:id/not-paid') ? 'unpaid' : undefined;
+}
+
+/** Where the driver stands, counting those steps too. Undefined once nothing is left to do. */
 export function currentStage(job: DriverJob, waiting: Step[]): Stage | undefined {
-  const tapped = waiting.filter(({ jobId }) => jobId === job.id).map(({ route }) => route);
-  if (wasCancelled(job) || tapped.includes('POST /jobs/:id/not-paid')) return undefined;
+  if (breakOf(job, waiting)) return undefined;
+  const tapped = stepsOf(job, waiting);
   const stages = stagesOf(job);
   const pastTapped = stages.map((stage, index) => (tapped.includes(stepOfStage[stage]) ? index + 1 : 0));
   return stages[Math.max(stepsBehind[job.status] ?? 0, ...pastTapped)];

@@ -4,8 +4,8 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { api } from '@/services/api';
 import { send, useSocketEvent } from '@/services/socket';
-import { showError, showToast } from '@/services/toast';
-import { refreshHome, rememberHome } from './useDriverHome';
+import { showToast } from '@/services/toast';
+import { rememberHome, showErrorUnless } from './useDriverHome';
 
 /** A socket that died in a tunnel still takes frames, and an offer cannot wait for the heartbeat to notice. */
 const SOCKET_PATIENCE_MS = 2 * SECOND;
@@ -13,7 +13,7 @@ const SOCKET_PATIENCE_MS = 2 * SECOND;
 export type Answer = 'accept' | 'decline';
 
 /** Answers on the socket, and over HTTP when that is down or stays silent. Answering twice is harmless. */
-export function useOfferAnswer({ id }: Offer): [Answer | null, (answer: Answer) => void] {
+export function useOfferAnswer({ id, jobId }: Offer): [Answer | null, (answer: Answer) => void] {
   const [answer, setAnswer] = useState<Answer | null>(null);
 
   useEffect(() => {
@@ -21,13 +21,12 @@ export function useOfferAnswer({ id }: Offer): [Answer | null, (answer: Answer) 
     const overHttp = (): void =>
       void api(`POST /driver/offers/:id/${answer}`, { params: { id } }).then(rememberHome, (error: unknown) => {
         if (answer === 'decline') return;
-        showError(error);
         setAnswer(null);
-        refreshHome();
+        void showErrorUnless(({ job }) => job?.id === jobId, error);
       });
     const timer = setTimeout(overHttp, send(`offer.${answer}`, { id }) ? SOCKET_PATIENCE_MS : 0);
     return () => clearTimeout(timer);
-  }, [answer, id]);
+  }, [answer, id, jobId]);
 
   useSocketEvent('offer.expired', (expired) => {
     if (expired.id === id && answer === 'accept') showToast({ tone: 'error', title: t('problems.offer_expired') });

@@ -20,7 +20,7 @@ export function EndRow({ name, end, onPress }: { name: EndName; end?: RideEnd; o
       icon={looks[name].icon}
       iconTone={looks[name].tone}
       label={t(`rides.${name}`)}
-      title={end ? shortened(end) : t(`rides.choose.${name}`)}
+      title={end ? shortened(end) || t('rides.myLocation') : t(`rides.choose.${name}`)}
       onPress={onPress}
     />
   );
@@ -38,9 +38,9 @@ export function EndRows({ onPress, ...ends }: Props): ReactNode {
   );
 }
 
-export function EndMarker({ name, at }: { name: EndName; at: RideEnd }): ReactNode {
+export function EndMarker({ name, at, label }: { name: EndName; at: RideEnd; label?: string }): ReactNode {
   return (
-    <Marker at={at}>
+    <Marker at={at} label={label}>
       <MarkerDisc {...looks[name]} />
     </Marker>
   );

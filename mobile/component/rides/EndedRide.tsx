@@ -9,26 +9,31 @@ import { goHome, goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { FareCard } from './Fare';
 
-function ReceiptButton({ id }: { id: string }): ReactNode {
+/** `next` is the main thing left to do. */
+function Ending({ ride, next, children }: { ride: CustomerRide; next: ReactNode; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  return <IconButton icon="receipt-outline" label={t('rides.receipt')} onPress={() => goTo('RideReceipt', { id })} />;
+  const openReceipt = (): void => goTo('RideReceipt', { id: ride.id });
+  return (
+    <Screen
+      title={t('rides.title')}
+      right={<IconButton icon="receipt-outline" label={t('history.receipt')} onPress={openReceipt} />}
+      footer={
+        <>
+          {next}
+          <Button variant="secondary" label={t('common.done')} onPress={() => goHome('RideTab')} />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
 }
 
 function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
   const cashDue = ride.paymentStatus === 'cash_due';
   return (
-    <Screen
-      title={t('rides.title')}
-      right={<ReceiptButton id={ride.id} />}
-      footer={
-        <>
-          <CallButton job={ride} to="driver" variant="pill" tone="outline" />
-          <RateButton jobId={ride.id} kind="ride" />
-          <Button variant="secondary" label={t('common.done')} onPress={() => goHome('RideTab')} />
-        </>
-      }
-    >
+    <Ending ride={ride} next={<RateButton jobId={ride.id} kind="ride" />}>
       <SuccessView
         title={t('rides.status.completed')}
         body={cashDue ? t('rides.payCash', { fare: formatMoney(ride.fareKurus) }) : ride.dropText}
@@ -41,8 +46,9 @@ function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
             title={t('rides.refared', { estimate: formatMoney(ride.estimateKurus) })}
           />
         )}
+        <CallButton job={ride} to="driver" variant="pill" tone="outline" small />
       </SuccessView>
-    </Screen>
+    </Ending>
   );
 }
 
@@ -51,21 +57,12 @@ export function EndedRide({ ride, onAgain }: { ride: CustomerRide; onAgain: () =
   if (ride.status === 'completed') return <CompletedRide ride={ride} />;
   const why = ride.endReason && ride.endReason !== 'customer' && t(`rides.ended.${ride.endReason}`);
   return (
-    <Screen
-      title={t('rides.title')}
-      right={<ReceiptButton id={ride.id} />}
-      footer={
-        <>
-          <Button label={t('rides.again')} onPress={onAgain} />
-          <Button variant="secondary" label={t('common.done')} onPress={() => goHome('RideTab')} />
-        </>
-      }
-    >
+    <Ending ride={ride} next={<Button label={t('rides.again')} onPress={onAgain} />}>
       <EmptyState
         art={ride.status === 'no_driver' ? 'hourglass' : 'motorcycle'}
         title={t(`rides.status.${ride.status}`)}
         body={[why, t('rides.ended.free')].filter(Boolean).join(' ')}
       />
-    </Screen>
+    </Ending>
   );
 }

@@ -1,10 +1,8 @@
-import type { DriverCard as Driver } from '@moto/contract/jobs';
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '@/component/calls/CallButton';
-import { ActionDisc, Button, colors, confirm, Footnote, MapScreen, Text } from '@/component/common';
+import { colors, Footnote, IconButton, MapScreen, Text } from '@/component/common';
 import { ActivityIndicator } from '@/component/common/loaders';
 import { DriverCard } from '@/component/food/DriverCard';
 import {
@@ -17,18 +15,18 @@ import {
 } from '@/component/map';
 import { methodName } from '@/component/payments/wording';
 import { goTo } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { formatDuration } from '@/utils/format';
+import { RideActions } from './RideActions';
 import { EndMarker, EndRow, EndRows } from './EndRows';
 import { endsOf } from './ends';
 import { FareCard } from './Fare';
 
 function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver }): ReactNode {
   const { t } = useTranslation();
-  const { etaS } = useDriverProgress(driver);
+  const { etaS, staleS } = useDriverProgress(driver);
   const { status } = ride;
   const moving = status === 'assigned' || status === 'on_trip';
-  const eta = moving && etaS !== null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
+  const eta = moving && etaS !== null && staleS === null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
   const handedBack = status === 'searching' && ride.steps.some((step) => step.status === 'assigned');
   const waiting =
     (status === 'searching' || status === 'arrived') && t(`rides.hint.${handedBack ? 'handedBack' : status}`);
@@ -53,44 +51,6 @@ function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver
   );
 }
 
-function CancelButton({ ride }: { ride: CustomerRide }): ReactNode {
-  const { t } = useTranslation();
-  const cancel = useApiMutation('POST /rides/:id/cancel', { invalidates: ['GET /rides', 'GET /rides/:id'] });
-  const ask = async (): Promise<void> => {
-    const sure = await confirm({
-      title: t('rides.cancel.title'),
-      body: t('rides.cancel.body'),
-      confirmLabel: t('rides.cancel.confirm'),
-      cancelLabel: t('rides.cancel.keep'),
-      danger: true,
-    });
-    if (sure) cancel.mutate({ params: { id: ride.id } });
-  };
-  return (
-    <Button
-      variant="secondary"
-      label={t('rides.cancel.label')}
-      busy={cancel.isPending}
-      disabled={!ride.canCancel}
-      onPress={ask}
-    />
-  );
-}
-
-function YourDriver({ ride, driver }: { ride: CustomerRide; driver: Driver }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <DriverCard driver={driver} label={t('rides.yourDriver')} />
-      <View className="flex-row justify-evenly">
-        <CallButton job={ride} to="driver" />
-        <ActionDisc icon="help-buoy" label={t('rides.help')} onPress={() => goTo('NewTicket', { jobId: ride.id })} />
-      </View>
-      <Footnote icon="shield-checkmark" text={t('calls.hidden')} />
-    </>
-  );
-}
-
 export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
   const { pickup, destination } = endsOf(ride);
@@ -98,9 +58,11 @@ export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
   const position = ride.driver?.position;
   const target = onTrip ? destination : pickup;
   const driver = useFollowedDriver({ jobId: ride.id, position, to: ride.status === 'arrived' ? null : target });
+  const askForHelp = (): void => goTo('NewTicket', { jobId: ride.id });
   return (
     <MapScreen
       title={t('rides.title')}
+      right={<IconButton icon="help-buoy-outline" tone="white" label={t('rides.help')} onPress={askForHelp} />}
       map={
         <MapView camera={position ? { fit: [position, target] } : { centre: pickup }} cameraKey={ride.status}>
           {ride.status === 'searching' && <AreaCircle centre={pickup} radiusM={180} />}
@@ -109,17 +71,14 @@ export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
           {ride.driver && <DriverMarker driver={driver} />}
         </MapView>
       }
-      footer={!onTrip && <CancelButton ride={ride} />}
+      footer={<RideActions ride={ride} />}
     >
       <Headline ride={ride} driver={driver} />
-      {ride.driver && <YourDriver ride={ride} driver={ride.driver} />}
-      {ride.driver ? (
-        <EndRow name={onTrip ? 'destination' : 'pickup'} end={target} />
-      ) : (
-        <EndRows pickup={pickup} destination={destination} />
-      )}
+      {ride.driver && <DriverCard driver={ride.driver} label={t('rides.yourDriver')} />}
+      {onTrip ? <EndRow name="destination" end={destination} /> : <EndRows pickup={pickup} destination={destination} />}
       <FareCard trip={ride} caption={methodName(ride.payment)} />
       {!onTrip && !ride.canCancel && <Footnote text={t('rides.cancel.tooLate')} />}
+      {ride.driver && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
     </MapScreen>
   );
 }

@@ -10,16 +10,24 @@ import { usePaymentChoice } from '@/component/payments/usePaymentChoice';
 import { errorMessage } from '@/services/errors';
 import type { ScreenProps } from '@/services/navigation';
 import { useOnline } from '@/services/network';
-import { useApiMutation, useApiQuery } from '@/services/queries';
+import { useApiMutation, useApiQuery, type ApiQuery } from '@/services/queries';
 import { setCached } from '@/services/queryClient';
 import { useMe } from '@/store/store';
-import { formatMoney } from '@/utils/format';
+import { formatDuration, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { EndMarker, EndRows } from './EndRows';
 import { endNames, type EndName } from './ends';
 import { FareCard, HowFaresWork } from './Fare';
 import { RunningRide, useRunningRide } from './RunningRide';
 import { forgetRideDraft, useRideEnds } from './useRideEnds';
+
+/** Trying again does not help with a place off the map, or two that no road joins. */
+function NoEstimate({ estimate: { error, refetch } }: { estimate: ApiQuery<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const retry = error.status !== 422 && <LinkButton label={t('common.retry')} onPress={refetch} />;
+  return <Banner tone="danger" icon="alert-circle" title={errorMessage(error)} trailing={retry} />;
+}
 
 export default function RideRequestScreen({ route, navigation }: ScreenProps<'RideRequest'>): ReactNode {
   const { t } = useTranslation();
@@ -45,9 +53,10 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
   // A request whose answer was lost may have become this ride.
   const underWay = useRunningRide() !== undefined && !request.isPending;
   const trip = estimate.data;
+  const names = { pickupText: pickup?.text, dropText: destination?.text };
   const body = ends &&
     trip &&
-    payment.method && { ...ends, fareKurus: trip.fareKurus, paymentMethodId: payment.method.id };
+    payment.method && { ...ends, ...names, fareKurus: trip.fareKurus, paymentMethodId: payment.method.id };
   // Nobody should request a ride with its fare scrolled out of sight.
   const fareInFooter = useCramped() && trip !== undefined;
   const known = [pickup, destination].filter((end) => end !== undefined);
@@ -59,7 +68,9 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
         <MapView camera={{ fit: [...known, ...(trip?.points ?? [])] }} cameraKey={JSON.stringify(ends)}>
           {trip && <RouteLine points={trip.points} />}
           {pickup && <EndMarker name="pickup" at={pickup} />}
-          {destination && <EndMarker name="destination" at={destination} />}
+          {destination && (
+            <EndMarker name="destination" at={destination} label={trip && formatDuration(trip.durationS)} />
+          )}
         </MapView>
       }
       footer={
@@ -80,19 +91,10 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
     >
       {underWay && <RunningRide />}
       {!pickup && <LocationBanner onSearch={() => setPicking('pickup')} />}
+      {!trip && <NoEstimate estimate={estimate} />}
       <EndRows pickup={pickup} destination={destination} onPress={setPicking} />
       {trip && <FareCard trip={trip} caption={t('rides.estimate')} />}
       {!trip && ends && !estimate.error && <Skeleton rows={1} height={66} />}
-      {!trip && estimate.error && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          title={errorMessage(estimate.error)}
-          trailing={
-            estimate.error.status !== 422 && <LinkButton label={t('common.retry')} onPress={estimate.refetch} />
-          }
-        />
-      )}
       <Footnote text={t('rides.freeToCancel')} />
       {fareInFooter && <HowFaresWork />}
       {picking && (

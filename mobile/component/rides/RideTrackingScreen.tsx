@@ -7,8 +7,6 @@ import { ownView } from '@/component/food/useOwnOrders';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { isFromThisRun } from '@/services/queryClient';
-import { showToast } from '@/services/toast';
-import { formatMoney } from '@/utils/format';
 import { EndedRide } from './EndedRide';
 import { LiveRide } from './LiveRide';
 
@@ -30,10 +28,6 @@ export default function RideTrackingScreen({ route, navigation }: ScreenProps<'R
     running: ride?.endedAt === null && isFromThisRun(query),
     // A changed fare must be seen first.
     finished: ride?.status === 'completed' && ride.fareKurus === ride.estimateKurus,
-    onLeave: () => {
-      if (ride?.paymentStatus === 'cash_due')
-        showToast({ title: t('rides.payCash', { fare: formatMoney(ride.fareKurus) }) });
-    },
   });
 
   if (!ride) {

@@ -2,6 +2,7 @@ import type { Point } from '@moto/contract/common';
 import type { CustomerRide } from '@moto/contract/rides';
 
 export interface RideEnd extends Point {
+  /** Empty while the map has not named the device's position. */
   text: string;
 }
 

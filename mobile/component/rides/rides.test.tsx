@@ -1,9 +1,13 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { http } from '@/services/api';
+import { invalidate } from '@/services/queryClient';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
 import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
+
+http.defaults['axios-retry'] = { retryDelay: () => 0 };
 
 const work = savedAddress('Work', 4900);
 const cash = { id: uuid(2), kind: 'cash', last4: null, isDefault: true } as const;
@@ -55,7 +59,7 @@ test('a ride is requested at the fare that was shown, and a detour’s fare is s
   await tap('Request');
   expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
   expect(server.requestsTo('POST /rides')).toMatchObject([
-    { body: { ...ends, fareKurus: 8010, paymentMethodId: cash.id } },
+    { body: { ...ends, dropText: work.text, fareKurus: 8010, paymentMethodId: cash.id } },
   ]);
 
   const handedBack = { ...searching, version: 3, steps: [{ status: 'assigned' as const, at: searching.createdAt }] };
@@ -70,7 +74,7 @@ test('a ride is requested at the fare that was shown, and a detour’s fare is s
   expect(screen.getByText(/above the ₺80.10 estimate/)).toBeOnTheScreen();
 });
 
-test('a request whose answer was lost leads to the ride that it became', async () => {
+test('a request whose answer was lost leads to the ride that it became, and a lost cancellation leaves no error', async () => {
   await renderApp({
     at: `rides/new?to=${work.id}`,
     answers: { ...booking, 'POST /rides': 'network', 'GET /rides/:id': searching },
@@ -80,5 +84,14 @@ test('a request whose answer was lost leads to the ride that it became', async (
   act(() => server.emit('ride.status', { ...searching, action: 'request' }));
   await waitFor(() => expect(server.requestsTo('POST /rides')).toHaveLength(3));
   await tap(/Ride in progress/);
-  expect(await screen.findByRole('button', { name: 'Cancel ride' })).toBeOnTheScreen();
+
+  server.answers['POST /rides/:id/cancel'] = 'network';
+  await tap('Cancel ride');
+  await tap('Yes, cancel');
+  expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  const cancelled = { ...searching, version: 2, status: 'cancelled', endedAt: searching.createdAt } as const;
+  server.answers['GET /rides/:id'] = cancelled;
+  await act(() => invalidate('GET /rides/:id'));
+  expect(await screen.findByText('Ride cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Can’t reach the server/)).toBeNull();
 });

@@ -2,7 +2,6 @@ import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { HOUR } from '@moto/contract/policy';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { accountStorage, readJson } from '@/services/accountStorage';
 import { useDeviceLocation } from '@/services/location';
 import { useApiQuery } from '@/services/queries';
@@ -15,12 +14,11 @@ const DRIFT_M = 30;
 const DRAFT_KEY = 'ride-ends';
 
 function useDevicePlace(): RideEnd | undefined {
-  const { t } = useTranslation();
   const { fix } = useDeviceLocation();
   const [held, setHeld] = useState<Point | null>(null);
   if (fix && (!held || metresBetween(held, fix) > DRIFT_M)) setHeld({ lat: fix.lat, lng: fix.lng });
   const named = useApiQuery('GET /geo/reverse', held && { query: held }, { staleTime: HOUR }).data;
-  return held ? { ...held, text: named?.text ?? t('rides.myLocation') } : undefined;
+  return held ? { ...held, text: named?.text ?? '' } : undefined;
 }
 
 type Ends = Partial<Record<EndName, RideEnd>>;

@@ -50,7 +50,7 @@ export const en = {
   },
   waiting_one: '{{count}} step is waiting for a signal',
   waiting_other: '{{count}} steps are waiting for a signal',
-  waitingBody: 'Carry on. Your steps are saved, and are sent by themselves.',
+  waitingBody: 'Carry on: nothing is lost, and we keep trying.',
   offer: {
     title: 'Job offer',
     new: 'New job',
@@ -65,7 +65,7 @@ export const en = {
   later: {
     order: 'Door details show at pickup',
     ride: 'Exact address once the trip starts',
-    signal: 'The exact address shows once your step is sent',
+    signal: 'Exact address once you have a signal',
   },
   job: {
     title: 'Active job',
@@ -115,11 +115,12 @@ export const en = {
     title: 'You’re {{distance}} from the destination',
     body: 'If you finish here, the call centre will check the job.',
     confirm: 'Finish here',
+    keep: 'Keep going',
   },
   handBack: {
     label: 'Hand back',
     title: 'Hand this job back?',
-    body: 'It goes to another driver. After {{most}} in one day, the call centre is told.',
+    body: 'It goes to another driver. If you hand back {{most}} in a day, the call centre is told.',
     confirm: 'Hand it back',
     keep: 'Keep the job',
   },
@@ -140,6 +141,8 @@ export const en = {
   cash: {
     body: 'Confirm once it is in your hand.',
     change: '{{change}} change from {{note}}',
+    paysWith: 'Pays with',
+    changeDue: 'Change',
     notPaid: 'Not paid',
     notPaidTitle: 'The customer didn’t pay?',
     notPaidBody: 'The call centre takes it from here, and you are free for the next job.',
@@ -175,9 +178,9 @@ export const en = {
   },
   demo: {
     simulate: 'Simulate the ride',
-    simulateHint: 'Demo: the black button rides the route for you.',
+    simulateHint: 'Demo: the black button rides for you.',
     stop: 'Stop the simulation',
-    hint: 'Demo: to get a job, order as Customer in another tab.',
+    hint: 'Demo: for a job, order from another tab.',
   },
   problems: {},
 };

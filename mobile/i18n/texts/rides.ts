@@ -9,7 +9,7 @@ export const en = {
   destination: 'Destination',
   myLocation: 'My location',
   choose: { pickup: 'Where should we pick you up?', destination: 'Where are you going?' },
-  product: 'Motorcycle ride',
+  product: 'Motorcycle',
   estimate: 'Fare estimate',
   fares: {
     link: 'How fares work',
@@ -39,7 +39,7 @@ export const en = {
   eta: { assigned: 'Pickup in {{time}}', on_trip: 'Arrives in {{time}}' },
   code: 'Ride code',
   yourDriver: 'Your driver',
-  help: 'Help',
+  help: 'Get help with this ride',
   cancel: {
     label: 'Cancel ride',
     title: 'Cancel this ride?',
@@ -56,7 +56,6 @@ export const en = {
     free: 'You pay nothing.',
   },
   again: 'Request again',
-  receipt: 'Receipt',
   problems: {},
 };
 
@@ -76,11 +75,11 @@ export const tr: typeof en = {
   fares: {
     link: 'Ücret tarifesi',
     title: 'Ücret nasıl hesaplanır?',
-    baseKurus: 'Açılış',
+    baseKurus: 'Açılış ücreti',
     perKmKurus: 'Kilometre başına',
     perMinuteKurus: 'Dakika başına',
     minimumKurus: 'En düşük ücret',
-    rule: 'Trafik ne kadar yavaş olursa olsun tahmini ücreti ödersiniz. Ücret, yalnızca yol tahmini mesafeyi %{{percent}}’den fazla aşarsa gerçek mesafe ve süreyle yeniden hesaplanır.',
+    rule: 'Trafik ne kadar yoğun olursa olsun tahmini ücreti ödersiniz. Yalnızca gidilen yol, tahminden %{{percent}}’den fazla uzun çıkarsa ücret gerçek mesafe ve süreye göre yeniden hesaplanır.',
   },
   freeToCancel: 'Sürücünüz gelene kadar iptal ücretsiz',
   request: 'Sürücü çağır',
@@ -91,7 +90,7 @@ export const tr: typeof en = {
     on_trip: 'Yoldasınız',
     completed: 'Vardınız',
     cancelled: 'Yolculuk iptal edildi',
-    no_driver: 'Yakında sürücü yok, tekrar deneyin',
+    no_driver: 'Yakınınızda sürücü yok, tekrar deneyin',
   },
   hint: {
     searching: 'Önce en yakındakine soruyoruz. Üç dakika kadar sürebilir.',
@@ -101,13 +100,13 @@ export const tr: typeof en = {
   eta: { assigned: '{{time}} içinde yanınızda', on_trip: 'Varışa {{time}}' },
   code: 'Yolculuk kodu',
   yourDriver: 'Sürücünüz',
-  help: 'Yardım',
+  help: 'Bu yolculuk için yardım al',
   cancel: {
     label: 'Yolculuğu iptal et',
     title: 'Yolculuk iptal edilsin mi?',
     body: 'Ücret alınmaz.',
     confirm: 'Evet, iptal et',
-    keep: 'Yolculuğa devam et',
+    keep: 'İptal etme',
     tooLate: 'Sürücü geldikten sonra yolculuk iptal edilemez',
   },
   payCash: 'Lütfen sürücünüze {{fare}} nakit ödeyin.',
@@ -118,6 +117,5 @@ export const tr: typeof en = {
     free: 'Ücret ödemezsiniz.',
   },
   again: 'Yeniden çağır',
-  receipt: 'Makbuz',
   problems: {},
 };

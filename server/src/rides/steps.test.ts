@@ -40,7 +40,9 @@ test('the ends keep the names that were picked, less contact details, and an off
   const server = await startServer();
   const [customer, driver] = [await server.customer(), await server.driver({ at: near(1000) })];
   const names = { pickupText: 'Ayşe’nin evi 0532 111 22 33', dropText: 'Bale okulu' };
-  const ride = await customer.call('POST /rides', { body: { ...rideEnds, ...names, paymentMethodId: customer.cashId } });
+  const ride = await customer.call('POST /rides', {
+    body: { ...rideEnds, ...names, paymentMethodId: customer.cashId },
+  });
   expect(ride).toMatchObject({ pickupText: expect.stringMatching(/^Ayşe’nin evi\D*$/), dropText: names.dropText });
 
   await server.advance();

@@ -1,0 +1,53 @@
+import type { DriverJob } from '@moto/contract/driving';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { Button, Card, confirm, Screen, Text, ValueRow } from '@/component/common';
+import { takeStep } from '@/services/driverSteps';
+import { AmountCard } from './AmountCard';
+import { StepButton } from './StepButton';
+import { WaitingSteps } from './Warnings';
+import { changeDue } from './wording';
+
+/** The amount comes first, so that no small screen or large text hides it. */
+export function CashStage({ job }: { job: DriverJob }): ReactNode {
+  const { t } = useTranslation();
+  const change = changeDue(job);
+  const reportUnpaid = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('driver.cash.notPaidTitle'),
+      body: t('driver.cash.notPaidBody'),
+      confirmLabel: t('driver.cash.report'),
+      cancelLabel: t('driver.nobody.keepWaiting'),
+      danger: true,
+    });
+    if (sure) await takeStep({ route: 'POST /jobs/:id/not-paid', jobId: job.id });
+  };
+  return (
+    <Screen
+      title={`#${job.code}`}
+      right={<CallButton job={job} to="customer" variant="icon" />}
+      footer={
+        <>
+          <Button variant="secondary" label={t('driver.cash.notPaid')} onPress={reportUnpaid} />
+          <StepButton job={job} stage="cash" />
+        </>
+      }
+    >
+      <View className="grow justify-center gap-3">
+        <AmountCard art="cash" label={t('driver.job.cash')} kurus={job.cashToCollectKurus} />
+        {change && (
+          <Card className="gap-1">
+            <ValueRow label={t('driver.cash.paysWith')} value={change.note} />
+            <ValueRow total label={t('driver.cash.changeDue')} value={change.change} />
+          </Card>
+        )}
+        <Text color="body" className="text-center">
+          {t('driver.cash.body')}
+        </Text>
+        <WaitingSteps />
+      </View>
+    </Screen>
+  );
+}

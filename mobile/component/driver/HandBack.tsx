@@ -1,0 +1,33 @@
+import type { DriverJob } from '@moto/contract/driving';
+import { policy } from '@moto/contract/policy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, confirm } from '@/component/common';
+import { takeStep } from '@/services/driverSteps';
+import { goToDesk } from '@/services/navigation';
+
+export function HandBack({ job }: { job: DriverJob }): ReactNode {
+  const { t } = useTranslation();
+  const ask = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('driver.handBack.title'),
+      body: t('driver.handBack.body', { most: policy.jobs.handBacksPerDay }),
+      confirmLabel: t('driver.handBack.confirm'),
+      cancelLabel: t('driver.handBack.keep'),
+      danger: true,
+    });
+    if (!sure) return;
+    goToDesk('DriverHome');
+    await takeStep({ route: 'POST /jobs/:id/hand-back', jobId: job.id });
+  };
+  return (
+    <Button
+      small
+      variant="outline"
+      icon="arrow-undo"
+      label={t('driver.handBack.label')}
+      onPress={ask}
+      className="shrink grow"
+    />
+  );
+}

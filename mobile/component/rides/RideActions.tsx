@@ -1,0 +1,45 @@
+import type { CustomerRide } from '@moto/contract/rides';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { Button, confirm, ErrorLine } from '@/component/common';
+import { useApiMutation } from '@/services/queries';
+
+/** In the footer, so that no small screen hides Call from someone at the kerb. */
+export function RideActions({ ride }: { ride: CustomerRide }): ReactNode {
+  const { t } = useTranslation();
+  // Not a toast: if only the answer was lost, the error goes with this screen.
+  const cancel = useApiMutation('POST /rides/:id/cancel', {
+    invalidates: ['GET /rides', 'GET /rides/:id'],
+    inlineError: true,
+  });
+  const ask = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('rides.cancel.title'),
+      body: t('rides.cancel.body'),
+      confirmLabel: t('rides.cancel.confirm'),
+      cancelLabel: t('rides.cancel.keep'),
+      danger: true,
+    });
+    if (sure) cancel.mutate({ params: { id: ride.id } });
+  };
+  return (
+    <>
+      {ride.canCancel && <ErrorLine error={cancel.error} className="justify-center" />}
+      <View className="flex-row flex-wrap gap-2.5">
+        {ride.status !== 'on_trip' && (
+          <Button
+            variant="secondary"
+            label={t('rides.cancel.label')}
+            busy={cancel.isPending}
+            disabled={!ride.canCancel}
+            onPress={ask}
+            className="shrink grow"
+          />
+        )}
+        <CallButton job={ride} to="driver" variant="pill" label={t('calls.call')} className="grow" />
+      </View>
+    </>
+  );
+}
