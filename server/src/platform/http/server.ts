@@ -101,6 +101,10 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
     },
     transform: jsonSchemaTransform,
   });
-  http.get('/openapi.json', publicPage, () => http.swagger());
+  // Anyone may ask for it and it is over a megabyte, so it is written out once.
+  let document: Buffer | undefined;
+  http.get('/openapi.json', publicPage, (_request, reply) =>
+    reply.type('application/json; charset=utf-8').send((document ??= Buffer.from(JSON.stringify(http.swagger())))),
+  );
   return http;
 }
