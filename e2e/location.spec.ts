@@ -16,6 +16,10 @@ test('with location denied, a searched address serves; going offline shows the b
     await expect(button(page, 'Deliver here')).toBeEnabled();
     expect(await mapHeight()).toBeGreaterThan(280);
     await expect(saveThis).not.toBeInViewport();
+    // As a browser's keyboard leaves it: now the map gives way to the form.
+    await page.setViewportSize({ width: 320, height: 340 });
+    await expect.poll(mapHeight).toBeLessThan(100);
+    await page.setViewportSize({ width: 320, height: 568 });
     await button(page, 'Show more').click();
     await expect(saveThis).toBeInViewport();
   });

@@ -28,13 +28,14 @@ const longMenu: NewMenuItem[] = [
 test('a lunch with options from a 500-dish menu, of which the kitchen removes a line', async ({ server, open }) => {
   const customer = await customerAtHome(server);
   const partner = await server.partner({ name: 'Işık Lokantası', menu: longMenu });
-  await server.partner();
+  await server.partner(near(0, 300));
   const page = await open(customer);
   const restaurants = page.getByTestId('restaurant');
   const sheet = page.getByRole('dialog');
 
   await test.step('a search finds the dish, and a second restaurant asks before clearing the basket', async () => {
-    await restaurants.filter({ hasText: 'Deneme Dürüm' }).click();
+    // The nearer restaurant's marker, which opens its page as its card does.
+    await page.locator('.maplibregl-marker [style*="cursor: pointer"]').first().click();
     await button(page, 'Add Ayran').click();
     await expect(shown(page, '₺25.00 more to reach the minimum order')).toBeVisible();
     await button(page, 'Add Deneme Dürüm to favourites').click();
@@ -43,6 +44,9 @@ test('a lunch with options from a 500-dish menu, of which the kitchen removes a 
     await expect(restaurants).toHaveText([/Deneme Dürüm/]);
     await page.getByLabel('Search restaurants or dishes').fill('iskender');
     await expect(shown(page, 'No restaurants deliver here yet')).toBeVisible();
+    // Searching raises the list, though never over the address.
+    await expect(button(page, 'Show the map')).toBeVisible();
+    await button(page, /^Deliver to/).click({ trial: true });
     await page.getByRole('radio', { name: 'All' }).click();
     await expect(restaurants).toHaveText([/Işık Lokantası.*İskender/]);
     await restaurants.click();
@@ -162,6 +166,8 @@ test("History reads offline, and a reorder follows today's menu", async ({ serve
       (route) => route.abort(),
     );
     await page.reload();
+    await expect(page.getByRole('tab', { name: 'Rides', selected: true })).toBeVisible();
+    await page.getByRole('tab', { name: 'Orders' }).click();
     await button(page, /Deneme Dürüm.*Delivered/).click();
     await expect(shown(page, '₺85.50')).toBeVisible();
     await expect(amount(page, 'Total ₺245.50')).toBeVisible();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { chooseDelivery } from '@/services/deliveryChoice';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
+import { useCramped } from '@/utils/useCramped';
 import { DoorEditor, type EditedDoor } from './DoorEditor';
 import { useDeliveryAddress } from './useDeliveryAddress';
 
@@ -11,6 +12,7 @@ export default function DeliverHereScreen({ route }: ScreenProps<'DeliverHere'>)
   const { restaurantId, start } = route.params ?? {};
   const restaurant = useApiQuery('GET /restaurants/:id', restaurantId ? { params: { id: restaurantId } } : null).data;
   const { address } = useDeliveryAddress();
+  const cramped = useCramped();
   const saving = useApiMutation('POST /addresses', { invalidates: ['GET /addresses'], inlineError: true });
 
   const deliver = async (door: EditedDoor, save: boolean): Promise<void> => {
@@ -20,7 +22,7 @@ export default function DeliverHereScreen({ route }: ScreenProps<'DeliverHere'>)
   return (
     <DoorEditor
       savingOptional
-      title={t('addresses.myLocation')}
+      title={t(start || cramped ? 'addresses.deliveryAddress' : 'addresses.myLocation')}
       submitLabel={t('addresses.deliverHere')}
       initial={start === 'chosen' && address ? address : undefined}
       startWithSearch={start === 'search'}

@@ -23,7 +23,7 @@ export function DeliverToChip(): ReactNode {
         style={floating}
       >
         <Icon name="location" size={17} color="brand" />
-        {!cramped && (
+        {!cramped && spot && (
           <Text variant="small" color="night-text" className="shrink-0">
             {t('addresses.deliverTo')}
           </Text>

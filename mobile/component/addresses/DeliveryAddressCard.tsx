@@ -1,7 +1,9 @@
+import { deliversTo } from '@moto/contract/delivery-area';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, Card, ErrorLine, LinkButton, ListRow, Skeleton, Text } from '@/component/common';
+import { useDeviceLocation } from '@/services/location';
 import { goTo } from '@/services/navigation';
 import { formatDistance } from '@/utils/format';
 import { DeliveryPicker, type DeliveringRestaurant } from './DeliveryPicker';
@@ -12,6 +14,27 @@ interface Props {
   restaurant: DeliveringRestaurant;
   /** For checkout: a bare row with the door's details, to go in a card of the caller's. */
   detailed?: boolean;
+}
+
+function Ask({ restaurant, onHere, onPick }: Props & Record<'onHere' | 'onPick', () => void>): ReactNode {
+  const { t } = useTranslation();
+  const { fix } = useDeviceLocation();
+  const beyondReach = fix && !deliversTo(restaurant, fix);
+  return (
+    <Card tone="live" className="gap-2">
+      <Text variant="strong">{t(beyondReach ? 'addresses.notHere' : 'addresses.where')}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        {beyondReach ? (
+          <Button small label={t('addresses.choose')} onPress={onPick} className="shrink" />
+        ) : (
+          <>
+            <Button small icon="navigate" label={t('addresses.myLocation')} onPress={onHere} className="shrink" />
+            <LinkButton label={t('addresses.elsewhere')} onPress={onPick} />
+          </>
+        )}
+      </View>
+    </Card>
+  );
 }
 
 /** The address with its Change button, the far-away hint, or the picker when there is no address yet. */
@@ -38,15 +61,7 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
   );
   return (
     <View className="gap-2">
-      {!row && (
-        <Card tone="live" className="gap-2">
-          <Text variant="strong">{t('addresses.where')}</Text>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Button small icon="navigate" label={t('addresses.myLocation')} onPress={deliverHere} />
-            <LinkButton label={t('addresses.elsewhere')} onPress={pick} />
-          </View>
-        </Card>
-      )}
+      {!row && <Ask restaurant={restaurant} onHere={deliverHere} onPick={pick} />}
       {!row && !saved.data && (
         <Banner
           tone="danger"
@@ -61,7 +76,7 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
         <Banner
           icon="walk"
           title={t('addresses.far', { distance: formatDistance(farM) })}
-          trailing={<LinkButton label={t('addresses.hereInstead')} onPress={deliverHere} className="max-w-[50%]" />}
+          trailing={<LinkButton label={t('addresses.hereInstead')} onPress={deliverHere} className="shrink" />}
         />
       )}
       {picking && <DeliveryPicker restaurant={restaurant} onClose={() => setPicking(false)} />}

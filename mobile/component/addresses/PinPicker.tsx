@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/component/common';
-import { PinMap, PinSummary } from './PinParts';
+import { PinMap } from './PinMap';
+import { PinSummary } from './PinSummary';
 import { usePin } from './usePin';
 
 interface Props {

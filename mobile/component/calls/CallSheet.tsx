@@ -29,7 +29,7 @@ export function CallSheet({ call, toSupport }: Props): ReactNode {
     <Sheet title={t('calls.failed')} onClose={close}>
       <Banner tone="danger" icon="alert-circle" title={errorMessage(failure)} />
       {failure.code !== 'too_many_calls' && <Button icon="refresh" label={t('calls.retry')} onPress={retry} />}
-      {!toSupport && (
+      {!toSupport && failure.code !== 'network' && (
         <Button
           variant="secondary"
           icon="headset"

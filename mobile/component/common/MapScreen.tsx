@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useWide } from '@/utils/useWide';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -9,11 +9,13 @@ import { floating } from './theme';
 
 /** Enough for a pin under its hint, or for a courier and a door apart. */
 const LEAST_MAP_HEIGHT = 200;
-/** A browser's keyboard shortens the window. The map gives way then, not the form. */
-const LEAST_SHEET_HEIGHT = 300;
+/** Under a browser's keyboard, or above a tall footer, the map gives way to this much of the sheet. */
+const LEAST_CONTENT_HEIGHT = 220;
 
 interface Props extends MapAreaProps {
   footer?: ReactNode;
+  /** When it changes, the sheet scrolls back to its top: a job's step, say. */
+  sheetKey?: string;
   children: ReactNode;
 }
 
@@ -21,12 +23,18 @@ interface Props extends MapAreaProps {
  * A map with a sheet as tall as its content. A sheet that would crowd out the map scrolls, and gets a grip that
  * raises it. On a wide screen the sheet stands beside the map.
  */
-export function MapScreen({ footer, children, ...area }: Props): ReactNode {
+export function MapScreen({ footer, sheetKey, children, ...area }: Props): ReactNode {
   const wide = useWide();
-  const lowered = Math.max(LEAST_SHEET_HEIGHT, useWindowDimensions().height - useMapTop(area) - LEAST_MAP_HEIGHT);
+  const underMap = useWindowDimensions().height - useMapTop(area) - LEAST_MAP_HEIGHT;
   const [raised, setRaised] = useState(false);
   const [shownHeight, setShownHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const lowered = Math.max(underMap, LEAST_CONTENT_HEIGHT + footerHeight);
+  const sheet = useRef<ScrollView>(null);
+  useEffect(() => {
+    sheet.current?.scrollTo({ y: 0 });
+  }, [sheetKey]);
   return (
     <AboveKeyboard>
       <View className={`flex-1 bg-white ${wide ? 'flex-row-reverse' : ''}`}>
@@ -38,6 +46,7 @@ export function MapScreen({ footer, children, ...area }: Props): ReactNode {
           style={[floating, !wide && !raised && { maxHeight: lowered }]}
         >
           <ScrollView
+            ref={sheet}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`gap-3.5 px-5 pt-1 ${footer ? 'pb-1' : 'pb-5'}`}
             onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
@@ -45,7 +54,9 @@ export function MapScreen({ footer, children, ...area }: Props): ReactNode {
           >
             {children}
           </ScrollView>
-          <Footer>{footer}</Footer>
+          <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            <Footer>{footer}</Footer>
+          </View>
         </View>
       </View>
     </AboveKeyboard>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
 import { ownView } from '@/component/food/useOwnOrders';
-import { amountOf } from '@/component/history/JobSummary';
+import { amountOf } from '@/component/history/ownJobs';
 import { useApiQuery } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
 

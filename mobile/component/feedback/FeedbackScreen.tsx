@@ -51,6 +51,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
       footer={
         due && (
           <>
+            <CashDue jobId={jobId} kind={kind} />
             <ErrorLine error={error} />
             <Button label={t('feedback.submit')} onPress={submit} disabled={!complete} busy={sending} />
           </>
@@ -61,7 +62,6 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
         {(job) =>
           due ? (
             <>
-              <CashDue jobId={jobId} kind={kind} />
               <Question kind={kind} job={job} />
               <Stars value={draft.stars} onChange={(stars) => change({ stars })} />
               <Field

@@ -1,6 +1,6 @@
 import type { JobKind } from '@moto/contract/jobs';
 import { useIsFocused, useNavigation, StackActions } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 interface Watch {
   jobId: string;
@@ -8,20 +8,15 @@ interface Watch {
   running: boolean;
   /** It ended well, and left nothing that the customer must read first. */
   finished: boolean;
-  onLeave?: () => void;
 }
 
 /** A job that finishes before the customer's eyes leads to Feedback. One that is opened afterwards stays put. */
-export function useLeadToFeedback({ jobId, kind, running, finished, onLeave }: Watch): void {
+export function useLeadToFeedback({ jobId, kind, running, finished }: Watch): void {
   const navigation = useNavigation();
   const [watched, setWatched] = useState<string>();
   if (running && watched !== jobId) setWatched(jobId);
   const due = useIsFocused() && watched === jobId && finished;
-  const leave = useEffectEvent(() => {
-    onLeave?.();
-    navigation.dispatch(StackActions.replace('Feedback', { jobId, kind }));
-  });
   useEffect(() => {
-    if (due) leave();
-  }, [due]);
+    if (due) navigation.dispatch(StackActions.replace('Feedback', { jobId, kind }));
+  }, [due, navigation, jobId, kind]);
 }

@@ -1,19 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { DeliverToChip } from '@/component/addresses/DeliverToChip';
 import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
+import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { EmptyState, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
-import { HomeFrame } from '@/component/home/HomeFrame';
+import { ListSheet } from '@/component/home/ListSheet';
+import { LocationBanner } from '@/component/home/LocationBanner';
+import { useGreeting } from '@/component/home/useGreeting';
 import { goTo } from '@/services/navigation';
+import { useCramped } from '@/utils/useCramped';
 import { BasketButton } from './basket/BasketButton';
-import { ListFilters, SortButton } from './list/ListFilters';
+import { ListFilters } from './list/ListFilters';
+import { NearbyMap } from './list/NearbyMap';
 import { OrderAgain } from './list/OrderAgain';
 import { RestaurantCard } from './list/RestaurantCard';
+import { SortButton } from './list/SortButton';
 import { UnderWay } from './list/UnderWay';
 import { useRestaurantList, type RestaurantList } from './list/useRestaurantList';
-import { RestaurantMarker } from './RestaurantMarker';
-
-const MARKERS = 8;
 
 const chooseAddress = (): void => goTo('DeliverHere', { start: 'search' });
 
@@ -34,12 +38,23 @@ function useEmptyList({ filters, narrowed, change }: RestaurantList): EmptyProps
       };
 }
 
+/** What scrolls above the list, so that on a short phone it never crowds the list out. */
+function Notices(): ReactNode {
+  return (
+    <>
+      {!useDeliveryAddress().byHand && <LocationBanner onSearch={chooseAddress} />}
+      <UnderWay />
+    </>
+  );
+}
+
 function Nowhere(): ReactNode {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   const action = { label: t('addresses.choose'), onPress: () => setPicking(true) };
   return (
-    <ScrollView contentContainerClassName="grow px-5 pb-20 pt-2">
+    <ScrollView contentContainerClassName="grow gap-2 px-5 pb-20 pt-2">
+      <Notices />
       <EmptyState art="pin" title={t('food.list.nowhere')} body={t('food.list.nowhereBody')} action={action} />
       {picking && <DeliveryPicker onClose={() => setPicking(false)} />}
     </ScrollView>
@@ -50,19 +65,24 @@ export default function FoodTab(): ReactNode {
   const { t } = useTranslation();
   const list = useRestaurantList();
   const empty = useEmptyList(list);
-  const markers = list.restaurants.data
-    ?.slice(0, MARKERS)
-    .map((each) => <RestaurantMarker key={each.id} restaurant={each} />);
+  const greeting = useGreeting();
+  const cramped = useCramped();
   const header = (
     <View className="-mb-2 gap-2">
+      <Notices />
       <ListFilters filters={list.filters} change={list.change} />
       {!list.narrowed && <OrderAgain />}
       <SectionTitle title={t('food.list.open')} trailing={<SortButton {...list} />} />
     </View>
   );
   return (
-    <HomeFrame list deliverTo markers={markers}>
-      <UnderWay />
+    <ListSheet
+      left="menu"
+      // On a short phone the address takes the greeting's place, and leaves its own to the map.
+      title={cramped ? undefined : greeting}
+      overlay={<DeliverToChip />}
+      map={<NearbyMap restaurants={list.restaurants.data} />}
+    >
       {list.nowhere ? (
         <Nowhere />
       ) : (
@@ -78,6 +98,6 @@ export default function FoodTab(): ReactNode {
       <View pointerEvents="box-none" className="absolute inset-x-5 bottom-3">
         <BasketButton />
       </View>
-    </HomeFrame>
+    </ListSheet>
   );
 }

@@ -4,9 +4,14 @@ import { View } from 'react-native';
 import { Art, floating } from '@/component/common';
 import { Marker } from '@/component/map';
 
-export function RestaurantMarker({ restaurant }: { restaurant: CustomerOrder['restaurant'] }): ReactNode {
+interface Props {
+  restaurant: CustomerOrder['restaurant'];
+  onPress?: () => void;
+}
+
+export function RestaurantMarker({ restaurant, onPress }: Props): ReactNode {
   return (
-    <Marker at={restaurant}>
+    <Marker at={restaurant} onPress={onPress}>
       <View className="rounded-full bg-white p-1.5" style={floating}>
         <Art name={restaurant.art} size={26} />
       </View>

@@ -187,6 +187,22 @@ test('an order opened after its delivery stays put, and leads to its receipt', a
   await screen.findByLabelText('Total ₺140.00');
 });
 
+test('a running order opens from Home with no answer from the server', async () => {
+  await renderApp({ answers: { 'GET /orders': listOf(placed), 'GET /orders/:id': 'server_error' } });
+  await tap(/Waiting for the restaurant/);
+  await screen.findByText('#K7M4');
+  expect(server.requestsTo('GET /orders/:id')).not.toEqual([]);
+});
+
+test('a restaurant says when addresses did not load, when it is out of reach, and when it has no menu', async () => {
+  const far = { ...restaurant, lat: KADIKOY.lat + 1, menu: [] };
+  const answers = { 'GET /restaurants/:id': far, 'GET /addresses': 'server_error' } as const;
+  await renderApp({ at: `restaurants/${far.id}`, answers });
+  await screen.findByText('Your saved addresses didn’t load');
+  await screen.findByText('It doesn’t deliver to where you are');
+  screen.getByRole('button', { name: 'Browse restaurants' });
+});
+
 const inAnHour = new Date(Date.now() + 3_600_000).toISOString();
 const callable = (...parties: Party[]) => parties.map((to) => ({ to, until: inAnHour, since: now }));
 

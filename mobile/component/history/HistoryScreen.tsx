@@ -1,9 +1,8 @@
-import type { JobKind } from '@moto/contract/jobs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountTabs, PagedList, Screen, Skeleton } from '@/component/common';
 import { isOwn } from '@/component/food/useOwnOrders';
-import { goHome } from '@/services/navigation';
+import { goHome, type ScreenProps } from '@/services/navigation';
 import { usePagedQuery } from '@/services/queries';
 import { JobCard } from './JobCard';
 
@@ -43,16 +42,21 @@ function Rides(): ReactNode {
   );
 }
 
-export default function HistoryScreen(): ReactNode {
+export default function HistoryScreen({ route, navigation }: ScreenProps<'History'>): ReactNode {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<JobKind>('order');
+  const kind = route.params?.kind === 'ride' ? 'ride' : 'order';
   const tabs = [
     { key: 'order', label: t('history.orders') },
     { key: 'ride', label: t('history.rides') },
   ] as const;
   return (
     <Screen title={t('history.title')} scroll={false}>
-      <CountTabs tabs={tabs} value={kind} onChange={setKind} className="mx-5 mb-1" />
+      <CountTabs
+        tabs={tabs}
+        value={kind}
+        onChange={(chosen) => navigation.setParams({ kind: chosen })}
+        className="mx-5 mb-1"
+      />
       {kind === 'order' ? <Orders /> : <Rides />}
     </Screen>
   );

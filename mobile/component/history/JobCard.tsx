@@ -6,22 +6,9 @@ import { Card, Text } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
-import { goTo } from '@/services/navigation';
-import { setCached } from '@/services/queryClient';
 import { formatMoney } from '@/utils/format';
-import { amountOf, JobSummary, type OwnJob } from './JobSummary';
-
-/** The list already holds all of a receipt, so handing it over lets one open offline. */
-function open(job: OwnJob): void {
-  const params = { id: job.id };
-  if (job.kind === 'order') {
-    if (job.endedAt) setCached('GET /orders/:id', { params }, job);
-    goTo(job.endedAt ? 'OrderReceipt' : 'OrderTracking', params);
-  } else {
-    if (job.endedAt) setCached('GET /rides/:id', { params }, job);
-    goTo(job.endedAt ? 'RideReceipt' : 'RideTracking', params);
-  }
-}
+import { JobSummary } from './JobSummary';
+import { amountOf, openJob, type OwnJob } from './ownJobs';
 
 export function JobCard({ job }: { job: OwnJob }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +18,7 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
       : t('history.from', { place: addressTitle({ text: job.pickupText }) });
   return (
     <Card tone={job.endedAt ? 'quiet' : 'live'} testID="past-job">
-      <Pressable role="button" onPress={() => open(job)} className="gap-2.5 active:opacity-60">
+      <Pressable role="button" onPress={() => openJob(job)} className="gap-2.5 active:opacity-60">
         <JobSummary job={job} />
         <View className="flex-row items-center gap-3">
           <Text variant="small" numberOfLines={2} className="flex-1">

@@ -1,5 +1,3 @@
-import type { CustomerOrder } from '@moto/contract/orders';
-import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,10 +5,7 @@ import { addressTitle } from '@/component/addresses/wording';
 import { DishPicture, StatusChip, Text } from '@/component/common';
 import { formatDateTime } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
-
-export type OwnJob = CustomerOrder | CustomerRide;
-
-export const amountOf = (job: OwnJob): number => (job.kind === 'order' ? job.totalKurus : job.fareKurus);
+import type { OwnJob } from './ownJobs';
 
 /** The head of a card in History and of a receipt: what it was, when, and how it ended. */
 export function JobSummary({ job }: { job: OwnJob }): ReactNode {

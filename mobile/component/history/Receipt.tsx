@@ -6,7 +6,8 @@ import { RateButton } from '@/component/feedback/RateButton';
 import { DriverCard } from '@/component/food/DriverCard';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
 import { goTo } from '@/services/navigation';
-import { amountOf, JobSummary, type OwnJob } from './JobSummary';
+import { JobSummary } from './JobSummary';
+import { amountOf, type OwnJob } from './ownJobs';
 
 interface Props {
   job: OwnJob;

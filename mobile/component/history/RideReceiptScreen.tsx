@@ -1,8 +1,10 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, ListRow, QueryView, Screen, Text, ValueRow } from '@/component/common';
+import { Divider, QueryView, Screen, Text, ValueRow } from '@/component/common';
 import { ownView } from '@/component/food/useOwnOrders';
+import { EndRows } from '@/component/rides/EndRows';
+import { endsOf } from '@/component/rides/ends';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
@@ -39,12 +41,7 @@ export default function RideReceiptScreen({ route }: ScreenProps<'RideReceipt'>)
               job={ride}
               endReason={reason && t(`history.rideEndReasons.${reason}`)}
               items={<Fare ride={ride} />}
-              places={
-                <>
-                  <ListRow icon="radio-button-on" label={t('history.pickup')} title={ride.pickupText} />
-                  <ListRow icon="flag" iconTone="soft" label={t('history.destination')} title={ride.dropText} />
-                </>
-              }
+              places={<EndRows {...endsOf(ride)} />}
             />
           );
         }}

@@ -1,7 +1,8 @@
+import type { JobKind } from '@moto/contract/jobs';
 import { screen, type Feature } from '@/component/feature';
 
 export type HistoryScreens = {
-  History: undefined;
+  History: { kind?: JobKind } | undefined;
   OrderReceipt: { id: string };
   RideReceipt: { id: string };
 };

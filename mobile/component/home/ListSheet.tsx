@@ -1,15 +1,25 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AboveKeyboard, floating, HEADER_HEIGHT, MapArea, SHEET_OVERLAP, type MapAreaProps } from '@/component/common';
+import {
+  AboveKeyboard,
+  floating,
+  MapArea,
+  SHEET_OVERLAP,
+  SheetGrip,
+  useMapTop,
+  type MapAreaProps,
+} from '@/component/common';
 import { useWide } from '@/utils/useWide';
-import { SheetLift } from './SheetLift';
+import { SheetGap } from './SheetGap';
 
-/** A map above a sheet that holds a long list. The grip pulls the sheet up over the map. */
+/** For a field in the list, which needs the room once it has the keyboard. */
+export const SetSheetRaised = createContext<(raised: boolean) => void>(() => undefined);
+
+/** A map above a sheet that holds a long list. The grip pulls the sheet up over the map, as far as the overlay. */
 export function ListSheet({ children, ...area }: MapAreaProps & { children: ReactNode }): ReactNode {
   const wide = useWide();
-  const header = useSafeAreaInsets().top + HEADER_HEIGHT;
-  const travel = Math.max(140, useWindowDimensions().height * 0.23);
+  const header = useMapTop(area);
+  const travel = Math.max(140, useWindowDimensions().height * 0.165);
   const [raised, setRaised] = useState(false);
 
   if (wide) {
@@ -26,9 +36,10 @@ export function ListSheet({ children, ...area }: MapAreaProps & { children: Reac
         <MapArea {...area} />
       </View>
       <View pointerEvents="none" style={{ height: header }} />
-      <SheetLift travel={travel} raised={raised} onChange={setRaised} />
+      <SheetGap height={raised ? 0 : travel} />
+      <SheetGrip raised={raised} onChange={setRaised} />
       <View className="flex-1 rounded-t-sheet bg-white pt-5" style={floating}>
-        {children}
+        <SetSheetRaised value={setRaised}>{children}</SetSheetRaised>
       </View>
     </AboveKeyboard>
   );

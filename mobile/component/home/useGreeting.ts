@@ -1,11 +1,15 @@
 import { MINUTE } from '@moto/contract/policy';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useNow } from '@/services/clock';
 import { useMe } from '@/store/store';
 import { formatTime } from '@/utils/format';
 
-function partOfDay(hour: number): 'morning' | 'day' | 'evening' | 'night' {
-  if (hour < 5 || hour >= 23) return 'night';
+/** Under this width, a part of the day would push the name out of the header. */
+const WHOLE_FROM = 350;
+
+function partOfDay(hour: number): 'morning' | 'day' | 'evening' | 'plain' {
+  if (hour < 5 || hour >= 23) return 'plain';
   if (hour < 12) return 'morning';
   return hour < 18 ? 'day' : 'evening';
 }
@@ -14,5 +18,7 @@ function partOfDay(hour: number): 'morning' | 'day' | 'evening' | 'night' {
 export function useGreeting(): string {
   const { t } = useTranslation();
   const hour = parseInt(formatTime(useNow(5 * MINUTE)), 10);
-  return t(`home.greeting.${partOfDay(hour)}`, { name: useMe().firstName?.split(' ')[0] });
+  const { width, fontScale } = useWindowDimensions();
+  const part = width / fontScale < WHOLE_FROM ? 'plain' : partOfDay(hour);
+  return t(`home.greeting.${part}`, { name: useMe().firstName?.split(' ')[0] });
 }

@@ -82,7 +82,7 @@ export function Canvas({
       </NativeMap>
       {/* The map is Google's, but the routes and addresses on it are not. */}
       <View pointerEvents="none" className="absolute right-16" style={{ bottom: insets.bottom + 2 }}>
-        <Text variant="tiny" color="body">
+        <Text variant="tiny" color="body" maxFontSizeMultiplier={1}>
           © OpenStreetMap
         </Text>
       </View>
@@ -90,14 +90,14 @@ export function Canvas({
   );
 }
 
-export function Pin({ at, layer, label, children }: PinProps): ReactNode {
+export function Pin({ at, layer, label, onPress, children }: PinProps): ReactNode {
   const marker = useRef<MapMarker>(null);
   // Android draws a marker as a bitmap, and again only when its size changes: "6 min" would never become "5 min".
   useEffect(() => {
     if (Platform.OS === 'android') marker.current?.redraw();
   }, [label]);
   return (
-    <Marker ref={marker} coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }} zIndex={layer}>
+    <Marker ref={marker} coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }} zIndex={layer} onPress={onPress}>
       {/* The bitmap takes the size of the first native view, so this one must not be optimised away. */}
       <View collapsable={false}>{children}</View>
     </Marker>

@@ -121,8 +121,8 @@ export function Canvas({
     <>
       <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
       {loaded && <LiveMap value={loaded}>{children}</LiveMap>}
-      <View className="absolute left-2 rounded-md bg-white/80 px-1.5 py-0.5" style={{ bottom: insets.bottom + 8 }}>
-        <Text variant="tiny" color="body">
+      <View className="absolute left-2 rounded-md bg-white/80 px-1.5 py-0.5" style={{ bottom: insets.bottom + 4 }}>
+        <Text variant="tiny" color="body" maxFontSizeMultiplier={1}>
           {info?.tiles ? (
             <a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">
               © OpenStreetMap

@@ -39,10 +39,10 @@ interface MarkerProps extends PinProps {
 }
 
 /** Any view, centred on a point. */
-export function Marker({ at, layer, label, name, glideMs = 0, children }: MarkerProps): ReactNode {
+export function Marker({ at, layer, label, onPress, name, glideMs = 0, children }: MarkerProps): ReactNode {
   const shown = useGlide(at, glideMs);
   return (
-    <Pin at={glideMs ? shown : at} layer={layer} label={label}>
+    <Pin at={glideMs ? shown : at} layer={layer} label={label} onPress={onPress}>
       {/* Android clips a marker to its box, so the label is inside it and a spacer keeps the marker centred. */}
       <View role={name ? 'img' : undefined} aria-label={name} className="items-center p-1.5">
         {label && <View className="h-8" />}

@@ -29,12 +29,13 @@ afterEach(() => jest.useRealTimers());
 test('the marker goes round the corner between fixes, and the ETA follows with no new route', async () => {
   const { driver, findRoute, fix, offBy } = await setOff();
   expect(driver.progress.get().etaS).toBe(200);
+  expect(driver.progress.get().way).toContainEqual(at(200, 0));
 
   await fix(at(200, 200), 2500);
   expect(offBy(at(200, 0))).toBeLessThan(5);
   await jest.advanceTimersByTimeAsync(2500);
   expect(offBy(at(200, 200))).toBeLessThan(1);
-  expect(driver.progress.get()).toMatchObject({ distanceM: 600, etaS: 120 });
+  expect(driver.progress.get()).toMatchObject({ distanceM: 600, etaS: 120, way: { length: 2 } });
   expect(driver.drawing.get().ahead).toHaveLength(2);
   expect(findRoute).toHaveBeenCalledTimes(1);
 });

@@ -16,6 +16,8 @@ export interface Progress {
   /** Along the road to the destination. Null until there is a route. */
   distanceM: number | null;
   etaS: number | null;
+  /** What is left of the route, for a map to keep in view. */
+  way: readonly Point[];
 }
 
 export interface Drawing {
@@ -34,7 +36,7 @@ export interface FollowedDriver {
 }
 
 export function followDriver(findRoute: (from: Point, to: Point) => Promise<RoadRoute>): FollowedDriver {
-  const progress = observable<Progress>({ fix: null, distanceM: null, etaS: null });
+  const progress = observable<Progress>({ fix: null, distanceM: null, etaS: null, way: [] });
   const drawing = observable<Drawing>({ marker: null, ahead: [], behind: [] });
   let destination: Point | null = null;
   let route: (RoadRoute & { path: Path; lengthM: number }) | null = null;
@@ -52,9 +54,15 @@ export function followDriver(findRoute: (from: Point, to: Point) => Promise<Road
   }
 
   function report(fix: Fix): void {
-    if (!route) return progress.set({ fix, distanceM: null, etaS: null });
-    const left = 1 - locateOn(route.path, fix).alongM / (route.lengthM || 1);
-    progress.set({ fix, distanceM: Math.round(route.distanceM * left), etaS: Math.round(route.durationS * left) });
+    if (!route) return progress.set({ fix, distanceM: null, etaS: null, way: [] });
+    const { alongM } = locateOn(route.path, fix);
+    const left = 1 - alongM / (route.lengthM || 1);
+    progress.set({
+      fix,
+      distanceM: Math.round(route.distanceM * left),
+      etaS: Math.round(route.durationS * left),
+      way: stretchOf(route.path, alongM, Infinity),
+    });
   }
 
   /** Along the road where both ends are on it, otherwise straight. */

@@ -4,6 +4,7 @@ export * from './DriverMarker';
 export type { FollowedDriver } from './followDriver';
 export * from './MapView';
 export * from './Marker';
-export * from './PlannedRoute';
 export * from './routeQuery';
 export type { Camera } from './types';
+export * from './useFollowedDriver';
+export * from './usePlannedRoute';

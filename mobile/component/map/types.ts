@@ -23,6 +23,8 @@ export interface PinProps {
   layer?: number;
   /** The words in a black pill under the marker. */
   label?: string;
+  /** A short cut for a pointer. Whatever it does must also be on offer outside the map. */
+  onPress?: () => void;
   children: ReactNode;
 }
 

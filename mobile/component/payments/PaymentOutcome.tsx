@@ -1,15 +1,12 @@
-import type { CustomerOrder } from '@moto/contract/orders';
-import type { CustomerRide } from '@moto/contract/rides';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Art, Card, ListRow } from '@/component/common';
+import type { OwnJob } from '@/component/history/ownJobs';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { methodName } from './wording';
 
-type Job = CustomerOrder | CustomerRide;
-
-function outcome({ status, endedAt, paymentStatus, payment }: Job): string {
+function outcome({ status, endedAt, paymentStatus, payment }: OwnJob): string {
   const abandoned = endedAt !== null && !wasFulfilled(status);
   if (payment.kind === 'card' && payment.releasedAt) {
     return t('payments.outcome.released', { when: formatDateTime(payment.releasedAt) });
@@ -23,7 +20,7 @@ function outcome({ status, endedAt, paymentStatus, payment }: Job): string {
 }
 
 /** How a ride or order is paid, and what has become of the money. */
-export function PaymentOutcome({ job, amountKurus }: { job: Job; amountKurus: number }): ReactNode {
+export function PaymentOutcome({ job, amountKurus }: { job: OwnJob; amountKurus: number }): ReactNode {
   return (
     <Card tone={job.paymentStatus === 'failed' ? 'trouble' : 'grey'}>
       <ListRow

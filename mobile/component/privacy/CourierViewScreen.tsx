@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addressDetails, addressTitle } from '@/component/addresses/wording';
-import { Card, LinkButton, ListRow, QueryView, Screen, StatusChip, Text } from '@/component/common';
+import { Card, LinkButton, ListRow, QueryView, Screen } from '@/component/common';
 import { areaName } from '@/component/driver/wording';
 import { AreaCircle, MapView, Marker, MarkerDisc } from '@/component/map';
 import { goTo, type ScreenProps } from '@/services/navigation';
@@ -39,18 +39,19 @@ function Destination({ view: { door, dropArea, neighbourhood } }: Props): ReactN
     const area = dropArea ? areaName(dropArea) : neighbourhood;
     return <ListRow icon="map-outline" label={t('privacy.courier.area')} title={area} />;
   }
+  const wishes = (['dontRing', 'leaveAtDoor'] as const).filter((wish) => door[wish]);
+  const lines = [
+    addressDetails(door),
+    door.note && `“${door.note}”`,
+    ...wishes.map((wish) => t(`food.wishes.${wish}`)),
+  ];
   return (
-    <>
-      <ListRow
-        icon="home-outline"
-        label={t('privacy.courier.door')}
-        title={addressTitle(door)}
-        subtitle={addressDetails(door)}
-      />
-      {door.note ? <Text color="body">“{door.note}”</Text> : null}
-      {door.dontRing && <StatusChip tone="info" label={t('food.wishes.dontRing')} className="self-start" />}
-      {door.leaveAtDoor && <StatusChip tone="info" label={t('food.wishes.leaveAtDoor')} className="self-start" />}
-    </>
+    <ListRow
+      icon="home-outline"
+      label={t('privacy.courier.door')}
+      title={addressTitle(door)}
+      subtitle={lines.filter(Boolean).join('\n')}
+    />
   );
 }
 

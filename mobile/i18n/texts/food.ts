@@ -60,6 +60,7 @@ export const en = {
     nowhereBody: 'Choose an address to see who delivers there.',
   },
   menu: {
+    title: 'Menu',
     terms: '{{fee}} delivery · Min. {{minimum}}',
     samePrices: 'Same prices as in the restaurant',
     search: 'Search the menu',
@@ -166,6 +167,7 @@ export const tr: typeof en = {
     nowhereBody: 'Teslimat yapan restoranları görmek için bir adres seçin.',
   },
   menu: {
+    title: 'Menü',
     terms: '{{fee}} teslimat · Min. {{minimum}}',
     samePrices: 'Restorandaki fiyatların aynısı',
     search: 'Menüde ara',

@@ -11,8 +11,6 @@ export const en = {
   removed: 'Sold out, and not charged',
   payingWith: 'Paying with {{amount}}',
   from: 'From {{place}}',
-  pickup: 'Pickup',
-  destination: 'Destination',
   driver: { order: 'Your courier', ride: 'Your driver' },
   help: 'Get help with this',
   fare: {
@@ -55,8 +53,6 @@ export const tr: typeof en = {
   removed: 'Tükendi, ücreti alınmadı',
   payingWith: '{{amount}} ile ödeme',
   from: 'Biniş: {{place}}',
-  pickup: 'Biniş noktası',
-  destination: 'Varış noktası',
   driver: { order: 'Kuryeniz', ride: 'Sürücünüz' },
   help: 'Bununla ilgili yardım al',
   fare: {

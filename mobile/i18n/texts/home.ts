@@ -11,7 +11,7 @@ export const en = {
     morning: 'Good morning, {{name}}',
     day: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
-    night: 'Hello, {{name}}',
+    plain: 'Hello, {{name}}',
   },
   location: {
     locating: 'Finding your location…',
@@ -39,7 +39,7 @@ export const tr: typeof en = {
     morning: 'Günaydın, {{name}}',
     day: 'İyi günler, {{name}}',
     evening: 'İyi akşamlar, {{name}}',
-    night: 'Merhaba, {{name}}',
+    plain: 'Merhaba, {{name}}',
   },
   location: {
     locating: 'Konumunuz aranıyor…',

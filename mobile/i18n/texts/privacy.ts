@@ -3,7 +3,7 @@ export const en = {
   hidden: 'Your number stays hidden',
   hiddenBody: 'Calls go through a {{app}} number, until {{minutes}} minutes after the delivery or ride.',
   sees: 'Sees',
-  never: 'Never',
+  never: 'Never sees',
   viewers: {
     driver: {
       name: 'Your courier or driver',

@@ -7,6 +7,7 @@ import { Card, DishPicture, StatusChip, Stepper, Text } from '@/component/common
 import { lineChanged, lineKey, type ShownLine } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { DishSheet } from '../menu/DishSheet';
 import { etaRange, lineDetails } from '../wording';
 
@@ -14,6 +15,7 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { fontScale } = useWindowDimensions();
+  const cramped = useCramped();
   const [editing, setEditing] = useState(false);
   const { nameSnapshot: name, qty, unitPriceKurus } = line;
   const item = today?.menu.find(({ id }) => id === line.menuItemId);
@@ -30,9 +32,9 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
         disabled={!item}
         onPress={() => setEditing(true)}
         className="shrink grow flex-row items-center gap-3 active:opacity-60"
-        style={{ flexBasis: 190 * fontScale }}
+        style={{ flexBasis: (cramped ? 128 : 190) * fontScale }}
       >
-        <DishPicture picture={line.picture} size={52} />
+        {!cramped && <DishPicture picture={line.picture} size={52} />}
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
           {details ? <Text variant="small">{details}</Text> : null}

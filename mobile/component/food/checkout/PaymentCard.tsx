@@ -6,17 +6,19 @@ import { PaymentChip } from '@/component/payments/PaymentChip';
 import { wishesChanged } from '@/store/basket';
 import { useAppDispatch } from '@/store/store';
 import { formatNumber } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { sumsToPayWith } from './cash';
 import type { Checkout } from './useCheckout';
 
 export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const cramped = useCramped();
   const sums = payment.method?.kind === 'cash' ? sumsToPayWith(totals.totalKurus) : [];
   return (
     <Card bare className="gap-1 px-3.5 py-2.5">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <IconDisc icon="wallet" tone="soft" />
+        {!cramped && <IconDisc icon="wallet" tone="soft" />}
         <Text variant="strong" className="grow">
           {t('payments.label')}
         </Text>

@@ -1,17 +1,17 @@
 import { categoryArt } from '@moto/contract/category-art';
 import { limits } from '@moto/contract/limits';
 import type { Category } from '@moto/contract/restaurants';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, ChoiceRow, LinkButton, SearchField, Sheet } from '@/component/common';
-import type { Filters, RestaurantList, Sort } from './useRestaurantList';
-
-const sorts: Sort[] = ['nearest', 'fastest', 'name'];
+import { Chip, ChipRow, SearchField } from '@/component/common';
+import { SetSheetRaised } from '@/component/home/ListSheet';
+import type { Filters, RestaurantList } from './useRestaurantList';
 
 type Props = Pick<RestaurantList, 'filters' | 'change'>;
 
 export const ListFilters = memo(function ListFilters({ filters, change }: Props): ReactNode {
   const { t } = useTranslation();
+  const setSheetRaised = use(SetSheetRaised);
   const choosing = (shelf: Filters['shelf']): { selected: boolean; onPress: () => void } => ({
     selected: filters.shelf === shelf,
     onPress: () => change({ shelf: filters.shelf === shelf ? 'all' : shelf }),
@@ -22,6 +22,7 @@ export const ListFilters = memo(function ListFilters({ filters, change }: Props)
         label={t('food.list.search')}
         value={filters.text}
         maxLength={limits.searchLength}
+        onFocus={() => setSheetRaised(true)}
         onChangeText={(text) => change({ text })}
       />
       <ChipRow>
@@ -39,35 +40,3 @@ export const ListFilters = memo(function ListFilters({ filters, change }: Props)
     </>
   );
 });
-
-export function SortButton({ filters, change }: Props): ReactNode {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const current = t(`food.list.sorts.${filters.sort}`);
-  return (
-    <>
-      <LinkButton
-        icon="swap-vertical"
-        label={current}
-        name={`${t('food.list.sortBy')}: ${current}`}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Sheet title={t('food.list.sortBy')} onClose={() => setOpen(false)}>
-          {sorts.map((sort) => (
-            <ChoiceRow
-              key={sort}
-              kind="radio"
-              label={t(`food.list.sorts.${sort}`)}
-              checked={sort === filters.sort}
-              onPress={() => {
-                change({ sort });
-                setOpen(false);
-              }}
-            />
-          ))}
-        </Sheet>
-      )}
-    </>
-  );
-}

@@ -6,19 +6,21 @@ import { Card, ChipRow, DishPicture, IconDisc, SectionTitle, Text } from '@/comp
 import { useReorder } from '../basket/useReorder';
 import { useOwnOrders } from '../useOwnOrders';
 import { linesSummary } from '../wording';
+import { useSlideWidth } from './useSlideWidth';
 
 const SHOWN = 5;
 
 function PastOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const { onPress, busy } = useReorder(order);
+  const width = useSlideWidth();
   const { restaurant, items } = order;
   return (
     <Card
       bare
       name={t('food.reorder.named', { name: restaurant.name })}
       onPress={() => busy || onPress()}
-      className={`w-[270px] flex-row items-center gap-2.5 p-2.5 ${busy ? 'opacity-50' : ''}`}
+      className={`${width} flex-row items-center gap-2.5 p-2.5 ${busy ? 'opacity-50' : ''}`}
     >
       <DishPicture picture={restaurant} size={44} />
       <View className="flex-1">

@@ -33,9 +33,9 @@ export const RestaurantCard = memo(function RestaurantCard({
           <View className="flex-row flex-wrap items-center gap-x-1">
             <Text variant="small">{t(`food.categories.${category}`)} ·</Text>
             <Icon name="scooter" size={16} />
-            <Text variant="smallStrong">{formatMoney(policy.orders.deliveryFeeKurus)}</Text>
+            <Text variant="smallStrong">{formatMoney(policy.orders.deliveryFeeKurus)} ·</Text>
             <Text variant="small">
-              · {t('food.list.freeFrom', { amount: formatMoney(policy.orders.freeDeliveryFromKurus) })}
+              {t('food.list.freeFrom', { amount: formatMoney(policy.orders.freeDeliveryFromKurus) })}
             </Text>
           </View>
           {matchedDishes.length > 0 && (

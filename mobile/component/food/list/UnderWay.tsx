@@ -2,35 +2,39 @@ import { orderSteps } from '@moto/contract/order-steps';
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Art, Card, ChipRow, Icon, ListRow, ProgressRing } from '@/component/common';
+import { View } from 'react-native';
+import { Art, Card, ChipRow, Icon, ProgressRing, Text } from '@/component/common';
+import { openJob } from '@/component/history/ownJobs';
 import { RunningRide, useRunningRide } from '@/component/rides/RunningRide';
-import { goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
 import { headline, stepIndex } from '../tracking/progress';
 import { useOwnOrders } from '../useOwnOrders';
+import { useSlideWidth } from './useSlideWidth';
 
 function OrderBanner({ order, className }: { order: CustomerOrder; className: string }): ReactNode {
   const { t } = useTranslation();
-  const { id, restaurant, etaAt } = order;
-  const eta = etaAt && order.status !== 'placed' ? [t('food.tracking.around', { time: formatTime(etaAt) })] : [];
+  const { restaurant, etaAt } = order;
+  const eta =
+    etaAt && order.status !== 'placed' && !order.unreachable
+      ? [t('food.tracking.around', { time: formatTime(etaAt) })]
+      : [];
   return (
     <Card
       bare
       tone={order.unreachable ? 'trouble' : 'live'}
-      onPress={() => goTo('OrderTracking', { id })}
-      className={`justify-center px-3 py-2 ${className}`}
+      onPress={() => openJob(order)}
+      className={`flex-row items-center gap-3 px-3 py-2 ${className}`}
     >
-      <ListRow
-        leading={
-          <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={48}>
-            <Art name={restaurant.art} size={26} />
-          </ProgressRing>
-        }
-        title={headline(order)}
-        subtitle={[restaurant.name, ...eta].join(' · ')}
-        trailing={<Icon name="chevron-forward" size={18} />}
-      />
+      <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={48}>
+        <Art name={restaurant.art} size={26} />
+      </ProgressRing>
+      <View className="flex-1">
+        <Text variant="strong">{headline(order)}</Text>
+        <Text variant="small" numberOfLines={1}>
+          {[...eta, restaurant.name].join(' · ')}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} />
     </Card>
   );
 }
@@ -39,10 +43,10 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
 export function UnderWay(): ReactNode {
   const orders = useOwnOrders('running');
   const ride = useRunningRide();
-  const { fontScale } = useWindowDimensions();
+  const slideWidth = useSlideWidth();
   const count = orders.length + (ride ? 1 : 0);
   if (count === 0) return null;
-  const width = count === 1 ? 'w-full' : fontScale > 1.3 ? 'w-[340px]' : 'w-[280px]';
+  const width = count === 1 ? 'w-full' : slideWidth;
   const banners = (
     <>
       {orders.map((order) => (
@@ -55,5 +59,5 @@ export function UnderWay(): ReactNode {
       )}
     </>
   );
-  return <View className="px-5 pb-2 pt-1">{count > 1 ? <ChipRow>{banners}</ChipRow> : banners}</View>;
+  return count > 1 ? <ChipRow>{banners}</ChipRow> : banners;
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button, Cover, ErrorLine, Icon, Sheet, StatusChip, Stepper, Text } from '@/component/common';
 import type { ShownLine } from '@/store/basket';
 import { formatMoney } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { shownLine } from '../basket/lines';
 import { KitchenNote } from '../KitchenNote';
 import { chosenIn, isSatisfied } from './choices';
@@ -39,6 +40,7 @@ export function DishSheet({ item, editing, onDone, onClose }: Props): ReactNode 
   const [optionIds, setOptionIds] = useState(editing?.options.map(({ id }) => id) ?? []);
   const [note, setNote] = useState(editing?.note ?? '');
   const [qty, setQty] = useState(editing?.qty ?? 1);
+  const cramped = useCramped();
   const [tried, setTried] = useState(false);
 
   // An option that has left the menu since it was ticked does not count.
@@ -74,7 +76,12 @@ export function DishSheet({ item, editing, onDone, onClose }: Props): ReactNode 
     </>
   );
   return (
-    <Sheet title={item.name} onClose={onClose} cover={<Cover picture={item} height={160} />} footer={footer}>
+    <Sheet
+      title={item.name}
+      onClose={onClose}
+      cover={<Cover picture={item} height={cramped ? 96 : 160} />}
+      footer={footer}
+    >
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text role="heading" variant="title" className="shrink">

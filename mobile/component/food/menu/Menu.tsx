@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, HEADER_HEIGHT, SectionTitle } from '@/component/common';
+import { goHome } from '@/services/navigation';
 import { addToBasket } from '../basket/addToBasket';
 import { shownLine } from '../basket/lines';
 import { DishRow } from './DishRow';
@@ -18,6 +19,12 @@ import { TABS_HEIGHT, useMenuScroll } from './useMenuScroll';
 
 const keyOf = (row: MenuRow): string => (isSection(row) ? `section:${row}` : row.id);
 const typeOf = (row: MenuRow): string => typeof row;
+
+function NoMenu(): ReactNode {
+  const { t } = useTranslation();
+  const action = { label: t('food.browse'), onPress: () => goHome('FoodTab') };
+  return <EmptyState art="cook" title={t('food.menu.empty')} action={action} />;
+}
 
 /** A restaurant's page. Only the dishes in view are drawn, however long the menu. */
 export const Menu = memo(function Menu({ restaurant }: { restaurant: RestaurantPage }): ReactNode {
@@ -56,13 +63,14 @@ export const Menu = memo(function Menu({ restaurant }: { restaurant: RestaurantP
 
   const searching = search !== null;
   const opened = restaurant.menu.find(({ id }) => id === openId);
-  const tabs = <SectionTabs sections={rows.filter(isSection)} value={section} onChange={jumpTo} />;
+  const sections = rows.filter(isSection);
+  const tabs = sections.length > 0 && <SectionTabs sections={sections} value={section} onChange={jumpTo} />;
   const header = searching ? (
     <View style={{ height: barHeight }} />
   ) : (
     <>
       <RestaurantIntro restaurant={restaurant} />
-      <View style={{ height: TABS_HEIGHT }}>{!pinned && tabs}</View>
+      {tabs && <View style={{ height: TABS_HEIGHT }}>{!pinned && tabs}</View>}
     </>
   );
   return (
@@ -74,7 +82,7 @@ export const Menu = memo(function Menu({ restaurant }: { restaurant: RestaurantP
         getItemType={typeOf}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState art="search" title={t(searching ? 'food.menu.noMatch' : 'food.menu.empty')} />}
+        ListEmptyComponent={searching ? <EmptyState art="search" title={t('food.menu.noMatch')} /> : <NoMenu />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         // Not `keyboardDismissMode`: on the web that also fires when the search scrolls the list.

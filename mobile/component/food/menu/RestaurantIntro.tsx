@@ -9,12 +9,13 @@ import { Cover, HEADER_HEIGHT, Icon, StatusChip, Text } from '@/component/common
 import { formatMoney } from '@/utils/format';
 import { ClosedBanner } from '../ClosedBanner';
 import { etaRange } from '../wording';
-import { COVER_HEIGHT } from './useMenuScroll';
+import { useCoverHeight } from './useMenuScroll';
 
 /** The top of a restaurant's page: its cover, its terms, and where the food would go. */
 export const RestaurantIntro = memo(function RestaurantIntro({ restaurant }: { restaurant: Restaurant }): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const coverHeight = useCoverHeight();
   const eta = restaurant.open && etaRange(restaurant);
   const terms = t('food.menu.terms', {
     fee: formatMoney(policy.orders.deliveryFeeKurus),
@@ -22,7 +23,7 @@ export const RestaurantIntro = memo(function RestaurantIntro({ restaurant }: { r
   });
   return (
     <>
-      <Cover picture={restaurant} around={restaurant.coverArt} height={top + HEADER_HEIGHT + COVER_HEIGHT} />
+      <Cover picture={restaurant} around={restaurant.coverArt} height={top + HEADER_HEIGHT + coverHeight} />
       <View className="-mt-3 gap-2.5 rounded-t-card bg-white px-5 pb-1 pt-4">
         <View className="gap-0.5">
           <Text role="heading" variant="title">

@@ -1,11 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type RefObject } from 'react';
 import type { NativeScrollEvent } from 'react-native';
+import { useCramped } from '@/utils/useCramped';
 import { isSection, type MenuRow } from './rows';
 
 export const TABS_HEIGHT = 48;
+
 /** How much of the cover shows below the top bar. */
-export const COVER_HEIGHT = 120;
+export const useCoverHeight = (): number => (useCramped() ? 88 : 120);
 
 interface MenuScroll {
   pastCover: boolean;
@@ -27,13 +29,14 @@ export function useMenuScroll(
   const [reached, setReached] = useState('');
   const [tapped, setTapped] = useState('');
   const [atEnd, setAtEnd] = useState(true);
+  const coverHeight = useCoverHeight();
   const covered = barHeight + TABS_HEIGHT;
 
   const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void => {
     const view = list.current;
     if (!view) return;
     const edge = contentOffset.y + covered - view.getFirstItemOffset() + 1;
-    setPastCover(contentOffset.y >= COVER_HEIGHT);
+    setPastCover(contentOffset.y >= coverHeight);
     setPinned(edge >= 0);
     setReached(
       rows.findLast((row, index): row is string => isSection(row) && (view.getLayout(index)?.y ?? 0) <= edge) ?? '',

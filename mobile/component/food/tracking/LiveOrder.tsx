@@ -55,6 +55,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
     <MapScreen
       title={restaurant.name}
       right={receipt}
+      sheetKey={order.status}
       footer={order.unreachable && <Unreachable order={order} />}
       map={<OrderMap order={order} courier={courier} />}
     >

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/component/calls/CallButton';
 import { Banner } from '@/component/common';
 import { formatDuration, formatMoney } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { linesSummary } from '../wording';
 
 /** For the sheet's foot, where no scrolling can hide it. */
 export function Unreachable({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCramped();
   return (
     <Banner
       tone="danger"
       icon="alert-circle"
       title={t('food.notices.unreachable')}
-      body={t('food.tracking.unreachableBody')}
+      body={cramped ? undefined : t('food.tracking.unreachableBody')}
     >
       <CallButton
         job={order}

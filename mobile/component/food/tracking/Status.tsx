@@ -7,6 +7,7 @@ import { Text } from '@/component/common';
 import { ALMOST_THERE_S, useDriverProgress, type FollowedDriver } from '@/component/map';
 import { useNow } from '@/services/clock';
 import { formatDuration, formatTime } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { headline } from './progress';
 
 interface Props {
@@ -31,6 +32,7 @@ function useEta({ order, courier }: Props): string {
 export function Status({ order, courier }: Props): ReactNode {
   const { t } = useTranslation();
   const eta = useEta({ order, courier });
+  const cramped = useCramped();
   const [small, large] =
     order.status === 'placed'
       ? [t('food.tracking.answerBy', { time: formatTime(order.answerBy) }), headline(order)]
@@ -40,7 +42,7 @@ export function Status({ order, courier }: Props): ReactNode {
       <Text variant="small" aria-live="polite">
         {small}
       </Text>
-      <Text role="heading" aria-level={2} variant="title">
+      <Text role="heading" aria-level={2} variant={cramped ? 'heading' : 'title'}>
         {large}
       </Text>
     </View>

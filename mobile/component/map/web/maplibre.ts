@@ -19,7 +19,10 @@ async function load(): Promise<Pick<Loaded, 'library'>> {
   // A browser remembers a failed import, so each new try needs a new address.
   const address = `${webBase}/maplibre/maplibre-gl.mjs?try=${failures}`;
   try {
-    return { library: (await import(/* @vite-ignore */ address)) as typeof MapLibre };
+    const library = (await import(/* @vite-ignore */ address)) as typeof MapLibre;
+    // Keeps its worker between maps. Otherwise the next one would fetch it again, and stay blank offline.
+    library.prewarm();
+    return { library };
   } catch (error) {
     failures++;
     throw error;

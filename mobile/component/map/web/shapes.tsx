@@ -6,7 +6,7 @@ import { colors } from '@/component/common';
 import type { AreaCircleProps, PinProps, RouteLineProps } from '../types';
 import { lngLat, useLiveMap } from './maplibre';
 
-export function Pin({ at: { lat, lng }, layer = 0, children }: PinProps): ReactNode {
+export function Pin({ at: { lat, lng }, layer = 0, onPress, children }: PinProps): ReactNode {
   const { map, library } = useLiveMap();
   const [marker] = useState(() => {
     const element = document.createElement('div');
@@ -20,7 +20,12 @@ export function Pin({ at: { lat, lng }, layer = 0, children }: PinProps): ReactN
     return () => void marker.remove();
   }, [map, marker]);
   useEffect(() => void marker.setLngLat([lng, lat]), [marker, lat, lng]);
-  return createPortal(children, marker.getElement());
+  const pressable = onPress && (
+    <div onClick={onPress} style={{ pointerEvents: 'auto', cursor: 'pointer' }}>
+      {children}
+    </div>
+  );
+  return createPortal(pressable ?? children, marker.getElement());
 }
 
 type Look = Pick<Extract<LayerSpecification, { type: 'line' | 'fill' }>, 'type' | 'paint' | 'layout'>;

@@ -2,36 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Banner, ErrorLine, IconDisc, LinkButton, StatusChip, Text } from '@/component/common';
-import { AreaCircle, CentrePin, MapView } from '@/component/map';
 import { isRefusal } from '@/services/attempts';
-import { useDeviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
 import type { Pin } from './usePin';
-
-interface PinMapProps {
-  pin: Pin;
-  hint: string;
-  /** A street's, unless the device's fix is poor. */
-  zoom?: number;
-  children?: ReactNode;
-}
-
-/** The pin stays in the middle while the map moves under it. */
-export function PinMap({ pin, hint, zoom = 16.5, children }: PinMapProps): ReactNode {
-  const { fix } = useDeviceLocation();
-  return (
-    <MapView
-      camera={pin.point && { centre: pin.point, zoom: pin.poor ? 14.5 : zoom }}
-      cameraKey={pin.jumps}
-      onMoved={pin.dragTo}
-      onRecentre={pin.toDevice}
-      centrePin={<CentrePin hint={hint} />}
-    >
-      {fix && <AreaCircle centre={fix} radiusM={fix.accuracyM} />}
-      {children}
-    </MapView>
-  );
-}
 
 /** The street under the pin, how sure the device is, and why the pin will not do, if it will not. */
 export function PinSummary({ pin, problem }: { pin: Pin; problem?: string }): ReactNode {
@@ -44,7 +17,7 @@ export function PinSummary({ pin, problem }: { pin: Pin; problem?: string }): Re
       <View aria-live="polite" className="min-h-12 flex-row items-center gap-3">
         <IconDisc icon="location" tone="soft" size={46} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <View className="shrink grow" style={{ flexBasis: 140 * fontScale }}>
+          <View className="shrink grow" style={{ flexBasis: 124 * fontScale }}>
             <Text variant={place ? 'heading' : 'text'} color={place ? 'ink' : 'body'}>
               {place?.title ?? waiting}
             </Text>
