@@ -6,6 +6,7 @@ export const limits = {
   jsonBytes: 64 * KB,
   socketFrameBytes: 4 * KB,
   socketFramesPerSecond: 10,
+  socketsPerUser: 20,
   photoBytes: 15 * MB,
   photoPixels: 50_000_000,
   menuFileBytes: 5 * MB,

@@ -1,6 +1,5 @@
 import { HOUR, MINUTE } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
-import { networkOf } from '../platform/http/floods';
 import { accountFor, rename, userById } from './accounts';
 import { forgetOldCodes, redeemCode, sendCode } from './codes';
 import { parseMobile } from './phones/parse';
@@ -8,7 +7,7 @@ import type { SignInServices } from './services';
 import { endSessions, forgetExpiredSessions, startSession } from './sessions';
 
 /** Loose, because a carrier puts thousands of phones behind one address. */
-const PER_ADDRESS = { max: 300, timeWindow: MINUTE, keyGenerator: networkOf };
+const PER_ADDRESS = { max: 300, timeWindow: MINUTE };
 
 export function registerAccounts({ api, due }: Host, s: SignInServices): void {
   const limited = s.codeSender === 'on-screen' ? {} : { rateLimit: PER_ADDRESS };

@@ -93,7 +93,7 @@ export class Api {
       method,
       url,
       schema: schemaOf(spec),
-      config: { ...config, declared: true },
+      config: { ...config, declared: true, needsToken: spec.roles !== 'public' },
       // After the flood limit, and before the body is read.
       preParsing: async (request, reply) => {
         reply.header('cache-control', 'no-store');

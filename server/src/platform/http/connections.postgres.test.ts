@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { limits } from '@moto/contract/limits';
+import type { Route } from '@moto/contract/routes';
 import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
@@ -31,6 +32,18 @@ test('a socket answers pings, and is closed for a broken, oversized or too frequ
   }
   expect([1006, 1009]).toContain(await closeCodeAfter('x'.repeat(limits.socketFrameBytes + 1)));
   expect(await closeCodeAfter(...Array(200).fill('{"event":"ping"}'))).toBe(1008);
+});
+
+test("one socket too many closes that user's oldest", async () => {
+  const server = await startServer();
+  const [user, other] = [await server.signIn(), await server.signIn()];
+  const [others, oldest] = [await other.connect(), await user.connect()];
+  for (let open = 1; open < limits.socketsPerUser; open++) await user.connect();
+  await oldest.heard('pong');
+  await user.connect();
+  expect(await oldest.closed).toBe(1008);
+  await others.heard('pong');
+  await expect.poll(() => server.app.http.websocketServer.clients.size).toBe(limits.socketsPerUser + 1);
 });
 
 test('a socket opened on the wrong route leaves its address out of the log', async () => {
@@ -96,6 +109,15 @@ test("one user's flood is refused before any look-up, while others are served", 
   await endSessions(server.s, flooder.id);
   expect((await flooder.send('GET /me')).status).toBe(429);
   expect((await neighbour.send('GET /me')).status).toBe(200);
+
+  // A token that was signed out can no longer use up its user's share.
+  const limitOf = async (key: Route) => (await flooder.send(key)).headers.get('x-ratelimit-limit');
+  vi.advanceTimersByTime(10_000);
+  expect([await limitOf('GET /service'), await limitOf('GET /me'), await limitOf('GET /me')]).toEqual([
+    '5000',
+    '200',
+    '5000',
+  ]);
 });
 
 test('a bad token counts against its address, and a whole IPv6 network is one address', async () => {

@@ -19,7 +19,7 @@ const RECHECK_MS = 10 * MINUTE;
 /** A reader this far behind is dropped; it catches up over HTTP when it returns. */
 const BACKLOG_BYTES = 256 * 1024;
 const BAD_FRAME = 1007;
-const TOO_FAST = 1008;
+const OVER_A_LIMIT = 1008;
 const RECONNECT = 1012;
 
 const frameShape = z.object({
@@ -50,6 +50,7 @@ function dropWhenSilent(socket: WebSocket): void {
 /** `/ws`. Nobody subscribes to anything: a socket hears what is told to its user. */
 export class Sockets {
   private readonly handlers = new Map<ClientEvent, (caller: Caller, data: unknown) => Promise<unknown> | undefined>();
+  private readonly open = new Map<string, WebSocket[]>();
   private readonly inHand = new Map<string, Promise<unknown>>();
 
   constructor(
@@ -89,6 +90,18 @@ export class Sockets {
     );
   }
 
+  /** The oldest makes room, since it is the likeliest to be dead already. */
+  private countAgainst(userId: string, socket: WebSocket): void {
+    const theirs = [...(this.open.get(userId) ?? []), socket];
+    if (theirs.length > limits.socketsPerUser) theirs.shift()?.close(OVER_A_LIMIT, 'too many sockets');
+    this.open.set(userId, theirs);
+    socket.on('close', () => {
+      const left = this.open.get(userId)?.filter((other) => other !== socket);
+      if (left?.length) this.open.set(userId, left);
+      else this.open.delete(userId);
+    });
+  }
+
   private keepInHand(userId: string, handling: Promise<unknown>): void {
     const all: Promise<unknown> = Promise.all([this.inHand.get(userId), handling]).then(
       () => this.inHand.get(userId) === all && this.inHand.delete(userId),
@@ -119,11 +132,12 @@ export class Sockets {
       () => clearInterval(rechecking),
     ];
     socket.on('close', () => subscriptions.forEach((stop) => stop()));
+    this.countAgainst(caller.id, socket);
     dropWhenSilent(socket);
     socket.on('message', (bytes: Buffer) => {
       if (socket.readyState !== socket.OPEN) return;
       if (performance.now() - second.startedAt >= SECOND) second = { startedAt: performance.now(), frames: 0 };
-      if (++second.frames > limits.socketFramesPerSecond) return socket.close(TOO_FAST, 'too many frames');
+      if (++second.frames > limits.socketFramesPerSecond) return socket.close(OVER_A_LIMIT, 'too many frames');
       const frame = readFrame(bytes);
       if (!frame) return socket.close(BAD_FRAME, 'not a known event');
       if (frame.event === 'ping') return send('{"event":"pong","data":{}}');
