@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Art, type ArtName } from './Art';
 import { Text } from './Text';
-import { colors, type Color } from './theme';
+import { colors, PINNED_TEXT_SCALE, type Color } from './theme';
 
 interface ChipProps {
   label: string;
@@ -112,7 +112,11 @@ export function CountBadge({ count, size = 22 }: { count: number | string; size?
       className="items-center justify-center rounded-full bg-ink px-1.5"
       style={{ minWidth: size, minHeight: size }}
     >
-      <Text variant={size > 24 ? 'smallStrong' : 'captionStrong'} color="white">
+      <Text
+        variant={size > 24 ? 'smallStrong' : 'captionStrong'}
+        color="white"
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      >
         {count}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Art, type ArtName } from './Art';
 import { ServerImage } from './Pictures';
 import { Text } from './Text';
+import { PINNED_TEXT_SCALE } from './theme';
 
 interface AvatarProps {
   /** Its first letter shows where there is no picture. */
@@ -24,7 +25,7 @@ export function Avatar({ name, photoUrl, art, size = 52 }: AvatarProps): ReactNo
         {art ? (
           <Art name={art} size={size * 0.62} />
         ) : (
-          <Text variant={size >= 90 ? 'display' : size >= 60 ? 'title' : 'heading'}>
+          <Text variant={size >= 90 ? 'display' : size >= 60 ? 'title' : 'heading'} maxFontSizeMultiplier={1}>
             {Array.from(name ?? '')[0]?.toLocaleUpperCase('tr')}
           </Text>
         )}
@@ -44,11 +45,11 @@ export function NumberPlate({ plate }: { plate: string }): ReactNode {
       className="flex-row overflow-hidden rounded-md border-[1.5px] border-ink bg-white"
     >
       <View className="justify-end bg-plate px-0.5">
-        <Text variant="tiny" color="white" style={{ fontSize: 8 }}>
+        <Text variant="tiny" color="white" maxFontSizeMultiplier={1} style={{ fontSize: 8 }}>
           TR
         </Text>
       </View>
-      <Text variant="smallStrong" className="px-1.5 py-px">
+      <Text variant="smallStrong" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="px-1.5 py-px">
         {plate}
       </Text>
     </View>

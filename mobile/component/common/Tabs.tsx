@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { CountBadge } from './Chip';
 import { Text } from './Text';
+import { PINNED_TEXT_SCALE } from './theme';
 
 interface Props<Key> {
   tabs: readonly { key: Key; label: string; count?: number | string }[];
@@ -20,11 +21,16 @@ export function CountTabs<Key extends string>({ tabs, value, onChange, className
           role="tab"
           aria-selected={key === value}
           onPress={() => onChange(key)}
-          className={`min-h-12 grow flex-row items-center justify-center gap-2 border-b-[3px] active:opacity-60 ${
+          className={`min-h-12 grow flex-row items-center justify-center gap-2 border-b-[3px] px-1 active:opacity-60 ${
             key === value ? 'border-brand' : 'border-transparent'
           }`}
         >
-          <Text variant="strong" color={key === value ? 'ink' : 'body'} className="shrink">
+          <Text
+            variant="strong"
+            color={key === value ? 'ink' : 'body'}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            className="shrink"
+          >
             {label}
           </Text>
           {count !== undefined && <CountBadge count={count} />}
@@ -47,9 +53,13 @@ export function Segmented<Key extends string>({ tabs, value, onChange, className
           className="min-h-11 shrink grow p-[3px] active:opacity-60"
         >
           <View
-            className={`grow items-center justify-center rounded-full px-4 ${key === value ? 'bg-ink' : 'bg-field'}`}
+            className={`grow items-center justify-center rounded-full px-3 ${key === value ? 'bg-ink' : 'bg-field'}`}
           >
-            <Text variant="smallStrong" color={key === value ? 'white' : 'body'} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="smallStrong"
+              color={key === value ? 'white' : 'body'}
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            >
               {label}
             </Text>
           </View>

@@ -44,5 +44,5 @@ export type Color = keyof typeof colors;
 /** For whatever floats over a map or a list. */
 export const floating = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.14)' } as const;
 
-/** The most that text grows in a bar that never scrolls away, so that large text leaves room for the page. */
+/** The most that text grows where it can neither scroll away nor wrap: in bars, tabs, badges and plates. */
 export const PINNED_TEXT_SCALE = 1.4;
