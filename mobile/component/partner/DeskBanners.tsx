@@ -4,7 +4,7 @@ import { Banner, Button, LinkButton } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
-import { changesRestaurant, useBoard, useOwnMenu, useOwnRestaurant, useWaitingCount } from './queries';
+import { changesRestaurant, useBoard, useOwnMenu, useOwnRestaurant } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
 /** Each reason why the kitchen might miss an order. */
@@ -63,20 +63,6 @@ export function EmptyMenuBanner(): ReactNode {
       title={t('partner.board.noMenu')}
       trailing={<LinkButton label={t('partner.board.addDishes')} onPress={() => goToDesk('PartnerMenu')} />}
       className="mb-2"
-    />
-  );
-}
-
-export function WaitingBanner({ onShow, className }: { onShow: () => void; className?: string }): ReactNode {
-  const { t } = useTranslation();
-  const count = useWaitingCount();
-  if (count === 0) return null;
-  return (
-    <Banner
-      icon="notifications"
-      title={t('partner.board.waiting', { count })}
-      trailing={<LinkButton label={t('partner.board.show')} onPress={onShow} />}
-      className={className}
     />
   );
 }

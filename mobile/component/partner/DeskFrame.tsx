@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DishPicture, IconButton, Screen, Segmented, Text } from '@/component/common';
+import { DishPicture, IconButton, PINNED_TEXT_SCALE, Screen, Segmented, Text } from '@/component/common';
 import { goToDesk, openDrawer } from '@/services/navigation';
 import { useWide } from '@/utils/useWide';
-import { DeskBanners, WaitingBanner } from './DeskBanners';
+import { DeskBanners } from './DeskBanners';
 import { PauseButton } from './PauseButton';
 import { useOwnRestaurant } from './queries';
 import { trySound } from './ringing/state';
+import { WaitingBar } from './WaitingBar';
 import { openingWords } from './wording';
 
 const tabs = ['PartnerHome', 'PartnerMenu', 'PartnerHistory', 'PartnerSettings'] as const;
@@ -20,12 +21,12 @@ function Nameplate(): ReactNode {
     <>
       {wide && <DishPicture picture={restaurant} size={44} />}
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {restaurant.name}
         </Text>
         <View className="flex-row items-center gap-1.5">
           <View className={`h-2 w-2 rounded-full ${restaurant.open ? 'bg-success' : 'bg-danger'}`} />
-          <Text variant="small" className="shrink">
+          <Text variant="small" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
             {openingWords(restaurant)}
           </Text>
         </View>
@@ -67,7 +68,7 @@ export function DeskFrame({ tab, children }: Props): ReactNode {
       </View>
       {!wide && pages}
       <DeskBanners />
-      {!onBoard && <WaitingBanner onShow={() => goToDesk('PartnerHome')} />}
+      {!onBoard && <WaitingBar className="w-full max-w-[728px] self-center" />}
     </View>
   );
   return (

@@ -7,6 +7,7 @@ import { FormField, useDiscardGuard, useSchemaForm } from '@/component/common/fo
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
+import { useCramped } from '@/utils/useCramped';
 import { ChipField } from './ChipField';
 import { ticketViews } from './screens';
 import { TripPicker } from './TripPicker';
@@ -39,7 +40,7 @@ export default function NewTicketScreen({ route, navigation }: ScreenProps<'NewT
         </>
       }
     >
-      <Art name="clipboard" size={84} style={{ alignSelf: 'center' }} />
+      {!useCramped() && <Art name="clipboard" size={84} style={{ alignSelf: 'center' }} />}
       <Controller
         control={control}
         name="category"

@@ -3,7 +3,7 @@ import type { Ticket } from '@moto/contract/support';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, QueryView, Screen, Text } from '@/component/common';
+import { Banner, PINNED_TEXT_SCALE, QueryView, Screen, Text } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { Composer } from './Composer';
@@ -27,7 +27,7 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-b border-hairline px-5 pb-3">
-        <Text variant="small" className="shrink">
+        <Text variant="small" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
           {ticketLine(ticket)}
         </Text>
         <TicketStatusChip status={status} />

@@ -119,7 +119,7 @@ export const tr: typeof en = {
   },
   holds: {
     escalations: 'Düşük puanlar ve talepler',
-    jobs: 'Yardım bekleyen yolculuk ve siparişler',
+    jobs: 'Sorunlu yolculuk ve siparişler',
     applications: 'Yeni sürücüler ve belgeler',
   },
   pickOne: 'Listeden birini seçin',
@@ -127,7 +127,7 @@ export const tr: typeof en = {
   noMatchBody: 'Yazdığınızı kontrol edin ya da başka bir filtre seçin.',
   noNumbers: 'Burada telefon numarası yok',
   allRecorded: 'Aramalarda numaralar gizlenir; her işlem ve görüntüleme kaydedilir.',
-  lookRecorded: 'Bu bilgiye baktığınız kaydedilir',
+  lookRecorded: 'Bu erişim kayıt altına alınır',
   noName: 'İsimsiz',
   deletedAccount: 'Silinmiş hesap',
   cashBarred: 'Bu hesapta nakit ödeme kapalı',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Art, Text, type ArtName } from '@/component/common';
+import { useCramped } from '@/utils/useCramped';
 import { DeskScreen } from '../DeskScreen';
 
 export const phoneField = { inputMode: 'tel', autoComplete: 'off', placeholder: '05xx xxx xx xx' } as const;
@@ -16,7 +17,7 @@ interface Props {
 export function ToolScreen({ title, art, intro, footer, children }: Props): ReactNode {
   return (
     <DeskScreen title={title} footer={footer}>
-      <Art name={art} size={84} style={{ alignSelf: 'center' }} />
+      {!useCramped() && <Art name={art} size={84} style={{ alignSelf: 'center' }} />}
       <Text color="body" className="text-center">
         {intro}
       </Text>

@@ -6,6 +6,7 @@ import { CountTabs, QueryView } from '@/component/common';
 import { threadSkeleton } from '@/component/support/Thread';
 import { tripName } from '@/component/support/wording';
 import { useApiQuery } from '@/services/queries';
+import { useCramped } from '@/utils/useCramped';
 import { whenTouched } from '@/utils/whenTouched';
 import { JobDetail } from '../jobs/JobDetail';
 import { keptFresh } from '../sections';
@@ -20,12 +21,15 @@ function OpenCase({ ticket }: { ticket: DeskCase }): ReactNode {
   const { t } = useTranslation();
   const [tab, setTab] = useState<'thread' | 'job'>('thread');
   const beside = useWindowDimensions().width >= THREE_COLUMNS_FROM;
+  // Pinned on a short screen, the heading would leave the messages no room, so there it scrolls with them.
+  const cramped = useCramped();
   const showsThread = beside || tab === 'thread';
   const { trip } = ticket;
+  const heading = <CaseHeading ticket={ticket} />;
   return (
     <View className={`flex-1 ${beside ? 'flex-row' : ''}`}>
       <View className={showsThread ? 'flex-1' : ''}>
-        <CaseHeading ticket={ticket} />
+        {!cramped && heading}
         {trip && !beside && (
           <CountTabs
             tabs={[
@@ -38,7 +42,7 @@ function OpenCase({ ticket }: { ticket: DeskCase }): ReactNode {
         )}
         {showsThread && (
           <View className="flex-1" {...whenTouched(() => setTab('thread'))}>
-            <CaseThread ticket={ticket} />
+            <CaseThread ticket={ticket} heading={cramped && <View className="-mx-5">{heading}</View>} />
           </View>
         )}
       </View>

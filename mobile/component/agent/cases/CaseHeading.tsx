@@ -18,7 +18,7 @@ export function CaseHeading({ ticket: { id, category, status, reference, owner }
       className={`flex-row flex-wrap items-center gap-3 border-b border-hairline px-5 pb-3 ${useWide() ? 'pt-5' : ''}`}
     >
       <View className="shrink grow">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text role="heading" aria-level={2} variant="heading" className="shrink">
             {t(`support.category.${category}`)}
           </Text>

@@ -26,7 +26,7 @@ function RatingCard({ rating }: { rating: NonNullable<DeskCase['rating']> }): Re
   );
 }
 
-export function CaseThread({ ticket }: { ticket: DeskCase }): ReactNode {
+export function CaseThread({ ticket, heading }: { ticket: DeskCase; heading: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { id, rating, owner } = ticket;
   const cramped = useCramped();
@@ -40,6 +40,7 @@ export function CaseThread({ ticket }: { ticket: DeskCase }): ReactNode {
         reader="agent"
         authorOf={({ from, firstName }) => firstName ?? t(from === 'agent' ? 'agent.role.agent' : 'agent.noName')}
       >
+        {heading}
         {rating && <RatingCard rating={rating} />}
         {owner?.cashBarred && (
           <Banner

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner, Footnote, IconButton, LinkButton, Spinner } from '@/component/common';
 import { authorisedImage } from '@/services/api';
+import { useCramped } from '@/utils/useCramped';
 
-const HEIGHT = 320;
 /** Large enough to read the small print of an A4 page. */
 const ENLARGED = { width: 1200, height: 1200 };
 
@@ -22,19 +22,20 @@ interface Props {
 export function DocumentPhoto({ id, label, state, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState(false);
+  const height = useCramped() ? 200 : 320;
   const source = useMemo(() => authorisedImage(`/desk/documents/${id}/photo`), [id]);
   const frame = useRef<ScrollView>(null);
-  const showMiddle = (_width: number, height: number): void =>
-    frame.current?.scrollTo({ y: (height - HEIGHT) / 2, animated: false });
+  const showMiddle = (_width: number, whole: number): void =>
+    frame.current?.scrollTo({ y: (whole - height) / 2, animated: false });
   if (state === 'failed') {
     const retry = <LinkButton label={t('common.retry')} onPress={() => onChange('loading')} />;
     return <Banner tone="danger" icon="alert-circle" title={t('agent.drivers.photoFailed')} trailing={retry} />;
   }
   return (
     <>
-      <View className="overflow-hidden rounded-card bg-field" style={{ height: HEIGHT }}>
+      <View className="overflow-hidden rounded-card bg-field" style={{ height }}>
         <ScrollView ref={frame} nestedScrollEnabled onContentSizeChange={showMiddle}>
-          <ScrollView horizontal contentContainerStyle={enlarged ? ENLARGED : { flexGrow: 1, height: HEIGHT }}>
+          <ScrollView horizontal contentContainerStyle={enlarged ? ENLARGED : { flexGrow: 1, height }}>
             <Image
               source={source}
               accessibilityLabel={label}

@@ -65,7 +65,7 @@ export function NextSteps({ file }: { file: DeskApplication }): ReactNode {
       <Fact label={t(decided ? 'agent.drivers.notes' : 'agent.drivers.earlierNotes')} value={notes} />
       {!decided && (
         <View className="mt-1.5 flex-row flex-wrap gap-2">
-          {steps.map((step) => step && <Button key={step.label} small className="grow" {...step} />)}
+          {steps.map((step) => step && <Button key={step.label} small className="shrink grow" {...step} />)}
         </View>
       )}
       {sheet === 'interview' && <InterviewSheet file={file} onClose={close} />}

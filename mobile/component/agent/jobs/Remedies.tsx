@@ -44,7 +44,7 @@ export function Remedies({ job }: { job: DeskJob }): ReactNode {
           label={t(`agent.jobs.remedy.${remedy}`)}
           busy={apply.isPending && apply.variables.body.remedy === remedy}
           onPress={() => take(remedy)}
-          className="grow"
+          className="shrink grow"
         />
       ))}
     </View>

@@ -24,10 +24,12 @@ export function Timeline({ entries }: { entries: DeskJob['timeline'] }): ReactNo
         {entries.map(({ action, by, at }, index) => (
           <View key={index} role="listitem" className="flex-row items-baseline gap-3">
             <Text variant="label">{formatTime(at)}</Text>
-            <Text variant="small" color="ink" className="flex-1">
-              {stepName(action)}
-            </Text>
-            <Text variant="caption">{t(`agent.role.${by}`)}</Text>
+            <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
+              <Text variant="small" color="ink" className="shrink">
+                {stepName(action)}
+              </Text>
+              <Text variant="caption">{t(`agent.role.${by}`)}</Text>
+            </View>
           </View>
         ))}
       </View>

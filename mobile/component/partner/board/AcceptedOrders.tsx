@@ -1,7 +1,7 @@
 import { SECOND } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { Button, Card, Divider, ListRow, ProgressBar, StatusChip } from '@/component/common';
 import { useNow } from '@/services/clock';
@@ -10,18 +10,28 @@ import { formatDuration } from '@/utils/format';
 import { changesBoard } from '../queries';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 
-function Courier({ order }: Pick<OrderProps, 'order'>): ReactNode {
+function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const minutes = order.courierMinutes;
-  if (minutes === null) return order.readyAt && <ListRow icon="search" title={t('partner.courier.searching')} />;
+  const here = minutes === 0;
   return (
-    <ListRow
-      icon="scooter"
-      iconTone={minutes === 0 ? 'success' : 'soft'}
-      title={t(minutes === 0 ? 'partner.courier.here' : 'partner.courier.coming')}
-      subtitle={minutes === 0 ? t('partner.courier.checkCode') : t('partner.courier.away', { minutes })}
-      trailing={<CallButton job={order} to="driver" variant="icon" label={t('partner.courier.call')} />}
-    />
+    <View className="flex-row flex-wrap items-center justify-end gap-2">
+      <View className="shrink grow" style={{ flexBasis: 140 * fontScale }}>
+        {minutes === null ? (
+          <ListRow icon="search" title={t('partner.courier.searching')} />
+        ) : (
+          <ListRow
+            icon="scooter"
+            iconTone={here ? 'success' : 'soft'}
+            title={t(here ? 'partner.courier.here' : 'partner.courier.coming')}
+            subtitle={here ? t('partner.courier.checkCode') : t('partner.courier.away', { minutes })}
+          />
+        )}
+      </View>
+      <CallButton job={order} to="driver" variant="icon" label={t('partner.courier.call')} />
+      {children}
+    </View>
   );
 }
 
@@ -44,7 +54,7 @@ export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
       </OrderHeading>
       <ProgressBar share={(now - from) / (due - from)} />
       <OrderContents order={order} />
-      <Courier order={order} />
+      {order.courierMinutes !== null && <Courier order={order} />}
       <View className="flex-row items-center gap-2">
         <Button
           variant="dark"
@@ -74,12 +84,9 @@ export function ReadyOrder({ order, onMore, since }: OrderProps & { since: strin
       </OrderHeading>
       <OrderContents order={order} />
       <Divider />
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Courier order={order} />
-        </View>
+      <Courier order={order}>
         <MoreButton order={order} onMore={onMore} />
-      </View>
+      </Courier>{' '}
     </Card>
   );
 }

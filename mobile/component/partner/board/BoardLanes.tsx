@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CountTabs } from '@/component/common';
-import { WaitingBanner } from '../DeskBanners';
 import type { Board } from '../queries';
+import { WaitingBar } from '../WaitingBar';
 import { DayTotals } from './DayTotals';
 import { LaneView } from './LaneView';
 import { lanesAsTabs, ordersByLane, useShownLane, type Lane } from './lanes';
@@ -51,7 +51,7 @@ export function BoardLanes({ board, onMore }: { board: Board; onMore: (order: Re
           </View>
         )}
       </View>
-      {oneColumn ? shown !== 'new' && <WaitingBanner onShow={() => show('new')} className="mb-2" /> : totals}
+      {oneColumn ? shown !== 'new' && <WaitingBar onPress={() => show('new')} className="mb-2" /> : totals}
     </>
   );
 }

@@ -13,7 +13,7 @@ export function DayTotals({ today }: Pick<Board, 'today'>): ReactNode {
     lost: String(today.lost),
   };
   return (
-    <View className="flex-row justify-center gap-6 px-2 py-2.5">
+    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 px-2 py-2.5">
       {(['delivered', 'sales', 'lost'] as const).map((name) => (
         <View
           key={name}

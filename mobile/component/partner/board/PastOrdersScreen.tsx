@@ -16,7 +16,7 @@ function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
   return (
     <Card className="gap-2">
       <OrderHeading order={order}>
-        <View className="items-end gap-1">
+        <View className="grow items-end gap-1">
           <StatusChip
             tone={status === 'delivered' ? 'success' : endedAt ? 'danger' : 'brand'}
             label={t(`food.statuses.${status}`)}

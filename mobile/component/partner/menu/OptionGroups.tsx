@@ -96,7 +96,7 @@ function Group({ control, at, onRemove }: GroupProps & { onRemove: () => void })
           </View>
         </View>
       ))}
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <LinkButton
           icon="add"
           label={t('partner.choices.addOption')}
@@ -144,6 +144,7 @@ export function OptionGroups({ control, others }: Pick<DishForm, 'control'> & { 
               icon="copy-outline"
               label={t('partner.choices.copy')}
               onPress={() => setCopying(true)}
+              className="shrink"
             />
           )}
         </View>
