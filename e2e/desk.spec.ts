@@ -73,6 +73,7 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await expect(desk.getByText(/Driver Emre$/)).toBeVisible();
   await expect(button(desk, 'Call back')).toBeVisible();
   await button(desk, 'Ask for details').click();
+  await expect(desk.getByLabel('Write a reply')).toBeFocused();
   await button(desk, 'Show door details').click();
   await turn(desk, 800);
   await button(desk, 'Close').click();

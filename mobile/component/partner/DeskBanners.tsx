@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner, Button, LinkButton } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
@@ -7,7 +8,7 @@ import { useObservable } from '@/utils/observable';
 import { changesRestaurant, useBoard, useOwnMenu, useOwnRestaurant } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
-/** Each reason why the kitchen might miss an order. */
+/** Each reason why the kitchen might miss an order. They scroll, so that large text leaves the orders room. */
 export function DeskBanners(): ReactNode {
   const { t } = useTranslation();
   const silent = useObservable(soundBlocked);
@@ -15,8 +16,10 @@ export function DeskBanners(): ReactNode {
   const { away, switchedOn } = useOwnRestaurant().data ?? {};
   const switchOn = useApiMutation('PATCH /partner/restaurant', changesRestaurant);
   const resume = useApiMutation('DELETE /partner/pause', changesRestaurant);
+  const { height } = useWindowDimensions();
+  if (!silent && !stale && switchedOn !== false && !away) return null;
   return (
-    <>
+    <ScrollView style={{ maxHeight: height / 3 }} contentContainerClassName="gap-2">
       {silent && (
         <Banner
           tone="danger"
@@ -49,7 +52,7 @@ export function DeskBanners(): ReactNode {
           />
         </Banner>
       )}
-    </>
+    </ScrollView>
   );
 }
 

@@ -14,22 +14,24 @@ import { openingWords } from './wording';
 const tabs = ['PartnerHome', 'PartnerMenu', 'PartnerHistory', 'PartnerSettings'] as const;
 
 function Nameplate(): ReactNode {
+  const { t } = useTranslation();
   const restaurant = useOwnRestaurant().data;
   const wide = useWide();
-  if (!restaurant) return null;
   return (
     <>
-      {wide && <DishPicture picture={restaurant} size={44} />}
+      {wide && restaurant && <DishPicture picture={restaurant} size={44} />}
       <View className="flex-1">
         <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-          {restaurant.name}
+          {restaurant?.name ?? t('partner.title')}
         </Text>
-        <View className="flex-row items-center gap-1.5">
-          <View className={`h-2 w-2 rounded-full ${restaurant.open ? 'bg-success' : 'bg-danger'}`} />
-          <Text variant="small" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
-            {openingWords(restaurant)}
-          </Text>
-        </View>
+        {restaurant && (
+          <View className="flex-row items-center gap-1.5">
+            <View className={`h-2 w-2 rounded-full ${restaurant.open ? 'bg-success' : 'bg-danger'}`} />
+            <Text variant="small" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
+              {openingWords(restaurant)}
+            </Text>
+          </View>
+        )}
       </View>
     </>
   );

@@ -1,7 +1,7 @@
 import { limits } from '@moto/contract/limits';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Chip, ChipRow, ErrorLine, Field, IconButton } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ApiMutation } from '@/services/queries';
@@ -28,6 +28,11 @@ export function Composer({ ticketId, label, sendLabel, openings, send }: Props):
     drafts.set(draftKey, typed);
     setText(typed);
   };
+  const field = useRef<TextInput>(null);
+  const startWith = (opening: string): void => {
+    write(opening);
+    field.current?.focus();
+  };
   const most = limits.ticketMessageLength;
   const tooLong = text.trim().length > most;
   const submit = (): Promise<void> =>
@@ -41,13 +46,14 @@ export function Composer({ ticketId, label, sendLabel, openings, send }: Props):
       {openings && !text && (
         <ChipRow>
           {openings.map((each) => (
-            <Chip key={each.label} outlined label={each.label} onPress={() => write(each.text)} />
+            <Chip key={each.label} outlined label={each.label} onPress={() => startWith(each.text)} />
           ))}
         </ChipRow>
       )}
       <ContactWarning text={text} />
       <ErrorLine error={send.error} />
       <Field
+        ref={field}
         hideLabel
         multiline
         label={label}

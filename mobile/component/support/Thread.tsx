@@ -21,18 +21,20 @@ export const threadSkeleton = (
   </View>
 );
 
-/** A ticket's messages, kept scrolled to the newest. */
+/** A ticket's messages, kept scrolled to the newest, also when the keyboard takes some of its room. */
 export function Thread<Message extends TicketMessage>(props: Props<Message>): ReactNode {
   const { openedAt, messages, reader, authorOf, children } = props;
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
+  const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scroller}
       role="log"
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={showNewest}
+      onLayout={showNewest}
       className="flex-1"
       contentContainerClassName="gap-3 px-5 py-3"
     >

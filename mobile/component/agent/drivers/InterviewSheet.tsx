@@ -1,4 +1,5 @@
 import { interviewInput, type DeskApplication } from '@moto/contract/desk';
+import { policy } from '@moto/contract/policy';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,6 +12,7 @@ import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { useApiMutation } from '@/services/queries';
 import { readTime, writeTime } from '@/utils/clockTime';
+import { formatTime } from '@/utils/format';
 import { deskViews } from '../screens';
 
 const clockTime = z
@@ -21,10 +23,11 @@ const interviewForm = interviewInput.extend({ date: typedDate, time: clockTime }
 
 export function InterviewSheet({ file, onClose }: { file: DeskApplication; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { interview } = file;
   const { control, handleSubmit } = useSchemaForm(interviewForm, {
-    date: '',
-    time: '',
-    place: file.interview?.place ?? '',
+    date: interview ? new Date(interview.at).toLocaleDateString('tr-TR', { timeZone: policy.timeZone }) : '',
+    time: interview ? formatTime(interview.at) : '',
+    place: interview?.place ?? '',
   });
   const place = useWatch({ control, name: 'place' }) ?? '';
   const schedule = useApiMutation('POST /desk/drivers/:id/interview', {

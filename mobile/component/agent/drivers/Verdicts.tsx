@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorLine } from '@/component/common';
@@ -12,6 +12,11 @@ interface Props {
 /** Reject and Approve, for the foot of a sheet. */
 export function Verdicts({ mutation: { error, isPending }, mayApprove = true, onGive }: Props): ReactNode {
   const { t } = useTranslation();
+  const [approves, setApproves] = useState(false);
+  const give = (verdict: boolean): unknown => {
+    setApproves(verdict);
+    return onGive(verdict);
+  };
   return (
     <>
       <ErrorLine error={error} />
@@ -19,14 +24,16 @@ export function Verdicts({ mutation: { error, isPending }, mayApprove = true, on
         <Button
           variant="danger"
           label={t('agent.drivers.reject')}
-          disabled={isPending}
-          onPress={() => onGive(false)}
+          busy={isPending && !approves}
+          disabled={isPending && approves}
+          onPress={() => give(false)}
           className="grow"
         />
         <Button
           label={t('agent.drivers.approve')}
-          disabled={isPending || !mayApprove}
-          onPress={() => onGive(true)}
+          busy={isPending && approves}
+          disabled={(isPending && !approves) || !mayApprove}
+          onPress={() => give(true)}
           className="grow"
         />
       </View>

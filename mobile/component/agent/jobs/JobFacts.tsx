@@ -12,9 +12,10 @@ import { Fact } from '../Fact';
 import { DoorSheet } from './DoorSheet';
 import { JobMap } from './JobMap';
 
-/** "Caferağa → Caddebostan". */
+/** "Caferağa → Caddebostan", or the two streets of one neighbourhood. */
 export function routeLine({ pickup, drop }: DeskJobSummary): string {
-  return [pickup, drop].map(({ neighbourhood, street }) => neighbourhood || street).join(' → ');
+  const local = pickup.neighbourhood === drop.neighbourhood;
+  return [pickup, drop].map(({ neighbourhood, street }) => (local && street) || neighbourhood || street).join(' → ');
 }
 
 export function JobHeading({ job }: { job: DeskJobSummary }): ReactNode {

@@ -19,7 +19,7 @@ import {
 } from '@/component/common';
 import { FormField } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import type { ScreenProps } from '@/services/navigation';
+import { goToDesk, type ScreenProps } from '@/services/navigation';
 import { EditorScreen } from '../EditorScreen';
 import { useOwnMenu } from '../queries';
 import { publicText, type DishForm } from './dishForm';
@@ -136,7 +136,15 @@ export default function DishScreen({ route }: ScreenProps<'PartnerDish' | 'Partn
   if (menu.data && (dish || !id)) return <Editor key={id} dish={dish} menu={menu.data.items} />;
   return (
     <EditorScreen title={t(id ? 'partner.dish.edit' : 'partner.dish.new')}>
-      <QueryView query={menu}>{() => <EmptyState art="search" title={t('problems.not_found')} />}</QueryView>
+      <QueryView query={menu}>
+        {() => (
+          <EmptyState
+            art="search"
+            title={t('problems.not_found')}
+            action={{ label: t('partner.tabs.PartnerMenu'), onPress: () => goToDesk('PartnerMenu') }}
+          />
+        )}
+      </QueryView>
     </EditorScreen>
   );
 }

@@ -15,18 +15,18 @@ function EmptyMenu(): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerClassName="grow justify-center px-5 pb-5">
-      <View className="items-center">
-        <EmptyState
-          art="clipboard"
-          title={t('partner.menu.empty')}
-          body={t('partner.menu.emptyBody')}
-          action={{ label: t('partner.importing.title'), onPress: () => goTo('PartnerImport') }}
+      <View className="items-center gap-2.5">
+        <EmptyState art="clipboard" title={t('partner.menu.empty')} body={t('partner.menu.emptyBody')} />
+        <Button
+          label={t('partner.importing.title')}
+          onPress={() => goTo('PartnerImport')}
+          className="min-w-[200px] max-w-full"
         />
         <Button
           variant="secondary"
           label={t('partner.menu.add')}
           onPress={() => goTo('PartnerNewDish')}
-          className="-mt-5 min-w-[200px]"
+          className="min-w-[200px] max-w-full"
         />
       </View>
     </ScrollView>
