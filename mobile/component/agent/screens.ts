@@ -1,7 +1,7 @@
 import type { Route } from '@moto/contract/routes';
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
-import { goToDesk } from '@/services/navigation';
+import { goToDesk, isWatching } from '@/services/navigation';
 
 /** With an id, a queue shows that item: beside the list on a desktop, in its place on a phone. */
 type Queue = { id?: string } | undefined;
@@ -43,10 +43,13 @@ export const agent: Feature<AgentScreens> = {
   drawer: [{ screen: 'AgentHome', icon: 'headset-outline', label: 'agent.title' }],
   refetch: { 'desk.changed': deskViews, 'desk.alert': deskViews },
   notices: {
-    'desk.alert': ({ id, code, attention }) => ({
-      title: t('agent.jobs.alert', { code }),
-      body: t(`agent.attention.${attention}`),
-      open: () => goToDesk('StuckJobs', { id }),
-    }),
+    'desk.alert': ({ id, code, attention }) =>
+      isWatching('StuckJobs', id)
+        ? null
+        : {
+            title: t('agent.jobs.alert', { code }),
+            body: t(`agent.attention.${attention}`),
+            open: () => goToDesk('StuckJobs', { id }),
+          },
   },
 };

@@ -8,6 +8,7 @@ import { useNow } from '@/services/clock';
 import { useApiMutation } from '@/services/queries';
 import { formatDuration } from '@/utils/format';
 import { changesBoard } from '../queries';
+import { unlessDoubleTap } from './doubleTap';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 
 function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: ReactNode }): ReactNode {
@@ -61,7 +62,7 @@ export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
           icon="checkmark-sharp"
           label={t('partner.board.ready')}
           busy={ready.isPending}
-          onPress={() => ready.mutate({ params: { id: order.id } })}
+          onPress={() => unlessDoubleTap('ready', () => ready.mutate({ params: { id: order.id } }))}
           className="flex-1"
         />
         <MoreButton order={order} onMore={onMore} />

@@ -7,6 +7,7 @@ import { useNow } from '@/services/clock';
 import { useApiMutation } from '@/services/queries';
 import { PreparationChips } from '../PreparationChips';
 import { changesBoard, useOwnRestaurant } from '../queries';
+import { unlessDoubleTap } from './doubleTap';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -42,7 +43,9 @@ export function NewOrder({ order, onMore }: OrderProps): ReactNode {
         <Button
           label={t('partner.board.accept')}
           busy={accept.isPending}
-          onPress={() => accept.mutate({ params: { id: order.id }, body: { preparationMinutes } })}
+          onPress={() =>
+            unlessDoubleTap('accept', () => accept.mutate({ params: { id: order.id }, body: { preparationMinutes } }))
+          }
           className="grow-[4]"
         />
       </View>
@@ -65,7 +68,7 @@ export function CancelledOrder({ order }: OrderProps): ReactNode {
         variant="dark"
         label={t('partner.board.acknowledge')}
         busy={acknowledge.isPending}
-        onPress={() => acknowledge.mutate({ params: { id: order.id } })}
+        onPress={() => unlessDoubleTap('acknowledge', () => acknowledge.mutate({ params: { id: order.id } }))}
       />
     </Card>
   );
