@@ -8,6 +8,7 @@ import { driverBar, driverStatus } from './driving';
 import { actor, attention, coarsePlace, party } from './jobs';
 import { limits } from './limits';
 import { orderStatus } from './orders';
+import { MIN_RADIUS_KM } from './partner';
 import { paymentStatus } from './payments';
 import { category, MAX_RADIUS_KM } from './restaurants';
 import { rideStatus } from './rides';
@@ -138,7 +139,7 @@ export const phoneInput = z.object({ phone: typedPhone });
 export const restaurantInput = z.object({
   name: text(80).min(1),
   category,
-  radiusKm: z.number().min(0.5).max(MAX_RADIUS_KM),
+  radiusKm: z.number().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM),
   lat,
   lng,
   partnerPhone: typedPhone,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnDutySwitch } from '@/component/calls/OnDutySwitch';
-import { Art, Banner, Card, CountBadge, ErrorLine, ListRow, Text } from '@/component/common';
+import { Art, Banner, Card, CountBadge, ErrorLine, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { useGreeting } from '@/component/home/useGreeting';
 import { goToDesk } from '@/services/navigation';
 import { DeskScreen } from './DeskScreen';
@@ -18,12 +18,13 @@ function Queues(): ReactNode {
         return (
           <Card key={screen} tone={waiting > 0 ? 'live' : 'quiet'} onPress={() => goToDesk(screen)}>
             <View className="flex-row items-center gap-3">
-              <ListRow
-                leading={<Art name={art} size={48} />}
-                title={t(`agent.section.${screen}`)}
-                subtitle={t(`agent.holds.${count}`)}
-                className="flex-1"
-              />
+              <Art name={art} size={48} />
+              <View className="flex-1">
+                <Text variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+                  {t(`agent.section.${screen}`)}
+                </Text>
+                <Text variant="small">{t(`agent.holds.${count}`)}</Text>
+              </View>
               {waiting > 0 && <CountBadge count={waiting} size={32} />}
             </View>
           </Card>
@@ -46,7 +47,7 @@ export default function AgentHomeScreen(): ReactNode {
         {tools.map(({ screen, art }) => (
           <Card key={screen} onPress={() => goToDesk(screen)} className="grow basis-2/5 items-center gap-1.5">
             <Art name={art} size={56} />
-            <Text variant="strong" maxFontSizeMultiplier={1.3} className="text-center">
+            <Text variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="text-center">
               {t(`agent.section.${screen}`)}
             </Text>
           </Card>

@@ -1,12 +1,12 @@
 import * as board from './partner/board';
 import * as menu from './partner/menu';
-import * as sheets from './partner/sheets';
+import * as importing from './partner/importing';
 import * as settings from './partner/settings';
 
 export const en = {
   ...board.en,
   ...menu.en,
-  ...sheets.en,
+  ...importing.en,
   ...settings.en,
   title: 'Orders board',
   tabs: {
@@ -57,7 +57,7 @@ export const en = {
 export const tr: typeof en = {
   ...board.tr,
   ...menu.tr,
-  ...sheets.tr,
+  ...importing.tr,
   ...settings.tr,
   title: 'Sipariş panosu',
   tabs: {

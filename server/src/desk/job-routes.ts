@@ -6,8 +6,9 @@ import { transact } from '../platform/platform';
 import { found } from '../platform/problem';
 import { caseView } from './cases';
 import { partiesOf, requireOutsider } from './impartiality';
-import { jobQueue, jobView, remedies, ticketWith } from './jobs';
+import { jobQueue, jobView } from './jobs';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
+import { remedies, ticketWith } from './remedies';
 
 export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
   async function admit({ caller, params }: AgentRequest): Promise<Job> {

@@ -6,7 +6,6 @@ import { CountTabs, QueryView } from '@/component/common';
 import { threadSkeleton } from '@/component/support/Thread';
 import { tripName } from '@/component/support/wording';
 import { useApiQuery } from '@/services/queries';
-import { useCramped } from '@/utils/useCramped';
 import { whenTouched } from '@/utils/whenTouched';
 import { JobDetail } from '../jobs/JobDetail';
 import { keptFresh } from '../sections';
@@ -15,14 +14,16 @@ import { CaseThread } from './CaseThread';
 
 /** From this width the job stands beside the thread; below it, they are two tabs. */
 const THREE_COLUMNS_FROM = 1280;
+/** Below this height the heading would leave the messages no room, so it scrolls with them. */
+const PINNED_HEADING_FROM = 480;
 
 /** Thread and job keep their places in the tree, so turning a tablet leaves the one in use as it was. */
 function OpenCase({ ticket }: { ticket: DeskCase }): ReactNode {
   const { t } = useTranslation();
   const [tab, setTab] = useState<'thread' | 'job'>('thread');
-  const beside = useWindowDimensions().width >= THREE_COLUMNS_FROM;
-  // Pinned on a short screen, the heading would leave the messages no room, so there it scrolls with them.
-  const cramped = useCramped();
+  const { width, height, fontScale } = useWindowDimensions();
+  const beside = width >= THREE_COLUMNS_FROM;
+  const cramped = height / fontScale < PINNED_HEADING_FROM;
   const showsThread = beside || tab === 'thread';
   const { trip } = ticket;
   const heading = <CaseHeading ticket={ticket} />;

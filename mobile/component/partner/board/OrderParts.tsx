@@ -2,7 +2,7 @@ import type { OrderLine, RestaurantOrder } from '@moto/contract/orders';
 import { SECOND } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconButton, StatusChip, Text } from '@/component/common';
 import { orderSummary } from '../wording';
 
@@ -38,24 +38,27 @@ export function OrderHeading({ order, children }: { order: RestaurantOrder; chil
 
 export function Line({ line, trailing }: { line: OrderLine; trailing?: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const color = line.removed ? 'hint' : 'ink';
   return (
     <View className={`flex-row gap-2 ${trailing ? 'items-center' : 'items-start'}`}>
       <Text variant="strong" color={color} className="min-w-7">
         {line.qty}×
       </Text>
-      <View className="flex-1">
-        <Text variant="strong" color={color} className={line.removed ? 'line-through' : ''}>
-          {line.nameSnapshot}
-        </Text>
-        {line.options.length > 0 && <Text variant="small">{line.options.map(({ name }) => name).join(' · ')}</Text>}
-        {line.note ? (
-          <Text variant="smallStrong" color="label">
-            “{line.note}”
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow" style={{ flexBasis: 110 * fontScale }}>
+          <Text variant="strong" color={color} className={line.removed ? 'line-through' : ''}>
+            {line.nameSnapshot}
           </Text>
-        ) : null}
+          {line.options.length > 0 && <Text variant="small">{line.options.map(({ name }) => name).join(' · ')}</Text>}
+          {line.note ? (
+            <Text variant="smallStrong" color="label">
+              “{line.note}”
+            </Text>
+          ) : null}
+        </View>
+        {line.removed ? <StatusChip tone="neutral" label={t('partner.board.removed')} /> : trailing}
       </View>
-      {line.removed ? <StatusChip tone="neutral" label={t('partner.board.removed')} /> : trailing}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
 import { useApiMutation } from '@/services/queries';
 import { showError, showToast } from '@/services/toast';
+import { useCramped } from '@/utils/useCramped';
 import { EditorScreen } from '../EditorScreen';
 import { downloadMenu } from '../menu/downloadMenu';
 import { ImportPreview } from './ImportPreview';
@@ -15,6 +16,7 @@ import { textFile } from './textFile';
 
 export default function ImportScreen(): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const [pasted, setPasted] = useState('');
   const preview = useApiMutation('POST /partner/menu/import', { inlineError: true });
   const look = (file: PickedFile): void => preview.mutate({ query: { preview: 'true' }, file });
@@ -33,7 +35,7 @@ export default function ImportScreen(): ReactNode {
   return (
     <EditorScreen title={t('partner.importing.title')}>
       <View className="items-center gap-2 py-3">
-        <Art name="clipboard" size={80} />
+        {!cramped && <Art name="clipboard" size={80} />}
         <Text color="body" className="text-center">
           {t('partner.importing.intro')}
         </Text>

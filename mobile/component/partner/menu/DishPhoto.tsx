@@ -25,7 +25,7 @@ export function DishPhoto({ control, savedUrl, photo, onChange }: Props): ReactN
   const photoUrl = photo === undefined ? savedUrl : null;
   const hasPhoto = Boolean(photo ?? photoUrl);
   return (
-    <View className="flex-row items-center gap-4">
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
       {photo ? (
         <Image source={photo.uri} accessibilityLabel="" style={{ width: SIZE, height: SIZE, borderRadius: SIZE / 4 }} />
       ) : (

@@ -3,13 +3,14 @@ import type { OptionGroup } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Card,
   IconButton,
   LinkButton,
   ListRow,
+  PINNED_TEXT_SCALE,
   SectionTitle,
   Sheet,
   Stepper,
@@ -59,6 +60,7 @@ function Bounds({ control, at, options }: GroupProps & { options: number }): Rea
 
 function Group({ control, at, onRemove }: GroupProps & { onRemove: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { fields, append, remove } = useFieldArray({ control, name: `optionGroups.${at}.options`, keyName: 'key' });
   return (
     <Card className="gap-2.5">
@@ -69,13 +71,13 @@ function Group({ control, at, onRemove }: GroupProps & { onRemove: () => void })
         placeholder={t('partner.choices.example')}
       />
       {fields.map(({ key }, index) => (
-        <View key={key} className="flex-row items-start gap-1.5">
+        <View key={key} className="flex-row flex-wrap items-start gap-1.5">
           <FormField
             hideLabel
             control={control}
             name={`optionGroups.${at}.options.${index}.name`}
             label={t('partner.choices.option', { number: index + 1 })}
-            className="flex-[3]"
+            className={fontScale > PINNED_TEXT_SCALE ? 'w-full' : 'flex-[3]'}
           />
           <FormField
             hideLabel

@@ -2,7 +2,7 @@ import { MINUTES_A_DAY, RANGES_A_DAY } from '@moto/contract/hours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Field, IconButton, LinkButton, SwitchRow, Text } from '@/component/common';
+import { Card, Field, IconButton, LinkButton, PINNED_TEXT_SCALE, SwitchRow, Text } from '@/component/common';
 import { readTime, writeTime } from '@/utils/clockTime';
 import { USUAL, type TypedDay } from './hours';
 
@@ -33,6 +33,7 @@ function TimeField({
       placeholder="09:30"
       inputMode="decimal"
       selectTextOnFocus
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       value={value}
       onChangeText={onChange}
       onBlur={() => readable && onChange(writeTime(minutes))}

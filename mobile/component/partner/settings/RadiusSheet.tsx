@@ -8,6 +8,7 @@ import { Button, IconButton, Sheet, Text } from '@/component/common';
 import { AreaCircle, MapView, Marker, MarkerDisc } from '@/component/map';
 import { useApiMutation } from '@/services/queries';
 import { formatDistance } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { changesRestaurant } from '../queries';
 
 const STEP_KM = 0.5;
@@ -23,7 +24,7 @@ export function RadiusSheet({ restaurant, onClose }: { restaurant: OwnRestaurant
   );
   return (
     <Sheet title={t('partner.radius.title')} onClose={onClose} footer={footer}>
-      <View className="h-72 overflow-hidden rounded-card">
+      <View className={`overflow-hidden rounded-card ${useCramped() ? 'h-48' : 'h-72'}`}>
         <MapView
           interactive={false}
           camera={{ fit: [shifted(centre, -radiusM, -radiusM), shifted(centre, radiusM, radiusM)] }}

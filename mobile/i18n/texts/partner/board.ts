@@ -137,7 +137,7 @@ export const tr: typeof en = {
     removeNamed: 'Çıkar: {{name}}',
     removeTitle: '{{name}} siparişten çıkarılsın mı?',
     removeBody: 'Müşteriye haber verilir, tutar düşer. Müşteri siparişi iptal edebilir.',
-    alsoOnMenu: 'Ürünü bugünlük satışa da kapat',
+    alsoOnMenu: 'Çıkarılanı bugünlük satışa kapat',
     masked: 'Kimse kimsenin numarasını görmez',
   },
   ending: {
