@@ -70,23 +70,26 @@ test('a partner starts on the board, where a new order rings until it is accepte
   await screen.findByText('No restaurants deliver here yet');
 });
 
-test('a new order’s notice asks before it drops a half-written dish', async () => {
+test.each([
+  ['a dish', 'kitchen/new-dish', 'Name'],
+  ['a ticket', 'support/new', 'What happened?'],
+])('a new order’s notice asks before it drops half of %s', async (_, at, field) => {
   await renderApp({
     as: 'partner',
-    at: 'kitchen/new-dish',
+    at,
     answers: {
       'GET /partner/restaurant': restaurant,
       'GET /partner/board': boardOf(),
       'GET /partner/menu': { ...listOf(), version: 1 },
     },
   });
-  await fill('Name', 'Ezogelin');
+  await fill(field, 'Ezogelin');
   server.answers['GET /partner/board'] = boardOf(placed);
   act(() => server.emit('order.status', { ...placed, action: 'request' }));
 
   fireEvent.press(await screen.findByText('New order #K7M4'));
   await tap('Keep editing');
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ezogelin');
+  expect(screen.getByLabelText(field)).toHaveDisplayValue('Ezogelin');
 
   act(() => goToDesk('PartnerHome'));
   await tap('Discard');

@@ -29,18 +29,20 @@ export function goHome(tab?: 'FoodTab' | 'RideTab'): void {
   navigate('Home', tab && { screen: tab }, true);
 }
 
-/** The key of the working role's navigator, once it is mounted. */
-function deskKey(): string | undefined {
-  const main = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state : undefined;
-  return main?.routes.find(({ name }) => name === 'Desk')?.state?.key;
+/** The key of the working role's navigator, while it is mounted and in front. */
+function deskInFront(): string | undefined {
+  const front = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state?.routes.at(-1) : undefined;
+  return front?.name === 'Desk' ? front.state?.key : undefined;
 }
 
 /** Back to the working role's navigator from anywhere, and optionally to one of its screens. */
 export function goToDesk(...[screen, params]: Destination | []): void {
-  const target = deskKey();
-  // Nested parameters would drop a half-filled form without its question, so a mounted desk is addressed itself.
-  if (screen && target) navigationRef.dispatch({ ...CommonActions.navigate(screen, params, { pop: true }), target });
-  navigate('Desk', screen && !target ? { screen, params, initial: false } : undefined, true);
+  navigate('Desk', undefined, true);
+  if (!screen) return;
+  // React Navigation asks a form's discard question only in the navigator that an action is addressed to.
+  const target = deskInFront();
+  if (target) navigationRef.dispatch({ ...CommonActions.navigate(screen, params, { pop: true }), target });
+  else navigate('Desk', { screen, params, initial: false, pop: true }, true);
 }
 
 export function goBack(): void {
