@@ -8,13 +8,19 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', '**/*.config.ts'
 /** These parse every imported package again, to find what the compiler finds anyway. */
 const typeScriptChecks = ['no-unresolved', 'namespace', 'export', 'no-named-as-default', 'no-named-as-default-member'];
 
+/** A browser forgives it, so no browser test would notice. */
+const bareText = `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=' '])`;
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/']),
   js.configs.recommended,
   {
     files: ['mobile/**'],
     extends: [expo],
-    rules: Object.fromEntries(typeScriptChecks.map((rule) => [`import/${rule}`, 'off'])),
+    rules: {
+      ...Object.fromEntries(typeScriptChecks.map((rule) => [`import/${rule}`, 'off'])),
+      'no-restricted-syntax': ['error', { selector: bareText, message: 'A phone draws text only inside a Text.' }],
+    },
   },
   {
     files: ['**/*.{js,mjs,cjs}'],
