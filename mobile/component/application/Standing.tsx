@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Art, Button, Card, ProgressRing, Text, type ArtName } from '@/component/common';
 import { goTo } from '@/services/navigation';
+import { useCramped } from '@/utils/useCramped';
 import { documentsToRenew, renewalLine, requirementNames } from './documents';
 import { interviewLine } from './Progress';
 
@@ -56,6 +57,7 @@ function Draft({ missing }: Application): ReactNode {
 /** Where the application stands, and what happens next. */
 export function Standing({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const { status, missing, notes, testPassed } = application;
   if (status === 'draft') return <Draft {...application} />;
   const due = documentsToRenew(application);
@@ -69,7 +71,7 @@ export function Standing({ application }: { application: Application }): ReactNo
           notes={decided && !renewing ? notes : undefined}
           next={whatComesNext(application)}
         />
-        <Art name={renewing ? 'id-card' : pictures[status]} size={56} />
+        {!cramped && <Art name={renewing ? 'id-card' : pictures[status]} size={56} />}
       </View>
       {!renewing && missing.length > 0 && (
         <Text variant="smallStrong" color="danger-deep">

@@ -1,7 +1,7 @@
 import type { DriverHome } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandCard, PINNED_TEXT_SCALE, Text, type ArtName } from '@/component/common';
+import { BrandCard, Text, type ArtName } from '@/component/common';
 import { formatMoney } from '@/utils/format';
 
 interface Props {
@@ -15,9 +15,7 @@ export function AmountCard({ art, label, kurus, detail }: Props): ReactNode {
   return (
     <BrandCard art={art}>
       <Text variant="smallStrong">{label}</Text>
-      <Text variant="display" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-        {formatMoney(kurus)}
-      </Text>
+      <Text variant="display">{formatMoney(kurus)}</Text>
       {detail ? (
         <Text variant="small" color="ink">
           {detail}

@@ -17,7 +17,7 @@ function StageBar({ job, stage }: JobAtStage): ReactNode {
       <Text variant="smallStrong" aria-live="polite" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
         {t('common.step', { step, steps: stages.length, name: t(`driver.stage.${stage}`) })}
       </Text>
-      <View aria-hidden className="grow basis-12 flex-row gap-1">
+      <View aria-hidden className="grow basis-20 flex-row gap-1">
         {stages.map((each, index) => (
           <View key={each} className={`h-1.5 flex-1 rounded-full ${index < step ? 'bg-brand' : 'bg-hairline'}`} />
         ))}
@@ -57,9 +57,7 @@ export function JobHeading({ job, stage }: JobAtStage): ReactNode {
       <View className="flex-row flex-wrap items-center justify-between gap-y-2">
         <View>
           <Text variant="label">{t(`driver.job.code.${job.kind}`)}</Text>
-          <Text variant="display" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-            #{job.code}
-          </Text>
+          <Text variant="display">#{job.code}</Text>
         </View>
         <View className="shrink grow flex-row justify-around">
           <CallButton key={to} job={job} to={to} label={to === 'restaurant' ? t('driver.job.restaurant') : undefined} />

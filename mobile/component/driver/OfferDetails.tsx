@@ -80,7 +80,7 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         {!cramped && <DishPicture picture={restaurant ?? rideArt} size={52} />}
         <View className="flex-1">
           {!cramped && <Text variant="label">{t('driver.offer.new')}</Text>}
-          <Text role="heading" variant="title" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          <Text role="heading" variant="title">
             {t(`driver.kind.${kind}`)}
           </Text>
         </View>
@@ -92,9 +92,7 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
           <Text variant="label" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {t('driver.offer.earn')}
           </Text>
-          <Text variant="display" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-            {formatMoney(offer.earningsKurus)}
-          </Text>
+          <Text variant="display">{formatMoney(offer.earningsKurus)}</Text>
         </View>
         <StatusChip
           tone={cash ? 'brand' : 'neutral'}

@@ -6,6 +6,7 @@ import { Card, SwitchRow } from '@/component/common';
 import { useDeviceLocation } from '@/services/location';
 import { useOnline } from '@/services/network';
 import { useApiMutation } from '@/services/queries';
+import { useCramped } from '@/utils/useCramped';
 import { rememberHome, showErrorUnless } from './useDriverHome';
 
 function hintFor(
@@ -20,6 +21,7 @@ function hintFor(
 
 export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const { fix } = useDeviceLocation();
   const change = useApiMutation('POST /driver/online', {
     onSuccess: rememberHome,
@@ -38,9 +40,11 @@ export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
         label={t(`driver.home.${!online ? 'offline' : connected ? 'online' : 'noSignal'}`)}
         hint={t(`driver.home.hint.${hint}`)}
         leading={
-          <View className={`rounded-full p-1.5 ${lit ? 'bg-online/25' : 'bg-night-field'}`}>
-            <View className={`h-2.5 w-2.5 rounded-full ${lit ? 'bg-online' : 'bg-line'}`} />
-          </View>
+          !cramped && (
+            <View className={`rounded-full p-1.5 ${lit ? 'bg-online/25' : 'bg-night-field'}`}>
+              <View className={`h-2.5 w-2.5 rounded-full ${lit ? 'bg-online' : 'bg-line'}`} />
+            </View>
+          )
         }
         value={online}
         disabled={change.isPending || (!online && (barredBy !== null || !fix))}

@@ -53,13 +53,13 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
         </View>
       }
     >
-      <WaitingSteps />
       <PositionWarning />
       <LocationBanner />
       <JobHeading job={job} stage={stage} />
       {isWaiting(stage) && <NobodyCame job={job} />}
       <JobPlace job={job} stage={stage} />
       <CashLine job={job} />
+      <WaitingSteps />
       <OtherActions job={job} stage={stage} />
       {demo && <Footnote text={t('driver.demo.simulateHint')} />}
     </MapScreen>

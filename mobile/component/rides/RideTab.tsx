@@ -7,19 +7,23 @@ import { HomeFrame } from '@/component/home/HomeFrame';
 import { goTo } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
+import { useCramped } from '@/utils/useCramped';
 import { RunningRide, useRunningRide } from './RunningRide';
 
 function WhereTo(): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const saved = useApiQuery('GET /addresses', {}).data?.items ?? [];
   return (
     <>
-      <BrandCard art="scooter">
-        <Text variant="title">{t('rides.pitch')}</Text>
-        <Text variant="small" color="ink">
-          {t('rides.pitchBody', { minimum: formatMoney(policy.rides.minimumKurus) })}
-        </Text>
-      </BrandCard>
+      {!cramped && (
+        <BrandCard art="scooter">
+          <Text variant="title">{t('rides.pitch')}</Text>
+          <Text variant="small" color="ink">
+            {t('rides.pitchBody', { minimum: formatMoney(policy.rides.minimumKurus) })}
+          </Text>
+        </BrandCard>
+      )}
       <Button
         variant="dark"
         icon="search"

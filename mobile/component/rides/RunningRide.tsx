@@ -3,7 +3,7 @@ import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressTitle } from '@/component/addresses/wording';
-import { Card, DishPicture, Icon, ListRow } from '@/component/common';
+import { Card, DishPicture, ListRow } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 
@@ -22,13 +22,13 @@ export function RunningRide(): ReactNode {
   const ride = useRunningRide();
   if (!ride) return null;
   return (
-    <Card tone="live" onPress={() => goTo('RideTracking', { id: ride.id })}>
+    <Card tone="live">
       <ListRow
         leading={<DishPicture picture={{ art: 'motorcycle' }} size={48} />}
         label={t('rides.underWay')}
         title={t(`rides.status.${ride.status}`)}
         subtitle={addressTitle({ text: ride.dropText })}
-        trailing={<Icon name="chevron-forward" size={18} />}
+        onPress={() => goTo('RideTracking', { id: ride.id })}
       />
     </Card>
   );

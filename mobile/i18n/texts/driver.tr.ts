@@ -52,7 +52,7 @@ export const tr: typeof en = {
   },
   waiting_one: '{{count}} adım bağlantı bekliyor',
   waiting_other: '{{count}} adım bağlantı bekliyor',
-  waitingBody: 'Devam edin. Adımlarınız kaydedildi, kendiliğinden gönderilecek.',
+  waitingBody: 'Devam edin, bağlantı gelince gönderilir.',
   offer: {
     title: 'İş teklifi',
     new: 'Yeni iş',
@@ -100,7 +100,7 @@ export const tr: typeof en = {
     toRestaurant: 'Siparişi aldım',
     toDoor: 'Kapıdayım',
     atDoor: 'Teslim ettim',
-    toPassenger: 'Biniş noktasındayım',
+    toPassenger: 'Noktaya vardım',
     atPickup: 'Yolculuğu başlat',
     onTrip: 'Yolculuğu bitir',
     cash: 'Parayı aldım',

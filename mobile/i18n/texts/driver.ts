@@ -50,7 +50,7 @@ export const en = {
   },
   waiting_one: '{{count}} step is waiting for a signal',
   waiting_other: '{{count}} steps are waiting for a signal',
-  waitingBody: 'Carry on: nothing is lost, and we keep trying.',
+  waitingBody: 'Carry on: nothing is lost.',
   offer: {
     title: 'Job offer',
     new: 'New job',

@@ -102,7 +102,7 @@ export const tr: typeof en = {
   yourDriver: 'Sürücünüz',
   help: 'Bu yolculuk için yardım al',
   cancel: {
-    label: 'Yolculuğu iptal et',
+    label: 'İptal et',
     title: 'Yolculuk iptal edilsin mi?',
     body: 'Ücret alınmaz.',
     confirm: 'Evet, iptal et',
