@@ -2,19 +2,20 @@ import type { Point } from '@moto/contract/common';
 import { between, metresBetween } from '@moto/contract/geometry';
 import type { JobKind } from '@moto/contract/jobs';
 import { useMemo, useState, type ReactNode } from 'react';
-import { DriverMarker, MapView, Marker, MarkerDisc, useFollowedDriver } from '@/component/map';
+import { DriverMarker, MapView, Marker, MarkerDisc, useFollowedDriver, type FollowedDriver } from '@/component/map';
 import { useNow } from '@/services/clock';
 import { useDeviceLocation } from '@/services/location';
+import { useObservable } from '@/utils/observable';
 import { isBeforeStart, type Stage } from './stages';
 import { pickupIcons } from './wording';
 
 const CLOSE_ENOUGH_M = 300;
 
 /** The device's fix is always current, standing still included, so it is stamped with the time. */
-function OwnRoute({ fix, to }: { fix: Point; to: Point | null }): ReactNode {
+function useOwnRoute(fix: Point | null, to: Point | null): FollowedDriver {
   const now = useNow();
-  const position = useMemo(() => ({ ...fix, at: new Date(now).toISOString() }), [fix, now]);
-  return <DriverMarker driver={useFollowedDriver({ position, to })} />;
+  const position = useMemo(() => fix && { ...fix, at: new Date(now).toISOString() }, [fix, now]);
+  return useFollowedDriver({ position, to });
 }
 
 /** A point behind the rider that closes in by stages, so that the map neither jitters nor outruns the gliding marker. */
@@ -30,14 +31,16 @@ function useTrailingPoint(fix: Point | null, target: Point | null): Point | null
 export function JobMap({ kind, stage, target }: { kind: JobKind; stage: Stage; target: Point | null }): ReactNode {
   const { fix } = useDeviceLocation();
   const behind = useTrailingPoint(fix, target);
+  const rider = useOwnRoute(fix, stage === 'atPickup' ? null : target);
+  const { way } = useObservable(rider.progress);
   return (
-    <MapView camera={{ fit: [behind, fix, target].filter((point) => point !== null) }} cameraKey={stage}>
+    <MapView camera={{ fit: [behind, fix, ...way, target].filter((point) => point !== null) }} cameraKey={stage}>
       {target && (
         <Marker at={target}>
           <MarkerDisc icon={isBeforeStart(stage) ? pickupIcons[kind] : 'flag'} />
         </Marker>
       )}
-      {fix && <OwnRoute fix={fix} to={stage === 'atPickup' ? null : target} />}
+      {fix && <DriverMarker driver={rider} />}
     </MapView>
   );
 }

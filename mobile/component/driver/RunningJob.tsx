@@ -43,6 +43,7 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
   const askForHelp = (): void => goTo('NewTicket', { jobId: job.id });
   return (
     <MapScreen
+      sheetKey={stage}
       title={cramped ? `#${job.code}` : t(`driver.job.active.${job.kind}`)}
       right={<IconButton icon="help-buoy-outline" tone="white" label={t('driver.job.help')} onPress={askForHelp} />}
       map={<JobMap kind={job.kind} stage={stage} target={target} />}

@@ -5,21 +5,15 @@ import { View } from 'react-native';
 import { colors, Footnote, IconButton, MapScreen, Text } from '@/component/common';
 import { ActivityIndicator } from '@/component/common/loaders';
 import { DriverCard } from '@/component/food/DriverCard';
-import {
-  AreaCircle,
-  DriverMarker,
-  MapView,
-  useDriverProgress,
-  useFollowedDriver,
-  type FollowedDriver,
-} from '@/component/map';
+import { useDriverProgress, useFollowedDriver, type FollowedDriver } from '@/component/map';
 import { methodName } from '@/component/payments/wording';
 import { goTo } from '@/services/navigation';
 import { formatDuration } from '@/utils/format';
-import { RideActions } from './RideActions';
-import { EndMarker, EndRow, EndRows } from './EndRows';
-import { endsOf } from './ends';
+import { EndRow, EndRows } from './EndRows';
+import { endsOf, nextEndOf } from './ends';
 import { FareCard } from './Fare';
+import { RideActions } from './RideActions';
+import { RideMap } from './RideMap';
 
 function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver }): ReactNode {
   const { t } = useTranslation();
@@ -55,22 +49,15 @@ export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
   const { pickup, destination } = endsOf(ride);
   const onTrip = ride.status === 'on_trip';
-  const position = ride.driver?.position;
-  const target = onTrip ? destination : pickup;
-  const driver = useFollowedDriver({ jobId: ride.id, position, to: ride.status === 'arrived' ? null : target });
+  const to = ride.status === 'arrived' ? null : nextEndOf(ride);
+  const driver = useFollowedDriver({ jobId: ride.id, position: ride.driver?.position, to });
   const askForHelp = (): void => goTo('NewTicket', { jobId: ride.id });
   return (
     <MapScreen
       title={t('rides.title')}
       right={<IconButton icon="help-buoy-outline" tone="white" label={t('rides.help')} onPress={askForHelp} />}
-      map={
-        <MapView camera={position ? { fit: [position, target] } : { centre: pickup }} cameraKey={ride.status}>
-          {ride.status === 'searching' && <AreaCircle centre={pickup} radiusM={180} />}
-          {!onTrip && <EndMarker name="pickup" at={pickup} />}
-          <EndMarker name="destination" at={destination} />
-          {ride.driver && <DriverMarker driver={driver} />}
-        </MapView>
-      }
+      map={<RideMap ride={ride} driver={driver} />}
+      sheetKey={ride.status}
       footer={<RideActions ride={ride} />}
     >
       <Headline ride={ride} driver={driver} />

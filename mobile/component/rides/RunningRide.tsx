@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressTitle } from '@/component/addresses/wording';
 import { Card, DishPicture, ListRow } from '@/component/common';
-import { goTo } from '@/services/navigation';
+import { openJob } from '@/component/history/ownJobs';
 import { useApiQuery } from '@/services/queries';
 
 /** A customer has at most one. */
@@ -28,7 +28,7 @@ export function RunningRide(): ReactNode {
         label={t('rides.underWay')}
         title={t(`rides.status.${ride.status}`)}
         subtitle={addressTitle({ text: ride.dropText })}
-        onPress={() => goTo('RideTracking', { id: ride.id })}
+        onPress={() => openJob(ride)}
       />
     </Card>
   );

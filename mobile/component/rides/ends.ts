@@ -15,3 +15,6 @@ export function endsOf(ride: CustomerRide): Record<EndName, RideEnd> {
     destination: { lat: ride.dropLat, lng: ride.dropLng, text: ride.dropText },
   };
 }
+
+export const nextEndOf = (ride: CustomerRide): RideEnd =>
+  endsOf(ride)[ride.status === 'on_trip' ? 'destination' : 'pickup'];
