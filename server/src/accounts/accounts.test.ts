@@ -108,6 +108,16 @@ test('a code that the SMS gateway refused uses up no limit, and leaves the one b
   expect((await verify(server, texts[0]!.slice(0, 6))).user.role).toBe('customer');
 });
 
+test('a refused code still counts once someone has guessed at it', async () => {
+  async function send() {
+    expect((await refusal(verify(server, 'guess'))).code).toBe('code_wrong');
+    return 'refused' as const;
+  }
+  const server: TestServer = await startServer({ codeSender: { send } });
+  for (let tries = 0; tries < 5; tries++) expect((await refusal(ask(server))).code).toBe('code_not_sent');
+  expect((await refusal(ask(server))).code).toBe('too_many_codes');
+});
+
 test('signing out closes that session and its socket; everywhere closes the rest', async () => {
   const server = await startServer();
   const [tablet, mobile, laptop] = [await server.signIn(phone), await server.signIn(phone), await server.signIn(phone)];
