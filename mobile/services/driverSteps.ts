@@ -29,6 +29,8 @@ export const outbox = observable<{ steps: Step[]; stalled: boolean }>({ steps: [
 
 /** Where each step was tapped. In memory alone, since that may be a customer's door. */
 const tappedAt = new WeakMap<Step, Point>();
+/** Jobs that the driver gave up, whose going is no news to them. */
+export const handedBack = new Set<string>();
 let opened: { token: string; loading: Promise<void> } | undefined;
 let sending: Promise<void> | undefined;
 
@@ -75,6 +77,8 @@ async function sendInOrder(): Promise<void> {
     const [step] = outbox.get().steps;
     if (!userId || !step) return;
     let left = (steps: Step[]): Step[] => steps.filter((each) => each !== step);
+    const handingBack = step.route === 'POST /jobs/:id/hand-back';
+    if (handingBack) handedBack.add(step.jobId);
     try {
       await sendPlaceOf(step);
       // The server answers a repeat of a finished step with the job as it is, so a lost answer does no harm.
@@ -84,7 +88,7 @@ async function sendInOrder(): Promise<void> {
       // The job was cancelled or taken away meanwhile, so its later steps are void too.
       left = (steps) => steps.filter(({ jobId }) => jobId !== step.jobId);
       // Whoever was handing it back has what they asked for.
-      if (step.route !== 'POST /jobs/:id/hand-back') showError(error);
+      if (!handingBack) showError(error);
       void invalidate(jobRoutes.order, jobRoutes.ride);
     }
     await keep(userId, left(outbox.get().steps), false);

@@ -127,6 +127,7 @@ test('going online, accepting and handing back show no error when only their ans
   // The job was taken away during the silence.
   Object.assign(server.answers, { 'GET /driver/me': home, 'POST /jobs/:id/hand-back': 'not_found' });
   await act(sendSteps);
+  act(() => server.emit('ride.status', { ...ride, status: 'searching', action: 'unassign' }));
   expect(await screen.findByText('Looking for jobs near you')).toBeOnTheScreen();
   expect(screen.queryByText(/waiting for a signal/)).toBeNull();
   expect(showToast).not.toHaveBeenCalled();

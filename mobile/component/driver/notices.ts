@@ -2,6 +2,7 @@ import type { ServerEventData } from '@moto/contract/events';
 import type { JobKind } from '@moto/contract/jobs';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
+import { handedBack } from '@/services/driverSteps';
 import { goToDesk, isWatching } from '@/services/navigation';
 import type { NoticeRules } from '@/services/push';
 import type { Notice } from '@/services/toast';
@@ -13,6 +14,7 @@ function jobNotice(kind: JobKind, change: ServerEventData<'order.status' | 'ride
   const { id, code, audience } = change;
   const action = worthTelling.find((each) => each === change.action);
   if (audience !== 'driver' || !action) return null;
+  if (action === 'unassign' && handedBack.delete(id)) return null;
   // The screen itself then says so.
   if (isWatching('ActiveJob', id) && (action === 'cancel' || action === 'unassign')) return null;
   return { title: t(`driver.notice.${action}`, { code }), open: () => goToDesk('ActiveJob', { kind, id }) };

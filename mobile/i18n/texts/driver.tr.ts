@@ -85,7 +85,7 @@ export const tr: typeof en = {
     restaurant: 'Restoran',
     help: 'Bu iş için yardım al',
     withAgent: 'Çağrı merkezi ilgileniyor',
-    withAgentBody: 'Yakında bekleyin. Müşteri gelirse her zamanki gibi teslim edin.',
+    withAgentBody: 'Adresin yakınında bekleyin. Müşteri gelirse her zamanki gibi teslim edin.',
   },
   stage: {
     toRestaurant: 'Restorana gidiş',
