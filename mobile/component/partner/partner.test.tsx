@@ -77,7 +77,11 @@ test('the food that is due first leads its lane, a double tap readies one order,
     at: 'kitchen',
     answers: {
       'GET /partner/restaurant': { ...restaurant, open: false, switchedOn: false },
-      'GET /partner/board': boardOf(due(45, 'B2B2'), due(20, 'C3C3')),
+      'GET /partner/board': boardOf(due(45, 'B2B2'), due(20, 'C3C3'), {
+        ...due(21, 'D4D4'),
+        readyAt: now,
+        courierMinutes: 0,
+      }),
       'PATCH /partner/restaurant': restaurant,
       'POST /orders/:id/ready': due(20, 'C3C3'),
     },
@@ -94,6 +98,10 @@ test('the food that is due first leads its lane, a double tap readies one order,
     expect(server.requestsTo('PATCH /partner/restaurant')).toMatchObject([{ body: { switchedOn: true } }]),
   );
   expect(server.requestsTo('POST /orders/:id/ready')).toHaveLength(1);
+
+  await tap(/^Ready/, 'tab');
+  expect(await screen.findByText('Hand it over')).toBeVisible();
+  expect(screen.getByTestId('order-D4D4').children.filter((child) => typeof child === 'string')).toEqual([]);
 });
 
 test('the menu leads to the editor, which tells of a waiting order and names what a choice lacks', async () => {

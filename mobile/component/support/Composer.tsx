@@ -1,7 +1,7 @@
 import { limits } from '@moto/contract/limits';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { Chip, ChipRow, ErrorLine, Field, IconButton } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ApiMutation } from '@/services/queries';
@@ -33,6 +33,7 @@ export function Composer({ ticketId, label, sendLabel, openings, send }: Props):
     write(opening);
     field.current?.focus();
   };
+  const oneLine = 26 + 24 * useWindowDimensions().fontScale;
   const most = limits.ticketMessageLength;
   const tooLong = text.trim().length > most;
   const submit = (): Promise<void> =>
@@ -61,8 +62,7 @@ export function Composer({ ticketId, label, sendLabel, openings, send }: Props):
         onChangeText={write}
         readOnly={send.isPending}
         error={tooLong ? t('common.tooLong', { most }) : undefined}
-        numberOfLines={text ? undefined : 1}
-        style={{ minHeight: text ? 96 : 52, maxHeight: 140, paddingVertical: 14 }}
+        style={text ? { maxHeight: 140 } : { height: oneLine, minHeight: oneLine }}
         trailing={
           <View className="-mr-3 mb-1 self-end">
             <IconButton

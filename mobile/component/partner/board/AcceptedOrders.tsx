@@ -87,7 +87,7 @@ export function ReadyOrder({ order, onMore, since }: OrderProps & { since: strin
       <Divider />
       <Courier order={order}>
         <MoreButton order={order} onMore={onMore} />
-      </Courier>{' '}
+      </Courier>
     </Card>
   );
 }
