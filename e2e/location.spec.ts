@@ -19,6 +19,7 @@ test('with location denied, a searched address serves; going offline shows the b
     // As a browser's keyboard leaves it: now the map gives way to the form.
     await page.setViewportSize({ width: 320, height: 340 });
     await expect.poll(mapHeight).toBeLessThan(100);
+    await expect(page.getByText('Drag the map to your door')).toBeHidden();
     await page.setViewportSize({ width: 320, height: 568 });
     await button(page, 'Show more').click();
     await expect(saveThis).toBeInViewport();

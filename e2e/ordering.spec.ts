@@ -126,6 +126,10 @@ test('a new price is confirmed, a lost answer orders once, and an auto-rejection
   await page.route('/orders', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Place order ₺145.00').dblclick();
   await expect(shown(page, 'Your last try wasn’t confirmed')).toBeVisible();
+  // With little room, the warnings scroll and the pill stays.
+  await page.setViewportSize({ width: 320, height: 240 });
+  await expect(button(page, 'Place order')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 390, height: 844 });
   await page.unrouteAll({ behavior: 'wait' });
   await reprice(14_000);
   await page.reload();

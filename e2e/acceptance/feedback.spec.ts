@@ -36,7 +36,7 @@ for (const [kind, finish] of Object.entries(finishedJobs)) {
     }
     await button(page, 'Submit').click();
     await expect(page.getByText('Thank you for your feedback')).toBeVisible();
-    await expect(page.getByRole('tab', { name: 'Food' })).toBeVisible();
+    await expect(page.getByRole('tab', { name: kind === 'ride' ? 'Ride' : 'Food', selected: true })).toBeVisible();
     expect(await server.s.db.select().from(driverBlocks)).toMatchObject([
       { jobId: id, customerId: customer.id, driverId: driver.id },
     ]);

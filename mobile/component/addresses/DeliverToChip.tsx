@@ -28,7 +28,7 @@ export function DeliverToChip(): ReactNode {
             {t('addresses.deliverTo')}
           </Text>
         )}
-        <Text variant="smallStrong" color="white" numberOfLines={1} className="shrink">
+        <Text variant="smallStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
           {where}
         </Text>
         <Icon name="chevron-down" size={16} color="white" />

@@ -24,7 +24,7 @@ export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }
         <Text variant="strong" className="text-center">
           {t('calls.hidden')}
         </Text>
-        <Text variant="title" selectable maxFontSizeMultiplier={1.3} className="text-center">
+        <Text variant="title" selectable maxFontSizeMultiplier={1.2} className="text-center">
           {asDialled(line.proxyNumber)}
         </Text>
         <Text variant="small" className="text-center">

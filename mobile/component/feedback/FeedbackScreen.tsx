@@ -23,14 +23,14 @@ import { Question } from './Question';
 import { Stars } from './Stars';
 import { useFeedbackForm } from './useFeedbackForm';
 
-function NothingDue({ given }: { given: boolean }): ReactNode {
+function NothingDue({ given, onDone }: { given: boolean; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
       art={given ? 'check' : 'hourglass'}
       title={t(given ? 'feedback.thanks' : 'feedback.closed')}
       body={t(given ? 'problems.already_rated' : 'problems.feedback_closed')}
-      action={{ label: t('common.done'), onPress: () => goHome() }}
+      action={{ label: t('common.done'), onPress: onDone }}
     />
   );
 }
@@ -41,13 +41,14 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
   // A link may hold anything.
   const kind = jobKind.catch('order').parse(route.params.kind);
   const feedback = useApiQuery('GET /jobs/:id/feedback', { params: { id: jobId } });
-  const { draft, change, complete, submit, sending, error } = useFeedbackForm(jobId);
+  const leave = (): void => goHome(kind === 'ride' ? 'RideTab' : 'FoodTab');
+  const { draft, change, complete, submit, sending, error } = useFeedbackForm(jobId, leave);
   const due = feedback.data?.state === 'due';
   return (
     <Screen
       title={t('feedback.title')}
       left="close"
-      right={due && <LinkButton label={t('feedback.skip')} onPress={() => goHome()} />}
+      right={due && <LinkButton label={t('feedback.skip')} onPress={leave} />}
       footer={
         due && (
           <>
@@ -86,7 +87,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
               />
             </>
           ) : (
-            <NothingDue given={job.state === 'given'} />
+            <NothingDue given={job.state === 'given'} onDone={leave} />
           )
         }
       </QueryView>

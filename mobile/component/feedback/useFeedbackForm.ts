@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { useDiscardGuard } from '@/component/common/forms';
 import type { ApiError } from '@/services/errors';
-import { goHome, goTo } from '@/services/navigation';
+import { goTo } from '@/services/navigation';
 import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 
@@ -16,7 +16,7 @@ interface FeedbackForm {
   error: ApiError | null;
 }
 
-export function useFeedbackForm(jobId: string): FeedbackForm {
+export function useFeedbackForm(jobId: string, onSent: () => void): FeedbackForm {
   const [draft, setDraft] = useState<RatingInput>({ jobId, comment: '', blockDriver: false });
   const leaveFreely = useDiscardGuard(draft.comment.trim() !== '');
   const sending = useApiMutation('POST /ratings', {
@@ -24,7 +24,7 @@ export function useFeedbackForm(jobId: string): FeedbackForm {
     inlineError: true,
     onSuccess: ({ escalated }) => {
       leaveFreely();
-      goHome();
+      onSent();
       const followUp = escalated && { body: t('feedback.escalated'), open: () => goTo('Support') };
       showToast({ title: t('feedback.thanks'), tone: 'success', ...followUp });
     },

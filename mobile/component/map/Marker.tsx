@@ -21,7 +21,7 @@ function useGlide({ lat, lng }: Point, durationMs: number): Point {
   return shown;
 }
 
-function MapLabel({ text }: { text: string }): ReactNode {
+export function MapLabel({ text }: { text: string }): ReactNode {
   return (
     <View className="rounded-full bg-ink px-3 py-1.5" style={floating}>
       <Text variant="captionStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -71,22 +71,6 @@ export function MarkerDisc({
     <View className={`rounded-full ${halo ? 'bg-brand/30 p-2.5' : ''}`}>
       <View className="rounded-full bg-white p-[3px]" style={floating}>
         <IconDisc icon={icon} tone={tone} size={halo ? 40 : 32} />
-      </View>
-    </View>
-  );
-}
-
-/** For `MapView`'s `centrePin`. Its tip marks the middle of the map. */
-export function CentrePin({ hint }: { hint: string }): ReactNode {
-  return (
-    <View className="h-0 w-full">
-      <View className="absolute inset-x-0 -bottom-0.5 items-center">
-        <MapLabel text={hint} />
-        <View className="mt-1.5 h-11 w-11 items-center justify-center rounded-full border-[3px] border-ink bg-brand">
-          <View className="h-3 w-3 rounded-full bg-ink" />
-        </View>
-        <View className="h-5 w-[3px] bg-ink" />
-        <View className="-mt-0.5 h-1 w-3 rounded-full bg-ink/40" />
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 export { AreaCircle, RouteLine } from './Canvas';
+export * from './CentrePin';
 export * from './DeviceMarker';
 export * from './DriverMarker';
 export type { FollowedDriver } from './followDriver';

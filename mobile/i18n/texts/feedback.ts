@@ -39,7 +39,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  title: 'Değerlendirme',
+  title: 'Değerlendir',
   rate: { order: 'Teslimatı değerlendir', ride: 'Yolculuğu değerlendir' },
   ended: { order: 'Teslim edildi', ride: 'Yolculuk tamamlandı' },
   payCash: { order: 'Lütfen kuryenize {{amount}} nakit ödeyin', ride: 'Lütfen sürücünüze {{amount}} nakit ödeyin' },
@@ -56,7 +56,7 @@ export const tr: typeof en = {
   confidentialBody: '{{stars}} ya da daha az yıldız verirseniz çağrı merkezimiz konuyu inceler.',
   skip: 'Atla',
   submit: 'Gönder',
-  thanks: 'Değerlendirmeniz için teşekkürler',
+  thanks: 'Görüşünüz için teşekkürler',
   escalated: 'Çağrı merkezimiz konuyu inceleyecek. Destek’ten takip edebilirsiniz.',
   closed: 'Değerlendirilecek bir şey yok',
   blocks: {

@@ -22,7 +22,7 @@ export function BasketButton({ withGoal }: { withGoal?: boolean }): ReactNode {
         <View className="gap-1.5">
           <View className="flex-row items-center gap-1.5">
             <Icon name="scooter" size={18} />
-            <Text variant="smallStrong" aria-live="polite" className="shrink">
+            <Text variant="smallStrong" aria-live="polite" maxFontSizeMultiplier={1.3} className="shrink">
               {goal.text}
             </Text>
           </View>

@@ -34,9 +34,7 @@ export function Hindrance({ checkout, onAddItems }: { checkout: Checkout; onAddI
   return (
     <>
       {notice !== null && !remedy && <Footnote text={notice} />}
-      {notice !== null && remedy && (
-        <LinkButton icon="alert-circle" label={notice} onPress={remedy} className="-my-2" />
-      )}
+      {notice !== null && remedy && <LinkButton icon="alert-circle" label={notice} onPress={remedy} />}
       {error && (
         <Banner
           tone="danger"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner, Button, LinkButton } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
@@ -12,36 +12,36 @@ import type { Checkout } from './useCheckout';
 export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
   const { changes, obstacle, placing, totals } = checkout;
+  const { height } = useWindowDimensions();
   const changed = changes.length > 0 && !placing.busy;
   return (
     <>
-      {placing.unconfirmed && (
-        <Banner
-          icon="help-circle"
-          title={t('food.checkout.unconfirmed.title')}
-          body={t(`food.checkout.unconfirmed.${placing.unconfirmed}`)}
-          trailing={
-            placing.unconfirmed === 'changed' && (
-              <LinkButton label={t('history.title')} onPress={() => goTo('History')} />
-            )
-          }
-        />
-      )}
-      {changed ? (
-        <>
-          <ScrollView className="max-h-40 grow-0">
-            <Banner
-              tone="danger"
-              icon="alert-circle"
-              title={t('food.changes.uncharged')}
-              body={describeChanges(changes)}
-            />
-          </ScrollView>
-          <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />
-        </>
-      ) : (
-        <Hindrance checkout={checkout} onAddItems={onAddItems} />
-      )}
+      {/* However much there is to say, the pill stays on the screen. */}
+      <ScrollView className="grow-0" contentContainerClassName="gap-2.5" style={{ maxHeight: height * 0.35 }}>
+        {placing.unconfirmed && (
+          <Banner
+            icon="help-circle"
+            title={t('food.checkout.unconfirmed.title')}
+            body={t(`food.checkout.unconfirmed.${placing.unconfirmed}`)}
+            trailing={
+              placing.unconfirmed === 'changed' && (
+                <LinkButton label={t('history.title')} onPress={() => goTo('History')} />
+              )
+            }
+          />
+        )}
+        {changed ? (
+          <Banner
+            tone="danger"
+            icon="alert-circle"
+            title={t('food.changes.uncharged')}
+            body={describeChanges(changes)}
+          />
+        ) : (
+          <Hindrance checkout={checkout} onAddItems={onAddItems} />
+        )}
+      </ScrollView>
+      {changed && <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />}
       <Button
         label={t('food.checkout.place')}
         amount={formatMoney(totals.totalKurus)}
