@@ -45,8 +45,6 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
   const pick = (): void => setPicking(true);
   const deliverHere = (): void => goTo('DeliverHere', { restaurantId: restaurant.id });
 
-  if (!address && saved.isPending) return <Skeleton rows={1} height={48} />;
-
   // A bench has no number: its directions are all that tell it apart.
   const directions = address?.note && !address.building ? `\n“${address.note}”` : '';
   const row = address && (
@@ -61,8 +59,9 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
   );
   return (
     <View className="gap-2">
-      {!row && <Ask restaurant={restaurant} onHere={deliverHere} onPick={pick} />}
-      {!row && !saved.data && (
+      {!row && saved.isPending && <Skeleton rows={1} height={48} />}
+      {!row && !saved.isPending && <Ask restaurant={restaurant} onHere={deliverHere} onPick={pick} />}
+      {!row && saved.isLoadingError && (
         <Banner
           tone="danger"
           icon="alert-circle"

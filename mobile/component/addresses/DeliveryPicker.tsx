@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Icon, LinkButton, ListRow, QueryView, Sheet, Skeleton } from '@/component/common';
 import { chooseDelivery } from '@/services/deliveryChoice';
 import { goTo } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { useDeliveryAddress } from './useDeliveryAddress';
 import { addressDetails, addressIcon, addressTitle } from './wording';
 
@@ -18,8 +17,7 @@ interface Props {
 /** A sheet of the ways to say where the food goes. */
 export function DeliveryPicker({ restaurant, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const saved = useApiQuery('GET /addresses', {});
-  const { address: current } = useDeliveryAddress(restaurant);
+  const { address: current, saved } = useDeliveryAddress(restaurant);
   const currentId = current?.id;
   const tick = <Icon name="checkmark-circle" size={24} />;
   const openPin = (start?: 'search' | 'chosen'): void => {

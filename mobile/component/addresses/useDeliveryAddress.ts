@@ -42,7 +42,8 @@ const rounded = ({ lat, lng }: Point): Point => ({ lat: Number(lat.toFixed(3)), 
 /** Where the food goes. With no restaurant (on Home), only a saved address close to the device is selected. */
 export function useDeliveryAddress(restaurant?: DeliveryArea): Delivery {
   const { fix, status } = useDeviceLocation();
-  const saved = useApiQuery('GET /addresses', {});
+  // Parts come and go with `loading`. If each new one retried a failure, they would do so without end.
+  const saved = useApiQuery('GET /addresses', {}, { retryOnMount: false });
   const items = saved.data?.items ?? [];
   const chosen = chosenAddress(
     useAppSelector((state) => state.session.delivery),

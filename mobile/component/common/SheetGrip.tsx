@@ -15,19 +15,29 @@ interface Props {
 export function SheetGrip({ raised, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const touchedAt = useRef(0);
+  // On a phone, a short swipe also ends as a press, which would undo it.
+  const swiped = useRef(false);
   return (
     <View
       className="z-10 -mb-5 -mt-6 touch-none self-center"
-      onTouchStart={(touch) => (touchedAt.current = heightOf(touch))}
+      onTouchStart={(touch) => {
+        touchedAt.current = heightOf(touch);
+        swiped.current = false;
+      }}
       onTouchMove={(touch) => {
         const moved = heightOf(touch) - touchedAt.current;
-        if (Math.abs(moved) > SWIPE_PX) onChange(moved < 0);
+        if (Math.abs(moved) <= SWIPE_PX) return;
+        swiped.current = true;
+        onChange(moved < 0);
       }}
     >
       <Pressable
         role="button"
         aria-label={t(raised ? 'common.collapse' : 'common.expand')}
-        onPress={() => onChange(!raised)}
+        onPress={() => {
+          if (!swiped.current) onChange(!raised);
+          swiped.current = false;
+        }}
         className="h-11 w-28 items-center justify-end pb-2 active:opacity-60"
       >
         <View className="h-1 w-10 rounded-full bg-line" />

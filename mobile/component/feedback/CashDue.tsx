@@ -13,5 +13,7 @@ export function CashDue({ jobId, kind }: { jobId: string; kind: JobKind }): Reac
   const route = kind === 'order' ? 'GET /orders/:id' : 'GET /rides/:id';
   const job = useApiQuery(route, { params: { id: jobId } }, { select: ownView }).data;
   if (job?.paymentStatus !== 'cash_due') return null;
-  return <Banner icon="cash-outline" title={t(`feedback.payCash.${kind}`, { amount: formatMoney(amountOf(job)) })} />;
+  const amount = formatMoney(amountOf(job));
+  const title = kind === 'order' ? t('feedback.payCourier', { amount }) : t('rides.payCash', { fare: amount });
+  return <Banner icon="cash-outline" title={title} />;
 }

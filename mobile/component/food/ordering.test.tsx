@@ -2,7 +2,7 @@ import type { Party } from '@moto/contract/jobs';
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { PaymentMethod } from '@moto/contract/payments';
 import type { RestaurantPage } from '@moto/contract/restaurants';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState, Linking } from 'react-native';
 import { invalidate } from '@/services/queryClient';
@@ -187,8 +187,15 @@ test('an order opened after its delivery stays put, and leads to its receipt', a
   await screen.findByLabelText('Total ₺140.00');
 });
 
-test('a running order opens from Home with no answer from the server', async () => {
+test('the list stays up after a swipe, and a running order opens with no answer from the server', async () => {
   await renderApp({ answers: { 'GET /orders': listOf(placed), 'GET /orders/:id': 'server_error' } });
+  // A short swipe, which a phone follows with a press.
+  const grip = await screen.findByRole('button', { name: /^Show more/ });
+  fireEvent(grip.parent!, 'touchStart', { nativeEvent: { touches: [{ pageY: 300 }] } });
+  fireEvent(grip.parent!, 'touchMove', { nativeEvent: { touches: [{ pageY: 270 }] } });
+  await tap('Show the map');
+  screen.getByRole('button', { name: 'Show the map' });
+
   await tap(/Waiting for the restaurant/);
   await screen.findByText('#K7M4');
   expect(server.requestsTo('GET /orders/:id')).not.toEqual([]);
@@ -201,6 +208,12 @@ test('a restaurant says when addresses did not load, when it is out of reach, an
   await screen.findByText('Your saved addresses didn’t load');
   await screen.findByText('It doesn’t deliver to where you are');
   screen.getByRole('button', { name: 'Browse restaurants' });
+
+  // A picker that asked again would be replaced by the skeleton, and ask again on its return, without end.
+  const asked = server.requestsTo('GET /addresses').length;
+  await tap('Choose an address');
+  expect(server.requestsTo('GET /addresses')).toHaveLength(asked);
+  await screen.findByText('Search for an address');
 });
 
 const inAnHour = new Date(Date.now() + 3_600_000).toISOString();

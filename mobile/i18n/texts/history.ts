@@ -77,7 +77,7 @@ export const tr: typeof en = {
     customer: 'Bu yolculuğu siz iptal ettiniz.',
     no_show: 'Sürücü biniş noktasında bekledi, ancak gelen olmadı.',
     agent: 'Bu yolculuğu çağrı merkezimiz iptal etti.',
-    no_driver: 'Yakında sürücü bulunamadı.',
+    no_driver: 'Yakınınızda sürücü bulunamadı.',
   },
   problems: {},
 };

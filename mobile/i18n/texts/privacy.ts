@@ -85,7 +85,7 @@ export const tr: typeof en = {
     },
     callCentre: {
       name: 'Çağrı merkezi',
-      when: 'Adresinize her bakışı kayda geçer',
+      when: 'Adresinize her erişim kayda geçer',
       sees: 'adınız, ilgili sipariş ya da yolculuk, mesajlarınız ve puanınız',
       never: 'telefon ya da kart numaranız',
     },
