@@ -92,9 +92,15 @@ test('a new person signs in, applies, passes the interview and the test, and is 
   const { id } = await customer.call('POST /rides', { body: trip });
   await button(phone, 'Accept').click();
   await moveDevice(phone, spot);
+  await phone.evaluate(`stepsShown = [];
+    new MutationObserver(() => stepsShown.push(...(document.body.textContent.match(/Step \\d of/) ?? [])))
+      .observe(document.body, { subtree: true, childList: true, characterData: true })`);
   for (const step of ['I’m at the pickup', 'Start the trip', 'Finish the trip', 'Cash collected'])
     await button(phone, step).click();
   await expect(phone.getByText('You earned ₺45.00.')).toBeVisible();
+  const stepsShown = await phone.evaluate<string[]>('stepsShown');
+  expect(stepsShown, 'no frame falls back to the step before').toEqual(stepsShown.toSorted());
+  expect(stepsShown).toContain('Step 3 of');
   await expect
     .poll(() => customer.call('GET /rides/:id', { params: { id } }))
     .toMatchObject({ paymentStatus: 'paid', driver: { firstName: 'Baran', plate: '34 BRN 218' } });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '@/component/common';
 import { isRefusal } from '@/services/attempts';
-import { jobRoutes, outbox } from '@/services/driverSteps';
+import { jobRoutes, outbox, type Step } from '@/services/driverSteps';
 import type { ScreenProps } from '@/services/navigation';
 import { useApiQuery } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
@@ -14,8 +14,7 @@ import { RunningJob } from './RunningJob';
 import { breakOf, currentStage } from './stages';
 import { useDriverHome } from './useDriverHome';
 
-function Job({ job }: { job: DriverJob }): ReactNode {
-  const { steps } = useObservable(outbox);
+function Job({ job, steps }: { job: DriverJob; steps: Step[] }): ReactNode {
   const [stage, broke] = [currentStage(job, steps), breakOf(job, steps)];
   if (broke === 'handedBack') return <JobGone />;
   if (broke === 'cancelled') return <JobCancelled job={job} />;
@@ -27,6 +26,8 @@ function Job({ job }: { job: DriverJob }): ReactNode {
 export default function ActiveJobScreen({ route: { params } }: ScreenProps<'ActiveJob'>): ReactNode {
   const { t } = useTranslation();
   const { kind, id } = params;
+  // Read beside the job, or a step would leave the outbox a frame before its answer shows.
+  const { steps } = useObservable(outbox);
   const accepted = useDriverHome().data?.job;
   const query = useApiQuery(
     // A mistyped link then finds no such job.
@@ -42,7 +43,7 @@ export default function ActiveJobScreen({ route: { params } }: ScreenProps<'Acti
     },
   );
   if (isRefusal(query.error) || query.data === null) return <JobGone />;
-  if (query.data) return <Job key={id} job={query.data} />;
+  if (query.data) return <Job key={id} job={query.data} steps={steps} />;
   return (
     <Screen title={t('driver.job.title')}>
       <QueryView query={query}>{() => null}</QueryView>
