@@ -9,7 +9,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', '**/*.config.ts'
 const typeScriptChecks = ['no-unresolved', 'namespace', 'export', 'no-named-as-default', 'no-named-as-default-member'];
 
 /** A browser forgives it, so no browser test would notice. */
-const bareText = `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=' '])`;
+const bareText = `:matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|a)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=' '])`;
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/']),

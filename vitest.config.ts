@@ -10,12 +10,10 @@ const server = {
   expect: { poll: { timeout: 30_000 } },
 };
 
-/** Half of the time on PGlite, spent on rules that PostgreSQL checks too. */
-const slowOnPGlite = [
-  '**/dispatch/matching.test.ts',
-  '**/orders/steps.test.ts',
-  '**/desk/desk.test.ts',
-  '**/rides/fare.test.ts',
+/** The demo's own database gets the plumbing and the main journeys. PostgreSQL, the real service's, gets every rule. */
+const alsoOnPGlite = [
+  'server/src/{platform,accounts,addresses,payments,privacy,demo}/**/*.test.ts',
+  'server/src/**/{journey,checkout,sessions,list,*.pglite}.test.ts',
 ];
 
 export default defineConfig({
@@ -29,12 +27,9 @@ export default defineConfig({
           ...server,
           name: 'pglite',
           env: { TEST_DATABASE: 'pglite' },
+          include: process.env.TEST_PGLITE === 'all' ? server.include : alsoOnPGlite,
           // These either use no database, or need several connections or a long run.
-          exclude: [
-            'server/src/geo/**',
-            '**/*.postgres.test.ts',
-            ...(process.env.TEST_PGLITE === 'all' ? [] : slowOnPGlite),
-          ],
+          exclude: ['server/src/geo/**', '**/*.postgres.test.ts'],
         },
       },
     ],

@@ -10,13 +10,13 @@ const AT_ONCE = 2;
 /** Longest first, so that the last two end at about the same time. */
 const all = {
   browser: { ...browser, command: 'playwright test' },
-  lint: { command: 'eslint --max-warnings 0 .' },
   postgres: { needs: ['postgresql'], command: 'vitest run --project postgres' },
-  server: { command: 'vitest run --project contract --project pglite' },
-  app: { command: 'npm test --silent -w mobile' },
+  lint: { command: 'eslint --max-warnings 0 .' },
   calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
   faults: { needs: ['postgresql', 'kannel-extras'], built: true, command: 'vitest run -c e2e/faults/vitest.config.ts' },
   native: { command: 'npm run --silent check:native -w mobile' },
+  app: { command: 'npm test --silent -w mobile' },
+  server: { command: 'vitest run --project contract --project pglite' },
   types: { command: 'tsc -p . && tsc -p mobile' },
   format: { command: 'prettier --check --log-level warn .' },
   unused: { command: 'knip' },

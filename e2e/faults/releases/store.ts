@@ -1,4 +1,4 @@
-// Stores a database of this version for later ones to open. Run once for each release: npx tsx e2e/faults/releases/store.ts
+// Stores a database for later versions to open. Run it for each release with a migration: npx tsx e2e/faults/releases/store.ts
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
