@@ -11,6 +11,7 @@ import { goHome, goTo, goToDesk, isShowing, type ScreenName } from '@/services/n
 import { useDemo } from '@/services/service';
 import { useMe } from '@/store/store';
 import { useDebounced } from '@/utils/useDebounced';
+import { useLargeText } from '@/utils/useLargeText';
 import { DriveWithUs } from './DriveWithUs';
 import { desks, everyonesFeatures } from './features';
 
@@ -47,6 +48,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { firstName, role } = useMe();
+  const largeText = useLargeText();
   const demo = useDemo();
   const desk = desks[role]?.feature;
 
@@ -69,7 +71,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
     <ScrollView role="navigation" contentContainerClassName="grow px-4">
       <View className="px-1.5 pb-4" style={{ paddingTop: top + 24 }}>
         <ListRow
-          leading={<Avatar name={firstName} size={64} />}
+          leading={!largeText && <Avatar name={firstName} size={64} />}
           title={firstName ?? ''}
           subtitle={t('auth.editName')}
           onPress={closing(() => goTo('Profile'))}

@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { Chip } from '@/component/common';
 import { FormField } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
+import { useLargeText } from '@/utils/useLargeText';
 import { usualLabels } from './wording';
 
 /** What the customer types. The pin gives the rest, so no search result can overwrite these. */
@@ -19,9 +20,10 @@ interface Props {
 export function LabelField({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'label' });
+  const stacked = useLargeText();
   return (
-    <View className="flex-row items-end gap-2">
-      <FormField control={control} name="label" label={t('addresses.label')} className="flex-1" />
+    <View className={`gap-2 ${stacked ? '' : 'flex-row items-end'}`}>
+      <FormField control={control} name="label" label={t('addresses.label')} className={stacked ? '' : 'flex-1'} />
       <View className="mb-0.5 flex-row gap-2">
         {usualLabels().map((name) => (
           <Chip key={name} label={name} selected={field.value === name} onPress={() => field.onChange(name)} />
@@ -33,12 +35,19 @@ export function LabelField({ control }: Props): ReactNode {
 
 export function DoorFields({ control }: Props): ReactNode {
   const { t } = useTranslation();
+  const stacked = useLargeText();
   const forTheCourier = useWatch({ control, name: ['building', 'floor', 'flat', 'note'] });
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <View className={`gap-2.5 ${stacked ? '' : 'flex-row'}`}>
         {(['building', 'floor', 'flat'] as const).map((name) => (
-          <FormField key={name} control={control} name={name} label={t(`addresses.${name}`)} className="flex-1" />
+          <FormField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`addresses.${name}`)}
+            className={stacked ? '' : 'flex-1'}
+          />
         ))}
       </View>
       <FormField

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { CountBadge } from './Chip';
 import { Text } from './Text';
 import { PINNED_TEXT_SCALE } from './theme';
@@ -42,8 +42,10 @@ export function CountTabs<Key extends string>({ tabs, value, onChange, className
 
 /** A grey pill whose chosen part is black. */
 export function Segmented<Key extends string>({ tabs, value, onChange, className = '' }: Props<Key>): ReactNode {
+  // Four parts fill a small phone as it is, so any growth must wrap.
+  const grown = useWindowDimensions().fontScale > 1;
   return (
-    <View role="tablist" className={`flex-row rounded-full bg-field ${className}`}>
+    <View role="tablist" className={`flex-row rounded-[22px] bg-field ${grown ? 'flex-wrap' : ''} ${className}`}>
       {tabs.map(({ key, label }) => (
         <Pressable
           key={key}
@@ -53,7 +55,7 @@ export function Segmented<Key extends string>({ tabs, value, onChange, className
           className="min-h-11 shrink grow p-[3px] active:opacity-60"
         >
           <View
-            className={`grow items-center justify-center rounded-full px-3 ${key === value ? 'bg-ink' : 'bg-field'}`}
+            className={`grow items-center justify-center rounded-full ${grown ? 'px-1.5' : 'px-3'} ${key === value ? 'bg-ink' : 'bg-field'}`}
           >
             <Text
               variant="smallStrong"

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { IconDisc, type DiscTone, type IconName } from './Icon';
 import { Text } from './Text';
-import { floating } from './theme';
+import { floating, PINNED_TEXT_SCALE } from './theme';
 
 function toastWith(icon: IconName, tone: DiscTone): ToastConfig[string] {
   return function ToastCard({ text1, text2, onPress, isVisible }) {
@@ -18,11 +18,11 @@ function toastWith(icon: IconName, tone: DiscTone): ToastConfig[string] {
       >
         <IconDisc icon={icon} tone={tone} size={36} />
         <View className="flex-1">
-          <Text variant="smallStrong" color="white">
+          <Text variant="smallStrong" color="white" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {text1}
           </Text>
           {text2 && (
-            <Text variant="small" color="night-text">
+            <Text variant="small" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {text2}
             </Text>
           )}

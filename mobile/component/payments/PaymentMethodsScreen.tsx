@@ -28,7 +28,7 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
   const preferring = useApiMutation('POST /payment-methods/:id/default', { invalidates: ['GET /payment-methods'] });
   const deleting = useApiMutation('DELETE /payment-methods/:id', { invalidates: ['GET /payment-methods'] });
   const remove = async (): Promise<void> => {
-    const question = { title: t('payments.deleteTitle', { name }), body: t('payments.deleteBody') };
+    const question = { title: t('payments.deleteTitle', { last4: method.last4 }), body: t('payments.deleteBody') };
     if (await confirm({ ...question, confirmLabel: t('common.delete'), danger: true })) deleting.mutate({ params });
   };
   return (

@@ -16,7 +16,7 @@ export const en = {
   formBlocked: 'The card form didn’t open. Allow pop-ups and try again.',
   safe: 'Your card number goes to the card provider, never to us',
   deleteNamed: 'Delete {{name}}',
-  deleteTitle: 'Delete {{name}}?',
+  deleteTitle: 'Delete the card ending {{last4}}?',
   deleteBody: 'Orders and rides under way, and your receipts, stay as they are.',
   outcome: {
     held: 'Held on your card, and charged on arrival',
@@ -50,7 +50,7 @@ export const tr: typeof en = {
   formBlocked: 'Kart formu açılamadı. Açılır pencerelere izin verip tekrar deneyin.',
   safe: 'Kart numaranız bize değil, kart sağlayıcısına gider',
   deleteNamed: 'Sil: {{name}}',
-  deleteTitle: '{{name}} silinsin mi?',
+  deleteTitle: 'Sonu {{last4}} olan kart silinsin mi?',
   deleteBody: 'Devam eden sipariş ve yolculuklarınız ile fişleriniz olduğu gibi kalır.',
   outcome: {
     held: 'Kartınızda bloke edildi, varışta çekilecek',

@@ -7,12 +7,14 @@ import { Art, Card, ChipRow, Icon, ProgressRing, Text } from '@/component/common
 import { openJob } from '@/component/history/ownJobs';
 import { RunningRide, useRunningRide } from '@/component/rides/RunningRide';
 import { formatTime } from '@/utils/format';
+import { useLargeText } from '@/utils/useLargeText';
 import { headline, stepIndex } from '../tracking/progress';
 import { useOwnOrders } from '../useOwnOrders';
 import { useSlideWidth } from './useSlideWidth';
 
 function OrderBanner({ order, className }: { order: CustomerOrder; className: string }): ReactNode {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const { restaurant, etaAt } = order;
   const eta =
     etaAt && order.status !== 'placed' && !order.unreachable
@@ -25,9 +27,11 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
       onPress={() => openJob(order)}
       className={`flex-row items-center gap-3 px-3 py-2 ${className}`}
     >
-      <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={48}>
-        <Art name={restaurant.art} size={26} />
-      </ProgressRing>
+      {!largeText && (
+        <ProgressRing share={(stepIndex(order) + 1) / orderSteps.length} size={48}>
+          <Art name={restaurant.art} size={26} />
+        </ProgressRing>
+      )}
       <View className="flex-1">
         <Text variant="strong">{headline(order)}</Text>
         <Text variant="small" numberOfLines={1}>
@@ -43,10 +47,11 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
 export function UnderWay(): ReactNode {
   const orders = useOwnOrders('running');
   const ride = useRunningRide();
-  const slideWidth = useSlideWidth();
+  const [slideWidth, largeText] = [useSlideWidth(), useLargeText()];
   const count = orders.length + (ride ? 1 : 0);
   if (count === 0) return null;
-  const width = count === 1 ? 'w-full' : slideWidth;
+  const sideBySide = count > 1 && !largeText;
+  const width = sideBySide ? slideWidth : 'w-full';
   const banners = (
     <>
       {orders.map((order) => (
@@ -59,5 +64,5 @@ export function UnderWay(): ReactNode {
       )}
     </>
   );
-  return count > 1 ? <ChipRow>{banners}</ChipRow> : banners;
+  return sideBySide ? <ChipRow>{banners}</ChipRow> : banners;
 }

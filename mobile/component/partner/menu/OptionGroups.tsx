@@ -3,14 +3,13 @@ import type { OptionGroup } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   Card,
   IconButton,
   LinkButton,
   ListRow,
-  PINNED_TEXT_SCALE,
   SectionTitle,
   Sheet,
   Stepper,
@@ -18,6 +17,7 @@ import {
   Text,
 } from '@/component/common';
 import { FormField } from '@/component/common/forms';
+import { useLargeText } from '@/utils/useLargeText';
 import { blankGroup, blankOption, copyOfGroup, type DishForm } from './dishForm';
 
 type GroupProps = Pick<DishForm, 'control'> & { at: number };
@@ -60,7 +60,7 @@ function Bounds({ control, at, options }: GroupProps & { options: number }): Rea
 
 function Group({ control, at, onRemove }: GroupProps & { onRemove: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const { fields, append, remove } = useFieldArray({ control, name: `optionGroups.${at}.options`, keyName: 'key' });
   return (
     <Card className="gap-2.5">
@@ -77,7 +77,7 @@ function Group({ control, at, onRemove }: GroupProps & { onRemove: () => void })
             control={control}
             name={`optionGroups.${at}.options.${index}.name`}
             label={t('partner.choices.option', { number: index + 1 })}
-            className={fontScale > PINNED_TEXT_SCALE ? 'w-full' : 'flex-[3]'}
+            className={largeText ? 'w-full' : 'flex-[3]'}
           />
           <FormField
             hideLabel
