@@ -2,12 +2,19 @@ import type { Point } from '@moto/contract/common';
 import { between, metresBetween } from '@moto/contract/geometry';
 import type { JobKind } from '@moto/contract/jobs';
 import { useMemo, useState, type ReactNode } from 'react';
-import { DriverMarker, MapView, Marker, MarkerDisc, useFollowedDriver, type FollowedDriver } from '@/component/map';
+import {
+  DriverMarker,
+  MapView,
+  Marker,
+  MarkerDisc,
+  pickupIcons,
+  useFollowedDriver,
+  type FollowedDriver,
+} from '@/component/map';
 import { useNow } from '@/services/clock';
 import { useDeviceLocation } from '@/services/location';
 import { useObservable } from '@/utils/observable';
 import { isBeforeStart, type Stage } from './stages';
-import { pickupIcons } from './wording';
 
 const CLOSE_ENOUGH_M = 300;
 

@@ -14,33 +14,13 @@ import {
   type DiscTone,
   type IconName,
 } from '@/component/common';
-import { AreaCircle, MapView, Marker, MarkerDisc, RouteLine } from '@/component/map';
+import { CoarseTripMap, pickupIcons } from '@/component/map';
 import { formatDistance, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { areaName, pickupIcons, rideArt } from './wording';
+import { areaName, rideArt } from './wording';
 
-const AREA_RADIUS_M = policy.jobs.coarseGridM * Math.SQRT1_2;
 /** On a shorter screen the map gives way, so that both addresses show without scrolling. */
 const HEIGHT_WITH_MAP = 720;
-
-/** Areas and a straight line: an offer gives no route to anybody's door. */
-function OfferMap({ offer: { kind, pickup, drop } }: { offer: Offer }): ReactNode {
-  return (
-    <View pointerEvents="none" className="h-[190px] overflow-hidden rounded-2xl">
-      <MapView interactive={false} camera={{ fit: [pickup, drop] }}>
-        {kind === 'ride' && <AreaCircle centre={pickup} radiusM={AREA_RADIUS_M} />}
-        <AreaCircle centre={drop} radiusM={AREA_RADIUS_M} tone="ink" />
-        <RouteLine points={[pickup, drop]} dotted />
-        <Marker at={pickup}>
-          <MarkerDisc icon={pickupIcons[kind]} tone="brand" />
-        </Marker>
-        <Marker at={drop}>
-          <MarkerDisc icon="flag" />
-        </Marker>
-      </MapView>
-    </View>
-  );
-}
 
 interface StopProps {
   icon: IconName;
@@ -86,7 +66,7 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         </View>
         <Countdown deadline={offer.expiresAt} totalMs={policy.matching.offerMs} />
       </View>
-      {!mapless && <OfferMap offer={offer} />}
+      {!mapless && <CoarseTripMap trip={offer} className="h-[190px] overflow-hidden rounded-2xl" />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
           <Text variant="label" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>

@@ -2,7 +2,6 @@ import type { DriverJob } from '@moto/contract/driving';
 import type { CoarsePlace } from '@moto/contract/jobs';
 import { formatMoney } from '@/utils/format';
 
-export const pickupIcons = { order: 'restaurant', ride: 'person' } as const;
 export const rideArt = { art: 'motorcycle' } as const;
 
 /** "Şair Nefi Sokağı, Caferağa". Where the map knows no street, the two are the same. */

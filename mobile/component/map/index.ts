@@ -1,5 +1,6 @@
 export { AreaCircle, RouteLine } from './Canvas';
 export * from './CentrePin';
+export * from './CoarseTripMap';
 export * from './DeviceMarker';
 export * from './DriverMarker';
 export type { FollowedDriver } from './followDriver';

@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, StatusChip, Text } from '@/component/common';
+import { CoarseTripMap } from '@/component/map';
 import { tripName } from '@/component/support/wording';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { Fact } from '../Fact';
 import { DoorSheet } from './DoorSheet';
-import { JobMap } from './JobMap';
 
 /** "Caferağa → Caddebostan", or the two streets of one neighbourhood. */
 export function routeLine({ pickup, drop }: DeskJobSummary): string {
@@ -41,7 +41,7 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
   const paid = job.released && job.paymentStatus !== 'failed' ? 'released' : job.paymentStatus;
   return (
     <Card bare>
-      <JobMap job={job} />
+      <CoarseTripMap trip={job} className="h-44" />
       <View className="gap-1.5 p-3.5">
         <JobHeading job={job} />
         <Fact label={t('agent.jobs.requested')} value={formatDateTime(job.createdAt)} />
