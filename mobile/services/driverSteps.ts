@@ -5,6 +5,7 @@ import { observable } from '@/utils/observable';
 import { accountStorage, readJson } from './accountStorage';
 import { api } from './api';
 import { isRefusal } from './attempts';
+import { jobRoutes } from './jobRoutes';
 import { deviceLocation } from './location';
 import { invalidate, queryClient, setCached } from './queryClient';
 import { showError } from './toast';
@@ -19,8 +20,6 @@ export interface Step {
   route: StepRoute;
   jobId: string;
 }
-
-export const jobRoutes = { order: 'GET /orders/:id', ride: 'GET /rides/:id' } as const;
 
 const KEY = 'steps';
 

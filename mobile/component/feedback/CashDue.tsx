@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
 import { ownView } from '@/component/food/useOwnOrders';
 import { amountOf } from '@/component/history/ownJobs';
+import { jobRoutes } from '@/services/jobRoutes';
 import { useApiQuery } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
 
 /** Feedback opens while the driver still stands there, so the sum to pay stays until they confirm it. */
 export function CashDue({ jobId, kind }: { jobId: string; kind: JobKind }): ReactNode {
   const { t } = useTranslation();
-  const route = kind === 'order' ? 'GET /orders/:id' : 'GET /rides/:id';
-  const job = useApiQuery(route, { params: { id: jobId } }, { select: ownView }).data;
+  const job = useApiQuery(jobRoutes[kind], { params: { id: jobId } }, { select: ownView }).data;
   if (job?.paymentStatus !== 'cash_due') return null;
   const amount = formatMoney(amountOf(job));
   const title = kind === 'order' ? t('feedback.payCourier', { amount }) : t('rides.payCash', { fare: amount });

@@ -7,7 +7,7 @@ import { DriverCard } from '@/component/food/DriverCard';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
 import { goTo } from '@/services/navigation';
 import { JobSummary } from './JobSummary';
-import { amountOf, type OwnJob } from './ownJobs';
+import type { OwnJob } from './ownJobs';
 
 interface Props {
   job: OwnJob;
@@ -27,7 +27,7 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
       <JobSummary job={job} />
       {endReason && <Banner tone="danger" icon="close-circle" title={endReason} />}
       <Card className="gap-2.5">{items}</Card>
-      <PaymentOutcome job={job} amountKurus={amountOf(job)} />
+      <PaymentOutcome job={job} />
       <Card className="gap-2.5">{places}</Card>
       {job.driver && <DriverCard driver={job.driver} label={t(`history.driver.${job.kind}`)} />}
       <CallButton

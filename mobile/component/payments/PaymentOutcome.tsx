@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Art, Card, ListRow } from '@/component/common';
-import type { OwnJob } from '@/component/history/ownJobs';
+import { amountOf, type OwnJob } from '@/component/history/ownJobs';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { methodName } from './wording';
@@ -20,13 +20,13 @@ function outcome({ status, endedAt, paymentStatus, payment }: OwnJob): string {
 }
 
 /** How a ride or order is paid, and what has become of the money. */
-export function PaymentOutcome({ job, amountKurus }: { job: OwnJob; amountKurus: number }): ReactNode {
+export function PaymentOutcome({ job }: { job: OwnJob }): ReactNode {
   return (
     <Card tone={job.paymentStatus === 'failed' ? 'trouble' : 'grey'}>
       <ListRow
         leading={<Art name={job.payment.kind} size={40} />}
         label={methodName(job.payment)}
-        title={formatMoney(amountKurus)}
+        title={formatMoney(amountOf(job))}
         subtitle={outcome(job)}
       />
     </Card>

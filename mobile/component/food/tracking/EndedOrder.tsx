@@ -35,7 +35,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
   return (
     <Screen left="close" title={`#${order.code}`} footer={footer}>
       <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
-        <PaymentOutcome job={order} amountKurus={order.totalKurus} />
+        <PaymentOutcome job={order} />
         <CallButton job={order} to="driver" variant="pill" tone="outline" label={t('food.tracking.callCourier')} />
         <View className="flex-row flex-wrap justify-evenly gap-x-3">
           <LinkButton
