@@ -45,6 +45,7 @@ const suites = Object.values(chosen);
 const [missing] = await Promise.all([provide([...new Set(suites.flatMap(({ needs = [] }) => needs))]), install()]);
 const built = suites.some((suite) => suite.built) ? buildServer().then(buildWeb) : undefined;
 const results = [];
+const failures = [];
 
 // The lanes share one iterator, so each takes the next suite when it is free.
 const waiting = Object.entries(chosen).values();
@@ -64,15 +65,19 @@ async function runLane() {
       outcome: ok ? 'passed' : 'failed',
       note: `${Math.round((Date.now() - startedAt) / 1000)} s`,
     };
-    console.log(`\n▸ ${name} ${result.outcome} (${result.note})\n${output}`.trimEnd());
+    console.log(`\n▸ ${name} ${result.outcome} (${result.note})\n${ok ? output : ''}`.trimEnd());
+    if (!ok && output) failures.push(`\n▸ Why ${name} failed\n${output}`.trimEnd());
     results.push(result);
   }
 }
 
 await Promise.all(Array.from({ length: AT_ONCE }, runLane));
 
+// Last, because the end of a log is what is read, and often all that is kept.
+for (const failure of failures) console.log(failure);
+
 console.log();
 for (const { name, outcome, note } of results) console.log(`${name.padEnd(12)}${outcome.padEnd(9)}${note}`);
 const count = (outcome) => results.filter((result) => result.outcome === outcome).length;
 console.log(`suites: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`);
-process.exit(count('failed') > 0 ? 1 : 0);
+process.exitCode = count('failed') > 0 ? 1 : 0;
