@@ -4,7 +4,7 @@ body textarea {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, sans-serif;
 }
 
-/* A field shows focus by its border, and a dialog's scrim takes it only to hold the keyboard inside. */
+/* A field shows focus by its border, and a dialog takes it only to hold the keyboard inside. */
 [role='dialog'] [tabindex='-1'],
 body input,
 body textarea {
@@ -68,6 +68,10 @@ body,
     animation: shimmer 0.9s infinite alternate;
   }
 
+  [aria-modal='true'] {
+    animation: fade-in 0.15s;
+  }
+
   .pop-in {
     animation: pop-in 0.5s cubic-bezier(0.3, 1.6, 0.5, 1);
   }
@@ -76,6 +80,12 @@ body,
 @keyframes shimmer {
   to {
     opacity: 0.5;
+  }
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
   }
 }
 
