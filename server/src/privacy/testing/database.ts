@@ -23,8 +23,9 @@ export async function openedDump(s: Platform) {
   );
 }
 
-/** The ids of each table that has any, oldest first. */
-export async function idsByTable(s: Platform) {
+/** The ids of each table that has any. Rows that name one of `owners` lead; the rest lie as stored, which can change. */
+export async function idsByTable(s: Platform, owners: string[] = []) {
+  const order = [...owners.map((owner) => `t::text like '%${owner}%' desc`), 'ctid'].join(', ');
   const columns = await rowsOf<{ table: string; column: string }>(
     s,
     `select table_name as table, column_name as column from information_schema.columns
@@ -32,7 +33,7 @@ export async function idsByTable(s: Platform) {
   );
   const ids = new Map<string, string[]>();
   for (const { table, column } of columns) {
-    const rows = await rowsOf<{ id: string }>(s, `select ${column} as id from ${table} order by ctid`);
+    const rows = await rowsOf<{ id: string }>(s, `select ${column} as id from ${table} t order by ${order}`);
     ids.set(
       table,
       rows.map(({ id }) => id),

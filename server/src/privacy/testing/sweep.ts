@@ -22,7 +22,9 @@ const nameOf = (caller: Caller) => caller?.name ?? 'the public';
 /** The ids of what the parties own, each with its table. */
 async function partiesIds({ server, cast }: Town) {
   const tableOf = new Map<string, string>();
-  for (const [table, all] of await idsByTable(server.s)) {
+  // These have something in every field: the other drivers' documents, for one, have no photos.
+  const owners = [cast.customer.id, cast.courier.id, cast.partner.id];
+  for (const [table, all] of await idsByTable(server.s, owners)) {
     const theirs = all.filter((id) => !cast.strangersIds.has(id) && !tableOf.has(id));
     for (const id of triedWhole.includes(table) ? theirs : theirs.slice(0, 1)) tableOf.set(id, table);
   }
