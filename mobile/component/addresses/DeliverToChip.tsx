@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { floating, Icon, Text } from '@/component/common';
+import { floating, Icon, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { useCramped } from '@/utils/useCramped';
 import { DeliveryPicker } from './DeliveryPicker';
 import { useDeliveryAddress } from './useDeliveryAddress';
@@ -28,7 +28,13 @@ export function DeliverToChip(): ReactNode {
             {t('addresses.deliverTo')}
           </Text>
         )}
-        <Text variant="smallStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+        <Text
+          variant="smallStrong"
+          color="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          className="shrink"
+        >
           {where}
         </Text>
         <Icon name="chevron-down" size={16} color="white" />

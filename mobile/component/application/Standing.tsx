@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Art, Button, Card, ProgressRing, Text, type ArtName } from '@/component/common';
+import { Art, Button, Card, ProgressRing, Text, TIGHT_TEXT_SCALE, type ArtName } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useCramped } from '@/utils/useCramped';
 import { documentsToRenew, renewalLine, requirementNames } from './documents';
@@ -44,7 +44,7 @@ function Draft({ missing }: Application): ReactNode {
   return (
     <Card tone="live" className="flex-row items-center gap-3">
       <ProgressRing share={1 - toGo / all}>
-        <Text variant="strong" maxFontSizeMultiplier={1.2}>{`${all - toGo}/${all}`}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>{`${all - toGo}/${all}`}</Text>
       </ProgressRing>
       <Words
         title={stage === 'draft' ? t('application.toGo', { count: toGo }) : t(`application.${stage}`)}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Footnote, IconDisc, Sheet, Text } from '@/component/common';
+import { Banner, Button, Footnote, IconDisc, Sheet, Text, TIGHT_TEXT_SCALE } from '@/component/common';
 import { useDemo } from '@/services/service';
 import { useMe } from '@/store/store';
 import { OtherPhonePin } from './OtherPhonePin';
@@ -24,7 +24,7 @@ export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }
         <Text variant="strong" className="text-center">
           {t('calls.hidden')}
         </Text>
-        <Text variant="title" selectable maxFontSizeMultiplier={1.2} className="text-center">
+        <Text variant="title" selectable maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-center">
           {asDialled(line.proxyNumber)}
         </Text>
         <Text variant="small" className="text-center">

@@ -7,7 +7,7 @@ import { useSecondsLeft } from '@/services/clock';
 import { formatCountdown } from '@/utils/format';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors, type Color } from './theme';
+import { colors, TIGHT_TEXT_SCALE, type Color } from './theme';
 
 const clamped = (share: number): number => Math.min(1, Math.max(0, share));
 
@@ -65,7 +65,7 @@ export function Countdown({ deadline, totalMs, size }: CountdownProps): ReactNod
   return (
     <View role="timer" aria-label={t('common.timeLeft')}>
       <ProgressRing share={share} size={size} color={urgent ? 'danger' : 'brand'}>
-        <Text variant="smallStrong" color={urgent ? 'danger' : 'ink'} maxFontSizeMultiplier={1.2}>
+        <Text variant="smallStrong" color={urgent ? 'danger' : 'ink'} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {totalMs <= 60 * SECOND ? t('common.seconds', { seconds }) : formatCountdown(seconds)}
         </Text>
       </ProgressRing>
@@ -121,7 +121,7 @@ export function StepBar({ steps, current, icon = 'ellipse' }: StepBarProps): Rea
           <Text
             variant="tiny"
             color={index === current ? 'ink' : 'body'}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={narrow && { fontSize: 9.5 }}
             className={`-mx-1 text-center ${index === current ? 'font-bold' : ''}`}
           >

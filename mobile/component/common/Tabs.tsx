@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useCramped } from '@/utils/useCramped';
+import { useLargeText } from '@/utils/useLargeText';
 import { CountBadge } from './Chip';
+import { Tab, TabStrip } from './TabStrip';
 import { Text } from './Text';
 import { PINNED_TEXT_SCALE } from './theme';
 
@@ -11,17 +14,30 @@ interface Props<Key> {
   className?: string;
 }
 
+/** Tabs that outgrow their row take a second one. With no height to spare for that, they scroll. */
+function TabRow({ wraps, className, children }: { wraps: boolean; className: string; children: ReactNode }): ReactNode {
+  const [largeText, cramped] = [useLargeText(), useCramped()];
+  return largeText && cramped ? (
+    <View className={`overflow-hidden ${className}`}>
+      <TabStrip className="grow">{children}</TabStrip>
+    </View>
+  ) : (
+    <View role="tablist" className={`flex-row ${wraps ? 'flex-wrap' : ''} ${className}`}>
+      {children}
+    </View>
+  );
+}
+
 /** Underlined tabs with black count discs. */
 export function CountTabs<Key extends string>({ tabs, value, onChange, className = '' }: Props<Key>): ReactNode {
   return (
-    <View role="tablist" className={`flex-row flex-wrap border-b border-hairline ${className}`}>
+    <TabRow wraps className={`border-b border-hairline ${className}`}>
       {tabs.map(({ key, label, count }) => (
-        <Pressable
+        <Tab
           key={key}
-          role="tab"
-          aria-selected={key === value}
+          selected={key === value}
           onPress={() => onChange(key)}
-          className={`min-h-12 grow flex-row items-center justify-center gap-2 border-b-[3px] px-1 active:opacity-60 ${
+          className={`min-h-12 grow flex-row items-center justify-center gap-2 border-b-[3px] px-1 ${
             key === value ? 'border-brand' : 'border-transparent'
           }`}
         >
@@ -34,9 +50,9 @@ export function CountTabs<Key extends string>({ tabs, value, onChange, className
             {label}
           </Text>
           {count !== undefined && <CountBadge count={count} />}
-        </Pressable>
+        </Tab>
       ))}
-    </View>
+    </TabRow>
   );
 }
 
@@ -45,15 +61,9 @@ export function Segmented<Key extends string>({ tabs, value, onChange, className
   // Four parts fill a small phone as it is, so any growth must wrap.
   const grown = useWindowDimensions().fontScale > 1;
   return (
-    <View role="tablist" className={`flex-row rounded-[22px] bg-field ${grown ? 'flex-wrap' : ''} ${className}`}>
+    <TabRow wraps={grown} className={`rounded-[22px] bg-field ${className}`}>
       {tabs.map(({ key, label }) => (
-        <Pressable
-          key={key}
-          role="tab"
-          aria-selected={key === value}
-          onPress={() => onChange(key)}
-          className="min-h-11 shrink grow p-[3px] active:opacity-60"
-        >
+        <Tab key={key} selected={key === value} onPress={() => onChange(key)} className="min-h-11 shrink grow p-[3px]">
           <View
             className={`grow items-center justify-center rounded-full ${grown ? 'px-1.5' : 'px-3'} ${key === value ? 'bg-ink' : 'bg-field'}`}
           >
@@ -65,8 +75,8 @@ export function Segmented<Key extends string>({ tabs, value, onChange, className
               {label}
             </Text>
           </View>
-        </Pressable>
+        </Tab>
       ))}
-    </View>
+    </TabRow>
   );
 }

@@ -23,5 +23,6 @@ export * from './Sheet';
 export * from './SheetGrip';
 export * from './States';
 export * from './Tabs';
+export * from './TabStrip';
 export * from './Text';
 export * from './theme';

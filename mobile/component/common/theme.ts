@@ -46,3 +46,6 @@ export const floating = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.14)' } as const
 
 /** The most that text grows where it can neither scroll away nor wrap: in bars, tabs, badges and plates. */
 export const PINNED_TEXT_SCALE = 1.4;
+
+/** The same where even that would not fit: inside a ring, under a step, or a phone number on its one line. */
+export const TIGHT_TEXT_SCALE = 1.2;

@@ -2,7 +2,7 @@ import type { Point } from '@moto/contract/common';
 import { between } from '@moto/contract/geometry';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { floating, IconDisc, Text, type DiscTone, type IconName } from '@/component/common';
+import { floating, IconDisc, PINNED_TEXT_SCALE, Text, type DiscTone, type IconName } from '@/component/common';
 import { Pin } from './Canvas';
 import { glide } from './glide';
 import type { PinProps } from './types';
@@ -24,7 +24,7 @@ function useGlide({ lat, lng }: Point, durationMs: number): Point {
 export function MapLabel({ text }: { text: string }): ReactNode {
   return (
     <View className="rounded-full bg-ink px-3 py-1.5" style={floating}>
-      <Text variant="captionStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {text}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { totalsOf } from '@moto/contract/pricing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Icon, ProgressBar, Text } from '@/component/common';
+import { Button, Icon, PINNED_TEXT_SCALE, ProgressBar, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
@@ -22,7 +22,7 @@ export function BasketButton({ withGoal }: { withGoal?: boolean }): ReactNode {
         <View className="gap-1.5">
           <View className="flex-row items-center gap-1.5">
             <Icon name="scooter" size={18} />
-            <Text variant="smallStrong" aria-live="polite" maxFontSizeMultiplier={1.3} className="shrink">
+            <Text variant="smallStrong" aria-live="polite" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
               {goal.text}
             </Text>
           </View>
