@@ -44,10 +44,10 @@ export default function DriverHomeScreen(): ReactNode {
       overlay={!cramped && onlineSwitch}
     >
       {cramped && onlineSwitch}
-      {demo && home.data?.online && !home.data.job && <Footnote text={t('driver.demo.hint')} />}
       <WaitingSteps />
       <PositionWarning />
       <LocationBanner />
+      {demo && home.data?.online && !home.data.job && <Footnote text={t('driver.demo.hint')} />}
       <QueryView query={home} skeleton={<Skeleton rows={3} height={76} />}>
         {(data) => <Today home={data} />}
       </QueryView>

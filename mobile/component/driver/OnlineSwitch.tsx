@@ -7,6 +7,7 @@ import { useDeviceLocation } from '@/services/location';
 import { useOnline } from '@/services/network';
 import { useApiMutation } from '@/services/queries';
 import { useCramped } from '@/utils/useCramped';
+import { useUnheard } from './positions';
 import { rememberHome, showErrorUnless } from './useDriverHome';
 
 function hintFor(
@@ -31,8 +32,9 @@ export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
   const { online, barredBy } = home;
   // On duty or not, nothing can be offered without a signal.
   const connected = useOnline();
-  const lit = online && connected && fix !== null;
-  const hint = connected ? hintFor(home, fix !== null) : 'unconnected';
+  const located = !useUnheard(home.lastFixAt) && fix !== null;
+  const lit = online && connected && located;
+  const hint = connected ? hintFor(home, located) : 'unconnected';
   return (
     <Card bare tone="night" className="px-4 py-2.5">
       <SwitchRow

@@ -1,21 +1,16 @@
-import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
-import { useNow } from '@/services/clock';
 import { outbox } from '@/services/driverSteps';
 import { formatTime } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
-import { sharingSince, SILENT_AFTER_MS } from './positions';
+import { useUnheard } from './positions';
 import { useDriverHome } from './useDriverHome';
 
-/** Goes by what the server last received, so it catches a lost fix, a lost signal and a stuck socket alike. */
 export function PositionWarning(): ReactNode {
   const { t } = useTranslation();
   const lastFixAt = useDriverHome().data?.lastFixAt;
-  const since = useObservable(sharingSince);
-  const now = useNow(policy.jobs.locationEveryMs);
-  if (since === null || now - Math.max(since, lastFixAt ? Date.parse(lastFixAt) : 0) <= SILENT_AFTER_MS) return null;
+  if (!useUnheard(lastFixAt)) return null;
   const last = lastFixAt && t('driver.position.lastHeard', { time: formatTime(lastFixAt) });
   return (
     <Banner

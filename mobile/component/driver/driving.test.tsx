@@ -10,6 +10,7 @@ import { sendSteps } from '@/services/driverSteps';
 import { server } from '@/testing/network';
 import { KADIKOY, phone } from '@/testing/phone';
 import { renderApp, tap, uuid } from '@/testing/renderApp';
+import { sharingSince } from './positions';
 
 http.defaults['axios-retry'] = { retryDelay: () => 0 };
 
@@ -99,6 +100,23 @@ test('a document is named before it expires, then keeps the switch off until its
   server.answers['GET /application'] = holding(expired, { ...insurance, id: uuid(5), status: 'pending' });
   act(() => server.emit('driver.changed', {}));
   expect(await screen.findByText('We’re checking your new document')).toBeOnTheScreen();
+});
+
+test('a driver is warned while their position is not getting through, but not of a silence before the app opened', async () => {
+  const warning = 'Your position isn’t getting through';
+  await renderApp({ as: 'driver', answers: { 'GET /driver/me': { ...home, lastFixAt: inMinutes(-2) } } });
+  expect(await screen.findByText('Looking for jobs near you')).toBeOnTheScreen();
+  await waitFor(() => expect(sharingSince.get()).not.toBeNull());
+  expect(screen.queryByText(warning)).toBeNull();
+
+  act(() => sharingSince.set(Date.parse(inMinutes(-3))));
+  expect(screen.getByText(warning)).toBeOnTheScreen();
+  expect(screen.getByText('Jobs need your location')).toBeOnTheScreen();
+
+  server.answers['GET /driver/me'] = () => ({ ...home, lastFixAt: inMinutes(0) });
+  act(() => server.emit('driver.changed', {}));
+  expect(await screen.findByText('Looking for jobs near you')).toBeOnTheScreen();
+  expect(screen.queryByText(warning)).toBeNull();
 });
 
 test('going online, accepting and handing back show no error when only their answers are lost', async () => {

@@ -1,18 +1,25 @@
 import { policy } from '@moto/contract/policy';
 import { api } from '@/services/api';
-import { serverNow } from '@/services/clock';
+import { serverNow, useNow } from '@/services/clock';
 import { sendsFromBackground } from '@/services/driverBackground';
 import { outbox } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
 import { send } from '@/services/socket';
-import { observable } from '@/utils/observable';
+import { observable, useObservable } from '@/utils/observable';
 import { refreshHome } from './useDriverHome';
 
 /** The server's word on our last fix is up to one poll old, so only a longer silence means trouble. */
-export const SILENT_AFTER_MS = policy.jobs.refetchMs + 3 * policy.jobs.locationEveryMs;
+const SILENT_AFTER_MS = policy.jobs.refetchMs + 3 * policy.jobs.locationEveryMs;
 
 /** When this run of the app began to share its position. Silence before that is not worth a warning. */
 export const sharingSince = observable<number | null>(null);
+
+/** Goes by what the server last received, so it catches a lost fix, a lost signal and a stuck socket alike. */
+export function useUnheard(lastFixAt: string | null | undefined): boolean {
+  const since = useObservable(sharingSince);
+  const now = useNow(policy.jobs.locationEveryMs);
+  return since !== null && now - Math.max(since, lastFixAt ? Date.parse(lastFixAt) : 0) > SILENT_AFTER_MS;
+}
 
 /** Over the socket, unless it is down or, going by `lastFixAt`, swallows what it is given. */
 export async function sendPosition(lastFixAt?: string | null): Promise<void> {
