@@ -7,9 +7,10 @@ import { expect, test } from './support/test';
 
 test('seven taps or fewer order to a dropped pin, and the courier follows when it moves', async ({ server, open }) => {
   const [customer, partner] = [await server.customer(), await server.partner()];
+  for (const eastM of [0, 100, 200, 300]) await server.partner({ name: 'Yakın Lokanta', ...near(200, eastM) });
   const page = await open(customer);
   const taps = [
-    page.getByTestId('restaurant'),
+    page.getByTestId('restaurant').filter({ hasText: 'Deneme Dürüm' }),
     button(page, 'Add Tavuk Dürüm'),
     button(page, 'Deliver to my location'),
     button(page, 'Deliver here'),
@@ -59,5 +60,10 @@ test('seven taps or fewer order to a dropped pin, and the courier follows when i
     await page.context().setOffline(false);
     await expect(shown(page, 'Emre is almost there')).toBeVisible();
     await expect(button(page, 'Move pin')).toBeHidden();
+  });
+
+  await test.step('back on Home the order is in view, though its restaurant was far down the list', async () => {
+    await button(page, 'Back').click();
+    await expect(button(page, /Emre is almost there/)).toBeInViewport();
   });
 });

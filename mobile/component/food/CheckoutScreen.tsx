@@ -12,10 +12,12 @@ import { PlaceOrder } from './checkout/PlaceOrder';
 import { useCheckout } from './checkout/useCheckout';
 import { ClosedBanner } from './ClosedBanner';
 import { KitchenNote } from './KitchenNote';
+import { lastPlaced } from './lastPlaced';
 import { Totals } from './Totals';
 
 /** Back from the order leads Home, not to an empty basket. */
 function track({ id }: { id: string }): void {
+  lastPlaced.set(id);
   if (!isShowing('Checkout')) return;
   goHome('FoodTab');
   goTo('OrderTracking', { id });

@@ -9,8 +9,10 @@ import { ListSheet } from '@/component/home/ListSheet';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { useGreeting } from '@/component/home/useGreeting';
 import { goTo } from '@/services/navigation';
+import { useObservable } from '@/utils/observable';
 import { useCramped } from '@/utils/useCramped';
 import { BasketButton } from './basket/BasketButton';
+import { lastPlaced } from './lastPlaced';
 import { ListFilters } from './list/ListFilters';
 import { NearbyMap } from './list/NearbyMap';
 import { OrderAgain } from './list/OrderAgain';
@@ -67,6 +69,7 @@ export default function FoodTab(): ReactNode {
   const empty = useEmptyList(list);
   const greeting = useGreeting();
   const cramped = useCramped();
+  const placed = useObservable(lastPlaced);
   const header = (
     <View className="-mb-2 gap-2">
       <Notices />
@@ -87,6 +90,8 @@ export default function FoodTab(): ReactNode {
         <Nowhere />
       ) : (
         <PagedList
+          // Starts at its top again, where the new order shows.
+          key={placed}
           query={list.restaurants}
           screenful={3}
           header={header}
