@@ -95,7 +95,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
       )}
       <View className="grow py-3">{!desk && <DriveWithUs onPress={closing(() => goTo('Application'))} />}</View>
       <View className="flex-row items-center gap-3.5 px-1.5">
-        <IconDisc icon="language" />
+        {!largeText && <IconDisc icon="language" />}
         <Segmented tabs={languages} value={currentLanguage()} onChange={chooseLanguage} className="flex-1" />
       </View>
       <Divider className="my-2.5" />

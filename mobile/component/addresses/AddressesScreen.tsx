@@ -15,10 +15,12 @@ import {
 } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useApiMutation, useApiQuery } from '@/services/queries';
+import { useNarrow } from '@/utils/useNarrow';
 import { addressDetails, addressIcon, addressTitle } from './wording';
 
 function AddressCard({ address }: { address: Address }): ReactNode {
   const { t } = useTranslation();
+  const narrow = useNarrow();
   const { id, label, note } = address;
   const details = addressDetails(address);
   const deleting = useApiMutation('DELETE /addresses/:id', { invalidates: ['GET /addresses'] });
@@ -38,7 +40,7 @@ function AddressCard({ address }: { address: Address }): ReactNode {
         title={label}
         subtitle={addressTitle({ text: address.text })}
       />
-      <View className="ml-[52px]">
+      <View className={narrow ? '' : 'ml-[52px]'}>
         {details ? <Text variant="small">{details}</Text> : null}
         {note ? <Text variant="small">“{note}”</Text> : null}
         <View className="-mb-2 flex-row flex-wrap gap-x-5">

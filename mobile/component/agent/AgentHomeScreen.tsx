@@ -5,11 +5,13 @@ import { OnDutySwitch } from '@/component/calls/OnDutySwitch';
 import { Art, Banner, Card, CountBadge, ErrorLine, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { useGreeting } from '@/component/home/useGreeting';
 import { goToDesk } from '@/services/navigation';
+import { useNarrow } from '@/utils/useNarrow';
 import { DeskScreen } from './DeskScreen';
 import { queues, tools, useDeskCounts } from './sections';
 
 function Queues(): ReactNode {
   const { t } = useTranslation();
+  const narrow = useNarrow();
   const counts = useDeskCounts();
   return (
     <>
@@ -18,7 +20,7 @@ function Queues(): ReactNode {
         return (
           <Card key={screen} tone={waiting > 0 ? 'live' : 'quiet'} onPress={() => goToDesk(screen)}>
             <View className="flex-row items-center gap-3">
-              <Art name={art} size={48} />
+              {!narrow && <Art name={art} size={48} />}
               <View className="flex-1">
                 <Text variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
                   {t(`agent.section.${screen}`)}

@@ -48,7 +48,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => void onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 active:opacity-70 ${
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 active:opacity-70 ${
         small ? 'min-h-11 px-4' : 'min-h-[54px] px-5'
       } ${look.box} ${props.className ?? ''}`}
     >
@@ -92,7 +92,7 @@ export function LinkButton({
       aria-label={name}
       disabled={disabled}
       onPress={() => void onPress()}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 active:opacity-60 ${className}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 active:opacity-60 ${className}`}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="smallStrong" color={color} className={disabled ? 'shrink' : 'shrink underline'}>

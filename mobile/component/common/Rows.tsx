@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useNarrow } from '@/utils/useNarrow';
 import { Icon, IconDisc, type DiscTone, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -10,7 +11,7 @@ interface ListRowProps {
   label?: string;
   icon?: IconName;
   iconTone?: DiscTone;
-  /** In place of the icon. */
+  /** In place of the icon. Either is left out where the words need its room. */
   leading?: ReactNode;
   /** In place of the chevron that a pressable row gets. */
   trailing?: ReactNode;
@@ -22,10 +23,11 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, label, icon, iconTone, leading, trailing, onPress, disabled, className = '' } = props;
   const { fontScale } = useWindowDimensions();
+  const narrow = useNarrow();
   const row = `min-h-11 flex-row items-center gap-3 ${disabled ? 'opacity-50' : ''} ${className}`;
   const content = (
     <>
-      {leading ?? (icon && <IconDisc icon={icon} tone={iconTone} />)}
+      {!narrow && (leading ?? (icon && <IconDisc icon={icon} tone={iconTone} />))}
       {/* What trails drops under the words rather than squeeze them. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow" style={{ flexBasis: 104 * fontScale }}>

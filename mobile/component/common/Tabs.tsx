@@ -30,6 +30,8 @@ function TabRow({ wraps, className, children }: { wraps: boolean; className: str
 
 /** Underlined tabs with black count discs. */
 export function CountTabs<Key extends string>({ tabs, value, onChange, className = '' }: Props<Key>): ReactNode {
+  // In a full row, a count must still stand nearer to its own word than to the next.
+  const spacing = useLargeText() ? 'gap-1 px-1.5' : 'gap-2 px-1';
   return (
     <TabRow wraps className={`border-b border-hairline ${className}`}>
       {tabs.map(({ key, label, count }) => (
@@ -37,7 +39,7 @@ export function CountTabs<Key extends string>({ tabs, value, onChange, className
           key={key}
           selected={key === value}
           onPress={() => onChange(key)}
-          className={`min-h-12 grow flex-row items-center justify-center gap-2 border-b-[3px] px-1 ${
+          className={`min-h-12 grow flex-row items-center justify-center border-b-[3px] ${spacing} ${
             key === value ? 'border-brand' : 'border-transparent'
           }`}
         >

@@ -7,11 +7,13 @@ import { RateButton } from '@/component/feedback/RateButton';
 import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
 import { formatMoney } from '@/utils/format';
+import { useLargeText } from '@/utils/useLargeText';
 import { JobSummary } from './JobSummary';
 import { amountOf, openJob, type OwnJob } from './ownJobs';
 
 export function JobCard({ job }: { job: OwnJob }): ReactNode {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const summary =
     job.kind === 'order'
       ? linesSummary(job.items.filter((line) => !line.removed))
@@ -20,8 +22,8 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
     <Card tone={job.endedAt ? 'quiet' : 'live'} testID="past-job">
       <Pressable role="button" onPress={() => openJob(job)} className="gap-2.5 active:opacity-60">
         <JobSummary job={job} />
-        <View className="flex-row items-center gap-3">
-          <Text variant="small" numberOfLines={2} className="flex-1">
+        <View className={largeText ? '' : 'flex-row items-center gap-3'}>
+          <Text variant="small" numberOfLines={2} className={largeText ? '' : 'flex-1'}>
             {summary}
           </Text>
           <Text variant="strong">{formatMoney(amountOf(job))}</Text>

@@ -5,16 +5,18 @@ import { addressTitle } from '@/component/addresses/wording';
 import { DishPicture, StatusChip, Text } from '@/component/common';
 import { formatDateTime } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
+import { useNarrow } from '@/utils/useNarrow';
 import type { OwnJob } from './ownJobs';
 
 /** The head of a card in History and of a receipt: what it was, when, and how it ended. */
 export function JobSummary({ job }: { job: OwnJob }): ReactNode {
   const { t } = useTranslation();
+  const narrow = useNarrow();
   const isOrder = job.kind === 'order';
   const fulfilled = wasFulfilled(job.status);
   return (
     <View className="flex-row items-center gap-3">
-      <DishPicture picture={isOrder ? job.restaurant : { art: 'motorcycle' }} size={48} />
+      {!narrow && <DishPicture picture={isOrder ? job.restaurant : { art: 'motorcycle' }} size={48} />}
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{isOrder ? job.restaurant.name : addressTitle({ text: job.dropText })}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -18,11 +18,13 @@ import {
 } from '@/component/common';
 import { useApiMutation, useApiQuery } from '@/services/queries';
 import { showToast } from '@/services/toast';
+import { useNarrow } from '@/utils/useNarrow';
 import { useAddCard } from './useAddCard';
 import { methodName } from './wording';
 
 function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
   const { t } = useTranslation();
+  const narrow = useNarrow();
   const name = methodName(method);
   const params = { id: method.id };
   const preferring = useApiMutation('POST /payment-methods/:id/default', { invalidates: ['GET /payment-methods'] });
@@ -48,7 +50,7 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
           )
         }
       />
-      <View className="-mb-2 ml-14 min-h-11 flex-row items-center">
+      <View className={`-mb-2 min-h-11 flex-row items-center ${narrow ? '' : 'ml-14'}`}>
         {method.isDefault ? (
           <StatusChip tone="dark" icon="checkmark" label={t('payments.default')} />
         ) : (

@@ -1,7 +1,7 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { colors, Footnote, IconButton, MapScreen, Text } from '@/component/common';
 import { ActivityIndicator } from '@/component/common/loaders';
 import { DriverCard } from '@/component/food/DriverCard';
@@ -18,6 +18,7 @@ import { RideMap } from './RideMap';
 function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver }): ReactNode {
   const { t } = useTranslation();
   const { etaS, staleS } = useDriverProgress(driver);
+  const { fontScale } = useWindowDimensions();
   const { status } = ride;
   const moving = status === 'assigned' || status === 'on_trip';
   const eta = moving && etaS !== null && staleS === null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
@@ -26,7 +27,7 @@ function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver
     (status === 'searching' || status === 'arrived') && t(`rides.hint.${handedBack ? 'handedBack' : status}`);
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <View className="grow basis-1/2">
+      <View className="shrink grow" style={{ flexBasis: 150 * fontScale }}>
         <Text role="heading" aria-level={2} aria-live="polite" variant={eta ? 'small' : 'title'}>
           {t(`rides.status.${status}`)}
         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, confirm, ListRow, NumberPlate } from '@/component/common';
 import { useApiMutation } from '@/services/queries';
 import { formatDateTime, formatNumber } from '@/utils/format';
+import { useNarrow } from '@/utils/useNarrow';
 import { Fact } from '../Fact';
 import { deskViews } from '../screens';
 
@@ -36,10 +37,14 @@ export function DriverPanel({ driver }: { driver: DeskDriver }): ReactNode {
   const { t } = useTranslation();
   const { id, firstName, plate, status, suspended, barredBy, ratingAvg, hasPortrait, submittedAt } = driver;
   const approved = status === 'approved';
+  const narrow = useNarrow();
+  const portrait = <Avatar name={firstName} photoUrl={hasPortrait ? `/desk/drivers/${id}/portrait` : null} />;
   return (
     <Card className="gap-1.5">
+      {/* It is under review, so it stays where the row would leave it out. */}
+      {narrow && portrait}
       <ListRow
-        leading={<Avatar name={firstName} photoUrl={hasPortrait ? `/desk/drivers/${id}/portrait` : null} />}
+        leading={portrait}
         label={t(approved ? 'agent.role.driver' : 'agent.drivers.applicant')}
         title={firstName ?? t('agent.noName')}
         trailing={plate ? <NumberPlate plate={plate} /> : null}

@@ -27,7 +27,9 @@ function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }
             {t('food.tracking.holdUp')}
           </Text>
         </View>
-        <Button variant="dark" label={t('common.close')} onPress={onClose} className="w-full max-w-[420px]" />
+        <View className="w-full max-w-[420px]">
+          <Button variant="dark" label={t('common.close')} onPress={onClose} />
+        </View>
       </View>
     </Layer>
   );

@@ -71,7 +71,7 @@ function Allergens({ control }: Part): ReactNode {
           label={t(`food.allergens.${code}`)}
           checked={value.includes(code)}
           onPress={() => onChange(value.includes(code) ? value.filter((each) => each !== code) : [...value, code])}
-          className="w-1/2 pr-2"
+          className="min-w-[50%] max-w-full pr-2"
         />
       ))}
     </View>
