@@ -6,6 +6,7 @@ import { keepSignedIn } from '../../support/session';
 import { follow, linkTo } from '../links';
 import type { Stop } from '../stops';
 import { enlargeText } from './large-text';
+import { misfitsOn } from './misfits';
 import type { Shot } from './side-by-side';
 import { inTurkish } from './turkish';
 
@@ -53,6 +54,7 @@ export function cameraFor({ browser, url, device, textScale, users }: Setting) {
 
   async function shoot(page: Page, state: string): Promise<Shot> {
     await page.waitForTimeout(SETTLE_MS);
+    for (const misfit of await misfitsOn(page)) console.log(`  ${state}, ${misfit}`);
     return { state, picture: await page.screenshot() };
   }
 
