@@ -1,10 +1,10 @@
-import { createContext, use, useCallback, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 
 /** How much of the tab before the chosen one stays in view. */
 const LEAD = 72;
 
-const Strip = createContext<RefObject<ScrollView | null> | null>(null);
+const ScrollStripTo = createContext<((x: number) => void) | null>(null);
 
 interface Props {
   className: string;
@@ -14,6 +14,7 @@ interface Props {
 /** One row of tabs that scrolls sideways, and keeps the chosen one in view. */
 export function TabStrip({ className, children }: Props): ReactNode {
   const strip = useRef<ScrollView>(null);
+  const scrollTo = useCallback((x: number) => strip.current?.scrollTo({ x: Math.max(0, x - LEAD) }), []);
   return (
     <ScrollView
       ref={strip}
@@ -23,7 +24,7 @@ export function TabStrip({ className, children }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={className}
     >
-      <Strip value={strip}>{children}</Strip>
+      <ScrollStripTo value={scrollTo}>{children}</ScrollStripTo>
     </ScrollView>
   );
 }
@@ -34,11 +35,11 @@ interface TabProps extends Props {
 }
 
 export function Tab({ selected, onPress, className, children }: TabProps): ReactNode {
-  const strip = use(Strip);
+  const scrollTo = use(ScrollStripTo);
   const start = useRef(0);
   const reveal = useCallback(() => {
-    if (selected) strip?.current?.scrollTo({ x: Math.max(0, start.current - LEAD) });
-  }, [selected, strip]);
+    if (selected) scrollTo?.(start.current);
+  }, [selected, scrollTo]);
   useEffect(reveal, [reveal]);
   return (
     <Pressable
