@@ -1,9 +1,13 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory runs before any import */
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The preset claims version 1000, for which libraries take other paths than they do on a phone.
+Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
 
 // Node has these, and a phone does not.
 Reflect.deleteProperty(globalThis, 'MessageEvent');
