@@ -12,12 +12,12 @@ import { PlaceOrder } from './checkout/PlaceOrder';
 import { useCheckout } from './checkout/useCheckout';
 import { ClosedBanner } from './ClosedBanner';
 import { KitchenNote } from './KitchenNote';
-import { lastPlaced } from './lastPlaced';
+import { ordersPlaced } from './ordersPlaced';
 import { Totals } from './Totals';
 
 /** Back from the order leads Home, not to an empty basket. */
 function track({ id }: { id: string }): void {
-  lastPlaced.set(id);
+  ordersPlaced.set(ordersPlaced.get() + 1);
   if (!isShowing('Checkout')) return;
   goHome('FoodTab');
   goTo('OrderTracking', { id });

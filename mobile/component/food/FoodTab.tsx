@@ -12,7 +12,6 @@ import { goTo } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
 import { useCramped } from '@/utils/useCramped';
 import { BasketButton } from './basket/BasketButton';
-import { lastPlaced } from './lastPlaced';
 import { ListFilters } from './list/ListFilters';
 import { NearbyMap } from './list/NearbyMap';
 import { OrderAgain } from './list/OrderAgain';
@@ -20,6 +19,7 @@ import { RestaurantCard } from './list/RestaurantCard';
 import { SortButton } from './list/SortButton';
 import { UnderWay } from './list/UnderWay';
 import { useRestaurantList, type RestaurantList } from './list/useRestaurantList';
+import { ordersPlaced } from './ordersPlaced';
 
 const chooseAddress = (): void => goTo('DeliverHere', { start: 'search' });
 
@@ -69,7 +69,7 @@ export default function FoodTab(): ReactNode {
   const empty = useEmptyList(list);
   const greeting = useGreeting();
   const cramped = useCramped();
-  const placed = useObservable(lastPlaced);
+  const placed = useObservable(ordersPlaced);
   const header = (
     <View className="-mb-2 gap-2">
       <Notices />
