@@ -1,9 +1,9 @@
 import { MINUTE } from '@moto/contract/policy';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useNow } from '@/services/clock';
 import { useMe } from '@/store/store';
 import { formatTime } from '@/utils/format';
+import { useNarrow } from '@/utils/useNarrow';
 
 /** Under this width, a part of the day would push the name out of the header. */
 const WHOLE_FROM = 350;
@@ -18,7 +18,6 @@ function partOfDay(hour: number): 'morning' | 'day' | 'evening' | 'plain' {
 export function useGreeting(): string {
   const { t } = useTranslation();
   const hour = parseInt(formatTime(useNow(5 * MINUTE)), 10);
-  const { width, fontScale } = useWindowDimensions();
-  const part = width / fontScale < WHOLE_FROM ? 'plain' : partOfDay(hour);
+  const part = useNarrow(WHOLE_FROM) ? 'plain' : partOfDay(hour);
   return t(`home.greeting.${part}`, { name: useMe().firstName?.split(' ')[0] });
 }
