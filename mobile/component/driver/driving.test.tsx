@@ -5,6 +5,7 @@ import type { DriverRide } from '@moto/contract/rides';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { serverNow } from '@/services/clock';
 import { http } from '@/services/api';
 import { sendSteps } from '@/services/driverSteps';
 import { server } from '@/testing/network';
@@ -105,10 +106,14 @@ test('a document is named before it expires, then keeps the switch off until its
 
 test('a driver is warned while their position is not getting through, but not of a silence before the app opened', async () => {
   const warning = 'Your position isn’t getting through';
+  const openedAt = serverNow();
   await renderApp({ as: 'driver', answers: { 'GET /driver/me': { ...home, lastFixAt: inMinutes(-2) } } });
   await screen.findByText('4 rides · 1 delivery');
   await waitFor(() => expect(sharingSince.get()).not.toBeNull());
-  act(() => sharingSince.set(Date.now()));
+  expect(sharingSince.get()).toBeGreaterThanOrEqual(openedAt);
+  // A slow start must not count as silence.
+  act(() => sharingSince.set(serverNow()));
+  expect(screen.getByText('Looking for jobs near you')).toBeOnTheScreen();
   expect(screen.queryByText(warning)).toBeNull();
 
   act(() => sharingSince.set(Date.parse(inMinutes(-3))));
