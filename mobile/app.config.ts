@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: LABEL,
   slug: 'moto',
   scheme: 'moto',
-  version: '0.3.0',
+  version: '0.4.0',
   // Vite builds the web app.
   platforms: ['ios', 'android'],
   orientation: 'portrait',
