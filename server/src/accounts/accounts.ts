@@ -4,9 +4,9 @@ import { hasContactDetails } from '@moto/contract/text-filter';
 import { and, eq, inArray } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
-import { recheckSockets, tell } from '../platform/events';
+import { recheckSockets, publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { lockNumber, ownerOfNumber, phoneHash, storeNumber } from './phones/directory';
 import type { AccountServices } from './services';
 import { endSessions } from './sessions';
@@ -14,13 +14,13 @@ import { users, type User } from './tables';
 
 export async function userById(s: Platform, id: string): Promise<User> {
   const [user] = await s.db.select().from(users).where(eq(users.id, id));
-  return found(user);
+  return orNotFound(user);
 }
 
 /** Holds the user's row until the transaction ends, for limits that count what they already have. */
 export async function lockUser(tx: Platform, id: string): Promise<User> {
   const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('no key update');
-  return found(user, 'not_signed_in');
+  return orNotFound(user, 'not_signed_in');
 }
 
 async function retire(tx: Platform, userId: string, number: string): Promise<void> {
@@ -50,7 +50,7 @@ export async function accountFor(s: AccountServices, number: string): Promise<Us
 export async function handBackAccount(s: Platform, number: string): Promise<string> {
   return transact(s, async (tx) => {
     await lockNumber(tx, number);
-    const formerId = found(await ownerOfNumber(tx, number, 'retired'));
+    const formerId = orNotFound(await ownerOfNumber(tx, number, 'retired'));
     const currentId = await ownerOfNumber(tx, number, 'account');
     if (currentId) await retire(tx, currentId, number);
     await storeNumber(tx, formerId, number, 'account');
@@ -71,7 +71,7 @@ export async function grantRole(s: Platform, userId: string, role: Exclude<Role,
     .set({ role })
     .where(and(eq(users.id, userId), inArray(users.role, ['customer', role])))
     .returning({ id: users.id });
-  found(granted, 'role_taken');
+  orNotFound(granted, 'role_taken');
   recheckSockets(s, userId);
-  tell(s, userId, 'account.changed', {});
+  publish(s, userId, 'account.changed', {});
 }

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { users } from './tables';
 
@@ -9,5 +9,5 @@ export async function agentIds(s: Platform): Promise<string[]> {
 
 /** Makes every agent's queues fetch again. */
 export async function refreshDesks(s: Platform): Promise<void> {
-  for (const id of await agentIds(s)) tell(s, id, 'desk.changed', {});
+  for (const id of await agentIds(s)) publish(s, id, 'desk.changed', {});
 }

@@ -4,7 +4,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { addresses } from './tables';
 
 const owned = (userId: string, id: string): SQL | undefined => and(eq(addresses.userId, userId), eq(addresses.id, id));
@@ -40,9 +40,9 @@ export async function replaceAddress(s: Platform, userId: string, { id, ...field
     .set({ sealed: s.cipher.seal(fields) })
     .where(owned(userId, id))
     .returning();
-  return { id: found(row).id, ...fields };
+  return { id: orNotFound(row).id, ...fields };
 }
 
 export async function deleteAddress(s: Platform, userId: string, id: string): Promise<void> {
-  found((await s.db.delete(addresses).where(owned(userId, id)).returning())[0]);
+  orNotFound((await s.db.delete(addresses).where(owned(userId, id)).returning())[0]);
 }

@@ -1,7 +1,7 @@
 import { and, eq, gt, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { after } from '../platform/clock';
-import { takeTurn } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/turns';
 import type { Platform } from '../platform/platform';
 import { callRules } from './rules';
 import { agentShifts } from './tables';
@@ -26,7 +26,7 @@ export async function setDuty(s: Platform, agentId: string, on: boolean): Promis
 
 /** The agent on duty who was rung longest ago, and who now goes to the back of the queue. */
 export async function takeNextAgent(tx: Platform, except: string[]): Promise<string | undefined> {
-  await takeTurn(tx, 'agents');
+  await advisoryLock(tx, 'agents');
   const [next] = await tx.db
     .select({ agentId: agentShifts.agentId })
     .from(agentShifts)

@@ -2,7 +2,7 @@ import type { MissedCall } from '@moto/contract/calls';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { jobs } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { hasCallsLeft } from './allowance';
 import { isLive, sessionView } from './sessions';
 import { callRecords, callSessions } from './tables';
@@ -21,7 +21,7 @@ export async function missedCalls(s: Platform, userId: string): Promise<MissedCa
     .map(({ call, session, job }) => ({
       id: call.id,
       at: call.startedAt.toISOString(),
-      from: found(call.fromSide),
+      from: orNotFound(call.fromSide),
       job,
       session: sessionView(s, session),
     }));
@@ -33,5 +33,5 @@ export async function dismissMissedCall(s: Platform, userId: string, callId: str
     .set({ showsAsMissed: false })
     .where(and(eq(callRecords.id, callId), eq(callRecords.calleeId, userId)))
     .returning();
-  found(call);
+  orNotFound(call);
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { after } from '../platform/clock';
-import { takeTurn } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/turns';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { callRules } from './rules';
 import { isLive } from './sessions';
 import { callHolds, callPins, callSessions, wrongPins, type Seat } from './tables';
@@ -11,7 +11,7 @@ import { callHolds, callPins, callSessions, wrongPins, type Seat } from './table
 const hashOf = (s: Platform, proxyNumber: string, pin: string): string => s.cipher.hash('pin', `${proxyNumber} ${pin}`);
 
 /** Guesses at a number take turns, or a burst of them would all be tried before the tenth was counted. */
-const lockPins = (tx: Platform, proxyNumber: string): Promise<void> => takeTurn(tx, `pins of ${proxyNumber}`);
+const lockPins = (tx: Platform, proxyNumber: string): Promise<void> => advisoryLock(tx, `pins of ${proxyNumber}`);
 
 interface Pin {
   pin: string;
@@ -36,7 +36,7 @@ export function issuePin(s: Platform, userId: string, sessionId: string, key: st
       .from(callHolds)
       .innerJoin(callSessions, eq(callSessions.id, callHolds.sessionId))
       .where(and(eq(callHolds.sessionId, sessionId), eq(callHolds.userId, userId)));
-    const { side, proxyNumber, live } = found(row);
+    const { side, proxyNumber, live } = orNotFound(row);
     if (!live) throw new Problem('call_not_allowed');
 
     await lockPins(tx, proxyNumber);

@@ -5,9 +5,9 @@ import { hashesOf } from '../accounts/phones/directory';
 import { after } from '../platform/clock';
 import { onlyRow, type Database } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
-import { takeTurn } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/turns';
 import type { Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { callRules } from './rules';
 import type { CallServices } from './services';
 import { endSessions, liveSessions, type HeldSession } from './sessions';
@@ -41,16 +41,16 @@ async function phonesOf(s: Platform, ends: readonly End[]): Promise<Phone[]> {
   return phones;
 }
 
-function hasRested(db: Database, endedBy: Date | Placeholder): SQL {
+function cooldownElapsed(db: Database, endedBy: Date | Placeholder): SQL {
   const ended = and(eq(callSessions.id, callHolds.sessionId), lte(callSessions.endsAt, endedBy));
   return exists(db.select({ id: callSessions.id }).from(callSessions).where(ended));
 }
 
-const restedIfEndedBy = (s: Platform): Date => after(s.clock.now(), -callRules.restMs);
+const cooldownCutoff = (s: Platform): Date => after(s.clock.now(), -callRules.restMs);
 const ofPhones = (hashes: Placeholder): SQL => sql`${callHolds.phoneHash} = any(${hashes})`;
 
 const releaseRested = prepared((db, $: Slots<{ hashes: string[]; endedBy: Date }>) =>
-  db.delete(callHolds).where(and(ofPhones($.hashes), hasRested(db, $.endedBy))),
+  db.delete(callHolds).where(and(ofPhones($.hashes), cooldownElapsed(db, $.endedBy))),
 );
 const numbersHeld = prepared((db, $: Slots<{ hashes: string[] }>) =>
   db.select({ number: callHolds.proxyNumber }).from(callHolds).where(ofPhones($.hashes)),
@@ -58,15 +58,15 @@ const numbersHeld = prepared((db, $: Slots<{ hashes: string[] }>) =>
 
 /** Takes the phones' hashes out of the table once they have no more use. */
 export async function releaseAllRested(s: Platform): Promise<void> {
-  await s.db.delete(callHolds).where(hasRested(s.db, restedIfEndedBy(s)));
+  await s.db.delete(callHolds).where(cooldownElapsed(s.db, cooldownCutoff(s)));
 }
 
 /** At random, so that the number says nothing about who is behind it. */
 async function freeNumber(tx: CallServices, hashes: string[]): Promise<string> {
-  await releaseRested(tx, { hashes, endedBy: restedIfEndedBy(tx) });
+  await releaseRested(tx, { hashes, endedBy: cooldownCutoff(tx) });
   const taken = new Set((await numbersHeld(tx, { hashes })).map(({ number }) => number));
   const free = tx.calls.pool.filter((number) => !taken.has(number));
-  return found(free[randomInt(free.length || 1)], 'no_free_number');
+  return orNotFound(free[randomInt(free.length || 1)], 'no_free_number');
 }
 
 function stillServes(s: CallServices, { holds, proxyNumber }: HeldSession, phones: Phone[]): boolean {
@@ -78,7 +78,7 @@ function stillServes(s: CallServices, { holds, proxyNumber }: HeldSession, phone
 export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End]): Promise<Session> {
   const phones = await phonesOf(tx, ends);
   const hashes = phones.map(({ phoneHash }) => phoneHash);
-  await takeTurn(tx, ...hashes.map((hash) => `calls of ${hash}`));
+  await advisoryLock(tx, ...hashes.map((hash) => `calls of ${hash}`));
 
   const sides: Session['sides'] = [ends[0].side, ends[1].side];
   const existing =

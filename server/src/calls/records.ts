@@ -1,8 +1,8 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { findJob } from '../jobs/jobs';
 import { prepared, type Slots } from '../platform/database/prepared';
-import { takeTurn } from '../platform/database/turns';
-import { tell } from '../platform/events';
+import { advisoryLock } from '../platform/database/turns';
+import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { liveSessions } from './sessions';
 import { callRecords, type CallOutcome } from './tables';
@@ -34,15 +34,15 @@ export function recordEnd(s: Platform, id: string, ending: Ending): Promise<void
     if (!call?.sessionId || !call.fromSide || !call.calleeId) return;
 
     // Whatever this call's outcome, it takes the place of the session's earlier missed calls.
-    await takeTurn(tx, call.sessionId);
+    await advisoryLock(tx, call.sessionId);
     const outdated = await clearMissed(tx, { sessionId: call.sessionId });
-    for (const { calleeId } of outdated) if (calleeId) tell(tx, calleeId, 'call.returned', {});
+    for (const { calleeId } of outdated) if (calleeId) publish(tx, calleeId, 'call.returned', {});
     if (ending.outcome === 'connected') return;
 
     const [session] = await liveSessions.withId(tx, call.sessionId);
     if (!session) return;
     await tx.db.update(callRecords).set({ showsAsMissed: true }).where(eq(callRecords.id, id));
     const job = session.jobId ? await findJob(tx, session.jobId) : undefined;
-    tell(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });
+    publish(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });
   });
 }

@@ -9,7 +9,7 @@ import type { GeoServices } from '../geo/geo';
 import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { addRestaurant } from '../restaurants/restaurants';
 import { restaurants } from '../restaurants/tables';
 import { accountView, allowCash, formerAccountView } from './accounts';
@@ -44,7 +44,7 @@ export function registerAccountTools({ api }: Host, s: AccountServices & GeoServ
   api.route('POST /desk/accounts/hand-back', (request) => onNumber(request, 'hand_back', handBackAccount));
   api.route('POST /desk/accounts/allow-cash', (request) =>
     onNumber(request, 'allow_cash', async (tx, number) =>
-      allowCash(tx, found(await ownerOfNumber(tx, number, 'account'))),
+      allowCash(tx, orNotFound(await ownerOfNumber(tx, number, 'account'))),
     ),
   );
 

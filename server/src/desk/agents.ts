@@ -4,9 +4,9 @@ import { users } from '../accounts/tables';
 import { setDuty } from '../calls/duty';
 import { endSessions } from '../calls/sessions';
 import { callSessions } from '../calls/tables';
-import { recheckSockets, tell } from '../platform/events';
+import { recheckSockets, publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { handleOf } from './handle';
 
 const isAgent = eq(users.role, 'agent');
@@ -33,12 +33,12 @@ export async function removeAgent(tx: Platform, handle: string): Promise<string>
     .where(isAgent)
     .orderBy(users.id)
     .for('no key update');
-  const { id } = found(agents.find((agent) => agent.handle === handle));
+  const { id } = orNotFound(agents.find((agent) => agent.handle === handle));
   if (agents.length === 1) throw new Problem('last_agent');
   await tx.db.update(users).set({ role: 'customer' }).where(eq(users.id, id));
   await setDuty(tx, id, false);
   await endSessions(tx, eq(callSessions.agentId, id));
   recheckSockets(tx, id);
-  tell(tx, id, 'account.changed', {});
+  publish(tx, id, 'account.changed', {});
   return id;
 }

@@ -1,7 +1,7 @@
 import type { DeskCase } from '@moto/contract/desk';
 import type { Host } from '../platform/host';
 import { transact, type Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { closeTicket, messageExists, replyAsAgent } from '../support/tickets';
 import { allowCash } from './accounts';
 import { admitToCase, caseQueue, casesFor, caseView } from './cases';
@@ -39,6 +39,6 @@ export function registerCases({ api }: Host, s: Platform): void {
     act(request, 'close', (tx) => closeTicket(tx, request.params.id)),
   );
   api.route('POST /desk/cases/:id/allow-cash', (request) =>
-    act(request, 'allow_cash', (tx, ownerId) => allowCash(tx, found(ownerId))),
+    act(request, 'allow_cash', (tx, ownerId) => allowCash(tx, orNotFound(ownerId))),
   );
 }

@@ -9,7 +9,7 @@ import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { ticketMessages, tickets } from '../support/tables';
 import { threadOf, ticketReference, ticketSummaries } from '../support/views';
 import { caseOfOthers, partiesOf, requireOutsider } from './impartiality';
@@ -58,7 +58,7 @@ async function caseSummaries(s: Platform, ids: string[]): Promise<CaseSummary[]>
     .leftJoin(ratings, and(eq(ratings.jobId, tickets.jobId), eq(ratings.ticketId, tickets.id)))
     .where(inArray(tickets.id, ids));
   return summaries.map((summary) => {
-    const { since, rating } = found(rows.find(({ id }) => id === summary.id));
+    const { since, rating } = orNotFound(rows.find(({ id }) => id === summary.id));
     return {
       ...summary,
       waitingSince: isoOrNull(since),
@@ -98,7 +98,7 @@ export async function admitToCase(
     .leftJoin(users, eq(users.id, tickets.userId))
     .leftJoin(jobs, eq(jobs.id, tickets.jobId))
     .where(eq(tickets.id, id));
-  const { owner, job } = found(row);
+  const { owner, job } = orNotFound(row);
   requireOutsider(agentId, owner?.id, ...partiesOf(job));
   return { owner, job };
 }

@@ -4,11 +4,11 @@ import type { DispatchServices } from '../dispatch/services';
 import { findFile, lockFile, requireStatus, type DriverFile } from '../drivers/application/file';
 import { decide, passInterview, recordTest, reviewDocument, scheduleInterview } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import type { Host } from '../platform/host';
 import { readPicture } from '../platform/pictures';
 import { transact } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { admitToFile, driverQueue, driversFor, fileView } from './drivers';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
 import { setSuspended, suspend } from './suspension';
@@ -27,8 +27,8 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
       // A document can be replaced, so the record names its application.
       await recordChange(tx, caller.id, action, file.application.id);
       const onStanding = action === 'driver.suspend' || action === 'driver.lift';
-      if (!onStanding) tell(tx, userId, 'application.changed', {});
-      tell(tx, userId, 'driver.changed', {});
+      if (!onStanding) publish(tx, userId, 'application.changed', {});
+      publish(tx, userId, 'driver.changed', {});
     });
     return fileView(s, userId);
   }
@@ -44,13 +44,13 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   });
   api.route('GET /desk/drivers/:id/portrait', async ({ caller, params }) => {
     const file = await findFile(s, await admitToFile(s, caller.id, applications, params.id));
-    const portrait = await readPicture(s, found(file?.driver.portraitId));
+    const portrait = await readPicture(s, orNotFound(file?.driver.portraitId));
     await recordOpening(s, caller.id, 'driver.portrait', params.id);
     return portrait;
   });
   api.route('GET /desk/documents/:id/photo', async ({ caller, params }) => {
-    const file = found(await findFile(s, await admitToFile(s, caller.id, driverDocuments, params.id)));
-    const photo = await readPicture(s, found(file.documents.find(({ id }) => id === params.id)?.pictureId));
+    const file = orNotFound(await findFile(s, await admitToFile(s, caller.id, driverDocuments, params.id)));
+    const photo = await readPicture(s, orNotFound(file.documents.find(({ id }) => id === params.id)?.pictureId));
     await record(s, caller.id, 'document.look', file.application.id);
     return photo;
   });

@@ -11,7 +11,7 @@ import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { requireOutsider } from './impartiality';
 import { queueOrder, queuePage } from './queue';
 
@@ -105,13 +105,13 @@ export async function admitToFile(
     .from(drivers)
     .innerJoin(table, eq(table.driverId, drivers.userId))
     .where(and(eq(table.id, id), submitted));
-  const { userId } = found(row);
+  const { userId } = orNotFound(row);
   requireOutsider(agentId, userId);
   return userId;
 }
 
 export async function fileView(s: Platform, userId: string): Promise<DeskApplication> {
-  const file = found(await findFile(s, userId));
+  const file = orNotFound(await findFile(s, userId));
   const summary = onlyRow(await driverSummaries(s, eq(drivers.userId, userId)));
   return { ...applicationView(s, file), ...summary, missing: missingToApprove(s, file) };
 }

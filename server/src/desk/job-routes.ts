@@ -3,7 +3,7 @@ import { findJob, lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import { transact } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { caseView } from './cases';
 import { partiesOf, requireOutsider } from './impartiality';
 import { jobQueue, jobView } from './jobs';
@@ -12,7 +12,7 @@ import { remedies, ticketWith } from './remedies';
 
 export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
   async function admit({ caller, params }: AgentRequest): Promise<Job> {
-    const job = found(await findJob(s, params.id));
+    const job = orNotFound(await findJob(s, params.id));
     requireOutsider(caller.id, ...partiesOf(job));
     return job;
   }

@@ -5,7 +5,7 @@ import { driverById, lastPosition } from '../drivers/presence';
 import { lastingAttention, type JobFields } from '../jobs/changes';
 import type { Job } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 
 /** Finding a driver ends the trouble of having none. */
 export function assignedTo(s: Platform, job: Job, driverId: string): JobFields {
@@ -22,7 +22,7 @@ export async function attentionAtFinish(
   job: Job,
   at: 'pickup' | 'drop' = 'drop',
 ): Promise<Attention | null> {
-  const position = lastPosition(await driverById(s, found(job.driverId)));
+  const position = lastPosition(await driverById(s, orNotFound(job.driverId)));
   const far = position && metresBetween(position, s.cipher.open(job.places)[at]) > policy.jobs.finishedWithinM;
   return far ? 'finished_far_away' : lastingAttention(job);
 }

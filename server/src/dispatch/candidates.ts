@@ -10,7 +10,7 @@ import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { nearestTo, projected, roughlyWithin } from '../platform/database/nearness';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { engagements, type Search } from './tables';
 
 /** More than one, since another search may engage the nearest a moment before this one does. */
@@ -28,7 +28,7 @@ function noRowIn(table: PgTable, where: SQL | undefined): SQL {
 }
 
 function allowedOn(s: Platform, job: Job): SQL | undefined {
-  const customerId = found(job.customerId);
+  const customerId = orNotFound(job.customerId);
   const blocked = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, drivers.userId));
   return and(
     sql`${drivers.online}`,

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { JobListener } from '../jobs/services';
 import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { rowsBy } from '../platform/database/look-up';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { engagements, searches, type Engagement } from './tables';
 
@@ -23,7 +23,7 @@ export async function engagementBy(
 /** Frees whoever the job engages. To a driver with an offer, every reason looks the same: it expired. */
 export async function disengage(tx: Platform, jobId: string): Promise<void> {
   const [ended] = await tx.db.delete(engagements).where(eq(engagements.jobId, jobId)).returning();
-  if (ended?.offer) tell(tx, ended.driverId, 'offer.expired', { id: ended.offerId });
+  if (ended?.offer) publish(tx, ended.driverId, 'offer.expired', { id: ended.offerId });
 }
 
 /** For a job that has no driver. The caller holds its lock. */

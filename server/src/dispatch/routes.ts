@@ -4,7 +4,7 @@ import { goOffline, goOnline } from '../drivers/presence';
 import { reportCash } from '../payments/outcomes';
 import { GAP } from '../platform/bus';
 import { onlyRow } from '../platform/database/database';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import type { Host } from '../platform/host';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
@@ -43,7 +43,7 @@ export function registerDispatch({ api, sockets, due, http }: Host, s: DispatchS
   sockets.on('offer.accept', 'driver', (caller, { id }) =>
     acceptOffer(s, caller.id, id).catch((error: unknown) => {
       if (!(error instanceof Problem)) throw error;
-      tell(s, caller.id, 'offer.expired', { id });
+      publish(s, caller.id, 'offer.expired', { id });
     }),
   );
 

@@ -9,7 +9,7 @@ import { lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { schedule } from '../platform/due-work';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import { transact } from '../platform/platform';
 import { candidatesFor } from './candidates';
 import { disengage, engagementBy } from './engagements';
@@ -58,7 +58,7 @@ async function offerToNext(tx: DispatchServices, job: Job, search: Search): Prom
       .onConflictDoNothing()
       .returning();
     if (!engaged) continue;
-    tell(tx, driver.driverId, 'offer.new', offer);
+    publish(tx, driver.driverId, 'offer.new', offer);
     return offer;
   }
   return undefined;

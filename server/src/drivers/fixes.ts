@@ -4,7 +4,7 @@ import { customerSeesPosition } from '../jobs/contact';
 import { jobs } from '../jobs/tables';
 import { createBatcher } from '../platform/batcher';
 import { prepared, type Slots } from '../platform/database/prepared';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { drivers } from './tables';
 
@@ -62,7 +62,7 @@ async function relay(s: Platform, fixes: DriverFix[]): Promise<void> {
     const { lat, lng, at, driverId } = fix;
     const job = (fix.job = jobOf.get(driverId));
     if (!job?.customerId || !customerSeesPosition(job)) continue;
-    tell(s, job.customerId, 'driver.location', { jobId: job.id, lat, lng, at: at.toISOString() });
+    publish(s, job.customerId, 'driver.location', { jobId: job.id, lat, lng, at: at.toISOString() });
   }
 }
 

@@ -1,9 +1,9 @@
 import type { Point } from '@moto/contract/common';
 import type { DriverBar } from '@moto/contract/driving';
 import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { barOnDriver } from './eligibility';
 import { drivers, type Driver } from './tables';
 
@@ -12,7 +12,7 @@ export async function driverById(s: Platform, userId: string): Promise<Driver & 
     .select({ ...getTableColumns(drivers), barredBy: barOnDriver(s.clock.now()) })
     .from(drivers)
     .where(eq(drivers.userId, userId));
-  return found(driver);
+  return orNotFound(driver);
 }
 
 export function lastPosition(driver: Driver | null): (Point & { at: Date }) | undefined {
@@ -41,5 +41,5 @@ export async function forceBarredOffline(s: Platform): Promise<void> {
     .set({ online: false })
     .where(and(eq(drivers.online, true), isNotNull(barOnDriver(s.clock.now()))))
     .returning({ userId: drivers.userId });
-  for (const { userId } of barred) tell(s, userId, 'driver.changed', {});
+  for (const { userId } of barred) publish(s, userId, 'driver.changed', {});
 }

@@ -4,7 +4,7 @@ import { contactEndsAt, customerSeesPosition } from '../jobs/contact';
 import { findJob } from '../jobs/jobs';
 import { readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import type { DriverOnJob } from './on-job';
 import { lastPosition } from './presence';
 import { drivers } from './tables';
@@ -24,8 +24,8 @@ export function driverCard({ job, driver, driverName }: DriverOnJob, now: Date):
 }
 
 export async function portraitFor(s: Platform, customerId: string, jobId: string): Promise<Buffer> {
-  const job = found(await findJob(s, jobId));
-  const driverId = found(job.customerId === customerId && contactEndsAt(job, s.clock.now()) ? job.driverId : null);
+  const job = orNotFound(await findJob(s, jobId));
+  const driverId = orNotFound(job.customerId === customerId && contactEndsAt(job, s.clock.now()) ? job.driverId : null);
   const [driver] = await s.db.select().from(drivers).where(eq(drivers.userId, driverId));
-  return readPicture(s, found(driver?.portraitId));
+  return readPicture(s, orNotFound(driver?.portraitId));
 }

@@ -3,7 +3,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { jobs } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { driverBlocks } from './tables';
 
 /** The name is the job's driver's, so a block does not show that its driver came back under a new account. */
@@ -20,5 +20,5 @@ export async function blocksBy(s: Platform, customerId: string): Promise<Block[]
 
 export async function liftBlock(s: Platform, customerId: string, jobId: string): Promise<void> {
   const mine = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.jobId, jobId));
-  found((await s.db.delete(driverBlocks).where(mine).returning())[0]);
+  orNotFound((await s.db.delete(driverBlocks).where(mine).returning())[0]);
 }

@@ -9,7 +9,7 @@ import { jobs, type Job } from '../jobs/tables';
 import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { openCase } from '../support/cases';
 import { driverOf, inFeedbackWindow } from './departed';
 import { driverBlocks, ratings } from './tables';
@@ -38,7 +38,7 @@ async function stateOf(s: Platform, customerId: string, job: Job): Promise<JobFe
 
 export async function feedbackOn(s: Platform, customerId: string, jobId: string): Promise<JobFeedback> {
   const rows = await withDriver(s.db.select(jobColumns).from(jobs).$dynamic()).where(eq(jobs.id, jobId));
-  const row = found(rows[0]) as DriverOnJob;
+  const row = orNotFound(rows[0]) as DriverOnJob;
   const { job } = row;
   const state = await stateOf(s, customerId, job);
   return { state, code: job.code, endedAt: isoOrNull(job.endedAt), driver: driverCard(row, s.clock.now()) };

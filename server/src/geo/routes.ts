@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import type { GeoServices } from './geo';
 
 const TILE_LIFE_MS = 30 * DAY;
@@ -11,10 +11,10 @@ export function registerGeo({ api }: Host, { geo, clock }: Platform & GeoService
   api.route('GET /geo/search', ({ query: { q, lat, lng } }) =>
     wholeList(geo.search(q, lat === undefined || lng === undefined ? undefined : { lat, lng })),
   );
-  api.route('GET /geo/reverse', ({ query }) => found(geo.reverse(query), 'off_map'));
+  api.route('GET /geo/reverse', ({ query }) => orNotFound(geo.reverse(query), 'off_map'));
   api.route('GET /geo/route', async ({ query: { from, to } }) => {
-    for (const end of [from, to]) found(geo.locality(end), 'off_map');
-    return found(await geo.route(from, to, clock.now()), 'no_route');
+    for (const end of [from, to]) orNotFound(geo.locality(end), 'off_map');
+    return orNotFound(await geo.route(from, to, clock.now()), 'no_route');
   });
   api.route('GET /geo/map', () => geo.info);
   api.route('GET /geo/tiles/:z/:x/:y', ({ params: { z, x, y }, reply }) => {

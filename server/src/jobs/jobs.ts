@@ -8,10 +8,10 @@ import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { GeoServices } from '../geo/geo';
 import { rowsBy } from '../platform/database/look-up';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import { cursorId, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { jobs, type Job } from './tables';
 
 /** No letter or digit that is easily misread or misheard for another, and no vowel, so a code spells nothing. */
@@ -46,7 +46,7 @@ export async function findJob(s: Platform, id: string): Promise<Job | undefined>
 /** Every change to a job and to what hangs on it (offers, money, calls) takes this lock first. */
 export async function lockJob(tx: Platform, id: string): Promise<Job> {
   const [job] = await lockedJobById(tx, { id });
-  return found(job);
+  return orNotFound(job);
 }
 
 /** One page of the jobs where a user holds that side. Order by `jobs.seq`, descending. */
@@ -60,7 +60,7 @@ export function jobsOf(userId: string, side: Party, page: Page & { state?: 'runn
 
 /** Named by the map, never by what the customer typed. */
 export function coarsePlaceAt({ geo }: GeoServices, exact: Point): CoarsePlace {
-  const { street, neighbourhood } = found(geo.locality(exact), 'off_map');
+  const { street, neighbourhood } = orNotFound(geo.locality(exact), 'off_map');
   return { street, neighbourhood, ...snappedToGrid(exact, policy.jobs.coarseGridM) };
 }
 
@@ -77,7 +77,7 @@ export function announce(s: Platform, job: Job, action: string, sides: readonly 
     const version = versionFor(job, audience);
     const userId = userOf(job, audience);
     const data = { id, code, version, status, action, audience } as ServerEventData<`${Job['kind']}.status`>;
-    if (userId) tell(s, userId, `${job.kind}.status`, data);
+    if (userId) publish(s, userId, `${job.kind}.status`, data);
   }
 }
 

@@ -20,7 +20,7 @@ import { onlyRow } from '../platform/database/database';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { schedule } from '../platform/due-work';
 import type { Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { menuItemsById } from '../restaurants/menu';
 import { isOpen } from '../restaurants/opening';
 import { restaurantById } from '../restaurants/restaurants';
@@ -99,11 +99,11 @@ export async function placeOrder(
     findMethod(s, customerId, request.paymentMethodId),
   ]);
   if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
-  const drop = doorForCourier(found(chosen));
+  const drop = doorForCourier(orNotFound(chosen));
   if (!deliversTo(restaurant, drop)) throw new Problem('outside_radius');
   const dropArea = coarsePlaceAt(s, drop);
   const basket = priceAsShown(menu, request);
-  const method = found(ownMethod);
+  const method = orNotFound(ownMethod);
   const wishes = wishesFor(method.kind, request);
 
   return withPayment(s, { jobId: id, method, amountKurus: basket.totalKurus }, async (tx, payment) => {

@@ -9,7 +9,7 @@ import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { schedule } from '../platform/due-work';
 import type { Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { noteOrderAnswered, noteOrderUnanswered } from '../restaurants/opening';
 import { roadSeconds } from './road-time';
 import { stepOrder } from './steps';
@@ -67,7 +67,7 @@ export function delay(s: BookingServices, id: string, taker: Taker, delayMinutes
     if (delayMinutes <= order.delayMinutes) return 'unchanged';
     if (order.readyAt) throw wrongStep(job);
     // A kitchen that is late already means "this much more from now".
-    const from = new Date(Math.max(+found(order.foodDueAt), +tx.clock.now()));
+    const from = new Date(Math.max(+orNotFound(order.foodDueAt), +tx.clock.now()));
     const foodDueAt = after(from, (delayMinutes - order.delayMinutes) * MINUTE);
     await planCourierSearch(tx, job, foodDueAt);
     return { order: { delayMinutes, foodDueAt } };
@@ -76,7 +76,7 @@ export function delay(s: BookingServices, id: string, taker: Taker, delayMinutes
 
 export function removeLine(s: BookingServices, id: string, taker: Taker, index: number): Promise<Job> {
   return stepOrder(s, id, 'remove_line', taker, ({ order }) => {
-    if (found(order.items[index]).removed) return 'unchanged';
+    if (orNotFound(order.items[index]).removed) return 'unchanged';
     const items = order.items.map((line, at) => (at === index ? { ...line, removed: true } : line));
     const left = items.filter((line) => !line.removed);
     if (left.length === 0) throw new Problem('last_line');

@@ -6,7 +6,7 @@ import type { BookingServices } from '../dispatch/services';
 import { coarsePlaceAt } from '../jobs/jobs';
 import type { Taker } from '../jobs/steps';
 import type { Job, JobPlaces } from '../jobs/tables';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { restaurantById } from '../restaurants/restaurants';
 import { roadSeconds } from './road-time';
 import { stepOrder } from './steps';
@@ -26,7 +26,7 @@ export function movePin(s: BookingServices, id: string, taker: Taker, to: Point)
     const firstDrop = pinOrigin(before);
     if (metresBetween(firstDrop, to) > policy.orders.pinMoveM) throw new Problem('pin_too_far');
     if (!deliversTo(await restaurantById(tx, order.restaurantId), to)) throw new Problem('outside_radius');
-    const text = movedM < SAME_DOOR_M ? before.drop.text : found(tx.geo.reverse(to), 'off_map').text;
+    const text = movedM < SAME_DOOR_M ? before.drop.text : orNotFound(tx.geo.reverse(to), 'off_map').text;
     const { lat, lng } = before.dropAtPickup ?? before.drop;
     const places = {
       ...before,

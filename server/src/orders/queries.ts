@@ -5,7 +5,7 @@ import { jobs } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
 import { startOfCityDay } from '../platform/local-time';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { restaurants, type RestaurantRow } from '../restaurants/tables';
 import { orders, type Order } from './tables';
 
@@ -25,7 +25,7 @@ export const { find: findOrder, list: loadOrders } = jobRows<OrderRow>((db) =>
 );
 
 export async function loadOrder(s: Platform, id: string): Promise<OrderRow> {
-  return found(await findOrder(s, id));
+  return orNotFound(await findOrder(s, id));
 }
 
 /** Oldest first: the orders still in the kitchen, and the cancellations that it has not acknowledged. */

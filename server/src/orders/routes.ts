@@ -9,7 +9,7 @@ import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
 import { pageOf } from '../platform/paging';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { cancelOrder } from './cancellation';
 import { placeOrder } from './checkout';
 import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
@@ -35,7 +35,7 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
   async function viewFor(userId: string, id: string, preferred?: Party): Promise<OrderView> {
     const row = await loadOrder(s, id);
     const sides = sidesOf(row.job, userId);
-    return orderViews[found(sides.find((side) => side === preferred) ?? sides[0])](s, row);
+    return orderViews[orNotFound(sides.find((side) => side === preferred) ?? sides[0])](s, row);
   }
 
   function step<Key extends StepRoute>(

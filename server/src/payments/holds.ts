@@ -6,7 +6,7 @@ import { onlyRow } from '../platform/database/database';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { SETTLE } from './settlement';
@@ -57,7 +57,7 @@ async function placeHold(s: PaymentServices, charge: Charge): Promise<string> {
   const attempt = await recordPayment(s, charge, 'attempted');
   if (attempt.state === 'declined') throw new Problem('card_declined');
   if (attempt.state !== 'attempted' || attempt.amountKurus !== charge.amountKurus) throw new Problem('payment_expired');
-  const token = s.cipher.open(found(attempt.cardToken));
+  const token = s.cipher.open(orNotFound(attempt.cardToken));
   const hold = await askProvider(s, (gateway) => gateway.authorize(attempt.amountKurus, token, attempt.reference));
   if (hold !== 'declined') return hold.id;
   await closeAttempt(s, { reference: attempt.reference, state: 'declined', holdId: null });
@@ -82,7 +82,7 @@ export async function withPayment<Services extends PaymentServices, Result>(
   const holdId = await placeHold(s, charge);
   return transact(s, async (tx) => {
     const [held] = await closeAttempt(tx, { reference: charge.jobId, state: 'held', holdId });
-    return createJob(tx, found(held, 'payment_expired'));
+    return createJob(tx, orNotFound(held, 'payment_expired'));
   });
 }
 

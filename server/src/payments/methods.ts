@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { paymentMethods, type Method } from './tables';
@@ -27,13 +27,13 @@ export async function findMethod(s: Platform, userId: string, id: string): Promi
 }
 
 export async function addCard(s: PaymentServices, userId: string, token: string, id?: string): Promise<Method> {
-  const { last4 } = found(await askProvider(s, (gateway) => gateway.describeCard(token)), 'card_unknown');
+  const { last4 } = orNotFound(await askProvider(s, (gateway) => gateway.describeCard(token)), 'card_unknown');
   const card = { id, userId, kind: 'card', cardToken: s.cipher.seal(token), last4 } as const;
   return onlyRow(await s.db.insert(paymentMethods).values(card).returning());
 }
 
 export async function makeDefault(s: Platform, userId: string, id: string): Promise<void> {
-  found(await findMethod(s, userId, id));
+  orNotFound(await findMethod(s, userId, id));
   await s.db
     .update(paymentMethods)
     .set({ isDefault: eq(paymentMethods.id, id) })
@@ -45,5 +45,5 @@ export async function deleteCard(s: Platform, userId: string, id: string): Promi
     .delete(paymentMethods)
     .where(and(eq(paymentMethods.userId, userId), eq(paymentMethods.id, id), eq(paymentMethods.kind, 'card')))
     .returning();
-  found(card);
+  orNotFound(card);
 }

@@ -1,4 +1,4 @@
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import type { CardGateway } from './gateway';
 import type { PaymentServices } from './services';
 
@@ -7,7 +7,7 @@ export async function askProvider<Answer>(
   s: PaymentServices,
   ask: (gateway: CardGateway) => Promise<Answer>,
 ): Promise<Answer> {
-  return ask(found(s.gateway, 'cards_not_accepted')).catch((err: unknown) => {
+  return ask(orNotFound(s.gateway, 'cards_not_accepted')).catch((err: unknown) => {
     s.log.warn({ err }, 'the card gateway did not answer');
     throw new Problem('payment_unavailable');
   });

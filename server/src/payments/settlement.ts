@@ -3,7 +3,7 @@ import { bySystem, changeJob } from '../jobs/changes';
 import { findJob, lockJob } from '../jobs/jobs';
 import { schedule } from '../platform/due-work';
 import { transact } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { openCase } from '../support/cases';
 import type { PaymentServices } from './services';
 import { payments, type Payment } from './tables';
@@ -15,12 +15,12 @@ const CAPTURE_TRIES = 9;
 
 /** A payment with no hold on record is a top-up, or an attempt whose answer was lost: its reference finds out which. */
 async function askGateway(s: PaymentServices, payment: Payment): Promise<Partial<Payment>> {
-  const gateway = found(s.gateway, 'cards_not_accepted');
+  const gateway = orNotFound(s.gateway, 'cards_not_accepted');
   const { reference, amountKurus, holdId, cardToken } = payment;
   const capturing = payment.state === 'capturing';
   const hold = holdId
     ? { id: holdId }
-    : await gateway.authorize(amountKurus, s.cipher.open(found(cardToken)), reference);
+    : await gateway.authorize(amountKurus, s.cipher.open(orNotFound(cardToken)), reference);
   if (hold === 'declined') return { state: 'declined', failed: payment.failed || capturing };
   if (capturing) {
     await gateway.capture(hold.id, reference, payment.captureKurus);

@@ -5,7 +5,7 @@ export const eventsOf = (userId: string): string => `events:${userId}`;
 export const sessionsOf = (userId: string): string => `sessions:${userId}`;
 
 /** Sends an event to every socket of one user, after the commit, through the event's allow-list. */
-export function tell<Name extends ServerEvent>(
+export function publish<Name extends ServerEvent>(
   s: Platform,
   userId: string,
   event: Name,

@@ -2,7 +2,7 @@ import { limits } from '@moto/contract/limits';
 import { eq, inArray } from 'drizzle-orm';
 import { onlyRow } from './database/database';
 import type { Platform } from './platform';
-import { found, Problem } from './problem';
+import { orNotFound, Problem } from './problem';
 import { pictures } from './tables';
 
 /** Upright, no larger than `maxSide`, and re-encoded, which drops all metadata. Call it outside a transaction. */
@@ -31,7 +31,7 @@ export async function storePicture(s: Platform, webp: Uint8Array): Promise<strin
 /** The caller decides who may see it. */
 export async function readPicture(s: Platform, id: string): Promise<Buffer> {
   const [picture] = await s.db.select().from(pictures).where(eq(pictures.id, id));
-  return s.cipher.openBytes(found(picture).sealedWebp);
+  return s.cipher.openBytes(orNotFound(picture).sealedWebp);
 }
 
 export async function deletePictures(s: Platform, ids: string[]): Promise<void> {

@@ -16,7 +16,7 @@ export class Problem extends Error {
 }
 
 /** What is not yours answers exactly like what does not exist, so look it up with its owner and pass it here. */
-export function found<Value>(value: Value | null | undefined, code: ProblemCode = 'not_found'): Value {
+export function orNotFound<Value>(value: Value | null | undefined, code: ProblemCode = 'not_found'): Value {
   if (value === undefined || value === null) throw new Problem(code);
   return value;
 }

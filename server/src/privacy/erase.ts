@@ -10,7 +10,7 @@ import { findFile } from '../drivers/application/file';
 import { ratings } from '../feedback/tables';
 import { deletePictures } from '../platform/pictures';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { restaurants } from '../restaurants/tables';
 import { ticketMessages, tickets } from '../support/tables';
 import { detachFromJobs, hasRunningJob } from './erase-jobs';
@@ -49,10 +49,10 @@ export function eraseAccount(s: Platform, userId: string): Promise<void> {
   return transact(s, async (tx) => {
     await withdrawOfferTo(tx, userId);
     // This lock also holds back any new row that names the user, so no job can begin after the check.
-    const user = found((await tx.db.select().from(users).where(eq(users.id, userId)).for('update'))[0]);
+    const user = orNotFound((await tx.db.select().from(users).where(eq(users.id, userId)).for('update'))[0]);
     if (await hasRunningJob(tx, userId)) throw new Problem('job_still_running');
 
-    await keepStanding(tx, user, found(await eraseNumber(tx, userId)));
+    await keepStanding(tx, user, orNotFound(await eraseNumber(tx, userId)));
     await forgetCallsOf(tx, userId);
     await detachFromJobs(tx, userId);
     await forgetTexts(tx, userId);

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { cleanPicture, deletePictures, readPicture, storePicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { menuItems, restaurants } from './tables';
 
 const LONGEST_SIDE = 1000;
@@ -27,6 +27,6 @@ export async function readMenuPhoto(s: Platform, id: string): Promise<Buffer> {
     .from(menuItems)
     .where(eq(menuItems.photoId, id))
     .unionAll(s.db.select({ id: restaurants.id }).from(restaurants).where(eq(restaurants.photoId, id)));
-  found(shown);
+  orNotFound(shown);
   return readPicture(s, id);
 }

@@ -8,7 +8,7 @@ import type { GeoServices } from '../geo/geo';
 import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { asMultirange } from './hours';
 import { indexForSearch } from './search';
 import { searchable } from './searchable';
@@ -33,12 +33,12 @@ export function hoursColumns(hours: OpeningRange[]): Pick<RestaurantRow, 'hours'
 const selectRestaurant = rowsBy(restaurants, 'id');
 
 export async function restaurantById(s: Platform, id: string): Promise<RestaurantRow> {
-  return found((await selectRestaurant(s, id))[0]);
+  return orNotFound((await selectRestaurant(s, id))[0]);
 }
 
 /** Also makes the account a partner. */
 export async function addRestaurant(s: Platform & GeoServices, fields: NewRestaurant): Promise<RestaurantRow> {
-  const locality = found(s.geo.locality(fields), 'off_map');
+  const locality = orNotFound(s.geo.locality(fields), 'off_map');
   return transact(s, async (tx) => {
     await grantRole(tx, fields.partnerId, 'partner');
     const restaurant = onlyRow(

@@ -11,7 +11,7 @@ import type { Job } from '../jobs/tables';
 import type { Payment } from '../payments/tables';
 import { paymentStatusOf } from '../payments/views';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { loadRide } from './queries';
 import { stepRide } from './steps';
 import { rides, trackPoints } from './tables';
@@ -30,7 +30,7 @@ export function completeRide(s: BookingServices, id: string, taker: Taker): Prom
     const track = await tx.db.select().from(trackPoints).where(eq(trackPoints.jobId, id)).orderBy(trackPoints.at);
     const actual = {
       distanceM: Math.round(await tx.geo.trackMetres(track.map(({ point }) => tx.cipher.open(point)))),
-      durationS: Math.round((+tx.clock.now() - +found(job.startedAt)) / SECOND),
+      durationS: Math.round((+tx.clock.now() - +orNotFound(job.startedAt)) / SECOND),
     };
     const meteredKurus = finalFareKurus(ride, actual);
     const fareKurus = Math.min(meteredKurus, ride.estimateKurus * policy.rides.reviewAboveTimes);

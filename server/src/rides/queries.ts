@@ -3,7 +3,7 @@ import { jobRows, type JobRow } from '../dispatch/job-rows';
 import { jobColumns } from '../drivers/on-job';
 import { jobs } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { rides, type Ride } from './tables';
 
 /** All that any view of a ride is made from. */
@@ -20,5 +20,5 @@ export const { find: findRide, list: loadRides } = jobRows<RideRow>((db) =>
 );
 
 export async function loadRide(s: Platform, id: string): Promise<RideRow> {
-  return found(await findRide(s, id));
+  return orNotFound(await findRide(s, id));
 }

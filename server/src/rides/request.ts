@@ -13,7 +13,7 @@ import { jobs } from '../jobs/tables';
 import { withPayment } from '../payments/holds';
 import { findMethod } from '../payments/methods';
 import type { Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { rides } from './tables';
 
 const SHORTEST_RIDE_M = 50;
@@ -24,7 +24,7 @@ type Named = Point & { text: string };
 function namedEnds({ geo }: BookingServices, ends: RideEnds & Partial<RideRequest>): { pickup: Named; drop: Named } {
   const picked = fieldsWithoutContactDetails({ pickup: ends.pickupText ?? '', drop: ends.dropText ?? '' });
   const named = (at: Point, name: string): Named => {
-    const onMap = found(geo.reverse(at), 'off_map');
+    const onMap = orNotFound(geo.reverse(at), 'off_map');
     return { ...at, text: name || onMap.text };
   };
   return {
@@ -36,7 +36,7 @@ function namedEnds({ geo }: BookingServices, ends: RideEnds & Partial<RideReques
 export async function estimateRide(s: BookingServices, ends: RideEnds): Promise<RoadRoute & { fareKurus: number }> {
   const { pickup, drop } = namedEnds(s, ends);
   if (metresBetween(pickup, drop) < SHORTEST_RIDE_M) throw new Problem('ride_too_short');
-  const route = found(await s.geo.route(pickup, drop, s.clock.now()), 'no_route');
+  const route = orNotFound(await s.geo.route(pickup, drop, s.clock.now()), 'no_route');
   return { ...route, fareKurus: fareKurusFor(route) };
 }
 
@@ -53,7 +53,7 @@ export async function requestRide(
 ): Promise<void> {
   const { fareKurus, distanceM, durationS } = await estimateRide(s, request);
   if (fareKurus > (request.fareKurus ?? fareKurus)) throw new Problem('fare_changed');
-  const method = found(await findMethod(s, customerId, request.paymentMethodId));
+  const method = orNotFound(await findMethod(s, customerId, request.paymentMethodId));
   const { pickup, drop } = namedEnds(s, request);
   // Once before the card is touched, and again under the lock for two requests at once.
   await refuseSecondRide(s, customerId);

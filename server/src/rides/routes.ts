@@ -3,7 +3,7 @@ import type { BookingServices } from '../dispatch/services';
 import { jobsOf, sidesOf } from '../jobs/jobs';
 import type { Host } from '../platform/host';
 import { pageOf } from '../platform/paging';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { completeRide } from './meter';
 import { findRide, loadRide, loadRides } from './queries';
 import { estimateRide, requestRide } from './request';
@@ -20,7 +20,7 @@ const steps = [
 export function registerRides({ api }: Host, s: BookingServices): void {
   async function viewFor(userId: string, id: string): Promise<RideView> {
     const row = await loadRide(s, id);
-    return found(sidesOf(row.job, userId)[0]) === 'customer' ? passengerView(s, row) : driverView(s, row);
+    return orNotFound(sidesOf(row.job, userId)[0]) === 'customer' ? passengerView(s, row) : driverView(s, row);
   }
 
   api.route('POST /rides/estimate', ({ body }) => estimateRide(s, body));

@@ -3,7 +3,7 @@ import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Host } from '../platform/host';
 import { pageOf, wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { found } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { tickets } from './tables';
 import { messageExists, openTicket, ownTicket, writeAsOwner } from './tickets';
 import { findTicket, latestTrips, ticketsAfter, ticketSummaries } from './views';
@@ -13,7 +13,8 @@ const done = sql`(${tickets.status} = 'closed' and not ${tickets.unread})`;
 const inState = { active: not(done), closed: done };
 
 export function registerSupport({ api }: Host, s: Platform): void {
-  const view = async (userId: string, id: string): Promise<Ticket> => found(await findTicket(s, ownTicket(userId, id)));
+  const view = async (userId: string, id: string): Promise<Ticket> =>
+    orNotFound(await findTicket(s, ownTicket(userId, id)));
 
   api.route('GET /tickets', async ({ caller, query }) => {
     const which = and(eq(tickets.userId, caller.id), query.state && inState[query.state], ticketsAfter(query));
@@ -45,7 +46,7 @@ export function registerSupport({ api }: Host, s: Platform): void {
   });
   api.route('POST /tickets/:id/read', async ({ caller, params }) => {
     const [read] = await s.db.update(tickets).set({ unread: false }).where(ownTicket(caller.id, params.id)).returning();
-    found(read);
+    orNotFound(read);
     return {};
   });
 }

@@ -8,9 +8,9 @@ import { refreshDesks } from '../accounts/agents';
 import { findJob, sidesOf } from '../jobs/jobs';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
-import { tell } from '../platform/events';
+import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
-import { found, Problem } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { ticketMessages, tickets, type TicketRow } from './tables';
 
 export const MESSAGES_PER_HOUR = 30;
@@ -24,7 +24,7 @@ interface NewMessage {
 
 async function change(tx: Platform, id: string, fields: Partial<TicketRow>): Promise<void> {
   const { userId, status } = onlyRow(await tx.db.update(tickets).set(fields).where(eq(tickets.id, id)).returning());
-  if (userId && status !== 'open') tell(tx, userId, 'ticket.changed', { id, status });
+  if (userId && status !== 'open') publish(tx, userId, 'ticket.changed', { id, status });
   await refreshDesks(tx);
 }
 
@@ -56,7 +56,7 @@ export function writeAsOwner(s: Platform, message: NewMessage): Promise<void> {
 
 export function openTicket(s: Platform, userId: string, id: string, { text, ...about }: TicketInput): Promise<void> {
   return transact(s, async (tx) => {
-    if (about.jobId) found(sidesOf(found(await findJob(tx, about.jobId)), userId)[0]);
+    if (about.jobId) orNotFound(sidesOf(orNotFound(await findJob(tx, about.jobId)), userId)[0]);
     await tx.db.insert(tickets).values({ ...about, id, userId, createdAt: tx.clock.now() });
     await writeAsOwner(tx, { id: randomUUID(), ticketId: id, authorId: userId, text });
   });

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
-import { takeTurn } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/turns';
 import type { Platform } from '../../platform/platform';
 import { phoneNumbers } from './tables';
 
@@ -11,7 +11,7 @@ export function phoneHash(s: Platform, number: string): string {
 
 /** Until the transaction ends, other work on this number waits. */
 export async function lockNumber(tx: Platform, number: string): Promise<void> {
-  await takeTurn(tx, phoneHash(tx, number));
+  await advisoryLock(tx, phoneHash(tx, number));
 }
 
 /** Who holds an E.164 number; the latest, where there are several. */

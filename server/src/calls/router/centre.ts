@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { ownerOfNumber, phoneHash } from '../../accounts/phones/directory';
-import { takeTurn } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/turns';
 import { transact } from '../../platform/platform';
 import { takeNextAgent } from '../duty';
 import { callRules } from '../rules';
@@ -25,7 +25,7 @@ function dialAgent(s: CallServices, callId: string, number: string): Dial {
 export function ringNextAgent(s: CallServices, { from, callId, key, rung }: CentreCall): Promise<Dial | 'closed'> {
   const id = callId || callIdFor(s, key, from);
   return transact(s, async (tx) => {
-    await takeTurn(tx, id);
+    await advisoryLock(tx, id);
     const [earlier] = await tx.db.select().from(callRecords).where(eq(callRecords.id, id));
     const agentsRung = earlier?.agentsRung ?? [];
     // A router whose answer came too late may have chosen one already.

@@ -2,7 +2,7 @@ import type { CallSide } from '@moto/contract/calls';
 import { and, eq } from 'drizzle-orm';
 import { phoneHash } from '../../accounts/phones/directory';
 import { pick, prepared, type Slots } from '../../platform/database/prepared';
-import { takeTurn } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/turns';
 import { transact, type Platform } from '../../platform/platform';
 import { hasCallsLeft } from '../allowance';
 import { redeemPin } from '../pins';
@@ -64,7 +64,7 @@ async function connect(s: CallServices, callId: string, { sessionId, side }: Sea
   if (!phone || !(await stillHasItsPhones(s, session))) return 'no-session';
 
   const opened = await transact(s, async (tx) => {
-    await takeTurn(tx, caller.userId);
+    await advisoryLock(tx, caller.userId);
     if (!(await hasCallsLeft(tx, session, caller.userId))) return false;
     const record = { id: callId, sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
     return (await openRecord(tx, { ...record, startedAt: tx.clock.now() })).length > 0;
@@ -82,7 +82,7 @@ async function connect(s: CallServices, callId: string, { sessionId, side }: Sea
 /** In one transaction, so that a second router never finds the PIN spent and its call not yet opened. */
 function connectByPin(s: CallServices, callId: string, proxyNumber: string, pin: string): Promise<Decision> {
   return transact(s, async (tx) => {
-    await takeTurn(tx, callId);
+    await advisoryLock(tx, callId);
     const seat = (await seatOfCall(tx, callId)) ?? (await redeemPin(tx, proxyNumber, pin));
     return seat ? connect(tx, callId, seat) : 'wrong-pin';
   });

@@ -3,7 +3,7 @@ import { documentType, type DriverStatus } from '@moto/contract/driving';
 import { eq } from 'drizzle-orm';
 import { cityDate } from '../../platform/local-time';
 import type { Platform } from '../../platform/platform';
-import { found, Problem } from '../../platform/problem';
+import { orNotFound, Problem } from '../../platform/problem';
 import { drivers, type Driver } from '../tables';
 import { applications, driverDocuments, type ApplicationRow, type DocumentRow } from './tables';
 
@@ -29,7 +29,7 @@ export async function findFile(s: Platform, driverId: string): Promise<DriverFil
 /** Every change to a file takes this lock first, so that no decision rests on a document that has just changed. */
 export async function lockFile(tx: Platform, driverId: string): Promise<DriverFile> {
   await tx.db.select().from(applications).where(eq(applications.driverId, driverId)).for('update');
-  return found(await findFile(tx, driverId));
+  return orNotFound(await findFile(tx, driverId));
 }
 
 export function requireStatus({ driver }: DriverFile, ...allowed: DriverStatus[]): void {

@@ -1,4 +1,4 @@
-import { found } from '../../platform/problem';
+import { orNotFound } from '../../platform/problem';
 
 /** A province from 01 to 81, up to three letters, then a number. */
 const turkishPlate = /^(?:TR)?(0[1-9]|[1-7]\d|8[01])([A-Z]{1,3})(\d{2,5})$/;
@@ -10,5 +10,5 @@ export function parsePlate(typed: string): string {
     .toUpperCase()
     .replaceAll('İ', 'I')
     .replace(/[\s\p{P}\p{Cf}]/gu, '');
-  return found(turkishPlate.exec(bare), 'plate_invalid').slice(1).join(' ');
+  return orNotFound(turkishPlate.exec(bare), 'plate_invalid').slice(1).join(' ');
 }

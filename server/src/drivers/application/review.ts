@@ -5,7 +5,7 @@ import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { grantRole } from '../../accounts/accounts';
 import type { Platform } from '../../platform/platform';
-import { found, Problem } from '../../platform/problem';
+import { orNotFound, Problem } from '../../platform/problem';
 import { discardDocuments } from './documents';
 import { hasExpired, missingToApprove, requireStatus, updateApplication, updateDriver, type DriverFile } from './file';
 import { parsePlate } from './plate';
@@ -22,7 +22,7 @@ export async function reviewDocument(
   review: DocumentReview,
 ): Promise<void> {
   requireStatus(file, ...underReview, 'approved');
-  const document = found(file.documents.find((row) => row.id === id));
+  const document = orNotFound(file.documents.find((row) => row.id === id));
   const expiresOn = review.expiresOn ?? document.expiresOn;
   if (review.verdict === 'ok') {
     if (hasExpired(tx, expiresOn)) throw new Problem('document_expired');

@@ -3,7 +3,7 @@ import { HOUR } from '@moto/contract/policy';
 import type { Host } from '../../platform/host';
 import { readPicture } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
-import { found } from '../../platform/problem';
+import { orNotFound } from '../../platform/problem';
 import { addDocument, setPlate, setPortrait, submit } from './applying';
 import { purgeCriminalRecordScans } from './documents';
 import { applicationView, findFile } from './file';
@@ -31,10 +31,10 @@ export function registerApplications({ api, due }: Host, s: Platform): void {
 
   api.route('GET /application/documents/:id/photo', async ({ caller, params }) => {
     const document = (await findFile(s, caller.id))?.documents.find(({ id }) => id === params.id);
-    return readPicture(s, found(document?.pictureId));
+    return readPicture(s, orNotFound(document?.pictureId));
   });
   api.route('GET /application/portrait', async ({ caller }) =>
-    readPicture(s, found((await findFile(s, caller.id))?.driver.portraitId)),
+    readPicture(s, orNotFound((await findFile(s, caller.id))?.driver.portraitId)),
   );
 
   due.every('applications.purge-scans', HOUR, () => purgeCriminalRecordScans(s));

@@ -7,6 +7,6 @@ const lockEach = prepared((db, $: Slots<{ names: string[] }>) =>
 );
 
 /** Until the transaction ends, others who name any of these wait. One order for all keeps them from deadlocking. */
-export async function takeTurn(tx: { db: Database }, ...names: string[]): Promise<void> {
+export async function advisoryLock(tx: { db: Database }, ...names: string[]): Promise<void> {
   await lockEach(tx, { names: names.toSorted() });
 }

@@ -5,7 +5,7 @@ import { routes, type ParsedRequestOf, type ResponseOf, type Route, type Routes 
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Platform } from '../platform';
-import { found, Problem } from '../problem';
+import { orNotFound, Problem } from '../problem';
 import { tokenOf, type Authenticate, type Caller } from './caller';
 import { createOnce } from './idempotency';
 import type { Sockets } from './sockets';
@@ -48,11 +48,11 @@ function schemaOf(spec: RouteSpec): FastifySchema {
 async function uploadOf(request: FastifyRequest, fileSize: number): Promise<{ name: string; bytes: Buffer }> {
   const malformed = (): undefined => undefined;
   const limits = { fileSize, files: 1, parts: 10 };
-  const part = found(await request.file({ limits }).catch(malformed), 'invalid_request');
+  const part = orNotFound(await request.file({ limits }).catch(malformed), 'invalid_request');
   const bytes = await part.toBuffer().catch(malformed);
   // `toBuffer` misses the limit when it falls in the last chunk, and hands over a file cut short.
   if (part.file.truncated) throw new Problem('too_large');
-  return { name: part.filename, bytes: found(bytes, 'invalid_request') };
+  return { name: part.filename, bytes: orNotFound(bytes, 'invalid_request') };
 }
 
 /** The only way to add an API route: its roles, input and view all come from the contract. */
@@ -117,8 +117,8 @@ export class Api {
 
   private async admit(request: FastifyRequest, { roles }: RouteSpec): Promise<void> {
     if (roles === 'public') return;
-    const token = found(tokenOf(request), 'not_signed_in');
-    request.caller = found(await this.authenticate(token), 'not_signed_in');
+    const token = orNotFound(tokenOf(request), 'not_signed_in');
+    request.caller = orNotFound(await this.authenticate(token), 'not_signed_in');
     if (!roles.includes(request.caller.role)) throw new Problem('forbidden');
     await this.sockets.framesHandled(request.caller.id);
   }

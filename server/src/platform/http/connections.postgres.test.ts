@@ -9,7 +9,7 @@ import { endSessions } from '../../accounts/sessions';
 import { sessions } from '../../accounts/tables';
 import { driverById } from '../../drivers/presence';
 import { startServer } from '../../testing/server';
-import { tell } from '../events';
+import { publish } from '../events';
 
 test('a socket answers pings, and is closed for a broken, oversized or too frequent frame', async () => {
   const user = await (await startServer()).signIn();
@@ -66,7 +66,7 @@ test('a socket that stops reading is dropped', async () => {
     status: 'placed',
   } as const;
   for (let sent = 0; sent < 10_000 && [...clients][0].readyState === 1; sent++)
-    tell(server.s, user.id, 'order.status', change);
+    publish(server.s, user.id, 'order.status', change);
   await expect.poll(() => clients.size).toBe(0);
 });
 

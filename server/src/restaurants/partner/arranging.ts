@@ -1,5 +1,5 @@
 import type { Platform } from '../../platform/platform';
-import { found, Problem } from '../../platform/problem';
+import { orNotFound, Problem } from '../../platform/problem';
 import { changeMenu, menuRows, writeDishes } from '../menu';
 import { dishKey, sectionIn } from './dishes';
 
@@ -7,8 +7,8 @@ import { dishKey, sectionIn } from './dishes';
 function rearranged<Entry>(entries: Entry[], keyOf: (entry: Entry) => string, order: string[]): Entry[] {
   const byKey = new Map(entries.map((entry) => [keyOf(entry), entry]));
   const named = new Set(order);
-  const queue = [...named].map((key) => found(byKey.get(key)));
-  return entries.map((entry) => (named.has(keyOf(entry)) ? found(queue.shift()) : entry));
+  const queue = [...named].map((key) => orNotFound(byKey.get(key)));
+  return entries.map((entry) => (named.has(keyOf(entry)) ? orNotFound(queue.shift()) : entry));
 }
 
 export function reorderMenu(
@@ -21,7 +21,7 @@ export function reorderMenu(
     const sections = rearranged([...new Set(menu.map(({ section }) => section))], String, order.sections);
     const places = new Map(sections.map((section, place) => [section, place]));
     const moved = rearranged(menu, ({ id }) => id, order.itemIds)
-      .sort((a, b) => found(places.get(a.section)) - found(places.get(b.section)))
+      .sort((a, b) => orNotFound(places.get(a.section)) - orNotFound(places.get(b.section)))
       .flatMap((dish, position) => (dish.position === position ? [] : { ...dish, position }));
     await writeDishes(tx, moved);
   });

@@ -8,7 +8,7 @@ import { and, eq } from 'drizzle-orm';
 import { after } from '../../platform/clock';
 import { startOfCityDay } from '../../platform/local-time';
 import type { Platform } from '../../platform/platform';
-import { found, Problem } from '../../platform/problem';
+import { orNotFound, Problem } from '../../platform/problem';
 import { changeMenu, menuRows, newDishRow, nextPosition, writeDishes } from '../menu';
 import { replacePhoto } from '../photos';
 import { menuItems, type DishRow } from '../tables';
@@ -91,7 +91,7 @@ export function changeDish(s: Platform, restaurantId: string, id: string, change
   return changeMenu(s, restaurantId, async (tx) => {
     const menu = await menuRows(tx, restaurantId);
     const others = menu.filter((dish) => dish.id !== id);
-    const before = found(menu.find((dish) => dish.id === id));
+    const before = orNotFound(menu.find((dish) => dish.id === id));
     const dish = withChanges(before, changes, others, tx.clock.now());
     if (dishKey(dish) !== dishKey(before)) refuseNamesake(dish, others);
     await writeDishes(tx, [dish]);
@@ -101,7 +101,7 @@ export function changeDish(s: Platform, restaurantId: string, id: string, change
 
 export function setDishPhoto(s: Platform, restaurantId: string, id: string, webp: Uint8Array | null): Promise<DishRow> {
   return changeMenu(s, restaurantId, async (tx) => {
-    const before = found(await findDish(tx, restaurantId, id));
+    const before = orNotFound(await findDish(tx, restaurantId, id));
     const dish = { ...before, photoId: await replacePhoto(tx, before.photoId, webp) };
     await writeDishes(tx, [dish]);
     return dish;
@@ -110,7 +110,7 @@ export function setDishPhoto(s: Platform, restaurantId: string, id: string, webp
 
 export function deleteDish(s: Platform, restaurantId: string, id: string): Promise<void> {
   return changeMenu(s, restaurantId, async (tx) => {
-    await replacePhoto(tx, found(await findDish(tx, restaurantId, id)).photoId, null);
+    await replacePhoto(tx, orNotFound(await findDish(tx, restaurantId, id)).photoId, null);
     await tx.db.delete(menuItems).where(eq(menuItems.id, id));
   });
 }

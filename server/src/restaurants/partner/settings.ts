@@ -5,13 +5,13 @@ import { parseLine } from '../../accounts/phones/parse';
 import type { AccountServices } from '../../accounts/services';
 import { onlyRow } from '../../platform/database/database';
 import { transact, type Platform } from '../../platform/platform';
-import { found } from '../../platform/problem';
+import { orNotFound } from '../../platform/problem';
 import { replacePhoto } from '../photos';
 import { hoursColumns } from '../restaurants';
 import { restaurants, type RestaurantRow } from '../tables';
 
 export async function restaurantOf(s: Platform, partnerId: string): Promise<RestaurantRow> {
-  return found((await s.db.select().from(restaurants).where(eq(restaurants.partnerId, partnerId)))[0]);
+  return orNotFound((await s.db.select().from(restaurants).where(eq(restaurants.partnerId, partnerId)))[0]);
 }
 
 async function update(s: Platform, id: string, fields: Partial<RestaurantRow>): Promise<RestaurantRow> {

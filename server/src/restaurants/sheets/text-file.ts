@@ -1,7 +1,7 @@
 import { limits } from '@moto/contract/limits';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { found, Problem } from '../../platform/problem';
+import { orNotFound, Problem } from '../../platform/problem';
 import { withoutFormulaEscape } from './formulas';
 import type { Grid } from './grid';
 import { findHeadings, HEADING_WITHIN_ROWS } from './headings';
@@ -24,7 +24,7 @@ function decode(bytes: Uint8Array): string {
     includeEncodings: Object.keys(ENCODINGS),
     noMatchEncoding: 'windows-1254',
   });
-  const label = found(ENCODINGS[encoding?.toLowerCase() ?? ''], 'menu_file_unreadable');
+  const label = orNotFound(ENCODINGS[encoding?.toLowerCase() ?? ''], 'menu_file_unreadable');
   // The detector gives both byte order marks one name.
   return new TextDecoder(label === 'utf-16le' && bytes[0] === 0xfe ? 'utf-16be' : label).decode(bytes);
 }
