@@ -6,7 +6,13 @@ import { roles, signedIn, type RouteTable } from './route';
 export const typedPhone = text(60).min(1);
 const firstName = text(40).min(1);
 
-export const me = z.object({ id, role: z.enum(roles), firstName: z.string().nullable() });
+export const me = z.object({
+  id,
+  role: z.enum(roles),
+  /** An agent who also runs the team, the tariff and the books. */
+  manager: z.boolean(),
+  firstName: z.string().nullable(),
+});
 export type Me = z.infer<typeof me>;
 
 export const accountRoutes = {

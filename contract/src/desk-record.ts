@@ -3,7 +3,14 @@ import { id, instant } from './common';
 import { trip } from './support';
 
 /** `id` names the agent on the desk's routes. It is not their account's. */
-export const deskAgent = z.object({ id, firstName: z.string().nullable(), isMe: z.boolean(), lastSeenAt: instant });
+export const deskAgent = z.object({
+  id,
+  firstName: z.string().nullable(),
+  isMe: z.boolean(),
+  manager: z.boolean(),
+  hasSignedIn: z.boolean(),
+  lastSeenAt: instant,
+});
 export type DeskAgent = z.infer<typeof deskAgent>;
 
 export const agentAction = z.enum([
@@ -15,6 +22,7 @@ export const agentAction = z.enum([
   ...(['driver.test_passed', 'driver.test_failed', 'driver.approved', 'driver.rejected'] as const),
   ...(['driver.suspend', 'driver.lift'] as const),
   ...(['account.find', 'account.hand_back', 'account.allow_cash'] as const),
+  ...(['account.make_manager', 'account.remove_manager'] as const),
   ...(['account.make_agent', 'account.remove_agent', 'restaurant.add'] as const),
 ]);
 export type AgentAction = z.infer<typeof agentAction>;

@@ -12,7 +12,7 @@ import { MIN_RADIUS_KM } from './partner';
 import { paymentStatus } from './payments';
 import { category, MAX_RADIUS_KM } from './restaurants';
 import { rideStatus } from './rides';
-import { roles, type RouteTable } from './route';
+import { asManager, roles, type RouteTable } from './route';
 import { messageInput, ticketMessage, ticketSummary, trip } from './support';
 
 const name = z.string().nullable();
@@ -237,10 +237,22 @@ export const deskRoutes = {
   },
 
   'GET /desk/agents': { ...asAgent, summary: 'Every agent, by first name', response: listOf(deskAgent) },
-  'POST /desk/agents': { ...onNumber, summary: "Make this number's account an agent", response: nothing },
+  'POST /desk/agents': {
+    ...asManager,
+    summary: "Make this number's account an agent",
+    body: phoneInput,
+    response: nothing,
+  },
+  'PATCH /desk/agents/:id': {
+    ...asManager,
+    summary: 'Make an agent a manager, or a manager a plain agent',
+    params: byId,
+    body: z.object({ manager: z.boolean() }),
+    response: nothing,
+  },
   'DELETE /desk/agents/:id': {
-    ...asAgent,
-    summary: 'Make an agent a customer again. The last one cannot be removed.',
+    ...asManager,
+    summary: 'Make an agent a customer again. The last manager who has signed in cannot be removed.',
     params: byId,
     response: nothing,
   },
@@ -262,7 +274,7 @@ export const deskProblems = {
   own_case: 403,
   interview_in_past: 400,
   approval_incomplete: 409,
-  last_agent: 409,
+  last_manager: 409,
 } as const;
 
 export const deskEvents = {

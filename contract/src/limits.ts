@@ -19,6 +19,7 @@ export const limits = {
   ticketMessageLength: 5000,
   searchLength: 200,
   addresses: 50,
+  savedCards: 10,
   codesPerQuarterHour: 5,
   codesPerDay: 10,
   codeTries: 5,

@@ -51,6 +51,7 @@ export const paymentProblems = {
   card_declined: 402,
   card_unknown: 422,
   cards_not_accepted: 409,
+  too_many_cards: 409,
   cash_not_allowed: 409,
   payment_expired: 409,
   payment_unavailable: 502,

@@ -6,11 +6,15 @@ export type Role = (typeof roles)[number];
 /** Every account can order, so a customer's routes are open to all four roles. */
 export const signedIn = [...roles] as const;
 
+/** Spread it into a route that only managers may use. Other agents get 403. */
+export const asManager = { roles: ['agent'], managersOnly: true } as const;
+
 export type RouteKey = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 export interface RouteSpec {
   summary: string;
   roles: readonly Role[] | 'public';
+  managersOnly?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

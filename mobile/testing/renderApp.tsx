@@ -12,7 +12,7 @@ import { KADIKOY, phone } from './phone';
 
 export const uuid = (n: number) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 export const listOf = <Item,>(...items: Item[]) => ({ items, nextCursor: null });
-export const userAs = (role: Role): Me => ({ id: uuid(1), role, firstName: 'Defne' });
+export const userAs = (role: Role): Me => ({ id: uuid(1), role, manager: role === 'agent', firstName: 'Defne' });
 
 interface Options {
   /** Null starts signed out. */

@@ -98,7 +98,7 @@ export const en = {
   },
   problems: {
     own_case: 'You are part of this, so another agent must handle it.',
-    last_agent: 'The last agent can’t be removed. Add another first.',
+    last_manager: 'The last manager can’t leave. Make another agent a manager first, and have them sign in.',
     interview_in_past: 'That time has passed. Choose a later one.',
     approval_incomplete: 'Approval needs five accepted documents, the interview and a passed riding test.',
   },
@@ -200,7 +200,7 @@ export const tr: typeof en = {
   },
   problems: {
     own_case: 'Bu konunun tarafı olduğunuz için başka bir temsilci ilgilenmeli.',
-    last_agent: 'Son temsilci çıkarılamaz. Önce başka birini ekleyin.',
+    last_manager: 'Son yönetici ayrılamaz. Önce başka bir temsilciyi yönetici yapın ve giriş yapmasını bekleyin.',
     interview_in_past: 'Bu saat geçti. Daha ileri bir zaman seçin.',
     approval_incomplete: 'Onay için beş belgenin kabul edilmesi, mülakat ve başarılı bir sürüş testi gerekir.',
   },

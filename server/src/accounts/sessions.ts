@@ -11,7 +11,7 @@ import { sessions, users } from './tables';
 const expiryFrom = (now: Date): Date => after(now, policy.accounts.sessionLifeMs);
 
 async function markSeen(s: Platform, userId: string): Promise<void> {
-  await s.db.update(users).set({ lastSeenAt: s.clock.now() }).where(eq(users.id, userId));
+  await s.db.update(users).set({ lastSeenAt: s.clock.now(), hasSignedIn: true }).where(eq(users.id, userId));
 }
 
 /** Returns the token. It is base64url, so it is also a valid WebSocket subprotocol. */
@@ -38,7 +38,13 @@ const sessionByHash = lookUp(
   sessions.tokenHash,
   (db, hasHash) =>
     db
-      .select({ id: users.id, role: users.role, tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt })
+      .select({
+        id: users.id,
+        role: users.role,
+        manager: users.manager,
+        tokenHash: sessions.tokenHash,
+        expiresAt: sessions.expiresAt,
+      })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(hasHash),
@@ -52,7 +58,7 @@ export function createAuthenticator(s: Platform): Authenticate {
     const [session] = await sessionByHash(s, sessionHash);
     const now = s.clock.now();
     if (!session || session.expiresAt <= now) return undefined;
-    const { id, role, expiresAt } = session;
+    const { id, role, manager, expiresAt } = session;
     if (after(expiresAt, DAY) < expiryFrom(now)) {
       await s.db
         .update(sessions)
@@ -60,6 +66,6 @@ export function createAuthenticator(s: Platform): Authenticate {
         .where(eq(sessions.tokenHash, sessionHash));
       await markSeen(s, id);
     }
-    return { id, role, sessionHash };
+    return { id, role, manager, sessionHash };
   };
 }

@@ -9,6 +9,10 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     firstName: text(),
     role: text({ enum: roles }).notNull().default('customer'),
+    /** Only an agent can be one. */
+    manager: boolean().notNull().default(false),
+    /** Someone has proved that they hold the account's number. An agent's mistyped number never does. */
+    hasSignedIn: boolean().notNull().default(false),
     /** Bars driving. Ordering stays open. */
     suspended: boolean().notNull().default(false),
     /** After "not paid", until an agent lifts it. */

@@ -1,6 +1,7 @@
 import type { FoundAccount } from '@moto/contract/desk';
 import { eq } from 'drizzle-orm';
 import { accountFor, grantRole, userById } from '../accounts/accounts';
+import { setManager } from '../accounts/managers';
 import { parseMobile } from '../accounts/phones/parse';
 import type { AccountServices } from '../accounts/services';
 import { users } from '../accounts/tables';
@@ -12,11 +13,12 @@ import { driverSummary } from './drivers';
 const LATEST_TICKETS = 10;
 
 /** Makes the account of a typed number an agent, and returns its id. The account is made if there is none. */
-export async function addAgent(s: AccountServices, typedPhone: string): Promise<string> {
+export async function addAgent(s: AccountServices, typedPhone: string, { manager = false } = {}): Promise<string> {
   const { number } = parseMobile(typedPhone, s.countries);
   return transact(s, async (tx) => {
     const { id } = await accountFor(tx, number);
     await grantRole(tx, id, 'agent');
+    if (manager) await setManager(tx, id, true);
     return id;
   });
 }

@@ -1,12 +1,13 @@
 import type { DeskAgent } from '@moto/contract/desk-record';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { setManager } from '../accounts/managers';
 import { users } from '../accounts/tables';
 import { setDuty } from '../calls/duty';
 import { endSessions } from '../calls/sessions';
 import { callSessions } from '../calls/tables';
 import { recheckSockets, publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
-import { orNotFound, Problem } from '../platform/problem';
+import { orNotFound } from '../platform/problem';
 import { handleOf } from './handle';
 
 const isAgent = eq(users.role, 'agent');
@@ -21,20 +22,24 @@ export async function agentList(s: Platform, viewerId: string): Promise<DeskAgen
     id,
     firstName: user.firstName,
     isMe: user.id === viewerId,
+    manager: user.manager,
+    hasSignedIn: user.hasSignedIn,
     lastSeenAt: user.lastSeenAt.toISOString(),
   }));
 }
 
-/** Leaves them a customer, and returns their id. The lock keeps the last two from removing each other at once. */
-export async function removeAgent(tx: Platform, handle: string): Promise<string> {
-  const agents = await tx.db
-    .select({ id: users.id, handle: handleOf(users.id) })
+export async function agentIdByHandle(s: Platform, handle: string): Promise<string> {
+  const [agent] = await s.db
+    .select({ id: users.id })
     .from(users)
-    .where(isAgent)
-    .orderBy(users.id)
-    .for('no key update');
-  const { id } = orNotFound(agents.find((agent) => agent.handle === handle));
-  if (agents.length === 1) throw new Problem('last_agent');
+    .where(and(isAgent, eq(handleOf(users.id), handle)));
+  return orNotFound(agent).id;
+}
+
+/** Leaves them a customer, and returns their id. */
+export async function removeAgent(tx: Platform, handle: string): Promise<string> {
+  const id = await agentIdByHandle(tx, handle);
+  await setManager(tx, id, false);
   await tx.db.update(users).set({ role: 'customer' }).where(eq(users.id, id));
   await setDuty(tx, id, false);
   await endSessions(tx, eq(callSessions.agentId, id));

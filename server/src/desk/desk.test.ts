@@ -298,5 +298,5 @@ test('an agent who leaves loses the desk, the duty and their calls, but the last
     { action: 'account.remove_agent', name: 'Ali' },
     { action: 'case.call_back', agentName: 'Ali', ticket: { id: ticket.id } },
   ]);
-  expect((await refusal(staying.call('DELETE /desk/agents/:id', { params: items[1]! }))).code).toBe('last_agent');
+  expect((await refusal(staying.call('DELETE /desk/agents/:id', { params: items[1]! }))).code).toBe('last_manager');
 });

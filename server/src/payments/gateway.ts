@@ -11,5 +11,6 @@ export interface CardGateway {
 
   /** The provider's own form, so that no card number reaches us. It ends by opening `returnUrl?cardToken=…`. */
   cardFormUrl(returnUrl: string, language: 'tr' | 'en'): Promise<string>;
-  describeCard(token: string): Promise<{ last4: string } | undefined>;
+  /** `fingerprint` is the same for every token of one card. Without it, only the same token counts as the same card. */
+  describeCard(token: string): Promise<{ last4: string; fingerprint?: string } | undefined>;
 }

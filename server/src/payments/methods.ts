@@ -1,9 +1,11 @@
+import { limits } from '@moto/contract/limits';
 import type { PaymentMethod } from '@moto/contract/payments';
 import { and, eq } from 'drizzle-orm';
+import { lockUser } from '../accounts/accounts';
 import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
-import type { Platform } from '../platform/platform';
-import { orNotFound } from '../platform/problem';
+import { transact, type Platform } from '../platform/platform';
+import { orNotFound, Problem } from '../platform/problem';
 import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { paymentMethods, type Method } from './tables';
@@ -26,10 +28,26 @@ export async function findMethod(s: Platform, userId: string, id: string): Promi
   return (await rowsOf(s, userId)).find((method) => method.id === id);
 }
 
+/** A card that the user has saved already is given back as it is. */
 export async function addCard(s: PaymentServices, userId: string, token: string, id?: string): Promise<Method> {
-  const { last4 } = orNotFound(await askProvider(s, (gateway) => gateway.describeCard(token)), 'card_unknown');
-  const card = { id, userId, kind: 'card', cardToken: s.cipher.seal(token), last4 } as const;
-  return onlyRow(await s.db.insert(paymentMethods).values(card).returning());
+  const described = orNotFound(await askProvider(s, (gateway) => gateway.describeCard(token)), 'card_unknown');
+  const fingerprint = s.cipher.hash('card', `${userId} ${described.fingerprint ?? token}`);
+  return transact(s, async (tx) => {
+    await lockUser(tx, userId);
+    const cards = (await rowsOf(tx, userId)).filter(({ kind }) => kind === 'card');
+    const saved = cards.find(
+      (card) => card.fingerprint === fingerprint || tx.cipher.open(orNotFound(card.cardToken)) === token,
+    );
+    if (saved) return saved;
+    if (cards.length >= limits.savedCards) throw new Problem('too_many_cards');
+    const card = { id, userId, cardToken: tx.cipher.seal(token), last4: described.last4, fingerprint };
+    return onlyRow(
+      await tx.db
+        .insert(paymentMethods)
+        .values({ kind: 'card', ...card })
+        .returning(),
+    );
+  });
 }
 
 export async function makeDefault(s: Platform, userId: string, id: string): Promise<void> {

@@ -39,6 +39,19 @@ test('cash is always there, a card can be the default, and deleting it strands n
   });
 });
 
+test('a card is saved once, under any token and from two devices at once, and ten cards are the most', async () => {
+  const { gateway, customer } = await start();
+  const add = (cardToken: string) => customer.call('POST /payment-methods', { body: { cardToken } });
+  expect((await add(testCards.working.token)).id).toBe(customer.cardId);
+
+  gateway.describeCard = async (token) => ({ last4: '1111', fingerprint: token.split('/')[0]! });
+  const [first, second] = await Promise.all([add('visa/1'), add('visa/2')]);
+  expect(second.id).toBe(first.id);
+  for (let card = 4; card <= 10; card++) await add(`card ${card}`);
+  expect((await refusal(add('card 11'))).code).toBe('too_many_cards');
+  expect((await add('visa/3')).id).toBe(first.id);
+});
+
 test('with no gateway the service takes cash only', async () => {
   const customer = await (await startServer({ gateway: undefined })).customer();
   expect(await customer.call('GET /payment-methods')).toMatchObject({

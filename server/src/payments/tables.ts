@@ -16,6 +16,8 @@ export const paymentMethods = pgTable(
     kind: text().$type<PaymentKind>().notNull(),
     cardToken: bytes().$type<Sealed<string>>(),
     last4: text(),
+    /** A keyed hash of what the provider knows the card by, since each use of its form may give a new token. */
+    fingerprint: text(),
     /** With no default among a user's methods, cash is it. */
     isDefault: boolean().notNull().default(false),
   },

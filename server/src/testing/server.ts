@@ -1,6 +1,7 @@
 import type { Point } from '@moto/contract/common';
 import { shifted } from '@moto/contract/geometry';
 import { grantRole } from '../accounts/accounts';
+import { setManager } from '../accounts/managers';
 import { buildApp, type App, type AppOptions } from '../app';
 import { Client } from '../demo/client';
 import { makeApprovedDriver } from '../demo/people';
@@ -100,9 +101,10 @@ export async function startServer({ live, keepData, prepare, ...overrides }: Tes
       return Object.assign(user, { restaurant, menu: await addMenuItems(s, restaurant.id, menu) });
     },
 
-    async agent({ firstName = 'Nehir', phone }: { firstName?: string; phone?: string } = {}) {
+    async agent({ firstName = 'Nehir', phone, manager = true }: AgentOptions = {}) {
       const user = await signIn(phone, firstName);
       await grantRole(s, user.id, 'agent');
+      if (manager) await setManager(s, user.id, true);
       return user;
     },
 
@@ -122,6 +124,7 @@ export async function closeServers() {
   await Promise.all([...running].map((server) => server.close()));
 }
 
+type AgentOptions = { firstName?: string; phone?: string; manager?: boolean };
 type DriverOptions = { at?: Point; firstName?: string; plate?: string; phone?: string };
 type PartnerOptions = Partial<NewRestaurant> & { menu?: NewMenuItem[]; firstName?: string; phone?: string };
 

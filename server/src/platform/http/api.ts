@@ -34,7 +34,7 @@ function schemaOf(spec: RouteSpec): FastifySchema {
     typeof spec.response === 'string' ? { content: { [spec.response]: { schema: z.file() } } } : spec.response;
   return {
     summary: spec.summary,
-    description: `Roles: ${[spec.roles].flat().join(', ')}.`,
+    description: `Roles: ${[spec.roles].flat().join(', ')}${spec.managersOnly ? ' (managers only)' : ''}.`,
     security: spec.roles === 'public' ? [] : [{ session: [] }],
     response: { [spec.creates ? 201 : 200]: answer, default: problem },
     ...(spec.params && { params: spec.params }),
@@ -115,11 +115,12 @@ export class Api {
     });
   }
 
-  private async admit(request: FastifyRequest, { roles }: RouteSpec): Promise<void> {
+  private async admit(request: FastifyRequest, { roles, managersOnly }: RouteSpec): Promise<void> {
     if (roles === 'public') return;
     const token = orNotFound(tokenOf(request), 'not_signed_in');
     request.caller = orNotFound(await this.authenticate(token), 'not_signed_in');
     if (!roles.includes(request.caller.role)) throw new Problem('forbidden');
+    if (managersOnly && !request.caller.manager) throw new Problem('forbidden');
     await this.sockets.framesHandled(request.caller.id);
   }
 }

@@ -11,6 +11,7 @@ declare module 'fastify' {
 export interface Caller {
   id: string;
   role: Role;
+  manager: boolean;
   sessionHash: string;
 }
 
