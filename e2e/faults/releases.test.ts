@@ -2,37 +2,103 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { MINUTE } from '@moto/contract/policy';
+import { MINUTE, SECOND } from '@moto/contract/policy';
 import { expect, onTestFinished, test } from 'vitest';
 import { openPostgres } from '../../server/src/platform/database/postgres';
 import { createLog } from '../../server/src/platform/log';
+import { destination, takeOffer } from '../../server/src/testing/journeys';
 import { postgresBin } from '../../server/src/testing/postgres-cluster';
-import { startServer } from '../../server/src/testing/server';
+import { spot, startServer, type TestServer } from '../../server/src/testing/server';
 import { createDatabase } from '../../server/src/testing/store';
-import { everyonesAnswers, phones } from './releases/answers';
+import { everyonesAnswers, jobViews, phones } from './releases/answers';
+import type { StoredJob } from './releases/every-state';
 
 const folder = join(import.meta.dirname, 'releases');
+const releases = readdirSync(folder)
+  .filter((name) => name.endsWith('.json.gz'))
+  .map((name) => ({ name, ...JSON.parse(gunzipSync(readFileSync(join(folder, name))).toString()) }));
 
-test.each(readdirSync(folder).filter((name) => name.endsWith('.json.gz')))(
-  'the database in %s opens whole, and its running orders carry on',
-  async (name) => {
-    const { dump, answers } = JSON.parse(gunzipSync(readFileSync(join(folder, name))).toString());
-    const url = await createDatabase();
-    // Not every psql knows the \restrict lines that newer dumps begin and end with.
-    const input = dump.replace(/^\\(un)?restrict .*$/gm, '');
-    execFileSync(join(postgresBin()!, 'psql'), ['--no-psqlrc', '--set=ON_ERROR_STOP=1', url], { input });
-    const store = await openPostgres(url, createLog('silent'));
-    onTestFinished(store.close);
-    const server = await startServer({ store, keepData: true });
-    expect(await everyonesAnswers(server)).toMatchObject(answers);
+async function startOn(dump: string) {
+  const url = await createDatabase();
+  // Not every psql knows the \restrict lines that newer dumps begin and end with.
+  const input = dump.replace(/^\\(un)?restrict .*$/gm, '');
+  execFileSync(join(postgresBin()!, 'psql'), ['--no-psqlrc', '--set=ON_ERROR_STOP=1', url], { input });
+  const store = await openPostgres(url, createLog('silent'));
+  onTestFinished(store.close);
+  return startServer({ store, keepData: true });
+}
 
-    const [customer, driver] = [await server.signIn(phones.customer), await server.signIn(phones.driver)];
-    await driver.call('POST /orders/:id/deliver', { params: { id: (await driver.call('GET /driver/me')).job!.id } });
-    await server.advance(5 * MINUTE);
-    expect((await customer.call('GET /orders')).items).toMatchObject([
-      { status: 'rejected', payment: { releasedAt: expect.any(String) } },
-      { status: 'delivered', paymentStatus: 'paid' },
-      { status: 'delivered', paymentStatus: 'paid' },
-    ]);
+test.each(releases)('the database in $name opens whole, and its running orders carry on', async (release) => {
+  const server = await startOn(release.dump);
+  if (release.everyState) await server.advance(release.everyState.tookMs);
+  expect(await everyonesAnswers(server)).toMatchObject(release.answers);
+
+  const [customer, driver] = [await server.signIn(phones.customer), await server.signIn(phones.driver)];
+  await driver.call('POST /orders/:id/deliver', { params: { id: (await driver.call('GET /driver/me')).job!.id } });
+  await server.advance(5 * MINUTE);
+  expect((await customer.call('GET /orders')).items).toMatchObject([
+    { status: 'rejected', payment: { releasedAt: expect.any(String) } },
+    { status: 'delivered', paymentStatus: 'paid' },
+    { status: 'delivered', paymentStatus: 'paid' },
+  ]);
+});
+
+/** These fields are not stored: each release works them out by its own rules. */
+const workedOut = ['etaAt', 'remedies', 'contacts', 'calls'];
+const storedFacts = (views: object) =>
+  JSON.parse(JSON.stringify(views), (key, value) => (workedOut.includes(key) ? undefined : value));
+
+/** Takes a job's remaining steps, as its own people. */
+async function finish(server: TestServer, job: StoredJob, stored: { status: string; driver: unknown }) {
+  const params = { id: job.id };
+  const driver = await server.signIn(job.phones.driver);
+  const moveTo = (body: typeof spot) => driver.call('POST /driver/location', { body });
+  if (stored.status === 'placed') {
+    await (await server.signIn(job.phones.restaurant)).call('POST /orders/:id/accept', { params });
+  }
+  if (!stored.driver) {
+    await driver.call('POST /driver/online', { body: { online: true, ...spot } });
+    await server.advance(2 * SECOND);
+    await takeOffer(server, Object.assign(driver, { moveTo }));
+    await driver.call('POST /driver/online', { body: { online: false } });
+  }
+  // A step that the driver took before the upgrade answers as a repeat.
+  await moveTo(spot);
+  if (job.kind === 'order') {
+    await driver.call('POST /orders/:id/pickup', { params });
+    await driver.call('POST /orders/:id/deliver', { params });
+  } else {
+    await driver.call('POST /rides/:id/arrive', { params });
+    await driver.call('POST /rides/:id/start', { params });
+    await moveTo(destination);
+    await driver.call('POST /rides/:id/complete', { params });
+  }
+  const { job: unpaid } = await driver.call('GET /driver/me');
+  if (unpaid) await driver.call('POST /jobs/:id/cash-collected', { params });
+  await server.advance();
+}
+
+test.each(releases.filter(({ everyState }) => everyState))(
+  'every job in $name reads as it did to each side, and those that were running finish and are paid',
+  async ({ dump, everyState: { jobs, views, tookMs } }) => {
+    const server = await startOn(dump);
+    await server.advance(tookMs);
+    expect(await jobViews(server, jobs)).toMatchObject(storedFacts(views));
+
+    const agent = await server.signIn(phones.agent);
+    const unsettled = (jobs as StoredJob[]).filter(({ name }) => {
+      const view = views[`${name}: customer`];
+      return view && (!view.endedAt || view.paymentStatus === 'cash_due');
+    });
+    expect(unsettled.length).toBeGreaterThan(10);
+    for (const job of unsettled) {
+      const stored = views[`${job.name}: agent`];
+      await finish(server, job, stored);
+      expect(await agent.call('GET /desk/jobs/:id', { params: { id: job.id } }), job.name).toMatchObject({
+        status: job.kind === 'order' ? 'delivered' : 'completed',
+        paymentStatus: 'paid',
+        amountKurus: stored.amountKurus,
+      });
+    }
   },
 );
