@@ -1,5 +1,4 @@
 import type { DemoTown } from '@moto/contract/demo';
-import { HOUR } from '@moto/contract/policy';
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { registerAccounts } from './accounts/routes';
@@ -34,12 +33,11 @@ import type { Store } from './platform/database/database';
 import { DueWorker } from './platform/due-worker';
 import type { Host } from './platform/host';
 import { Api } from './platform/http/api';
-import { forgetOldKeys } from './platform/http/idempotency';
 import { createHttpServer, type HttpSettings } from './platform/http/server';
 import { Sockets } from './platform/http/sockets';
 import { checkInstallation } from './platform/installation';
+import { restoreStanding } from './privacy/erase';
 import { registerPrivacy } from './privacy/routes';
-import { restoreStanding } from './privacy/standing';
 import { registerRestaurants } from './restaurants/routes';
 import { rideDispatch } from './rides/dispatching';
 import { recordTracks } from './rides/meter';
@@ -97,7 +95,6 @@ export async function buildApp(options: AppOptions): Promise<App> {
     demo: options.demo,
     sentryDsn: options.sentryDsn,
   }));
-  host.due.every('platform.forget-idempotency-keys', HOUR, () => forgetOldKeys(s));
 
   registerAccounts(host, s);
   registerGeo(host, s);

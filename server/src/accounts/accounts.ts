@@ -61,7 +61,16 @@ export async function handBackAccount(s: Platform, number: string): Promise<stri
 
 export async function rename(s: Platform, userId: string, firstName: string): Promise<User> {
   if (hasContactDetails(firstName)) throw new Problem('name_has_contact_details');
-  return onlyRow(await s.db.update(users).set({ firstName }).where(eq(users.id, userId)).returning());
+  const [user] = await s.db.update(users).set({ firstName }).where(eq(users.id, userId)).returning();
+  return orNotFound(user, 'not_signed_in');
+}
+
+export async function setSanctions(
+  s: Platform,
+  userId: string,
+  sanctions: Pick<User, 'suspended' | 'cashBarred'>,
+): Promise<void> {
+  await s.db.update(users).set(sanctions).where(eq(users.id, userId));
 }
 
 /** An account has at most one working role. */

@@ -1,15 +1,15 @@
-import { HOUR, MINUTE } from '@moto/contract/policy';
+import { MINUTE } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
 import { accountFor, rename, userById } from './accounts';
-import { forgetOldCodes, redeemCode, sendCode } from './codes';
+import { redeemCode, sendCode } from './codes';
 import { parseMobile } from './phones/parse';
 import type { SignInServices } from './services';
-import { endSessions, forgetExpiredSessions, startSession } from './sessions';
+import { endSessions, startSession } from './sessions';
 
 /** Loose, because a carrier puts thousands of phones behind one address. */
 const PER_ADDRESS = { max: 300, timeWindow: MINUTE };
 
-export function registerAccounts({ api, due }: Host, s: SignInServices): void {
+export function registerAccounts({ api }: Host, s: SignInServices): void {
   const limited = s.codeSender === 'on-screen' ? {} : { rateLimit: PER_ADDRESS };
 
   api.route('POST /auth/otp', ({ body }) => sendCode(s, parseMobile(body.phone, s.countries)), limited);
@@ -29,7 +29,4 @@ export function registerAccounts({ api, due }: Host, s: SignInServices): void {
   });
   api.route('GET /me', ({ caller }) => userById(s, caller.id));
   api.route('PATCH /me', ({ caller, body }) => rename(s, caller.id, body.firstName));
-
-  due.every('accounts.forget-codes', HOUR, () => forgetOldCodes(s));
-  due.every('accounts.forget-sessions', HOUR, () => forgetExpiredSessions(s));
 }

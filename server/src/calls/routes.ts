@@ -1,15 +1,13 @@
-import { HOUR } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
 import { dutyOf, setDuty } from './duty';
 import { dismissMissedCall, missedCalls } from './missed';
 import { issuePin } from './pins';
 import { callAboutJob, callAboutTicket } from './requests';
-import { purgeCalls } from './retention';
 import type { CallBackServices } from './services';
 import { sessionView } from './sessions';
 
-export function registerCalls({ api, due }: Host, s: CallBackServices): void {
+export function registerCalls({ api }: Host, s: CallBackServices): void {
   api.route('POST /calls', async ({ caller, body }) =>
     sessionView(s, await callAboutJob(s, caller.id, body.jobId, body.to)),
   );
@@ -34,6 +32,4 @@ export function registerCalls({ api, due }: Host, s: CallBackServices): void {
     await setDuty(s, caller.id, body.onDuty);
     return dutyOf(s, caller.id);
   });
-
-  due.every('calls.purge', HOUR, () => purgeCalls(s));
 }

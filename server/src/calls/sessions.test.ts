@@ -6,7 +6,7 @@ import { orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, startServer } from '../testing/server';
 import { refusal, type TestUser } from '../testing/user';
 import { recordEnd } from './records';
-import { forgetCallsOf } from './retention';
+import { callsData } from './personal-data';
 import type { Dial } from './router/dialling';
 import { routeCall } from './router/route-call';
 import { standInCalls } from './settings';
@@ -70,7 +70,7 @@ test('a cancellation, a hand-back and a deleted account each end the session at 
   expect(await whoRings(server, customer.phone, fresh.proxyNumber)).toBe(next.phone);
   expect(await whoRings(server, customer.phone, kitchen.proxyNumber)).toBe(partner.phone);
 
-  await transact(server.s, (tx) => forgetCallsOf(tx, customer.id));
+  await transact(server.s, (tx) => callsData.erase!(tx, { userId: customer.id, phoneHash: '' }));
   expect(await whoRings(server, next.phone, fresh.proxyNumber)).toBe('no-session');
   expect(await server.s.db.$count(callRecords)).toBe(0);
 });

@@ -7,7 +7,7 @@ import { checkInstallation } from '../platform/installation';
 import { createLog } from '../platform/log';
 import { Problem } from '../platform/problem';
 import { SetupError } from '../platform/setup-error';
-import { restoreStanding } from '../privacy/standing';
+import { restoreStanding } from '../privacy/erase';
 import { databaseVariables } from './settings';
 
 export async function agentAddCommand(phone: string): Promise<void> {

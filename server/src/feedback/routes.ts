@@ -5,7 +5,6 @@ import { wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { publishAverages } from './averages';
 import { blocksBy, liftBlock } from './blocks';
-import { forgetDepartures } from './departed';
 import { feedbackOn, jobsToRate, rate, ratingsBy } from './ratings';
 import { ratings } from './tables';
 
@@ -23,5 +22,4 @@ export function registerFeedback({ api, due }: Host, s: Platform): void {
   });
 
   due.every('feedback.publish-averages', DAY, () => publishAverages(s));
-  due.every('feedback.forget-departures', DAY, () => forgetDepartures(s));
 }

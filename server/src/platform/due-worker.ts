@@ -1,4 +1,4 @@
-import { inArray, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, notInArray, type SQL } from 'drizzle-orm';
 import { after } from './clock';
 import { DueLane } from './due-lane';
 import { schedule, WAKE, type Task, type Work } from './due-work';
@@ -45,7 +45,10 @@ export class DueWorker {
   }
 
   async scheduleSweeps(): Promise<void> {
-    const rows = [...this.intervals.keys()].map((task) => ({ task, subject: '', runAt: this.s.clock.now() }));
+    const sweeps = [...this.intervals.keys()];
+    // A sweep that only an earlier release had would fail for ever.
+    await this.s.db.delete(dueWork).where(and(eq(dueWork.subject, ''), notInArray(dueWork.task, sweeps)));
+    const rows = sweeps.map((task) => ({ task, subject: '', runAt: this.s.clock.now() }));
     await this.s.db.insert(dueWork).values(rows).onConflictDoNothing();
   }
 

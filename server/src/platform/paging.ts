@@ -20,3 +20,17 @@ export function pageOf<Item extends { id: string }>(items: Item[], { limit }: Pa
 export function wholeList<Item>(items: Item[]): List<Item> {
   return { items, nextCursor: null };
 }
+
+export const ALL_PAGES_LIMIT = 100;
+
+/** Reads a paged list to its end. */
+export async function allPages<Item>(read: (page: Page) => Promise<List<Item>>): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await read({ cursor, limit: ALL_PAGES_LIMIT });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
+import { ALL_PAGES_LIMIT } from '../platform/paging';
 import { uploadDocument } from '../testing/applicants';
 import { door, orderUpTo, placeOrder, rideUpTo } from '../testing/journeys';
 import { startServer } from '../testing/server';
-import { EXPORT_PAGE } from './export';
 
 test('each side of a job exports what they gave and what their own screens show', async () => {
   const server = await startServer();
@@ -49,6 +49,6 @@ test('a history longer than a page is exported whole', async () => {
   const server = await startServer();
   const [customer, partner] = [await server.customer(), await server.partner()];
   const placed: string[] = [];
-  while (placed.length <= EXPORT_PAGE) placed.unshift((await placeOrder(customer, partner)).id);
+  while (placed.length <= ALL_PAGES_LIMIT) placed.unshift((await placeOrder(customer, partner)).id);
   expect((await customer.call('GET /me/export')).orders.map(({ id }) => id)).toEqual(placed);
 });

@@ -7,7 +7,7 @@ import { rides, trackPoints } from '../rides/tables';
 import { placeOrder, rideUpTo } from '../testing/journeys';
 import { startServer } from '../testing/server';
 import { refusal } from '../testing/user';
-import { forgetUnusedCards } from './retention';
+import { personalData } from './features';
 
 test('a track goes a day after its ride, or once the case about it is closed', async () => {
   const server = await startServer();
@@ -52,7 +52,7 @@ test('a deleted card leaves no token behind, except while a fare on it waits for
   const withToken = async () =>
     (await server.s.db.select().from(payments).where(isNotNull(payments.cardToken))).map(({ jobId }) => jobId).sort();
 
-  await forgetUnusedCards(server.s);
+  await personalData.payments!.expire!.run(server.s);
   expect(await withToken()).toEqual([waiting, running.id].sort());
   expect(await customer.call('GET /rides/:id', { params: { id: paid } })).toMatchObject({ payment: { last4: '4242' } });
 });

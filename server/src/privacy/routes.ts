@@ -1,16 +1,15 @@
-import { DAY, HOUR } from '@moto/contract/policy';
 import type { Host } from '../platform/host';
 import { eraseAccount } from './erase';
-import { exportData, type ExportServices } from './export';
-import { forgetPositions, forgetUnusedCards } from './retention';
+import { exportData } from './export';
+import { personalData, type PrivacyServices } from './features';
 
-export function registerPrivacy({ api, due }: Host, s: ExportServices): void {
+export function registerPrivacy({ api, due }: Host, s: PrivacyServices): void {
   api.route('GET /me/export', ({ caller }) => exportData(s, caller.id));
   api.route('DELETE /me', async ({ caller }) => {
     await eraseAccount(s, caller.id);
     return {};
   });
 
-  due.every('privacy.forget-positions', HOUR, () => forgetPositions(s));
-  due.every('privacy.forget-unused-cards', DAY, () => forgetUnusedCards(s));
+  for (const [feature, { expire }] of Object.entries(personalData))
+    if (expire) due.every(`${feature}.forget-old-data`, expire.everyMs, () => expire.run(s));
 }

@@ -1,14 +1,12 @@
 import type { Application } from '@moto/contract/applications';
-import { HOUR } from '@moto/contract/policy';
 import type { Host } from '../../platform/host';
 import { readPicture } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
 import { orNotFound } from '../../platform/problem';
 import { addDocument, setPlate, setPortrait, submit } from './applying';
-import { purgeCriminalRecordScans } from './documents';
 import { applicationView, findFile } from './file';
 
-export function registerApplications({ api, due }: Host, s: Platform): void {
+export function registerApplications({ api }: Host, s: Platform): void {
   async function viewAfter(userId: string, change?: Promise<void>): Promise<Application> {
     await change;
     return applicationView(s, await findFile(s, userId));
@@ -36,6 +34,4 @@ export function registerApplications({ api, due }: Host, s: Platform): void {
   api.route('GET /application/portrait', async ({ caller }) =>
     readPicture(s, orNotFound((await findFile(s, caller.id))?.driver.portraitId)),
   );
-
-  due.every('applications.purge-scans', HOUR, () => purgeCriminalRecordScans(s));
 }

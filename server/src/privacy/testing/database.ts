@@ -5,7 +5,7 @@ async function rowsOf<Row>({ db }: Platform, query: string) {
   return ((await db.execute(sql.raw(query))) as { rows: Row[] }).rows;
 }
 
-async function tablesOf(s: Platform) {
+export async function tablesOf(s: Platform) {
   const rows = await rowsOf<{ name: string }>(s, `select tablename as name from pg_tables where schemaname = 'public'`);
   return rows.map(({ name }) => name).sort();
 }

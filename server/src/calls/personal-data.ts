@@ -1,21 +1,21 @@
 import { HOUR } from '@moto/contract/policy';
 import { eq, inArray, lt, or } from 'drizzle-orm';
 import { after } from '../platform/clock';
+import type { AccountRef, PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { releaseAllRested } from './pool';
 import { callRules } from './rules';
 import { endSessions } from './sessions';
 import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
 
-/** For account deletion. Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
-export async function forgetCallsOf(tx: Platform, userId: string): Promise<void> {
+/** Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
+async function forgetCallsOf(tx: Platform, { userId }: AccountRef): Promise<void> {
   const theirs = tx.db.select({ id: callHolds.sessionId }).from(callHolds).where(eq(callHolds.userId, userId));
   await endSessions(tx, inArray(callSessions.id, theirs));
   await tx.db.delete(callRecords).where(or(eq(callRecords.callerId, userId), eq(callRecords.calleeId, userId)));
-  await tx.db.delete(agentShifts).where(eq(agentShifts.agentId, userId));
 }
 
-export async function purgeCalls(s: Platform): Promise<void> {
+async function purgeCalls(s: Platform): Promise<void> {
   const ago = (ms: number): Date => after(s.clock.now(), -ms);
   await releaseAllRested(s);
   await s.db.delete(callRecords).where(lt(callRecords.startedAt, ago(callRules.recordsKeptMs)));
@@ -24,3 +24,20 @@ export async function purgeCalls(s: Platform): Promise<void> {
   await s.db.delete(wrongPins).where(lt(wrongPins.at, ago(callRules.pinLifeMs)));
   await s.db.delete(callTallies).where(lt(callTallies.hour, ago(HOUR)));
 }
+
+const routing = { never: 'It only routes calls, and no screen shows it.' };
+const resting = { never: 'Its session ends, and the number rests so that a redial reaches nobody new.' };
+
+export const callsData: PersonalData = {
+  tables: [
+    { table: callSessions, exported: routing, erased: resting, aged: 'expire' },
+    { table: callHolds, exported: routing, erased: resting, aged: 'expire' },
+    { table: callPins, exported: routing, erased: resting, aged: 'expire' },
+    { table: callTallies, exported: routing, erased: { never: 'Its counts last an hour.' }, aged: 'expire' },
+    { table: callRecords, exported: { never: 'No screen shows past calls.' }, erased: 'erase', aged: 'expire' },
+    { table: agentShifts, exported: routing, erased: 'cascade', aged: 'kept' },
+    { table: wrongPins, personal: false },
+  ],
+  erase: forgetCallsOf,
+  expire: { everyMs: HOUR, run: purgeCalls },
+};

@@ -1,0 +1,48 @@
+import { HOUR } from '@moto/contract/policy';
+import { eq } from 'drizzle-orm';
+import type { AccountRef, PersonalData } from '../platform/personal-data';
+import type { Platform } from '../platform/platform';
+import { orNotFound } from '../platform/problem';
+import { userById } from './accounts';
+import { forgetOldCodes } from './codes';
+import { refuseIfLastManager } from './managers';
+import { eraseNumber } from './phones/directory';
+import { phoneNumbersDeclaration } from './phones/personal-data';
+import { endSessions, forgetExpiredSessions } from './sessions';
+import { sessions, signInCodes, users } from './tables';
+
+/** Locks the account and erases its number. The lock also holds back any new row that names the user. */
+export async function beginErasure(tx: Platform, userId: string): Promise<AccountRef> {
+  await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
+  return { userId, phoneHash: orNotFound(await eraseNumber(tx, userId), 'not_signed_in') };
+}
+
+export const accountsData: PersonalData = {
+  tables: [
+    { table: users, exported: 'account', erased: 'erase', aged: 'kept' },
+    phoneNumbersDeclaration,
+    { table: sessions, exported: { never: 'It holds only keyed hashes.' }, erased: 'erase', aged: 'expire' },
+    {
+      table: signInCodes,
+      exported: { never: 'It holds only keyed hashes.' },
+      erased: { never: 'The limits on sending count its rows for a day.' },
+      aged: 'expire',
+    },
+  ],
+  async export(s, userId) {
+    const user = await userById(s, userId);
+    return { account: { ...user, createdAt: user.createdAt.toISOString() } };
+  },
+  assertErasable: refuseIfLastManager,
+  async erase(tx, { userId }) {
+    await endSessions(tx, userId);
+    await tx.db.delete(users).where(eq(users.id, userId));
+  },
+  expire: {
+    everyMs: HOUR,
+    async run(s) {
+      await forgetOldCodes(s);
+      await forgetExpiredSessions(s);
+    },
+  },
+};

@@ -1,0 +1,53 @@
+import { DAY, HOUR } from '@moto/contract/policy';
+import { and, isNotNull, lte } from 'drizzle-orm';
+import { after } from '../platform/clock';
+import type { PersonalData } from '../platform/personal-data';
+import { deletePictures, readPicture } from '../platform/pictures';
+import type { Platform } from '../platform/platform';
+import { discardDocuments, purgeCriminalRecordScans } from './application/documents';
+import { applicationView, findFile } from './application/file';
+import { applications, driverDocuments } from './application/tables';
+import { drivers } from './tables';
+
+export const POSITIONS_KEPT_MS = DAY;
+
+/** A driver's last fix of the day is often their home. */
+async function forgetLastPositions({ db, clock }: Platform): Promise<void> {
+  await db
+    .update(drivers)
+    .set({ lastLat: null, lastLng: null })
+    .where(and(isNotNull(drivers.lastLat), lte(drivers.lastSeenAt, after(clock.now(), -POSITIONS_KEPT_MS))));
+}
+
+export const driversData: PersonalData = {
+  tables: [
+    { table: drivers, exported: 'driving', erased: 'cascade', aged: 'expire' },
+    { table: applications, exported: 'driving', erased: 'cascade', aged: 'kept' },
+    { table: driverDocuments, exported: 'driving', erased: 'erase', aged: 'expire' },
+  ],
+  async export(s, userId) {
+    const file = await findFile(s, userId);
+    if (!file) return { driving: null };
+    const photos = [];
+    for (const { id, pictureId } of [{ id: 'portrait', pictureId: file.driver.portraitId }, ...file.documents]) {
+      const webp = pictureId && (await readPicture(s, pictureId));
+      if (webp) photos.push({ of: id, dataUrl: `data:image/webp;base64,${webp.toString('base64')}` });
+    }
+    return {
+      driving: { application: applicationView(s, file), photos, ratingAvg: file.driver.ratingAvg, pastJobs: [] },
+    };
+  },
+  async erase(tx, { userId }) {
+    const file = await findFile(tx, userId);
+    if (!file) return;
+    await discardDocuments(tx, file.documents);
+    if (file.driver.portraitId) await deletePictures(tx, [file.driver.portraitId]);
+  },
+  expire: {
+    everyMs: HOUR,
+    async run(s) {
+      await forgetLastPositions(s);
+      await purgeCriminalRecordScans(s);
+    },
+  },
+};

@@ -1,0 +1,56 @@
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PersonalData } from '../platform/personal-data';
+import type { Platform } from '../platform/platform';
+import { Problem } from '../platform/problem';
+import { onAnySide } from './sides';
+import { jobs, type Job } from './tables';
+
+/** A subquery, for the features whose rows hang on a job. */
+export function jobIdsWhere(s: Platform, which: SQL | undefined): SQLWrapper {
+  return s.db.select({ id: jobs.id }).from(jobs).where(which);
+}
+
+/** Refuses an account's deletion while any of these jobs exists. */
+export async function assertNoJob(s: Platform, which: SQL | undefined): Promise<void> {
+  if ((await s.db.$count(jobs, which)) > 0) throw new Problem('job_still_running');
+}
+
+/** Every element of a JSON array, changed by an expression over `entry`. */
+export function mapJsonArray(array: SQLWrapper, changed: SQL): SQL {
+  return sql`(select jsonb_agg(${changed} order by n) from jsonb_array_elements(${array}) with ordinality as t(entry, n))`;
+}
+
+/** The neighbourhood stays, since the driver's history shows it. */
+function withoutPlaces({ cipher }: Platform, job: Job): object {
+  const pickupArea = job.kind === 'ride' ? { ...job.pickupArea, street: '' } : job.pickupArea;
+  const dropArea = { ...job.dropArea, street: '' };
+  const places = cipher.seal({
+    pickup: { lat: pickupArea.lat, lng: pickupArea.lng, text: '' },
+    drop: { lat: dropArea.lat, lng: dropArea.lng, text: '', note: '', building: '', floor: '', flat: '' },
+  });
+  return { id: job.id, places: places.toString('hex'), pickup: pickupArea, drop: dropArea };
+}
+
+/** The jobs travel as one JSON value, so years of them are one statement. */
+async function forgetPlaces(tx: Platform, which: SQL): Promise<void> {
+  const json = JSON.stringify((await tx.db.select().from(jobs).where(which)).map((job) => withoutPlaces(tx, job)));
+  await tx.db
+    .update(jobs)
+    .set({ places: sql`decode(bare.places, 'hex')`, pickupArea: sql`bare.pickup`, dropArea: sql`bare."drop"` })
+    .from(sql`jsonb_to_recordset(${json}::text::jsonb) bare (id uuid, places text, pickup jsonb, "drop" jsonb)`)
+    .where(eq(jobs.id, sql`bare.id`));
+}
+
+export const jobsData: PersonalData = {
+  tables: [{ table: jobs, exported: 'orders', erased: 'erase', aged: 'kept' }],
+  assertErasable: (tx, userId) => assertNoJob(tx, and(onAnySide(userId), isNull(jobs.endedAt))),
+  /** Leaves each job as a receipt that is tied to nobody. It raises no version, so the other sides are told nothing. */
+  async erase(tx, { userId }) {
+    await forgetPlaces(tx, eq(jobs.customerId, userId));
+    const unsigned = sql`case when entry->>'userId' = ${userId} then entry - 'userId' else entry end`;
+    await tx.db
+      .update(jobs)
+      .set({ timeline: mapJsonArray(jobs.timeline, unsigned) })
+      .where(onAnySide(userId));
+  },
+};
