@@ -1,3 +1,4 @@
+import polyline from '@googlemaps/polyline-codec';
 import type { Point } from '@moto/contract/common';
 import { pathMetres } from '@moto/contract/geometry';
 import type { Actor } from '@valhallajs/valhallajs';
@@ -5,12 +6,13 @@ import type { Geo } from '../geo';
 import { filteredTrack } from '../track';
 import { inTraffic, rideS } from '../travel-time';
 import { ROAD_REACH_M } from './locator';
-import { decodePolyline } from './polyline';
 
 /** Valhalla rides at the speed limit with no lights or queues. */
 const SLOWER_THAN_VALHALLA = 1.4;
 /** A match that is this far from the track's own length took wrong roads, or lost part of the trip. */
 const believableMatch = { least: 0.9, most: 1.15 };
+/** Valhalla encodes its polylines with one more decimal than the format's default. */
+const SHAPE_DECIMALS = 6;
 
 interface Trip {
   legs: { shape: string }[];
@@ -57,7 +59,9 @@ export function createRouter(actor: Actor, serves: (point: Point) => boolean): P
       const answer = await unlessRefused(actor.route(routeRequest(from, to)));
       if (!answer) return undefined;
       const { legs, summary } = answer.trip;
-      const road = legs.flatMap(({ shape }) => decodePolyline(shape));
+      const road = legs
+        .flatMap(({ shape }) => polyline.decode(shape, SHAPE_DECIMALS))
+        .map(([lat, lng]) => ({ lat, lng }));
       // The line runs on from the kerb to the pin, which may be deep inside a park.
       const offRoadM = pathMetres([from, ...road.slice(0, 1)]) + pathMetres([...road.slice(-1), to]);
       return {

@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -6,7 +7,6 @@ import { SECOND } from '@moto/contract/policy';
 import { SOCKET_PROTOCOL } from '@moto/contract/socket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { Problem } from '../problem';
 import { limitFloods } from './floods';
 import { sendError, sendProblem } from './problems';
@@ -72,8 +72,7 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
     done();
   });
 
-  // Built once: Fastify's plugin for it would work the headers out again for every request.
-  const setSafetyHeaders = helmet({
+  await http.register(helmet, {
     // A card provider's form opens in a pop-up, which needs its opener to hand the token back.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
@@ -89,7 +88,6 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
       },
     },
   });
-  http.addHook('onRequest', (request, reply, done) => setSafetyHeaders(request.raw, reply.raw, () => done()));
   if (settings.limitsFloods) await limitFloods(http);
   await http.register(multipart);
   await http.register(websocket, { options: socketOptions, errorHandler: (_error, socket) => socket.terminate() });
