@@ -7,6 +7,7 @@ import { onlyRow } from '../platform/database/database';
 import { recheckSockets, publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
+import { refuseIfLastManager } from './managers';
 import { lockNumber, ownerOfNumber, phoneHash, storeNumber } from './phones/directory';
 import type { AccountServices } from './services';
 import { endSessions } from './sessions';
@@ -24,6 +25,8 @@ export async function lockUser(tx: Platform, id: string): Promise<User> {
 }
 
 async function retire(tx: Platform, userId: string, number: string): Promise<void> {
+  await refuseIfLastManager(tx, userId);
+  await tx.db.update(users).set({ hasSignedIn: false }).where(eq(users.id, userId));
   await storeNumber(tx, userId, number, 'retired');
   await endSessions(tx, userId);
 }

@@ -17,8 +17,8 @@ export async function agentAddCommand(phone: string): Promise<void> {
   const s = { db: store.db, bus: store.bus, log, cipher: createCipher(MOTO_KEY), clock: systemClock };
   try {
     await checkInstallation(s, false);
-    await addAgent({ ...s, countries: MOTO_COUNTRIES, onAccountCreated: restoreStanding }, phone);
-    console.log('Done. Signing in with that number now opens the call centre.');
+    await addAgent({ ...s, countries: MOTO_COUNTRIES, onAccountCreated: restoreStanding }, phone, { manager: true });
+    console.log('Done. Signing in with that number now opens the call centre, as a manager.');
   } catch (error) {
     throw error instanceof Problem ? new SetupError(`No agent was added: ${error.body.title}.`) : error;
   } finally {
