@@ -1,6 +1,6 @@
 /** A server feature imports only those before it. */
 const features =
-  'platform accounts geo addresses restaurants jobs drivers support payments calls feedback dispatch orders rides desk privacy'.split(
+  'platform tariff accounts geo addresses restaurants jobs drivers support ledger payments calls feedback dispatch orders rides books desk privacy'.split(
     ' ',
   );
 

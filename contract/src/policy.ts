@@ -6,6 +6,7 @@ export const DAY = 24 * HOUR;
 /** The service's figures, in one place. */
 export const policy = {
   timeZone: 'Europe/Istanbul',
+  businessDayStartsAtHour: 5,
   accounts: { codeLifeMs: 5 * MINUTE, sessionLifeMs: 90 * DAY, recycledAfterMs: 274 * DAY },
   orders: {
     minimumKurus: 5000,

@@ -6,6 +6,7 @@ import { instant, nothing } from './common';
 import { driverJob } from './driving';
 import { block, rating } from './feedback';
 import { driverCard } from './jobs';
+import { accountKind } from './ledger';
 import { ownDish } from './menu-editing';
 import { customerOrder, restaurantOrder } from './orders';
 import { ownRestaurant } from './partner';
@@ -22,6 +23,8 @@ export const myData = z.object({
   exportedAt: instant,
   account: me.extend({ createdAt: instant }),
   addresses: z.array(address),
+  /** What the service owes the user, as credit or as a driver. Negative when the user owes. */
+  balances: z.array(z.object({ kind: accountKind, balanceKurus: z.int() })),
   paymentMethods: z.array(paymentMethod),
   favouriteRestaurants: z.array(z.string()),
   orders: z.array(customerOrder.extend(driverByName)),

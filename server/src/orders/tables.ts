@@ -1,6 +1,6 @@
 import type { OrderEndReason, OrderLine, Wishes } from '@moto/contract/orders';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { jobs } from '../jobs/tables';
 import { moment } from '../platform/database/columns';
 import { restaurants } from '../restaurants/tables';
@@ -20,6 +20,10 @@ export const orders = pgTable(
     items: jsonb().$type<OrderLine[]>().notNull(),
     subtotalKurus: integer().notNull(),
     deliveryFeeKurus: integer().notNull(),
+    /** The rate that it was sold under. */
+    commissionPercent: numeric({ precision: 5, scale: 2, mode: 'number' }).notNull().default(0),
+    /** The ticket in which the customer reported missing or wrong lines. */
+    complaintId: uuid(),
     note: text().notNull(),
     wishes: jsonb().$type<Wishes>().notNull(),
     /** From the restaurant to the door: a guess until it is accepted, then along the roads. */

@@ -21,7 +21,10 @@ interface Charge {
   amountKurus: number;
 }
 
-type NewPayment = Omit<Payment, 'reference' | 'captureKurus' | 'holdId' | 'failed' | 'releasedAt'>;
+type NewPayment = Pick<
+  Payment,
+  'jobId' | 'methodId' | 'kind' | 'last4' | 'cardToken' | 'state' | 'amountKurus' | 'createdAt'
+>;
 
 /** A repeat gives the first attempt's row, which the empty update makes it return. */
 const insertPayment = prepared((db, $: Slots<NewPayment>) =>
@@ -31,7 +34,7 @@ const insertPayment = prepared((db, $: Slots<NewPayment>) =>
       ...pick($, 'jobId', 'methodId', 'kind', 'last4', 'cardToken', 'state', 'amountKurus', 'createdAt'),
       reference: $.jobId,
     })
-    .onConflictDoUpdate({ target: payments.reference, set: { reference: sql`excluded.reference` } })
+    .onConflictDoUpdate({ target: [payments.jobId, payments.part], set: { part: 0 } })
     .returning(),
 );
 

@@ -32,7 +32,7 @@ async function captureAmount(tx: Platform, job: Job): Promise<void> {
   const rest = all.reduce((left, payment) => left - payment.captureKurus, job.amountKurus - fromHold);
   if (rest <= 0) return;
   const reference = `${job.id}+${all.length}`;
-  const fresh = { holdId: null, failed: false, releasedAt: null, createdAt: tx.clock.now() };
+  const fresh = { part: all.length, holdId: null, failed: false, releasedAt: null, createdAt: tx.clock.now() };
   await tx.db
     .insert(payments)
     .values({ ...first, ...fresh, reference, state: 'capturing', amountKurus: rest, captureKurus: rest });

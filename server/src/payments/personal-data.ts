@@ -20,7 +20,7 @@ import type { Platform } from '../platform/platform';
 import { methodsOf } from './methods';
 import { sandboxHolds } from './sandbox/tables';
 import type { PaymentServices } from './services';
-import { paymentMethods, payments } from './tables';
+import { cardsToForget, paymentMethods, payments, refunds } from './tables';
 
 /** Whether a settled job may still be charged for more. Only its kind knows. */
 type MayChargeMore = (s: Platform, jobId: SQLWrapper) => SQL;
@@ -48,6 +48,13 @@ export const paymentsData = (mayChargeMore: MayChargeMore): PersonalData<Payment
   tables: [
     { table: paymentMethods, exported: 'paymentMethods', erased: 'cascade', aged: 'kept' },
     { table: payments, exported: 'orders', erased: 'erase', aged: 'expire' },
+    { table: refunds, personal: false },
+    {
+      table: cardsToForget,
+      exported: { never: 'It holds only the tokens of deleted cards, and names no owner.' },
+      erased: { never: 'A row goes as soon as the provider has forgotten its card.' },
+      aged: 'kept',
+    },
     { table: sandboxHolds, personal: false },
   ],
   export: async (s, userId) => ({ paymentMethods: await methodsOf(s, userId) }),

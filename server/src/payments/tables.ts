@@ -1,7 +1,9 @@
 import type { PaymentKind } from '@moto/contract/payments';
+import type { RefundedLine } from '@moto/contract/refunds';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
+import { jobs } from '../jobs/tables';
 import type { Sealed } from '../platform/cipher';
 import { bytes, moment } from '../platform/database/columns';
 
@@ -47,13 +49,16 @@ export type PaymentState =
   | 'unpaid'
   | 'void';
 
-/** A job's first payment has the job's id as its reference. A fare that grew adds another. */
+/** One hold on a card, or a job's cash. */
 export const payments = pgTable(
   'payments',
   {
+    /** What the card provider knows it by. */
     reference: text().primaryKey(),
     /** No foreign key: the attempt is recorded before its job exists, and the job may never come to be. */
     jobId: uuid().notNull(),
+    /** 0 for a job's first payment. A fare that grew adds another. */
+    part: integer().notNull().default(0),
     methodId: uuid().notNull(),
     kind: text().$type<PaymentKind>().notNull(),
     last4: text(),
@@ -62,15 +67,27 @@ export const payments = pgTable(
     state: text().$type<PaymentState>().notNull(),
     /** What is authorised. */
     amountKurus: integer().notNull(),
+    /** The customer's credit that was set aside for the job, on its first payment. It is not part of the amount. */
+    creditKurus: integer().notNull().default(0),
+    /** What is taken from the hold, or collected in cash. */
     captureKurus: integer().notNull().default(0),
+    /** How much of that is promised back, and how much the provider has given back so far. */
+    refundKurus: integer().notNull().default(0),
+    refundedKurus: integer().notNull().default(0),
+    /** Set while the customer's bank waits for them to confirm the payment. */
+    challenge: bytes().$type<Sealed<{ html: string; returnUrl?: string }>>(),
+    /** Set while a process is calling the provider about it, so that no other does. */
+    busyUntil: moment(),
     holdId: text(),
     /** The money was owed and could not be taken. */
     failed: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     releasedAt: moment(),
+    /** When cash was reported as not paid. */
+    unpaidAt: moment(),
   },
   (table) => [
-    index().on(table.jobId),
+    uniqueIndex().on(table.jobId, table.part),
     index('open_attempts')
       .on(table.createdAt)
       .where(sql`state = 'attempted'`),
@@ -80,3 +97,32 @@ export const payments = pgTable(
   ],
 );
 export type Payment = typeof payments.$inferSelect;
+
+/** Money given back for a completed job. What does not go to a card becomes the customer's credit. */
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: uuid().primaryKey(),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    amountKurus: integer().notNull(),
+    toCardKurus: integer().notNull(),
+    /** The part that the restaurant bears. The operator bears the rest. */
+    restaurantKurus: integer().notNull(),
+    /** Empty for a refund of a plain amount. */
+    lines: jsonb().$type<RefundedLine[]>().notNull(),
+    /** An agent has recorded that the customer got the credit as money. */
+    paidBack: boolean().notNull().default(false),
+    at: moment().notNull(),
+  },
+  (table) => [index().on(table.jobId)],
+);
+export type Refund = typeof refunds.$inferSelect;
+
+/** Deleted cards that the provider has yet to be told of. Nothing can charge a token that is here. */
+export const cardsToForget = pgTable('cards_to_forget', {
+  id: uuid().primaryKey().defaultRandom(),
+  cardToken: bytes().$type<Sealed<string>>().notNull(),
+});

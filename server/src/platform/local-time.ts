@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { MINUTE, policy } from '@moto/contract/policy';
+import { HOUR, MINUTE, policy } from '@moto/contract/policy';
 
 /** Nearly every call asks about now, and each new answer costs a trip through `Intl`. */
 let lastAsked = new TZDate(0, policy.timeZone);
@@ -20,4 +20,17 @@ export function startOfCityDay(moment: Date, days = 0): Date {
 /** The city's calendar date, as YYYY-MM-DD. */
 export function cityDate(moment: Date): string {
   return inCity(moment).toISOString().slice(0, 10);
+}
+
+/** A business day does not end at midnight, which is the middle of a night shift. */
+const BUSINESS_DAY_STARTS_MS = policy.businessDayStartsAtHour * HOUR;
+
+/** The date of the business day that a moment falls in, as YYYY-MM-DD. */
+export function businessDate(moment: Date): string {
+  return cityDate(new Date(+moment - BUSINESS_DAY_STARTS_MS));
+}
+
+/** When the business day of that date starts, or the one `days` days later. */
+export function startOfBusinessDay(date: string, days = 0): Date {
+  return new Date(+startOfCityDay(new Date(`${date}T12:00Z`), days) + BUSINESS_DAY_STARTS_MS);
 }

@@ -7,12 +7,14 @@ import type { BookingServices } from '../dispatch/services';
 import { driversData } from '../drivers/personal-data';
 import { feedbackData } from '../feedback/personal-data';
 import { jobsData } from '../jobs/personal-data';
+import { ledgerData } from '../ledger/personal-data';
 import { ordersData } from '../orders/personal-data';
 import { paymentsData } from '../payments/personal-data';
 import { platformData, type PersonalData } from '../platform/personal-data';
 import { restaurantsData } from '../restaurants/personal-data';
 import { fareAwaitsApproval, ridesData } from '../rides/personal-data';
 import { supportData } from '../support/personal-data';
+import { tariffData } from '../tariff/personal-data';
 import { privacyData } from './personal-data';
 
 export type PrivacyServices = BookingServices;
@@ -20,12 +22,14 @@ export type PrivacyServices = BookingServices;
 /** Every feature's personal data, by its folder. Each comes after the features that it imports. */
 export const personalData: Record<string, PersonalData<PrivacyServices>> = {
   platform: platformData,
+  tariff: tariffData,
   accounts: accountsData,
   addresses: addressesData,
   restaurants: restaurantsData,
   jobs: jobsData,
   drivers: driversData,
   support: supportData,
+  ledger: ledgerData,
   payments: paymentsData(fareAwaitsApproval),
   calls: callsData,
   feedback: feedbackData,

@@ -10,6 +10,7 @@ import {
   index,
   integer,
   jsonb,
+  numeric,
   pgTable,
   primaryKey,
   text,
@@ -41,6 +42,8 @@ export const restaurants = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     radiusKm: doublePrecision().notNull(),
+    /** Null while the tariff's rate applies. */
+    commissionPercent: numeric({ precision: 5, scale: 2, mode: 'number' }),
     preparationMinutes: integer().notNull().default(policy.orders.preparationMinutes),
     hours: jsonb().$type<OpeningRange[]>().notNull(),
     /** `hours` again, as minutes of the week. */

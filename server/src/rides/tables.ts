@@ -1,6 +1,7 @@
 import type { Point } from '@moto/contract/common';
 import type { RideEndReason } from '@moto/contract/rides';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { FareRates } from '@moto/contract/tariff';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { jobs } from '../jobs/tables';
 import type { Sealed } from '../platform/cipher';
 import { bytes, moment } from '../platform/database/columns';
@@ -10,6 +11,8 @@ export const rides = pgTable('rides', {
   id: uuid()
     .primaryKey()
     .references(() => jobs.id),
+  /** The tariff that it was sold under. Null for a ride from before there was one, which had the default rates. */
+  rates: jsonb().$type<FareRates>(),
   estimateKurus: integer().notNull(),
   /** The trip that the fare is for: the estimate, unless a detour replaced it. */
   distanceM: integer().notNull(),

@@ -1,6 +1,7 @@
+import type { ReportedLine } from '@moto/contract/refunds';
 import type { TicketCategory, TicketMessage, TicketStatus } from '@moto/contract/support';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { jobs } from '../jobs/tables';
 import type { Sealed } from '../platform/cipher';
@@ -18,10 +19,18 @@ export const tickets = pgTable(
     status: text().$type<TicketStatus>().notNull().default('open'),
     unread: boolean().notNull().default(false),
     createdAt: moment().notNull(),
+    /** What the customer reported as missing or wrong in the order. */
+    lines: jsonb().$type<ReportedLine[]>().notNull().default([]),
+    photoId: uuid(),
+    /** What was refunded for its job while it was open. */
+    refundedKurus: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.userId, table.seq),
     index().on(table.jobId),
+    index('tickets_with_photo')
+      .on(table.createdAt)
+      .where(sql`photo_id is not null`),
     index('unclosed_tickets')
       .on(table.seq)
       .where(sql`status <> 'closed'`),
