@@ -15,6 +15,10 @@ export const doorInput = z.object({
 });
 export type DoorInput = z.input<typeof doorInput>;
 
+/** What the customer types about a door. The pin gives the rest. */
+export const doorDetails = doorInput.pick({ building: true, floor: true, flat: true, note: true });
+export type DoorDetails = z.infer<typeof doorDetails>;
+
 export const door = z.object({
   text: z.string(),
   lat,
@@ -49,4 +53,4 @@ export const addressRoutes = {
   'DELETE /addresses/:id': { summary: 'Delete an address', roles: signedIn, params: byId, response: nothing },
 } as const satisfies RouteTable;
 
-export const addressProblems = { too_many_addresses: 409 } as const;
+export const addressProblems = { too_many_addresses: 409, door_needed: 422 } as const;

@@ -16,6 +16,16 @@ export const place = z.object({
 });
 export type Place = z.infer<typeof place>;
 
+export const searchResult = place.extend({
+  /** It is a district or neighbourhood, so its position is only the middle of it. */
+  isArea: z.boolean(),
+  /** The house number and block, floor and flat that the search text named. Each is empty otherwise. */
+  building: z.string(),
+  floor: z.string(),
+  flat: z.string(),
+});
+export type SearchResult = z.infer<typeof searchResult>;
+
 export const roadRoute = z.object({ distanceM: z.int(), durationS: z.int(), points: z.array(point) });
 export type RoadRoute = z.infer<typeof roadRoute>;
 
@@ -42,7 +52,7 @@ export const geoRoutes = {
     summary: 'Find streets and places, nearest first',
     roles: signedIn,
     query: queryPoint.partial().extend({ q: text(limits.searchLength).default('') }),
-    response: listOf(place),
+    response: listOf(searchResult),
   },
   'GET /geo/reverse': { summary: 'Name the street at a point', roles: signedIn, query: queryPoint, response: place },
   'GET /geo/route': {

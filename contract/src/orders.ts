@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { door, doorInput } from './addresses';
+import { door, doorDetails, doorInput } from './addresses';
 import { picture } from './art';
 import { basketLine, pricedLine, totals } from './basket';
 import { byId, id, instant, kurus, lat, listOf, lng, note, point } from './common';
@@ -91,6 +91,8 @@ export const driverOrder = driverJobBase.extend(orderProgress).extend({
   door: door.extend(wishes.omit({ noCutlery: true }).shape).nullable(),
   /** How far `door` is from where it was at pickup. */
   pinMovedM: z.int(),
+  /** The customer has corrected the door's details since pickup. */
+  doorEdited: z.boolean(),
   /** The note to bring change for, from pickup until the cash is answered for. */
   payingWithKurus: z.int().nullable(),
 });
@@ -180,6 +182,12 @@ export const orderRoutes = {
     body: withReason,
   },
   'POST /orders/:id/move-pin': { ...step, summary: 'Move the delivery pin', roles: signedIn, body: point },
+  'POST /orders/:id/edit-door': {
+    ...step,
+    summary: 'Replace the building, floor, flat and directions, until delivery',
+    roles: signedIn,
+    body: doorDetails,
+  },
 } as const satisfies RouteTable;
 
 export const orderProblems = {

@@ -32,8 +32,14 @@ function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
   );
 }
 
-/** A notice is easy to miss on the road, so a move of the pin stays on the card. */
-function DoorCard({ door, movedM }: { door: NonNullable<DriverOrder['door']>; movedM: number }): ReactNode {
+interface DoorCardProps {
+  door: NonNullable<DriverOrder['door']>;
+  movedM: number;
+  edited: boolean;
+}
+
+/** A notice is easy to miss on the road, so a moved pin or a corrected door stays marked on the card. */
+function DoorCard({ door, movedM, edited }: DoorCardProps): ReactNode {
   const { t } = useTranslation();
   const parts = (['building', 'floor', 'flat'] as const).filter((part) => door[part]);
   const wishes = [
@@ -49,6 +55,9 @@ function DoorCard({ door, movedM }: { door: NonNullable<DriverOrder['door']>; mo
           label={t('driver.door.moved', { distance: formatDistance(movedM) })}
           className="self-start"
         />
+      )}
+      {edited && (
+        <StatusChip tone="dark" icon="create-outline" label={t('driver.door.edited')} className="self-start" />
       )}
       <Text variant="heading">{door.text}</Text>
       {parts.length > 0 && (
@@ -105,7 +114,7 @@ export function JobPlace({ job, stage }: JobAtStage): ReactNode {
   const { t } = useTranslation();
   if (job.kind === 'ride') return <RideCard ride={job} started={!isBeforeStart(stage)} />;
   if (isBeforeStart(stage)) return <RestaurantCard order={job} />;
-  if (job.door) return <DoorCard door={job.door} movedM={job.pinMovedM} />;
+  if (job.door) return <DoorCard door={job.door} movedM={job.pinMovedM} edited={job.doorEdited} />;
   return (
     <Card>
       <DropArea job={job} hint={t('driver.later.signal')} />

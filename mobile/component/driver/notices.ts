@@ -8,7 +8,7 @@ import type { NoticeRules } from '@/services/push';
 import type { Notice } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
 
-const worthTelling = ['move_pin', 'cancel', 'unassign', 'ready', 'delay', 'remove_line'] as const;
+const worthTelling = ['move_pin', 'edit_door', 'cancel', 'unassign', 'ready', 'delay', 'remove_line'] as const;
 
 function jobNotice(kind: JobKind, change: ServerEventData<'order.status' | 'ride.status'>): Notice | null {
   const { id, code, audience } = change;

@@ -58,7 +58,9 @@ export const en = {
   setPositionBody: 'In the demo, this spot stands in for your device’s location.',
   iAmHere: 'I am here',
   useDevice: 'Use my device’s location',
-  problems: {},
+  problems: {
+    door_needed: 'This is only the middle of the area. Move the pin to your door, or give the building or directions.',
+  },
 };
 
 export const tr: typeof en = {
@@ -121,5 +123,7 @@ export const tr: typeof en = {
   setPositionBody: 'Demoda bu nokta, cihazınızın konumu yerine geçer.',
   iAmHere: 'Buradayım',
   useDevice: 'Cihazımın konumunu kullan',
-  problems: {},
+  problems: {
+    door_needed: 'Burası yalnızca bölgenin ortası. İşareti kapınıza taşıyın ya da bina veya adres tarifi yazın.',
+  },
 };

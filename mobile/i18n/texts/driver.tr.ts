@@ -112,6 +112,7 @@ export const tr: typeof en = {
     dontRing: 'Zili çalmayın',
     leaveAtDoor: 'Kapıya bırakın',
     moved: 'Teslimat noktası {{distance}} taşındı',
+    edited: 'Kapı bilgileri değişti',
   },
   far: {
     title: 'Varış noktasına {{distance}} uzaktasınız',
@@ -166,6 +167,7 @@ export const tr: typeof en = {
   },
   notice: {
     move_pin: '#{{code}} siparişinin teslimat noktası değişti',
+    edit_door: '#{{code}} siparişinin kapı bilgileri değişti',
     cancel: '#{{code}} iptal edildi',
     unassign: '#{{code}} artık sizde değil',
     ready: '#{{code}} hazır, alabilirsiniz',

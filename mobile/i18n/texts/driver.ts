@@ -110,6 +110,7 @@ export const en = {
     dontRing: 'Don’t ring the bell',
     leaveAtDoor: 'Leave at the door',
     moved: 'The pin moved {{distance}}',
+    edited: 'Door details changed',
   },
   far: {
     title: 'You’re {{distance}} from the destination',
@@ -164,6 +165,7 @@ export const en = {
   },
   notice: {
     move_pin: 'The customer moved the pin of #{{code}}',
+    edit_door: 'The customer corrected the door details of #{{code}}',
     cancel: '#{{code}} was cancelled',
     unassign: '#{{code}} is no longer your job',
     ready: '#{{code}} is ready for pickup',

@@ -32,3 +32,10 @@ export function placeOf(entry: Entry, at: Point = entry, houseNumber?: string): 
     lng: at.lng,
   };
 }
+
+/** The name counts as well as the position, because an area is placed on one of its streets. */
+export function areaCentreCheck(entries: readonly Entry[]): (place: Point & { text: string }) => boolean {
+  const keyOf = ({ text, lat, lng }: Point & { text: string }): string => `${text} ${lat} ${lng}`;
+  const centres = new Set(entries.filter(({ kind }) => kind === 'area').map((area) => keyOf(placeOf(area))));
+  return (place) => centres.has(keyOf(place));
+}

@@ -28,6 +28,8 @@ export interface JobPlaces {
   firstDrop?: Point;
   /** Where the courier first saw the drop, once it has been moved after pickup. */
   dropAtPickup?: Point;
+  /** The door's details were corrected after the courier first saw them. */
+  editedSincePickup?: boolean;
 }
 
 /** What rides and orders share. */

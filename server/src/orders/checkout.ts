@@ -25,6 +25,7 @@ import { menuItemsById } from '../restaurants/menu';
 import { isOpen } from '../restaurants/opening';
 import { restaurantById } from '../restaurants/restaurants';
 import { answerBy } from './kitchen';
+import { requireDoor } from './pin';
 import { orders } from './tables';
 import { orderTasks } from './tasks';
 import { customerView } from './views';
@@ -101,6 +102,7 @@ export async function placeOrder(
   if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
   const drop = doorForCourier(orNotFound(chosen));
   if (!deliversTo(restaurant, drop)) throw new Problem('outside_radius');
+  requireDoor(s.geo, drop);
   const dropArea = coarsePlaceAt(s, drop);
   const basket = priceAsShown(menu, request);
   const method = orNotFound(ownMethod);

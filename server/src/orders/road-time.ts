@@ -1,7 +1,24 @@
+import type { Point } from '@moto/contract/common';
+import type { RoadRoute } from '@moto/contract/geo';
 import type { GeoServices } from '../geo/geo';
 import { estimatedRideS } from '../geo/travel-time';
 import type { JobPlaces } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
+
+/** A router that fails counts as having no route. */
+export async function routeIfAny(
+  s: Platform & GeoServices,
+  from: Point,
+  to: Point,
+  departAt: Date,
+): Promise<RoadRoute | undefined> {
+  try {
+    return await s.geo.route(from, to, departAt);
+  } catch (err) {
+    s.log.error({ err }, 'routing failed');
+    return undefined;
+  }
+}
 
 /** Along the roads where the map has a route. An ETA is no reason to refuse a step, so otherwise it is estimated. */
 export async function roadSeconds(
@@ -9,8 +26,6 @@ export async function roadSeconds(
   { pickup, drop }: JobPlaces,
   departAt: Date,
 ): Promise<number> {
-  const route = await s.geo
-    .route(pickup, drop, departAt)
-    .catch((err: unknown) => s.log.error({ err }, 'routing failed'));
+  const route = await routeIfAny(s, pickup, drop, departAt);
   return Math.round(route?.durationS ?? estimatedRideS(pickup, drop, departAt));
 }

@@ -15,7 +15,7 @@ import { placeOrder } from './checkout';
 import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
 import { findCourier } from './dispatching';
 import { accept, acknowledge, delay, markReady, reject, rejectUnanswered, removeLine } from './kitchen';
-import { movePin } from './pin';
+import { editDoor, movePin } from './pin';
 import { findOrder, loadBoard, loadOrder, loadOrders, totalsToday } from './queries';
 import { stepOrder } from './steps';
 import { orderTasks } from './tasks';
@@ -85,6 +85,7 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
   step('POST /orders/:id/unreachable', (id, by) => reportUnreachable(s, id, by));
   step('POST /orders/:id/cancel', (id, by, { body }) => cancelOrder(s, id, by, body.reason));
   step('POST /orders/:id/move-pin', (id, by, { body }) => movePin(s, id, by, body));
+  step('POST /orders/:id/edit-door', (id, by, { body }) => editDoor(s, id, by, body));
 
   due.on(orderTasks.unanswered, (id) => rejectUnanswered(s, id));
   due.on(orderTasks.preparing, (id) => stepOrder(s, id, 'prepare', bySystem));

@@ -23,6 +23,7 @@ export const orderRules = {
   delay: { from: { restaurant: inKitchen }, recurs: true },
   remove_line: { from: { restaurant: beforePickup }, recurs: true },
   move_pin: { from: { customer: [...beforePickup, 'picked_up'] }, tell: ['customer', 'driver'], recurs: true },
+  edit_door: { from: { customer: [...beforePickup, ...onTheRoad] }, tell: ['customer', 'driver'], recurs: true },
   assign: { from: { driver: inKitchen } },
   unassign: { from: { driver: inKitchen, agent: inKitchen, system: inKitchen } },
   courier_late: { from: { system: inKitchen } },

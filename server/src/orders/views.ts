@@ -90,6 +90,7 @@ export function courierView(s: Platform, row: OrderRow): DriverOrder {
     dropArea: job.endedAt ? null : job.dropArea,
     door: places ? { ...places.drop, ...order.wishes } : null,
     pinMovedM: places?.dropAtPickup ? Math.round(metresBetween(places.dropAtPickup, places.drop)) : 0,
+    doorEdited: places?.editedSincePickup ?? false,
     payingWithKurus: job.startedAt && base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
   };
 }

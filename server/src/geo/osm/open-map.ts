@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { deserialize } from 'node:v8';
 import { SetupError } from '../../platform/setup-error';
+import { areaCentreCheck } from '../entry';
 import type { Geo } from '../geo';
 import { createSearch } from '../search/search';
 import { createLocator } from './locator';
@@ -29,6 +30,7 @@ export async function openMap(mapDir: string): Promise<Geo | undefined> {
   return {
     info: { centre: map.centre, tiles: { path, minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM }, places: [] },
     search: createSearch(map.entries, map.centre),
+    isAreaCentre: areaCentreCheck(map.entries),
     ...naming,
     ...createRouter(await actorFor(graphDirIn(importDir)), serves),
     tile: (z, x, y) => tileAt(tileKey(z, x, y)),

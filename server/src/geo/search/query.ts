@@ -1,4 +1,5 @@
 import { fold } from '@moto/contract/folding';
+import { splitDetails, type TypedDetails } from './door-details';
 import { isNumber, NEIGHBOURHOOD_TYPE, oneTypoFrom, typeBySpelling, wordsOf } from './words';
 
 export const MAX_WORDS = 12;
@@ -21,11 +22,11 @@ export interface Query {
   words: QueryWord[];
   /** What follows `No:`. */
   houseNumber?: string;
+  details: TypedDetails;
 }
 
 const markedNumber = /\b(?:no|nu|numara)[\s.:]*(\d{1,4}(?:[/-]?[a-z](?![a-z.:\d])|[/-]\d{1,3})?)/;
 const numberWithSuffix = /\b(\d{1,4}(?:\/?[a-z]|\/\d{1,3}))(?![a-z\d.:])/;
-const insideTheBuilding = /\b(?:ic kapi(?: no)?|kat|k|daire|d|blok)[\s.:]*\d+|\b\d+\.\s*kat\b|\b[a-z]\d? blok\b/g;
 
 const buildingWords = new Set(['apt', 'ap', 'apartmani', 'apartman', 'sitesi', 'blok']);
 const fillers = new Set(['istanbul', 'ist', 'turkiye', 'turkey', 'no', 'kat', 'daire', ...buildingWords]);
@@ -44,7 +45,7 @@ function typesOf(word: string, unfinished: boolean): number {
 }
 
 export function parseQuery(typed: string): Query {
-  const address = fold(typed).replace(insideTheBuilding, ' , ');
+  const { details, rest: address } = splitDetails(fold(typed));
   const number = markedNumber.exec(address) ?? numberWithSuffix.exec(address);
   const rest = number ? address.replace(number[0], ' , ') : address;
   const texts = wordsOf(rest).slice(0, MAX_WORDS);
@@ -61,5 +62,5 @@ export function parseQuery(typed: string): Query {
       unfinished,
     };
   });
-  return { words, houseNumber: number?.[1]?.toUpperCase() };
+  return { words, houseNumber: number?.[1]?.toUpperCase(), details };
 }

@@ -72,6 +72,22 @@ describe('address search', () => {
     expect(first(q)?.title).toBe(title);
   });
 
+  it.each([
+    ['Işık Sk. No:12/A K:2 D:4', '12/A', '2', '4'],
+    ['ışık sokak no 12 k 2 d 4', '12', '2', '4'],
+    ['isik sk 12a kat:-1 daire:4b', '12A', '-1', '4B'],
+    ['Işık Sk. 12 Kat 3 Daire No: 5', '12', '3', '5'],
+    ['Işık Sk. No: 7, 3. kat, İç Kapı No: 12', '7', '3', '12'],
+    ['Işık Sk. No: 7 3. kat 12', '7', '3', ''],
+    ['Işık Sk. Güneş Apt. B Blok No: 7 zemin kat d.1', '7, B Blok', '0', '1'],
+    ['Işık Sk. D2 Blok Kat: Giriş', 'D2 Blok', '0', ''],
+    ['Işık Sk. No:12/D Kat 2', '12/D', '2', ''],
+    ['Köşe Kahve No:5 Kat 1', '5', '1', ''],
+    ['1453. Sokak, 34710', '', '', ''],
+  ])('reads the door in %j', (q, building, floor, flat) => {
+    expect(first(q)).toMatchObject({ building, floor, flat, isArea: false });
+  });
+
   it('puts the nearest namesake first, unless the neighbourhood is named', () => {
     expect(first('lale sokak')?.area).toBe('Caferağa, Kadıköy');
     expect(first('lale sokak', shifted(home, 0, 4000))?.area).toBe('Suadiye, Kadıköy');

@@ -1,5 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import type { Place } from '@moto/contract/geo';
+import type { SearchResult } from '@moto/contract/geo';
 import { metresBetween } from '@moto/contract/geometry';
 import { placeOf, type Entry } from '../entry';
 import { catalogueOf } from './catalogue';
@@ -27,12 +27,15 @@ function houseNumberFor({ entry, otherWords }: Candidate, { houseNumber }: Query
 }
 
 /** A typed house number stays in the result even where the map does not know its door. */
-function resultOf(candidate: Candidate, query: Query): { entry: Entry; place: Place; cost: number } {
+function resultOf(candidate: Candidate, query: Query): { entry: Entry; place: SearchResult; cost: number } {
   const { entry } = candidate;
   const number = entry.kind === 'street' ? houseNumberFor(candidate, query) : undefined;
   const doorAt = (wanted: string): Point | undefined => entry.doors?.find((door) => doorKey(door.number) === wanted);
   const door = number ? (doorAt(doorKey(number)) ?? doorAt(String(parseInt(number)))) : undefined;
-  return { entry, place: placeOf(entry, door, number), cost: candidate.cost - (door ? KNOWN_DOOR_BONUS : 0) };
+  const { block, floor, flat } = query.details;
+  const building = [number ?? query.houseNumber, block && `${block} Blok`].filter(Boolean).join(', ');
+  const place = { isArea: entry.kind === 'area', building, floor, flat, ...placeOf(entry, door, number) };
+  return { entry, place, cost: candidate.cost - (door ? KNOWN_DOOR_BONUS : 0) };
 }
 
 function sameThing(a: Entry, b: Entry): boolean {
@@ -42,7 +45,7 @@ function sameThing(a: Entry, b: Entry): boolean {
 }
 
 /** With no position to search from, results near `centre` come first. */
-export function createSearch(entries: readonly Entry[], centre: Point): (q: string, near?: Point) => Place[] {
+export function createSearch(entries: readonly Entry[], centre: Point): (q: string, near?: Point) => SearchResult[] {
   const catalogue = catalogueOf(entries);
   const hits = new Hits(catalogue);
   return (q, near = centre) => {
