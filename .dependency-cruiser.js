@@ -4,9 +4,19 @@ const features =
     ' ',
   );
 
+/** So does a folder of `mobile/component/`. */
+const appFeatures =
+  'common map home privacy auth jobs addresses payments feedback calls support application rides food history'.split(
+    ' ',
+  );
+/** These may import any of the features above, and not each other. */
+const appRoles = ['driver', 'partner', 'agent'];
+
 const tests = ['\\.test\\.tsx?$', '/testing/', '^server/src/privacy/proof/'];
 const wall = (name, from, to) => ({ name, severity: 'error', from, to });
 const within = (...folders) => `^server/src/(${folders.join('|')})`;
+const inApp = (...folders) => `^mobile/component/(${folders.join('|')})/`;
+const anyAppFeature = inApp('[^/]+');
 
 export default {
   forbidden: [
@@ -20,6 +30,44 @@ export default {
         { path: within(`${feature}/`), pathNot: tests },
         { path: within(...features.slice(index + 1).map((name) => `${name}/`), 'app\\.ts', 'cli/') },
       ),
+    ),
+    ...appFeatures.map((feature, index) =>
+      wall(
+        `app-${feature}-imports-only-to-its-left`,
+        { path: inApp(feature), pathNot: tests },
+        { path: anyAppFeature, pathNot: inApp(...appFeatures.slice(0, index + 1)) },
+      ),
+    ),
+    wall(
+      'app-roles-do-not-import-each-other',
+      { path: inApp(...appRoles), pathNot: tests },
+      { path: anyAppFeature, pathNot: inApp(...appFeatures, '$1') },
+    ),
+    wall(
+      'a-new-app-feature-needs-its-place-in-appFeatures',
+      { path: anyAppFeature, pathNot: inApp(...appFeatures, ...appRoles) },
+      { path: '^mobile/' },
+    ),
+    wall(
+      'app-features-do-not-import-the-root',
+      { path: '^mobile/component/', pathNot: tests },
+      { path: '^mobile/app/' },
+    ),
+    wall(
+      'app-services-do-not-import-features',
+      { path: '^mobile/(services|store|utils|i18n|environment)/', pathNot: tests },
+      { path: '^mobile/(app|component)/' },
+    ),
+    // A feature's screens.ts loads its screens, so a screen that imported it would close a circle.
+    wall(
+      'only-the-root-imports-screens-ts',
+      { pathNot: ['^mobile/app/', ...tests] },
+      { path: `${anyAppFeature}screens\\.ts$` },
+    ),
+    wall(
+      'no-cycles-among-screens',
+      { path: '^mobile/component/' },
+      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
     ),
     wall('only-the-command-runs-the-demo', { pathNot: [within('cli/', 'demo/'), ...tests] }, { path: within('demo/') }),
     wall(

@@ -11,6 +11,12 @@ const typeScriptChecks = ['no-unresolved', 'namespace', 'export', 'no-named-as-d
 /** A browser forgives it, so no browser test would notice. */
 const bareText = `:matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|a)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=' '])`;
 
+const noBareText = { selector: bareText, message: 'A phone draws text only inside a Text.' };
+
+const inQueriesOnly = "Requests and cache updates belong in the feature's queries.ts: see docs/app.md.";
+/** A form may still look up a route's schema, as in `accountRoutes['PATCH /me'].body`. */
+const routeString = `:not(MemberExpression) > Literal[value=/^(GET|POST|PUT|PATCH|DELETE) /], TemplateElement[value.raw=/^(GET|POST|PUT|PATCH|DELETE) /]`;
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'data/', 'test-results/', 'mobile/{android,ios}/']),
   js.configs.recommended,
@@ -19,9 +25,29 @@ export default defineConfig(
     extends: [expo],
     rules: {
       ...Object.fromEntries(typeScriptChecks.map((rule) => [`import/${rule}`, 'off'])),
-      'no-restricted-syntax': ['error', { selector: bareText, message: 'A phone draws text only inside a Text.' }],
+      'no-restricted-syntax': ['error', noBareText],
     },
   },
+  {
+    files: ['mobile/{app,component}/**'],
+    ignores: ['**/queries.ts', ...tests],
+    rules: {
+      'no-restricted-syntax': ['error', noBareText, { selector: routeString, message: inQueriesOnly }],
+      'no-restricted-imports': [
+        'error',
+        { name: '@/services/api', importNames: ['api', 'download', 'http'], message: inQueriesOnly },
+        {
+          name: '@/services/queries',
+          importNames: ['useApiQuery', 'usePagedQuery', 'defineMutation'],
+          message: inQueriesOnly,
+        },
+        { name: '@/services/queryClient', allowImportNames: ['isFromThisRun'], message: inQueriesOnly },
+        { name: '@tanstack/react-query', importNames: ['useQueryClient'], message: inQueriesOnly },
+      ],
+    },
+  },
+  // These two hand the query client to React Query's providers.
+  { files: ['mobile/app/{Providers,Root}.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: { globals: { process: 'readonly', console: 'readonly', URL: 'readonly', fetch: 'readonly' } },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { signOut } from '@/component/auth/signOut';
+import { signOut } from '@/component/auth/queries';
 import { Avatar, CountBadge, Divider, IconDisc, ListRow, Segmented, Text, type IconName } from '@/component/common';
 import type { DrawerEntry } from '@/component/feature';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApplication } from '@/component/application/queries';
 import { BrandCard, Button, Text } from '@/component/common';
-import { useApiQuery } from '@/services/queries';
 
 export function DriveWithUs({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const status = useApiQuery('GET /application', {}).data?.status ?? 'draft';
+  const status = useApplication().data?.status ?? 'draft';
   const label = t(status === 'draft' ? 'home.apply' : 'home.myApplication');
   return (
     <BrandCard art="scooter">

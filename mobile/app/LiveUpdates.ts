@@ -1,11 +1,10 @@
 import type { Role } from '@moto/contract/route';
 import { useEffect, type ReactNode } from 'react';
+import { useProfile } from '@/component/auth/queries';
 import { presentNotice } from '@/services/notifications';
 import { socketPushChannel } from '@/services/push';
-import { useApiQuery } from '@/services/queries';
-import { invalidate } from '@/services/queryClient';
 import { updateProfile } from '@/services/session';
-import { connectSocket, serverFrames } from '@/services/socket';
+import { applyEvent, connectSocket, serverFrames } from '@/services/socket';
 import { featuresOf } from './features';
 
 /** Keeps the socket open, applies each feature's rules to its events, and follows changes to the user's role. */
@@ -19,14 +18,12 @@ export function LiveUpdates({ token, role }: { token: string; role: Role }): Rea
     void push.register();
     const subscriptions = [
       push.onMessage(presentNotice),
-      serverFrames.subscribe(
-        ({ event }) => void invalidate(...new Set(features.flatMap(({ refetch }) => refetch?.[event] ?? []))),
-      ),
+      serverFrames.subscribe((frame) => features.forEach(({ updates = {} }) => applyEvent(updates, frame))),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [role]);
 
-  const me = useApiQuery('GET /me', {}).data;
+  const me = useProfile().data;
   useEffect(() => {
     if (me) void updateProfile(me);
   }, [me]);

@@ -59,10 +59,10 @@ export function MainNavigator({ token, role }: { token: string; role: Role }): R
       </Drawer.Navigator>
       <LiveUpdates token={token} role={role} />
       {featuresOf(role).map(
-        ({ Resident }, index) =>
-          Resident && (
+        ({ AlwaysMounted }, index) =>
+          AlwaysMounted && (
             <Suspense key={index}>
-              <Resident />
+              <AlwaysMounted />
             </Suspense>
           ),
       )}

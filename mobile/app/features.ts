@@ -11,6 +11,7 @@ import { driver, type DriverScreens } from '@/component/driver/screens';
 import { feedback, type FeedbackScreens } from '@/component/feedback/screens';
 import { food, type FoodScreens } from '@/component/food/screens';
 import { history, type HistoryScreens } from '@/component/history/screens';
+import { jobs } from '@/component/jobs/screens';
 import { partner, type PartnerScreens } from '@/component/partner/screens';
 import { payments, type PaymentsScreens } from '@/component/payments/screens';
 import { privacy, type PrivacyScreens } from '@/component/privacy/screens';
@@ -46,6 +47,7 @@ declare global {
 /** Every account has these, in the main stack. Their order is the drawer's. */
 export const everyonesFeatures: Feature[] = [
   auth,
+  jobs,
   food,
   rides,
   history,

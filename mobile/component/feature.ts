@@ -1,9 +1,8 @@
-import type { ServerEvent } from '@moto/contract/events';
-import type { Route } from '@moto/contract/routes';
 import { createElement, lazy, useState, type ComponentType, type ReactNode } from 'react';
 import type { TextKey } from '@/i18n/start';
 import { restartForPart } from '@/services/build';
 import type { NoticeRules } from '@/services/push';
+import type { EventUpdates } from '@/services/socket';
 import type { IconName } from './common/Icon';
 
 export interface ScreenEntry {
@@ -24,11 +23,11 @@ export interface DrawerEntry<Name = string> {
 export interface Feature<Screens = Record<string, unknown>> {
   screens: Record<keyof Screens, ScreenEntry>;
   drawer?: DrawerEntry<keyof Screens & string>[];
-  /** Which routes to refetch when an event arrives. */
-  refetch?: Partial<Record<ServerEvent, Route[]>>;
+  /** What each event updates, from the feature's `queries.ts`. */
+  updates?: EventUpdates;
   notices?: NoticeRules;
   /** Mounted for as long as someone is signed in, whatever screen is in front. Make it with `lazyPart`. */
-  Resident?: ComponentType;
+  AlwaysMounted?: ComponentType;
 }
 
 type Loader = () => Promise<{ default: ComponentType<never> }>;

@@ -14,12 +14,17 @@ import { useRef } from 'react';
 import { api, type Call } from './api';
 import { attemptAt, isRefusal, requestHash, type Attempt } from './attempts';
 import type { ApiError } from './errors';
-import { invalidate } from './queryClient';
 import { showError } from './toast';
 
 export type ApiQuery<Data> = UseQueryResult<Data, ApiError>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[], ApiError>;
 export type ApiMutation<Key extends Route> = UseMutationResult<ResponseOf<Key>, ApiError, Call<Key>>;
+export type MutationHook<Key extends Route> = (options?: MutationOptions<Key>) => ApiMutation<Key>;
+/** What `useApiQuery` and `usePagedQuery` return for a route. */
+export type QueryOf<Key extends Route> = ApiQuery<ResponseOf<Key>>;
+export type PagesOf<Key extends Route> = PagedQuery<ItemOf<Key>>;
+/** A route's query string. */
+export type FiltersOf<Key extends Route> = RequestOf<Key> extends { query?: infer Query } ? Query : never;
 
 type QueryOptions<Key extends Route, Data> = Omit<
   UseQueryOptions<ResponseOf<Key>, ApiError, Data>,
@@ -69,9 +74,16 @@ export function usePagedQuery<Key extends Route>(
   });
 }
 
+/** What a mutation does to the cache. The feature's `queries.ts` decides this. */
+interface CacheUpdate<Key extends Route> {
+  /** Stores the answer, before the screen's `onSuccess` runs. */
+  store?: (answer: ResponseOf<Key>) => void;
+  /** Runs once the server has answered, with a refusal too: a refusal often means that the app was out of date. */
+  refresh?: (request: Call<Key>) => Promise<unknown>;
+}
+
+/** What a mutation does on the screen. The screen decides this. */
 interface MutationOptions<Key extends Route> {
-  /** Refetched once the server has answered, with a refusal too: a refusal often means that we were out of date. */
-  invalidates?: Route[];
   /** The caller shows `error` itself, in place of the toast. */
   inlineError?: boolean;
   onSuccess?: (data: ResponseOf<Key>, request: Call<Key>) => unknown;
@@ -79,7 +91,11 @@ interface MutationOptions<Key extends Route> {
 }
 
 /** Sending the same request again after no verdict reuses its Idempotency-Key, so nothing is created twice. */
-export function useApiMutation<Key extends Route>(route: Key, options: MutationOptions<Key> = {}): ApiMutation<Key> {
+function useApiMutation<Key extends Route>(
+  route: Key,
+  update: CacheUpdate<Key>,
+  options: MutationOptions<Key>,
+): ApiMutation<Key> {
   const undecided = useRef(new Map<string, Attempt>());
   return useMutation<ResponseOf<Key>, ApiError, Call<Key>>({
     mutationFn: (request) => {
@@ -87,14 +103,24 @@ export function useApiMutation<Key extends Route>(route: Key, options: MutationO
       undecided.current.set(attempt.request, attempt);
       return call(route, { idempotencyKey: attempt.idempotencyKey, ...request });
     },
-    onSuccess: (data, request) => options.onSuccess?.(data, request),
+    onSuccess: (data, request) => {
+      update.store?.(data);
+      return options.onSuccess?.(data, request);
+    },
     onError: (error, request) => {
       if (!options.inlineError && error.status !== 401) showError(error);
       return options.onError?.(error, request);
     },
     onSettled: async (_data, error, request) => {
       if (!error || isRefusal(error)) undecided.current.delete(requestHash(request));
-      if (error?.code !== 'network') await invalidate(...(options.invalidates ?? []));
+      if (error?.code !== 'network') await update.refresh?.(request);
     },
   });
+}
+
+/** Makes the hook that screens use to send this request. */
+export function defineMutation<Key extends Route>(route: Key, update: CacheUpdate<Key> = {}): MutationHook<Key> {
+  return function useDefinedMutation(options = {}) {
+    return useApiMutation(route, update, options);
+  };
 }

@@ -15,6 +15,13 @@ const HEARTBEAT_MS = 15 * SECOND;
 /** Longer than this without a frame, the heartbeat cannot have been running. */
 const ASLEEP_MS = HEARTBEAT_MS + 5 * SECOND;
 
+/** What each event updates in the cache. A feature declares its own in `queries.ts`. */
+export type EventUpdates = { [Name in ServerEvent]?: (data: ServerEventData<Name>) => unknown };
+
+export function applyEvent(updates: EventUpdates, { event, data }: ServerFrame): void {
+  (updates[event] as ((data: unknown) => unknown) | undefined)?.(data);
+}
+
 export const serverFrames = emitter<ServerFrame>();
 let current: ReconnectingSocket | undefined;
 let heardAt = 0;

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { DoorEditor } from './DoorEditor';
+import { useAddAddress, useReplaceAddress, useSavedAddresses } from './queries';
 
 export default function AddressFormScreen({ route, navigation }: ScreenProps<'AddressForm'>): ReactNode {
   const { t } = useTranslation();
   const id = route.params?.id;
-  const saved = useApiQuery('GET /addresses', {});
-  const creating = useApiMutation('POST /addresses', { invalidates: ['GET /addresses'], inlineError: true });
-  const replacing = useApiMutation('PUT /addresses/:id', { invalidates: ['GET /addresses'], inlineError: true });
+  const saved = useSavedAddresses();
+  const creating = useAddAddress({ inlineError: true });
+  const replacing = useReplaceAddress({ inlineError: true });
   const address = saved.data?.items.find((each) => each.id === id);
   const title = t(id ? 'addresses.edit' : 'addresses.add');
 

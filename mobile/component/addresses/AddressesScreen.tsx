@@ -14,8 +14,8 @@ import {
   Text,
 } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { useNarrow } from '@/utils/useNarrow';
+import { useDeleteAddress, useSavedAddresses } from './queries';
 import { addressDetails, addressIcon, addressTitle } from './wording';
 
 function AddressCard({ address }: { address: Address }): ReactNode {
@@ -23,7 +23,7 @@ function AddressCard({ address }: { address: Address }): ReactNode {
   const narrow = useNarrow();
   const { id, label, note } = address;
   const details = addressDetails(address);
-  const deleting = useApiMutation('DELETE /addresses/:id', { invalidates: ['GET /addresses'] });
+  const deleting = useDeleteAddress();
   const remove = async (): Promise<void> => {
     const question = {
       title: t('addresses.deleteTitle', { label }),
@@ -65,7 +65,7 @@ function AddressCard({ address }: { address: Address }): ReactNode {
 
 export default function AddressesScreen(): ReactNode {
   const { t } = useTranslation();
-  const saved = useApiQuery('GET /addresses', {});
+  const saved = useSavedAddresses();
   const add = { label: t('addresses.add'), onPress: () => goTo('AddressForm') };
   return (
     <Screen title={t('addresses.title')} floating={Boolean(saved.data?.items.length) && <FloatingPlus {...add} />}>

@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseDelivery } from '@/services/deliveryChoice';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { useCramped } from '@/utils/useCramped';
 import { DoorEditor, type EditedDoor } from './DoorEditor';
+import { useAddAddress, useDeliveryArea } from './queries';
 import { useDeliveryAddress } from './useDeliveryAddress';
 
 export default function DeliverHereScreen({ route }: ScreenProps<'DeliverHere'>): ReactNode {
   const { t } = useTranslation();
   const { restaurantId, start } = route.params ?? {};
-  const restaurant = useApiQuery('GET /restaurants/:id', restaurantId ? { params: { id: restaurantId } } : null).data;
+  const restaurant = useDeliveryArea(restaurantId);
   const { address } = useDeliveryAddress();
   const cramped = useCramped();
-  const saving = useApiMutation('POST /addresses', { invalidates: ['GET /addresses'], inlineError: true });
+  const saving = useAddAddress({ inlineError: true });
 
   const deliver = async (door: EditedDoor, save: boolean): Promise<void> => {
     const { label, ...pin } = door;

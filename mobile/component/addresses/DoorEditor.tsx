@@ -6,11 +6,11 @@ import { Button, ChoiceRow, ErrorLine, IconButton, MapScreen } from '@/component
 import { useDiscardGuard, useSchemaForm } from '@/component/common/forms';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { goBack } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { DoorFields, LabelField, typedFields } from './DoorFields';
 import { PinMap } from './PinMap';
 import { PinSummary } from './PinSummary';
 import { PlacePicker } from './PlacePicker';
+import { useSavedAddresses } from './queries';
 import { usePin } from './usePin';
 import { placeOf, suggestedLabel } from './wording';
 
@@ -43,7 +43,7 @@ export function DoorEditor({
   const { t } = useTranslation();
   const pin = usePin(initial && placeOf(initial));
   const [searching, setSearching] = useState(startWithSearch);
-  const saved = useApiQuery('GET /addresses', {}).data?.items ?? [];
+  const saved = useSavedAddresses().data?.items ?? [];
   const [save, setSave] = useState(!savingOptional);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(typedFields, {
     label: initial?.label ?? (savingOptional ? t('addresses.labels.home') : ''),

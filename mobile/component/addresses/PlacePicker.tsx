@@ -1,17 +1,15 @@
-import type { Address } from '@moto/contract/addresses';
 import type { Point } from '@moto/contract/common';
 import type { Place } from '@moto/contract/geo';
 import { metresBetween } from '@moto/contract/geometry';
 import { limits } from '@moto/contract/limits';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, QueryView, SearchField, Sheet, Skeleton, Text } from '@/component/common';
 import { deviceLocation } from '@/services/location';
-import { useApiQuery } from '@/services/queries';
 import { formatDistance } from '@/utils/format';
 import { useDebounced } from '@/utils/useDebounced';
 import { PinPicker } from './PinPicker';
+import { usePlaceSearch, useSavedAddresses } from './queries';
 import { addressIcon, placeOf } from './wording';
 
 interface Props {
@@ -26,11 +24,7 @@ interface Props {
 
 function Results({ q, from, onPick }: { q: string; from: Point | null; onPick: Props['onPick'] }): ReactNode {
   const { t } = useTranslation();
-  const found = useApiQuery(
-    'GET /geo/search',
-    { query: { q, lat: from?.lat, lng: from?.lng } },
-    { placeholderData: keepPreviousData },
-  );
+  const found = usePlaceSearch(q, from);
   return (
     <QueryView query={found} skeleton={<Skeleton rows={4} height={44} />}>
       {({ items }) =>
@@ -60,7 +54,8 @@ export function PlacePicker({ title, near, searchOnly, onPick, onClose }: Props)
   const [typed, setTyped] = useState('');
   const [onMap, setOnMap] = useState(false);
   const q = useDebounced(typed.trim());
-  const saved: Address[] = useApiQuery('GET /addresses', searchOnly ? null : {}).data?.items ?? [];
+  const addresses = useSavedAddresses({ enabled: !searchOnly });
+  const saved = searchOnly ? [] : (addresses.data?.items ?? []);
 
   if (onMap) {
     return (

@@ -4,9 +4,10 @@ import { autoSelectedAddress, deliversTo, type DeliveryArea } from '@moto/contra
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
 import { useDeviceLocation } from '@/services/location';
-import { useApiQuery, type ApiQuery } from '@/services/queries';
+import type { ApiQuery } from '@/services/queries';
 import type { DeliveryChoice } from '@/store/session';
 import { useAppSelector } from '@/store/store';
+import { useSavedAddresses } from './queries';
 
 /** A saved address, or a pin, which has no id and no label. */
 export type DeliveryAddress = Omit<Address, 'id' | 'label'> & { id: string | null; label: string | null };
@@ -43,7 +44,7 @@ const rounded = ({ lat, lng }: Point): Point => ({ lat: Number(lat.toFixed(3)), 
 export function useDeliveryAddress(restaurant?: DeliveryArea): Delivery {
   const { fix, status } = useDeviceLocation();
   // Parts come and go with `loading`. If each new one retried a failure, they would do so without end.
-  const saved = useApiQuery('GET /addresses', {}, { retryOnMount: false });
+  const saved = useSavedAddresses({ retryOnMount: false });
   const items = saved.data?.items ?? [];
   const chosen = chosenAddress(
     useAppSelector((state) => state.session.delivery),

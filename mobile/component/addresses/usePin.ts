@@ -1,10 +1,9 @@
 import type { Point } from '@moto/contract/common';
 import type { Place } from '@moto/contract/geo';
-import { HOUR } from '@moto/contract/policy';
 import { useState } from 'react';
 import type { ApiError } from '@/services/errors';
 import { POOR_ACCURACY_M, useDeviceLocation } from '@/services/location';
-import { useApiQuery } from '@/services/queries';
+import { usePlaceAt } from './queries';
 
 /** A fix this good is not worth moving the pin for again. */
 const SETTLED_M = 30;
@@ -45,7 +44,7 @@ export function usePin(initial?: Point | Place | null): Pin {
   if (!point || improved) toDevice();
 
   const at = point && { lat: point.lat, lng: point.lng };
-  const named = useApiQuery('GET /geo/reverse', at && !position.place ? { query: at } : null, { staleTime: HOUR });
+  const named = usePlaceAt(position.place ? null : at);
   return {
     ...position,
     place: position.place ?? (named.data && { ...named.data, ...at }),

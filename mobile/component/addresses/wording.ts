@@ -1,5 +1,6 @@
 import type { Door } from '@moto/contract/addresses';
 import type { Place } from '@moto/contract/geo';
+import type { CoarsePlace } from '@moto/contract/jobs';
 import { t } from 'i18next';
 import type { IconName } from '@/component/common';
 
@@ -39,4 +40,9 @@ export function suggestedLabel(saved: Named[], street: string): string {
 
 export function placeOf({ placeId, text, lat, lng }: Omit<Place, 'title' | 'area'>): Place {
   return { placeId, text, lat, lng, ...splitText(text) };
+}
+
+/** "Şair Nefi Sokağı, Caferağa". Where the map knows no street, the two are the same. */
+export function areaName({ street, neighbourhood }: CoarsePlace): string {
+  return [...new Set([street, neighbourhood])].filter(Boolean).join(', ');
 }

@@ -7,7 +7,8 @@ import { useGreeting } from '@/component/home/useGreeting';
 import { goToDesk } from '@/services/navigation';
 import { useNarrow } from '@/utils/useNarrow';
 import { DeskScreen } from './DeskScreen';
-import { queues, tools, useDeskCounts } from './sections';
+import { useDeskCounts } from './queries';
+import { queues, tools } from './sections';
 
 function Queues(): ReactNode {
   const { t } = useTranslation();

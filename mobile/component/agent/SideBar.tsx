@@ -7,11 +7,11 @@ import { Avatar, CountBadge, Icon, NightGradient, PINNED_TEXT_SCALE, Text, type 
 import { appName } from '@/environment/settings';
 import { goToDesk, openDrawer } from '@/services/navigation';
 import { useMe } from '@/store/store';
-import type { AgentScreens } from './screens';
-import { queues, tools, useDeskCounts } from './sections';
+import { useDeskCounts } from './queries';
+import { queues, tools, type SectionName } from './sections';
 
 interface RowProps {
-  screen: keyof AgentScreens;
+  screen: SectionName;
   icon: IconName;
   count?: number;
 }

@@ -1,7 +1,7 @@
-import type { Route } from '@moto/contract/routes';
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
 import { goToDesk, isWatching } from '@/services/navigation';
+import { agentUpdates } from './queries';
 
 /** With an id, a queue shows that item: beside the list on a desktop, in its place on a phone. */
 type Queue = { id?: string } | undefined;
@@ -17,18 +17,6 @@ export type AgentScreens = {
   AgentRecord: undefined;
 };
 
-export const deskViews: Route[] = [
-  'GET /desk/counts',
-  'GET /desk/cases',
-  'GET /desk/cases/:id',
-  'GET /desk/jobs',
-  'GET /desk/jobs/:id',
-  'GET /desk/drivers',
-  'GET /desk/drivers/:id',
-  'GET /desk/agents',
-  'GET /desk/record',
-];
-
 export const agent: Feature<AgentScreens> = {
   screens: {
     AgentHome: screen('desk', () => import('./AgentHomeScreen')),
@@ -41,7 +29,7 @@ export const agent: Feature<AgentScreens> = {
     AgentRecord: screen('desk/record', () => import('./team/RecordScreen')),
   },
   drawer: [{ screen: 'AgentHome', icon: 'headset-outline', label: 'agent.title' }],
-  refetch: { 'desk.changed': deskViews, 'desk.alert': deskViews },
+  updates: agentUpdates,
   notices: {
     'desk.alert': ({ id, code, attention }) =>
       isWatching('StuckJobs', id)

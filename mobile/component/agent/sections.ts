@@ -1,11 +1,12 @@
 import type { DeskCounts } from '@moto/contract/desk';
-import { policy } from '@moto/contract/policy';
 import type { ArtName, IconName } from '@/component/common';
-import { useApiQuery, type ApiQuery } from '@/services/queries';
-import type { AgentScreens } from './screens';
+import type { en } from '@/i18n/texts/agent';
+
+/** Each of the agent's screens has its title under its own name. */
+export type SectionName = keyof typeof en.section;
 
 interface Section {
-  screen: Exclude<keyof AgentScreens, 'AgentHome'>;
+  screen: Exclude<SectionName, 'AgentHome'>;
   icon: IconName;
   art: ArtName;
 }
@@ -22,10 +23,3 @@ export const tools: Section[] = [
   { screen: 'Agents', icon: 'people-outline', art: 'phone' },
   { screen: 'AgentRecord', icon: 'eye-outline', art: 'shield' },
 ];
-
-/** Events are hints, so whatever an agent has open is also fetched on a timer. */
-export const keptFresh = { refetchInterval: policy.jobs.refetchMs };
-
-export function useDeskCounts(): ApiQuery<DeskCounts> {
-  return useApiQuery('GET /desk/counts', {}, keptFresh);
-}

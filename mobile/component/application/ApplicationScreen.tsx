@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, QueryView, Screen, Skeleton } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { useMe } from '@/store/store';
 import { Checklist } from './Checklist';
 import { missingLine } from './documents';
 import { ApplicationSteps } from './Progress';
+import { useApplication, useSubmitApplication } from './queries';
 import { Standing } from './Standing';
 
 export default function ApplicationScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useMe();
-  const application = useApiQuery('GET /application', {});
-  const submit = useApiMutation('POST /application/submit', { invalidates: ['GET /application'], inlineError: true });
+  const application = useApplication();
+  const submit = useSubmitApplication({ inlineError: true });
   const { status, missing = [] } = application.data ?? {};
   const incomplete = submit.error?.code === 'application_incomplete';
 

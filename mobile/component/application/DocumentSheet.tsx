@@ -8,6 +8,7 @@ import { FormField, useSchemaForm } from '@/component/common/forms';
 import type { PickedFile } from '@/services/files';
 import { documentIcons } from './documents';
 import { PhotoSheet } from './PhotoSheet';
+import { useSendDocument } from './queries';
 import { printedDate, typedDate } from './typed';
 import { useUpload } from './useUpload';
 
@@ -31,7 +32,7 @@ export function DocumentSheet({ type, current, onClose }: Props): ReactNode {
     expiryForm,
     expires ? { expiresOn: sameDate ? printedDate(sameDate) : '' } : {},
   );
-  const upload = useUpload('POST /application/documents', onClose);
+  const upload = useUpload(useSendDocument({ inlineError: true, onSuccess: onClose }));
   const save = async (file: PickedFile): Promise<void> => {
     // Without consent, the scan must not even leave the phone.
     if (needsConsent && !consents) return setAskedToConsent(true);

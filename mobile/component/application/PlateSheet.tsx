@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
+import { useSavePlate } from './queries';
 
 export function PlateSheet({ plate, onClose }: { plate: string | null; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useSchemaForm(applicationRoutes['PUT /application/plate'].body, {
     plate: plate ?? '',
   });
-  const change = useApiMutation('PUT /application/plate', {
-    invalidates: ['GET /application'],
+  const change = useSavePlate({
     inlineError: true,
     onSuccess: onClose,
   });

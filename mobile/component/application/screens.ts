@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
 import { goTo, isWatching } from '@/services/navigation';
+import { applicationUpdates } from './queries';
 
 export type ApplicationScreens = {
   Application: undefined;
@@ -10,7 +11,7 @@ export const application: Feature<ApplicationScreens> = {
   screens: {
     Application: screen('apply', () => import('./ApplicationScreen')),
   },
-  refetch: { 'application.changed': ['GET /application'] },
+  updates: applicationUpdates,
   notices: {
     'application.changed': () =>
       isWatching('Application') ? null : { title: t('application.news'), open: () => goTo('Application') },

@@ -1,27 +1,25 @@
+import type { Route } from '@moto/contract/routes';
 import { useEffect, useRef } from 'react';
 import type { Call } from '@/services/api';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
-import { invalidate } from '@/services/queryClient';
+import type { ApiMutation } from '@/services/queries';
+import { refreshApplication } from './queries';
 
-type UploadRoute = 'POST /application/documents' | 'POST /application/portrait';
-
-export interface Upload<Key extends UploadRoute> {
+export interface Upload<Key extends Route> {
   send: (request: Call<Key>) => void;
   busy: boolean;
   error: string | null;
 }
 
 /** An upload ends with its sheet. Left to retry, it could arrive after the photo that was taken in its place. */
-export function useUpload<Key extends UploadRoute>(route: Key, onSaved: () => void): Upload<Key> {
+export function useUpload<Key extends Route>(upload: ApiMutation<Key>): Upload<Key> {
   const sending = useRef<AbortController>(undefined);
-  const upload = useApiMutation(route, { inlineError: true, onSuccess: onSaved });
   useEffect(
     () => () => {
       if (!sending.current) return;
       sending.current.abort();
       // Saved or not, it may have arrived.
-      void invalidate('GET /application');
+      void refreshApplication();
     },
     [],
   );

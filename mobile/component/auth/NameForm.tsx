@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
-import { setCached } from '@/services/queryClient';
 import { updateProfile } from '@/services/session';
+import { useSaveName } from './queries';
 
 interface Props {
   firstName?: string;
@@ -18,10 +17,9 @@ interface Props {
 export function NameForm({ firstName = '', submitLabel, dark, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, setError } = useSchemaForm(accountRoutes['PATCH /me'].body, { firstName });
-  const saving = useApiMutation('PATCH /me', {
+  const saving = useSaveName({
     inlineError: true,
     onSuccess: async (me) => {
-      setCached('GET /me', {}, me);
       await updateProfile(me);
       onSaved?.();
     },

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Banner, Button, confirm, Screen } from '@/component/common';
 import { goBack } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { endSession } from '@/services/session';
 import { useMe } from '@/store/store';
 import { NameForm } from './NameForm';
+import { useSignOut } from './queries';
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { firstName, role } = useMe();
-  const leaving = useApiMutation('POST /auth/sign-out', { onSuccess: endSession });
+  const leaving = useSignOut({ onSuccess: endSession });
   const label = t('auth.signOutEverywhere');
   const signOutEverywhere = async (): Promise<void> => {
     const sure = await confirm({

@@ -10,8 +10,8 @@ import { CodeForm, justSent, type SentCode } from './CodeForm';
 import { Hero } from './Hero';
 import { NameForm } from './NameForm';
 import { PhoneForm } from './PhoneForm';
+import { signOut } from './queries';
 import { SampleAccounts } from './SampleAccounts';
-import { signOut } from './signOut';
 
 function Step({ title, body, children }: { title: string; body: string; children: ReactNode }): ReactNode {
   return (

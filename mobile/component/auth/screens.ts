@@ -1,4 +1,5 @@
 import { screen, type Feature } from '@/component/feature';
+import { authUpdates } from './queries';
 
 export type AuthScreens = {
   Profile: undefined;
@@ -6,5 +7,5 @@ export type AuthScreens = {
 
 export const auth: Feature<AuthScreens> = {
   screens: { Profile: screen('profile', () => import('./ProfileScreen')) },
-  refetch: { 'account.changed': ['GET /me'] },
+  updates: authUpdates,
 };

@@ -1,19 +1,14 @@
-import { policy } from '@moto/contract/policy';
 import { useState, type ReactNode } from 'react';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { LineSheet } from './LineSheet';
 import { MissedCallCard } from './MissedCallCard';
+import { useDismissMissedCall, useMissedCalls } from './queries';
 import { dial, type Line } from './useCall';
 
 /** The latest call that can still be returned. The server drops it from the list when its session ends. */
 export default function MissedCalls(): ReactNode {
   const [line, setLine] = useState<Line>();
-  const dismiss = useApiMutation('DELETE /calls/missed/:id', { invalidates: ['GET /calls/missed'] });
-  const missed = useApiQuery(
-    'GET /calls/missed',
-    {},
-    { refetchInterval: ({ state }) => (state.data?.items.length ? policy.jobs.refetchMs : false) },
-  ).data?.items.find(({ id }) => id !== dismiss.variables?.params.id);
+  const dismiss = useDismissMissedCall();
+  const missed = useMissedCalls().data?.items.find(({ id }) => id !== dismiss.variables?.params.id);
 
   if (line) return <LineSheet line={line} onClose={() => setLine(undefined)} />;
   if (!missed) return null;

@@ -1,16 +1,14 @@
-import { MINUTE } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/component/common';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation, useApiQuery } from '@/services/queries';
-import { setCached } from '@/services/queryClient';
+import { useCallDuty, useSetCallDuty } from './queries';
 
 /** Whether the call centre's calls ring this agent's phone. `dark` is for a night card. */
 export function OnDutySwitch(look: { dark?: boolean; className?: string }): ReactNode {
   const { t } = useTranslation();
-  const { data: duty, error } = useApiQuery('GET /calls/duty', {}, { refetchInterval: MINUTE });
-  const change = useApiMutation('PUT /calls/duty', { onSuccess: (now) => setCached('GET /calls/duty', {}, now) });
+  const { data: duty, error } = useCallDuty();
+  const change = useSetCallDuty();
   const state = duty && t(`calls.duty.${duty.onDuty ? 'on' : duty.othersOnDuty > 0 ? 'off' : 'nobody'}`);
   return (
     <SwitchRow

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorLine, LinkButton, Text } from '@/component/common';
 import { useSecondsLeft } from '@/services/clock';
-import { useApiMutation } from '@/services/queries';
 import { formatTime } from '@/utils/format';
+import { useRequestPin } from './queries';
 
 function Pin({ pin, expiresAt }: { pin: string; expiresAt: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ function Pin({ pin, expiresAt }: { pin: string; expiresAt: string }): ReactNode 
 /** A call is routed by the caller's number, so any other phone needs a PIN. */
 export function OtherPhonePin({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation();
-  const request = useApiMutation('POST /calls/:id/pin', { inlineError: true });
+  const request = useRequestPin({ inlineError: true });
   return (
     <>
       {request.data && <Pin {...request.data} />}

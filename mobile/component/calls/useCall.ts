@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
-import { api } from '@/services/api';
 import type { ApiError } from '@/services/errors';
 import { showError } from '@/services/toast';
+import { connectSupportCall } from './queries';
 
 /** A session, or the call centre's number, which has none. */
 export interface Line {
@@ -44,5 +44,5 @@ export function useCall(connect: () => Promise<Line>, onRefused?: () => void): C
 }
 
 export function useSupportCall(): Call {
-  return useCall(() => api('POST /calls/support'));
+  return useCall(connectSupportCall);
 }

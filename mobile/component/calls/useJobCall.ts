@@ -1,12 +1,11 @@
 import type { CallSession } from '@moto/contract/calls';
 import type { CallOption, Party } from '@moto/contract/jobs';
 import { useState } from 'react';
-import { api } from '@/services/api';
+import { useBlocks } from '@/component/feedback/queries';
 import { serverNow, useNow } from '@/services/clock';
 import { problemCode } from '@/services/errors';
-import { useApiQuery } from '@/services/queries';
-import { queryClient } from '@/services/queryClient';
 import { useMe } from '@/store/store';
+import { connectJobCall, refreshCallOptions } from './queries';
 import { useCall, type Call } from './useCall';
 
 export interface CallableJob {
@@ -20,7 +19,7 @@ const lastSessions = new Map<string, CallSession>();
 
 async function connect(key: string, jobId: string, to: Party): Promise<CallSession> {
   try {
-    const session = await api('POST /calls', { body: { jobId, to } });
+    const session = await connectJobCall(jobId, to);
     lastSessions.set(key, session);
     return session;
   } catch (error) {
@@ -28,15 +27,14 @@ async function connect(key: string, jobId: string, to: Party): Promise<CallSessi
     const known = lastSessions.get(key);
     if (problemCode(error) === 'network' && known && Date.parse(known.expiresAt) > serverNow()) return known;
     lastSessions.delete(key);
-    // No event tells of the last call, and any list or page may hold the view that still offers one.
-    if (problemCode(error) === 'too_many_calls') void queryClient.invalidateQueries();
+    if (problemCode(error) === 'too_many_calls') void refreshCallOptions();
     throw error;
   }
 }
 
 /** Only the customer's own screen follows a block. The session stays as it is, or the driver could tell. */
 function useNotBlocked(jobId: string, couldBe: boolean): boolean {
-  const blocks = useApiQuery('GET /blocks', couldBe ? {} : null);
+  const blocks = useBlocks({ enabled: couldBe });
   return !couldBe || !(blocks.isPending || blocks.data?.items.some(({ id }) => id === jobId));
 }
 

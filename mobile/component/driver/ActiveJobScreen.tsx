@@ -1,19 +1,16 @@
 import type { DriverJob } from '@moto/contract/driving';
-import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '@/component/common';
 import { isRefusal } from '@/services/attempts';
-import { outbox, type Step } from '@/services/driverSteps';
-import { jobRoutes } from '@/services/jobRoutes';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
 import { CashStage } from './CashStage';
 import { JobCancelled, JobFinished, JobGone } from './JobEndings';
+import { outbox, type Step } from './outbox';
+import { useDriverJob } from './queries';
 import { RunningJob } from './RunningJob';
 import { breakOf, currentStage } from './stages';
-import { useDriverHome } from './useDriverHome';
 
 function Job({ job, steps }: { job: DriverJob; steps: Step[] }): ReactNode {
   const [stage, broke] = [currentStage(job, steps), breakOf(job, steps)];
@@ -29,20 +26,7 @@ export default function ActiveJobScreen({ route: { params } }: ScreenProps<'Acti
   const { kind, id } = params;
   // Read beside the job, or a step would leave the outbox a frame before its answer shows.
   const { steps } = useObservable(outbox);
-  const accepted = useDriverHome().data?.job;
-  const query = useApiQuery(
-    // A mistyped link then finds no such job.
-    kind === 'ride' ? jobRoutes.ride : jobRoutes.order,
-    { params: { id } },
-    {
-      initialData: accepted?.id === id ? accepted : undefined,
-      initialDataUpdatedAt: 0,
-      refetchInterval: policy.jobs.refetchMs,
-      // The door leaves memory with the screen.
-      gcTime: 0,
-      select: (view): DriverJob | null => (view.audience === 'driver' ? view : null),
-    },
-  );
+  const query = useDriverJob(kind, id);
   if (isRefusal(query.error) || query.data === null) return <JobGone />;
   if (query.data) return <Job key={id} job={query.data} steps={steps} />;
   return (

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { Button, Card, confirm, Screen, Text, ValueRow } from '@/component/common';
-import { takeStep } from '@/services/driverSteps';
 import { AmountCard } from './AmountCard';
+import { takeStep } from './outbox';
+import { stepRoutes } from './queries';
 import { StepButton } from './StepButton';
 import { WaitingSteps } from './Warnings';
 import { changeDue } from './wording';
@@ -22,7 +23,7 @@ export function CashStage({ job }: { job: DriverJob }): ReactNode {
       cancelLabel: t('driver.nobody.keepWaiting'),
       danger: true,
     });
-    if (sure) await takeStep({ route: 'POST /jobs/:id/not-paid', jobId: job.id });
+    if (sure) await takeStep({ route: stepRoutes.reportUnpaid, jobId: job.id });
   };
   return (
     <Screen

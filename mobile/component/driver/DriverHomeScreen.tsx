@@ -9,8 +9,8 @@ import { goTo } from '@/services/navigation';
 import { useDemo } from '@/services/service';
 import { useCramped } from '@/utils/useCramped';
 import { OnlineSwitch } from './OnlineSwitch';
+import { useDriverHome } from './queries';
 import { Today } from './Today';
-import { useDriverHome } from './useDriverHome';
 import { PositionWarning, WaitingSteps } from './Warnings';
 
 function HomeMap({ online }: { online: boolean }): ReactNode {

@@ -2,15 +2,15 @@ import type { DriverBar } from '@moto/contract/driving';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentsToRenew, renewalLine } from '@/component/application/documents';
+import { useApplication } from '@/component/application/queries';
 import { Banner, Button, Card, StatTile } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 
 type Props = { barredBy: DriverBar | null };
 
 /** What is wrong with the documents, or soon will be. `checking` is a bar that only an agent can lift now. */
 function useRenewal({ barredBy }: Props): { state: 'valid' | 'renew' | 'checking'; line?: string } {
-  const application = useApiQuery('GET /application', {}).data;
+  const application = useApplication().data;
   const due = application ? documentsToRenew(application) : [];
   if (due.length > 0) return { state: 'renew', line: renewalLine(due) };
   if (barredBy !== 'documents') return { state: 'valid' };

@@ -3,8 +3,9 @@ import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm } from '@/component/common';
-import { takeStep } from '@/services/driverSteps';
 import { goToDesk } from '@/services/navigation';
+import { takeStep } from './outbox';
+import { stepRoutes } from './queries';
 
 export function HandBack({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function HandBack({ job }: { job: DriverJob }): ReactNode {
     });
     if (!sure) return;
     goToDesk('DriverHome');
-    await takeStep({ route: 'POST /jobs/:id/hand-back', jobId: job.id });
+    await takeStep({ route: stepRoutes.handBack, jobId: job.id });
   };
   return (
     <Button

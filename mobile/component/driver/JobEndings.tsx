@@ -7,7 +7,7 @@ import { Button, EmptyState, Screen, SuccessView } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { TodaysEarnings } from './AmountCard';
-import { useDriverHome } from './useDriverHome';
+import { useDriverHome } from './queries';
 import { WaitingSteps } from './Warnings';
 
 const goToDriverHome = (): void => goToDesk('DriverHome');

@@ -4,10 +4,10 @@ import type { DriverRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { areaName } from '@/component/addresses/wording';
 import { Card, DishPicture, ListRow, StatusChip, Text } from '@/component/common';
 import { formatDistance, formatTime } from '@/utils/format';
 import { isBeforeStart, type JobAtStage } from './stages';
-import { areaName } from './wording';
 
 function RestaurantCard({ order }: { order: DriverOrder }): ReactNode {
   const { t } = useTranslation();

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { CallSupportButton } from '@/component/calls/CallSupportButton';
 import { Banner, Button, confirm, Footnote } from '@/component/common';
 import { useSecondsLeft } from '@/services/clock';
-import { outbox, takeStep } from '@/services/driverSteps';
 import { formatCountdown } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
+import { outbox, takeStep } from './outbox';
+import { stepRoutes } from './queries';
 import { stepsOf } from './stages';
 
-const reports = { order: 'POST /orders/:id/unreachable', ride: 'POST /rides/:id/cancel' } as const;
+const reports = { order: stepRoutes.reportUnreachable, ride: stepRoutes.cancelRide } as const;
 
 /** Counts down the wait, then offers the way out: an agent for a delivery, a cancellation for a ride. */
 function ReportNobody({ job, from }: { job: DriverJob; from: string }): ReactNode {

@@ -3,6 +3,7 @@ import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { areaName } from '@/component/addresses/wording';
 import {
   Countdown,
   DishPicture,
@@ -17,7 +18,7 @@ import {
 import { CoarseTripMap, pickupIcons } from '@/component/map';
 import { formatDistance, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { areaName, rideArt } from './wording';
+import { rideArt } from './wording';
 
 /** On a shorter screen the map gives way, so that both addresses show without scrolling. */
 const HEIGHT_WITH_MAP = 720;

@@ -1,14 +1,14 @@
 import type { DriverHome } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { stopBackgroundPositions } from '@/services/driverBackground';
-import { sendSteps } from '@/services/driverSteps';
 import { goToDesk, navigationRef } from '@/services/navigation';
 import { useOnline } from '@/services/network';
-import { useApiQuery } from '@/services/queries';
+import { stopBackgroundPositions } from './background';
 import { JobOffer } from './JobOffer';
+import { sendSteps } from './outbox';
+import { sharesPosition } from './positions';
 import { PositionSharing } from './PositionSharing';
-import { sharesPosition } from './useDriverHome';
+import { useDriverHome } from './queries';
 
 /** A newly accepted job opens over anything. One found at start-up leaves a link to another screen alone. */
 function useOpenJob(home: DriverHome | undefined): void {
@@ -25,8 +25,7 @@ function useOpenJob(home: DriverHome | undefined): void {
 
 /** What goes on for a driver whichever screen is in front: positions, waiting steps and offers. */
 export default function OnDuty(): ReactNode {
-  const polling = { refetchInterval: policy.jobs.refetchMs, refetchIntervalInBackground: true };
-  const home = useApiQuery('GET /driver/me', {}, polling).data;
+  const home = useDriverHome({ poll: true }).data;
   const sharing = home && sharesPosition(home);
   const connected = useOnline();
   useOpenJob(home);

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { Card, SwitchRow } from '@/component/common';
 import { useDeviceLocation } from '@/services/location';
 import { useOnline } from '@/services/network';
-import { useApiMutation } from '@/services/queries';
 import { useCramped } from '@/utils/useCramped';
 import { useUnheard } from './positions';
-import { rememberHome, showErrorUnless } from './useDriverHome';
+import { showErrorUnless, useSetOnline } from './queries';
 
 function hintFor(
   { online, barredBy, job }: DriverHome,
@@ -24,8 +23,7 @@ export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
   const { t } = useTranslation();
   const cramped = useCramped();
   const { fix } = useDeviceLocation();
-  const change = useApiMutation('POST /driver/online', {
-    onSuccess: rememberHome,
+  const change = useSetOnline({
     inlineError: true,
     onError: (error, { body }) => showErrorUnless((now) => now.online === body.online, error),
   });

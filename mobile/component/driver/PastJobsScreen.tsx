@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { Card, DishPicture, ListRow, PagedList, Screen, StatusChip, Text } from '@/component/common';
-import { usePagedQuery } from '@/services/queries';
 import { formatDateTime, formatMoney } from '@/utils/format';
+import { usePastJobs } from './queries';
 import { breakOf } from './stages';
 import { rideArt } from './wording';
 
@@ -42,7 +42,7 @@ export default function PastJobsScreen(): ReactNode {
   return (
     <Screen title={t('driver.past.title')} scroll={false}>
       <PagedList
-        query={usePagedQuery('GET /driver/jobs', {})}
+        query={usePastJobs()}
         renderItem={(job) => <PastJob job={job} />}
         empty={{ art: 'scooter', title: t('driver.past.empty'), body: t('driver.past.emptyBody') }}
       />

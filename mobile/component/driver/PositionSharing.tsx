@@ -2,11 +2,11 @@ import { policy } from '@moto/contract/policy';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { serverNow } from '@/services/clock';
-import { startBackgroundPositions, stopBackgroundPositions } from '@/services/driverBackground';
 import { useDeviceLocation } from '@/services/location';
 import { showToast } from '@/services/toast';
+import { startBackgroundPositions, stopBackgroundPositions } from './background';
 import { sendPosition, sharingSince } from './positions';
-import { useDriverHome } from './useDriverHome';
+import { useDriverHome } from './queries';
 
 /** While mounted, sends a fix every five seconds, moving or not, in front or behind another app. */
 export function PositionSharing(): null {

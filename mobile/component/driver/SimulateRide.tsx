@@ -4,9 +4,8 @@ import { SECOND } from '@moto/contract/policy';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/component/common';
-import { routeQuery } from '@/component/map';
+import { fetchRoute } from '@/component/map';
 import { type Path } from '@/component/map/path';
-import { api } from '@/services/api';
 import { deviceLocation, setPositionByHand } from '@/services/location';
 import { showError } from '@/services/toast';
 import { sendPosition } from './positions';
@@ -37,7 +36,7 @@ export function SimulateRide({ to }: { to: Point }): ReactNode {
   const start = async (): Promise<void> => {
     const { fix, byHand } = deviceLocation.get();
     if (!fix) return;
-    const { points } = await api('GET /geo/route', routeQuery(fix, to));
+    const { points } = await fetchRoute(fix, to);
     if (!byHand) setPositionByHand(fix);
     setPath([{ lat: fix.lat, lng: fix.lng }, ...points]);
   };

@@ -4,9 +4,9 @@ import { policy } from '@moto/contract/policy';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, confirm } from '@/component/common';
-import { takeStep } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
 import { formatDistance } from '@/utils/format';
+import { takeStep } from './outbox';
 import { stepOfStage, targetOf, type JobAtStage, type Stage } from './stages';
 
 /** Each step's button takes the place of the last, so the second half of a double tap must miss it. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import type { Answer } from './useOfferAnswer';
+import type { OfferAnswer } from './queries';
 
 const SWIPE_PX = 120;
 
@@ -16,7 +16,7 @@ export function Swipeable({
   onAnswer,
   children,
 }: {
-  onAnswer: (answer: Answer) => void;
+  onAnswer: (answer: OfferAnswer) => void;
   children: ReactNode;
 }): ReactNode {
   const offset = useSharedValue(0);

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, StatTile } from '@/component/common';
-import { outbox } from '@/services/driverSteps';
 import { goToDesk } from '@/services/navigation';
 import { formatNumber } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
 import { TodaysEarnings } from './AmountCard';
 import { DocumentsTile, EligibilityBanner } from './Eligibility';
+import { outbox } from './outbox';
 import { currentStage } from './stages';
 
 /** The way back to the job. One that was finished in a dead zone needs none, though the server still has it running. */

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
-import { outbox } from '@/services/driverSteps';
 import { formatTime } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
+import { outbox } from './outbox';
 import { useUnheard } from './positions';
-import { useDriverHome } from './useDriverHome';
+import { useDriverHome } from './queries';
 
 export function PositionWarning(): ReactNode {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import type { DriverRide } from '@moto/contract/rides';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { serverNow } from '@/services/clock';
 import { http } from '@/services/api';
-import { sendSteps } from '@/services/driverSteps';
+import { serverNow } from '@/services/clock';
 import { server } from '@/testing/network';
 import { KADIKOY, phone } from '@/testing/phone';
 import { renderApp, tap, uuid } from '@/testing/renderApp';
+import { sendSteps } from './outbox';
 import { sharingSince } from './positions';
 
 http.defaults['axios-retry'] = { retryDelay: () => 0 };

@@ -2,11 +2,11 @@ import type { ServerEventData } from '@moto/contract/events';
 import type { JobKind } from '@moto/contract/jobs';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
-import { handedBack } from '@/services/driverSteps';
 import { goToDesk, isWatching } from '@/services/navigation';
 import type { NoticeRules } from '@/services/push';
 import type { Notice } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
+import { handedBack } from './outbox';
 
 const worthTelling = ['move_pin', 'edit_door', 'cancel', 'unassign', 'ready', 'delay', 'remove_line'] as const;
 

@@ -1,18 +1,22 @@
+import type { DriverHome } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
-import { api } from '@/services/api';
 import { serverNow, useNow } from '@/services/clock';
-import { sendsFromBackground } from '@/services/driverBackground';
-import { outbox } from '@/services/driverSteps';
 import { deviceLocation } from '@/services/location';
 import { send } from '@/services/socket';
 import { observable, useObservable } from '@/utils/observable';
-import { refreshHome } from './useDriverHome';
+import { sendsFromBackground } from './background';
+import { outbox } from './outbox';
+import { postPosition, refreshHome } from './queries';
 
 /** The server's word on our last fix is up to one poll old, so only a longer silence means trouble. */
 const SILENT_AFTER_MS = policy.jobs.refetchMs + 3 * policy.jobs.locationEveryMs;
 
 /** When this run of the app began to share its position. Silence before that is not worth a warning. */
 export const sharingSince = observable<number | null>(null);
+
+export function sharesPosition({ online, job }: DriverHome): boolean {
+  return online || job?.endedAt === null;
+}
 
 /** Goes by what the server last received, so it catches a lost fix, a lost signal and a stuck socket alike. */
 export function useUnheard(lastFixAt: string | null | undefined): boolean {
@@ -30,6 +34,6 @@ export async function sendPosition(lastFixAt?: string | null): Promise<void> {
   const unheard = lastFixAt && serverNow() - Date.parse(lastFixAt) > SILENT_AFTER_MS;
   if (!unheard && send('driver.location', body)) return;
   // `PositionWarning` tells the driver of a failure that lasts.
-  const answer = await api('POST /driver/location', { body }).catch(() => null);
-  if (answer && unheard) refreshHome();
+  const answer = await postPosition(body).catch(() => null);
+  if (answer && unheard) void refreshHome();
 }

@@ -1,17 +1,18 @@
 import type { Point } from '@moto/contract/common';
 import type { DriverJob } from '@moto/contract/driving';
-import type { Step, StepRoute } from '@/services/driverSteps';
 import { wasFulfilled } from '@/utils/fulfilled';
+import type { Step } from './outbox';
+import { stepRoutes, type StepRoute } from './queries';
 
 /** Each stage of a job, and the step that ends it. */
 export const stepOfStage = {
-  toRestaurant: 'POST /orders/:id/pickup',
-  toDoor: 'POST /orders/:id/arriving',
-  atDoor: 'POST /orders/:id/deliver',
-  toPassenger: 'POST /rides/:id/arrive',
-  atPickup: 'POST /rides/:id/start',
-  onTrip: 'POST /rides/:id/complete',
-  cash: 'POST /jobs/:id/cash-collected',
+  toRestaurant: stepRoutes.pickUp,
+  toDoor: stepRoutes.arriveAtDoor,
+  atDoor: stepRoutes.deliver,
+  toPassenger: stepRoutes.arriveAtPickup,
+  atPickup: stepRoutes.startRide,
+  onTrip: stepRoutes.completeRide,
+  cash: stepRoutes.collectCash,
 } as const satisfies Record<string, StepRoute>;
 
 export type Stage = keyof typeof stepOfStage;
@@ -50,9 +51,9 @@ export function stepsOf({ id }: DriverJob, waiting: Step[]): StepRoute[] {
 /** How the job broke off, if it did, counting the steps that still wait for a signal. */
 export function breakOf(job: DriverJob, waiting: Step[]): 'handedBack' | 'cancelled' | 'unpaid' | undefined {
   const tapped = stepsOf(job, waiting);
-  if (tapped.includes('POST /jobs/:id/hand-back')) return 'handedBack';
-  if (wasCancelled(job) || tapped.includes('POST /rides/:id/cancel')) return 'cancelled';
-  return job.unpaid || tapped.includes('POST /jobs/:id/not-paid') ? 'unpaid' : undefined;
+  if (tapped.includes(stepRoutes.handBack)) return 'handedBack';
+  if (wasCancelled(job) || tapped.includes(stepRoutes.cancelRide)) return 'cancelled';
+  return job.unpaid || tapped.includes(stepRoutes.reportUnpaid) ? 'unpaid' : undefined;
 }
 
 /** Where the driver stands, counting those steps too. Undefined once nothing is left to do. */

@@ -2,24 +2,21 @@ import type { Offer } from '@moto/contract/driving';
 import { SECOND } from '@moto/contract/policy';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import { api } from '@/services/api';
 import { send, useSocketEvent } from '@/services/socket';
 import { showToast } from '@/services/toast';
-import { rememberHome, showErrorUnless } from './useDriverHome';
+import { answerOffer, showErrorUnless, type OfferAnswer } from './queries';
 
 /** A socket that died in a tunnel still takes frames, and an offer cannot wait for the heartbeat to notice. */
 const SOCKET_PATIENCE_MS = 2 * SECOND;
 
-export type Answer = 'accept' | 'decline';
-
 /** Answers on the socket, and over HTTP when that is down or stays silent. Answering twice is harmless. */
-export function useOfferAnswer({ id, jobId }: Offer): [Answer | null, (answer: Answer) => void] {
-  const [answer, setAnswer] = useState<Answer | null>(null);
+export function useOfferAnswer({ id, jobId }: Offer): [OfferAnswer | null, (answer: OfferAnswer) => void] {
+  const [answer, setAnswer] = useState<OfferAnswer | null>(null);
 
   useEffect(() => {
     if (!answer) return;
     const overHttp = (): void =>
-      void api(`POST /driver/offers/:id/${answer}`, { params: { id } }).then(rememberHome, (error: unknown) => {
+      void answerOffer(id, answer).catch((error: unknown) => {
         if (answer === 'decline') return;
         setAnswer(null);
         void showErrorUnless(({ job }) => job?.id === jobId, error);

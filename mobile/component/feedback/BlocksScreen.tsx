@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, confirm, EmptyState, ListRow, QueryView, Screen } from '@/component/common';
 import { PrivacyNote } from '@/component/privacy/PrivacyNote';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { formatDate } from '@/utils/format';
+import { useBlocks, useLiftBlock } from './queries';
 
 function BlockCard({ block: { id, kind, code, firstName, createdAt } }: { block: Block }): ReactNode {
   const { t } = useTranslation();
   const name = firstName ?? t('feedback.blocks.formerDriver');
-  const lifting = useApiMutation('DELETE /blocks/:id', { invalidates: ['GET /blocks'] });
+  const lifting = useLiftBlock();
   const lift = async (): Promise<void> => {
     const question = { title: t('feedback.blocks.liftTitle', { name }), body: t('feedback.blocks.liftBody') };
     if (await confirm({ ...question, confirmLabel: t('feedback.blocks.lift') })) lifting.mutate({ params: { id } });
@@ -37,7 +37,7 @@ function BlockCard({ block: { id, kind, code, firstName, createdAt } }: { block:
 
 export default function BlocksScreen(): ReactNode {
   const { t } = useTranslation();
-  const blocks = useApiQuery('GET /blocks', {});
+  const blocks = useBlocks();
   return (
     <Screen title={t('feedback.blocks.title')}>
       <QueryView query={blocks}>

@@ -17,8 +17,8 @@ import {
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { PrivacyNote } from '@/component/privacy/PrivacyNote';
 import { goHome, type ScreenProps } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { CashDue } from './CashDue';
+import { useJobFeedback } from './queries';
 import { Question } from './Question';
 import { Stars } from './Stars';
 import { useFeedbackForm } from './useFeedbackForm';
@@ -40,7 +40,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
   const { jobId } = route.params;
   // A link may hold anything.
   const kind = jobKind.catch('order').parse(route.params.kind);
-  const feedback = useApiQuery('GET /jobs/:id/feedback', { params: { id: jobId } });
+  const feedback = useJobFeedback(jobId);
   const leave = (): void => goHome(kind === 'ride' ? 'RideTab' : 'FoodTab');
   const { draft, change, complete, submit, sending, error } = useFeedbackForm(jobId, leave);
   const due = feedback.data?.state === 'due';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
+import { useRatingsDue } from './queries';
 
 interface Props extends Pick<ButtonProps, 'variant' | 'small' | 'className'> {
   jobId: string;
@@ -13,7 +13,7 @@ interface Props extends Pick<ButtonProps, 'variant' | 'small' | 'className'> {
 /** Draws nothing unless feedback is due. A whole list of them shares one request. */
 export function RateButton({ jobId, kind, ...look }: Props): ReactNode {
   const { t } = useTranslation();
-  const due = useApiQuery('GET /ratings/due', {}, { staleTime: 0 });
+  const due = useRatingsDue();
   if (!due.data?.items.some(({ id }) => id === jobId)) return null;
   return (
     <Button

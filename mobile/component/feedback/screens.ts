@@ -1,5 +1,6 @@
 import type { JobKind } from '@moto/contract/jobs';
 import { screen, type Feature } from '@/component/feature';
+import { feedbackUpdates } from './queries';
 
 export type FeedbackScreens = {
   Feedback: { jobId: string; kind: JobKind };
@@ -11,5 +12,5 @@ export const feedback: Feature<FeedbackScreens> = {
     Feedback: screen('feedback/:kind/:jobId', () => import('./FeedbackScreen')),
     Blocks: screen('blocks', () => import('./BlocksScreen')),
   },
-  refetch: { 'order.status': ['GET /ratings/due'], 'ride.status': ['GET /ratings/due'] },
+  updates: feedbackUpdates,
 };

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useDiscardGuard } from '@/component/common/forms';
 import type { ApiError } from '@/services/errors';
 import { goTo } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
+import { useSendRating } from './queries';
 
 interface FeedbackForm {
   draft: RatingInput;
@@ -19,8 +19,7 @@ interface FeedbackForm {
 export function useFeedbackForm(jobId: string, onSent: () => void): FeedbackForm {
   const [draft, setDraft] = useState<RatingInput>({ jobId, comment: '', blockDriver: false });
   const leaveFreely = useDiscardGuard(draft.comment.trim() !== '');
-  const sending = useApiMutation('POST /ratings', {
-    invalidates: ['GET /ratings/due', 'GET /jobs/:id/feedback', 'GET /blocks'],
+  const sending = useSendRating({
     inlineError: true,
     onSuccess: ({ escalated }) => {
       leaveFreely();

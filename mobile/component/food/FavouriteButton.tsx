@@ -2,13 +2,13 @@ import type { Restaurant } from '@moto/contract/restaurants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
+import { useAddFavourite, useRemoveFavourite } from './queries';
 
 export function FavouriteButton({ restaurant: { id, name, favourite } }: { restaurant: Restaurant }): ReactNode {
   const { t } = useTranslation();
-  const toggling = useApiMutation(favourite ? 'DELETE /favourites/:id' : 'PUT /favourites/:id', {
-    invalidates: ['GET /restaurants', 'GET /restaurants/:id'],
-  });
+  const adding = useAddFavourite();
+  const removing = useRemoveFavourite();
+  const toggling = favourite ? removing : adding;
   return (
     <IconButton
       icon={favourite ? 'heart' : 'heart-outline'}

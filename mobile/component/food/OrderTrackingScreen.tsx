@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '@/component/common';
 import { useLeadToFeedback } from '@/component/feedback/useLeadToFeedback';
+import { useOwnOrder } from '@/component/jobs/queries';
 import type { ScreenProps } from '@/services/navigation';
 import { isFromThisRun } from '@/services/queryClient';
 import { EndedOrder } from './tracking/EndedOrder';
 import { LiveOrder } from './tracking/LiveOrder';
-import { useOwnOrder } from './useOwnOrders';
 
 export default function OrderTrackingScreen({ route }: ScreenProps<'OrderTracking'>): ReactNode {
   const { t } = useTranslation();

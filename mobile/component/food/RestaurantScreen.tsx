@@ -6,7 +6,7 @@ import { useAppSelector } from '@/store/store';
 import { BasketButton } from './basket/BasketButton';
 import { Menu } from './menu/Menu';
 import { MenuSkeleton } from './menu/MenuSkeleton';
-import { useRestaurant } from './useRestaurant';
+import { useRestaurant } from './queries';
 
 export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
   const { t } = useTranslation();

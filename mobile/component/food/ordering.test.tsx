@@ -5,7 +5,7 @@ import type { RestaurantPage } from '@moto/contract/restaurants';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState, Linking } from 'react-native';
-import { invalidate } from '@/services/queryClient';
+import { refresh } from '@/services/queryClient';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
@@ -252,7 +252,7 @@ test('a receipt offers no call to a courier whom the customer has blocked', asyn
   await renderApp({ at: `orders/${delivered.id}/receipt`, answers });
   await screen.findByRole('button', { name: 'Call courier' });
   server.answers['GET /blocks'] = listOf(block);
-  await act(() => invalidate('GET /blocks'));
+  await act(() => refresh('GET /blocks'));
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Call courier' })).toBeNull());
 });
 

@@ -1,10 +1,12 @@
 import { screen, type Feature } from '@/component/feature';
 import { orderNotice } from './notices';
+import { foodUpdates } from './queries';
 
 export type FoodScreens = {
   Restaurant: { id: string };
   Checkout: undefined;
   OrderTracking: { id: string };
+  CourierView: { id: string };
 };
 
 export const food: Feature<FoodScreens> = {
@@ -12,7 +14,8 @@ export const food: Feature<FoodScreens> = {
     Restaurant: screen('restaurants/:id', () => import('./RestaurantScreen')),
     Checkout: screen('checkout', () => import('./CheckoutScreen')),
     OrderTracking: screen('orders/:id', () => import('./OrderTrackingScreen')),
+    CourierView: screen('orders/:id/courier-view', () => import('./CourierViewScreen')),
   },
-  refetch: { 'order.status': ['GET /orders', 'GET /orders/:id'] },
+  updates: foodUpdates,
   notices: { 'order.status': orderNotice },
 };

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountTabs, PagedList, Screen, Skeleton } from '@/component/common';
-import { isOwn } from '@/component/food/useOwnOrders';
+import { isOwn } from '@/component/jobs/ownJobs';
+import { useOrderHistory, useRideHistory } from '@/component/jobs/queries';
 import { goHome, type ScreenProps } from '@/services/navigation';
-import { usePagedQuery } from '@/services/queries';
 import { JobCard } from './JobCard';
 
 const skeleton = <Skeleton rows={4} height={130} />;
@@ -12,7 +12,7 @@ function Orders(): ReactNode {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={usePagedQuery('GET /orders', { query: { as: 'customer' } })}
+      query={useOrderHistory()}
       renderItem={(order) => <>{isOwn(order) && <JobCard job={order} />}</>}
       skeleton={skeleton}
       empty={{
@@ -29,7 +29,7 @@ function Rides(): ReactNode {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={usePagedQuery('GET /rides', { query: {} })}
+      query={useRideHistory()}
       renderItem={(ride) => <JobCard job={ride} />}
       skeleton={skeleton}
       empty={{

@@ -6,10 +6,11 @@ import { Card, Text } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
+import { amountOf, type OwnJob } from '@/component/jobs/ownJobs';
+import { openJob } from '@/component/jobs/queries';
 import { formatMoney } from '@/utils/format';
 import { useLargeText } from '@/utils/useLargeText';
 import { JobSummary } from './JobSummary';
-import { amountOf, openJob, type OwnJob } from './ownJobs';
 
 export function JobCard({ job }: { job: OwnJob }): ReactNode {
   const { t } = useTranslation();

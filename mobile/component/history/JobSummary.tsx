@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addressTitle } from '@/component/addresses/wording';
 import { DishPicture, StatusChip, Text } from '@/component/common';
+import type { OwnJob } from '@/component/jobs/ownJobs';
 import { formatDateTime } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { useNarrow } from '@/utils/useNarrow';
-import type { OwnJob } from './ownJobs';
 
 /** The head of a card in History and of a receipt: what it was, when, and how it ended. */
 export function JobSummary({ job }: { job: OwnJob }): ReactNode {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/component/calls/CallButton';
 import { Banner, Card, LinkButton } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
-import { DriverCard } from '@/component/food/DriverCard';
+import { DriverCard } from '@/component/jobs/DriverCard';
+import type { OwnJob } from '@/component/jobs/ownJobs';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
 import { goTo } from '@/services/navigation';
 import { JobSummary } from './JobSummary';
-import type { OwnJob } from './ownJobs';
 
 interface Props {
   job: OwnJob;

@@ -2,11 +2,10 @@ import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, QueryView, Screen, Text, ValueRow } from '@/component/common';
-import { ownView } from '@/component/food/useOwnOrders';
+import { useOwnRide } from '@/component/jobs/queries';
 import { EndRows } from '@/component/rides/EndRows';
 import { endsOf } from '@/component/rides/ends';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
 import { fareParts } from './fareParts';
 import { Receipt } from './Receipt';
@@ -30,7 +29,7 @@ function Fare({ ride }: { ride: CustomerRide }): ReactNode {
 
 export default function RideReceiptScreen({ route }: ScreenProps<'RideReceipt'>): ReactNode {
   const { t } = useTranslation();
-  const query = useApiQuery('GET /rides/:id', { params: { id: route.params.id } }, { select: ownView });
+  const query = useOwnRide(route.params.id);
   return (
     <Screen title={t('history.receipt')}>
       <QueryView query={query}>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/component/common';
 import { framing } from './framing';
+import { useMapInfo } from './queries';
 import type { Camera, CanvasProps } from './types';
-import { useMapInfo } from './useMapInfo';
 import { LiveMap, lngLat, useMapLibre, type Loaded } from './web/maplibre';
 import { styleFor } from './web/style';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, MapInsets } from '@/component/common';
 import { Canvas } from './Canvas';
+import { useMapInfo } from './queries';
 import type { Camera } from './types';
-import { useMapInfo } from './useMapInfo';
 
 interface Props {
   /** The map follows it until the user moves the map. With none, it shows the town. */

@@ -1,3 +1,5 @@
+import { fetchRoute, usePlannedRoute } from './queries';
+
 export { AreaCircle, RouteLine } from './Canvas';
 export * from './CentrePin';
 export * from './CoarseTripMap';
@@ -6,7 +8,6 @@ export * from './DriverMarker';
 export type { FollowedDriver } from './followDriver';
 export * from './MapView';
 export * from './Marker';
-export * from './routeQuery';
 export type { Camera } from './types';
 export * from './useFollowedDriver';
-export * from './usePlannedRoute';
+export { fetchRoute, usePlannedRoute } from './queries';

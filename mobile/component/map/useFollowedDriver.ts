@@ -2,12 +2,11 @@ import type { Point } from '@moto/contract/common';
 import type { Fix } from '@moto/contract/jobs';
 import { policy, SECOND } from '@moto/contract/policy';
 import { useEffect, useState } from 'react';
-import { api } from '@/services/api';
 import { useNow } from '@/services/clock';
 import { useSocketEvent } from '@/services/socket';
 import { useObservable } from '@/utils/observable';
 import { followDriver, type FollowedDriver, type Progress } from './followDriver';
-import { routeQuery } from './routeQuery';
+import { fetchRoute } from './queries';
 
 const STALE_AFTER_MS = 4 * policy.jobs.locationEveryMs;
 /** Nearer than this, a number of minutes would mislead. */
@@ -23,7 +22,7 @@ interface Following {
 
 /** The result never changes, so a fix redraws only `DriverMarker` and whoever calls `useDriverProgress`. */
 export function useFollowedDriver({ jobId, position, to }: Following): FollowedDriver {
-  const [driver] = useState(() => followDriver((from, end) => api('GET /geo/route', routeQuery(from, end))));
+  const [driver] = useState(() => followDriver(fetchRoute));
   const [lat, lng] = [to?.lat, to?.lng];
   useEffect(() => driver.headFor(lat === undefined || lng === undefined ? null : { lat, lng }), [driver, lat, lng]);
   useEffect(() => {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner, Button, LinkButton } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
-import { changesRestaurant, useBoard, useOwnMenu, useOwnRestaurant } from './queries';
+import { useBoard, useOwnMenu, useOwnRestaurant, useResumeOrders, useUpdateRestaurant } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
 /** Each reason why the kitchen might miss an order. They scroll, so that large text leaves the orders room. */
@@ -14,8 +13,8 @@ export function DeskBanners(): ReactNode {
   const silent = useObservable(soundBlocked);
   const stale = useBoard().isRefetchError;
   const { away, switchedOn } = useOwnRestaurant().data ?? {};
-  const switchOn = useApiMutation('PATCH /partner/restaurant', changesRestaurant);
-  const resume = useApiMutation('DELETE /partner/pause', changesRestaurant);
+  const switchOn = useUpdateRestaurant();
+  const resume = useResumeOrders();
   const { height } = useWindowDimensions();
   if (!silent && !stale && switchedOn !== false && !away) return null;
   return (

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Sheet, Text } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
 import { formatDuration } from '@/utils/format';
 import { useWide } from '@/utils/useWide';
-import { changesRestaurant, useOwnRestaurant } from './queries';
+import { useOwnRestaurant, usePauseOrders, useResumeOrders } from './queries';
 
 const PAUSE_MINUTES = [15, 30, 60, 120];
 
 function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const pause = useApiMutation('PUT /partner/pause', { ...changesRestaurant, onSuccess: onClose });
+  const pause = usePauseOrders({ onSuccess: onClose });
   return (
     <Sheet title={t('partner.pause.title')} onClose={onClose}>
       <Text color="body">{t('partner.pause.body')}</Text>
@@ -32,7 +31,7 @@ export function PauseButton(): ReactNode {
   const wide = useWide();
   const restaurant = useOwnRestaurant().data;
   const [asking, setAsking] = useState(false);
-  const resume = useApiMutation('DELETE /partner/pause', changesRestaurant);
+  const resume = useResumeOrders();
   if (!restaurant?.switchedOn || restaurant.away) return null;
 
   const paused = restaurant.pausedUntil !== null;

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { lazyPart, screen, type Feature } from '@/component/feature';
 import { goToDesk, isWatching } from '@/services/navigation';
 import type { Notice } from '@/services/toast';
-import { useWaitingCount } from './queries';
+import { partnerUpdates, useWaitingCount } from './queries';
 
 export type PartnerScreens = {
   PartnerHome: undefined;
@@ -36,7 +36,7 @@ export const partner: Feature<PartnerScreens> = {
     { screen: 'PartnerHome', icon: 'restaurant-outline', label: 'partner.title', useCount: useWaitingCount },
     { screen: 'PartnerMenu', icon: 'book-outline', label: 'partner.menu.title' },
   ],
-  refetch: { 'order.status': ['GET /partner/board', 'GET /partner/restaurant', 'GET /orders'] },
+  updates: partnerUpdates,
   notices: { 'order.status': orderNotice },
-  Resident: lazyPart(() => import('./ringing/Ringer')),
+  AlwaysMounted: lazyPart(() => import('./ringing/Ringer')),
 };

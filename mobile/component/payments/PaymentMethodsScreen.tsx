@@ -16,9 +16,9 @@ import {
   Screen,
   StatusChip,
 } from '@/component/common';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { useNarrow } from '@/utils/useNarrow';
+import { useDeleteCard, usePaymentMethods, useSetDefaultMethod } from './queries';
 import { useAddCard } from './useAddCard';
 import { methodName } from './wording';
 
@@ -27,8 +27,8 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
   const narrow = useNarrow();
   const name = methodName(method);
   const params = { id: method.id };
-  const preferring = useApiMutation('POST /payment-methods/:id/default', { invalidates: ['GET /payment-methods'] });
-  const deleting = useApiMutation('DELETE /payment-methods/:id', { invalidates: ['GET /payment-methods'] });
+  const preferring = useSetDefaultMethod();
+  const deleting = useDeleteCard();
   const remove = async (): Promise<void> => {
     const question = { title: t('payments.deleteTitle', { last4: method.last4 }), body: t('payments.deleteBody') };
     if (await confirm({ ...question, confirmLabel: t('common.delete'), danger: true })) deleting.mutate({ params });
@@ -68,7 +68,7 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
 
 export default function PaymentMethodsScreen(): ReactNode {
   const { t } = useTranslation();
-  const methods = useApiQuery('GET /payment-methods', {});
+  const methods = usePaymentMethods();
   const adding = useAddCard(() => showToast({ title: t('payments.added'), tone: 'success' }));
   const footer = methods.data?.cardsAccepted && (
     <>

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Art, Card, ListRow } from '@/component/common';
-import { amountOf, type OwnJob } from '@/component/history/ownJobs';
+import { amountOf, type OwnJob } from '@/component/jobs/ownJobs';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { methodName } from './wording';

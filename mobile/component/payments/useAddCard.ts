@@ -5,22 +5,17 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { t } from 'i18next';
 import { serverUrl } from '@/environment/server';
 import { webBase } from '@/environment/settings';
-import { currentLanguage } from '@/i18n/language';
-import { api } from '@/services/api';
 import { problemCode } from '@/services/errors';
-import { invalidate } from '@/services/queryClient';
 import { showError, showToast } from '@/services/toast';
+import { requestCardForm, saveCard } from './queries';
 
 /** The number is typed into the gateway's own form, and only its token comes back. Null if the form was closed. */
 async function addCard(): Promise<PaymentMethod | null> {
   const returnUrl = createURL(`${webBase}/card-return`);
-  const form = await api('POST /payment-methods/card-form', { body: { returnUrl, language: currentLanguage() } });
+  const form = await requestCardForm(returnUrl);
   const outcome = await openAuthSessionAsync(new URL(form.url, serverUrl).href, returnUrl);
   const cardToken = outcome.type === 'success' && parse(outcome.url).queryParams?.cardToken;
-  if (typeof cardToken !== 'string') return null;
-  const card = await api('POST /payment-methods', { body: { cardToken } });
-  await invalidate('GET /payment-methods');
-  return card;
+  return typeof cardToken === 'string' ? saveCard(cardToken) : null;
 }
 
 export function useAddCard(onAdded: (card: PaymentMethod) => void): UseMutationResult<unknown, Error, void> {

@@ -1,18 +1,17 @@
 import type { PaymentMethod } from '@moto/contract/payments';
-import type { ResponseOf } from '@moto/contract/routes';
 import { useState } from 'react';
-import { useApiQuery, type ApiQuery } from '@/services/queries';
+import { usePaymentMethods, type PaymentMethodsQuery } from './queries';
 
 export interface PaymentChoice {
   /** Undefined until the methods have loaded. */
   method: PaymentMethod | undefined;
-  methods: ApiQuery<ResponseOf<'GET /payment-methods'>>;
+  methods: PaymentMethodsQuery;
   choose: (id: string) => void;
 }
 
 /** The method for one ride or order: the default, until another is chosen. Give `kept` to hold the choice elsewhere. */
 export function usePaymentChoice(kept?: [id: string | null, choose: (id: string) => void]): PaymentChoice {
-  const methods = useApiQuery('GET /payment-methods', {});
+  const methods = usePaymentMethods();
   const own = useState<string | null>(null);
   const [chosenId, choose] = kept ?? own;
   const items = methods.data?.items ?? [];

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, ErrorLine } from '@/component/common';
 import { download } from '@/services/api';
-import { useApiMutation } from '@/services/queries';
 import { endSession } from '@/services/session';
 import { showToast } from '@/services/toast';
+import { downloadMyData, useDeleteAccount } from './queries';
 
 export function DataButtons(): ReactNode {
   const { t } = useTranslation();
-  const exporting = useMutation({ mutationFn: () => download(t('privacy.exportFile'), 'GET /me/export') });
-  const erasing = useApiMutation('DELETE /me', {
+  const exporting = useMutation({ mutationFn: () => downloadMyData(t('privacy.exportFile')) });
+  const erasing = useDeleteAccount({
     inlineError: true,
     onSuccess: async () => {
       await endSession();

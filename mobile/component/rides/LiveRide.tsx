@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { colors, Footnote, IconButton, MapScreen, Text } from '@/component/common';
 import { ActivityIndicator } from '@/component/common/loaders';
-import { DriverCard } from '@/component/food/DriverCard';
+import { DriverCard } from '@/component/jobs/DriverCard';
 import { useDriverProgress, useFollowedDriver, type FollowedDriver } from '@/component/map';
 import { methodName } from '@/component/payments/wording';
 import { goTo } from '@/services/navigation';

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { Button, confirm, ErrorLine } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
+import { useCancelRide } from './queries';
 
 /** In the footer, so that no small screen hides Call from someone at the kerb. */
 export function RideActions({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
   // Not a toast: if only the answer was lost, the error goes with this screen.
-  const cancel = useApiMutation('POST /rides/:id/cancel', {
-    invalidates: ['GET /rides', 'GET /rides/:id'],
+  const cancel = useCancelRide({
     inlineError: true,
   });
   const ask = async (): Promise<void> => {

@@ -4,21 +4,22 @@ import { View } from 'react-native';
 import { PlacePicker } from '@/component/addresses/PlacePicker';
 import { Banner, Button, ErrorLine, Footnote, LinkButton, MapScreen, Skeleton, Text } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
+import { useRunningRide } from '@/component/jobs/queries';
 import { MapView, RouteLine } from '@/component/map';
 import { PaymentChip } from '@/component/payments/PaymentChip';
 import { usePaymentChoice } from '@/component/payments/usePaymentChoice';
 import { errorMessage } from '@/services/errors';
 import type { ScreenProps } from '@/services/navigation';
 import { useOnline } from '@/services/network';
-import { useApiMutation, useApiQuery, type ApiQuery } from '@/services/queries';
-import { setCached } from '@/services/queryClient';
+import type { ApiQuery } from '@/services/queries';
 import { useMe } from '@/store/store';
 import { formatDuration, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { EndMarker, EndRows } from './EndRows';
 import { endNames, type EndName } from './ends';
 import { FareCard, HowFaresWork } from './Fare';
-import { RunningRide, useRunningRide } from './RunningRide';
+import { useRequestRide, useRideEstimate } from './queries';
+import { RunningRide } from './RunningRide';
 import { forgetRideDraft, useRideEnds } from './useRideEnds';
 
 /** Trying again does not help with a place off the map, or two that no road joins. */
@@ -40,13 +41,11 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
 
   const ends = pickup &&
     destination && { pickupLat: pickup.lat, pickupLng: pickup.lng, dropLat: destination.lat, dropLng: destination.lng };
-  const estimate = useApiQuery('POST /rides/estimate', ends ? { body: ends } : null);
-  const request = useApiMutation('POST /rides', {
+  const estimate = useRideEstimate(ends);
+  const request = useRequestRide({
     inlineError: true,
-    invalidates: ['GET /rides', 'POST /rides/estimate'],
     onSuccess: (ride) => {
       void forgetRideDraft(me.id);
-      setCached('GET /rides/:id', { params: { id: ride.id } }, ride);
       navigation.replace('RideTracking', { id: ride.id });
     },
   });

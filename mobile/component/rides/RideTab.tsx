@@ -1,19 +1,20 @@
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSavedAddresses } from '@/component/addresses/queries';
 import { addressIcon } from '@/component/addresses/wording';
 import { BrandCard, Button, Chip, ChipRow, Text } from '@/component/common';
 import { HomeFrame } from '@/component/home/HomeFrame';
+import { useRunningRide } from '@/component/jobs/queries';
 import { goTo } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { RunningRide, useRunningRide } from './RunningRide';
+import { RunningRide } from './RunningRide';
 
 function WhereTo(): ReactNode {
   const { t } = useTranslation();
   const cramped = useCramped();
-  const saved = useApiQuery('GET /addresses', {}).data?.items ?? [];
+  const saved = useSavedAddresses().data?.items ?? [];
   return (
     <>
       {!cramped && (

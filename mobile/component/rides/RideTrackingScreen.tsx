@@ -1,11 +1,9 @@
-import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '@/component/common';
 import { useLeadToFeedback } from '@/component/feedback/useLeadToFeedback';
-import { ownView } from '@/component/food/useOwnOrders';
+import { useOwnRide } from '@/component/jobs/queries';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { isFromThisRun } from '@/services/queryClient';
 import { EndedRide } from './EndedRide';
 import { LiveRide } from './LiveRide';
@@ -13,14 +11,7 @@ import { LiveRide } from './LiveRide';
 export default function RideTrackingScreen({ route, navigation }: ScreenProps<'RideTracking'>): ReactNode {
   const { t } = useTranslation();
   const { id } = route.params;
-  const query = useApiQuery(
-    'GET /rides/:id',
-    { params: { id } },
-    {
-      refetchInterval: ({ state }) => (state.data?.endedAt ? false : policy.jobs.refetchMs),
-      select: ownView,
-    },
-  );
+  const query = useOwnRide(id);
   const ride = query.data;
   useLeadToFeedback({
     jobId: id,

@@ -1,20 +1,8 @@
-import { policy } from '@moto/contract/policy';
-import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressTitle } from '@/component/addresses/wording';
 import { Card, DishPicture, ListRow } from '@/component/common';
-import { openJob } from '@/component/history/ownJobs';
-import { useApiQuery } from '@/services/queries';
-
-/** A customer has at most one. */
-export function useRunningRide(): CustomerRide | undefined {
-  return useApiQuery(
-    'GET /rides',
-    { query: { state: 'running' } },
-    { refetchInterval: ({ state }) => (state.data?.items.length ? policy.jobs.refetchMs : false) },
-  ).data?.items[0];
-}
+import { openJob, useRunningRide } from '@/component/jobs/queries';
 
 /** The way back to a ride under way. Draws nothing without one. */
 export function RunningRide(): ReactNode {

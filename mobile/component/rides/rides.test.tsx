@@ -1,7 +1,7 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { http } from '@/services/api';
-import { invalidate } from '@/services/queryClient';
+import { refresh } from '@/services/queryClient';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
@@ -91,7 +91,7 @@ test('a request whose answer was lost leads to the ride that it became, and a lo
   expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
   const cancelled = { ...searching, version: 2, status: 'cancelled', endedAt: searching.createdAt } as const;
   server.answers['GET /rides/:id'] = cancelled;
-  await act(() => invalidate('GET /rides/:id'));
+  await act(() => refresh('GET /rides/:id'));
   expect(await screen.findByText('Ride cancelled')).toBeOnTheScreen();
   expect(screen.queryByText(/^Can’t reach the server/)).toBeNull();
 });

@@ -15,6 +15,5 @@ export const rides: Feature<RidesScreens> = {
     RideRequest: screen('rides/new', () => import('./RideRequestScreen')),
     RideTracking: screen('rides/:id', () => import('./RideTrackingScreen')),
   },
-  refetch: { 'ride.status': ['GET /rides', 'GET /rides/:id'] },
   notices: rideNotices,
 };

@@ -1,13 +1,12 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
-import { HOUR } from '@moto/contract/policy';
 import { useEffect, useState } from 'react';
+import { usePlaceAt, useSavedAddresses } from '@/component/addresses/queries';
+import { useOwnRide } from '@/component/jobs/queries';
 import { accountStorage, readJson } from '@/services/accountStorage';
 import { useDeviceLocation } from '@/services/location';
-import { useApiQuery } from '@/services/queries';
 import { useMe } from '@/store/store';
 import { endsOf, type EndName, type RideEnd } from './ends';
-import type { RidesScreens } from './screens';
 
 /** A fix that drifts less leaves the pickup, and so the fare, as it is. */
 const DRIFT_M = 30;
@@ -17,7 +16,7 @@ function useDevicePlace(): RideEnd | undefined {
   const { fix } = useDeviceLocation();
   const [held, setHeld] = useState<Point | null>(null);
   if (fix && (!held || metresBetween(held, fix) > DRIFT_M)) setHeld({ lat: fix.lat, lng: fix.lng });
-  const named = useApiQuery('GET /geo/reverse', held && { query: held }, { staleTime: HOUR }).data;
+  const named = usePlaceAt(held).data;
   return held ? { ...held, text: named?.text ?? '' } : undefined;
 }
 
@@ -44,12 +43,16 @@ export function forgetRideDraft(userId: string): Promise<void> {
 }
 
 /** Each end is the one chosen by hand, or else the earlier ride's, or else the device and the saved address. */
-export function useRideEnds({ to, again, draft }: NonNullable<RidesScreens['RideRequest']> = {}): Ends & {
+export function useRideEnds({
+  to,
+  again,
+  draft,
+}: NonNullable<ReactNavigation.RootParamList['RideRequest']> = {}): Ends & {
   choose: (name: EndName, end: RideEnd) => void;
 } {
   const [chosen, choose] = useChosenEnds(draft !== undefined);
   const pickup = useDevicePlace();
-  const destination = useApiQuery('GET /addresses', to ? {} : null).data?.items.find(({ id }) => id === to);
-  const earlier = useApiQuery('GET /rides/:id', again ? { params: { id: again } } : null).data;
-  return { pickup, destination, ...(earlier?.audience === 'customer' && endsOf(earlier)), ...chosen, choose };
+  const destination = useSavedAddresses({ enabled: to !== undefined }).data?.items.find(({ id }) => id === to);
+  const earlier = useOwnRide(again).data;
+  return { pickup, destination, ...(earlier && endsOf(earlier)), ...chosen, choose };
 }

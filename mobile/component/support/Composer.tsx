@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { Chip, ChipRow, ErrorLine, Field, IconButton } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import type { ApiMutation } from '@/services/queries';
 import { useMe } from '@/store/store';
+import type { SendMessage } from './queries';
 
 /** Unsent words outlast a look at another ticket. */
 const drafts = new Map<string, string>();
@@ -16,7 +16,7 @@ interface Props {
   sendLabel: string;
   /** Offered while the field is empty. A tap fills it in, and sends nothing. */
   openings?: { label: string; text: string }[];
-  send: ApiMutation<'POST /tickets/:id/messages'> | ApiMutation<'POST /desk/cases/:id/reply'>;
+  send: SendMessage;
 }
 
 /** Give it the ticket's id as its `key`. */

@@ -6,10 +6,9 @@ import { Art, Button, ErrorLine, Footnote, Screen } from '@/component/common';
 import { FormField, useDiscardGuard, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { useCramped } from '@/utils/useCramped';
 import { ChipField } from './ChipField';
-import { ticketViews } from './screens';
+import { useOpenTicket } from './queries';
 import { TripPicker } from './TripPicker';
 
 export default function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactNode {
@@ -17,8 +16,7 @@ export default function NewTicketScreen({ route, navigation }: ScreenProps<'NewT
   const { control, handleSubmit, setValue } = useSchemaForm(ticketInput, { text: '', jobId: route.params?.jobId });
   const [text, jobId] = useWatch({ control, name: ['text', 'jobId'] });
   const leaveFreely = useDiscardGuard(text.trim() !== '');
-  const send = useApiMutation('POST /tickets', {
-    invalidates: ticketViews,
+  const send = useOpenTicket({
     inlineError: true,
     onSuccess: ({ id }) => {
       leaveFreely();

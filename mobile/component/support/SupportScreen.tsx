@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CallSupportButton } from '@/component/calls/CallSupportButton';
 import { BrandCard, CountTabs, FloatingPlus, PagedList, Screen, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiQuery, usePagedQuery } from '@/services/queries';
+import { useTicketCounts, useTickets } from './queries';
 import { TicketCard } from './TicketCard';
 
 const states = ['active', 'closed'] as const;
@@ -12,8 +12,8 @@ const states = ['active', 'closed'] as const;
 export default function SupportScreen(): ReactNode {
   const { t } = useTranslation();
   const [state, setState] = useState<(typeof states)[number]>('active');
-  const tickets = usePagedQuery('GET /tickets', { query: { state } }, { staleTime: 0 });
-  const counts = useApiQuery('GET /tickets/counts', {}, { staleTime: 0 }).data;
+  const tickets = useTickets(state);
+  const counts = useTicketCounts({ staleTime: 0 }).data;
   const tabs = states.map((key) => ({ key, label: t(`support.${key}`), count: counts?.[key] }));
 
   return (

@@ -1,24 +1,20 @@
-import { policy } from '@moto/contract/policy';
 import type { Ticket } from '@moto/contract/support';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, PINNED_TEXT_SCALE, QueryView, Screen, Text } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { Composer } from './Composer';
-import { ticketViews } from './screens';
+import { useMarkTicketRead, useSendTicketMessage, useTicket } from './queries';
 import { Thread, threadSkeleton } from './Thread';
 import { TicketStatusChip } from './TicketParts';
 import { ticketLine, whyOpened } from './wording';
 
-const changesTicket = { invalidates: ticketViews, inlineError: true };
-
 function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation();
   const { id, status, unread } = ticket;
-  const send = useApiMutation('POST /tickets/:id/messages', changesTicket);
-  const markRead = useApiMutation('POST /tickets/:id/read', changesTicket).mutate;
+  const send = useSendTicketMessage({ inlineError: true });
+  const markRead = useMarkTicketRead({ inlineError: true }).mutate;
   useEffect(() => {
     if (unread) markRead({ params: { id } });
   }, [id, unread, markRead]);
@@ -53,8 +49,7 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
 
 export default function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactNode {
   const { t } = useTranslation();
-  const params = { id: route.params.id };
-  const ticket = useApiQuery('GET /tickets/:id', { params }, { refetchInterval: policy.jobs.refetchMs });
+  const ticket = useTicket(route.params.id);
   return (
     <Screen title={t(ticket.data ? `support.category.${ticket.data.category}` : 'support.title')} scroll={false}>
       <QueryView query={ticket} skeleton={threadSkeleton}>

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceRow, Icon, ListRow, QueryView, Sheet } from '@/component/common';
-import { useApiQuery } from '@/services/queries';
 import { formatDateTime } from '@/utils/format';
+import { useRecentTrips } from './queries';
 import { categoryIcons, tripName } from './wording';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 export function TripPicker({ jobId, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const trips = useApiQuery('GET /tickets/trips', {}, { staleTime: 0 });
+  const trips = useRecentTrips();
   const chosen = trips.data?.items.find(({ id }) => id === jobId);
   const choose = (id?: string): void => {
     onChange(id);

@@ -8,8 +8,8 @@ import { PlacePicker } from '@/component/addresses/PlacePicker';
 import { Button, Card, ErrorLine, Icon, ListRow, Stepper } from '@/component/common';
 import { FormField, useDiscardGuard, useSchemaForm } from '@/component/common/forms';
 import { ChipField } from '@/component/support/ChipField';
-import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
+import { useAddRestaurant } from '../queries';
 import { phoneField, ToolScreen } from './ToolScreen';
 
 const blank: DefaultValues<RestaurantInput> = { name: '', partnerPhone: '', radiusKm: 3 };
@@ -24,7 +24,7 @@ export default function AddRestaurantScreen(): ReactNode {
   const [place, setPlace] = useState<Place>();
   const [picking, setPicking] = useState(false);
   useDiscardGuard(Boolean(formState.dirtyFields.name ?? formState.dirtyFields.partnerPhone));
-  const add = useApiMutation('POST /desk/restaurants', {
+  const add = useAddRestaurant({
     inlineError: true,
     onSuccess: ({ name }) => {
       reset();

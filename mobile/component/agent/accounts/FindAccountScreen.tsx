@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, confirm, LinkButton } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
 import { formatDate } from '@/utils/format';
+import { useAllowCashForAccount, useFindAccount, useRestoreAccount } from '../queries';
 import { AccountCard } from './AccountCard';
 import { phoneField, ToolScreen } from './ToolScreen';
 
@@ -17,13 +17,13 @@ export default function FindAccountScreen(): ReactNode {
   const { control, handleSubmit } = useSchemaForm(phoneInput, { phone: '' });
   const [found, setFound] = useState<Found>();
   const onSuccess = (answer: FoundAccount, { body }: Pick<Found, 'body'>): void => setFound({ ...answer, body });
-  const find = useApiMutation('POST /desk/accounts/find', {
+  const find = useFindAccount({
     inlineError: true,
     onSuccess,
     onError: () => setFound(undefined),
   });
-  const handBack = useApiMutation('POST /desk/accounts/hand-back', { onSuccess });
-  const allowCash = useApiMutation('POST /desk/accounts/allow-cash', { onSuccess });
+  const handBack = useRestoreAccount({ onSuccess });
+  const allowCash = useAllowCashForAccount({ onSuccess });
   const search = handleSubmit((body) => find.mutate({ body }));
 
   async function askToHandBack({ body }: Found): Promise<void> {

@@ -5,11 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { CountTabs, QueryView } from '@/component/common';
 import { threadSkeleton } from '@/component/support/Thread';
 import { tripName } from '@/component/support/wording';
-import { useApiQuery } from '@/services/queries';
 import { useCramped } from '@/utils/useCramped';
 import { whenTouched } from '@/utils/whenTouched';
 import { JobDetail } from '../jobs/JobDetail';
-import { keptFresh } from '../sections';
+import { useCase } from '../queries';
 import { CaseHeading } from './CaseHeading';
 import { CaseThread } from './CaseThread';
 
@@ -57,7 +56,7 @@ function OpenCase({ ticket }: { ticket: DeskCase }): ReactNode {
 }
 
 export function CaseDetail({ id }: { id: string }): ReactNode {
-  const query = useApiQuery('GET /desk/cases/:id', { params: { id } }, keptFresh);
+  const query = useCase(id);
   return (
     <QueryView query={query} skeleton={threadSkeleton}>
       {(ticket) => <OpenCase ticket={ticket} />}

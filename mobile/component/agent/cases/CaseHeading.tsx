@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { CallBackButton } from '@/component/calls/CallBackButton';
 import { Button, Text } from '@/component/common';
 import { TicketStatusChip } from '@/component/support/TicketParts';
-import { useApiMutation } from '@/services/queries';
 import { useWide } from '@/utils/useWide';
-import { deskViews } from '../screens';
+import { useCloseCase } from '../queries';
 
 export function CaseHeading({ ticket: { id, category, status, reference, owner } }: { ticket: DeskCase }): ReactNode {
   const { t } = useTranslation();
-  const close = useApiMutation('POST /desk/cases/:id/close', { invalidates: deskViews });
+  const close = useCloseCase();
   const who = owner && `${t(`agent.role.${owner.side ?? owner.role}`)} ${owner.firstName ?? ''}`;
   return (
     <View

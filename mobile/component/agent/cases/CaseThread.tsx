@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { Banner, Card, LinkButton, StatusChip, Text } from '@/component/common';
 import { Composer } from '@/component/support/Composer';
 import { Thread } from '@/component/support/Thread';
-import { useApiMutation } from '@/services/queries';
 import { useCramped } from '@/utils/useCramped';
-import { deskViews } from '../screens';
+import { useAllowCashForCase, useReplyToCase } from '../queries';
 import { RatingStars } from './RatingStars';
 
 const openings = ['sorry', 'details', 'looking'] as const;
@@ -30,8 +29,8 @@ export function CaseThread({ ticket, heading }: { ticket: DeskCase; heading: Rea
   const { t } = useTranslation();
   const { id, rating, owner } = ticket;
   const cramped = useCramped();
-  const reply = useApiMutation('POST /desk/cases/:id/reply', { invalidates: deskViews, inlineError: true });
-  const allowCash = useApiMutation('POST /desk/cases/:id/allow-cash', { invalidates: deskViews });
+  const reply = useReplyToCase({ inlineError: true });
+  const allowCash = useAllowCashForCase();
   return (
     <>
       <Thread

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { Card, Text } from '@/component/common';
 import { CardFoot, TicketStatusChip } from '@/component/support/TicketParts';
 import { ticketLine } from '@/component/support/wording';
-import { usePagedQuery } from '@/services/queries';
+import { useCases } from '../queries';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
-import { keptFresh } from '../sections';
 import { useQueueFilters } from '../useQueueFilters';
 import { CaseDetail } from './CaseDetail';
 import { RatingStars } from './RatingStars';
@@ -45,7 +44,7 @@ export default function EscalationsScreen(): ReactNode {
   );
   return (
     <QueueScreen
-      query={usePagedQuery('GET /desk/cases', { query }, { ...keptFresh, keepPrevious: true })}
+      query={useCases(query)}
       filters={controls}
       empty={noMatch ?? { art: 'headphones', title: t('agent.cases.empty'), body: t('agent.cases.emptyBody') }}
       itemTitle={t('agent.cases.one')}

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { documentChip, documentIcons, documentLine } from '@/component/application/documents';
 import { ApplicationSteps } from '@/component/application/Progress';
 import { Card, ListRow, SectionTitle, StatusChip } from '@/component/common';
-import { useApiQuery } from '@/services/queries';
 import { DetailPane } from '../DetailPane';
-import { keptFresh } from '../sections';
+import { useDeskDriver } from '../queries';
 import { DriverPanel } from './DriverPanel';
 import { NextSteps } from './NextSteps';
 import { ReviewSheet } from './ReviewSheet';
@@ -36,7 +35,7 @@ function Documents({ file }: { file: DeskApplication }): ReactNode {
 }
 
 export function ApplicationDetail({ id }: { id: string }): ReactNode {
-  const query = useApiQuery('GET /desk/drivers/:id', { params: { id } }, keptFresh);
+  const query = useDeskDriver(id);
   return (
     <DetailPane query={query}>
       {(file) => (

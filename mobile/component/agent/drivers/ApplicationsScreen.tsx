@@ -1,9 +1,8 @@
 import { driverFilter } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '@/services/queries';
+import { useDeskDrivers } from '../queries';
 import { QueueScreen } from '../QueueScreen';
-import { keptFresh } from '../sections';
 import { useQueueFilters } from '../useQueueFilters';
 import { ApplicantCard } from './ApplicantCard';
 import { ApplicationDetail } from './ApplicationDetail';
@@ -15,7 +14,7 @@ export default function ApplicationsScreen(): ReactNode {
   );
   return (
     <QueueScreen
-      query={usePagedQuery('GET /desk/drivers', { query }, { ...keptFresh, keepPrevious: true })}
+      query={useDeskDrivers(query)}
       filters={controls}
       empty={noMatch ?? { art: 'id-card', title: t('agent.drivers.empty'), body: t('agent.drivers.emptyBody') }}
       itemTitle={t('agent.drivers.one')}

@@ -6,8 +6,7 @@ import { requirementNames } from '@/component/application/documents';
 import { Banner, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import { useApiMutation } from '@/services/queries';
-import { deskViews } from '../screens';
+import { useDecideApplication } from '../queries';
 import { Verdicts } from './Verdicts';
 
 const notesForm = decisionInput.pick({ notes: true });
@@ -22,8 +21,7 @@ export function DecisionSheet({
   const { t } = useTranslation();
   const { control, handleSubmit } = useSchemaForm(notesForm, { notes: '' });
   const typedNotes = useWatch({ control, name: 'notes' }) ?? '';
-  const decide = useApiMutation('POST /desk/drivers/:id/decision', {
-    invalidates: deskViews,
+  const decide = useDecideApplication({
     inlineError: true,
     onSuccess: onClose,
   });

@@ -2,16 +2,15 @@ import type { DeskDriver } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, confirm, ListRow, NumberPlate } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
 import { formatDateTime, formatNumber } from '@/utils/format';
 import { useNarrow } from '@/utils/useNarrow';
 import { Fact } from '../Fact';
-import { deskViews } from '../screens';
+import { useLiftSuspension, useSuspendDriver } from '../queries';
 
 function Suspension({ driver: { id, firstName, suspended } }: { driver: DeskDriver }): ReactNode {
   const { t } = useTranslation();
   const step = suspended ? 'lift' : 'suspend';
-  const change = useApiMutation(`POST /desk/drivers/:id/${step}`, { invalidates: deskViews });
+  const change = { suspend: useSuspendDriver(), lift: useLiftSuspension() }[step];
   const label = t(`agent.drivers.${step}.label`);
   const ask = async (): Promise<void> => {
     const question = {

@@ -10,10 +10,9 @@ import { typedDate } from '@/component/application/typed';
 import { Button, ErrorLine, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import { useApiMutation } from '@/services/queries';
 import { readTime, writeTime } from '@/utils/clockTime';
 import { formatTime } from '@/utils/format';
-import { deskViews } from '../screens';
+import { useScheduleInterview } from '../queries';
 
 const clockTime = z
   .string()
@@ -30,8 +29,7 @@ export function InterviewSheet({ file, onClose }: { file: DeskApplication; onClo
     place: interview?.place ?? '',
   });
   const place = useWatch({ control, name: 'place' }) ?? '';
-  const schedule = useApiMutation('POST /desk/drivers/:id/interview', {
-    invalidates: deskViews,
+  const schedule = useScheduleInterview({
     inlineError: true,
     onSuccess: onClose,
   });

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { interviewLine } from '@/component/application/Progress';
 import { Button, Card, type ButtonProps } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
 import { Fact } from '../Fact';
-import { deskViews } from '../screens';
+import { usePassInterview, useRecordRidingTest } from '../queries';
 import { DecisionSheet } from './DecisionSheet';
 import { InterviewSheet } from './InterviewSheet';
 
@@ -17,8 +16,8 @@ export function NextSteps({ file }: { file: DeskApplication }): ReactNode {
   const params = { id: file.id };
   const [sheet, setSheet] = useState<'interview' | 'decision'>();
   const close = (): void => setSheet(undefined);
-  const passInterview = useApiMutation('POST /desk/drivers/:id/interview-passed', { invalidates: deskViews });
-  const recordTest = useApiMutation('POST /desk/drivers/:id/test', { invalidates: deskViews });
+  const passInterview = usePassInterview();
+  const recordTest = useRecordRidingTest();
   const decided = status === 'approved' || status === 'rejected';
 
   const steps: (ButtonProps | false)[] = [

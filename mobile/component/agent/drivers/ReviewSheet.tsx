@@ -7,8 +7,7 @@ import { printedDate, typedDate } from '@/component/application/typed';
 import { Banner, Sheet } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import { useApiMutation } from '@/services/queries';
-import { deskViews } from '../screens';
+import { useReviewDocument } from '../queries';
 import { DocumentPhoto, type PhotoState } from './DocumentPhoto';
 import { Verdicts } from './Verdicts';
 
@@ -31,8 +30,7 @@ export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, n
     plate: plate ?? undefined,
   });
   const typedNote = useWatch({ control, name: 'note' }) ?? '';
-  const review = useApiMutation('POST /desk/documents/:id/review', {
-    invalidates: deskViews,
+  const review = useReviewDocument({
     inlineError: true,
     onSuccess: onClose,
   });

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Chip, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
+import { useContactParty } from '../queries';
 
 const icons = { customer: 'person-outline', driver: 'scooter', restaurant: 'restaurant-outline' } as const;
 
 /** Each side leads to a case with that person, which has the thread and the masked call. */
 export function Contacts({ job: { id, contacts } }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
-  const contact = useApiMutation('POST /desk/jobs/:id/contact', {
+  const contact = useContactParty({
     onSuccess: (ticket) => goTo('Escalations', { id: ticket.id }),
   });
   if (contacts.length === 0) return null;

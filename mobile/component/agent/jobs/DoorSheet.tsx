@@ -2,14 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressDetails } from '@/component/addresses/wording';
 import { Footnote, ListRow, QueryView, Sheet, Skeleton, Text } from '@/component/common';
-import { useApiQuery } from '@/services/queries';
-
-/** Fetched once for each opening and never kept, so that the record holds exactly the looks that were taken. */
-const oncePerLook = { gcTime: 0, staleTime: Infinity };
+import { useJobDoor } from '../queries';
 
 export function DoorSheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const door = useApiQuery('GET /desk/jobs/:id/door', { params: { id } }, oncePerLook);
+  const door = useJobDoor(id);
   return (
     <Sheet title={t('agent.jobs.door')} onClose={onClose}>
       <QueryView query={door} skeleton={<Skeleton rows={2} height={52} />}>

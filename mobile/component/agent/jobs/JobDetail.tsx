@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
-import { useApiQuery } from '@/services/queries';
 import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
-import { keptFresh } from '../sections';
+import { useDeskJob } from '../queries';
 import { Contacts } from './Contacts';
 import { JobFacts } from './JobFacts';
 import { Remedies } from './Remedies';
@@ -12,7 +11,7 @@ import { Timeline } from './Timeline';
 
 export function JobDetail({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useApiQuery('GET /desk/jobs/:id', { params: { id } }, keptFresh);
+  const query = useDeskJob(id);
   return (
     <DetailPane query={query}>
       {(job) => (

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, type ButtonProps } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
-import { deskViews } from '../screens';
+import { useApplyRemedy } from '../queries';
 
 const variants: Record<JobRemedy, ButtonProps['variant']> = {
   reassign: 'primary',
@@ -17,7 +16,7 @@ const variants: Record<JobRemedy, ButtonProps['variant']> = {
 
 export function Remedies({ job }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
-  const apply = useApiMutation('POST /desk/jobs/:id/remedy', { invalidates: deskViews });
+  const apply = useApplyRemedy();
 
   async function take(remedy: JobRemedy): Promise<void> {
     const amount = formatMoney((remedy === 'approve_fare' && job.meteredKurus) || job.amountKurus);

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/component/common';
 import { CardFoot } from '@/component/support/TicketParts';
-import { usePagedQuery } from '@/services/queries';
+import { useDeskJobs } from '../queries';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
-import { keptFresh } from '../sections';
 import { JobDetail } from './JobDetail';
 import { JobHeading, routeLine } from './JobFacts';
 
@@ -28,7 +27,7 @@ export default function StuckJobsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <QueueScreen
-      query={usePagedQuery('GET /desk/jobs', {}, keptFresh)}
+      query={useDeskJobs()}
       empty={{ art: 'scooter', title: t('agent.jobs.empty'), body: t('agent.jobs.emptyBody') }}
       itemTitle={t('agent.jobs.one')}
       ItemCard={JobCard}

@@ -2,14 +2,16 @@ import type { DeskAgent } from '@moto/contract/desk-record';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, confirm, LinkButton, ListRow, QueryView, Skeleton } from '@/component/common';
-import { useApiMutation, useApiQuery } from '@/services/queries';
 import { formatDate } from '@/utils/format';
+import { useAgents, useLeaveTeam, useRemoveAgent } from '../queries';
 import { agentLabel } from './wording';
 
 function AgentRow({ agent, removable }: { agent: DeskAgent; removable: boolean }): ReactNode {
   const { t } = useTranslation();
   const { id, firstName, isMe, lastSeenAt } = agent;
-  const remove = useApiMutation('DELETE /desk/agents/:id', { invalidates: [isMe ? 'GET /me' : 'GET /desk/agents'] });
+  const leaveTeam = useLeaveTeam();
+  const removeAgent = useRemoveAgent();
+  const remove = isMe ? leaveTeam : removeAgent;
   const name = firstName ?? t('agent.noName');
   const label = t('agent.team.remove');
   const ask = async (): Promise<void> => {
@@ -31,7 +33,7 @@ function AgentRow({ agent, removable }: { agent: DeskAgent; removable: boolean }
 }
 
 export function AgentList(): ReactNode {
-  const agents = useApiQuery('GET /desk/agents', {});
+  const agents = useAgents();
   return (
     <QueryView query={agents} skeleton={<Skeleton rows={2} height={56} />}>
       {({ items }) => (

@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button, confirm, SectionTitle } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { phoneField } from '../accounts/ToolScreen';
 import { DeskScreen } from '../DeskScreen';
+import { useAddAgent } from '../queries';
 import { AgentList } from './AgentList';
 
 export default function AgentsScreen(): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useSchemaForm(phoneInput, { phone: '' });
-  const add = useApiMutation('POST /desk/agents', {
-    invalidates: ['GET /desk/agents'],
+  const add = useAddAgent({
     inlineError: true,
     onSuccess: () => {
       reset();

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, PagedList, type IconName } from '@/component/common';
 import { tripName } from '@/component/support/wording';
 import { goTo } from '@/services/navigation';
-import { useApiQuery, usePagedQuery } from '@/services/queries';
 import { formatDateTime } from '@/utils/format';
 import { DeskScreen } from '../DeskScreen';
-import { keptFresh } from '../sections';
+import { useAgentRecord, useAgents } from '../queries';
 import { useQueueFilters } from '../useQueueFilters';
 import { agentLabel } from './wording';
 
@@ -45,7 +44,7 @@ function Entry({ entry }: { entry: RecordEntry }): ReactNode {
 
 export default function RecordScreen(): ReactNode {
   const { t } = useTranslation();
-  const agents = useApiQuery('GET /desk/agents', {}).data?.items.filter(({ firstName }) => firstName) ?? [];
+  const agents = useAgents().data?.items.filter(({ firstName }) => firstName) ?? [];
   const { query, controls, noMatch } = useQueueFilters(
     t('agent.cases.search'),
     [EVERYONE, ...agents.map(({ id }) => id)],
@@ -58,7 +57,7 @@ export default function RecordScreen(): ReactNode {
   return (
     <DeskScreen title={t('agent.section.AgentRecord')} scroll={false}>
       <PagedList
-        query={usePagedQuery('GET /desk/record', { query: wanted }, { ...keptFresh, staleTime: 0, keepPrevious: true })}
+        query={useAgentRecord(wanted)}
         header={controls}
         empty={noMatch ?? { art: 'shield', title: t('agent.record.empty'), body: t('agent.record.emptyBody') }}
         renderItem={(entry) => <Entry entry={entry} />}

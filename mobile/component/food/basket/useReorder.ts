@@ -2,18 +2,17 @@ import type { CustomerOrder } from '@moto/contract/orders';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { confirm } from '@/component/common';
-import { api } from '@/services/api';
 import { goTo } from '@/services/navigation';
-import { queryClient } from '@/services/queryClient';
 import { showError } from '@/services/toast';
 import { checkoutChanged, linesAdded, wishesChanged } from '@/store/basket';
 import { store } from '@/store/store';
+import { dropCachedMenus, fetchRestaurant } from '../queries';
 import { describeChanges } from '../wording';
 import { startNewBasket } from './addToBasket';
 import { reprice } from './lines';
 
 async function reorder({ restaurantId: id, items, note, wishes }: CustomerOrder): Promise<void> {
-  const restaurant = await api('GET /restaurants/:id', { params: { id }, query: {} });
+  const restaurant = await fetchRestaurant(id);
   const { lines, changes } = reprice(restaurant.menu, items);
   const nothingLeft = lines.length === 0;
   const question = {
@@ -26,7 +25,7 @@ async function reorder({ restaurantId: id, items, note, wishes }: CustomerOrder)
   if (nothingLeft) return goTo('Restaurant', { id });
   if (!(await startNewBasket())) return;
   // Checkout must not hold these lines against an older menu.
-  queryClient.removeQueries({ queryKey: ['GET /restaurants/:id'], type: 'inactive' });
+  dropCachedMenus();
   store.dispatch(linesAdded({ restaurant, lines }));
   // What was asked of the kitchen comes along. What was asked of the courier belongs to that day's door.
   store.dispatch(checkoutChanged({ note }));

@@ -5,7 +5,7 @@ import { Banner, Button, LinkButton } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { describeChanges } from '../wording';
-import { Hindrance } from './Hindrance';
+import { CheckoutBlocker } from './CheckoutBlocker';
 import type { Checkout } from './useCheckout';
 
 /** Checkout's foot: the pill, with whatever the customer must know before tapping it. */
@@ -38,7 +38,7 @@ export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAdd
             body={describeChanges(changes)}
           />
         ) : (
-          <Hindrance checkout={checkout} onAddItems={onAddItems} />
+          <CheckoutBlocker checkout={checkout} onAddItems={onAddItems} />
         )}
       </ScrollView>
       {changed && <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />}

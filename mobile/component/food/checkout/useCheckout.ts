@@ -9,7 +9,7 @@ import { useOnline } from '@/services/network';
 import { checkoutChanged, linesRepriced, type BasketRestaurant } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { asRequested, reprice, type MenuChange } from '../basket/lines';
-import { useRestaurant } from '../useRestaurant';
+import { useRestaurant } from '../queries';
 import { wishesThatApply } from './cash';
 import { usePlaceOrder, type Placing } from './usePlaceOrder';
 

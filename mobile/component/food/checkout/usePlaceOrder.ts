@@ -1,15 +1,11 @@
 import type { CustomerOrder } from '@moto/contract/orders';
-import type { RequestOf } from '@moto/contract/routes';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '@/services/api';
 import { attemptAt, isRefusal, requestHash } from '@/services/attempts';
 import type { ApiError } from '@/services/errors';
-import { invalidate, setCached } from '@/services/queryClient';
 import { basketEmptied, checkoutChanged } from '@/store/basket';
 import { basketSaved } from '@/store/basketStorage';
 import { store, useAppSelector } from '@/store/store';
-
-type OrderRequest = RequestOf<'POST /orders'>['body'];
+import { placeOrder, refreshCheckout, type OrderRequest } from '../queries';
 
 export interface Placing {
   place: () => void;
@@ -25,7 +21,7 @@ async function send(body: OrderRequest): Promise<CustomerOrder> {
   const attempt = attemptAt(body, store.getState().basket.attempt);
   store.dispatch(checkoutChanged({ attempt }));
   await basketSaved();
-  return api('POST /orders', { body, idempotencyKey: attempt.idempotencyKey });
+  return placeOrder(body, attempt.idempotencyKey);
 }
 
 /** `body` is null until there is all that an order needs. */
@@ -34,15 +30,13 @@ export function usePlaceOrder(body: OrderRequest | null, onPlaced: (order: Custo
   const { mutate, isPending, error, variables } = useMutation<CustomerOrder, ApiError, OrderRequest>({
     mutationFn: send,
     onSuccess: (order) => {
-      setCached('GET /orders/:id', { params: { id: order.id } }, order);
       onPlaced(order);
       store.dispatch(basketEmptied());
-      void invalidate('GET /orders');
     },
     onError: async (failure) => {
       if (!isRefusal(failure)) return;
       store.dispatch(checkoutChanged({ attempt: null }));
-      await invalidate('GET /restaurants/:id', 'GET /addresses', 'GET /payment-methods');
+      await refreshCheckout();
     },
   });
   const request = requestHash(body);

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ChipRow, DishPicture, IconDisc, SectionTitle, Text } from '@/component/common';
+import { useOwnOrders } from '@/component/jobs/queries';
 import { useReorder } from '../basket/useReorder';
-import { useOwnOrders } from '../useOwnOrders';
 import { linesSummary } from '../wording';
 import { useSlideWidth } from './useSlideWidth';
 

@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Art, Card, ChipRow, Icon, ProgressRing, Text } from '@/component/common';
-import { openJob } from '@/component/history/ownJobs';
-import { RunningRide, useRunningRide } from '@/component/rides/RunningRide';
+import { openJob, useOwnOrders, useRunningRide } from '@/component/jobs/queries';
+import { RunningRide } from '@/component/rides/RunningRide';
 import { formatTime } from '@/utils/format';
 import { useLargeText } from '@/utils/useLargeText';
 import { headline, stepIndex } from '../tracking/progress';
-import { useOwnOrders } from '../useOwnOrders';
 import { useSlideWidth } from './useSlideWidth';
 
 function OrderBanner({ order, className }: { order: CustomerOrder; className: string }): ReactNode {

@@ -1,10 +1,10 @@
-import { MINUTE } from '@moto/contract/policy';
 import type { Category, ListedRestaurant, restaurantSort } from '@moto/contract/restaurants';
 import { useCallback, useState } from 'react';
 import type { z } from 'zod';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
-import { usePagedQuery, type PagedQuery } from '@/services/queries';
+import type { PagedQuery } from '@/services/queries';
 import { useDebounced } from '@/utils/useDebounced';
+import { useRestaurants } from '../queries';
 
 export type Sort = z.infer<typeof restaurantSort>;
 
@@ -31,14 +31,7 @@ export function useRestaurantList(): RestaurantList {
   const { shelf, sort } = filters;
   const q = useDebounced(filters.text.trim());
   const onShelf = shelf === 'favourites' ? { favourites: 'true' } : shelf !== 'all' && { category: shelf };
-  const restaurants = usePagedQuery(
-    'GET /restaurants',
-    spot && { query: { ...spot, sort, ...(q && { q }), ...onShelf } },
-    {
-      keepPrevious: true,
-      refetchInterval: MINUTE,
-    },
-  );
+  const restaurants = useRestaurants(spot && { ...spot, sort, ...(q && { q }), ...onShelf });
   return {
     filters,
     change,

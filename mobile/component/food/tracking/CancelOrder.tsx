@@ -2,12 +2,12 @@ import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, LinkButton } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
+import { useCancelOrder } from '../queries';
 
 /** Draws nothing unless the order may be cancelled. */
 export function CancelOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
-  const cancelling = useApiMutation('POST /orders/:id/cancel', { invalidates: ['GET /orders/:id', 'GET /orders'] });
+  const cancelling = useCancelOrder();
   if (!order.canCancel) return null;
   const cancel = async (): Promise<void> => {
     const agreed = await confirm({

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
+import { DriverCard } from '@/component/jobs/DriverCard';
 import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
 import { formatMoney, formatTime } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { DriverCard } from '../DriverCard';
 import { CancelOrder } from './CancelOrder';
 import { MovePin } from './MovePin';
 import { OrderCode } from './OrderCode';
 import { OrderMap } from './OrderMap';
+import { OrderWarnings, Unreachable } from './OrderWarnings';
 import { stepIndex } from './progress';
-import { Setbacks, Unreachable } from './Setbacks';
 import { Status } from './Status';
 
 const stepIcons = ['receipt', 'checkmark', 'flame', 'scooter', 'location'] as const;
@@ -63,7 +63,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         <Status order={order} courier={courier} />
         <OrderCode code={order.code} />
       </View>
-      {!onTheRoad && <Setbacks order={order} />}
+      {!onTheRoad && <OrderWarnings order={order} />}
       <Steps order={order} />
       {!cramped && courierCard}
       <View className={`-mx-3 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${largeText ? 'flex-wrap' : ''}`}>
@@ -83,7 +83,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         <CancelOrder order={order} />
       </View>
       {/* Old news by now, which must not push Call out of sight. */}
-      {onTheRoad && <Setbacks order={order} />}
+      {onTheRoad && <OrderWarnings order={order} />}
     </MapScreen>
   );
 }

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { PinPicker } from '@/component/addresses/PinPicker';
 import { ActionDisc } from '@/component/common';
 import { AreaCircle } from '@/component/map';
-import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { formatDistance } from '@/utils/format';
+import { useMovePin } from '../queries';
 
 const WHOLE_CIRCLE_ZOOM = 15;
 
@@ -18,8 +18,7 @@ const WHOLE_CIRCLE_ZOOM = 15;
 export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const moving = useApiMutation('POST /orders/:id/move-pin', {
-    invalidates: ['GET /orders/:id'],
+  const moving = useMovePin({
     onSuccess: () => {
       setOpen(false);
       showToast({ title: t('food.tracking.pinMoved'), tone: 'success' });

@@ -5,9 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { Button, Card, Divider, ListRow, ProgressBar, StatusChip } from '@/component/common';
 import { useNow } from '@/services/clock';
-import { useApiMutation } from '@/services/queries';
 import { formatDuration } from '@/utils/format';
-import { changesBoard } from '../queries';
+import { useMarkReady } from '../queries';
 import { unlessDoubleTap } from './doubleTap';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 
@@ -39,7 +38,7 @@ function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: R
 export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow(TICK_MS);
-  const ready = useApiMutation('POST /orders/:id/ready', changesBoard);
+  const ready = useMarkReady();
   const from = Date.parse(order.acceptedAt ?? order.createdAt);
   const due = Date.parse(order.foodDueAt ?? order.createdAt);
   const late = now > due;

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, Card, Countdown, StatusChip } from '@/component/common';
 import { useNow } from '@/services/clock';
-import { useApiMutation } from '@/services/queries';
 import { PreparationChips } from '../PreparationChips';
-import { changesBoard, useOwnRestaurant } from '../queries';
+import { useAcceptOrder, useAcknowledgeCancellation, useOwnRestaurant } from '../queries';
 import { unlessDoubleTap } from './doubleTap';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
@@ -16,7 +15,7 @@ export function NewOrder({ order, onMore }: OrderProps): ReactNode {
   const usual = useOwnRestaurant().data?.preparationMinutes ?? policy.orders.preparationMinutes;
   const [preparationMinutes = usual, setMinutes] = useState<number>();
   const [rejecting, setRejecting] = useState(false);
-  const accept = useApiMutation('POST /orders/:id/accept', changesBoard);
+  const accept = useAcceptOrder();
   const lastMinute = Date.parse(order.answerBy) - useNow(TICK_MS) <= MINUTE;
   return (
     <Card tone={lastMinute ? 'trouble' : 'live'} testID={`order-${order.code}`} className="gap-2.5">
@@ -56,7 +55,7 @@ export function NewOrder({ order, onMore }: OrderProps): ReactNode {
 
 export function CancelledOrder({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const acknowledge = useApiMutation('POST /orders/:id/acknowledge', changesBoard);
+  const acknowledge = useAcknowledgeCancellation();
   return (
     <Card tone="trouble" testID={`order-${order.code}`} className="gap-2.5">
       <OrderHeading order={order}>

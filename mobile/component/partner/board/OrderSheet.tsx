@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { Button, confirm, Footnote, LinkButton, Sheet, SwitchRow, Text } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
 import { formatTime } from '@/utils/format';
-import { changesBoard, useMarkSoldOut } from '../queries';
+import { useDelayOrder, useMarkSoldOut, useRemoveLine } from '../queries';
 import { Line } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -15,7 +14,7 @@ const LONGEST_DELAY_MINUTES = 120;
 
 function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNode {
   const { t } = useTranslation();
-  const delay = useApiMutation('POST /orders/:id/delay', changesBoard);
+  const delay = useDelayOrder();
   return (
     <>
       <Text variant="label">{t('partner.order.delay', { time: formatTime(due) })}</Text>
@@ -42,7 +41,7 @@ function Lines({ order }: { order: RestaurantOrder }): ReactNode {
   const { t } = useTranslation();
   const [alsoOnMenu, setAlsoOnMenu] = useState(true);
   const markSoldOut = useMarkSoldOut();
-  const remove = useApiMutation('POST /orders/:id/remove-line', changesBoard);
+  const remove = useRemoveLine();
   const removable = order.items.filter((line) => !line.removed).length > 1;
 
   async function askToRemove({ nameSnapshot: name, menuItemId }: OrderLine, index: number): Promise<void> {

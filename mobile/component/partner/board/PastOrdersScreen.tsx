@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, PagedList, StatusChip, Text } from '@/component/common';
-import { usePagedQuery } from '@/services/queries';
 import { formatDateTime } from '@/utils/format';
 import { DeskFrame } from '../DeskFrame';
-import { useBoard } from '../queries';
+import { useBoard, useRestaurantOrders } from '../queries';
 import { DayTotals } from './DayTotals';
 import { OrderContents, OrderHeading } from './OrderParts';
 
@@ -33,7 +32,7 @@ function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
 /** Every order, so that one on the road, which has left the board, can still be looked up. */
 export default function PastOrdersScreen(): ReactNode {
   const { t } = useTranslation();
-  const orders = usePagedQuery('GET /orders', { query: {} });
+  const orders = useRestaurantOrders();
   const today = useBoard().data?.today;
   return (
     <DeskFrame tab="PartnerHistory">

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceRow, Sheet, Text } from '@/component/common';
-import { useApiMutation } from '@/services/queries';
-import { changesBoard, useMarkSoldOut } from '../queries';
+import { useCancelAcceptedOrder, useMarkSoldOut, useRejectOrder } from '../queries';
 
 /** Rejects a new order, or cancels an accepted one. */
 export function ReasonSheet({ order, onClose }: { order: RestaurantOrder; onClose: () => void }): ReactNode {
@@ -16,7 +15,7 @@ export function ReasonSheet({ order, onClose }: { order: RestaurantOrder; onClos
   const [ranOut, setRanOut] = useState(dishes.size === 1 ? [...dishes.keys()] : []);
   const markSoldOut = useMarkSoldOut();
   const step = order.status === 'placed' ? 'reject' : 'cancel';
-  const end = useApiMutation(`POST /orders/:id/${step}`, changesBoard);
+  const end = { reject: useRejectOrder(), cancel: useCancelAcceptedOrder() }[step];
   const title = t(`partner.ending.${step}Title`, { code: order.code });
   const submit = (): void => {
     end.mutate({ params: { id: order.id }, body: { reason } });

@@ -5,10 +5,9 @@ import { FlatList, View } from 'react-native';
 import { Banner, Button, Card, ChoiceRow, ErrorLine, LinkButton, ListRow, SectionTitle } from '@/component/common';
 import type { PickedFile } from '@/services/files';
 import { goToDesk } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { EditorScreen } from '../EditorScreen';
-import { changesMenu } from '../queries';
+import { useImportMenu } from '../queries';
 import { ChangeRow, CountTile, ProblemRow } from './PreviewRows';
 
 interface Props {
@@ -28,8 +27,7 @@ export function ImportPreview({
   const added = items.filter(({ action }) => action === 'add');
   const changed = items.filter(({ action }) => action === 'change');
   const count = added.length + changed.length;
-  const save = useApiMutation('POST /partner/menu/import', {
-    ...changesMenu,
+  const save = useImportMenu({
     inlineError: true,
     onSuccess: () => {
       showToast({ title: t('partner.importing.done'), tone: 'success' });

@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { Art, Banner, Button, Field, LinkButton, Text } from '@/component/common';
 import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
-import { useApiMutation } from '@/services/queries';
 import { showError, showToast } from '@/services/toast';
 import { useCramped } from '@/utils/useCramped';
 import { EditorScreen } from '../EditorScreen';
-import { downloadMenu } from '../menu/downloadMenu';
+import { downloadMenu, usePreviewImport } from '../queries';
 import { ImportPreview } from './ImportPreview';
 import { textFile } from './textFile';
 
@@ -18,7 +17,7 @@ export default function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const cramped = useCramped();
   const [pasted, setPasted] = useState('');
-  const preview = useApiMutation('POST /partner/menu/import', { inlineError: true });
+  const preview = usePreviewImport({ inlineError: true });
   const look = (file: PickedFile): void => preview.mutate({ query: { preview: 'true' }, file });
   const pastedName = t('partner.importing.pasted');
   const reading = preview.isPending && (preview.variables.file?.name === pastedName ? 'cells' : 'file');

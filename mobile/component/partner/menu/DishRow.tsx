@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DishPicture, IconButton, ListRow, StatusChip } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
-import { changesMenu } from '../queries';
+import { useUpdateDish } from '../queries';
 
 export function DishRow({ dish, children }: { dish: OwnDish; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function DishRow({ dish, children }: { dish: OwnDish; children: ReactNode
 
 export function SoldOutButton({ dish }: { dish: OwnDish }): ReactNode {
   const { t } = useTranslation();
-  const change = useApiMutation('PATCH /partner/menu/items/:id', changesMenu);
+  const change = useUpdateDish();
   if (!dish.available) return <StatusChip tone="neutral" label={t('partner.menu.offSale')} />;
   const label = t(dish.soldOutToday ? 'partner.menu.backOn' : 'partner.menu.soldOut');
   return (

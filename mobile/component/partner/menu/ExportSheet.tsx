@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, Sheet, Text } from '@/component/common';
-import { downloadMenu } from './downloadMenu';
+import { downloadMenu } from '../queries';
 
 export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -14,9 +14,8 @@ import {
   SectionTitle,
 } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { dishesMatching } from '@/utils/dishSearch';
-import { changesMenu } from '../queries';
+import { useArrangeMenu } from '../queries';
 import { sectionWords } from '../wording';
 import { DishRow, MoveButtons, SoldOutButton } from './DishRow';
 import { ExportSheet } from './ExportSheet';
@@ -31,7 +30,7 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
   const [search, setSearch] = useState('');
   const [arranging, setArranging] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>();
-  const reorder = useApiMutation('PUT /partner/menu/order', changesMenu);
+  const reorder = useArrangeMenu();
   const dishes = useMemo(() => dishesMatching(menu.items, arranging ? '' : search), [menu.items, search, arranging]);
   const sections = useMemo(() => sectionsOf(dishes), [dishes]);
   const close = (): void => setSheet(undefined);

@@ -3,15 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, Field, Sheet } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import { useApiMutation } from '@/services/queries';
-import { changesMenu } from '../queries';
+import { useRenameSection } from '../queries';
 import { sectionWords } from '../wording';
 
 export function RenameSheet({ section, onClose }: { section: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [to, setTo] = useState(section);
-  const rename = useApiMutation('POST /partner/menu/rename-section', {
-    ...changesMenu,
+  const rename = useRenameSection({
     inlineError: true,
     onSuccess: onClose,
   });

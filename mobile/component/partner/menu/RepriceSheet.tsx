@@ -17,10 +17,9 @@ import {
   ValueRow,
 } from '@/component/common';
 import { isRefusal } from '@/services/attempts';
-import { useApiMutation } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
-import { changesMenu } from '../queries';
+import { useRepriceMenu } from '../queries';
 import { sectionWords } from '../wording';
 import { sectionsOf } from './sections';
 
@@ -42,8 +41,7 @@ export function RepriceSheet({ menu, onClose }: { menu: OwnMenu; onClose: () => 
   const [withOptions, setWithOptions] = useState(true);
   // The version that was on screen at the first try. A refetch after a lost answer must not arm a second change.
   const [version, setVersion] = useState<number>();
-  const apply = useApiMutation('POST /partner/menu/reprice', {
-    ...changesMenu,
+  const apply = useRepriceMenu({
     inlineError: true,
     onSuccess: ({ changed }) => {
       showToast({ title: t('partner.reprice.done', { count: changed }), tone: 'success' });

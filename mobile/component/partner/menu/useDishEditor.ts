@@ -4,12 +4,9 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { confirm } from '@/component/common';
 import { useDiscardGuard, useSchemaForm } from '@/component/common/forms';
-import { api } from '@/services/api';
 import type { PickedFile } from '@/services/files';
 import { goToDesk } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
-import { invalidate } from '@/services/queryClient';
-import { changesMenu } from '../queries';
+import { refreshMenu, saveDishFields, saveDishPhoto, useAddDish, useDeleteDish } from '../queries';
 import { blankDish, dishForm, onlyEdited, typedDish, type DishFields, type DishForm } from './dishForm';
 
 /** Undefined leaves the photo as it is, and null removes it. */
@@ -35,17 +32,16 @@ export function useDishEditor(dish: OwnDish | undefined): DishEditor {
     allowLeaving();
     goToDesk('PartnerMenu');
   };
-  const add = useApiMutation('POST /partner/menu/items', { inlineError: true });
-  const deletion = useApiMutation('DELETE /partner/menu/items/:id', { ...changesMenu, onSuccess: leave });
+  const add = useAddDish({ inlineError: true });
+  const deletion = useDeleteDish({ onSuccess: leave });
   const saving = useMutation({
     mutationFn: async (body: DishFields) => {
       const { id } = await (saved
-        ? api('PATCH /partner/menu/items/:id', { params: { id: saved.id }, body: onlyEdited(body, saved.fields) })
+        ? saveDishFields(saved.id, onlyEdited(body, saved.fields))
         : add.mutateAsync({ body }));
       setSaved({ id, fields: body });
-      if (photo) await api('PUT /partner/menu/items/:id/photo', { params: { id }, file: photo });
-      if (photo === null) await api('DELETE /partner/menu/items/:id/photo', { params: { id } });
-      await invalidate(...changesMenu.invalidates);
+      if (photo !== undefined) await saveDishPhoto(id, photo);
+      await refreshMenu();
     },
     onSuccess: leave,
   });

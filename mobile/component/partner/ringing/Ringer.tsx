@@ -2,9 +2,8 @@ import { policy } from '@moto/contract/policy';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useApiQuery } from '@/services/queries';
 import { useObservable } from '@/utils/observable';
-import { useWaitingCount } from '../queries';
+import { useBoard, useOwnRestaurant, useWaitingCount } from '../queries';
 import { useBell } from './bell';
 import { tryingSound } from './state';
 
@@ -26,8 +25,8 @@ function useAwakeScreen(wanted: boolean): void {
 
 /** Rings for what the board holds, not for events: an answer from another tablet stops it, and a lost event cannot. */
 export default function Ringer(): null {
-  const board = useApiQuery('GET /partner/board', {}, polling).data;
-  const restaurant = useApiQuery('GET /partner/restaurant', {}, polling).data;
+  const board = useBoard(polling).data;
+  const restaurant = useOwnRestaurant(polling).data;
   const trying = useObservable(tryingSound);
   useBell(useWaitingCount() > 0 || trying);
   useAwakeScreen(Boolean(restaurant?.switchedOn) || Boolean(board?.orders.length));

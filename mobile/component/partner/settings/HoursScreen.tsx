@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorLine, Footnote, QueryView, SwitchRow } from '@/component/common';
 import { useDiscardGuard } from '@/component/common/forms';
 import { goToDesk } from '@/services/navigation';
-import { useApiMutation } from '@/services/queries';
 import { EditorScreen } from '../EditorScreen';
-import { changesRestaurant, useOwnRestaurant } from '../queries';
+import { useOwnRestaurant, useUpdateRestaurant } from '../queries';
 import { DayHours } from './DayHours';
 import { dayNames, isRoundTheClock, readWeek, typedWeek, USUAL } from './hours';
 
@@ -16,8 +15,7 @@ function Editor({ saved }: { saved: OpeningRange[] }): ReactNode {
   const [week, setWeek] = useState(() => typedWeek(always ? everyDay(USUAL.from, USUAL.to) : saved));
   const hours = always ? roundTheClock : readWeek(week);
   const allowLeaving = useDiscardGuard(JSON.stringify(typedWeek(hours)) !== JSON.stringify(typedWeek(saved)));
-  const save = useApiMutation('PATCH /partner/restaurant', {
-    ...changesRestaurant,
+  const save = useUpdateRestaurant({
     inlineError: true,
     onSuccess: () => {
       allowLeaving();

@@ -2,15 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, LinkButton, Sheet, Text } from '@/component/common';
 import { errorMessage } from '@/services/errors';
-import { useApiMutation } from '@/services/queries';
-import { changesRestaurant } from '../queries';
+import { useRemovePhoneLine, useSavePhoneLine } from '../queries';
 
 /** The number is only ever written: no answer holds it, so the field always starts empty. */
 export function LineSheet({ hasLine, onClose }: { hasLine: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [phone, setPhone] = useState('');
-  const save = useApiMutation('PUT /partner/line', { ...changesRestaurant, inlineError: true, onSuccess: onClose });
-  const remove = useApiMutation('DELETE /partner/line', { ...changesRestaurant, onSuccess: onClose });
+  const save = useSavePhoneLine({ inlineError: true, onSuccess: onClose });
+  const remove = useRemovePhoneLine({ onSuccess: onClose });
   const footer = (
     <Button
       label={t('common.save')}

@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, Sheet, Text } from '@/component/common';
 import { AreaCircle, MapView, Marker, MarkerDisc } from '@/component/map';
-import { useApiMutation } from '@/services/queries';
 import { formatDistance } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { changesRestaurant } from '../queries';
+import { useUpdateRestaurant } from '../queries';
 
 const STEP_KM = 0.5;
 
 export function RadiusSheet({ restaurant, onClose }: { restaurant: OwnRestaurant; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [radiusKm, setRadius] = useState(restaurant.radiusKm);
-  const save = useApiMutation('PATCH /partner/restaurant', { ...changesRestaurant, onSuccess: onClose });
+  const save = useUpdateRestaurant({ onSuccess: onClose });
   const radiusM = radiusKm * 1000;
   const centre = { lat: restaurant.lat, lng: restaurant.lng };
   const footer = (

@@ -5,19 +5,18 @@ import { ScrollView, View } from 'react-native';
 import { Button, Card, Cover, Divider, LinkButton, ListRow, QueryView, SwitchRow } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { pickPhoto } from '@/services/photos';
-import { useApiMutation } from '@/services/queries';
 import { formatDistance } from '@/utils/format';
 import { DeskFrame } from '../DeskFrame';
 import { PreparationChips } from '../PreparationChips';
-import { changesRestaurant, useOwnRestaurant } from '../queries';
+import { useOwnRestaurant, useRemoveCoverPhoto, useSaveCoverPhoto, useUpdateRestaurant } from '../queries';
 import { hoursSummary } from './hours';
 import { LineSheet } from './LineSheet';
 import { RadiusSheet } from './RadiusSheet';
 
 function CoverPhoto({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
   const { t } = useTranslation();
-  const upload = useApiMutation('PUT /partner/photo', changesRestaurant);
-  const remove = useApiMutation('DELETE /partner/photo', changesRestaurant);
+  const upload = useSaveCoverPhoto();
+  const remove = useRemoveCoverPhoto();
   const choose = async (): Promise<void> => {
     const file = await pickPhoto('library');
     if (file) upload.mutate({ file });
@@ -43,7 +42,7 @@ function CoverPhoto({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
 function Settings({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'radius' | 'line'>();
-  const change = useApiMutation('PATCH /partner/restaurant', changesRestaurant);
+  const change = useUpdateRestaurant();
   const { switchedOn, hours, radiusKm, hasLine, preparationMinutes } = restaurant;
   const close = (): void => setSheet(undefined);
   return (

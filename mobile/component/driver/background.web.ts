@@ -1,4 +1,4 @@
-import type * as Phone from './driverBackground';
+import type * as Phone from './background';
 
 // A page has no background task: its own timer goes on sending from a hidden tab.
 export const sendsFromBackground: typeof Phone.sendsFromBackground = () => false;

@@ -31,7 +31,7 @@ export function Unreachable({ order }: { order: CustomerOrder }): ReactNode {
 }
 
 /** Whatever makes the order differ from the one that was placed. */
-export function Setbacks({ order }: { order: CustomerOrder }): ReactNode {
+export function OrderWarnings({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const removed = order.items.filter((line) => line.removed);
   const inKitchen = order.status === 'accepted' || order.status === 'preparing';

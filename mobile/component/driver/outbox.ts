@@ -1,19 +1,11 @@
 import type { Point } from '@moto/contract/common';
-import type { DriverHome, DriverJob } from '@moto/contract/driving';
+import { accountStorage, readJson } from '@/services/accountStorage';
+import { isRefusal } from '@/services/attempts';
+import { deviceLocation } from '@/services/location';
+import { showError } from '@/services/toast';
 import { store } from '@/store/store';
 import { observable } from '@/utils/observable';
-import { accountStorage, readJson } from './accountStorage';
-import { api } from './api';
-import { isRefusal } from './attempts';
-import { jobRoutes } from './jobRoutes';
-import { deviceLocation } from './location';
-import { invalidate, queryClient, setCached } from './queryClient';
-import { showError } from './toast';
-
-export type StepRoute =
-  | `POST /orders/:id/${'pickup' | 'arriving' | 'deliver' | 'unreachable'}`
-  | `POST /rides/:id/${'arrive' | 'start' | 'complete' | 'cancel'}`
-  | `POST /jobs/:id/${'cash-collected' | 'not-paid' | 'hand-back'}`;
+import { postPosition, postStep, refreshAfterStep, stepRoutes, type StepRoute } from './queries';
 
 /** All that is stored of a job: no place, no door. */
 export interface Step {
@@ -22,6 +14,8 @@ export interface Step {
 }
 
 const KEY = 'steps';
+/** The server does not judge where these were tapped. */
+const placelessSteps: StepRoute[] = [stepRoutes.collectCash, stepRoutes.reportUnpaid, stepRoutes.handBack];
 
 /** Steps that were tapped and not yet answered, oldest first. `stalled` once the first has failed to get through. */
 export const outbox = observable<{ steps: Step[]; stalled: boolean }>({ steps: [], stalled: false });
@@ -52,20 +46,11 @@ function keep(userId: string, steps: Step[], stalled: boolean): Promise<void> {
   return accountStorage(userId).setItem(KEY, JSON.stringify(steps));
 }
 
-/** Driver home learns of it at once, or it would lead back to a finished job until its next answer came. */
-function remember(answer: DriverJob | DriverHome): void {
-  if ('today' in answer) return setCached('GET /driver/me', {}, answer);
-  setCached(jobRoutes[answer.kind], { params: { id: answer.id } }, answer);
-  queryClient.setQueriesData<DriverHome>({ queryKey: ['GET /driver/me'] }, (home) =>
-    home?.job?.id === answer.id ? { ...home, job: answer } : undefined,
-  );
-}
-
 /** The server judges where a job ended by the last fix, which a dead zone leaves far behind. */
 async function sendPlaceOf(step: Step): Promise<void> {
   const body = tappedAt.get(step);
   if (!body) return;
-  await api('POST /driver/location', { body }).catch((error: unknown) => {
+  await postPosition(body).catch((error: unknown) => {
     if (!isRefusal(error)) throw error;
   });
 }
@@ -75,23 +60,23 @@ async function sendInOrder(): Promise<void> {
     const userId = await open();
     const [step] = outbox.get().steps;
     if (!userId || !step) return;
-    let left = (steps: Step[]): Step[] => steps.filter((each) => each !== step);
-    const handingBack = step.route === 'POST /jobs/:id/hand-back';
+    let refused = false;
+    const handingBack = step.route === stepRoutes.handBack;
     if (handingBack) handedBack.add(step.jobId);
     try {
       await sendPlaceOf(step);
       // The server answers a repeat of a finished step with the job as it is, so a lost answer does no harm.
-      remember((await api(step.route, { params: { id: step.jobId } })) as DriverJob | DriverHome);
+      await postStep(step.route, step.jobId);
     } catch (error) {
       if (!isRefusal(error)) return outbox.set({ ...outbox.get(), stalled: true });
-      // The job was cancelled or taken away meanwhile, so its later steps are void too.
-      left = (steps) => steps.filter(({ jobId }) => jobId !== step.jobId);
+      refused = true;
       // Whoever was handing it back has what they asked for.
       if (!handingBack) showError(error);
-      void invalidate(jobRoutes.order, jobRoutes.ride);
     }
-    await keep(userId, left(outbox.get().steps), false);
-    void invalidate('GET /driver/me', 'GET /driver/jobs');
+    // After a refusal the job was cancelled or taken away, so its later steps are void too.
+    const left = outbox.get().steps.filter((each) => (refused ? each.jobId !== step.jobId : each !== step));
+    await keep(userId, left, false);
+    refreshAfterStep(step.jobId, refused);
   }
 }
 
@@ -107,7 +92,7 @@ export async function takeStep(step: Step): Promise<void> {
   const { steps, stalled } = outbox.get();
   if (!userId || steps.some(({ route, jobId }) => route === step.route && jobId === step.jobId)) return;
   const { fix } = deviceLocation.get();
-  if (fix && !step.route.startsWith('POST /jobs/')) tappedAt.set(step, { lat: fix.lat, lng: fix.lng });
+  if (fix && !placelessSteps.includes(step.route)) tappedAt.set(step, { lat: fix.lat, lng: fix.lng });
   await keep(userId, [...steps, step], stalled);
   await sendSteps();
 }

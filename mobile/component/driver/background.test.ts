@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
+import { presentNotice } from '@/services/notifications';
+import { queryClient } from '@/services/queryClient';
+import { endSession, startSession } from '@/services/session';
 import { server } from '@/testing/network';
-import { startBackgroundPositions } from './driverBackground';
-import { outbox, takeStep } from './driverSteps';
-import { presentNotice } from './notifications';
-import { queryClient } from './queryClient';
-import { endSession, startSession } from './session';
+import { startBackgroundPositions } from './background';
+import { outbox, takeStep } from './outbox';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -17,8 +17,8 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('./notifications', () => ({ presentNotice: jest.fn(), forgetNotifications: jest.fn() }));
-jest.mock('./toast', () => ({ showError: jest.fn() }));
+jest.mock('@/services/notifications', () => ({ presentNotice: jest.fn(), forgetNotifications: jest.fn() }));
+jest.mock('@/services/toast', () => ({ showError: jest.fn() }));
 
 // Defined by the import alone, as a start in the background needs.
 const [[taskName, task]] = jest.mocked(defineTask).mock.calls as [[string, (body: unknown) => Promise<void>]];

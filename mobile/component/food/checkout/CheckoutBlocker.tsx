@@ -15,7 +15,7 @@ const mendedByAnotherMethod: ApiError['code'][] = [
 ];
 
 /** Why the order cannot go, or did not. What would mend it may be scrolled out of sight, so it is offered here. */
-export function Hindrance({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
+export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<'address' | 'payment'>();
   const { obstacle, restaurant, payment, placing } = checkout;

@@ -2,12 +2,12 @@ import { policy } from '@moto/contract/policy';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
+import { presentNotice } from '@/services/notifications';
+import { restoreSession } from '@/services/session';
+import type { Notice } from '@/services/toast';
 import { store } from '@/store/store';
-import { api } from './api';
-import { outbox, sendSteps } from './driverSteps';
-import { presentNotice } from './notifications';
-import { restoreSession } from './session';
-import type { Notice } from './toast';
+import { outbox, sendSteps } from './outbox';
+import { postPosition } from './queries';
 
 const TASK = 'driver-position';
 const { locationEveryMs } = policy.jobs;
@@ -62,7 +62,7 @@ async function report({ coords, timestamp }: Location.LocationObject): Promise<v
   // Steps first: a fix that overtook a waiting "finish" would be measured as part of the trip.
   await sendSteps();
   if (outbox.get().steps.length > 0) return noteFailure(timestamp);
-  await api('POST /driver/location', { body: { lat: coords.latitude, lng: coords.longitude } }).then(
+  await postPosition({ lat: coords.latitude, lng: coords.longitude }).then(
     () => (failing = undefined),
     () => noteFailure(timestamp),
   );

@@ -3,15 +3,14 @@ import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addressDetails, addressTitle } from '@/component/addresses/wording';
+import { addressDetails, addressTitle, areaName } from '@/component/addresses/wording';
 import { Card, LinkButton, ListRow, QueryView, Screen } from '@/component/common';
-import { areaName } from '@/component/driver/wording';
 import { AreaCircle, MapView, Marker, MarkerDisc } from '@/component/map';
+import { PrivacyNote } from '@/component/privacy/PrivacyNote';
+import { Sight } from '@/component/privacy/ViewerCard';
 import { goTo, type ScreenProps } from '@/services/navigation';
-import { useApiQuery } from '@/services/queries';
 import { formatMoney } from '@/utils/format';
-import { PrivacyNote } from './PrivacyNote';
-import { Sight } from './ViewerCard';
+import { useCourierView } from './queries';
 
 type Props = { view: DriverOrder };
 
@@ -91,11 +90,7 @@ function CourierSight({ view }: Props): ReactNode {
 /** Drawn from the very view that the courier's app gets, so it cannot drift from the truth. */
 export default function CourierViewScreen({ route }: ScreenProps<'CourierView'>): ReactNode {
   const { t } = useTranslation();
-  const view = useApiQuery(
-    'GET /orders/:id/courier-view',
-    { params: { id: route.params.id } },
-    { refetchInterval: policy.jobs.refetchMs },
-  );
+  const view = useCourierView(route.params.id);
   return (
     <Screen title={t('privacy.courier.title')}>
       <QueryView query={view}>{(seen) => <CourierSight view={seen} />}</QueryView>

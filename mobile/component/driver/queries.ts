@@ -1,0 +1,116 @@
+import type { Point } from '@moto/contract/common';
+import type { DriverHome, DriverJob } from '@moto/contract/driving';
+import type { JobKind } from '@moto/contract/jobs';
+import { policy } from '@moto/contract/policy';
+import type { ResponseOf } from '@moto/contract/routes';
+import { jobRoutes, storeJob } from '@/component/jobs/queries';
+import { api } from '@/services/api';
+import { defineMutation, useApiQuery, usePagedQuery, type ApiQuery, type PagesOf } from '@/services/queries';
+import { getCached, refresh, refreshIfBehind, setCached, type JobVersion } from '@/services/queryClient';
+import type { EventUpdates } from '@/services/socket';
+import { showError } from '@/services/toast';
+
+export type OfferAnswer = 'accept' | 'decline';
+
+/** `OnDuty` polls, which keeps it fresh on every screen. */
+export function useDriverHome({ poll = false } = {}): ApiQuery<DriverHome> {
+  return useApiQuery(
+    'GET /driver/me',
+    {},
+    { refetchInterval: poll && policy.jobs.refetchMs, refetchIntervalInBackground: true },
+  );
+}
+
+export const refreshHome = (): Promise<void> => refresh('GET /driver/me');
+
+function storeHome(home: DriverHome): void {
+  setCached('GET /driver/me', {}, home);
+  // Asking again cancels a poll that is still on its way, whose older answer would undo this one.
+  void refreshHome();
+}
+
+/** A request may have worked though its answer was lost, so the error shows only if the server's state agrees. */
+export async function showErrorUnless(worked: (home: DriverHome) => boolean, error: unknown): Promise<void> {
+  await refreshHome();
+  const home = getCached('GET /driver/me', {});
+  if (!home || !worked(home)) showError(error);
+}
+
+export const useSetOnline = defineMutation('POST /driver/online', { store: storeHome });
+
+export async function answerOffer(id: string, answer: OfferAnswer): Promise<void> {
+  storeHome(await api(`POST /driver/offers/:id/${answer}`, { params: { id } }));
+}
+
+export function postPosition(body: Point): Promise<ResponseOf<'POST /driver/location'>> {
+  return api('POST /driver/location', { body });
+}
+
+export function usePastJobs(): PagesOf<'GET /driver/jobs'> {
+  return usePagedQuery('GET /driver/jobs', {});
+}
+
+/** `data` is null when the user is not this job's driver. */
+export function useDriverJob(kind: JobKind, id: string): ApiQuery<DriverJob | null> {
+  const accepted = useDriverHome().data?.job;
+  return useApiQuery(
+    // A mistyped link then finds no such job.
+    kind === 'ride' ? jobRoutes.ride : jobRoutes.order,
+    { params: { id } },
+    {
+      initialData: accepted?.id === id ? accepted : undefined,
+      initialDataUpdatedAt: 0,
+      refetchInterval: policy.jobs.refetchMs,
+      // The door leaves memory with the screen.
+      gcTime: 0,
+      select: (view): DriverJob | null => (view.audience === 'driver' ? view : null),
+    },
+  );
+}
+
+/** The steps that a driver takes. They go through the outbox, which stores these routes on the device. */
+export const stepRoutes = {
+  pickUp: 'POST /orders/:id/pickup',
+  arriveAtDoor: 'POST /orders/:id/arriving',
+  deliver: 'POST /orders/:id/deliver',
+  reportUnreachable: 'POST /orders/:id/unreachable',
+  arriveAtPickup: 'POST /rides/:id/arrive',
+  startRide: 'POST /rides/:id/start',
+  completeRide: 'POST /rides/:id/complete',
+  cancelRide: 'POST /rides/:id/cancel',
+  collectCash: 'POST /jobs/:id/cash-collected',
+  reportUnpaid: 'POST /jobs/:id/not-paid',
+  handBack: 'POST /jobs/:id/hand-back',
+} as const;
+
+export type StepRoute = (typeof stepRoutes)[keyof typeof stepRoutes];
+
+export async function postStep(route: StepRoute, jobId: string): Promise<void> {
+  const answer = (await api(route, { params: { id: jobId } })) as DriverJob | DriverHome;
+  if ('today' in answer) return setCached('GET /driver/me', {}, answer);
+  storeJob(answer);
+  // Driver home learns of the step at once, or it would lead back to a finished job until its next answer came.
+  const home = getCached('GET /driver/me', {});
+  if (home?.job?.id === jobId) setCached('GET /driver/me', {}, { ...home, job: answer });
+}
+
+/** A refused step means that the job changed without the driver hearing of it. */
+export function refreshAfterStep(jobId: string, refused: boolean): void {
+  if (refused) Object.values(jobRoutes).forEach((route) => void refresh(route, { params: { id: jobId } }));
+  void refreshHome();
+  void refresh('GET /driver/jobs');
+}
+
+function applyJobChange(job: JobVersion): void {
+  void refreshIfBehind(job, 'GET /driver/me');
+  void refreshIfBehind(job, 'GET /driver/jobs');
+}
+
+export const driverUpdates: EventUpdates = {
+  'offer.new': refreshHome,
+  'offer.expired': refreshHome,
+  'driver.changed': refreshHome,
+  'application.changed': refreshHome,
+  'order.status': applyJobChange,
+  'ride.status': applyJobChange,
+};

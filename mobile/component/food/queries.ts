@@ -1,0 +1,76 @@
+import type { CustomerOrder } from '@moto/contract/orders';
+import { MINUTE, policy } from '@moto/contract/policy';
+import type { RequestOf, ResponseOf } from '@moto/contract/routes';
+import { refreshAddresses } from '@/component/addresses/queries';
+import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
+import { refreshJob, refreshJobLists, storeJob } from '@/component/jobs/queries';
+import { refreshPaymentMethods } from '@/component/payments/queries';
+import { api } from '@/services/api';
+import {
+  defineMutation,
+  useApiQuery,
+  usePagedQuery,
+  type FiltersOf,
+  type PagesOf,
+  type QueryOf,
+} from '@/services/queries';
+import { dropCached, refresh, refreshIfBehind } from '@/services/queryClient';
+import type { EventUpdates } from '@/services/socket';
+
+export type OrderRequest = RequestOf<'POST /orders'>['body'];
+
+/** Null filters wait, until there is a place to look around. */
+export function useRestaurants(filters: FiltersOf<'GET /restaurants'> | null): PagesOf<'GET /restaurants'> {
+  return usePagedQuery('GET /restaurants', filters && { query: filters }, {
+    keepPrevious: true,
+    refetchInterval: MINUTE,
+  });
+}
+
+/** A restaurant with today's menu. It stays on screen while a new address changes its ETA. */
+export function useRestaurant(id: string): QueryOf<'GET /restaurants/:id'> {
+  const { spot } = useDeliveryAddress();
+  return useApiQuery(
+    'GET /restaurants/:id',
+    { params: { id }, query: spot ?? {} },
+    { placeholderData: (previous) => (previous?.id === id ? previous : undefined), refetchInterval: MINUTE },
+  );
+}
+
+export function fetchRestaurant(id: string): Promise<ResponseOf<'GET /restaurants/:id'>> {
+  return api('GET /restaurants/:id', { params: { id }, query: {} });
+}
+
+export const dropCachedMenus = (): void => dropCached('GET /restaurants/:id');
+
+async function refreshRestaurant({ params }: { params: { id: string } }): Promise<void> {
+  await Promise.all([refresh('GET /restaurants'), refresh('GET /restaurants/:id', { params })]);
+}
+
+export const useAddFavourite = defineMutation('PUT /favourites/:id', { refresh: refreshRestaurant });
+export const useRemoveFavourite = defineMutation('DELETE /favourites/:id', { refresh: refreshRestaurant });
+
+export async function placeOrder(body: OrderRequest, idempotencyKey: string): Promise<CustomerOrder> {
+  const order = await api('POST /orders', { body, idempotencyKey });
+  storeJob(order);
+  void refreshJobLists('order');
+  return order;
+}
+
+/** A refused order means that the menu, the address or the card is not what Checkout showed. */
+export async function refreshCheckout(): Promise<void> {
+  await Promise.all([refresh('GET /restaurants/:id'), refreshAddresses(), refreshPaymentMethods()]);
+}
+
+const refreshOrder = ({ params }: { params: { id: string } }): Promise<void> => refreshJob('order', params.id);
+
+export const useCancelOrder = defineMutation('POST /orders/:id/cancel', { refresh: refreshOrder });
+export const useMovePin = defineMutation('POST /orders/:id/move-pin', { refresh: refreshOrder });
+
+export function useCourierView(id: string): QueryOf<'GET /orders/:id/courier-view'> {
+  return useApiQuery('GET /orders/:id/courier-view', { params: { id } }, { refetchInterval: policy.jobs.refetchMs });
+}
+
+export const foodUpdates: EventUpdates = {
+  'order.status': (order) => refreshIfBehind(order, 'GET /orders/:id/courier-view', { params: { id: order.id } }),
+};
