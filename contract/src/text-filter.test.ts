@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fieldsWithoutContactDetails, hasContactDetails, REMOVED, withoutContactDetails } from './text-filter';
+import {
+  doorWithoutContactDetails,
+  fieldsWithoutContactDetails,
+  hasContactDetails,
+  REMOVED,
+  withoutContactDetails,
+} from './text-filter';
 
 /** What stands between « and » must go, and everything else must stay. */
 const cases = {
@@ -11,7 +17,15 @@ const cases = {
     '«(0532) 000-00-01» ya da «0090 533 000 00 02»',
     'numaram («05320000001»)',
     'tel«05320000001»den arayın',
-    'wa.me/«905320000001»',
+    'şifre «0532 000 00 01»',
+    'Ofis: «216 000 00 01», kapıda «07700900123»',
+    'kod «5320000001»#',
+    'tel no: «532-000 00 01»',
+    'daire 5, «532 123 10.30»',
+    'kat 3, «53 20 00 00 01» daire 4',
+    '09:00-18:00 arası «0532 00 00 001»',
+    'saat 19:30 «05 32 000 00 01» 150 TL',
+    '«+44 7700 900123» 3. kat',
     'daire 12 «0532 000 00 01» 3. kat',
     'dükkân «0216 000 00 01», «(212) 000 00 01»',
     'ring «+44 7700 900123» on Monday',
@@ -67,7 +81,34 @@ const cases = {
     '«05320000001@example.com»',
   ],
   'id numbers': ['TC «10000000146»', 'TCKN:«100 000 001 46».', 'kimlik «19090909018»'],
+  'IBANs and tax numbers': [
+    'IBAN: «TR11 0001 0000 0002 5445 2210 76» 150 TL',
+    '«tr110001000000025445221076»',
+    '«11 0001 0000 0002 5445 2210 76» hesabına',
+    '«DE89 3704 0044 0532 0130 00» or «GB82 WEST 1234 5698 7654 32» then',
+    'VKN «5320000001», vergi no: «123 456 7891»',
+    'fatura için «1234567890»',
+  ],
+  'links and handles': [
+    '«wa.me/905320000001»',
+    'the menu is at «example.com».',
+    'konum: «https://maps.example/x?q=1», «www.ornek.de» ya da «ornek.com.tr/menu»',
+    '«t.me/emremoto» «ornek.net»',
+    'Emre insta «@emre.moto34»',
+    'Emre«@emre_moto», «＠34emre».',
+    'instagram: «emremoto», IG «emre_moto», Telegram’dan «emre34» yaz',
+  ],
   'what must stay': [
+    'Dikkat et Yandex yanlış sokağı gösteriyor',
+    'Look at Yandex maps',
+    'Daire 53-54, 10.30-11.00 arası',
+    'Ofis 0900-1200 1300-1800 arası açık',
+    'Şifre 0258 sonra 147369',
+    'Daire 52, 53, 54, 55, 56, 57',
+    'Kargo takip 7340012345',
+    '550/750/1000 ml',
+    'Instagram’da gördüğüm tatlı, 500 gr.net ağırlık',
+    'Ornek.com binası, leave it @reception @5pm',
     'Kapı şifresi 4821#, kat 3 daire 12',
     '1453. Sokak No:120/4, 34710',
     '1453. Sokak No:532/14, 34710',
@@ -82,7 +123,6 @@ const cases = {
     'şifre bir dört beş üç, on iki numara',
     'Bir buçuk porsiyon, iki ayran, yüz elli gram, altı çıtır',
     'leave it at door.Ring once, 2 @ 15.50',
-    'the menu is at example.com',
     '34 MTO 218 👍🏽 #K7M4',
   ],
 };
@@ -108,6 +148,39 @@ test('a number spread over the fields of a door goes, and an ordinary door stays
   expect(fieldsWithoutContactDetails(ordinary)).toEqual(ordinary);
 });
 
+test.each([
+  ['18', '5', '3', '09:00-18:00 arası resepsiyona bırakın'],
+  ['54', '12', '24', '19:30’dan sonra zili çalmayın'],
+  ['53/2', '4', '16', '1907 kapı şifresi'],
+  ['532', '', '112', '4821'],
+  ['7', '0', '53', '1907 2580'],
+])('building %s, floor %s, flat %s and %j stay', (building, floor, flat, note) => {
+  const door = { text: 'Moda Caddesi', building, floor, flat, note };
+  expect(doorWithoutContactDetails(door)).toEqual(door);
+});
+
+test.each([
+  ['532', '123', '45', '67'],
+  ['05', '32', '123', '4567'],
+  ['', '', '0532', '1234567'],
+  ['+90', '53', '21', '234567'],
+])('a number spread as %j, %j, %j and %j goes', (building, floor, flat, note) => {
+  const door = doorWithoutContactDetails({ text: 'Moda Caddesi', building, floor, flat, note });
+  expect(Object.values(door).join()).not.toMatch(/\d/);
+});
+
+test.each([
+  'TR11 0001 0000 0002 5445 2210 76',
+  'VKN 5320000001',
+  'Vergi numaramız: 10000000146, Kadıköy V.D. 216 000 0001',
+  '9876543217',
+  'bana @emre.moto34 hesabından yazdı: instagram.com/emre.moto34',
+  'TR11 0001 0000 0002 5445 2210 76 «0532 000 00 01»',
+  'VKN «0532 000 00 01», «5320000002», TC «10000000146», «ornek@example.com», wa.me/«905320000001»',
+])('the call centre reads %j', (marked) => {
+  expect(withoutContactDetails(marked.replace(/[«»]/g, ''), 'call_centre')).toBe(marked.replace(/«[^»]*»/g, REMOVED));
+});
+
 describe('for any', () => {
   const seeded = { seed: 2027, numRuns: 500 };
   const words = [
@@ -128,6 +201,19 @@ describe('for any', () => {
         expect(withoutContactDetails(`Kapıda ${number} arayın`)).toMatch(/^Kapıda •••[^\p{L}\p{N}]*arayın$/u);
       }),
       seeded,
+    );
+  });
+
+  test('IBAN, the call centre reads all of it and another user none', () => {
+    const account = fc.stringMatching(/^000\d\d0{1,7}\d{16}$/).map((digits) => digits.slice(0, 22));
+    fc.assert(
+      fc.property(account, fc.constantFrom('', ' ', '-'), (digits, gap) => {
+        const check = String(98n - (BigInt(`${digits}292700`) % 97n)).padStart(2, '0');
+        const text = `İade için ${`TR${check}${digits}`.match(/.{1,4}/g)!.join(gap)} lütfen`;
+        expect(withoutContactDetails(text, 'call_centre')).toBe(text);
+        expect(withoutContactDetails(text)).toBe(`İade için ${REMOVED} lütfen`);
+      }),
+      { ...seeded, numRuns: 2000 },
     );
   });
 
@@ -156,7 +242,7 @@ describe('for any', () => {
 });
 
 // At this length a search that is quadratic takes minutes, and so runs into the test's time limit.
-test.each(['a', '1', '1 ', 'a.', 'a@', 'on', 'a at '])(
+test.each(['a', '1', '1 ', 'a.', 'a@', 'on', 'a at ', '0 ', '1.', 'kat 1, ', 'www.', 'a.co/', 'ig ', 'tr1'])(
   'a long run of %j is got through',
   { timeout: 60_000 },
   (unit) => {

@@ -1,4 +1,4 @@
-import type { Span } from './plain';
+import { spansOf, type Span } from './plain';
 
 // Every repetition has a bound, which keeps the search linear.
 const SAID_DOT = String.raw`(?: ?[([](?:dot|nokta|\.)[)\]] ?| (?:dot|nokta) )`;
@@ -8,19 +8,24 @@ const AT = String.raw`(?:@| ?[([](?:at|et|@)[)\]] ?)`;
 const LOOSE_AT = String.raw`(?: ?@ ?| (?:at|et) )`;
 const LABEL = String.raw`[a-z\d-]{1,63}`;
 const ENDING = String.raw`(?:com|net|org|edu|gov)(?:${DOT}[a-z]{2})?\b`;
-const PROVIDER = '(?:gmail|hotmail|outlook|yahoo|yandex|icloud|protonmail|mynet)';
+const MAIL_ONLY = '(?:gmail|hotmail|icloud|protonmail|mynet)';
+/** The others are also a map or a word: `Dikkat et Yandex yanlış gösteriyor`. */
+const PROVIDER = `(?:${MAIL_ONLY}|outlook|yahoo|yandex)`;
 
 const AFTER_THE_NAME = [
   `${AT}(?:${LABEL}${DOT}){1,5}[a-z]{2,24}`,
   // "At" is also a word and "@" also a price, so these need a domain that leaves no doubt.
   String.raw` ?@ ?${LABEL}(?: ?\. ?|${SAID_DOT})${ENDING}`,
   `${LOOSE_AT}${LABEL}${SAID_DOT}${ENDING}`,
-  `(?:${AT}|${LOOSE_AT})${PROVIDER}(?:(?:${DOT}| )${ENDING})?`,
-  ` ${PROVIDER}(?:${DOT}| )${ENDING}`,
+  `(?:${AT}|${LOOSE_AT}| )${PROVIDER}(?:${DOT}| )${ENDING}`,
+  `(?:${AT}| ?@ ?)${PROVIDER}`,
+  `${LOOSE_AT}${MAIL_ONLY}`,
 ];
+/** Most texts have no domain, and this finds that out without trying a name at every letter. */
+const DOMAIN = new RegExp(AFTER_THE_NAME.join('|'));
 const EMAIL = new RegExp(`${NAME}(?:${AFTER_THE_NAME.join('|')})`, 'g');
 
 /** E-mail addresses, in a plain text. */
 export function emailsIn(text: string): Span[] {
-  return Array.from(text.matchAll(EMAIL), ({ 0: address, index }) => ({ start: index, end: index + address.length }));
+  return DOMAIN.test(text) ? spansOf(EMAIL, text) : [];
 }

@@ -6,6 +6,8 @@ export interface Group extends Span {
   spelled: boolean;
   /** What stands between it and the group before. */
   gap: string;
+  /** The text explains it as something other than a phone number. `markOrdinary` sets it. */
+  ordinary: boolean;
 }
 
 const counted = (words: string, first: number, step = 1): [string, number][] =>
@@ -45,7 +47,7 @@ function numberWordsIn(word: string, offset: number): Token[] {
 function combined(before: Group, lastWord: string, word: string): string | undefined {
   const value = VALUES.get(word);
   const repeats = REPEATS.get(lastWord);
-  if (value === undefined || !before.spelled) return undefined;
+  if (value === undefined) return undefined;
   if (repeats) return String(value).repeat(repeats);
   const last = VALUES.get(lastWord) ?? 0;
   const sum = Number(before.digits);
@@ -56,16 +58,18 @@ function combined(before: Group, lastWord: string, word: string): string | undef
 
 /** The groups of digits in a plain text, in runs that could be read out as one number. */
 export function runsOfDigits(text: string): Group[][] {
-  const tokens = Array.from(text.matchAll(/(\d+)|[a-z]+/g)).flatMap(({ 0: word, 1: digits, index }) =>
-    digits ? [{ word, start: index, end: index + word.length }] : numberWordsIn(word, index),
-  );
+  const tokens: Token[] = [];
+  for (const { 0: word, 1: digits, index } of text.matchAll(/(\d+)|[a-z]+/g)) {
+    if (digits) tokens.push({ word, start: index, end: index + word.length });
+    else for (const token of numberWordsIn(word, index)) tokens.push(token);
+  }
   const runs: Group[][] = [];
   let run: Group[] = [];
   let lastWord = '';
   for (const { word, start, end } of tokens) {
     const before = run[run.length - 1];
     const gap = text.slice(before?.end ?? 0, start);
-    const together = before && /^[ -]?$/.test(gap) ? combined(before, lastWord, word) : undefined;
+    const together = before?.spelled && /^[ -]?$/.test(gap) ? combined(before, lastWord, word) : undefined;
     lastWord = word;
     if (before && together) {
       Object.assign(before, { digits: together, end });
@@ -73,7 +77,7 @@ export function runsOfDigits(text: string): Group[][] {
     }
     if (!before || !JOINS.test(gap)) runs.push((run = []));
     const spelled = !/^\d/.test(word);
-    run.push({ digits: spelled ? String(VALUES.get(word) ?? '') : word, spelled, gap, start, end });
+    run.push({ digits: spelled ? String(VALUES.get(word) ?? '') : word, spelled, ordinary: false, gap, start, end });
   }
   return runs;
 }

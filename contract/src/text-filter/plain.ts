@@ -6,6 +6,15 @@ export interface Span {
   end: number;
 }
 
+/** Where a global pattern matches. */
+export function spansOf(pattern: RegExp, text: string, accept?: (match: string) => boolean): Span[] {
+  const spans: Span[] = [];
+  // `matchAll` would copy the pattern on every call, which costs more than searching a short text.
+  for (let match; (match = pattern.exec(text));)
+    if (accept?.(match[0]) !== false) spans.push({ start: match.index, end: pattern.lastIndex });
+  return spans;
+}
+
 /** Text as a reader takes it in: lower-case ASCII, whatever script, width or ornament it was typed in. */
 export interface PlainText {
   text: string;
@@ -41,10 +50,19 @@ function toAscii(character: string): string {
   return LETTER.test(character) ? 'x' : '*';
 }
 
-const plainOf = (character: string): string => Array.from(fold(character), toAscii).join('').replace(/\s/g, ' ');
+/** A few ligatures unfold into a whole phrase. No digit or mark unfolds into more characters than this. */
+const LONGEST_UNFOLDING = 4;
+const MOST_REMEMBERED = 20_000;
+const remembered = new Map<string, string>();
 
-/** Worked out once, since nearly all text is made of these. */
-const LATIN = Array.from({ length: 0x180 }, (_, code) => plainOf(String.fromCharCode(code)));
+function plainOf(character: string): string {
+  let plain = remembered.get(character);
+  if (plain !== undefined) return plain;
+  plain = Array.from(fold(character).slice(0, LONGEST_UNFOLDING), toAscii).join('').replace(/\s/g, ' ');
+  if (remembered.size === MOST_REMEMBERED) remembered.clear();
+  remembered.set(character, plain);
+  return plain;
+}
 
 export function plainText(typed: string): PlainText {
   const characters: string[] = [];
@@ -52,7 +70,7 @@ export function plainText(typed: string): PlainText {
   let at = 0;
   for (const character of typed) {
     const source = { start: at, end: (at += character.length) };
-    const plain = LATIN[character.charCodeAt(0)] ?? plainOf(character);
+    const plain = plainOf(character);
     const previous = sources[sources.length - 1];
     const addsNothing = plain === '' || (plain === ' ' && characters[characters.length - 1] === ' ');
     if (addsNothing && previous) previous.end = source.end;

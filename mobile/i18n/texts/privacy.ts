@@ -47,7 +47,7 @@ export const en = {
   },
   contact: {
     title: 'Contact details will be removed',
-    body: 'Phone numbers, e-mail addresses and ID numbers are taken out before anyone reads this.',
+    body: 'It will read: {{text}}',
   },
   export: 'Export my data',
   exportFile: 'my-data.json',
@@ -113,7 +113,7 @@ export const tr: typeof en = {
   },
   contact: {
     title: 'İletişim bilgileri silinecek',
-    body: 'Telefon numaraları, e-posta adresleri ve kimlik numaraları, kimse okumadan çıkarılır.',
+    body: 'Şöyle görünecek: {{text}}',
   },
   export: 'Verilerimi indir',
   exportFile: 'verilerim.json',

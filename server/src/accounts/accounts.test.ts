@@ -157,7 +157,7 @@ test('after nine idle months a number starts an empty account, and the old one c
 test('no request chooses its own role, and a name cannot carry a number', async () => {
   const user = await (await startServer()).signIn();
   const answer = await user.send('PATCH /me', { body: { firstName: '  Işıl\u0000 ', role: 'agent' } });
-  expect(await answer.json()).toEqual({ id: user.id, firstName: 'Işıl', role: 'customer' });
-  const named = user.call('PATCH /me', { body: { firstName: 'Ali 0532 000 00 01' } });
-  expect((await refusal(named)).code).toBe('name_has_contact_details');
+  expect(await answer.json()).toEqual({ id: user.id, firstName: 'Işıl', role: 'customer', manager: false });
+  for (const firstName of ['Ali 0532 000 00 01', 'Emre insta @emre.moto34'])
+    expect((await refusal(user.call('PATCH /me', { body: { firstName } }))).code).toBe('name_has_contact_details');
 });

@@ -50,7 +50,7 @@ export function registerAccountTools({ api }: Host, s: AccountServices & GeoServ
 
   api.creates('POST /desk/restaurants', {
     create({ caller, body: { partnerPhone, ...fields } }, id) {
-      if (hasContactDetails(fields.name)) throw new Problem('name_has_contact_details');
+      if (hasContactDetails(fields.name, 'public')) throw new Problem('name_has_contact_details');
       const { number } = parseMobile(partnerPhone, s.countries);
       return transact(s, async (tx) => {
         const partner = await accountFor(tx, number);

@@ -64,7 +64,7 @@ export async function ratingsBy(s: Platform, customerId: string, where?: SQL): P
 export function rate(s: Platform, customerId: string, id: string, input: RatingInput): Promise<Rating> {
   return transact(s, async (tx) => {
     const { jobId, stars, blockDriver } = input;
-    const comment = tx.cipher.seal(withoutContactDetails(input.comment));
+    const comment = tx.cipher.seal(withoutContactDetails(input.comment, 'call_centre'));
     const job = await lockJob(tx, jobId);
     const state = await stateOf(tx, customerId, job);
     if (state !== 'due') throw new Problem(state === 'given' ? 'already_rated' : 'feedback_closed');

@@ -66,3 +66,13 @@ test('tickets come in pages, and an hour holds only so many messages', async () 
   await server.advance(HOUR);
   expect((await write(user, 'One more')).status).toBe('open');
 });
+
+test('an IBAN and a tax number reach the call centre, and an agent passes neither on', async () => {
+  const server = await startServer();
+  const [customer, agent] = [await server.customer(), await server.agent()];
+  const text = 'TR11 0001 0000 0002 5445 2210 76, VKN 5320000001';
+  const { id } = await customer.call('POST /tickets', { body: { category: 'other', text } });
+  await agent.call('POST /desk/cases/:id/reply', { params: { id }, body: { text } });
+  const { messages } = await agent.call('GET /desk/cases/:id', { params: { id } });
+  expect(messages.map((message) => message.text)).toEqual([text, '•••, VKN •••']);
+});

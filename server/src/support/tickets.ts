@@ -30,7 +30,7 @@ async function change(tx: Platform, id: string, fields: Partial<TicketRow>): Pro
 
 /** Both directions are filtered: an agent may learn no number, and may pass none on. */
 async function append(tx: Platform, from: TicketMessage['from'], message: NewMessage): Promise<void> {
-  const text = tx.cipher.seal(withoutContactDetails(message.text));
+  const text = tx.cipher.seal(withoutContactDetails(message.text, from === 'agent' ? 'user' : 'call_centre'));
   await change(tx, message.ticketId, { status: from === 'agent' ? 'answered' : 'open', unread: from === 'agent' });
   await tx.db.insert(ticketMessages).values({ ...message, from, text, at: tx.clock.now() });
 }

@@ -79,7 +79,7 @@ function Allergens({ control }: Part): ReactNode {
 }
 
 function Warning({ form }: { form: DishForm }): ReactNode {
-  return <ContactWarning text={useWatch({ control: form.control, compute: publicText })} />;
+  return <ContactWarning reader="public" text={useWatch({ control: form.control, compute: publicText })} />;
 }
 
 function Editor({ dish, menu }: { dish: OwnDish | undefined; menu: OwnDish[] }): ReactNode {

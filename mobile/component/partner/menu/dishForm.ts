@@ -73,8 +73,7 @@ export function onlyEdited(fields: DishFields, before: Record<string, unknown> =
 }
 
 /** Everything typed that customers will read. */
-export function publicText({ section, name, description, optionGroups }: TypedDish): string {
+export function publicText({ section, name, description, optionGroups }: TypedDish): string[] {
   const choices = optionGroups.flatMap((group) => [group, ...group.options]).map((each) => each.name);
-  // The word between them keeps the figures of two fields from reading as one phone number.
-  return [section, name, description, ...choices].join(', also, ');
+  return [section, name, description, ...choices];
 }
