@@ -25,6 +25,10 @@ export function nameKey(name: string): string {
   return fold(oneLine(name)).replace(/[.:]$/, '');
 }
 
+export function dishKey({ section, name }: { section: string; name: string }): string {
+  return `${nameKey(section)}\n${nameKey(name)}`;
+}
+
 export const sectionName = text(menuLimits.nameLength).overwrite(oneLine);
 export const menuName = sectionName.min(1);
 
@@ -133,5 +137,7 @@ export const importReport = z.object({
   notInFile: z.int(),
   /** Headings of columns that were not read. */
   ignoredColumns: z.array(z.string()),
+  /** What a workbook hides from its reader. None of it is imported. */
+  hidden: z.object({ sheets: z.array(z.string()), rows: z.int(), columns: z.int() }),
 });
 export type ImportReport = z.infer<typeof importReport>;

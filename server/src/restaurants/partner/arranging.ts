@@ -1,7 +1,8 @@
+import { dishKey } from '@moto/contract/menu-editing';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
 import { changeMenu, menuRows, writeDishes } from '../menu';
-import { dishKey, sectionIn } from './dishes';
+import { sectionIn } from './dishes';
 
 /** The named entries swap into each other's places in the order given; the rest stay. Repeating it changes nothing. */
 function rearranged<Entry>(entries: Entry[], keyOf: (entry: Entry) => string, order: string[]): Entry[] {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@moto/contract/limits';
-import { nameKey, type DishChanges, type NewDish, type OptionGroupInput } from '@moto/contract/menu-editing';
+import { dishKey, nameKey, type DishChanges, type NewDish, type OptionGroupInput } from '@moto/contract/menu-editing';
 import { HOUR } from '@moto/contract/policy';
 import type { OptionGroup } from '@moto/contract/restaurants';
 import { withoutContactDetails } from '@moto/contract/text-filter';
@@ -18,10 +18,6 @@ const KITCHEN_DAY_STARTS_MS = 5 * HOUR;
 
 function nextKitchenDay(now: Date): Date {
   return after(startOfCityDay(after(now, -KITCHEN_DAY_STARTS_MS), 1), KITCHEN_DAY_STARTS_MS);
-}
-
-export function dishKey({ section, name }: { section: string; name: string }): string {
-  return `${nameKey(section)}\n${nameKey(name)}`;
 }
 
 /** The section as the menu already spells it, so that "ÇORBALAR" joins "Çorbalar". */

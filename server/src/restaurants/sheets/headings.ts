@@ -6,6 +6,9 @@ export const HEADING_WITHIN_ROWS = 50;
 const LONGEST_HEADING = 60;
 const MOST_COLUMNS = 200;
 
+/** A unit is no field of a dish: it becomes part of the name. */
+export type Column = ImportedField | 'unit';
+
 const dish = '(?:menu )?(?:urun(?:ler|un)?|yemek(?:ler)?|yemegin|item|dish|product)s?';
 
 /** Matched against the folded heading. A field's earlier pattern wins, and the first field to match takes the column. */
@@ -29,18 +32,24 @@ const patterns = Object.entries({
     'satista(?: mi)?|mevcut(?: mu)?|aktif(?: mi)?|available|availability|active|on sale|in stock',
     'durum|status',
   ],
-} satisfies Record<ImportedField, string[]>).map(([field, sources]) => ({
-  field: field as ImportedField,
+  unit: ['(?:satis |olcu )?birimi?|olcu(?:su)?|boy(?:u|ut|utu)?|unit|size'],
+} satisfies Record<Column, string[]>).map(([field, sources]) => ({
+  field: field as Column,
   ranked: sources.map((source) => new RegExp(`^(?:${source})$`)),
 }));
 
 /** What the restaurant pays, and amounts that are not in lira, are never the menu's price. */
 const otherPrice = /\b(?:alis|maliyet|cost|eski|old|haric|excl|kurus|usd|eur|euro|gbp)\b/;
 
+/** A list in several languages marks each column with one, as in `ad_tr` or `Name (EN)`. */
+const marking = (names: string): RegExp => new RegExp(`^(?:${names}) | (?:${names})$`);
+const inTurkish = marking('tr|turkce|turkish');
+const inAnotherLanguage = marking('en|eng|english|ing|ingilizce|de|almanca|ar|arapca|ru|rusca');
+
 export interface Headings {
   /** The index of the row of headings. */
   at: number;
-  columns: Partial<Record<ImportedField, number>> & { name: number; priceKurus: number };
+  columns: Partial<Record<Column, number>> & { name: number; priceKurus: number };
   /** How many columns stand under a heading, read or not. */
   width: number;
   ignored: string[];
@@ -50,8 +59,12 @@ export interface Headings {
 
 function headingsIn(row: readonly Cell[], at: number): Headings | undefined {
   const titles = row.slice(0, MOST_COLUMNS).map(textOf);
-  const words = titles.map((title) => (title.length > LONGEST_HEADING || /[$€£]/.test(title) ? '' : searchable(title)));
-  const columns: Partial<Record<ImportedField, number>> = {};
+  const marked = titles.map((title) =>
+    title.length > LONGEST_HEADING || /[$€£]/.test(title) ? '' : searchable(title),
+  );
+  const words = marked.map((heading) => heading.replace(inTurkish, '').replace(inAnotherLanguage, ''));
+  const isTranslation = (index: number): number => Number(inAnotherLanguage.test(marked[index] ?? ''));
+  const columns: Partial<Record<Column, number>> = {};
   let rivalPrices = false;
   for (const { field, ranked } of patterns) {
     const free = (word: string, index: number): boolean =>
@@ -59,7 +72,7 @@ function headingsIn(row: readonly Cell[], at: number): Headings | undefined {
     const matches = ranked.map((pattern) =>
       words.flatMap((word, index) => (free(word, index) && pattern.test(word) ? index : [])),
     );
-    columns[field] = matches.flat()[0];
+    columns[field] = matches.flat().sort((a, b) => isTranslation(a) - isTranslation(b))[0];
     if (field === 'priceKurus') rivalPrices = new Set(matches.slice(0, 2).flat()).size > 1;
   }
   const { name, priceKurus } = columns;

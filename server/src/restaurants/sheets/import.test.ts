@@ -1,5 +1,5 @@
 import { limits } from '@moto/contract/limits';
-import { newDish } from '@moto/contract/menu-editing';
+import { dishKey, newDish } from '@moto/contract/menu-editing';
 import { allergen } from '@moto/contract/restaurants';
 import type { RequestOf } from '@moto/contract/routes';
 import { withoutContactDetails } from '@moto/contract/text-filter';
@@ -11,7 +11,6 @@ import { expect, test } from 'vitest';
 import { startServer } from '../../testing/server';
 import { refusal } from '../../testing/user';
 import { newDishRow } from '../menu';
-import { dishKey } from '../partner/dishes';
 import { menuItems } from '../tables';
 import { exportMenu } from './export';
 import { readMenuFile } from './menu-file';
@@ -84,6 +83,22 @@ test('importing again keeps ids, photos, options and whatever the file has no co
   expect((await send('Ürün;Fiyat\nAyran;30', { preview: 'true' })).problems).toMatchObject([
     { code: 'section_needed' },
   ]);
+});
+
+test('a blank cell keeps the value, and only a word erases allergens', async () => {
+  const { menu, send } = await kitchen();
+  const headings = 'Kategori;Ürün;Açıklama;Fiyat;Alerjenler';
+  await send(`${headings}\nDürümler;Tavuk Dürüm;Közde;120;gluten`);
+
+  await send(`${headings}\n;Tavuk Dürüm;;130;`);
+  expect((await menu())[0]).toMatchObject({
+    section: 'Dürümler',
+    description: 'Közde',
+    priceKurus: 13_000,
+    allergens: ['gluten'],
+  });
+  await send(`${headings}\n;Tavuk Dürüm;;130;Yok`);
+  expect((await menu())[0]).toMatchObject({ allergens: [] });
 });
 
 test('no cell of an export runs as a formula, and both formats import as no change', async () => {

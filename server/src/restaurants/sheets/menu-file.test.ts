@@ -18,8 +18,8 @@ async function read(file: string | Uint8Array) {
   ];
 }
 
-function workbookWith(change: (sheet: string) => string) {
-  const parts = unzipSync(sample('workbook.xlsx'));
+function workbookWith(change: (sheet: string) => string, workbook: Uint8Array = sample('workbook.xlsx')) {
+  const parts = unzipSync(workbook);
   const path = 'xl/worksheets/sheet1.xml';
   return Buffer.from(
     zipSync({ ...parts, [path]: Buffer.from(change(Buffer.from(parts[path]!).toString())) }, { level: 1 }),
@@ -58,7 +58,87 @@ test('each refused row is named with its cause', async () => {
   ]);
 });
 
+test.each(
+  Object.entries({
+    'two-languages.csv': ['Çorbalar/Yayla Çorbası/9000', 'Tatlılar/Revani/11000'],
+    'unit-column.csv': ['Tatlılar/Cevizli Baklava (1 kg)/120000', 'Tatlılar/Şekerpare/6000'],
+    'hidden.xlsx': ['/Deneme Güveç/32000'],
+    'capitals.csv': ['ÇORBALAR/MERCİMEK/8500', 'ÇORBALAR/YAYLA/8000', '4: price_missing'],
+    'plain-titles.csv': ['Çorbalar/Mercimek/8500', 'Ana Yemek/Kuru Fasulye/16000', 'Tatlı/Kazandibi/9500'],
+    'lira-sign-1254.csv': ['/Mercimek Çorbası/8550', '/Tavuk Şiş/21000'],
+  }),
+)('a price list shaped like %s', async (name, result) => expect(await read(sample(`shapes/${name}`))).toEqual(result));
+
+test('allergens may be set apart by spaces alone, but a denial is never read as one', async () => {
+  expect((await readMenuFile(sample('shapes/spaced-allergens.csv'))).lines).toMatchObject([
+    { allergens: ['gluten', 'milk', 'egg'] },
+  ]);
+  expect(
+    await readMenuFile(Buffer.from('ad;fiyat;alerjen\nA;1;yer fıstığı süt ürünleri\nB;1;gluten yok')),
+  ).toMatchObject({
+    lines: [{ allergens: ['milk', 'peanut'] }],
+    problems: [{ code: 'allergen_unknown' }],
+  });
+});
+
+test('hidden sheets, rows and columns are left out and counted', async () => {
+  expect((await readMenuFile(sample('shapes/hidden.xlsx'))).hidden).toEqual({
+    sheets: ['Geçen yıl'],
+    rows: 1,
+    columns: 0,
+  });
+  const file = await writeWorkbook([
+    ['Ürün', 'Fiyat', 'Yeni Fiyat'],
+    ['Çay', 10, 25],
+  ]).toBuffer();
+  const hideOldPrices = (sheet: string) =>
+    sheet.replace('<sheetData>', '<cols><col min="2" max="2" hidden="true"/></cols>$&');
+  expect(await readMenuFile(workbookWith(hideOldPrices, file))).toMatchObject({
+    lines: [{ priceKurus: 2500 }],
+    hidden: { sheets: [], rows: 0, columns: 1 },
+  });
+});
+
 test.each([
+  ['0.00', '/Çay/9833'],
+  ['#,##0\\ "T.L."', '/Çay/9800'],
+  ['[$₺-41F]#,##0.0', '/Çay/9830'],
+  [undefined, '/Çay/9833'],
+])('a calculated price formatted as %s is rounded as its cell shows it', async (format, dish) => {
+  const file = await writeWorkbook([
+    ['Ürün', 'Fiyat'],
+    ['Çay', { value: 85.5 * 1.15, format }],
+  ]).toBuffer();
+  expect(await read(workbookWith((sheet) => sheet.replace('<v>98.3', '<f>85.5*1.15</f>$&'), file))).toEqual([dish]);
+});
+
+test('a typed price keeps its kuruş, also where the format hides them', async () => {
+  const file = await writeWorkbook([
+    ['Ürün', 'Fiyat'],
+    ['Çay', { value: 12.5, format: '0' }],
+  ]).toBuffer();
+  expect(await read(file)).toEqual(['/Çay/1250']);
+});
+
+test.each([
+  ['a calculated price saved as text', 'Ürün;Fiyat\nÇay;98.32499999999999\nSu;108,1575', ['/Çay/9833', '/Su/10816']],
+  ['titles beside a running number', 'No;Ürün;Fiyat\n1;Çorbalar;\n2;Yayla;80', ['Çorbalar/Yayla/8000']],
+  ['a first dish with no price', 'Ürün;Fiyat\nEzogelin;\nYayla;80', ['/Yayla/8000', '2: price_missing']],
+  [
+    'a dish with no price in a list with blank lines throughout',
+    'Ürün;Fiyat\n\nÇorbalar\n\nYayla;80\n\nTarhana\n\nEzogelin;85',
+    ['Çorbalar/Yayla/8000', 'Çorbalar/Ezogelin/8500', '7: price_missing'],
+  ],
+  [
+    'titles known only by the blank line above them',
+    'Ürün;Fiyat\nOcaktan\nAdana;300\n\nŞefin Seçimi\nGüveç;320',
+    ['Ocaktan/Adana/30000', 'Şefin Seçimi/Güveç/32000'],
+  ],
+  [
+    'one dish in two sizes',
+    'Ürün;Boy;Fiyat\nLatte;Küçük;90\nLatte;Büyük;120',
+    ['/Latte (Küçük)/9000', '/Latte (Büyük)/12000'],
+  ],
   [
     'merged section cells',
     'Kategori;Ürün;Fiyat\nÇorbalar;;\n;Yayla;80\nPideler;Kıymalı;190\n;Kaşarlı;180',

@@ -1,10 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { limits } from '@moto/contract/limits';
-import type { RowProblem } from '@moto/contract/menu-editing';
+import { dishKey, type RowProblem } from '@moto/contract/menu-editing';
 import { Problem } from '../../platform/problem';
-import { dishKey } from '../partner/dishes';
 import { readPrice } from './cells';
-import { textOf, type Grid } from './grid';
+import { textOf, type Grid, type Spreadsheet } from './grid';
 import { findHeadings, type Headings } from './headings';
 import { readRows, type DishLine } from './rows';
 
@@ -12,6 +11,7 @@ export interface MenuFile {
   lines: DishLine[];
   problems: RowProblem[];
   ignoredColumns: string[];
+  hidden: Spreadsheet['hidden'];
 }
 
 /** After this many rows, other requests get their turn. */
@@ -21,11 +21,11 @@ const ZIP = '504b';
 const COMPOUND_FILE = 'd0cf11e0';
 
 /** Goes by the bytes, since a name such as `menu.xls` is often wrong. The readers are large, so they load on first use. */
-async function gridsOf(bytes: Buffer): Promise<Grid[]> {
+async function openSpreadsheet(bytes: Buffer): Promise<Spreadsheet> {
   const start = bytes.toString('hex', 0, 4);
   if (start === COMPOUND_FILE) throw new Problem('menu_file_old_excel');
   if (start.startsWith(ZIP)) return (await import('./workbook')).readSheets(bytes);
-  return [(await import('./text-file')).readTextFile(bytes)];
+  return { grids: [(await import('./text-file')).readTextFile(bytes)], hidden: { sheets: [], rows: 0, columns: 0 } };
 }
 
 /** Two bare columns, names and then prices, can be read only one way. */
@@ -50,7 +50,8 @@ function sheetsWithDishes(grids: Grid[]): { grid: Grid; headings: Headings }[] {
 }
 
 export async function readMenuFile(bytes: Buffer): Promise<MenuFile> {
-  const sheets = sheetsWithDishes(await gridsOf(bytes));
+  const { grids, hidden } = await openSpreadsheet(bytes);
+  const sheets = sheetsWithDishes(grids);
   const lines = new Map<string, DishLine>();
   const problems: RowProblem[] = [];
   for (const { grid, headings } of sheets) {
@@ -73,6 +74,7 @@ export async function readMenuFile(bytes: Buffer): Promise<MenuFile> {
   return {
     lines: [...lines.values()],
     problems,
+    hidden,
     ignoredColumns: [...new Set(sheets.flatMap(({ headings }) => headings.ignored))],
   };
 }

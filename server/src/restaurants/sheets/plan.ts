@@ -1,6 +1,5 @@
-import { importedField, nameKey, type ImportedDish, type ImportReport } from '@moto/contract/menu-editing';
+import { dishKey, importedField, nameKey, type ImportedDish, type ImportReport } from '@moto/contract/menu-editing';
 import { newDishRow, nextPosition } from '../menu';
-import { dishKey } from '../partner/dishes';
 import type { DishRow } from '../tables';
 import type { MenuFile } from './menu-file';
 import type { DishLine } from './rows';
@@ -24,8 +23,8 @@ function byName<Named extends { name: string }>(all: readonly Named[]): Map<stri
 }
 
 /**
- * A row is the dish with its section and name. Failing that, it is the only dish of that name, if the file has no
- * sections or holds most of the menu: in a short file, "Kaşarlı" under Tostlar is not the Kaşarlı of Pideler moved.
+ * A row is the dish with its section and name. Failing that, it is the only dish of that name, if the row has no
+ * section or the file holds most of the menu: in a short file, "Kaşarlı" under Tostlar is not the Kaşarlı of Pideler moved.
  */
 function matcher(menu: DishRow[], lines: DishLine[]): (line: DishLine) => DishRow | 'unclear' | undefined {
   const dishesByKey = new Map(menu.map((dish) => [dishKey(dish), dish]));
@@ -35,8 +34,9 @@ function matcher(menu: DishRow[], lines: DishLine[]): (line: DishLine) => DishRo
   return ({ section, name }) => {
     const namesakes = dishesByName.get(nameKey(name)) ?? [];
     const onlyOne = namesakes.length === 1 && linesByName.get(nameKey(name))?.length === 1;
-    if (section !== undefined)
-      return dishesByKey.get(dishKey({ section, name })) ?? (holdsMost && onlyOne ? namesakes[0] : undefined);
+    const exact = dishesByKey.get(dishKey({ section: section ?? '', name }));
+    if (exact) return exact;
+    if (section !== undefined) return holdsMost && onlyOne ? namesakes[0] : undefined;
     return onlyOne || namesakes.length === 0 ? namesakes[0] : 'unclear';
   };
 }
@@ -98,7 +98,7 @@ export function planImport(restaurantId: string, menu: DishRow[], file: MenuFile
   const notInFile = menu.filter((dish) => dish.available && !matched.has(dish) && !troubled.has(nameKey(dish.name)));
   problems.sort((a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.row - b.row);
   return {
-    report: { items, problems, notInFile: notInFile.length, ignoredColumns: file.ignoredColumns },
+    report: { items, problems, notInFile: notInFile.length, ignoredColumns: file.ignoredColumns, hidden: file.hidden },
     writes,
     notInFile,
   };

@@ -1,13 +1,16 @@
-import { dishFields, type ImportedField, type RowFault, type RowProblem } from '@moto/contract/menu-editing';
+import { limits } from '@moto/contract/limits';
+import { dishFields, type RowFault, type RowProblem } from '@moto/contract/menu-editing';
 import type { Allergen } from '@moto/contract/restaurants';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { LRUCache } from 'lru-cache';
+import { Problem } from '../../platform/problem';
 import { searchable } from '../searchable';
 import { readAllergens, readAvailability, readPrice } from './cells';
 import { textOf, type Cell, type Grid } from './grid';
-import type { Headings } from './headings';
+import type { Column, Headings } from './headings';
+import { sectionTitles, type FilledRow } from './section-titles';
 
-/** What a row says of a dish. A field that the file has no column for is undefined, and is left as it is. */
+/** What a row says of a dish. A field with no column or a blank cell is undefined, and is left as it is. */
 export interface DishLine {
   row: number;
   sheet: string | null;
@@ -24,13 +27,16 @@ type Fault = Pick<RowProblem, 'code' | 'value'>;
 type Fields = Omit<DishLine, 'row' | 'sheet'>;
 
 const QUOTED_LENGTH = 60;
-const texts = dishFields
+/** This leaves room for a title and a rule beside every dish. */
+const MOST_FILLED_ROWS = 3 * limits.menuFileRows;
+const dishTexts = dishFields
   .pick({ section: true, name: true, description: true })
   .partial({ section: true, description: true });
 const total = /^(?:genel |ara |grand |sub ?)?(?:toplam|total|sum)$/;
-const plural = /l[ae]r[iu]?$/;
+/** A customer takes these for granted. */
+const oneServing = /^(?:1 ?)?(?:adet|ad|tane|porsiyon|pors|por|prs|piece|pcs?|each|portion|serving)?$/;
+const bareMeasure = /^(?:kg|kilo|kilogram|l|lt|litre|liter)$/;
 
-const isUpperCase = (text: string): boolean => text === text.toUpperCase();
 const quoted = (text: string): string => text.slice(0, QUOTED_LENGTH);
 
 /** The kuruş of an unquoted 85,50 land in the next cell, and push the row's last cell out from under the headings. */
@@ -57,12 +63,22 @@ function isTotal(cells: string[]): boolean {
 const recent = new LRUCache<string, string>({ max: 100, memoMethod: (text) => withoutContactDetails(text) });
 const filtered = (text: string): string => recent.memo(text);
 
-function readDish(cells: Cell[], { columns }: Headings, section: string | undefined): Fields | Fault {
-  const cellOf = (field: ImportedField): string | undefined =>
-    columns[field] === undefined ? undefined : textOf(cells[columns[field]]);
-  const fault = (code: RowFault, field: ImportedField): Fault => ({ code, value: cellOf(field) ?? '' });
+/** The unit goes into the name, which the basket, the kitchen's ticket and the receipt all show. */
+function withUnit(name: string, unit: string): string {
+  const words = searchable(unit);
+  if (!name || oneServing.test(words) || ` ${searchable(name)} `.includes(` ${words} `)) return name;
+  return `${name} (${bareMeasure.test(words) ? `1 ${words}` : unit})`;
+}
 
-  const typed = texts.safeParse({ section, name: cellOf('name'), description: cellOf('description') });
+function readDish(cells: Cell[], { columns }: Headings, section: string | undefined): Fields | Fault {
+  const cellOf = (column: Column): string => (columns[column] === undefined ? '' : textOf(cells[columns[column]]));
+  const fault = (code: RowFault, column: Column): Fault => ({ code, value: cellOf(column) });
+
+  const typed = dishTexts.safeParse({
+    section,
+    name: withUnit(cellOf('name'), cellOf('unit')),
+    description: cellOf('description') || undefined,
+  });
   if (!typed.success)
     return fault(
       typed.error.issues.some(({ code }) => code === 'too_small') ? 'name_missing' : 'text_too_long',
@@ -70,9 +86,9 @@ function readDish(cells: Cell[], { columns }: Headings, section: string | undefi
     );
   const priceKurus = readPrice(cells[columns.priceKurus]);
   if (typeof priceKurus === 'string') return fault(priceKurus, 'priceKurus');
-  const allergens = columns.allergens === undefined ? undefined : readAllergens(cellOf('allergens') ?? '');
+  const allergens = readAllergens(cellOf('allergens'));
   if (typeof allergens === 'string') return fault(allergens, 'allergens');
-  const available = readAvailability(cellOf('available') ?? '');
+  const available = readAvailability(cellOf('available'));
   if (typeof available === 'string') return fault(available, 'available');
 
   const { data } = typed;
@@ -86,57 +102,43 @@ function readDish(cells: Cell[], { columns }: Headings, section: string | undefi
   return { ...clean, priceKurus, allergens, available, lostContactDetails };
 }
 
-/**
- * Tells a section's title from a dish that lacks its price. With no column for sections, a lone name is a title only
- * in a list that starts with one, and only if it looks like one.
- */
-function titleReader({ columns }: Headings): (cells: string[], afterGap: boolean) => string | undefined {
-  let first: { title: string | undefined } | undefined;
-  return (cells, afterGap) => {
-    const filled = cells.filter(Boolean);
-    const lone = filled.length === 1 ? filled[0] : undefined;
-    if (columns.section !== undefined) return cells[columns.section] === lone ? lone : undefined;
-    const title = lone === cells[columns.priceKurus] ? undefined : lone;
-    if (!first) return (first = { title }).title;
-    if (!title || !first.title) return undefined;
-    return afterGap || plural.test(searchable(title)) || (isUpperCase(title) && isUpperCase(first.title))
-      ? title
-      : undefined;
-  };
+/** The rows under the headings that hold a dish or a section's title. */
+function contentRows({ rows, openQuotes }: Grid, { at, columns }: Headings): (FilledRow & { index: number })[] {
+  const filled = rows.flatMap((cells, index) => (index > at && cells.some(textOf) ? { cells, index } : []));
+  if (filled.length > MOST_FILLED_ROWS) throw new Problem('menu_file_too_many_rows');
+  const headingTexts = rows[at]?.map(textOf) ?? [];
+  const repeatsHeadings = (texts: string[]): boolean =>
+    [columns.name, columns.priceKurus].every((column) => texts[column] === headingTexts[column]);
+  return filled
+    .map(({ cells, index }, nth) => ({
+      index,
+      texts: cells.map(textOf),
+      afterGap: index > (filled[nth - 1]?.index ?? at) + 1,
+    }))
+    .filter(
+      ({ index, texts }) =>
+        openQuotes?.has(index) === true || !(repeatsHeadings(texts) || isDecoration(texts) || isTotal(texts)),
+    );
 }
 
 /** `sheet` names the sheet where there are several, and is then the section of dishes that have no other. */
-export function* readRows(
-  { rows, openQuotes, splitOnCommas }: Grid,
-  headings: Headings,
-  sheet: string | null,
-): Generator<DishLine | RowProblem> {
-  const { at, columns } = headings;
-  const headingTexts = rows[at]?.map(textOf) ?? [];
-  const readTitle = titleReader(headings);
-  let section = sheet ?? (columns.section === undefined ? undefined : '');
-  let lastFilled = at;
-  for (const [index, cells] of rows.entries()) {
-    const cellTexts = index > at ? cells.map(textOf) : [];
-    if (!cellTexts.some(Boolean)) continue;
-    const afterGap = index > lastFilled + 1;
-    lastFilled = index;
-    const name = cellTexts[columns.name] ?? '';
+export function* readRows(grid: Grid, headings: Headings, sheet: string | null): Generator<DishLine | RowProblem> {
+  const { columns } = headings;
+  const rows = contentRows(grid, headings);
+  const titles = sectionTitles(rows, headings);
+  let section = sheet ?? undefined;
+  for (const [nth, { index, texts }] of rows.entries()) {
     const place = { row: index + 1, sheet };
-    if (openQuotes?.has(index)) {
-      yield { ...place, code: 'open_quote', name: quoted(name), value: '' };
+    const name = quoted(texts[columns.name] ?? '');
+    if (grid.openQuotes?.has(index)) {
+      yield { ...place, code: 'open_quote', name, value: '' };
       continue;
     }
-    const repeatsHeadings = [columns.name, columns.priceKurus].every(
-      (column) => cellTexts[column] === headingTexts[column],
-    );
-    if (repeatsHeadings || isDecoration(cellTexts) || isTotal(cellTexts)) continue;
-
-    const title = readTitle(cellTexts, afterGap);
     // Merged cells, and people, name a section only on its first row.
-    section = title ?? ((columns.section !== undefined && cellTexts[columns.section]) || section);
-    if (title !== undefined) continue;
-    const dish = (splitOnCommas ? splitPrice(cellTexts, headings) : undefined) ?? readDish(cells, headings, section);
-    yield 'code' in dish ? { ...place, ...dish, name: quoted(name), value: quoted(dish.value) } : { ...place, ...dish };
+    section = titles[nth] ?? ((columns.section !== undefined && texts[columns.section]) || section);
+    if (titles[nth] !== undefined) continue;
+    const split = grid.splitOnCommas ? splitPrice(texts, headings) : undefined;
+    const dish = split ?? readDish(grid.rows[index] ?? [], headings, section);
+    yield 'code' in dish ? { ...place, ...dish, name, value: quoted(dish.value) } : { ...place, ...dish };
   }
 }

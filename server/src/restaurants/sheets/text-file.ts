@@ -1,4 +1,5 @@
 import { limits } from '@moto/contract/limits';
+import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { orNotFound, Problem } from '../../platform/problem';
@@ -6,27 +7,15 @@ import { withoutFormulaEscape } from './formulas';
 import type { Grid } from './grid';
 import { findHeadings, HEADING_WITHIN_ROWS } from './headings';
 
-/** The detector's name for each encoding that menus come in, and `TextDecoder`'s. */
-const ENCODINGS: Record<string, string> = {
-  'utf-8': 'utf-8',
-  'utf-8-sig': 'utf-8',
-  'utf-16': 'utf-16le',
-  'utf-16-le': 'utf-16le',
-  'utf-16-be': 'utf-16be',
-  'windows-1254': 'windows-1254',
-};
+/** What spreadsheets in Turkey save. Left to choose among all encodings, the detector garbles Turkish. */
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1254'];
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** Room for a blank line between any two dishes, and for the empty rows that Excel leaves at the end. */
 const MOST_LINES = 20 * limits.menuFileRows;
 
-function decode(bytes: Uint8Array): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: Object.keys(ENCODINGS),
-    noMatchEncoding: 'windows-1254',
-  });
-  const label = orNotFound(ENCODINGS[encoding?.toLowerCase() ?? ''], 'menu_file_unreadable');
-  // The detector gives both byte order marks one name.
-  return new TextDecoder(label === 'utf-16le' && bytes[0] === 0xfe ? 'utf-16be' : label).decode(bytes);
+function decode(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, noMatchEncoding: 'windows-1254' });
+  return iconv.decode(bytes, orNotFound(encoding, 'menu_file_unreadable'));
 }
 
 function parse(text: string, delimiter: string, rows: number): Papa.ParseResult<string[]> {
@@ -41,7 +30,7 @@ function delimiterOf(text: string): string {
 }
 
 /** CSV, or cells pasted from a spreadsheet. */
-export function readTextFile(bytes: Uint8Array): Grid {
+export function readTextFile(bytes: Buffer): Grid {
   const text = decode(bytes)
     .replace(/\r+\n?/g, '\n')
     .replace(/^sep=.\n/i, '');

@@ -1,8 +1,9 @@
 import { limits } from '@moto/contract/limits';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { Problem } from '../../platform/problem';
-import type { Grid } from './grid';
+import { orNotFound, Problem } from '../../platform/problem';
+import { roundedAsShown, textOf, type Cell, type Grid, type Spreadsheet } from './grid';
+import { columnNumber, sheetLayouts, type SheetLayout } from './workbook-layout';
 
 /** Deflate expands at most about a thousandfold, so one slice overshoots the limit by a few megabytes at worst. */
 const SLICE_BYTES = 4096;
@@ -47,29 +48,75 @@ function cellsSpanned(xml: string): number {
     const [, letters, row] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
     if (letters === undefined) throw new Problem('menu_file_unreadable');
     rows = Math.max(rows, Number(row));
-    columns = Math.max(
-      columns,
-      [...Buffer.from(letters)].reduce((column, code) => column * 26 + code - 64, 0),
-    );
+    columns = Math.max(columns, columnNumber(letters));
   }
   return rows * columns;
 }
 
-/** The same workbook, measured and packed anew, so that the reader gets nothing that was not measured. */
-function withinLimits(bytes: Uint8Array): Buffer {
-  const parts = [...unpackXml(bytes)].map(([name, xml]) => ({ name, xml: withoutEmptyCells(xml) }));
+/** The workbook's XML files by path, once they are known to be small enough to read. */
+function measuredParts(bytes: Uint8Array): Map<string, string> {
+  const parts = new Map([...unpackXml(bytes)].map(([name, xml]) => [name, withoutEmptyCells(xml)]));
+  const files = [...parts.values()];
   // Every sheet may name the same part, so each is reckoned as large as the largest.
-  const sheets = parts.reduce((count, { xml }) => count + (xml.match(/[<:]sheet\s/g)?.length ?? 0), 0);
-  const tooLarge = ({ xml }: { xml: string }): boolean =>
+  const sheets = files.reduce((count, xml) => count + (xml.match(/[<:]sheet\s/g)?.length ?? 0), 0);
+  const tooLarge = (xml: string): boolean =>
     sheets * cellsSpanned(xml) > MOST_CELLS || sheets * xml.length > limits.menuFileUnpackedBytes;
-  if (parts.some(tooLarge)) throw new Problem('menu_file_too_large');
-  return Buffer.from(zipSync(Object.fromEntries(parts.map(({ name, xml }) => [name, Buffer.from(xml)])), { level: 0 }));
+  if (files.some(tooLarge)) throw new Problem('menu_file_too_large');
+  return parts;
 }
 
-export async function readSheets(bytes: Uint8Array): Promise<Grid[]> {
+/** The reader gets a new zip, so that it sees nothing that was not measured. */
+function packed(parts: Map<string, string>): Buffer {
+  return Buffer.from(
+    zipSync(Object.fromEntries([...parts].map(([name, xml]) => [name, Buffer.from(xml)])), { level: 0 }),
+  );
+}
+
+/** A calculated price is what its cell shows, and never finer than a kuruş. */
+function roundFormulas(rows: Cell[][], { formulas }: SheetLayout): void {
+  for (const { row, column, decimals = 2 } of formulas) {
+    const cells = rows[row] ?? [];
+    const value = cells[column];
+    if (typeof value === 'number') cells[column] = roundedAsShown(value, Math.min(decimals, 2));
+  }
+}
+
+/** Empties the hidden rows and columns, and counts those that held anything. */
+function emptyHiddenCells(
+  rows: Cell[][],
+  { hiddenRows, hiddenColumns }: SheetLayout,
+): { rows: number; columns: number } {
+  const filledRows = rows.filter((cells, index) => hiddenRows.has(index) && cells.some(textOf));
+  for (const cells of filledRows) cells.fill(null);
+  const filledColumns = [...(rows[0] ?? []).keys()]
+    .filter((column) => hiddenColumns.some(({ first, last }) => first <= column && column <= last))
+    .filter((column) => rows.some((cells) => textOf(cells[column])));
+  for (const cells of rows) for (const column of filledColumns) cells[column] = null;
+  return { rows: filledRows.length, columns: filledColumns.length };
+}
+
+async function readAsShown(parts: Map<string, string>): Promise<Spreadsheet> {
+  const layouts = sheetLayouts(parts);
+  const grids: Grid[] = [];
+  const hidden: Spreadsheet['hidden'] = { sheets: [], rows: 0, columns: 0 };
+  for (const { sheet: name, data: rows } of await readWorkbook(packed(parts))) {
+    const layout = orNotFound(layouts.get(name), 'menu_file_unreadable');
+    if (layout.hidden) {
+      hidden.sheets.push(name);
+      continue;
+    }
+    roundFormulas(rows, layout);
+    const emptied = emptyHiddenCells(rows, layout);
+    hidden.rows += emptied.rows;
+    hidden.columns += emptied.columns;
+    grids.push({ name, rows });
+  }
+  return { grids, hidden };
+}
+
+export async function readSheets(bytes: Uint8Array): Promise<Spreadsheet> {
   try {
-    const sheets = await readWorkbook(withinLimits(bytes));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
+    return await readAsShown(measuredParts(bytes));
   } catch (error) {
     throw error instanceof Problem ? error : new Problem('menu_file_unreadable');
   }
