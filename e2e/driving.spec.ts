@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { findJob } from '../server/src/jobs/jobs';
+import { alertsOn } from '../server/src/testing/alerts';
 import { door, orderUpTo } from '../server/src/testing/journeys';
 import { near, spot } from '../server/src/testing/server';
 import { moveDevice } from './support/browser';
@@ -105,5 +105,5 @@ test('a courier follows a moved pin, and steps tapped in a dead zone are sent on
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'paid' });
   const received = server.logLines.map((line) => JSON.parse(line).route).filter((route) => steps.test(route));
   expect(received).toEqual(['/orders/:id/arriving', '/orders/:id/deliver', '/jobs/:id/cash-collected']);
-  expect((await findJob(server.s, id))?.attention).toBeNull();
+  expect(await alertsOn(server, id)).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { application, calendarDate, requirement, typedPlate } from './applicatio
 import { byId, id, instant, lat, listOf, lng, note, nothing, paging, text } from './common';
 import { deskAgent, recordEntry } from './desk-record';
 import { driverBar, driverStatus } from './driving';
-import { actor, attention, coarsePlace, party } from './jobs';
+import { actor, alertReason, coarsePlace, party } from './jobs';
 import { limits } from './limits';
 import { orderStatus } from './orders';
 import { MIN_RADIUS_KM } from './partner';
@@ -43,9 +43,19 @@ export type DeskApplication = z.infer<typeof deskApplication>;
 export const jobRemedy = z.enum(['reassign', 'cancel', 'refund', 'approve_fare', 'seen']);
 export type JobRemedy = z.infer<typeof jobRemedy>;
 
+const remedyInput = z.object({
+  remedy: jobRemedy,
+  /** With `seen`: the alerts that the agent was shown. Without it, every open alert is marked. */
+  alertIds: z.array(z.int()).max(100).optional(),
+});
+export type RemedyInput = z.infer<typeof remedyInput>;
+
 export const deskJobSummary = trip.extend({
   status: jobStatus,
-  attention: attention.nullable(),
+  /** The open alerts, oldest first. */
+  alerts: z.array(z.object({ id: z.int(), reason: alertReason, openedAt: instant, seenAt: instant.nullable() })),
+  /** The newest of them that no agent has seen. */
+  attention: alertReason.nullable(),
   pickup: coarsePlace,
   drop: coarsePlace,
 });
@@ -54,7 +64,7 @@ export type DeskJobSummary = z.infer<typeof deskJobSummary>;
 export const deskJob = deskJobSummary.extend({
   customerName: name,
   restaurantName: name,
-  /** Who has the job; or who gave it back, when that is why it is here. */
+  /** The driver whom the newest open alert is about, and otherwise whoever has the job. */
   driver: deskDriver.nullable(),
   items: z.array(z.object({ name: z.string(), qty: z.int() })),
   amountKurus: z.int(),
@@ -193,7 +203,7 @@ export const deskRoutes = {
   'POST /desk/jobs/:id/remedy': {
     ...onJob,
     summary: 'Reassign, cancel or refund a job, approve its fare, or mark it as seen',
-    body: z.object({ remedy: jobRemedy }),
+    body: remedyInput,
   },
 
   'GET /desk/drivers': {
@@ -281,5 +291,5 @@ export const deskEvents = {
   /** To agents: a queue or a thread changed. */
   'desk.changed': nothing,
   /** To agents: a job needs one. */
-  'desk.alert': z.object({ id, code: z.string(), attention }),
+  'desk.alert': z.object({ id, code: z.string(), attention: alertReason }),
 } as const;

@@ -11,8 +11,9 @@ export const actor = z.enum([...party.options, 'agent', 'system']);
 export type Actor = z.infer<typeof actor>;
 
 /** Why a job is in front of an agent. */
-export const attention = z.enum([
+export const alertReason = z.enum([
   'no_courier',
+  'cancelled_no_courier',
   'driver_silent',
   'driver_suspended',
   'customer_unreachable',
@@ -21,7 +22,7 @@ export const attention = z.enum([
   'finished_far_away',
   'fare_review',
 ]);
-export type Attention = z.infer<typeof attention>;
+export type AlertReason = z.infer<typeof alertReason>;
 
 export const fix = z.object({ lat, lng, at: instant });
 export type Fix = z.infer<typeof fix>;

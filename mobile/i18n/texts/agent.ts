@@ -38,8 +38,11 @@ export const en = {
     agent: 'Agent',
     system: 'System',
   },
+  alertSince: 'Since {{time}}',
+  alertSeen: 'Since {{time}} · seen',
   attention: {
     no_courier: 'No courier has taken it',
+    cancelled_no_courier: 'Cancelled: no courier took it',
     driver_silent: 'The driver has gone silent',
     driver_suspended: 'A driver on it was suspended',
     customer_unreachable: 'The customer can’t be reached',
@@ -140,8 +143,11 @@ export const tr: typeof en = {
     agent: 'Temsilci',
     system: 'Sistem',
   },
+  alertSince: 'Başlangıç {{time}}',
+  alertSeen: 'Başlangıç {{time}} · görüldü',
   attention: {
     no_courier: 'Kurye bulunamadı',
+    cancelled_no_courier: 'Kurye bulunamadığı için iptal edildi',
     driver_silent: 'Sürücüden konum gelmiyor',
     driver_suspended: 'Bu işi alan bir sürücü askıya alındı',
     customer_unreachable: 'Müşteriye ulaşılamıyor',

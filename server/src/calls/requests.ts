@@ -1,5 +1,6 @@
 import type { Party } from '@moto/contract/jobs';
 import { eq } from 'drizzle-orm';
+import { hasTakenStep } from '../jobs/events';
 import { findJob, lockJob, sidesOf, userOf } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
@@ -26,7 +27,7 @@ export function callAboutJob(s: CallServices, userId: string, jobId: string, ask
   return transact(s, async (tx) => {
     const job = await lockJob(tx, jobId);
     const mine = sidesOf(job, userId);
-    const droveIt = job.timeline.some((entry) => entry.by === 'driver' && entry.userId === userId);
+    const droveIt = mine.length === 0 && (await hasTakenStep(tx, job, userId, 'assign'));
     const from = orNotFound(mine[0], droveIt ? 'call_not_allowed' : 'not_found');
     const to = asked ?? (from === 'customer' ? 'driver' : 'customer');
     const until = orNotFound(callableUntil(job, from, to, tx.clock.now()), 'call_not_allowed');

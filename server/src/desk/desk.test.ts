@@ -118,7 +118,7 @@ test('a suspended courier loses an order before its door is theirs, and the agen
   await refusal(driver.call('POST /calls', { body: { jobId: id } }));
 
   await takeOffer(server, await server.driver({ at: near(500), firstName: 'Tolga' }));
-  expect(await look()).toMatchObject({ driver: { firstName: 'Tolga' }, remedies: ['reassign', 'cancel', 'seen'] });
+  expect(await look()).toMatchObject({ driver: { firstName: 'Tolga' }, remedies: ['reassign', 'cancel'] });
   expect(await apply(agent, id, 'reassign')).toMatchObject({ attention: null, driver: null });
   expect(await recorded(server)).toEqual(['job.open', 'driver.suspend', 'job.reassign']);
 });

@@ -11,7 +11,7 @@ import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { admitToFile, driverQueue, driversFor, fileView } from './drivers';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
-import { setSuspended, suspend } from './suspension';
+import { liftSuspension, suspend } from './suspension';
 
 export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   async function act(
@@ -77,6 +77,6 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
     }),
   );
   api.route('POST /desk/drivers/:id/lift', (request) =>
-    act(request, 'driver.lift', (tx, { driver }) => setSuspended(tx, driver.userId, false)),
+    act(request, 'driver.lift', (tx, { driver }) => liftSuspension(tx, driver.userId)),
   );
 }

@@ -1,5 +1,5 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { onAnySide } from '../jobs/sides';
+import { onAnySide } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { Problem } from '../platform/problem';
 import { tickets } from '../support/tables';

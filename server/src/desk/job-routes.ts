@@ -37,11 +37,11 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
     });
     return caseView(s, caller.id, ticketId);
   });
-  api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body: { remedy } }) => {
+  api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body }) => {
     await admit({ caller, params });
     const job = await transact(s, async (tx) => {
-      await recordChange(tx, caller.id, `job.${remedy}`, params.id);
-      return remedies[remedy](tx, await lockJob(tx, params.id), { by: 'agent', userId: caller.id });
+      await recordChange(tx, caller.id, `job.${body.remedy}`, params.id);
+      return remedies[body.remedy](tx, await lockJob(tx, params.id), { by: 'agent', userId: caller.id }, body);
     });
     return jobView(s, job);
   });

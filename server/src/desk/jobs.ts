@@ -1,11 +1,14 @@
 import type { List } from '@moto/contract/common';
 import type { DeskJob, DeskJobSummary } from '@moto/contract/desk';
-import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
-import { jobs, type Job } from '../jobs/tables';
+import { hasUnseenAlert, openAlertsOf } from '../jobs/alerts';
+import { eventsOfJob, timelineOf } from '../jobs/events';
+import { jobs, type Alert, type Job } from '../jobs/tables';
 import { loadOrder } from '../orders/queries';
 import type { Payment } from '../payments/tables';
 import { paymentStatusOf } from '../payments/views';
+import { isoOrNull } from '../platform/clock';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { loadRide } from '../rides/queries';
@@ -15,12 +18,23 @@ import { jobOfOthers } from './impartiality';
 import { queueOrder, queuePage } from './queue';
 import { contactsOf, remediesOffered } from './remedies';
 
-function summaryOf(job: Job): DeskJobSummary {
-  return { ...tripOf(job), status: job.status, attention: job.attention, pickup: job.pickupArea, drop: job.dropArea };
+function summaryOf(job: Job, open: Alert[]): DeskJobSummary {
+  return {
+    ...tripOf(job),
+    status: job.status,
+    pickup: job.pickupArea,
+    drop: job.dropArea,
+    alerts: open.map((alert) => ({
+      ...alert,
+      openedAt: alert.openedAt.toISOString(),
+      seenAt: isoOrNull(alert.seenAt),
+    })),
+    attention: open.findLast((alert) => !alert.seenAt)?.reason ?? null,
+  };
 }
 
 export function stuckJobsFor(agentId: string): SQL | undefined {
-  return and(isNotNull(jobs.attention), jobOfOthers(agentId));
+  return and(hasUnseenAlert, jobOfOthers(agentId));
 }
 
 export async function jobQueue(s: Platform, agentId: string, page: Page): Promise<List<DeskJobSummary>> {
@@ -35,11 +49,8 @@ export async function jobQueue(s: Platform, agentId: string, page: Page): Promis
     .where(and(stuckJobsFor(agentId), afterCursor))
     .orderBy(order)
     .limit(page.limit + 1);
-  return queuePage(
-    places,
-    places.map(({ job }) => summaryOf(job)),
-    page,
-  );
+  const items = await Promise.all(places.map(async ({ job }) => summaryOf(job, await openAlertsOf(s, job))));
+  return queuePage(places, items, page);
 }
 
 type Particulars = Pick<DeskJob, 'restaurantName' | 'items' | 'meteredKurus'> & { payments: Payment[] };
@@ -54,23 +65,24 @@ async function particularsOf(s: Platform, job: Job): Promise<Particulars> {
   return { payments, meteredKurus: null, restaurantName: restaurant.name, items };
 }
 
-function driverInQuestion({ attention, driverId, timeline }: Job): string | null | undefined {
-  if (attention !== 'hand_backs') return driverId;
-  const flaggedAt = timeline.findLastIndex(({ action }) => action === 'attention:hand_backs');
-  return timeline.slice(0, flaggedAt).findLast(({ action }) => action === 'unassign')?.userId;
+function driverInQuestion(job: Job, open: Alert[]): string | null {
+  return open.findLast((alert) => alert.driverId)?.driverId ?? job.driverId;
 }
 
 export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
   const { payments, ...particulars } = await particularsOf(s, job);
+  const [open, events] = await Promise.all([openAlertsOf(s, job), eventsOfJob(s, job.id)]);
   return {
-    ...summaryOf(job),
+    ...summaryOf(job, open),
     ...particulars,
-    ...{ amountKurus: job.amountKurus, paysCash: job.paysCash, timeline: job.timeline },
+    amountKurus: job.amountKurus,
+    paysCash: job.paysCash,
+    timeline: timelineOf({ job, events }).map((event) => ({ ...event, at: event.at.toISOString() })),
     customerName: job.customerId && (await userById(s, job.customerId)).firstName,
-    driver: await driverSummary(s, driverInQuestion(job)),
+    driver: await driverSummary(s, driverInQuestion(job, open)),
     paymentStatus: paymentStatusOf(payments),
     released: payments.every(({ state }) => state === 'releasing' || state === 'released' || state === 'void'),
     contacts: contactsOf(job),
-    remedies: remediesOffered(job, payments, particulars.meteredKurus),
+    remedies: remediesOffered(job, payments, particulars.meteredKurus, open),
   };
 }

@@ -1,12 +1,13 @@
-import { jobRemedy, type JobRemedy } from '@moto/contract/desk';
+import { jobRemedy, type JobRemedy, type RemedyInput } from '@moto/contract/desk';
 import { party, type Party } from '@moto/contract/jobs';
 import { and, eq } from 'drizzle-orm';
 import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
-import { flagJob, type Author } from '../jobs/changes';
+import { markAlertsSeen } from '../jobs/alerts';
+import type { Author } from '../jobs/changes';
 import { userOf } from '../jobs/jobs';
 import { wrongStep } from '../jobs/steps';
-import type { Job } from '../jobs/tables';
+import type { Alert, Job } from '../jobs/tables';
 import { cancelOrder } from '../orders/cancellation';
 import { refundJob } from '../payments/outcomes';
 import type { Payment } from '../payments/tables';
@@ -16,22 +17,32 @@ import { cancelRide } from '../rides/steps';
 import { openCase } from '../support/cases';
 import { tickets } from '../support/tables';
 
+type Remedy = (tx: DispatchServices, job: Job, agent: Required<Author>, input: RemedyInput) => Promise<Job>;
+
 /** Each is called with the job's lock held, and refuses when it no longer applies. */
-export const remedies: Record<JobRemedy, (tx: DispatchServices, job: Job, agent: Author) => Promise<Job>> = {
+export const remedies: Record<JobRemedy, Remedy> = {
   reassign: reassignJob,
   cancel: (tx, job, agent) => (job.kind === 'order' ? cancelOrder : cancelRide)(tx, job.id, agent),
   refund: refundJob,
   approve_fare: (tx, job, agent) => approveFare(tx, job.id, agent),
-  seen: async (tx, job, agent) => (job.attention ? flagJob(tx, job, null, agent) : job),
+  async seen(tx, job, agent, { alertIds }) {
+    await markAlertsSeen(tx, job, agent.userId, alertIds);
+    return job;
+  },
 };
 
-export function remediesOffered(job: Job, payments: Payment[], meteredKurus: number | null): JobRemedy[] {
+export function remediesOffered(
+  job: Job,
+  payments: Payment[],
+  meteredKurus: number | null,
+  open: Alert[],
+): JobRemedy[] {
   const applies: Record<JobRemedy, boolean> = {
     reassign: canReassign(job),
     cancel: !job.endedAt,
     refund: payments.some(({ state }) => state === 'capturing' || state === 'captured'),
     approve_fare: meteredKurus !== null && canChargeMore(job, payments),
-    seen: job.attention !== null,
+    seen: open.some((alert) => !alert.seenAt),
   };
   return jobRemedy.options.filter((remedy) => applies[remedy]);
 }

@@ -4,12 +4,17 @@ import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import { withdrawOfferTo } from '../dispatch/offers';
 import type { DispatchServices } from '../dispatch/services';
 import { goOffline } from '../drivers/presence';
-import { flagJob } from '../jobs/changes';
-import { jobs } from '../jobs/tables';
+import { closeAlert, openAlert } from '../jobs/alerts';
+import { jobs, type Job } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
 
-export async function setSuspended(tx: Platform, userId: string, suspended: boolean): Promise<void> {
+async function setSuspended(tx: Platform, userId: string, suspended: boolean): Promise<void> {
   await tx.db.update(users).set({ suspended }).where(eq(users.id, userId));
+}
+
+function lockRunningJobsOf(tx: Platform, driverId: string): Promise<Job[]> {
+  const running = and(eq(jobs.driverId, driverId), isNull(jobs.endedAt));
+  return tx.db.select().from(jobs).where(running).for('no key update');
 }
 
 /**
@@ -19,12 +24,14 @@ export async function setSuspended(tx: Platform, userId: string, suspended: bool
 export async function suspend(tx: DispatchServices, userId: string, agentId: string): Promise<void> {
   await setSuspended(tx, userId, true);
   await withdrawOfferTo(tx, userId);
-  const running = and(eq(jobs.driverId, userId), isNull(jobs.endedAt));
-  const [job] = await tx.db.select().from(jobs).where(running).for('no key update');
-  if (job) {
-    const author = { by: 'agent', userId: agentId } as const;
-    const held = canReassign(job) ? await reassignJob(tx, job, author) : job;
-    if (held.attention !== 'driver_suspended') await flagJob(tx, held, 'driver_suspended', author);
+  for (const job of await lockRunningJobsOf(tx, userId)) {
+    const current = canReassign(job) ? await reassignJob(tx, job, { by: 'agent', userId: agentId }) : job;
+    await openAlert(tx, current, 'driver_suspended', { driverId: userId, agentId });
   }
   await goOffline(tx, userId);
+}
+
+export async function liftSuspension(tx: Platform, userId: string): Promise<void> {
+  await setSuspended(tx, userId, false);
+  for (const job of await lockRunningJobsOf(tx, userId)) await closeAlert(tx, job, 'driver_suspended');
 }

@@ -4,10 +4,9 @@ import { findJob } from '../jobs/jobs';
 import type { JobListener } from '../jobs/services';
 import { GAP } from '../platform/bus';
 import { after } from '../platform/clock';
+import { alertsOn } from '../testing/alerts';
 import { offerTo, orderUpTo, rideUpTo } from '../testing/journeys';
-import { near, spot, startServer, type TestServer } from '../testing/server';
-
-const attentionOf = async (server: TestServer, id: string) => (await findJob(server.s, id))?.attention;
+import { near, spot, startServer } from '../testing/server';
 
 test('a silence that an agent has seen does not hide that the job is overdue', async () => {
   const server = await startServer();
@@ -16,9 +15,9 @@ test('a silence that an agent has seen does not hide that the job is overdue', a
   await server.advance(3 * MINUTE);
   await agent.call('POST /desk/jobs/:id/remedy', { params, body: { remedy: 'seen' } });
   await server.advance(HOUR);
-  expect(await attentionOf(server, id)).toBeNull();
+  expect(await alertsOn(server, id)).toEqual([]);
   await server.advance(HOUR);
-  expect(await attentionOf(server, id)).toBe('overdue');
+  expect(await alertsOn(server, id)).toEqual(['overdue']);
 });
 
 test('cash that the driver never confirms comes to an agent', async () => {
@@ -27,22 +26,22 @@ test('cash that the driver never confirms comes to an agent', async () => {
   await driver.moveTo(spot);
   await driver.call('POST /orders/:id/deliver', { params });
   await server.advance(HOUR);
-  expect(await attentionOf(server, id)).toBeNull();
+  expect(await alertsOn(server, id)).toEqual([]);
   await server.advance(HOUR);
-  expect(await attentionOf(server, id)).toBe('overdue');
+  expect(await alertsOn(server, id)).toEqual(['overdue']);
 });
 
 test("the alert for a driver's third hand-back outlasts the job", async () => {
   const server = await startServer();
   const [customer, driver] = [await server.customer(), await server.driver({ at: near(700) })];
-  const attention = [];
+  const alerts = [];
   for (let round = 0; round < 3; round++) {
     const { id, params } = await rideUpTo(server, 'assigned', { customer, driver });
     await driver.call('POST /jobs/:id/hand-back', { params });
     await customer.call('POST /rides/:id/cancel', { params });
-    attention.push(await attentionOf(server, id));
+    alerts.push(await alertsOn(server, id));
   }
-  expect(attention).toEqual([null, null, 'hand_backs']);
+  expect(alerts).toEqual([[], [], ['hand_backs']]);
 });
 
 test('a no-show reported far from the pickup comes to an agent', async () => {
@@ -53,7 +52,7 @@ test('a no-show reported far from the pickup comes to an agent', async () => {
     await server.advance(2 * MINUTE);
   }
   await driver.call('POST /rides/:id/cancel', { params });
-  expect(await attentionOf(server, id)).toBe('finished_far_away');
+  expect(await alertsOn(server, id)).toEqual(['finished_far_away']);
 });
 
 test('a long delay puts off a search that has begun, so that it does not give up before the food is due', async () => {
@@ -108,9 +107,9 @@ test('a job that cannot be moved on keeps no other from its deadline', async () 
   server.s.jobListeners = [...server.s.jobListeners, failsForTheFirst];
   await server.advance(3 * MINUTE);
   expect(
-    await attentionOf(
+    await alertsOn(
       server,
       ids.find((id) => id !== broken)!,
     ),
-  ).toBe('driver_silent');
+  ).toEqual(['driver_silent']);
 });

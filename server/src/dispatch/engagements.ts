@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { closeAlert } from '../jobs/alerts';
 import type { JobListener } from '../jobs/services';
 import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { rowsBy } from '../platform/database/look-up';
@@ -38,5 +39,7 @@ export const followJobWithDispatch: JobListener = async (tx, job, before) => {
   if (!job.endedAt || (before.endedAt && !job.paysCash)) return;
   if (!job.driverId) return stopSearch(tx, job.id);
   const cashToConfirm = job.paysCash && cashToCollect(job, await paymentsOfJob(tx, job.id)) > 0;
-  if (!cashToConfirm) await disengage(tx, job.id);
+  if (cashToConfirm) return;
+  await disengage(tx, job.id);
+  if (job.paysCash) await closeAlert(tx, job, 'overdue');
 };

@@ -1,6 +1,8 @@
 import { policy } from '@moto/contract/policy';
 import { and, eq, gte } from 'drizzle-orm';
-import { flagJob, type Author } from '../jobs/changes';
+import { openAlert } from '../jobs/alerts';
+import type { Author } from '../jobs/changes';
+import { hasTakenStep } from '../jobs/events';
 import { lockJob } from '../jobs/jobs';
 import { wrongStep } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
@@ -27,7 +29,7 @@ export async function handBack(s: DispatchServices, driverId: string, jobId: str
   await transact(s, async (tx) => {
     const job = await lockJob(tx, jobId);
     if (job.driverId !== driverId) {
-      if (job.timeline.some((entry) => entry.action === 'unassign' && entry.userId === driverId)) return;
+      if (await hasTakenStep(tx, job, driverId, 'unassign')) return;
       throw new Problem('not_found');
     }
     const released = await reassignJob(tx, job, { by: 'driver', userId: driverId });
@@ -37,6 +39,6 @@ export async function handBack(s: DispatchServices, driverId: string, jobId: str
       handBacks,
       and(eq(handBacks.driverId, driverId), gte(handBacks.at, startOfCityDay(now))),
     );
-    if (today >= policy.jobs.handBacksPerDay) await flagJob(tx, released, 'hand_backs');
+    if (today >= policy.jobs.handBacksPerDay) await openAlert(tx, released, 'hand_backs', { driverId });
   });
 }

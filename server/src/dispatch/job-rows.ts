@@ -2,7 +2,8 @@ import { desc, type SQL } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { withCalls, type JobWithCalls } from '../calls/options';
 import { withDriver, type DriverOnJob } from '../drivers/on-job';
-import { jobs } from '../jobs/tables';
+import { eventsOfJob } from '../jobs/events';
+import { jobs, type JobEvent } from '../jobs/tables';
 import type { Payment } from '../payments/tables';
 import { paymentsOfJob } from '../payments/views';
 import type { Database } from '../platform/database/database';
@@ -13,6 +14,7 @@ import type { Platform } from '../platform/platform';
 export interface JobRow extends DriverOnJob {
   job: JobWithCalls;
   payments: Payment[];
+  events: JobEvent[];
 }
 
 export interface JobRows<Row> {
@@ -28,8 +30,12 @@ export function jobRows<Row extends JobRow>(ofKind: (db: Database) => PgSelect):
 
   async function completed(s: Platform, selected: unknown): Promise<Row> {
     const row = selected as Row;
-    const [job, payments] = await Promise.all([withCalls(s, row.job), paymentsOfJob(s, row.job.id)]);
-    return Object.assign({}, row, { job, payments });
+    const [job, payments, events] = await Promise.all([
+      withCalls(s, row.job),
+      paymentsOfJob(s, row.job.id),
+      eventsOfJob(s, row.job.id),
+    ]);
+    return Object.assign({}, row, { job, payments, events });
   }
 
   return {

@@ -5,6 +5,7 @@ import { users } from '../accounts/tables';
 import { driverDocuments } from '../drivers/application/tables';
 import { findJob } from '../jobs/jobs';
 import { cityDate } from '../platform/local-time';
+import { alertsOn } from '../testing/alerts';
 import { offerTo, orderUpTo, rideEnds, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, startServer, type Courier, type Customer, type TestServer } from '../testing/server';
 import { refusal } from '../testing/user';
@@ -162,16 +163,16 @@ test('a suspension or an expired document stops offers at once, and the switch s
 test('a job handed back goes to the next driver and is no longer visible; the third in a day alerts an agent', async () => {
   const server = await startServer();
   const driver = await server.driver({ at: near(700) });
-  const attention = [];
+  const alerts = [];
   for (let round = 0; round < 3; round++) {
     const { id, params } = await orderUpTo(server, 'assigned', { driver });
     const next = await server.driver({ at: near(2000) });
     for (let taps = 0; taps < 2; taps++) await driver.call('POST /jobs/:id/hand-back', { params });
     expect((await refusal(driver.call('GET /orders/:id', { params }))).status).toBe(404);
     expect((await takeOffer(server, next)).job?.id).toBe(id);
-    attention.push((await findJob(server.s, id))?.attention);
+    alerts.push(await alertsOn(server, id));
   }
-  expect(attention).toEqual([null, null, 'hand_backs']);
+  expect(alerts).toEqual([[], [], ['hand_backs']]);
 });
 
 test('three silent minutes hand a job back before pickup, and tell an agent after it', async () => {
@@ -183,8 +184,6 @@ test('three silent minutes hand a job back before pickup, and tell an agent afte
   expect(await findJob(server.s, fetching.id)).toMatchObject({ driverId: fetching.driver.id });
   await server.advance(10 * SECOND);
   expect(await findJob(server.s, fetching.id)).toMatchObject({ driverId: null });
-  expect(await findJob(server.s, carrying.id)).toMatchObject({
-    driverId: carrying.driver.id,
-    attention: 'driver_silent',
-  });
+  expect(await findJob(server.s, carrying.id)).toMatchObject({ driverId: carrying.driver.id });
+  expect(await alertsOn(server, carrying.id)).toEqual(['driver_silent']);
 });

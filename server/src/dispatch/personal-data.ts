@@ -1,7 +1,7 @@
 import { DAY } from '@moto/contract/policy';
 import { and, eq, exists, gt } from 'drizzle-orm';
+import { onAnySide } from '../jobs/jobs';
 import { assertNoJob } from '../jobs/personal-data';
-import { onAnySide } from '../jobs/sides';
 import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { allPages } from '../platform/paging';

@@ -1,7 +1,6 @@
 import type { driverJobBase, jobBase, Party } from '@moto/contract/jobs';
 import type { z } from 'zod';
 import { callOptions, type JobWithCalls } from '../calls/options';
-import { versionFor } from '../jobs/jobs';
 import { waitEndsAt } from '../jobs/waiting';
 import type { Payment } from '../payments/tables';
 import { cashToCollect } from '../payments/views';
@@ -10,7 +9,7 @@ import { isoOrNull } from '../platform/clock';
 export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<typeof jobBase> {
   const { id, code } = job;
   const times = { createdAt: job.createdAt.toISOString(), endedAt: isoOrNull(job.endedAt) };
-  return { id, code, version: versionFor(job, side), ...times, calls: callOptions(job, side, now) };
+  return { id, code, version: job.versions[side], ...times, calls: callOptions(job, side, now) };
 }
 
 export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
@@ -20,8 +19,8 @@ export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: D
     neighbourhood: job.dropArea.neighbourhood,
     earningsKurus: job.endedAt && !job.completed ? 0 : job.earningsKurus,
     cashToCollectKurus: cashToCollect(job, payments),
-    unpaid: job.timeline.some(({ action }) => action === 'not_paid'),
+    unpaid: payments.some(({ state }) => state === 'unpaid'),
     waitEndsAt: isoOrNull(waitEndsAt(job)),
-    withAgent: job.attention === 'customer_unreachable',
+    withAgent: job.unreachableAt !== null && !job.endedAt,
   };
 }

@@ -1,42 +1,62 @@
+import type { AlertReason } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { drivers } from '../drivers/tables';
-import { bySystem, flagJob } from '../jobs/changes';
+import { closeAlert, openAlert } from '../jobs/alerts';
+import { bySystem } from '../jobs/changes';
 import { lockJob } from '../jobs/jobs';
-import { jobs } from '../jobs/tables';
+import { alerts, jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { transact } from '../platform/platform';
 import { canReassign, reassignJob } from './hand-backs';
 import type { DispatchServices } from './services';
 import { engagements } from './tables';
 
+function alertIsOpen(reason: AlertReason, also = sql`true`): SQL<boolean> {
+  return sql`exists (
+    select from ${alerts}
+    where ${alerts.jobId} = ${jobs.id} and ${alerts.endedAt} is null and ${alerts.reason} = ${reason} and ${also}
+  )`;
+}
+
+/** What has changed for a job and its driver since its alerts were last brought up to date. */
+function newsAt(now: Date, listeningSince: Date): Record<'heardAgain' | 'fellSilent' | 'becameOverdue', SQL<boolean>> {
+  const { silenceMs, overdueMs } = policy.jobs;
+  const ago = (ms: number): string => after(now, -ms).toISOString();
+  const lastHeard = sql`greatest(${drivers.lastSeenAt}, ${jobs.assignedAt}, ${listeningSince.toISOString()})`;
+  const silent = sql`${jobs.endedAt} is null and ${lastHeard} <= ${ago(silenceMs)}`;
+  const silenceBegan = sql`${alerts.openedAt} - ${silenceMs} * interval '1 millisecond'`;
+  const heardAgain = alertIsOpen('driver_silent', sql`${drivers.lastSeenAt} > ${silenceBegan}`);
+  return {
+    heardAgain,
+    fellSilent: sql`(${silent} and (${heardAgain} or not ${alertIsOpen('driver_silent')}))`,
+    becameOverdue: sql`(${jobs.assignedAt} <= ${ago(overdueMs)} and not ${alertIsOpen('overdue')})`,
+  };
+}
+
 /**
- * Gives a deadline to everything that holds a driver. A silent driver loses a job that has not started. After the
- * start, or when a job or its cash simply takes too long, an agent is told: once for each reason, so "seen" sticks.
+ * Gives a deadline to everything that keeps a driver busy. A silent driver loses a job that has not started. After the
+ * start, or when a job or its cash simply takes too long, an agent is told.
  * Silence counts from `listeningSince` at the earliest, since nobody could be heard during our own outage.
  */
 export async function watchAssignedJobs(s: DispatchServices, listeningSince: Date): Promise<void> {
-  const ago = (ms: number): string => after(s.clock.now(), -ms).toISOString();
-  const lastHeard = sql`greatest(${drivers.lastSeenAt}, ${jobs.assignedAt}, ${listeningSince.toISOString()})`;
-  const silent = sql<boolean>`(${jobs.endedAt} is null and ${lastHeard} <= ${ago(policy.jobs.silenceMs)})`;
-  const overdue = sql<boolean>`${jobs.assignedAt} <= ${ago(policy.jobs.overdueMs)}`;
-  const stalled = await s.db
-    .select({ id: jobs.id, version: jobs.version, silent, overdue })
+  const news = newsAt(s.clock.now(), listeningSince);
+  const changed = await s.db
+    .select({ id: jobs.id, version: jobs.version, ...news })
     .from(engagements)
     .innerJoin(jobs, eq(jobs.id, engagements.jobId))
     .innerJoin(drivers, eq(drivers.userId, jobs.driverId))
-    .where(or(silent, overdue));
+    .where(sql.join(Object.values(news), sql` or `));
 
-  for (const seen of stalled) {
+  for (const { id, version, heardAgain, fellSilent, becameOverdue } of changed) {
     await transact(s, async (tx) => {
-      const job = await lockJob(tx, seen.id);
-      if (job.version !== seen.version) return;
-      const reasons = [seen.silent && 'driver_silent', seen.overdue && 'overdue'] as const;
-      const untold = reasons.find(
-        (reason) => reason && !job.timeline.some(({ action }) => action === `attention:${reason}`),
-      );
-      if (seen.silent && canReassign(job)) await reassignJob(tx, job, bySystem);
-      else if (untold && !job.attention) await flagJob(tx, job, untold);
-    }).catch((err: unknown) => s.log.error({ err, jobId: seen.id }, 'a stalled job could not be moved on'));
+      const job = await lockJob(tx, id);
+      if (job.version !== version) return;
+      if (heardAgain) await closeAlert(tx, job, 'driver_silent');
+      if (becameOverdue) await openAlert(tx, job, 'overdue');
+      if (!fellSilent) return;
+      if (canReassign(job)) await reassignJob(tx, job, bySystem);
+      else await openAlert(tx, job, 'driver_silent');
+    }).catch((err: unknown) => s.log.error({ err, jobId: id }, 'a stalled job could not be moved on'));
   }
 }

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { findJob } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
 import { trackPoints } from '../rides/tables';
+import { alertsOn } from '../testing/alerts';
 import { orderUpTo, rideUpTo } from '../testing/journeys';
 import { near, spot, startServer } from '../testing/server';
 
@@ -14,7 +14,7 @@ test('a step reads the fix that its driver sent just before it, even while fixes
   socket.send('driver.location', spot);
   await socket.heard('pong');
   await driver.call('POST /orders/:id/deliver', { params });
-  expect((await findJob(server.s, id))?.attention).toBeNull();
+  expect(await alertsOn(server, id)).toEqual([]);
 });
 
 test("every fix of a burst joins its ride's track, though another job in the batch is broken", async () => {

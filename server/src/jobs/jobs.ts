@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Point } from '@moto/contract/common';
 import type { ServerEventData } from '@moto/contract/events';
 import { snappedToGrid } from '@moto/contract/geometry';
+import { audienceOf, type JobAction } from '@moto/contract/job-events';
 import { party, type CoarsePlace, type Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
@@ -34,6 +35,11 @@ export function sidesOf(job: Job, userId: string): Party[] {
   return party.options.filter((side) => userOf(job, side) === userId);
 }
 
+/** The jobs in which a user is the customer, the driver or the restaurant. */
+export function onAnySide(userId: string): SQL {
+  return sql`(${userId} in (${jobs.customerId}, ${jobs.driverId}, ${jobs.partnerId}))`;
+}
+
 const jobById = rowsBy(jobs, 'id');
 const lockedJobById = prepared((db, $: Slots<{ id: string }>) =>
   db.select().from(jobs).where(eq(jobs.id, $.id)).for('no key update'),
@@ -64,17 +70,10 @@ export function coarsePlaceAt({ geo }: GeoServices, exact: Point): CoarsePlace {
   return { street, neighbourhood, ...snappedToGrid(exact, policy.jobs.coarseGridM) };
 }
 
-/** Left out of a driver's version, whose rise would point at the trip that a customer complained of. */
-const notForTheDriver = /^(refund|payment:|attention:)/;
-
-export function versionFor({ version, timeline }: Job, side: Party): number {
-  return side === 'driver' ? version - timeline.filter(({ action }) => notForTheDriver.test(action)).length : version;
-}
-
-export function announce(s: Platform, job: Job, action: string, sides: readonly Party[]): void {
+export function announce(s: Platform, job: Job, action: JobAction): void {
   const { id, code, status } = job;
-  for (const audience of sides) {
-    const version = versionFor(job, audience);
+  for (const audience of audienceOf[action]) {
+    const version = job.versions[audience];
     const userId = userOf(job, audience);
     const data = { id, code, version, status, action, audience } as ServerEventData<`${Job['kind']}.status`>;
     if (userId) publish(s, userId, `${job.kind}.status`, data);
@@ -96,26 +95,18 @@ const givenAtCreation = [
 type NewJob = Pick<Job, (typeof givenAtCreation)[number]> & { customerId: string; partnerId?: string | null };
 
 /** Gives no row when the restaurant has a running order with that code. */
-const insertJob = prepared((db, $: Slots<NewJob & Pick<Job, 'code' | 'timeline' | 'createdAt'>>) =>
+const insertJob = prepared((db, $: Slots<NewJob & Pick<Job, 'code' | 'createdAt'>>) =>
   db
     .insert(jobs)
-    .values({ ...pick($, ...givenAtCreation, 'partnerId', 'code', 'timeline', 'createdAt'), version: 1 })
+    .values({ ...pick($, ...givenAtCreation, 'partnerId', 'code', 'createdAt'), version: 1 })
     .onConflictDoNothing({ target: [jobs.partnerId, jobs.code], where: sql`ended_at is null` })
     .returning(),
 );
 
 export async function createJob(tx: Platform, fields: NewJob): Promise<Job> {
   const createdAt = tx.clock.now();
-  const { status, customerId } = fields;
-  const entry = { action: 'request', status, by: 'customer', userId: customerId, at: createdAt.toISOString() } as const;
-  const [job] = await insertJob(tx, { partnerId: null, ...fields, code: newCode(), createdAt, timeline: [entry] });
+  const [job] = await insertJob(tx, { partnerId: null, ...fields, code: newCode(), createdAt });
   if (!job) return createJob(tx, fields);
-  announce(tx, job, entry.action, party.options);
+  announce(tx, job, 'request');
   return job;
-}
-
-/** The latest time that each status was entered. */
-export function stepTimes<Status extends Job['status']>(job: Job): { status: Status; at: string }[] {
-  const entered = job.timeline.filter((entry, index) => entry.status !== job.timeline[index - 1]?.status);
-  return [...new Map(entered.map(({ status, at }) => [status, { status: status as Status, at }])).values()];
 }

@@ -2,8 +2,8 @@ import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { onAnySide } from './sides';
-import { jobs, type Job } from './tables';
+import { onAnySide } from './jobs';
+import { alerts, jobEvents, jobs, type Job } from './tables';
 
 /** A subquery, for the features whose rows hang on a job. */
 export function jobIdsWhere(s: Platform, which: SQL | undefined): SQLWrapper {
@@ -13,11 +13,6 @@ export function jobIdsWhere(s: Platform, which: SQL | undefined): SQLWrapper {
 /** Refuses an account's deletion while any of these jobs exists. */
 export async function assertNoJob(s: Platform, which: SQL | undefined): Promise<void> {
   if ((await s.db.$count(jobs, which)) > 0) throw new Problem('job_still_running');
-}
-
-/** Every element of a JSON array, changed by an expression over `entry`. */
-export function mapJsonArray(array: SQLWrapper, changed: SQL): SQL {
-  return sql`(select jsonb_agg(${changed} order by n) from jsonb_array_elements(${array}) with ordinality as t(entry, n))`;
 }
 
 /** The neighbourhood stays, since the driver's history shows it. */
@@ -42,15 +37,12 @@ async function forgetPlaces(tx: Platform, which: SQL): Promise<void> {
 }
 
 export const jobsData: PersonalData = {
-  tables: [{ table: jobs, exported: 'orders', erased: 'erase', aged: 'kept' }],
+  tables: [
+    { table: jobs, exported: 'orders', erased: 'erase', aged: 'kept' },
+    { table: jobEvents, exported: 'orders', erased: 'erase', aged: 'kept' },
+    { table: alerts, exported: { never: 'Only agents see an alert.' }, erased: 'erase', aged: 'kept' },
+  ],
   assertErasable: (tx, userId) => assertNoJob(tx, and(onAnySide(userId), isNull(jobs.endedAt))),
   /** Leaves each job as a receipt that is tied to nobody. It raises no version, so the other sides are told nothing. */
-  async erase(tx, { userId }) {
-    await forgetPlaces(tx, eq(jobs.customerId, userId));
-    const unsigned = sql`case when entry->>'userId' = ${userId} then entry - 'userId' else entry end`;
-    await tx.db
-      .update(jobs)
-      .set({ timeline: mapJsonArray(jobs.timeline, unsigned) })
-      .where(onAnySide(userId));
-  },
+  erase: (tx, { userId }) => forgetPlaces(tx, eq(jobs.customerId, userId)),
 };

@@ -1,7 +1,9 @@
+import type { JobAction } from '@moto/contract/job-events';
 import type { Actor, JobKind, Party } from '@moto/contract/jobs';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { changeJob, lastingAttention, type Author, type JobFields } from './changes';
+import { changeJob, type Author, type JobFields } from './changes';
+import { hasTakenStep } from './events';
 import { lockJob, sidesOf } from './jobs';
 import type { JobServices } from './services';
 import type { Job, JobStatus } from './tables';
@@ -11,7 +13,6 @@ export interface StepRule<Status extends JobStatus> {
   from: Partial<Record<Actor, readonly Status[]>>;
   to?: Status;
   ends?: 'completed' | 'abandoned';
-  tell?: readonly Party[];
   /** It can be taken many times, each with something new, so an earlier one does not make a late one a repeat. */
   recurs?: true;
 }
@@ -23,7 +24,7 @@ export type Taker = { userId: string } | Author;
 type Effect<Services> = (tx: Services, job: Job, by: Actor) => Outcome | Promise<Outcome>;
 type Outcome = JobFields | 'unchanged';
 
-type Transition<Action extends string> = <Services extends JobServices>(
+type Transition<Action extends JobAction> = <Services extends JobServices>(
   s: Services,
   jobId: string,
   action: Action,
@@ -31,8 +32,9 @@ type Transition<Action extends string> = <Services extends JobServices>(
   effect?: Effect<Services>,
 ) => Promise<Job>;
 
-export function wrongStep({ status, version }: Job): Problem {
-  return new Problem('wrong_step', { current: { status, version } });
+/** Without `side` it gives the driver's version, which says nothing that any side must not know. */
+export function wrongStep({ status, versions }: Job, side: Party = 'driver'): Problem {
+  return new Problem('wrong_step', { current: { status, version: versions[side] } });
 }
 
 function actorsOf(job: Job, taker: Taker, rule: StepRule<JobStatus>): Actor[] {
@@ -47,7 +49,7 @@ function actorsOf(job: Job, taker: Taker, rule: StepRule<JobStatus>): Actor[] {
  * Makes the transition function of one kind of job. Someone repeating their own finished step gets the job as it is,
  * and the loser of a race gets `wrong_step`. A timer that finds the job has moved on does nothing.
  */
-export function transitionOf<Action extends string>(
+export function transitionOf<Action extends JobAction>(
   kind: JobKind,
   rules: Record<Action, StepRule<JobStatus>>,
 ): Transition<Action> {
@@ -59,18 +61,13 @@ export function transitionOf<Action extends string>(
       const actors = actorsOf(job, taker, rule);
       const by = actors.find((actor) => rule.from[actor]?.includes(job.status));
       if (!by) {
-        const repeated = job.timeline.some((entry) => entry.action === action && entry.userId === taker.userId);
-        if ((repeated && !rule.recurs) || actors.includes('system')) return job;
-        throw wrongStep(job);
+        if (!taker.userId || (!rule.recurs && (await hasTakenStep(tx, job, taker.userId, action)))) return job;
+        throw wrongStep(job, sidesOf(job, taker.userId)[0]);
       }
       const own = (await effect?.(tx, job, by)) ?? {};
       if (own === 'unchanged') return job;
-      const ending = rule.ends && {
-        endedAt: tx.clock.now(),
-        completed: rule.ends === 'completed',
-        attention: lastingAttention(job),
-      };
+      const ending = rule.ends && { endedAt: tx.clock.now(), completed: rule.ends === 'completed' };
       const fields = { status: rule.to ?? job.status, ...ending, ...own };
-      return changeJob(tx, job, { action, author: { ...taker, by }, fields, tell: rule.tell });
+      return changeJob(tx, job, { action, author: { ...taker, by }, fields });
     });
 }

@@ -1,24 +1,27 @@
 import type { Door } from '@moto/contract/addresses';
 import type { Point } from '@moto/contract/common';
-import type { Actor, Attention, CoarsePlace, JobKind } from '@moto/contract/jobs';
+import type { JobAction } from '@moto/contract/job-events';
+import type { Actor, AlertReason, CoarsePlace, JobKind, Party } from '@moto/contract/jobs';
 import type { OrderStatus } from '@moto/contract/orders';
 import type { RideStatus } from '@moto/contract/rides';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Sealed } from '../platform/cipher';
 import { bytes, moment } from '../platform/database/columns';
 
 export type JobStatus = OrderStatus | RideStatus;
-
-export interface TimelineEntry {
-  action: string;
-  /** After the action. */
-  status: JobStatus;
-  by: Actor;
-  userId?: string;
-  at: string;
-}
 
 /** The exact ends of a job. They are the job's own copy, so editing or deleting an address changes no job. */
 export interface JobPlaces {
@@ -41,9 +44,10 @@ export const jobs = pgTable(
     kind: text().$type<JobKind>().notNull(),
     code: text().notNull(),
     status: text().$type<JobStatus>().notNull(),
+    /** Counts every change. Users see only their own side's count. */
     version: integer().notNull(),
-    timeline: jsonb().$type<TimelineEntry[]>().notNull(),
-    attention: text().$type<Attention>(),
+    /** Counts the changes that each side has heard of. */
+    versions: jsonb().$type<Record<Party, number>>().notNull().default({ customer: 1, driver: 1, restaurant: 1 }),
 
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -64,6 +68,8 @@ export const jobs = pgTable(
     startedAt: moment(),
     /** The driver is at the customer's door or pickup. */
     waitingSince: moment(),
+    /** The courier reported that nobody came to the door. */
+    unreachableAt: moment(),
     endedAt: moment(),
     /** It ended as it was meant to. */
     completed: boolean().notNull().default(false),
@@ -76,12 +82,61 @@ export const jobs = pgTable(
       index().on(table.partnerId, table.seq),
       index().on(table.driverId, table.endedAt),
       index().on(table.partnerId, table.endedAt),
-      index('jobs_for_agents')
-        .on(table.seq)
-        .where(sql`attention is not null`),
       uniqueIndex('one_running_job_per_driver').on(table.driverId).where(running),
       uniqueIndex('one_running_order_per_code').on(table.partnerId, table.code).where(running),
     ];
   },
 );
 export type Job = typeof jobs.$inferSelect;
+
+/** What has happened to a job since it was requested. */
+export const jobEvents = pgTable(
+  'job_events',
+  {
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** An alert's opening, and an agent's "seen", are in the timeline too. */
+    action: text().$type<JobAction | `attention:${AlertReason | 'cleared'}`>().notNull(),
+    /** The job's status after the action. */
+    status: text().$type<JobStatus>().notNull(),
+    by: text().$type<Actor>().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The sides that may hear of it. */
+    audience: text().$type<Party>().array().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.jobId, table.seq] }),
+    index('job_events_by_user')
+      .on(table.userId)
+      .where(sql`user_id is not null`),
+  ],
+);
+export type JobEvent = typeof jobEvents.$inferSelect;
+
+/** One trouble with a job, which the agents are told of. */
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    reason: text().$type<AlertReason>().notNull(),
+    /** The driver whom it is about, who may no longer have the job. */
+    driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    openedAt: moment().notNull(),
+    seenAt: moment(),
+    endedAt: moment(),
+  },
+  (table) => [
+    index().on(table.jobId),
+    index().on(table.driverId),
+    index('open_alerts')
+      .on(table.jobId)
+      .where(sql`ended_at is null`),
+  ],
+);
+export type Alert = typeof alerts.$inferSelect;

@@ -136,7 +136,13 @@ export async function placeOrder(
       roadS: Math.round(estimatedRideS(restaurant, drop, now)),
     });
     await schedule(tx, orderTasks.unanswered, id, answerBy(job));
-    const row = { job: { outOfCalls: [], ...job }, order: onlyRow(inserted), restaurant, payments: [payment] };
+    const row = {
+      job: { outOfCalls: [], ...job },
+      order: onlyRow(inserted),
+      restaurant,
+      payments: [payment],
+      events: [],
+    };
     return customerView(tx, { driver: null, driverName: null, ...row });
   });
 }

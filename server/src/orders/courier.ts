@@ -1,9 +1,10 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
-import { attentionAtFinish } from '../dispatch/assignment';
+import { alertIfFinishedFarAway } from '../dispatch/assignment';
 import type { JobFix } from '../drivers/fixes';
 import type { GeoServices } from '../geo/geo';
+import { openAlert } from '../jobs/alerts';
 import type { JobServices } from '../jobs/services';
 import type { Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
@@ -24,16 +25,18 @@ export function markArriving(s: JobServices, id: string, taker: Taker): Promise<
 }
 
 export function deliver(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'deliver', taker, async ({ tx, job }) => ({
-    job: { attention: await attentionAtFinish(tx, job) },
-  }));
+  return stepOrder(s, id, 'deliver', taker, async ({ tx, job }) => {
+    await alertIfFinishedFarAway(tx, job, 'drop');
+    return {};
+  });
 }
 
 export function reportUnreachable(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'unreachable', taker, ({ tx, job }) => {
-    if (job.attention === 'customer_unreachable') return 'unchanged';
+  return stepOrder(s, id, 'unreachable', taker, async ({ tx, job }) => {
+    if (job.unreachableAt) return 'unchanged';
     requireWaitIsOver(job, tx.clock.now());
-    return { job: { attention: 'customer_unreachable' } };
+    await openAlert(tx, job, 'customer_unreachable');
+    return { job: { unreachableAt: tx.clock.now() } };
   });
 }
 

@@ -2,6 +2,7 @@ import { policy } from '@moto/contract/policy';
 import { assignedTo, unassigned } from '../dispatch/assignment';
 import { startSearch } from '../dispatch/search';
 import type { Dispatchable, DispatchServices } from '../dispatch/services';
+import { openAlert } from '../jobs/alerts';
 import { bySystem } from '../jobs/changes';
 import { lockJob } from '../jobs/jobs';
 import { schedule } from '../platform/due-work';
@@ -29,18 +30,23 @@ export const orderDispatch: Dispatchable = {
   },
   offerDetails: async (tx, job) => ({ restaurant: restaurantSummary((await loadOrder(tx, job.id)).restaurant) }),
   assign: (s, { id }, userId) =>
-    stepOrder(s, id, 'assign', { by: 'driver', userId }, ({ job }) => ({
-      job: assignedTo(s, job, userId),
+    stepOrder(s, id, 'assign', { by: 'driver', userId }, () => ({
+      job: assignedTo(s, userId),
       order: { courierLate: false },
     })),
-  unassign: (s, { id }, author) => stepOrder(s, id, 'unassign', author, ({ job }) => ({ job: unassigned(job) })),
-  roundFoundNobody: (s, { id }) =>
-    stepOrder(s, id, 'courier_late', bySystem, ({ job, order }) =>
-      order.courierLate && job.attention
-        ? 'unchanged'
-        : { order: { courierLate: true }, job: { attention: job.attention ?? 'no_courier' } },
-    ),
-  giveUp: (s, { id }) => cancelOrder(s, id, bySystem),
+  unassign: (s, { id }, author) => stepOrder(s, id, 'unassign', author, () => ({ job: unassigned })),
+  async roundFoundNobody(tx, { id }) {
+    const job = await stepOrder(tx, id, 'courier_late', bySystem, ({ order }) =>
+      order.courierLate ? 'unchanged' : { order: { courierLate: true } },
+    );
+    await openAlert(tx, job, 'no_courier');
+    return job;
+  },
+  async giveUp(tx, { id }) {
+    const job = await cancelOrder(tx, id, bySystem);
+    await openAlert(tx, job, 'cancelled_no_courier');
+    return job;
+  },
   async driverView(s, id, driverId) {
     const row = await findOrder(s, id);
     return row?.job.driverId === driverId ? courierView(s, row) : undefined;

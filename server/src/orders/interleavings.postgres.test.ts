@@ -3,7 +3,9 @@ import type { Route } from '@moto/contract/routes';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { engagements, searches } from '../dispatch/tables';
+import { eventsOfJob, timelineOf } from '../jobs/events';
 import { jobs } from '../jobs/tables';
+import { alertsOn } from '../testing/alerts';
 import { faultyGateway } from '../testing/gateway';
 import { checkoutBody } from '../testing/journeys';
 import { near, startServer, type Courier } from '../testing/server';
@@ -144,10 +146,12 @@ test.each(plans)(
       const order: any = await customer.call('GET /orders/:id', { params: { id: job.id } });
       endings.add(order.status);
 
-      const statuses = job.timeline.map(({ status }) => status).filter((status, at, list) => status !== list[at - 1]);
+      const timeline = timelineOf({ job, events: await eventsOfJob(server.s, job.id) });
+      const statuses = timeline.map(({ status }) => status).filter((status, at, list) => status !== list[at - 1]);
       statuses.slice(1).forEach((status, at) => expect(mayFollow[statuses[at]]).toContain(status));
-      expect(job.version).toBe(job.timeline.length);
-      expect(mayFollow[order.status].length === 0 || job.attention !== null, `adrift in ${order.status}`).toBe(true);
+      expect(job.version).toBe(timeline.filter(({ action }) => !action.startsWith('attention:')).length);
+      const alerted = (await alertsOn(server, job.id)).length > 0;
+      expect(mayFollow[order.status].length === 0 || alerted, `adrift in ${order.status}`).toBe(true);
 
       const kept = order.items.filter((line: any) => !line.removed);
       expect(order.subtotalKurus).toBe(

@@ -1,7 +1,7 @@
 import type { Party } from '@moto/contract/jobs';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { jobsOf } from '../jobs/jobs';
-import { jobIdsWhere, mapJsonArray } from '../jobs/personal-data';
+import { jobIdsWhere } from '../jobs/personal-data';
 import { jobs } from '../jobs/tables';
 import { allPages, pageOf } from '../platform/paging';
 import type { PersonalData } from '../platform/personal-data';
@@ -9,6 +9,11 @@ import type { Platform } from '../platform/platform';
 import { loadOrders, type OrderRow } from './queries';
 import { orders } from './tables';
 import { customerView, restaurantView } from './views';
+
+/** Every element of a JSON array, changed by an expression over `entry`. */
+function mapJsonArray(array: SQLWrapper, changed: SQL): SQL {
+  return sql`(select jsonb_agg(${changed} order by n) from jsonb_array_elements(${array}) with ordinality as t(entry, n))`;
+}
 
 function allOrders<View extends { id: string }>(
   s: Platform,

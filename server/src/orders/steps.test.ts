@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { createStandInGeo } from '../geo/stand-in';
-import { findJob } from '../jobs/jobs';
 import { sandboxHolds } from '../payments/sandbox/tables';
+import { alertsOn } from '../testing/alerts';
 import { offerTo, orderUpTo, placeOrder, takeOffer } from '../testing/journeys';
 import { near, spot, startServer, type Customer } from '../testing/server';
 import { refusal } from '../testing/user';
@@ -125,7 +125,7 @@ test('with no courier, the customer may cancel and an agent is told after one ro
   expect(await seenBy(customer, params)).toMatchObject({ canCancel: false, courierLate: false });
   await server.advance(1);
   expect(await seenBy(customer, params)).toMatchObject({ canCancel: true, courierLate: true });
-  expect((await findJob(server.s, id))?.attention).toBe('no_courier');
+  expect(await alertsOn(server, id)).toEqual(['no_courier']);
   await server.advance(12 * MINUTE - 1);
   expect((await seenBy(customer, params)).status).toBe('preparing');
   await server.advance(1);
@@ -145,7 +145,7 @@ test('a courier found in a later round takes the order off the agents’ list', 
   await server.advance(2 * SECOND);
   await takeOffer(server, latecomer);
   expect(await seenBy(customer, params)).toMatchObject({ canCancel: false, courierLate: false });
-  expect((await findJob(server.s, id))?.attention).toBeNull();
+  expect(await alertsOn(server, id)).toEqual([]);
 });
 
 test('the pin moves up to 300 m from where it was first put, until Arriving, and only the courier is told', async () => {
@@ -179,7 +179,7 @@ test('after five minutes at the door, "unreachable" goes to an agent', async () 
   expect((await refusal(driver.call('POST /orders/:id/unreachable', { params }))).code).toBe('wait_longer');
   await server.advance(1);
   expect(await driver.call('POST /orders/:id/unreachable', { params })).toMatchObject({ withAgent: true });
-  expect((await findJob(server.s, id))?.attention).toBe('customer_unreachable');
+  expect(await alertsOn(server, id)).toEqual(['customer_unreachable']);
   expect(await seenBy(customer, params)).toMatchObject({ unreachable: true });
 });
 

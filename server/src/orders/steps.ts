@@ -22,14 +22,14 @@ export const orderRules = {
   ready: { from: { restaurant: inKitchen }, to: 'preparing' },
   delay: { from: { restaurant: inKitchen }, recurs: true },
   remove_line: { from: { restaurant: beforePickup }, recurs: true },
-  move_pin: { from: { customer: [...beforePickup, 'picked_up'] }, tell: ['customer', 'driver'], recurs: true },
-  edit_door: { from: { customer: [...beforePickup, ...onTheRoad] }, tell: ['customer', 'driver'], recurs: true },
+  move_pin: { from: { customer: [...beforePickup, 'picked_up'] }, recurs: true },
+  edit_door: { from: { customer: [...beforePickup, ...onTheRoad] }, recurs: true },
   assign: { from: { driver: inKitchen } },
   unassign: { from: { driver: inKitchen, agent: inKitchen, system: inKitchen } },
   courier_late: { from: { system: inKitchen } },
   pickup: { from: { driver: inKitchen }, to: 'picked_up' },
   arriving: { from: { driver: ['picked_up'] }, to: 'arriving' },
-  unreachable: { from: { driver: ['arriving'] }, tell: ['customer', 'driver'] },
+  unreachable: { from: { driver: ['arriving'] } },
   deliver: { from: { driver: onTheRoad }, to: 'delivered', ends: 'completed' },
   cancel: {
     from: {
@@ -41,7 +41,7 @@ export const orderRules = {
     to: 'cancelled',
     ends: 'abandoned',
   },
-  acknowledge: { from: { restaurant: ['cancelled'] }, tell: ['restaurant'] },
+  acknowledge: { from: { restaurant: ['cancelled'] } },
 } as const satisfies Record<string, StepRule<OrderStatus>>;
 
 const selectOrder = rowsBy(orders, 'id');

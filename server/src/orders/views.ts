@@ -4,7 +4,7 @@ import type { CustomerOrder, DriverOrder, OrderStatus, OrderView, RestaurantOrde
 import { MINUTE } from '@moto/contract/policy';
 import { driverJobBaseView, jobBaseView } from '../dispatch/views';
 import { driverCard } from '../drivers/views';
-import { stepTimes } from '../jobs/jobs';
+import { stepTimes } from '../jobs/events';
 import { receiptPayment } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
 import type { Platform } from '../platform/platform';
@@ -54,11 +54,11 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     addressId: order.addressId,
     address: places.drop,
     wishes: order.wishes,
-    steps: stepTimes(job),
+    steps: stepTimes(row, 'customer'),
     etaAt: isoOrNull(etaAt(row, now)),
     driver: driverCard(row, now),
     courierLate: order.courierLate && !job.endedAt,
-    unreachable: job.attention === 'customer_unreachable',
+    unreachable: job.unreachableAt !== null && !job.endedAt,
     canCancel: customerMayCancel(job, order),
     pinOrigin: pinMoves ? pinOrigin(places) : null,
   };
@@ -71,7 +71,7 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
     audience: 'restaurant',
     ...contents(row, 'restaurant', now),
     noCutlery: row.order.wishes.noCutlery,
-    acceptedAt: stepTimes(row.job).find(({ status }) => status === 'accepted')?.at ?? null,
+    acceptedAt: stepTimes(row, 'restaurant').find(({ status }) => status === 'accepted')?.at ?? null,
     courierMinutes: awayMs === undefined ? null : Math.ceil(awayMs / MINUTE),
     needsAcknowledgement: row.order.needsAcknowledgement,
   };

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { changeJob, type Author } from '../jobs/changes';
+import { eventsOfJob, hasTakenStep } from '../jobs/events';
 import { lockJob } from '../jobs/jobs';
 import type { JobListener, JobServices } from '../jobs/services';
 import { wrongStep } from '../jobs/steps';
@@ -51,20 +52,20 @@ export async function reportCash(tx: JobServices, jobId: string, driverId: strin
   const job = await lockJob(tx, jobId);
   if (job.driverId !== driverId) throw new Problem('not_found');
   const action = paid ? 'cash_collected' : 'not_paid';
-  if (job.timeline.some((entry) => entry.action === action)) return;
+  if (await hasTakenStep(tx, job, driverId, action)) return;
   const moved = job.completed
     ? await move(tx, job, ['due'], { state: paid ? 'collected' : 'unpaid', failed: !paid })
     : [];
   if (moved.length === 0) throw wrongStep(job);
   if (!paid && job.customerId) await tx.db.update(users).set({ cashBarred: true }).where(eq(users.id, job.customerId));
   if (!paid) await openCase(tx, job, 'not_paid');
-  await changeJob(tx, job, { action, author: { by: 'driver', userId: driverId }, tell: ['customer', 'driver'] });
+  await changeJob(tx, job, { action, author: { by: 'driver', userId: driverId } });
 }
 
 /** Gives back all that a completed job took from a card. The caller holds the job's lock. */
 export async function refundJob(tx: JobServices, job: Job, author: Author): Promise<Job> {
-  if (job.timeline.some((entry) => entry.action === 'refund')) return job;
+  if ((await eventsOfJob(tx, job.id)).some(({ action }) => action === 'refund')) return job;
   const moved = await move(tx, job, ['capturing', 'captured'], { state: 'releasing' });
   if (moved.length === 0) throw wrongStep(job);
-  return changeJob(tx, job, { action: 'refund', author, tell: ['customer'] });
+  return changeJob(tx, job, { action: 'refund', author });
 }

@@ -13,8 +13,10 @@ export const SETTLE = 'payments.settle';
 /** With backoff, about eight minutes. A release is never given up. */
 const CAPTURE_TRIES = 9;
 
+type Outcome = Partial<Payment> & { state: 'captured' | 'declined' | 'releasing' | 'released' };
+
 /** A payment with no hold on record is a top-up, or an attempt whose answer was lost: its reference finds out which. */
-async function askGateway(s: PaymentServices, payment: Payment): Promise<Partial<Payment>> {
+async function askGateway(s: PaymentServices, payment: Payment): Promise<Outcome> {
   const gateway = orNotFound(s.gateway, 'cards_not_accepted');
   const { reference, amountKurus, holdId, cardToken } = payment;
   const capturing = payment.state === 'capturing';
@@ -30,7 +32,7 @@ async function askGateway(s: PaymentServices, payment: Payment): Promise<Partial
   return { state: 'released', holdId: hold.id, releasedAt: s.clock.now() };
 }
 
-async function record(s: PaymentServices, payment: Payment, outcome: Partial<Payment>): Promise<void> {
+async function record(s: PaymentServices, payment: Payment, outcome: Outcome): Promise<void> {
   await transact(s, async (tx) => {
     const job = (await findJob(tx, payment.jobId)) && (await lockJob(tx, payment.jobId));
     const [settled] = await tx.db
@@ -42,8 +44,8 @@ async function record(s: PaymentServices, payment: Payment, outcome: Partial<Pay
     if (!settled || !job) return;
     const newlyFailed = settled.failed && !payment.failed;
     if (newlyFailed) await openCase(tx, job, 'payment_failed');
-    const action = `payment:${newlyFailed ? 'failed' : settled.state}`;
-    await changeJob(tx, job, { action, author: bySystem, tell: ['customer'] });
+    const action = `payment:${newlyFailed ? 'failed' : outcome.state}` as const;
+    await changeJob(tx, job, { action, author: bySystem });
   });
 }
 
@@ -51,7 +53,7 @@ async function record(s: PaymentServices, payment: Payment, outcome: Partial<Pay
 export async function settle(s: PaymentServices, reference: string, attempt: number): Promise<void> {
   const [payment] = await s.db.select().from(payments).where(eq(payments.reference, reference));
   if (payment?.state !== 'capturing' && payment?.state !== 'releasing') return;
-  const outcome = await askGateway(s, payment).catch((error: unknown): Partial<Payment> => {
+  const outcome = await askGateway(s, payment).catch((error: unknown): Outcome => {
     if (payment.state === 'releasing' || attempt < CAPTURE_TRIES) throw error;
     // Nobody knows whether a capture went through, so release it: then `failed` is true either way.
     return { state: 'releasing', failed: true };

@@ -9,8 +9,8 @@ import { driverView } from './views';
 export const rideDispatch: Dispatchable = {
   searchMs: policy.matching.roundMs,
   offerDetails: () => Promise.resolve({ restaurant: null }),
-  assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, job, userId)),
-  unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned(job)),
+  assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, userId)),
+  unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned),
   giveUp: (s, job) => stepRide(s, job.id, 'give_up', bySystem),
   async driverView(s, id, driverId) {
     const row = await findRide(s, id);

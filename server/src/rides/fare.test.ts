@@ -7,8 +7,8 @@ import { expect, test } from 'vitest';
 import { createStandInGeo } from '../geo/stand-in';
 import { noisyTrack } from '../geo/testing/noisy-track';
 import { seeded } from '../geo/testing/random';
-import { findJob } from '../jobs/jobs';
 import { sandboxHolds } from '../payments/sandbox/tables';
+import { alertsOn } from '../testing/alerts';
 import { destination, rideEnds, rideUpTo } from '../testing/journeys';
 import { near, spot, startServer, type TestServer } from '../testing/server';
 import { refusal } from '../testing/user';
@@ -105,7 +105,7 @@ test('nothing above twice the estimate is charged until an agent approves it', a
   const { id, params, receipt, customer } = await rideFor(server, 600);
   expect(receipt).toMatchObject({ fareKurus: 16_000 });
   expect(await holds(server)).toMatchObject([{ capturedKurus: 8000 }, { capturedKurus: 8000 }]);
-  expect((await findJob(server.s, id))?.attention).toBe('fare_review');
+  expect(await alertsOn(server, id)).toEqual(['fare_review']);
 
   const agent = { by: 'agent', userId: (await server.agent()).id } as const;
   await approveFare(server.s, id, agent);

@@ -1,9 +1,10 @@
 import { finalFareKurus } from '@moto/contract/fares';
 import { policy, SECOND } from '@moto/contract/policy';
 import { eq } from 'drizzle-orm';
-import { attentionAtFinish } from '../dispatch/assignment';
+import { alertIfFinishedFarAway } from '../dispatch/assignment';
 import type { BookingServices } from '../dispatch/services';
 import type { JobFix } from '../drivers/fixes';
+import { closeAlert, openAlert } from '../jobs/alerts';
 import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
 import { wrongStep, type Taker } from '../jobs/steps';
@@ -41,8 +42,9 @@ export function completeRide(s: BookingServices, id: string, taker: Taker): Prom
         .set({ ...actual, meteredKurus: needsReview ? meteredKurus : null })
         .where(eq(rides.id, id));
     }
-    const attention = needsReview ? 'fare_review' : await attentionAtFinish(tx, job);
-    return { amountKurus: fareKurus, earningsKurus: fareKurus, attention };
+    await alertIfFinishedFarAway(tx, job, 'drop');
+    if (needsReview) await openAlert(tx, job, 'fare_review');
+    return { amountKurus: fareKurus, earningsKurus: fareKurus };
   });
 }
 
@@ -60,6 +62,7 @@ export function approveFare(s: JobServices, id: string, agent: Author): Promise<
     if (ride.meteredKurus === null) return 'unchanged';
     if (!canChargeMore(job, payments)) throw wrongStep(job);
     await tx.db.update(rides).set({ meteredKurus: null }).where(eq(rides.id, id));
-    return { amountKurus: ride.meteredKurus, earningsKurus: ride.meteredKurus, attention: null };
+    await closeAlert(tx, job, 'fare_review');
+    return { amountKurus: ride.meteredKurus, earningsKurus: ride.meteredKurus };
   });
 }

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
-import { findJob } from '../jobs/jobs';
 import { sandboxHolds } from '../payments/sandbox/tables';
+import { alertsOn } from '../testing/alerts';
 import { destination, offerTo, rideEnds, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, spot, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
@@ -141,5 +141,5 @@ test('a ride finished over 500 m from its destination ends, and goes to an agent
   const { id, params, driver } = await rideUpTo(server, 'on_trip');
   await driver.moveTo(near(500, 2490));
   expect(await driver.call('POST /rides/:id/complete', { params })).toMatchObject({ status: 'completed' });
-  expect((await findJob(server.s, id))?.attention).toBe('finished_far_away');
+  expect(await alertsOn(server, id)).toEqual(['finished_far_away']);
 });

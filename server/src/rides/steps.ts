@@ -1,6 +1,6 @@
 import type { RideStatus } from '@moto/contract/rides';
 import { eq } from 'drizzle-orm';
-import { attentionAtFinish } from '../dispatch/assignment';
+import { alertIfFinishedFarAway } from '../dispatch/assignment';
 import type { JobServices } from '../jobs/services';
 import { transitionOf, type StepRule, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
@@ -40,6 +40,7 @@ export function cancelRide(s: JobServices, id: string, taker: Taker): Promise<Jo
     if (by === 'driver') requireWaitIsOver(job, tx.clock.now());
     const endReason = by === 'customer' || by === 'agent' ? by : 'no_show';
     await tx.db.update(rides).set({ endReason }).where(eq(rides.id, id));
-    return by === 'driver' ? { attention: await attentionAtFinish(tx, job, 'pickup') } : {};
+    if (by === 'driver') await alertIfFinishedFarAway(tx, job, 'pickup');
+    return {};
   });
 }

@@ -1,7 +1,7 @@
 import type { CustomerRide, DriverRide, RideStatus } from '@moto/contract/rides';
 import { driverJobBaseView, jobBaseView } from '../dispatch/views';
 import { driverCard } from '../drivers/views';
-import { stepTimes } from '../jobs/jobs';
+import { stepTimes } from '../jobs/events';
 import { receiptPayment } from '../payments/views';
 import type { Platform } from '../platform/platform';
 import type { RideRow } from './queries';
@@ -27,7 +27,7 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
     estimateKurus: ride.estimateKurus,
     distanceM: ride.distanceM,
     durationS: ride.durationS,
-    steps: stepTimes(job),
+    steps: stepTimes(row, 'customer'),
     driver: driverCard(row, now),
     canCancel: rideRules.cancel.from.customer.some((status) => status === job.status),
     endReason: ride.endReason,

@@ -1,4 +1,5 @@
-import { and, eq, isNull, ne, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, notExists, type SQL } from 'drizzle-orm';
+import { hasOpenAlert } from '../jobs/alerts';
 import { jobs } from '../jobs/tables';
 import type { Platform } from '../platform/platform';
 import { tickets } from './tables';
@@ -9,5 +10,5 @@ export function isUndisputed({ db }: Platform): SQL | undefined {
     .select()
     .from(tickets)
     .where(and(eq(tickets.jobId, jobs.id), ne(tickets.status, 'closed')));
-  return and(isNull(jobs.attention), notExists(openCase));
+  return and(not(hasOpenAlert), notExists(openCase));
 }

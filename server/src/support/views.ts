@@ -1,7 +1,7 @@
 import type { Ticket, TicketMessage, TicketSummary, Trip } from '@moto/contract/support';
 import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { onAnySide } from '../jobs/sides';
+import { onAnySide } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
 import { lookUp } from '../platform/database/look-up';
 import { olderThanCursor } from '../platform/older-than';

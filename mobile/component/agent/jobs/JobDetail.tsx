@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
+import { formatTime } from '@/utils/format';
 import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
 import { useDeskJob } from '../queries';
@@ -16,7 +17,15 @@ export function JobDetail({ id }: { id: string }): ReactNode {
     <DetailPane query={query}>
       {(job) => (
         <>
-          {job.attention && <Banner tone="danger" icon="alert-circle" title={t(`agent.attention.${job.attention}`)} />}
+          {job.alerts.map(({ id, reason, openedAt, seenAt }) => (
+            <Banner
+              key={id}
+              tone={seenAt ? 'brand' : 'danger'}
+              icon={seenAt ? 'eye-outline' : 'alert-circle'}
+              title={t(`agent.attention.${reason}`)}
+              body={t(seenAt ? 'agent.alertSeen' : 'agent.alertSince', { time: formatTime(openedAt) })}
+            />
+          ))}
           <JobFacts job={job} />
           <Contacts job={job} />
           <Remedies job={job} />

@@ -29,7 +29,7 @@ export function Remedies({ job }: { job: DeskJob }): ReactNode {
         cancelLabel: t('common.back'),
         danger: variants[remedy] === 'danger',
       }));
-    if (sure) apply.mutate({ params: { id: job.id }, body: { remedy } });
+    if (sure) apply.mutate({ params: { id: job.id }, body: { remedy, alertIds: job.alerts.map(({ id }) => id) } });
   }
 
   if (job.remedies.length === 0) return null;

@@ -13,11 +13,11 @@ function JobCard({ item, selected, onPress }: QueueCardProps<DeskJobSummary>): R
   return (
     <Card tone={selected ? 'live' : 'quiet'} onPress={onPress} className="gap-1">
       <JobHeading job={item} />
-      {item.attention && (
-        <Text variant="smallStrong" color="danger">
-          {t(`agent.attention.${item.attention}`)}
+      {item.alerts.map(({ id, reason, seenAt }) => (
+        <Text key={id} variant="smallStrong" color={seenAt ? 'body' : 'danger'}>
+          {t(`agent.attention.${reason}`)}
         </Text>
-      )}
+      ))}
       <CardFoot text={routeLine(item)} at={item.createdAt} />
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { DeskJob } from '@moto/contract/desk';
-import { attention } from '@moto/contract/jobs';
+import { alertReason } from '@moto/contract/jobs';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { formatTime } from '@/utils/format';
 
 /** A step that a newer server has added shows under its own name. */
 function stepName(action: string): string {
-  const reason = attention.options.find((each) => action === `attention:${each}`);
+  const reason = alertReason.options.find((each) => action === `attention:${each}`);
   if (reason) return t(`agent.attention.${reason}`);
   const names: Record<string, string> = t('agent.jobs.step', { returnObjects: true });
   return names[action.replace(':', '_')] ?? action;

@@ -29,7 +29,7 @@ export interface Parties {
 /** Jobs that have their driver already, with no money or map behind them. Returns their ids. */
 export async function addRunningJobs(s: Platform, list: Parties[]) {
   const area = { street: '', neighbourhood: '', lat: 41, lng: 29 };
-  const blank = { version: 1, timeline: [], amountKurus: 0, earningsKurus: 0, paysCash: true };
+  const blank = { version: 1, amountKurus: 0, earningsKurus: 0, paysCash: true };
   const places = { places: s.cipher.seal({} as JobPlaces), pickupArea: area, dropArea: area };
   const rows = list.map(({ customer, driver, restaurant }) => ({
     ...{ id: randomUUID(), code: String(++serial), createdAt: s.clock.now(), ...blank, ...places },

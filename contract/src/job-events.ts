@@ -1,0 +1,48 @@
+import type { Party } from './jobs';
+
+const everyone = ['customer', 'driver', 'restaurant'] as const;
+const customerAndDriver = ['customer', 'driver'] as const;
+
+/**
+ * Everything that can happen to a job, and who hears of it. Nobody else gets an event or sees their version of the job
+ * rise. Agents read all of it in the timeline.
+ */
+export const audienceOf = {
+  request: everyone,
+  assign: everyone,
+  unassign: everyone,
+  cancel: everyone,
+
+  accept: everyone,
+  reject: everyone,
+  prepare: everyone,
+  ready: everyone,
+  delay: everyone,
+  remove_line: everyone,
+  move_pin: customerAndDriver,
+  edit_door: customerAndDriver,
+  courier_late: everyone,
+  pickup: everyone,
+  arriving: everyone,
+  unreachable: customerAndDriver,
+  deliver: everyone,
+  acknowledge: ['restaurant'],
+
+  give_up: customerAndDriver,
+  arrive: customerAndDriver,
+  start: customerAndDriver,
+  complete: customerAndDriver,
+  approve_fare: customerAndDriver,
+
+  cash_collected: customerAndDriver,
+  not_paid: customerAndDriver,
+  // A driver who heard of these could tell which trip a customer complained of.
+  refund: ['customer'],
+  'payment:captured': ['customer'],
+  'payment:declined': ['customer'],
+  'payment:failed': ['customer'],
+  'payment:releasing': ['customer'],
+  'payment:released': ['customer'],
+} as const satisfies Record<string, readonly Party[]>;
+
+export type JobAction = keyof typeof audienceOf;
