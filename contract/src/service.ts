@@ -4,7 +4,11 @@ import { demoTown } from './demo';
 import type { RouteTable } from './route';
 
 export const serviceRoutes = {
-  'GET /health': { summary: '200 when ready', roles: 'public', response: z.object({ ok: z.literal(true) }) },
+  'GET /health': {
+    summary: '200 when an order could be stored, and otherwise 503',
+    roles: 'public',
+    response: z.object({ ok: z.literal(true) }),
+  },
   'GET /service': {
     summary: "The server's time, for countdowns, and what the app needs before sign-in",
     roles: 'public',
@@ -22,4 +26,6 @@ export const serviceProblems = {
   idempotency_key_reused: 422,
   too_many_requests: 429,
   server_error: 500,
+  unavailable: 503,
+  busy: 503,
 } as const;

@@ -1,5 +1,4 @@
 import type { DemoTown } from '@moto/contract/demo';
-import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { registerAccounts } from './accounts/routes';
 import type { SignInServices } from './accounts/services';
@@ -20,6 +19,7 @@ import { batchedFixListener } from './drivers/fixes';
 import { registerDrivers } from './drivers/routes';
 import { registerFeedback } from './feedback/routes';
 import type { Geo } from './geo/geo';
+import { withGuardedRouter } from './geo/guarded';
 import { registerGeo } from './geo/routes';
 import { noticeArrival } from './orders/courier';
 import { orderDispatch } from './orders/dispatching';
@@ -31,6 +31,7 @@ import { createCipher } from './platform/cipher';
 import type { Clock } from './platform/clock';
 import type { Store } from './platform/database/database';
 import { DueWorker } from './platform/due-worker';
+import { Health } from './platform/health';
 import type { Host } from './platform/host';
 import { Api } from './platform/http/api';
 import { createHttpServer, type HttpSettings } from './platform/http/server';
@@ -66,8 +67,8 @@ export interface App extends Host {
 function createServices(options: AppOptions): Services {
   const { store, key, clock, log, geo, gateway, calls, countries, codeSender, codesPerCountryAndHour } = options;
   return {
-    ...{ db: store.db, bus: store.bus, cipher: createCipher(key), clock, log },
-    ...{ geo, gateway, calls, countries, codeSender, codesPerCountryAndHour },
+    ...{ db: store.db, transaction: store.transaction, bus: store.bus, cipher: createCipher(key), clock, log },
+    ...{ geo: withGuardedRouter(geo, log), gateway, calls, countries, codeSender, codesPerCountryAndHour },
     onAccountCreated: restoreStanding,
     onCallBack: recordCallBack,
     // Money first: dispatch frees a driver only when no cash is left to confirm.
@@ -84,10 +85,16 @@ export async function buildApp(options: AppOptions): Promise<App> {
   const http = await createHttpServer(s.log, options);
   const authenticate = createAuthenticator(s);
   const sockets = new Sockets(http, s, authenticate);
-  const host: Host = { http, sockets, api: new Api(http, s, authenticate, sockets), due: new DueWorker(s) };
+  const host: Host = {
+    http,
+    sockets,
+    api: new Api(http, s, authenticate, sockets),
+    due: new DueWorker(s),
+    health: new Health(http, s),
+  };
 
   host.api.route('GET /health', async () => {
-    await s.db.execute(sql`select 1`);
+    await host.health.check();
     return { ok: true as const };
   });
   host.api.route('GET /service', () => ({

@@ -1,6 +1,5 @@
 import { addAgent } from '../desk/accounts';
 import { createCipher } from '../platform/cipher';
-import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
 import { readEnvironment } from '../platform/environment';
 import { checkInstallation } from '../platform/installation';
@@ -14,7 +13,7 @@ export async function agentAddCommand(phone: string): Promise<void> {
   const { DATABASE_URL, MOTO_KEY, MOTO_COUNTRIES } = readEnvironment(process.env, databaseVariables);
   const log = createLog('warn');
   const store = await openPostgres(DATABASE_URL, log);
-  const s = { db: store.db, bus: store.bus, log, cipher: createCipher(MOTO_KEY), clock: systemClock };
+  const s = { ...store, log, cipher: createCipher(MOTO_KEY) };
   try {
     await checkInstallation(s, false);
     await addAgent({ ...s, countries: MOTO_COUNTRIES, onAccountCreated: restoreStanding }, phone, { manager: true });

@@ -6,7 +6,6 @@ import { readCallSettings } from '../calls/settings';
 import type { Geo } from '../geo/geo';
 import { openMap } from '../geo/osm/open-map';
 import { loadGateway } from '../payments/gateway-module';
-import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
 import { readEnvironment } from '../platform/environment';
 import { createMetricsServer } from '../platform/http/metrics';
@@ -32,7 +31,7 @@ export async function serveCommand({ data }: { data: string }): Promise<void> {
   const store = await openPostgres(settings.DATABASE_URL, log);
   const app = await buildApp({
     ...{ store, log, geo, gateway, calls },
-    clock: systemClock,
+    clock: store.clock,
     key: settings.MOTO_KEY,
     countries: settings.MOTO_COUNTRIES,
     codeSender: createSmsSender(settings.MOTO_SMS_URL, log),

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { SECOND } from '@moto/contract/policy';
+import pTimeout from 'p-timeout';
 import { SetupError } from '../platform/setup-error';
 import type { CardGateway } from './gateway';
 
@@ -10,13 +10,8 @@ const methods = ['authorize', 'capture', 'refund', 'cardFormUrl', 'describeCard'
 /** Two calls must fit in a lease of due work, and a checkout must end long before its hold counts as orphaned. */
 const ANSWER_WITHIN_MS = 12 * SECOND;
 
-async function inTime<Result>(call: Promise<Result>): Promise<Result> {
-  const answered = new AbortController();
-  const tooLate = sleep(ANSWER_WITHIN_MS, undefined, answered).then(() =>
-    Promise.reject(new Error('No answer in time')),
-  );
-  return Promise.race([call, tooLate]).finally(() => answered.abort());
-}
+const inTime = <Result>(call: Promise<Result>): Promise<Result> =>
+  pTimeout(Promise.resolve(call), { milliseconds: ANSWER_WITHIN_MS, message: 'No answer in time' });
 
 /** Loads the operator's module, whose default export is a `CardGateway`. */
 export async function loadGateway(file: string): Promise<CardGateway> {

@@ -2,6 +2,7 @@ export interface Clock {
   now(): Date;
 }
 
+/** This machine's own time. A process that shares a database with others uses `store.clock`. */
 export const systemClock: Clock = { now: () => new Date() };
 
 export function after(moment: Date, ms: number): Date {

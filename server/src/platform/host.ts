@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { DueWorker } from './due-worker';
+import type { Health } from './health';
 import type { Api } from './http/api';
 import type { Sockets } from './http/sockets';
 
@@ -8,6 +9,7 @@ export interface Host {
   api: Api;
   sockets: Sockets;
   due: DueWorker;
+  health: Health;
   /** For lifecycle hooks, and for pages that are not part of the API. */
   http: FastifyInstance;
 }

@@ -2,13 +2,15 @@ import type { Logger } from 'pino';
 import type { Bus } from './bus';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
-import { failedWith, type Database } from './database/database';
+import { failedWith, type Database, type RunTransaction } from './database/database';
 
 const DEADLOCK_TRIES = 4;
 
 /** What every feature is handed. A feature that needs more (a map, a gateway) extends it. */
 export interface Platform {
   db: Database;
+  /** Features call `transact`, which builds on this. */
+  transaction: RunTransaction;
   clock: Clock;
   cipher: Cipher;
   bus: Bus;
@@ -30,7 +32,7 @@ export async function transact<Services extends Platform, Result>(
   for (let tries = 1; ; tries++) {
     const onCommit: (() => void)[] = [];
     try {
-      const result = await s.db.transaction((db) => work({ onCommit, ...s, db }));
+      const result = await s.transaction((db) => work({ ...s, db, onCommit }));
       for (const followUp of onCommit) followUp();
       return result;
     } catch (error) {

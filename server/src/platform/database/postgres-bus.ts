@@ -9,8 +9,9 @@ import { createLocalBus, GAP, type Bus } from '../bus';
 const PAYLOAD_BYTES = 7900;
 const GATHER_MS = 5;
 const RECONNECT_MS = 500;
-/** The listener only reads, so without probes it would notice a dead link after the system's two hours. */
-const PROBE_AFTER_MS = 10_000;
+/** The listener only reads, so it has to ask something to notice that its connection has gone silent. */
+const HEARTBEAT_MS = 5000;
+const ANSWER_WITHIN_MS = 10_000;
 
 /** Each payload is the sender's name and then one `topic message` a line. Messages are JSON, so they hold no newline. */
 function pack(sender: string, lines: string[]): string[] {
@@ -27,6 +28,18 @@ function pack(sender: string, lines: string[]): string[] {
     room -= size;
   }
   return payloads.map((payload) => payload.join('\n'));
+}
+
+/** Repeats the LISTEN, which changes nothing, until it fails. Then it ends the connection. */
+async function heartbeat(client: pg.Client): Promise<void> {
+  try {
+    for (;;) {
+      await sleep(HEARTBEAT_MS, undefined, { ref: false });
+      await client.query('listen moto');
+    }
+  } catch {
+    await client.end();
+  }
 }
 
 /** Delivers in this process at once, and to the others in batches, outside any write's transaction. */
@@ -51,11 +64,14 @@ export async function openPostgresBus(pool: pg.Pool, log: Logger): Promise<Bus &
 
   async function listen(): Promise<void> {
     const { connectionString } = pool.options;
-    listener = new pg.Client({ connectionString, keepAlive: true, keepAliveInitialDelayMillis: PROBE_AFTER_MS });
-    listener.on('notification', receive).on('error', (err) => log.warn({ err }, 'event listener lost'));
-    listener.once('end', () => void sleep(RECONNECT_MS, undefined, { ref: false }).then(listenAgain));
-    await listener.connect();
-    await listener.query('listen moto');
+    const deadlines = { connectionTimeoutMillis: ANSWER_WITHIN_MS, query_timeout: ANSWER_WITHIN_MS };
+    const client = new pg.Client({ connectionString, ...deadlines });
+    listener = client;
+    client.on('notification', receive).on('error', (err) => log.warn({ err }, 'event listener lost'));
+    client.once('end', () => void sleep(RECONNECT_MS, undefined, { ref: false }).then(listenAgain));
+    await client.connect();
+    await client.query('listen moto');
+    void heartbeat(client);
   }
 
   async function listenAgain(): Promise<void> {

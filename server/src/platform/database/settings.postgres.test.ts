@@ -28,7 +28,7 @@ test("the database's own date style and isolation level change nothing", async (
 
   const order = await placeOrder(await server.customer(), await server.partner());
   expect(order.createdAt).toBe(server.s.clock.now().toISOString());
-  expect(await store.db.transaction((tx) => tx.execute(sql`show transaction_isolation`))).toMatchObject({
+  expect(await store.transaction((tx) => tx.execute(sql`show transaction_isolation`))).toMatchObject({
     rows: [{ transaction_isolation: 'read committed' }],
   });
 });

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply } from 'fastify';
-import { failedWith } from '../database/database';
+import { failedWith, isOutage } from '../database/database';
 import { Problem } from '../problem';
 
 /** Fastify's own messages quote the request, so only their status is used. */
@@ -27,5 +27,5 @@ export function sendProblem(reply: FastifyReply, { body }: Problem): void {
 export function sendError(error: FastifyError, _request: unknown, reply: FastifyReply): void {
   const known = problemFor(error);
   if (!known) reply.log.error({ err: error, route: reply.request.routeOptions.url }, 'request failed');
-  sendProblem(reply, known ?? new Problem('server_error'));
+  sendProblem(reply, known ?? new Problem(isOutage(error) ? 'unavailable' : 'server_error'));
 }
