@@ -22,7 +22,7 @@ function nextKitchenDay(now: Date): Date {
 
 /** The section as the menu already spells it, so that "ÇORBALAR" joins "Çorbalar". */
 export function sectionIn(menu: readonly DishRow[], typed: string): string {
-  const section = withoutContactDetails(typed);
+  const section = withoutContactDetails(typed, 'public');
   const key = nameKey(section);
   return menu.find((dish) => nameKey(dish.section) === key)?.section ?? section;
 }
@@ -38,12 +38,12 @@ export async function findDish(s: Platform, restaurantId: string, id: string): P
 function groupOf({ id = randomUUID(), name, min, max, options }: OptionGroupInput): OptionGroup {
   return {
     id,
-    name: withoutContactDetails(name),
+    name: withoutContactDetails(name, 'public'),
     min,
     max: Math.min(max, options.length),
     options: options.map((option) => ({
       id: option.id ?? randomUUID(),
-      name: withoutContactDetails(option.name),
+      name: withoutContactDetails(option.name, 'public'),
       priceKurus: option.priceKurus,
     })),
   };
@@ -57,8 +57,8 @@ function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[], now
   return {
     ...rest,
     section,
-    name: withoutContactDetails(name),
-    description: withoutContactDetails(description),
+    name: withoutContactDetails(name, 'public'),
+    description: withoutContactDetails(description, 'public'),
     ...(moved && { position: nextPosition(others) }),
     ...(optionGroups && { optionGroups: optionGroups.map(groupOf) }),
     ...(soldOutToday !== undefined && { soldOutUntil: soldOutToday ? nextKitchenDay(now) : null }),

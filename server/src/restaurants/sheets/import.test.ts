@@ -146,7 +146,7 @@ test('any menu comes back from its export unchanged', async () => {
     .map((typed) => ({ ...typed, ...newDish.safeParse(typed).data, valid: newDish.safeParse(typed).success }))
     .filter(
       ({ valid, section, name, description }) =>
-        valid && [section, name, description].every((text) => withoutContactDetails(text) === text),
+        valid && [section, name, description].every((text) => withoutContactDetails(text, 'public') === text),
     );
   const choices = fc.record({ format: fc.constantFrom('csv', 'xlsx'), language: fc.constantFrom('tr', 'en') });
   const oneSpelling = ({ section }: { section: string }) => dishKey({ section, name: '' });

@@ -60,7 +60,7 @@ function isTotal(cells: string[]): boolean {
 }
 
 /** The filter is the dearest step of an import, and a section's name comes again on each of its rows. */
-const recent = new LRUCache<string, string>({ max: 100, memoMethod: (text) => withoutContactDetails(text) });
+const recent = new LRUCache<string, string>({ max: 100, memoMethod: (text) => withoutContactDetails(text, 'public') });
 const filtered = (text: string): string => recent.memo(text);
 
 /** The unit goes into the name, which the basket, the kitchen's ticket and the receipt all show. */
