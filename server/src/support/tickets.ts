@@ -7,7 +7,6 @@ import { lockUser } from '../accounts/accounts';
 import { refreshDesks } from '../accounts/agents';
 import { findJob, sidesOf } from '../jobs/jobs';
 import { after } from '../platform/clock';
-import { onlyRow } from '../platform/database/database';
 import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
@@ -23,7 +22,9 @@ interface NewMessage {
 }
 
 async function change(tx: Platform, id: string, fields: Partial<TicketRow>): Promise<void> {
-  const { userId, status } = onlyRow(await tx.db.update(tickets).set(fields).where(eq(tickets.id, id)).returning());
+  const [ticket] = await tx.db.update(tickets).set(fields).where(eq(tickets.id, id)).returning();
+  // The ticket goes with its owner's account, which may have been deleted since the ticket was read.
+  const { userId, status } = orNotFound(ticket);
   if (userId && status !== 'open') publish(tx, userId, 'ticket.changed', { id, status });
   await refreshDesks(tx);
 }

@@ -60,3 +60,8 @@ export async function checkpoint(s: Platform) {
   );
   return async () => void (await s.db.execute(sql`call saved.put_back()`));
 }
+
+export async function rowCounts(s: Platform) {
+  const counts = (await tablesOf(s)).map((name) => `(select count(*)::int from ${name}) as ${name}`);
+  return (await rowsOf<Record<string, number>>(s, `select ${counts.join(', ')}`))[0]!;
+}
