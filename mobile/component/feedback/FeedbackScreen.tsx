@@ -72,7 +72,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
                 value={draft.comment}
                 onChangeText={(comment) => change({ comment })}
               />
-              <ContactWarning text={draft.comment} />
+              <ContactWarning reader="call_centre" text={draft.comment} />
               <Card>
                 <SwitchRow
                   label={t('feedback.block')}

@@ -1,4 +1,5 @@
 import { limits } from '@moto/contract/limits';
+import type { Reader } from '@moto/contract/text-filter';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
@@ -14,13 +15,14 @@ interface Props {
   ticketId: string;
   label: string;
   sendLabel: string;
+  reader?: Reader;
   /** Offered while the field is empty. A tap fills it in, and sends nothing. */
   openings?: { label: string; text: string }[];
   send: SendMessage;
 }
 
 /** Give it the ticket's id as its `key`. */
-export function Composer({ ticketId, label, sendLabel, openings, send }: Props): ReactNode {
+export function Composer({ ticketId, label, sendLabel, reader, openings, send }: Props): ReactNode {
   const { t } = useTranslation();
   const draftKey = `${useMe().id} ${ticketId}`;
   const [text, setText] = useState(drafts.get(draftKey) ?? '');
@@ -51,7 +53,7 @@ export function Composer({ ticketId, label, sendLabel, openings, send }: Props):
           ))}
         </ChipRow>
       )}
-      <ContactWarning text={text} />
+      <ContactWarning text={text} reader={reader} />
       <ErrorLine error={send.error} />
       <Field
         ref={field}

@@ -55,7 +55,7 @@ export default function NewTicketScreen({ route, navigation }: ScreenProps<'NewT
       />
       <TripPicker jobId={jobId} onChange={(id) => setValue('jobId', id)} />
       <FormField control={control} name="text" label={t('support.whatHappened')} multiline />
-      <ContactWarning text={text} />
+      <ContactWarning reader="call_centre" text={text} />
       <Footnote icon="lock-closed" text={t('support.onlyCallCentre')} />
     </Screen>
   );

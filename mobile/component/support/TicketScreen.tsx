@@ -41,6 +41,7 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
         ticketId={id}
         label={t(status === 'closed' ? 'support.writeToReopen' : 'support.write')}
         sendLabel={t('support.send')}
+        reader="call_centre"
         send={send}
       />
     </>

@@ -30,7 +30,7 @@ export function RenameSheet({ section, onClose }: { section: string; onClose: ()
         onChangeText={setTo}
         maxLength={menuLimits.nameLength}
       />
-      <ContactWarning text={to} />
+      <ContactWarning reader="public" text={to} />
       <ErrorLine error={rename.error} />
     </Sheet>
   );
