@@ -68,7 +68,12 @@ export const callRoutes = {
   },
 } as const satisfies RouteTable;
 
-export const callProblems = { call_not_allowed: 403, too_many_calls: 429, no_free_number: 503 } as const;
+export const callProblems = {
+  call_not_allowed: 403,
+  too_many_calls: 429,
+  no_free_number: 503,
+  phone_is_ours: 400,
+} as const;
 
 export const callEvents = {
   'call.missed': missedCall.pick({ from: true, job: true }),

@@ -37,6 +37,7 @@ export const en = {
   problems: {
     call_not_allowed: 'This call is no longer available. Support can still help.',
     too_many_calls: 'You have used all your calls for this order or ride. Support can help.',
+    phone_is_ours: 'That is one of our own numbers. Enter the number that rings in your restaurant.',
     no_free_number: 'All our lines are busy. Try again shortly, or call support.',
   },
 };
@@ -80,6 +81,7 @@ export const tr: typeof en = {
   problems: {
     call_not_allowed: 'Bu arama artık yapılamıyor. Destek ekibi yardımcı olabilir.',
     too_many_calls: 'Arama hakkınız doldu. Destek ekibi yardımcı olabilir.',
+    phone_is_ours: 'Bu, bizim numaralarımızdan biri. Restoranınızda çalan numarayı girin.',
     no_free_number: 'Tüm hatlarımız dolu. Birazdan tekrar deneyin ya da destek hattını arayın.',
   },
 };

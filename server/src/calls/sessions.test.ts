@@ -5,6 +5,7 @@ import { transact } from '../platform/platform';
 import { orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, startServer } from '../testing/server';
 import { refusal, type TestUser } from '../testing/user';
+import { writeNumber } from './carrier-numbers';
 import { recordEnd } from './records';
 import { callsData } from './personal-data';
 import type { Dial } from './router/dialling';
@@ -97,6 +98,23 @@ test('a restaurant takes calls on its line, and calls from there or from its par
   await storeNumber(server.s, partner.restaurant.id, customer.phone, 'line');
   expect(await refusal(sessionOf(customer, id, 'restaurant'))).toMatchObject(notAllowed);
   expect(await refusal(sessionOf(customer, id, 'customer'))).toMatchObject(notAllowed);
+});
+
+test('a restaurant’s line may be a 0850 or 444 number, but not a premium one or one of ours', async () => {
+  const server = await startServer();
+  const { id, customer, partner } = await orderUpTo(server, 'accepted');
+  const setLine = (phone: string) => partner.call('PUT /partner/line', { body: { phone } });
+  for (const [typed, line] of Object.entries({ '0850 000 99 99': '+908500009999', '444 0 000': '+904440000' })) {
+    await setLine(typed);
+    const { proxyNumber } = await sessionOf(customer, id, 'restaurant');
+    expect(await whoRings(server, customer.phone, proxyNumber)).toBe(line);
+    expect(writeNumber(line, 'national', 'TR')).toBe(typed.replaceAll(' ', ''));
+    const calls = { ...standInCalls, pool: [...standInCalls.pool, line] };
+    expect(await whoRings({ s: { ...server.s, calls } }, customer.phone, proxyNumber)).toBe('no-session');
+  }
+  for (const ours of [standInCalls.centreNumber, standInCalls.pool[3]!])
+    expect((await refusal(setLine(ours))).code).toBe('phone_is_ours');
+  expect((await refusal(setLine('0900 000 00 01'))).status).toBe(400);
 });
 
 test('a used number rests two hours; meanwhile the pool is exhausted and only the call centre is offered', async () => {

@@ -1,3 +1,4 @@
+import type { LineRules } from '../accounts/phones/parse';
 import type { AccountServices } from '../accounts/services';
 import type { Host } from '../platform/host';
 import { markFavourite, unmarkFavourite } from './favourites';
@@ -6,7 +7,7 @@ import { createPageReader } from './page';
 import { registerPartner } from './partner/routes';
 import { readMenuPhoto } from './photos';
 
-export function registerRestaurants(host: Host, s: AccountServices): void {
+export function registerRestaurants(host: Host, s: AccountServices & LineRules): void {
   const { api } = host;
   const readPage = createPageReader(s);
 

@@ -12,7 +12,8 @@ export interface Phone {
 export type Countries = readonly [CountryCode, ...CountryCode[]];
 
 const mobile: readonly PhoneNumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
-const mobileOrLandline: readonly PhoneNumberType[] = [...mobile, 'FIXED_LINE'];
+/** The library files Turkey's 0850 numbers under VOIP, and its 444 numbers under UAN. */
+const businessLine: readonly PhoneNumberType[] = [...mobile, 'FIXED_LINE', 'VOIP', 'UAN'];
 
 function read(cleaned: string, defaultCountry: CountryCode): PhoneNumber {
   try {
@@ -53,7 +54,15 @@ export function parseMobile(typed: string, countries: Countries): Phone {
   return parse(typed, countries, mobile);
 }
 
-/** A restaurant's line may be a landline, but never a premium number. */
-export function parseLine(typed: string, countries: Countries): Phone {
-  return parse(typed, countries, mobileOrLandline);
+export interface LineRules {
+  countries: Countries;
+  /** The service's own numbers. Dialling one of them would make a call loop. */
+  calls: { pool: readonly string[]; centreNumber: string };
+}
+
+/** A restaurant's line may be a landline or a business number, but never a premium number or one of ours. */
+export function parseLine(typed: string, { countries, calls }: LineRules): Phone {
+  const line = parse(typed, countries, businessLine);
+  if (line.number === calls.centreNumber || calls.pool.includes(line.number)) throw new Problem('phone_is_ours');
+  return line;
 }

@@ -28,11 +28,11 @@ export function callIdFor(s: Platform, key: string | undefined, ...question: (st
   return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-/** Someone's number, unless it is gone or the service no longer dials its country. */
+/** Someone's number, unless it is gone, has become one of ours, or is in a country that the service no longer dials. */
 export async function diallableNumber(s: CallServices, ownerId: string): Promise<Phone | undefined> {
   const number = await revealNumber(s, ownerId);
   try {
-    return number === undefined ? undefined : parseLine(number, s.countries);
+    return number === undefined ? undefined : parseLine(number, s);
   } catch (error) {
     if (error instanceof Problem) return undefined;
     throw error;

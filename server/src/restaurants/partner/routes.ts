@@ -1,4 +1,5 @@
 import { MINUTE } from '@moto/contract/policy';
+import type { LineRules } from '../../accounts/phones/parse';
 import type { AccountServices } from '../../accounts/services';
 import { after } from '../../platform/clock';
 import type { Host } from '../../platform/host';
@@ -20,7 +21,7 @@ import { changeSettings, pauseUntil, restaurantOf, setCoverPhoto, setLine } from
 type RestaurantRoute = 'PATCH /partner/restaurant' | `${'PUT' | 'DELETE'} /partner/${'pause' | 'line' | 'photo'}`;
 type DishRoute = 'PATCH /partner/menu/items/:id' | `${'PUT' | 'DELETE'} /partner/menu/items/:id/photo`;
 
-function registerSettings(api: Api, s: AccountServices): void {
+function registerSettings(api: Api, s: AccountServices & LineRules): void {
   function route<Key extends RestaurantRoute>(
     key: Key,
     change: (id: string, request: ApiRequest<Key>) => Promise<RestaurantRow>,
@@ -37,8 +38,8 @@ function registerSettings(api: Api, s: AccountServices): void {
   route('PATCH /partner/restaurant', (id, { body }) => changeSettings(s, id, body));
   route('PUT /partner/pause', (id, { body }) => pauseUntil(s, id, after(s.clock.now(), body.minutes * MINUTE)));
   route('DELETE /partner/pause', (id) => pauseUntil(s, id, null));
-  route('PUT /partner/line', (id, { body }) => setLine(s, id, body.phone));
-  route('DELETE /partner/line', (id) => setLine(s, id, null));
+  route('PUT /partner/line', (id, { caller, body }) => setLine(s, caller.id, id, body.phone));
+  route('DELETE /partner/line', (id, { caller }) => setLine(s, caller.id, id, null));
   route('PUT /partner/photo', async (id, { file }) => setCoverPhoto(s, id, await cleanMenuPhoto(file.bytes)));
   route('DELETE /partner/photo', (id) => setCoverPhoto(s, id, null));
 }
@@ -97,7 +98,7 @@ function registerMenu(api: Api, s: Platform): void {
   });
 }
 
-export function registerPartner({ api }: Host, s: AccountServices): void {
+export function registerPartner({ api }: Host, s: AccountServices & LineRules): void {
   registerSettings(api, s);
   registerMenu(api, s);
 }

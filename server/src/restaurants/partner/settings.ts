@@ -1,8 +1,8 @@
 import type { RestaurantSettings } from '@moto/contract/partner';
 import { eq } from 'drizzle-orm';
+import { lockUser } from '../../accounts/accounts';
 import { eraseNumber, storeNumber } from '../../accounts/phones/directory';
-import { parseLine } from '../../accounts/phones/parse';
-import type { AccountServices } from '../../accounts/services';
+import { parseLine, type LineRules } from '../../accounts/phones/parse';
 import { onlyRow } from '../../platform/database/database';
 import { transact, type Platform } from '../../platform/platform';
 import { orNotFound } from '../../platform/problem';
@@ -39,9 +39,16 @@ export function pauseUntil(s: Platform, id: string, pausedUntil: Date | null): P
 }
 
 /** With null, calls go to the partner's own number again. */
-export function setLine(s: AccountServices, id: string, typed: string | null): Promise<RestaurantRow> {
-  const line = typed === null ? null : parseLine(typed, s.countries);
+export function setLine(
+  s: Platform & LineRules,
+  userId: string,
+  id: string,
+  typed: string | null,
+): Promise<RestaurantRow> {
+  const line = typed === null ? null : parseLine(typed, s);
   return transact(s, async (tx) => {
+    // Deleting the account erases the line, so the two must not overlap.
+    await lockUser(tx, userId);
     await (line ? storeNumber(tx, id, line.number, 'line') : eraseNumber(tx, id));
     return update(tx, id, { hasLine: line !== null });
   });
