@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { applicationRoutes } from './applications';
+import { attemptRoutes } from './attempts';
 import { callRoutes } from './calls';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
@@ -32,6 +33,7 @@ export const routes = {
   ...drivingRoutes,
   ...orderRoutes,
   ...rideRoutes,
+  ...attemptRoutes,
   ...deskRoutes,
   ...privacyRoutes,
   ...demoRoutes,

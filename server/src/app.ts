@@ -21,6 +21,7 @@ import { registerFeedback } from './feedback/routes';
 import type { Geo } from './geo/geo';
 import { withGuardedRouter } from './geo/guarded';
 import { registerGeo } from './geo/routes';
+import { registerAttempts } from './jobs/attempts';
 import { noticeArrival } from './orders/courier';
 import { orderDispatch } from './orders/dispatching';
 import { registerOrders } from './orders/routes';
@@ -116,6 +117,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   registerDispatch(host, s);
   registerOrders(host, s);
   registerRides(host, s);
+  registerAttempts(host, s);
   registerDesk(host, s);
   registerPrivacy(host, s);
 

@@ -27,6 +27,9 @@ export const idempotencyKeys = pgTable(
     key: text().primaryKey(),
     requestHash: text().notNull(),
     resultId: uuid().notNull(),
+    /** How many requests with this key have begun and not failed. */
+    openTries: integer().notNull().default(0),
+    lastTriedAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [index().on(table.createdAt)],

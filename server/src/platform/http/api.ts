@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Platform } from '../platform';
 import { orNotFound, Problem } from '../problem';
 import { tokenOf, type Authenticate, type Caller } from './caller';
-import { createOnce } from './idempotency';
+import { createOnce, scopeKey } from './idempotency';
 import type { Sockets } from './sockets';
 
 export type ApiRequest<Key extends Route> = ParsedRequestOf<Key> & {
@@ -79,7 +79,7 @@ export class Api {
       request.reply.code(201);
       if (typeof header !== 'string') return handlers.create(request, randomUUID());
       const upload = request.file ? [query, hash('sha256', request.file.bytes)] : [];
-      return createOnce(this.s, [caller?.id, key, header].join(' '), [params, body, ...upload], {
+      return createOnce(this.s, scopeKey(caller?.id, key, header), [params, body, ...upload], {
         create: (id) => handlers.create(request, id),
         replay: (id) => handlers.replay(request, id),
       });

@@ -70,7 +70,7 @@ test('an upload one byte over its limit is refused, not cut short', async () => 
   expect((await partner.send('POST /partner/menu/import', { body: {} })).status).toBe(400);
 });
 
-test('an idempotency key gives one result, is scoped to its user, and lasts a day', async () => {
+test('an idempotency key gives one result, is scoped to its user, and lasts 90 days', async () => {
   const server = await startServer();
   const [user, other] = [await server.signIn(), await server.signIn()];
   const request = { body: address, idempotencyKey: 'one' };
@@ -84,6 +84,8 @@ test('an idempotency key gives one result, is scoped to its user, and lasts a da
   expect((await refusal(changed)).code).toBe('idempotency_key_reused');
   expect((await other.call('POST /addresses', request)).id).not.toBe(id);
 
+  await server.advance(89 * DAY);
+  expect((await user.call('POST /addresses', request)).id).toBe(id);
   await server.advance(DAY + HOUR);
   expect((await user.call('POST /addresses', request)).id).not.toBe(id);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@moto/contract/policy';
-import { lt, sql } from 'drizzle-orm';
+import { MINUTE, policy } from '@moto/contract/policy';
+import { eq, lt, not, sql, type SQL } from 'drizzle-orm';
 import { after } from '../clock';
 import { onlyRow } from '../database/database';
 import { pick, prepared, type Slots } from '../database/prepared';
@@ -15,12 +15,29 @@ export interface Creation<View> {
   replay(id: string): Promise<View | undefined>;
 }
 
-/** Gives the first claim's row, which the empty update makes it return. */
+/** A try that has neither failed nor created anything by then died with its process. */
+const LONGEST_TRY_MS = 2 * MINUTE;
+/** A withdrawn key has this in place of its request's hash, so no request matches it. */
+const WITHDRAWN = 'withdrawn';
+
+/** A key counts for one user and one route. */
+export const scopeKey = (userId: string | undefined, route: string, key: string): string =>
+  [userId, route, key].join(' ');
+
+const storedKey = (s: Platform, scopedKey: string): string => s.cipher.hash('idempotency', scopedKey);
+
+/** Counts this try, and gives the first claim's row. */
 const claimKey = prepared((db, $: Slots<typeof idempotencyKeys.$inferInsert>) =>
   db
     .insert(idempotencyKeys)
-    .values(pick($, 'key', 'requestHash', 'resultId', 'createdAt'))
-    .onConflictDoUpdate({ target: idempotencyKeys.key, set: { key: sql`excluded.key` } })
+    .values({ ...pick($, 'key', 'requestHash', 'resultId', 'createdAt'), openTries: 1 })
+    .onConflictDoUpdate({
+      target: idempotencyKeys.key,
+      set: {
+        openTries: sql`${idempotencyKeys.openTries} + (${idempotencyKeys.requestHash} = excluded.request_hash)::int`,
+        lastTriedAt: sql`excluded.created_at`,
+      },
+    })
     .returning({ requestHash: idempotencyKeys.requestHash, resultId: idempotencyKeys.resultId }),
 );
 
@@ -35,7 +52,7 @@ export async function createOnce<View>(
   creation: Creation<View>,
 ): Promise<View> {
   const claim = {
-    key: s.cipher.hash('idempotency', scopedKey),
+    key: storedKey(s, scopedKey),
     requestHash: s.cipher.hash('request', JSON.stringify(request)),
     resultId: randomUUID(),
     createdAt: s.clock.now(),
@@ -47,11 +64,46 @@ export async function createOnce<View>(
     return earlier ?? (await creation.create(resultId));
   } catch (error) {
     const concurrent = await creation.replay(resultId);
-    if (concurrent === undefined) throw error;
-    return concurrent;
+    if (concurrent !== undefined) return concurrent;
+    await s.db
+      .update(idempotencyKeys)
+      .set({ openTries: sql`${idempotencyKeys.openTries} - 1` })
+      .where(eq(idempotencyKeys.key, claim.key));
+    throw error;
   }
 }
 
+function isRunning(s: Platform): SQL<boolean> {
+  const { openTries, lastTriedAt, createdAt } = idempotencyKeys;
+  const since = after(s.clock.now(), -LONGEST_TRY_MS).toISOString();
+  return sql`(${openTries} > 0 and coalesce(${lastTriedAt}, ${createdAt}) > ${since})`;
+}
+
+/** The id that a key reserved. Unless that thing exists, `running` says that a request may yet create it. */
+export async function lookUpKey(
+  s: Platform,
+  scopedKey: string,
+): Promise<{ resultId: string; running: boolean } | undefined> {
+  const [claim] = await s.db
+    .select({ resultId: idempotencyKeys.resultId, running: isRunning(s) })
+    .from(idempotencyKeys)
+    .where(eq(idempotencyKeys.key, storedKey(s, scopedKey)));
+  return claim;
+}
+
+/** Refuses the key from now on, even if its request has not arrived yet. Gives false while a request with it runs. */
+export async function withdrawKey(s: Platform, scopedKey: string): Promise<boolean> {
+  const withdrawn = await s.db
+    .insert(idempotencyKeys)
+    .values({ key: storedKey(s, scopedKey), requestHash: WITHDRAWN, resultId: randomUUID(), createdAt: s.clock.now() })
+    .onConflictDoUpdate({ target: idempotencyKeys.key, set: { requestHash: WITHDRAWN }, setWhere: not(isRunning(s)) })
+    .returning({ key: idempotencyKeys.key });
+  return withdrawn.length > 0;
+}
+
+/** A key lasts as long as an unused session, so a phone that is still signed in can always ask about its last request. */
 export async function forgetOldKeys(s: Platform): Promise<void> {
-  await s.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, after(s.clock.now(), -DAY)));
+  await s.db
+    .delete(idempotencyKeys)
+    .where(lt(idempotencyKeys.createdAt, after(s.clock.now(), -policy.accounts.sessionLifeMs)));
 }
