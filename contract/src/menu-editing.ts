@@ -10,6 +10,7 @@ export const menuLimits = {
   descriptionLength: 500,
   optionGroups: 10,
   optionsInAGroup: 30,
+  optionsInAMenu: 20_000,
   requiredInAGroup: 5,
 } as const;
 

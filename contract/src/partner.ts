@@ -32,7 +32,9 @@ export type OwnMenu = z.infer<typeof ownMenu>;
 
 const roles = ['partner'] as const;
 const onRestaurant = { roles, response: ownRestaurant } as const;
-const onDish = { roles, params: byId, response: ownDish } as const;
+/** A menu can be large, and changes to it wait for each other. */
+const onMenu = { roles, heavy: true } as const;
+const onDish = { ...onMenu, params: byId, response: ownDish } as const;
 const flag = z.stringbool().default(false);
 
 export const partnerRoutes = {
@@ -57,40 +59,40 @@ export const partnerRoutes = {
   'PUT /partner/photo': { ...onRestaurant, summary: 'Set the cover photo', uploadBytes: limits.photoBytes },
   'DELETE /partner/photo': { ...onRestaurant, summary: 'Remove the cover photo' },
 
-  'GET /partner/menu': { roles, summary: 'My whole menu, in order', response: ownMenu },
-  'POST /partner/menu/items': { roles, summary: 'Add a dish', body: newDish, response: ownDish, creates: true },
+  'GET /partner/menu': { ...onMenu, summary: 'My whole menu, in order', response: ownMenu },
+  'POST /partner/menu/items': { ...onMenu, summary: 'Add a dish', body: newDish, response: ownDish, creates: true },
   'PATCH /partner/menu/items/:id': { ...onDish, summary: 'Change the given fields of a dish', body: dishChanges },
   'DELETE /partner/menu/items/:id': { ...onDish, summary: 'Delete a dish. Past orders keep it.', response: nothing },
   'PUT /partner/menu/items/:id/photo': { ...onDish, summary: "Set a dish's photo", uploadBytes: limits.photoBytes },
   'DELETE /partner/menu/items/:id/photo': { ...onDish, summary: "Remove a dish's photo" },
   'PUT /partner/menu/order': {
-    roles,
+    ...onMenu,
     summary: 'The named sections, and the named dishes, take each other’s places in the order given',
     body: z.object({ sections: z.array(sectionName).default([]), itemIds: z.array(id).default([]) }),
     response: nothing,
   },
   'POST /partner/menu/rename-section': {
-    roles,
+    ...onMenu,
     summary: 'Rename a section, or merge it into the one that has that name',
     body: z.object({ from: sectionName, to: menuName }),
     response: nothing,
   },
   'POST /partner/menu/reprice': {
-    roles,
+    ...onMenu,
     summary: 'Change prices by a percentage. A stale `version` gets 409, so that it is never applied twice.',
     body: repricing,
     response: z.object({ changed: z.int() }),
     creates: true,
   },
   'POST /partner/menu/import': {
-    roles,
+    ...onMenu,
     summary: 'Add and update dishes from XLSX, CSV or pasted cells. With `preview`, nothing is saved.',
     query: z.object({ preview: flag, skipProblems: flag, hideOthers: flag }),
     uploadBytes: limits.menuFileBytes,
     response: importReport,
   },
   'GET /partner/menu/export': {
-    roles,
+    ...onMenu,
     summary: 'The menu as a file that imports again unchanged',
     query: z.object({ format: z.enum(['xlsx', 'csv']).default('xlsx'), language: z.enum(['tr', 'en']).default('tr') }),
     response: 'application/octet-stream',
@@ -101,6 +103,7 @@ export const partnerProblems = {
   dish_exists: 409,
   menu_changed: 409,
   menu_full: 409,
+  menu_options_full: 409,
   menu_file_too_large: 413,
   menu_file_too_many_rows: 413,
   menu_file_unreadable: 422,

@@ -46,7 +46,7 @@ export const myData = z.object({
 export type MyData = z.infer<typeof myData>;
 
 export const privacyRoutes = {
-  'GET /me/export': { summary: 'All my data', roles: signedIn, response: myData },
+  'GET /me/export': { summary: 'All my data', roles: signedIn, response: myData, heavy: true },
   'DELETE /me': {
     summary: 'Erase my account. It waits for a running job, and never for a case.',
     roles: signedIn,

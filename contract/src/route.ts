@@ -24,6 +24,8 @@ export interface RouteSpec {
   response: z.ZodType | `${string}/${string}`;
   /** Answers 201 and honours `Idempotency-Key`. */
   creates?: true;
+  /** Its work or its answer can be large, so a user's heavy requests run one at a time. */
+  heavy?: true;
 }
 
 export type RouteTable = Record<RouteKey, RouteSpec>;

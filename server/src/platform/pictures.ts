@@ -4,20 +4,36 @@ import { onlyRow } from './database/database';
 import type { Platform } from './platform';
 import { orNotFound, Problem } from './problem';
 import { pictures } from './tables';
+import { createWorkQueue } from './work-queue';
 
-/** Upright, no larger than `maxSide`, and re-encoded, which drops all metadata. Call it outside a transaction. */
+const DECODE_WITHIN_S = 30;
+
+/** The largest progressive JPEG or interlaced PNG takes 400 MB to decode, so a process decodes one at a time. */
+const decoding = createWorkQueue({ running: 1, waiting: 12 });
+
+/**
+ * Gives the picture upright, on white where it was transparent, and no larger than `maxSide`. Encoding it anew drops
+ * all metadata. Call it outside a transaction.
+ */
 export async function cleanPicture(upload: Uint8Array, maxSide: number): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
+  // No upload is decoded twice, and the other cores are for other requests.
+  sharp.cache(false);
+  sharp.concurrency(1);
   try {
     const picture = sharp(upload, { limitInputPixels: false });
     const { format, width, height } = await picture.metadata();
     if (!['jpeg', 'png', 'webp'].includes(format)) throw new Problem('picture_unreadable');
     if (width * height > limits.photoPixels) throw new Problem('too_large');
-    return await picture
-      .rotate()
-      .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-      .webp()
-      .toBuffer();
+    return await decoding(() =>
+      picture
+        .rotate()
+        .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .webp()
+        .timeout({ seconds: DECODE_WITHIN_S })
+        .toBuffer(),
+    );
   } catch (error) {
     throw error instanceof Problem ? error : new Problem('picture_unreadable');
   }

@@ -12,19 +12,30 @@ import { menuItems, PLAIN_ART, restaurants, type DishRow } from './tables';
 import { menuItemView } from './views';
 
 const COVER_PICTURES = 4;
+/** A statement's rows are converted in one go, during which no other request is served. */
+const DISHES_A_STATEMENT = 100;
 
 export type NewMenuItem = Pick<MenuItem, 'section' | 'name' | 'priceKurus'> & Partial<Omit<MenuItem, 'photoUrl'>>;
 
-/** In the menu's order. A section stands where its first dish does, and holds all of its dishes. */
-export function menuRows(s: Platform, restaurantId: string): Promise<DishRow[]> {
-  return s.db
-    .select()
-    .from(menuItems)
-    .where(eq(menuItems.restaurantId, restaurantId))
-    .orderBy(sql`min(${menuItems.position}) over (partition by ${menuItems.section})`, menuItems.position);
+function* batchesOf<Dish>(dishes: readonly Dish[]): Generator<Dish[]> {
+  for (let at = 0; at < dishes.length; at += DISHES_A_STATEMENT) yield dishes.slice(at, at + DISHES_A_STATEMENT);
 }
 
 const selectDish = rowsBy(menuItems, 'id');
+
+/** In the menu's order. A section stands where its first dish does, and holds all of its dishes. */
+export async function menuRows(s: Platform, restaurantId: string): Promise<DishRow[]> {
+  const inOrder = await s.db
+    .select({ id: menuItems.id })
+    .from(menuItems)
+    .where(eq(menuItems.restaurantId, restaurantId))
+    .orderBy(sql`min(${menuItems.position}) over (partition by ${menuItems.section})`, menuItems.position);
+  const rows: DishRow[] = [];
+  for (const batch of batchesOf(inOrder)) {
+    rows.push(...(await Promise.all(batch.map(({ id }) => selectDish(s, id)))).flat());
+  }
+  return rows;
+}
 
 /** Those of the given items that are on this restaurant's menu now. */
 export async function menuItemsById(s: Platform, restaurantId: string, ids: string[]): Promise<MenuItem[]> {
@@ -87,14 +98,16 @@ const fromExcluded = Object.fromEntries(
   dishColumns.map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
 );
 
-/** Adds or replaces whole rows, inside `changeMenu`. They travel as one JSON value, so thousands are one statement. */
+/** Adds or replaces whole rows, inside `changeMenu`. Each batch travels as one JSON value. */
 export async function writeDishes(tx: Platform, dishes: readonly DishRow[]): Promise<void> {
   const fields = dishColumns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
-  const json = JSON.stringify(dishes.map((dish) => ({ ...dish, foldedName: searchable(dish.name) })));
-  await tx.db
-    .insert(menuItems)
-    .select(sql`select * from jsonb_to_recordset(${json}::text::jsonb) as dish(${sql.join(fields, sql`, `)})`)
-    .onConflictDoUpdate({ target: menuItems.id, set: fromExcluded });
+  for (const batch of batchesOf(dishes)) {
+    const json = JSON.stringify(batch.map((dish) => ({ ...dish, foldedName: searchable(dish.name) })));
+    await tx.db
+      .insert(menuItems)
+      .select(sql`select * from jsonb_to_recordset(${json}::text::jsonb) as dish(${sql.join(fields, sql`, `)})`)
+      .onConflictDoUpdate({ target: menuItems.id, set: fromExcluded });
+  }
 }
 
 /** Adds to the end of the menu. */

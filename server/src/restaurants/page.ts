@@ -1,6 +1,7 @@
 import type { Point } from '@moto/contract/common';
-import { restaurant, restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
+import { restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
 import { LRUCache } from 'lru-cache';
+import { encodeJson, type EncodedJson } from '../platform/http/encoded-json';
 import type { Platform } from '../platform/platform';
 import { isFavourite } from './favourites';
 import { menuRows } from './menu';
@@ -8,46 +9,63 @@ import { restaurantById } from './restaurants';
 import type { RestaurantRow } from './tables';
 import { isSoldOut, menuItemView, restaurantView } from './views';
 
-const CACHE_BYTES = 20_000_000;
+const CACHE_BYTES = 64_000_000;
 
-interface KeptMenu {
+interface CachedMenu {
   version: number;
   /** When the first sold-out dish comes back. */
-  goodUntil: number;
-  items: MenuItem[];
-  /** The end of the page's JSON, from the menu on. */
-  json: Buffer;
+  validUntil: number;
+  json: EncodedJson<MenuItem[]>;
 }
 
-type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<{ page: RestaurantPage; json: Buffer }>;
+type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<EncodedJson<RestaurantPage>>;
+
+/** Customers see sold-out dishes, and not those that are off sale. */
+async function buildMenu(s: Platform, restaurantId: string): Promise<CachedMenu> {
+  // The version is read first, so the dishes are at least as new as it says.
+  const { menuVersion: version } = await restaurantById(s, restaurantId);
+  const rows = (await menuRows(s, restaurantId)).filter((row) => row.available);
+  const now = s.clock.now();
+  const validUntil = Math.min(...rows.filter((row) => isSoldOut(row, now)).map((row) => Number(row.soldOutUntil)));
+  const items = rows.map((row) => menuItemView(row, now));
+  return { version, validUntil, json: await encodeJson(restaurantPage.shape.menu, items) };
+}
 
 /**
- * The most read answer of all, so each process keeps menus ready as JSON. Every read still fetches the restaurant's
- * row with its menu version, which makes a change on any process show at once.
+ * This is the most read answer of all, so each process keeps menus ready as JSON. Every read still fetches the
+ * restaurant's row with its menu version, which makes a change on any process show at once.
  */
 export function createPageReader(s: Platform): ReadPage {
-  const menus = new LRUCache<string, KeptMenu>({
+  const cache = new LRUCache<string, CachedMenu>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: ({ json }) => json.length,
+    sizeCalculation: ({ json }) => json.byteLength,
   });
+  const builds = new Map<string, Promise<CachedMenu>>();
 
-  async function menuOf({ id, menuVersion }: RestaurantRow, now: Date): Promise<KeptMenu> {
-    const kept = menus.get(id);
-    if (kept?.version === menuVersion && +now < kept.goodUntil) return kept;
-    const rows = await menuRows(s, id);
-    const items = restaurantPage.shape.menu.parse(rows.map((row) => menuItemView(row, now)));
-    const goodUntil = Math.min(...rows.filter((row) => isSoldOut(row, now)).map((row) => Number(row.soldOutUntil)));
-    const menu = { version: menuVersion, goodUntil, items, json: Buffer.from(`,"menu":${JSON.stringify(items)}}`) };
-    menus.set(id, menu);
-    return menu;
+  /** A menu has one build under way at most, which all its readers share. */
+  function sharedBuild(id: string): Promise<CachedMenu> {
+    const build =
+      builds.get(id) ??
+      buildMenu(s, id)
+        .then((menu) => {
+          cache.set(id, menu);
+          return menu;
+        })
+        .finally(() => builds.delete(id));
+    builds.set(id, build);
+    return build;
+  }
+
+  async function menuOf({ id, menuVersion }: RestaurantRow, now: Date): Promise<EncodedJson<MenuItem[]>> {
+    let menu = cache.get(id);
+    // A build that was already under way may predate this reader's version. The next one cannot.
+    while (!menu || menu.version < menuVersion || menu.validUntil <= +now) menu = await sharedBuild(id);
+    return menu.json;
   }
 
   return async (id, userId, to) => {
     const now = s.clock.now();
     const [row, favourite] = await Promise.all([restaurantById(s, id), isFavourite(s, userId, id)]);
-    const head = restaurant.parse(restaurantView(row, favourite, now, to));
-    const menu = await menuOf(row, now);
-    const json = Buffer.concat([Buffer.from(JSON.stringify(head).slice(0, -1)), menu.json]);
-    return { page: { menu: menu.items, ...head }, json };
+    return encodeJson(restaurantPage, { ...restaurantView(row, favourite, now, to), menu: await menuOf(row, now) });
   };
 }

@@ -12,12 +12,9 @@ export function registerRestaurants(host: Host, s: AccountServices & LineRules):
   const readPage = createPageReader(s);
 
   api.route('GET /restaurants', ({ caller, query }) => listRestaurants(s, caller.id, query));
-  api.route('GET /restaurants/:id', async ({ caller, params, query: { lat, lng }, reply }) => {
+  api.route('GET /restaurants/:id', ({ caller, params, query: { lat, lng } }) => {
     const to = lat === undefined || lng === undefined ? undefined : { lat, lng };
-    const { page, json } = await readPage(params.id, caller.id, to);
-    // The reader has passed it through the view already. A serializer may give bytes, though its type says text.
-    reply.type('application/json; charset=utf-8').serializer(() => json as unknown as string);
-    return page;
+    return readPage(params.id, caller.id, to);
   });
   api.route('GET /menu-photos/:id', async ({ params, reply }) => {
     const photo = await readMenuPhoto(s, params.id);

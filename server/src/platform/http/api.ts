@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { SECOND } from '@moto/contract/policy';
 import { problem } from '@moto/contract/problems';
 import type { RouteSpec } from '@moto/contract/route';
 import { routes, type ParsedRequestOf, type ResponseOf, type Route, type Routes } from '@moto/contract/routes';
@@ -7,6 +8,8 @@ import { z } from 'zod';
 import type { Platform } from '../platform';
 import { orNotFound, Problem } from '../problem';
 import { tokenOf, type Authenticate, type Caller } from './caller';
+import { encodedBody, EncodedJson, encodeJson } from './encoded-json';
+import { FairShare, type RequestClass } from './fair-share';
 import { createOnce, scopeKey } from './idempotency';
 import type { Sockets } from './sockets';
 
@@ -17,7 +20,8 @@ export type ApiRequest<Key extends Route> = ParsedRequestOf<Key> & {
   reply: FastifyReply;
 };
 
-type Handler<Key extends Route> = (request: ApiRequest<Key>) => ResponseOf<Key> | Promise<ResponseOf<Key>>;
+type Answer<Key extends Route> = ResponseOf<Key> | EncodedJson<ResponseOf<Key>>;
+type Handler<Key extends Route> = (request: ApiRequest<Key>) => Answer<Key> | Promise<Answer<Key>>;
 type CreatingRoute = { [Key in Route]: Routes[Key] extends { creates: true } ? Key : never }[Route];
 
 interface CreatingHandlers<Key extends Route> {
@@ -26,6 +30,9 @@ interface CreatingHandlers<Key extends Route> {
   /** Today's view of the thing with this id, if it came to exist. */
   replay(request: ApiRequest<Key>, id: string): Promise<ResponseOf<Key> | undefined>;
 }
+
+/** A heavy answer's reader is dropped after taking nothing for this long. */
+const STALLED_READER_MS = 15 * SECOND;
 
 const idempotencyHeader = z.looseObject({ 'idempotency-key': z.string().min(1).max(200).optional() });
 
@@ -55,8 +62,30 @@ async function uploadOf(request: FastifyRequest, fileSize: number): Promise<{ na
   return { name: part.filename, bytes: orNotFound(bytes, 'invalid_request') };
 }
 
+function classOf({ uploadBytes, heavy }: RouteSpec): RequestClass {
+  if (uploadBytes) return 'upload';
+  return heavy ? 'heavy' : 'ordinary';
+}
+
+/** Reads the upload, runs the handler, and gives what Fastify should send. */
+async function respond<Key extends Route>(
+  spec: RouteSpec,
+  handler: Handler<Key>,
+  reply: FastifyReply,
+): Promise<unknown> {
+  const { caller, params, query, body } = reply.request;
+  const file = spec.uploadBytes === undefined ? undefined : await uploadOf(reply.request, spec.uploadBytes);
+  const answer = await handler({ caller, params, query, body, file, reply } as unknown as ApiRequest<Key>);
+  if (typeof spec.response === 'string') reply.type(spec.response);
+  else if (answer instanceof EncodedJson) return encodedBody(reply, answer);
+  else if (spec.heavy) return encodedBody(reply, await encodeJson(spec.response, answer));
+  return answer;
+}
+
 /** The only way to add an API route: its roles, input and view all come from the contract. */
 export class Api {
+  private readonly fairShare = new FairShare();
+
   constructor(
     private readonly http: FastifyInstance,
     private readonly s: Platform,
@@ -105,12 +134,15 @@ export class Api {
         request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
         done();
       },
-      handler: async (request, reply) => {
-        const { caller, params, query, body } = request;
-        const file = spec.uploadBytes === undefined ? undefined : await uploadOf(request, spec.uploadBytes);
-        const answer = await handler({ caller, params, query, body, file, reply } as unknown as ApiRequest<Key>);
-        if (typeof spec.response === 'string') reply.type(spec.response);
-        return answer;
+      handler: ({ caller }, reply) => {
+        if (!caller) return respond(spec, handler, reply);
+        return this.fairShare.run(caller.id, classOf(spec), async () => {
+          const body = await respond(spec, handler, reply);
+          if (!spec.heavy) return body;
+          // A large answer takes memory until it has been read, so it keeps its user's turn until then.
+          reply.raw.setTimeout(STALLED_READER_MS);
+          return reply.send(body);
+        });
       },
     });
   }

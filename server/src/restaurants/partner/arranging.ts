@@ -1,8 +1,7 @@
-import { dishKey } from '@moto/contract/menu-editing';
 import type { Platform } from '../../platform/platform';
-import { orNotFound, Problem } from '../../platform/problem';
+import { orNotFound } from '../../platform/problem';
 import { changeMenu, menuRows, writeDishes } from '../menu';
-import { sectionIn } from './dishes';
+import { refuseNamesakes, sectionIn } from './dishes';
 
 /** The named entries swap into each other's places in the order given; the rest stay. Repeating it changes nothing. */
 function rearranged<Entry>(entries: Entry[], keyOf: (entry: Entry) => string, order: string[]): Entry[] {
@@ -36,10 +35,9 @@ export function renameSection(
   return changeMenu(s, restaurantId, async (tx) => {
     const menu = await menuRows(tx, restaurantId);
     const others = menu.filter((dish) => dish.section !== from);
-    const section = sectionIn(others, to);
+    const section = await sectionIn(others, to);
     const renamed = menu.filter((dish) => dish.section === from).map((dish) => ({ ...dish, section }));
-    const taken = new Set(others.map(dishKey));
-    if (renamed.some((dish) => taken.has(dishKey(dish)))) throw new Problem('dish_exists');
+    await refuseNamesakes(renamed, others);
     await writeDishes(tx, renamed);
   });
 }

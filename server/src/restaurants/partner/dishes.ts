@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@moto/contract/limits';
-import { dishKey, nameKey, type DishChanges, type NewDish, type OptionGroupInput } from '@moto/contract/menu-editing';
+import {
+  dishKey,
+  menuLimits,
+  nameKey,
+  type DishChanges,
+  type NewDish,
+  type OptionGroupInput,
+} from '@moto/contract/menu-editing';
 import { HOUR } from '@moto/contract/policy';
 import type { OptionGroup } from '@moto/contract/restaurants';
 import { withoutContactDetails } from '@moto/contract/text-filter';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { after } from '../../platform/clock';
+import { onlyRow } from '../../platform/database/database';
+import { mapInSlices } from '../../platform/in-slices';
 import { startOfCityDay } from '../../platform/local-time';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
@@ -21,10 +30,10 @@ function nextKitchenDay(now: Date): Date {
 }
 
 /** The section as the menu already spells it, so that "ÇORBALAR" joins "Çorbalar". */
-export function sectionIn(menu: readonly DishRow[], typed: string): string {
+export async function sectionIn(menu: readonly DishRow[], typed: string): Promise<string> {
   const section = withoutContactDetails(typed, 'public');
-  const key = nameKey(section);
-  return menu.find((dish) => nameKey(dish.section) === key)?.section ?? section;
+  const keys = await mapInSlices(menu, (dish) => nameKey(dish.section));
+  return menu[keys.indexOf(nameKey(section))]?.section ?? section;
 }
 
 export async function findDish(s: Platform, restaurantId: string, id: string): Promise<DishRow | undefined> {
@@ -49,10 +58,10 @@ function groupOf({ id = randomUUID(), name, min, max, options }: OptionGroupInpu
   };
 }
 
-function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[], now: Date): DishRow {
+async function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[], now: Date): Promise<DishRow> {
   const { soldOutToday, optionGroups, ...plain } = changes;
   const { name, description, section: typedSection, ...rest } = { ...dish, ...plain };
-  const section = sectionIn(others, typedSection);
+  const section = await sectionIn(others, typedSection);
   const moved = section !== dish.section && others.some((other) => other.section === section);
   return {
     ...rest,
@@ -60,14 +69,31 @@ function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[], now
     name: withoutContactDetails(name, 'public'),
     description: withoutContactDetails(description, 'public'),
     ...(moved && { position: nextPosition(others) }),
-    ...(optionGroups && { optionGroups: optionGroups.map(groupOf) }),
+    ...(optionGroups && { optionGroups: await mapInSlices(optionGroups, groupOf) }),
     ...(soldOutToday !== undefined && { soldOutUntil: soldOutToday ? nextKitchenDay(now) : null }),
   };
 }
 
-function refuseNamesake(dish: DishRow, others: readonly DishRow[]): void {
-  const key = dishKey(dish);
-  if (others.some((other) => dishKey(other) === key)) throw new Problem('dish_exists');
+export async function refuseNamesakes(dishes: readonly DishRow[], others: readonly DishRow[]): Promise<void> {
+  const taken = new Set(await mapInSlices(others, dishKey));
+  if ((await mapInSlices(dishes, dishKey)).some((key) => taken.has(key))) throw new Problem('dish_exists');
+}
+
+function optionCount({ optionGroups }: DishRow): number {
+  return optionGroups.reduce((count, group) => count + group.options.length, 0);
+}
+
+/** A menu that is over the limit already can still be edited, as long as it gains no option. */
+async function refuseTooManyOptions(tx: Platform, restaurantId: string, added: number): Promise<void> {
+  if (added <= 0) return;
+  const inDish = sql`jsonb_array_length(jsonb_path_query_array(${menuItems.optionGroups}, '$[*].options[*].id'))`;
+  const { stored } = onlyRow(
+    await tx.db
+      .select({ stored: sql<number>`coalesce(sum(${inDish}), 0)::int` })
+      .from(menuItems)
+      .where(eq(menuItems.restaurantId, restaurantId)),
+  );
+  if (stored + added > menuLimits.optionsInAMenu) throw new Problem('menu_options_full');
 }
 
 export function addDish(s: Platform, restaurantId: string, id: string, fields: NewDish): Promise<DishRow> {
@@ -76,8 +102,9 @@ export function addDish(s: Platform, restaurantId: string, id: string, fields: N
     if (menu.length >= limits.menuFileRows) throw new Problem('menu_full');
     const { name, priceKurus, section = '' } = fields;
     const blank = newDishRow(restaurantId, nextPosition(menu), { id, section, name, priceKurus });
-    const dish = withChanges(blank, fields, menu, tx.clock.now());
-    refuseNamesake(dish, menu);
+    const dish = await withChanges(blank, fields, menu, tx.clock.now());
+    await refuseNamesakes([dish], menu);
+    await refuseTooManyOptions(tx, restaurantId, optionCount(dish));
     await writeDishes(tx, [dish]);
     return dish;
   });
@@ -85,11 +112,14 @@ export function addDish(s: Platform, restaurantId: string, id: string, fields: N
 
 export function changeDish(s: Platform, restaurantId: string, id: string, changes: DishChanges): Promise<DishRow> {
   return changeMenu(s, restaurantId, async (tx) => {
-    const menu = await menuRows(tx, restaurantId);
+    const before = orNotFound(await findDish(tx, restaurantId, id));
+    // Only a new name or section is compared with the rest, so a sold-out tap does not read the whole menu.
+    const { name = before.name, section = before.section } = changes;
+    const menu = name === before.name && section === before.section ? [] : await menuRows(tx, restaurantId);
     const others = menu.filter((dish) => dish.id !== id);
-    const before = orNotFound(menu.find((dish) => dish.id === id));
-    const dish = withChanges(before, changes, others, tx.clock.now());
-    if (dishKey(dish) !== dishKey(before)) refuseNamesake(dish, others);
+    const dish = await withChanges(before, changes, others, tx.clock.now());
+    if (dishKey(dish) !== dishKey(before)) await refuseNamesakes([dish], others);
+    await refuseTooManyOptions(tx, restaurantId, optionCount(dish) - optionCount(before));
     await writeDishes(tx, [dish]);
     return dish;
   });

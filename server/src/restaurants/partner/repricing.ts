@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Repricing } from '@moto/contract/menu-editing';
 import { repriced } from '@moto/contract/menu-prices';
 import { eq } from 'drizzle-orm';
+import { mapInSlices } from '../../platform/in-slices';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { changeMenu, menuRows, writeDishes } from '../menu';
@@ -27,12 +28,12 @@ export function reprice(
 ): Promise<{ changed: number }> {
   return changeMenu(s, restaurantId, async (tx, version) => {
     if (version !== change.version) throw new Problem('menu_changed');
-    const dishes = (await menuRows(tx, restaurantId))
-      .filter(({ section }) => section === (change.section ?? section))
-      .flatMap((dish) => {
-        const priced = withNewPrices(dish, change);
-        return isDeepStrictEqual(priced, dish) ? [] : priced;
-      });
+    const chosen = (await menuRows(tx, restaurantId)).filter(({ section }) => section === (change.section ?? section));
+    const changed = await mapInSlices(chosen, (dish) => {
+      const priced = withNewPrices(dish, change);
+      return isDeepStrictEqual(priced, dish) ? [] : [priced];
+    });
+    const dishes = changed.flat();
     await writeDishes(tx, dishes);
     await tx.db.insert(repricings).values({ id, restaurantId, changed: dishes.length });
     return { changed: dishes.length };

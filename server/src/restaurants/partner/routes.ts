@@ -9,8 +9,8 @@ import { wholeList } from '../../platform/paging';
 import type { Platform } from '../../platform/platform';
 import { menuRows } from '../menu';
 import { cleanMenuPhoto } from '../photos';
-import { exportMenu } from '../sheets/export';
 import { importMenu } from '../sheets/import';
+import { exportMenuInWorker } from '../sheets/pool';
 import type { DishRow, RestaurantRow } from '../tables';
 import { ownDishView, ownRestaurantView } from '../views';
 import { renameSection, reorderMenu } from './arranging';
@@ -92,7 +92,7 @@ function registerMenu(api: Api, s: Platform): void {
     importMenu(s, await mine(caller), file.bytes, query),
   );
   api.route('GET /partner/menu/export', async ({ caller, query, reply }) => {
-    const file = await exportMenu(await menuRows(s, await mine(caller)), query);
+    const file = await exportMenuInWorker(await menuRows(s, await mine(caller)), query);
     reply.header('content-disposition', `attachment; filename="menu.${query.format}"`);
     return file;
   });

@@ -157,7 +157,7 @@ test('any menu comes back from its export unchanged', async () => {
       choices,
       async (dishes, chosen) => {
         const menu = dishes.map((each, position) => newDishRow('', position, { ...each, optionGroups: [] }));
-        const { report } = planImport('', menu, await readMenuFile(await exportMenu(menu, chosen)));
+        const { report } = await planImport('', menu, await readMenuFile(await exportMenu(menu, chosen)));
         expect(report.problems).toEqual([]);
         expect(report.items.map(({ changes, action }) => [action, changes])).toEqual(menu.map(() => ['keep', []]));
       },

@@ -4,14 +4,15 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { changeMenu, menuRows, writeDishes } from '../menu';
-import { readMenuFile, type MenuFile } from './menu-file';
+import type { MenuFile } from './menu-file';
 import { planImport, type ImportPlan } from './plan';
+import { readMenuFileInWorker } from './pool';
 
 type Choices = ParsedRequestOf<'POST /partner/menu/import'>['query'];
 
 async function planFor(s: Platform, restaurantId: string, file: MenuFile): Promise<ImportPlan> {
   const menu = await menuRows(s, restaurantId);
-  const plan = planImport(restaurantId, menu, file);
+  const plan = await planImport(restaurantId, menu, file);
   const added = plan.report.items.filter(({ action }) => action === 'add').length;
   if (menu.length + added > limits.menuFileRows) throw new Problem('menu_full');
   return plan;
@@ -24,7 +25,7 @@ export async function importMenu(
   bytes: Buffer,
   choices: Choices,
 ): Promise<ImportReport> {
-  const file = await readMenuFile(bytes);
+  const file = await readMenuFileInWorker(bytes);
   if (choices.preview) return (await planFor(s, restaurantId, file)).report;
   return changeMenu(s, restaurantId, async (tx) => {
     const { report, writes, notInFile } = await planFor(tx, restaurantId, file);

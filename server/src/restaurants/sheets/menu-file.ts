@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { limits } from '@moto/contract/limits';
 import { dishKey, type RowProblem } from '@moto/contract/menu-editing';
 import { Problem } from '../../platform/problem';
@@ -14,8 +13,6 @@ export interface MenuFile {
   hidden: Spreadsheet['hidden'];
 }
 
-/** After this many rows, other requests get their turn. */
-const ROWS_A_TURN = 100;
 const ZIP = '504b';
 /** The container of `.xls`, and of any workbook saved with a password. */
 const COMPOUND_FILE = 'd0cf11e0';
@@ -58,7 +55,6 @@ export async function readMenuFile(bytes: Buffer): Promise<MenuFile> {
     if (headings.rivalPrices) throw new Problem('menu_file_two_prices');
     for (const line of readRows(grid, headings, sheets.length > 1 ? grid.name : null)) {
       if (lines.size + problems.length >= limits.menuFileRows) throw new Problem('menu_file_too_many_rows');
-      if (line.row % ROWS_A_TURN === 0) await setImmediate();
       if ('code' in line) {
         problems.push(line);
         continue;

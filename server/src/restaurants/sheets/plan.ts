@@ -1,4 +1,5 @@
 import { dishKey, importedField, nameKey, type ImportedDish, type ImportReport } from '@moto/contract/menu-editing';
+import { mapInSlices } from '../../platform/in-slices';
 import { newDishRow, nextPosition } from '../menu';
 import type { DishRow } from '../tables';
 import type { MenuFile } from './menu-file';
@@ -11,14 +12,14 @@ export interface ImportPlan {
   notInFile: DishRow[];
 }
 
-function byName<Named extends { name: string }>(all: readonly Named[]): Map<string, Named[]> {
+async function byName<Named extends { name: string }>(all: readonly Named[]): Promise<Map<string, Named[]>> {
   const groups = new Map<string, Named[]>();
-  for (const each of all) {
+  await mapInSlices(all, (each) => {
     const key = nameKey(each.name);
     const group = groups.get(key) ?? [];
     group.push(each);
     groups.set(key, group);
-  }
+  });
   return groups;
 }
 
@@ -26,11 +27,14 @@ function byName<Named extends { name: string }>(all: readonly Named[]): Map<stri
  * A row is the dish with its section and name. Failing that, it is the only dish of that name, if the row has no
  * section or the file holds most of the menu: in a short file, "Kaşarlı" under Tostlar is not the Kaşarlı of Pideler moved.
  */
-function matcher(menu: DishRow[], lines: DishLine[]): (line: DishLine) => DishRow | 'unclear' | undefined {
-  const dishesByKey = new Map(menu.map((dish) => [dishKey(dish), dish]));
-  const dishesByName = byName(menu);
-  const linesByName = byName(lines);
-  const holdsMost = menu.filter(({ name }) => linesByName.has(nameKey(name))).length > menu.length / 2;
+async function matcher(
+  menu: DishRow[],
+  lines: DishLine[],
+): Promise<(line: DishLine) => DishRow | 'unclear' | undefined> {
+  const dishesByKey = new Map(await mapInSlices(menu, (dish) => [dishKey(dish), dish] as const));
+  const dishesByName = await byName(menu);
+  const linesByName = await byName(lines);
+  const holdsMost = [...linesByName.keys()].flatMap((key) => dishesByName.get(key) ?? []).length > menu.length / 2;
   return ({ section, name }) => {
     const namesakes = dishesByName.get(nameKey(name)) ?? [];
     const onlyOne = namesakes.length === 1 && linesByName.get(nameKey(name))?.length === 1;
@@ -65,21 +69,21 @@ function reported(line: DishLine, dish: DishRow, before: DishRow | undefined): I
 }
 
 /** What the file would do to the menu. A matched dish keeps its id, place, picture, photo and options. */
-export function planImport(restaurantId: string, menu: DishRow[], file: MenuFile): ImportPlan {
-  const match = matcher(menu, file.lines);
-  const spellings = new Map(menu.map(({ section }) => [nameKey(section), section]));
+export async function planImport(restaurantId: string, menu: DishRow[], file: MenuFile): Promise<ImportPlan> {
+  const match = await matcher(menu, file.lines);
+  const spellings = new Map(await mapInSlices(menu, ({ section }) => [nameKey(section), section] as const));
   const firstPosition = nextPosition(menu);
   const problems = [...file.problems];
   const items: ImportedDish[] = [];
   const writes: DishRow[] = [];
   const matched = new Set<DishRow | undefined>();
 
-  for (const line of file.lines) {
+  await mapInSlices(file.lines, (line) => {
     const { row, sheet, name, priceKurus } = line;
     const before = match(line);
     if (before === 'unclear') {
       problems.push({ row, sheet, name, code: 'section_needed', value: '' });
-      continue;
+      return;
     }
     const typedSection = line.section ?? before?.section ?? '';
     const section = spellings.get(nameKey(typedSection)) ?? typedSection;
@@ -91,11 +95,12 @@ export function planImport(restaurantId: string, menu: DishRow[], file: MenuFile
     items.push(item);
     matched.add(before);
     if (item.action !== 'keep') writes.push(dish);
-  }
+  });
 
   // A dish whose row has a problem is still in the file, and must not be taken off sale for it.
-  const troubled = byName(problems);
-  const notInFile = menu.filter((dish) => dish.available && !matched.has(dish) && !troubled.has(nameKey(dish.name)));
+  const troubled = await byName(problems);
+  const unmatched = await byName(menu.filter((dish) => dish.available && !matched.has(dish)));
+  const notInFile = [...unmatched].flatMap(([key, dishes]) => (troubled.has(key) ? [] : dishes));
   problems.sort((a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.row - b.row);
   return {
     report: { items, problems, notInFile: notInFile.length, ignoredColumns: file.ignoredColumns, hidden: file.hidden },
