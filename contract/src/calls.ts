@@ -18,7 +18,7 @@ export const missedCall = z.object({
   at: instant,
   from: callSide,
   /** Null for a call about a ticket. */
-  job: z.object({ kind: jobKind, code: z.string() }).nullable(),
+  job: z.object({ id, kind: jobKind, code: z.string() }).nullable(),
   /** Dialling its number calls back. */
   session: callSession,
 });

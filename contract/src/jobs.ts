@@ -27,7 +27,7 @@ export type AlertReason = z.infer<typeof alertReason>;
 export const fix = z.object({ lat, lng, at: instant });
 export type Fix = z.infer<typeof fix>;
 
-/** Whom the viewer may call now: nobody, once they have used up their calls on this job. */
+/** Another side of the job that the viewer is in touch with. */
 export const callOption = z.object({
   to: party,
   /** It moves ahead while the job runs. */
@@ -44,7 +44,10 @@ export const jobBase = z.object({
   version: z.int(),
   createdAt: instant,
   endedAt: instant.nullable(),
+  /** Whom the viewer may call now. */
   calls: z.array(callOption),
+  /** Whom they could call, had they not used up their calls to that side. Absent when there is nobody. */
+  callsUsedUp: z.array(callOption).optional(),
 });
 
 /** A place as a driver sees it before the door is theirs to know: named by the map, and snapped to a coarse grid. */

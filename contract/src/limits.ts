@@ -24,5 +24,7 @@ export const limits = {
   codesPerDay: 10,
   codeTries: 5,
   unfinishedCashOrders: 3,
-  callsPerPersonAndJob: 10,
+  /** From one person to each other side of a job. */
+  callsPerPersonAndSide: 10,
+  messagesPerPersonAndJob: 50,
 } as const;

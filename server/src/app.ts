@@ -17,6 +17,7 @@ import type { BookingServices } from './dispatch/services';
 import { registerApplications } from './drivers/application/routes';
 import { batchedFixListener } from './drivers/fixes';
 import { registerDrivers } from './drivers/routes';
+import { hasBlocked } from './feedback/blocks';
 import { registerFeedback } from './feedback/routes';
 import type { Geo } from './geo/geo';
 import { withGuardedRouter } from './geo/guarded';
@@ -72,6 +73,7 @@ function createServices(options: AppOptions): Services {
     ...{ geo: withGuardedRouter(geo, log), gateway, calls, countries, codeSender, codesPerCountryAndHour },
     onAccountCreated: restoreStanding,
     onCallBack: recordCallBack,
+    hasBlocked,
     // Money first: dispatch frees a driver only when no cash is left to confirm.
     jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, alertAgents],
     jobKinds: { order: orderDispatch, ride: rideDispatch },

@@ -91,7 +91,7 @@ test('over a day of 10,000 jobs on 20 numbers, no call reaches the wrong person'
     await change(cancelled, { endedAt: now });
     await change(completed, { endedAt: now, completed: true });
     endLines(cancelled, () => now.getTime());
-    endLines(completed, ({ sides }) => now.getTime() + (sides.includes('restaurant') ? 0 : 30 * MINUTE));
+    endLines(completed, ({ sides }) => now.getTime() + (sides.includes('customer') ? 30 * MINUTE : 0));
 
     const handedOver = random.pick(running);
     const next = takeDriver(handedOver.customer);

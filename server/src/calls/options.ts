@@ -5,31 +5,49 @@ import { userOf } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
-import { outOfCallsOn } from './allowance';
+import { spentOnJob, type SpentAllowance } from './allowance';
 
 export interface JobWithCalls extends Job {
-  /** The users who have used up their calls on it. */
-  outOfCalls: readonly string[];
+  outOfCalls: readonly SpentAllowance[];
+}
+
+/** The latest that any two sides of a job may be in touch. It moves ahead while the job runs. */
+function callWindowEnd(job: Job, now: Date): Date | undefined {
+  const endsAt = after(job.endedAt ?? now, policy.calls.afterCompletionMs);
+  return (!job.endedAt || job.completed) && endsAt > now ? endsAt : undefined;
 }
 
 export function callableUntil(job: Job, from: Party, to: Party, now: Date): Date | undefined {
   if (!userOf(job, to) || userOf(job, to) === userOf(job, from)) return undefined;
   if (from !== 'restaurant' && to !== 'restaurant') return contactEndsAt(job, now);
-  return job.endedAt ? undefined : after(now, policy.calls.afterCompletionMs);
+  // The customer opens the bag after the delivery. Courier and kitchen have nothing left to settle by then.
+  const withCustomer = from === 'customer' || to === 'customer';
+  return withCustomer || !job.endedAt ? callWindowEnd(job, now) : undefined;
 }
 
 /** A history is mostly of jobs that nobody can call about any more, and those need no count. */
 export async function withCalls(s: Platform, job: Job): Promise<JobWithCalls> {
-  const callable = !job.endedAt || contactEndsAt(job, s.clock.now());
-  return { outOfCalls: callable ? await outOfCallsOn(s, job.id) : [], ...job };
+  return { outOfCalls: callWindowEnd(job, s.clock.now()) ? await spentOnJob(s, job.id) : [], ...job };
 }
 
-/** Whom that side of the job may call now. The app's Call buttons follow this list. */
-export function callOptions(job: JobWithCalls, from: Party, now: Date): CallOption[] {
-  if (job.outOfCalls.some((userId) => userId === userOf(job, from))) return [];
-  return party.options.flatMap((to) => {
+/** Whom that side of the job may call now, and whom it could but for the limit. The app's buttons follow these. */
+export function callOptions(
+  job: JobWithCalls,
+  from: Party,
+  now: Date,
+): { calls: CallOption[]; callsUsedUp?: CallOption[] } {
+  const options = party.options.flatMap((to) => {
     const until = callableUntil(job, from, to, now);
     const since = from === 'driver' || to === 'driver' ? job.assignedAt?.toISOString() : undefined;
     return until ? [{ to, until: until.toISOString(), since }] : [];
   });
+  const isUsedUp = (option: CallOption): boolean =>
+    job.outOfCalls.some(({ callerId, to }) => callerId === userOf(job, from) && to === option.to);
+  const callsUsedUp = options.filter(isUsedUp);
+  return { calls: options.filter((option) => !isUsedUp(option)), ...(callsUsedUp.length > 0 && { callsUsedUp }) };
+}
+
+/** Whom a call or a message is for when it does not say. */
+export function usualRecipient(from: Party): Party {
+  return from === 'customer' ? 'driver' : 'customer';
 }

@@ -3,9 +3,10 @@ import { findJob } from '../jobs/jobs';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { advisoryLock } from '../platform/database/turns';
 import { publish } from '../platform/events';
-import { transact, type Platform } from '../platform/platform';
+import { transact } from '../platform/platform';
+import type { CallServices } from './services';
 import { liveSessions } from './sessions';
-import { callRecords, type CallOutcome } from './tables';
+import { callRecords, type CallOutcome, type Session } from './tables';
 
 interface Ending {
   outcome: CallOutcome;
@@ -27,8 +28,17 @@ const clearMissed = prepared((db, $: Slots<{ sessionId: string }>) =>
     .returning(),
 );
 
+type CallEnds = Pick<typeof callRecords.$inferSelect, 'fromSide' | 'callerId' | 'calleeId'>;
+
+/** Such a call rings nobody and is never shown as missed. In every other way it counts, or the driver could tell. */
+export async function isFromBlockedDriver(s: CallServices, call: CallEnds, { sides }: Session): Promise<boolean> {
+  const { fromSide, callerId, calleeId } = call;
+  if (fromSide !== 'driver' || !sides.includes('customer') || !callerId || !calleeId) return false;
+  return s.hasBlocked(s, calleeId, callerId);
+}
+
 /** The bridge's report of how a call ended. A repeated report changes nothing. */
-export function recordEnd(s: Platform, id: string, ending: Ending): Promise<void> {
+export function recordEnd(s: CallServices, id: string, ending: Ending): Promise<void> {
   return transact(s, async (tx) => {
     const [call] = await closeRecord(tx, { id, ...ending });
     if (!call?.sessionId || !call.fromSide || !call.calleeId) return;
@@ -40,7 +50,7 @@ export function recordEnd(s: Platform, id: string, ending: Ending): Promise<void
     if (ending.outcome === 'connected') return;
 
     const [session] = await liveSessions.withId(tx, call.sessionId);
-    if (!session) return;
+    if (!session || (await isFromBlockedDriver(tx, call, session))) return;
     await tx.db.update(callRecords).set({ showsAsMissed: true }).where(eq(callRecords.id, id));
     const job = session.jobId ? await findJob(tx, session.jobId) : undefined;
     publish(tx, call.calleeId, 'call.missed', { from: call.fromSide, job: job ?? null });

@@ -9,7 +9,7 @@ import { orNotFound, Problem } from '../platform/problem';
 import { restaurants } from '../restaurants/tables';
 import { tickets } from '../support/tables';
 import { hasCallsLeft } from './allowance';
-import { callableUntil } from './options';
+import { callableUntil, usualRecipient } from './options';
 import { sessionFor, type End } from './pool';
 import { callRules } from './rules';
 import type { CallBackServices, CallServices } from './services';
@@ -29,11 +29,11 @@ export function callAboutJob(s: CallServices, userId: string, jobId: string, ask
     const mine = sidesOf(job, userId);
     const droveIt = mine.length === 0 && (await hasTakenStep(tx, job, userId, 'assign'));
     const from = orNotFound(mine[0], droveIt ? 'call_not_allowed' : 'not_found');
-    const to = asked ?? (from === 'customer' ? 'driver' : 'customer');
+    const to = asked ?? usualRecipient(from);
     const until = orNotFound(callableUntil(job, from, to, tx.clock.now()), 'call_not_allowed');
     const ends: [End, End] = [await endOf(tx, job, from), await endOf(tx, job, to)];
     const session = await sessionFor(tx, { jobId, endsAt: job.endedAt && until }, ends);
-    if (!(await hasCallsLeft(tx, session, userId))) throw new Problem('too_many_calls');
+    if (!(await hasCallsLeft(tx, session, userId, to))) throw new Problem('too_many_calls');
     return session;
   });
 }

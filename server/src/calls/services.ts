@@ -5,6 +5,8 @@ import type { CallSettings } from './settings';
 export interface CallServices extends Platform {
   calls: CallSettings;
   countries: Countries;
+  /** Feedback owns the blocks, and this feature cannot import it. */
+  hasBlocked: (s: Platform, customerId: string, driverId: string) => Promise<boolean>;
 }
 
 export interface CallBackServices extends CallServices {

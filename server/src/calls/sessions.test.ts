@@ -6,13 +6,10 @@ import { orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
 import { near, startServer } from '../testing/server';
 import { refusal, type TestUser } from '../testing/user';
 import { writeNumber } from './carrier-numbers';
-import { recordEnd } from './records';
 import { callsData } from './personal-data';
-import type { Dial } from './router/dialling';
-import { routeCall } from './router/route-call';
 import { standInCalls } from './settings';
 import { callRecords } from './tables';
-import { sessionOf, whoRings } from './testing/calling';
+import { callUnanswered, sessionOf, whoRings } from './testing/calling';
 
 const notAllowed = { status: 403, code: 'call_not_allowed' };
 const poolOf = (size: number) => ({ ...standInCalls, pool: standInCalls.pool.slice(0, size) });
@@ -30,17 +27,20 @@ test('customer and driver share one session, from assignment until 30 minutes af
   await server.advance(MINUTE);
   expect(Date.parse((await sessionOf(customer, id)).expiresAt)).toBe(Date.parse(session.expiresAt) + MINUTE);
 
-  const kitchen = await sessionOf(partner, id);
+  const [kitchen, kitchenAndCourier] = [await sessionOf(partner, id), await sessionOf(partner, id, 'driver')];
   await driver.call('POST /orders/:id/pickup', { params });
   await driver.call('POST /orders/:id/deliver', { params });
-  expect(await whoRings(server, partner.phone, kitchen.proxyNumber)).toBe('no-session');
-  expect(await refusal(sessionOf(customer, id, 'restaurant'))).toMatchObject(notAllowed);
+  expect(await whoRings(server, partner.phone, kitchenAndCourier.proxyNumber)).toBe('no-session');
+  expect(await refusal(sessionOf(driver, id, 'restaurant'))).toMatchObject(notAllowed);
 
   await server.advance(30 * MINUTE - 1);
   const [option] = (await customer.call('GET /orders/:id', { params })).calls;
   expect(await sessionOf(customer, id)).toEqual({ ...session, expiresAt: option!.until });
   expect(await whoRings(server, driver.phone, session.proxyNumber)).toBe(customer.phone);
+  expect(await sessionOf(customer, id, 'restaurant')).toEqual({ ...kitchen, expiresAt: option!.until });
+  expect(await whoRings(server, customer.phone, kitchen.proxyNumber)).toBe(partner.phone);
   await server.advance(1);
+  expect(await whoRings(server, partner.phone, kitchen.proxyNumber)).toBe('no-session');
   expect(await refusal(sessionOf(customer, id))).toMatchObject(notAllowed);
   expect(await whoRings(server, driver.phone, session.proxyNumber)).toBe('no-session');
 });
@@ -135,27 +135,46 @@ test('a used number rests two hours; meanwhile the pool is exhausted and only th
   expect(await whoRings(server, driver.phone, proxyNumber)).toBe(next.customer.phone);
 });
 
-test('each person has ten calls a job, over all its sessions, and is then offered no more', async () => {
+test('each person has ten calls to each other side of a job', async () => {
   const server = await startServer();
   const { id, params, customer, driver, partner } = await orderUpTo(server, 'assigned');
   const [toDriver, toKitchen] = [await sessionOf(customer, id), await sessionOf(customer, id, 'restaurant')];
   for (let call = 0; call < 9; call++) {
-    expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe(driver.phone);
+    expect(await whoRings(server, customer.phone, toKitchen.proxyNumber)).toBe(partner.phone);
   }
   const offered = async (user: TestUser) => (await user.call('GET /orders/:id', { params })).calls.map(({ to }) => to);
-  const missed = await routeCall(server.s, { from: driver.phone, dialled: toDriver.proxyNumber });
-  await recordEnd(server.s, (missed as Dial).callId, { outcome: 'unanswered', seconds: 0 });
+  for (const caller of [driver, partner]) await callUnanswered(server, caller, id);
   expect(await offered(customer)).toEqual(['driver', 'restaurant']);
-  expect((await customer.call('GET /calls/missed')).items).toHaveLength(1);
+  expect((await customer.call('GET /calls/missed')).items).toHaveLength(2);
 
   expect(await whoRings(server, customer.phone, toKitchen.proxyNumber)).toBe(partner.phone);
-  expect(await offered(customer)).toEqual([]);
-  expect((await customer.call('GET /orders')).items).toMatchObject([{ calls: [] }]);
+  expect((await customer.call('GET /orders')).items).toMatchObject([
+    { calls: [{ to: 'driver' }], callsUsedUp: [{ to: 'restaurant' }] },
+  ]);
+  expect((await customer.call('GET /calls/missed')).items).toMatchObject([{ from: 'driver' }]);
+  expect(await offered(partner)).toEqual(['customer', 'driver']);
+  expect(await whoRings(server, customer.phone, toKitchen.proxyNumber)).toBe('limit');
+  expect(await refusal(sessionOf(customer, id, 'restaurant'))).toMatchObject({ status: 429, code: 'too_many_calls' });
+  expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe(driver.phone);
+  expect(await whoRings(server, partner.phone, toKitchen.proxyNumber)).toBe(customer.phone);
+});
+
+test('a blocked driver rings nobody, by PIN either, and leaves no missed call', async () => {
+  const server = await startServer();
+  const { id, params, customer, driver } = await orderUpTo(server, 'delivered');
+  await callUnanswered(server, driver, id);
+  await customer.call('POST /ratings', { body: { jobId: id, blockDriver: true } });
+  const socket = await customer.connect();
+  await callUnanswered(server, driver, id);
   expect((await customer.call('GET /calls/missed')).items).toEqual([]);
-  expect(await offered(driver)).toEqual(['customer', 'restaurant']);
-  expect(await whoRings(server, customer.phone, toDriver.proxyNumber)).toBe('limit');
-  expect(await refusal(sessionOf(customer, id))).toMatchObject({ status: 429, code: 'too_many_calls' });
-  expect(await whoRings(server, driver.phone, toDriver.proxyNumber)).toBe(customer.phone);
+  expect(await socket.heard('call.missed')).toEqual([]);
+
+  const session = await sessionOf(driver, id);
+  const { pin } = await driver.call('POST /calls/:id/pin', { params: { id: session.id } });
+  expect(await whoRings(server, driver.phone, session.proxyNumber)).toBe('nobody');
+  expect(await whoRings(server, '+905440001122', session.proxyNumber, pin)).toBe('nobody');
+  await customer.call('DELETE /blocks/:id', { params });
+  expect(await whoRings(server, driver.phone, session.proxyNumber)).toBe(customer.phone);
 });
 
 test('only listed countries are dialled, and only up to the hourly ceiling', async () => {

@@ -9,7 +9,7 @@ import { isoOrNull } from '../platform/clock';
 export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<typeof jobBase> {
   const { id, code } = job;
   const times = { createdAt: job.createdAt.toISOString(), endedAt: isoOrNull(job.endedAt) };
-  return { id, code, version: job.versions[side], ...times, calls: callOptions(job, side, now) };
+  return { id, code, version: job.versions[side], ...times, ...callOptions(job, side, now) };
 }
 
 export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {

@@ -18,6 +18,11 @@ export async function blocksBy(s: Platform, customerId: string): Promise<Block[]
   return rows.map(({ at, ...block }) => ({ ...block, createdAt: at.toISOString() }));
 }
 
+export async function hasBlocked(s: Platform, customerId: string, driverId: string): Promise<boolean> {
+  const between = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, driverId));
+  return (await s.db.$count(driverBlocks, between)) > 0;
+}
+
 export async function liftBlock(s: Platform, customerId: string, jobId: string): Promise<void> {
   const mine = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.jobId, jobId));
   orNotFound((await s.db.delete(driverBlocks).where(mine).returning())[0]);

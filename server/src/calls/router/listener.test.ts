@@ -68,7 +68,7 @@ test('a missed call is a notice until it is returned or dismissed; records go af
 
   await call(driver, 'unanswered');
   await call(driver, 'busy');
-  const notice = { from: 'driver', job: { kind: 'ride', code } };
+  const notice = { from: 'driver', job: { id: expect.any(String), kind: 'ride', code } };
   expect(await socket.heard('call.missed')).toEqual([notice, notice]);
   expect(await missed()).toEqual([{ ...notice, id: expect.any(String), at: expect.any(String), session }]);
   expect(await missed(driver)).toEqual([]);

@@ -13,7 +13,7 @@ import type { RouterSettings } from '../settings';
 import { callOutcomes } from '../tables';
 import { ringNextAgent } from './centre';
 import type { Dial } from './dialling';
-import { routeCall } from './route-call';
+import { routeCall, type RingNobody } from './route-call';
 
 const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
 const withSecret = z.object({ secret: z.string() });
@@ -34,8 +34,9 @@ export async function startCallRouter(
   const routeQuestion = question.extend({ dialled: number, pin: z.string().optional() });
   const centreQuestion = question.extend({ call: z.uuid().or(z.literal('')), rung: count.optional() });
 
-  function answer(decision: Dial | string): string {
+  function answer(decision: Dial | RingNobody | string): string {
     if (typeof decision === 'string') return decision;
+    if (!('number' in decision)) return `ring:${decision.callId}`;
     const numbers = [decision.number, decision.shown].map((each) => writeNumber(each, router.numberFormat, home));
     return ['dial', decision.callId, ...numbers, decision.longestMs / SECOND].join(':');
   }

@@ -6,6 +6,7 @@ import { advisoryLock } from '../../platform/database/turns';
 import { transact, type Platform } from '../../platform/platform';
 import { hasCallsLeft } from '../allowance';
 import { redeemPin } from '../pins';
+import { isFromBlockedDriver } from '../records';
 import { callRules } from '../rules';
 import type { CallServices } from '../services';
 import { liveSessions, stillHasItsPhones } from '../sessions';
@@ -20,8 +21,11 @@ export interface IncomingCall {
   key?: string | undefined;
 }
 
+/** The caller hears ringing until the call times out, and no phone rings. */
+export type RingNobody = Pick<Dial, 'callId'>;
+
 /** The last three play their message and then the menu, which takes a PIN or leads to the call centre. */
-export type Decision = Dial | 'centre' | 'not-ours' | 'no-session' | 'wrong-pin' | 'limit';
+export type Decision = Dial | RingNobody | 'centre' | 'not-ours' | 'no-session' | 'wrong-pin' | 'limit';
 
 const holdOf = prepared((db, $: Slots<Pick<Hold, 'phoneHash' | 'proxyNumber'>>) =>
   db
@@ -63,10 +67,10 @@ async function connect(s: CallServices, callId: string, { sessionId, side }: Sea
   // Checked after the number is read, so that a change in between cannot slip through.
   if (!phone || !(await stillHasItsPhones(s, session))) return 'no-session';
 
+  const record = { id: callId, sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
   const opened = await transact(s, async (tx) => {
     await advisoryLock(tx, caller.userId);
-    if (!(await hasCallsLeft(tx, session, caller.userId))) return false;
-    const record = { id: callId, sessionId, fromSide: side, callerId: caller.userId, calleeId: callee.userId };
+    if (!(await hasCallsLeft(tx, session, caller.userId, callee.side))) return false;
     return (await openRecord(tx, { ...record, startedAt: tx.clock.now() })).length > 0;
   });
   if (!opened && !(await seatOfCall(s, callId))) return 'limit';
@@ -75,6 +79,7 @@ async function connect(s: CallServices, callId: string, { sessionId, side }: Sea
     await s.db.delete(callRecords).where(eq(callRecords.id, callId));
     return 'limit';
   }
+  if (await isFromBlockedDriver(s, record, session)) return { callId };
   const longestMs = session.jobId ? callRules.jobCallMs : callRules.centreCallMs;
   return { callId, number: phone.number, shown: session.proxyNumber, longestMs };
 }
