@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { byId, id, lat, listOf, lng, note, nothing, text } from './common';
+import { plainDigits } from './digits';
 import { signedIn, type RouteTable } from './route';
+
+/** The courier must be able to read it, whatever keyboard it came from. */
+const doorNumber = (maxLength: number): z.ZodDefault<z.ZodString> =>
+  text(maxLength).overwrite(plainDigits).max(maxLength).default('');
 
 /** Where a courier goes. `note` holds the directions. */
 export const doorInput = z.object({
@@ -9,9 +14,9 @@ export const doorInput = z.object({
   lng,
   placeId: text(100).default(''),
   note: note.default(''),
-  building: text(40).default(''),
-  floor: text(20).default(''),
-  flat: text(20).default(''),
+  building: doorNumber(40),
+  floor: doorNumber(20),
+  flat: doorNumber(20),
 });
 export type DoorInput = z.input<typeof doorInput>;
 

@@ -1,4 +1,9 @@
+import { asciiDigits } from './digits';
+
 /** Text as it is compared in searches: `İSKENDER` and `iskender`, `Işık` and `isik` fold to the same letters. */
 export function fold(value: string): string {
-  return value.normalize('NFKD').replace(/\p{M}/gu, '').replace(/ı/g, 'i').toLowerCase();
+  return asciiDigits(value.normalize('NFKD'))
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/ı/g, 'i')
+    .toLowerCase();
 }

@@ -1,3 +1,4 @@
+import { plainDigits } from './digits';
 import { limits } from './limits';
 
 export const priceFaults = [
@@ -12,6 +13,8 @@ export type PriceFault = (typeof priceFaults)[number];
 const currency = /^(?:₺|try|tl\.?)|(?:₺|try|tl\.?|(?:türk )?lira(?:sı)?)$/giu;
 /** `85,-` is an old way to write whole lira. */
 const noKurus = /[.,][-–]$/;
+/** Menus print an extra as `+30`. */
+const plusSign = /(?<=^\D*)\+ ?/;
 const negative = /^[-−–]\s*\d|\d\s*-$|^\(.*\d.*\)$/;
 /** Digits in threes with one kind of mark between them, or with none; then, after another mark, the decimals. */
 const amount = /^(?<lira>[1-9]\d{0,2}(?<mark>[., '’])\d{3}(?:\k<mark>\d{3})*|\d*)(?:(?<point>[.,])(?<decimals>\d+))?$/;
@@ -29,12 +32,8 @@ export function kurusOfLira(lira: number): number | PriceFault {
 
 /** A price as people write it, in Turkish or English: kuruş, or why it cannot be read without guessing. */
 export function parsePrice(typed: string): number | PriceFault {
-  const spaced = typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  const bare = spaced.replace(currency, '').trim().replace(noKurus, '');
+  const spaced = plainDigits(typed).replace(/\s+/g, ' ').trim();
+  const bare = spaced.replace(plusSign, '').replace(currency, '').trim().replace(noKurus, '');
   if (bare === '' || bare === '-') return 'price_missing';
   if (negative.test(bare.replace('₺', ''))) return 'price_negative';
   if (eitherWay.test(bare)) return 'price_unclear';

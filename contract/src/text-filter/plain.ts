@@ -24,25 +24,16 @@ export interface PlainText {
 
 /** Format marks, and the fillers that are letters or symbols by category but draw nothing. */
 const INVISIBLE = /[\p{Cf}\u115f\u1160\u3164\uffa0\u2800]/u;
-const DIGIT = /\p{Nd}/u;
 const LETTER = /\p{L}/u;
 const DASH = /[\p{Pd}\u2212]/u;
 /** Circled digits that Unicode does not decompose: each row counts from one to nine. */
 const CIRCLED_ROWS = ['⓵⓶⓷⓸⓹⓺⓻⓼⓽', '❶❷❸❹❺❻❼❽❾', '➀➁➂➃➄➅➆➇➈', '➊➋➌➍➎➏➐➑➒'];
 const CIRCLED_ZERO = '⓿';
 
-/** Unicode lays out every script's digits in rows of ten, from zero. */
-function digitValue(codePoint: number): number {
-  let first = codePoint;
-  while (DIGIT.test(String.fromCodePoint(first - 1))) first--;
-  return (codePoint - first) % 10;
-}
-
 function toAscii(character: string): string {
   const codePoint = character.codePointAt(0) ?? 0;
   if (codePoint < 128) return character;
   if (INVISIBLE.test(character)) return '';
-  if (DIGIT.test(character)) return String(digitValue(codePoint));
   if (character === CIRCLED_ZERO) return '0';
   const row = CIRCLED_ROWS.find((each) => each.includes(character));
   if (row) return String(row.indexOf(character) + 1);

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { plainDigits } from '@moto/contract/digits';
 import { limits } from '@moto/contract/limits';
 import { DAY, HOUR, MINUTE, policy } from '@moto/contract/policy';
 import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
@@ -65,7 +66,7 @@ export async function redeemCode(s: Platform, { number }: Phone, typed: string):
     if (!latest?.triesLeft || after(latest.createdAt, policy.accounts.codeLifeMs) <= tx.clock.now()) {
       return 'code_expired';
     }
-    const right = latest.codeHash === codeHash(tx, number, typed.replace(/\D/g, ''));
+    const right = latest.codeHash === codeHash(tx, number, plainDigits(typed).replace(/\D/g, ''));
     const triesLeft = right ? 0 : latest.triesLeft - 1;
     await tx.db.update(signInCodes).set({ triesLeft }).where(eq(signInCodes.id, latest.id));
     return right ? undefined : 'code_wrong';

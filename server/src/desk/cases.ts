@@ -1,3 +1,4 @@
+import { plainDigits } from '@moto/contract/digits';
 import type { List } from '@moto/contract/common';
 import type { CaseFilter, CaseSummary, DeskCase } from '@moto/contract/desk';
 import { and, count, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
@@ -36,7 +37,7 @@ const waitingSince = sql<Date | null>`case when ${tickets.status} = 'open' then 
 
 /** A ticket's reference or its job's code, as someone reads it out. Nothing typed matches everything. */
 export function hasCode(typed: string): SQL | undefined {
-  const code = typed.toUpperCase().replace(/[\s#]/g, '');
+  const code = plainDigits(typed).toUpperCase().replace(/[\s#]/g, '');
   return code ? or(sql`strpos(${ticketReference}, ${code}) > 0`, sql`starts_with(${jobs.code}, ${code})`) : undefined;
 }
 

@@ -1,3 +1,4 @@
+import { plainDigits } from '@moto/contract/digits';
 import { ParseError, parsePhoneNumberWithError, validatePhoneNumberLength } from 'libphonenumber-js/max';
 import type { CountryCode, PhoneNumberType, PhoneNumber } from 'libphonenumber-js/max';
 import { Problem } from '../../platform/problem';
@@ -37,11 +38,8 @@ function whyInvalid(phone: PhoneNumber): Problem {
 }
 
 function parse(typed: string, countries: Countries, kinds: readonly PhoneNumberType[]): Phone {
-  // A contact card wraps a number in invisible direction marks, and some people put the code in brackets.
-  const cleaned = typed
-    .normalize('NFKC')
-    .replace(/[\p{Cf}()]/gu, '')
-    .trim();
+  // Some people put the code in brackets.
+  const cleaned = plainDigits(typed).replace(/[()]/g, '').trim();
   const phone = read(cleaned, countries[0]);
   if (!phone.isValid() || phone.ext) throw whyInvalid(phone);
   if (!phone.country || !countries.includes(phone.country)) throw new Problem('phone_country_not_served');
