@@ -29,6 +29,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/{app,component}/**/*.tsx'],
+    ignores: ['mobile/component/common/**'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {
+          forbid: [
+            { element: 'Pressable', message: 'use Touchable, which ignores the second half of a double tap.' },
+            { element: 'Modal', message: 'use Sheet, Overlay or ModalLayer, which carry the double-tap shield.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/{app,component}/**'],
     ignores: ['**/queries.ts', ...tests],
     rules: {

@@ -28,3 +28,24 @@ test('a sheet and its question each take the keyboard while they are still fadin
   await question.getByRole('button', { name: 'Discard' }).click();
   await expect(opener).toBeFocused();
 });
+
+test('a sheet follows a drag, returns from a short one and closes on a long one', async ({ server, open }) => {
+  const page = await open(await server.signIn(undefined, 'Baran'), { path: 'apply' });
+  await button(page, /^Portrait/).click();
+  const title = page.getByRole('dialog').getByRole('heading', { name: 'Portrait' });
+  const top = async () => Math.round((await title.boundingBox())!.y);
+  await title.hover();
+  const resting = await top();
+  const dragBy = async (distance: number) => {
+    await title.hover({ position: { x: 100, y: 20 } });
+    await page.mouse.down();
+    await page.mouse.move(100, resting + 20 + distance, { steps: 4 });
+    await expect.poll(top).toBeGreaterThan(resting + distance - 3);
+    await page.mouse.up();
+  };
+
+  await dragBy(20);
+  await expect.poll(top).toBe(resting);
+  await dragBy(140);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

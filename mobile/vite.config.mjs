@@ -24,10 +24,22 @@ const worklets = {
   },
 };
 
+/** Paper asks for the native animation driver, which a browser warns about, and for an icon font that we never draw. */
+const paper = {
+  name: 'paper',
+  transform: {
+    filter: { id: /node_modules\/react-native-paper\// },
+    handler: (code) =>
+      code
+        .replace(/useNativeDriver: [^,\n]+/g, 'useNativeDriver: false')
+        .replace(/require\('[^']*vector-icons[^']*'\)\.default/g, 'null'),
+  },
+};
+
 export default defineConfig({
   root,
   base: `${experiments.baseUrl}/`,
-  plugins: [worklets],
+  plugins: [worklets, paper],
   // The warnings are all about how Expo's packages are written.
   logLevel: 'error',
   define: {

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, PINNED_TEXT_SCALE, Text } from '@/component/common';
+import { View } from 'react-native';
+import { Icon, PINNED_TEXT_SCALE, Text, Touchable } from '@/component/common';
 import { lazyPart } from '@/component/feature';
 import FoodTab from '@/component/food/FoodTab';
 import type { HomeTabs } from './features';
@@ -24,7 +24,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         {tabs.map(({ name, icon, label }, index) => {
           const selected = index === state.index;
           return (
-            <Pressable
+            <Touchable
               key={name}
               role="tab"
               aria-selected={selected}
@@ -41,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               >
                 {t(label)}
               </Text>
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

@@ -1,10 +1,20 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { signOut } from '@/component/auth/queries';
-import { Avatar, CountBadge, Divider, IconDisc, ListRow, Segmented, Text, type IconName } from '@/component/common';
+import {
+  Avatar,
+  CountBadge,
+  Divider,
+  IconDisc,
+  ListRow,
+  Segmented,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/component/common';
 import type { DrawerEntry } from '@/component/feature';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
 import { goHome, goTo, goToDesk, isShowing, type ScreenName } from '@/services/navigation';
@@ -30,7 +40,7 @@ interface RowProps extends Pick<DrawerEntry, 'useCount'> {
 function Row({ icon, label, onPress, active, danger, useCount = noCount }: RowProps): ReactNode {
   const count = useCount();
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       className={`min-h-[52px] flex-row items-center gap-3.5 rounded-full px-1.5 active:opacity-60 ${active ? 'bg-brand-wash' : 'bg-white'}`}
@@ -40,7 +50,7 @@ function Row({ icon, label, onPress, active, danger, useCount = noCount }: RowPr
         {label}
       </Text>
       {count > 0 && <CountBadge count={count} />}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { floating, Icon, PINNED_TEXT_SCALE, Text } from '@/component/common';
+import { floating, Icon, PINNED_TEXT_SCALE, Text, Touchable } from '@/component/common';
 import { useCramped } from '@/utils/useCramped';
 import { DeliveryPicker } from './DeliveryPicker';
 import { useDeliveryAddress } from './useDeliveryAddress';
@@ -15,7 +14,7 @@ export function DeliverToChip(): ReactNode {
   const where = address ? addressTitle(address) : t(spot ? 'addresses.whereIAm' : 'addresses.choose');
   return (
     <>
-      <Pressable
+      <Touchable
         role="button"
         aria-label={`${t('addresses.deliverTo')} ${where}`}
         onPress={() => setPicking(true)}
@@ -38,7 +37,7 @@ export function DeliverToChip(): ReactNode {
           {where}
         </Text>
         <Icon name="chevron-down" size={16} color="white" />
-      </Pressable>
+      </Touchable>
       {picking && <DeliveryPicker onClose={() => setPicking(false)} />}
     </>
   );

@@ -1,9 +1,18 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, CountBadge, Icon, NightGradient, PINNED_TEXT_SCALE, Text, type IconName } from '@/component/common';
+import {
+  Avatar,
+  CountBadge,
+  Icon,
+  NightGradient,
+  PINNED_TEXT_SCALE,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/component/common';
 import { appName } from '@/environment/settings';
 import { goToDesk, openDrawer } from '@/services/navigation';
 import { useMe } from '@/store/store';
@@ -21,7 +30,7 @@ function SideRow({ screen, icon, count }: RowProps): ReactNode {
   const active = useRoute().name === screen;
   const color = active ? 'ink' : 'white';
   return (
-    <Pressable
+    <Touchable
       role="link"
       aria-current={active ? 'page' : undefined}
       onPress={() => goToDesk(screen)}
@@ -32,7 +41,7 @@ function SideRow({ screen, icon, count }: RowProps): ReactNode {
         {t(`agent.section.${screen}`)}
       </Text>
       {count ? <CountBadge count={count} /> : null}
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -62,7 +71,7 @@ export function SideBar(): ReactNode {
           <SideRow key={screen} screen={screen} icon={icon} />
         ))}
         <View className="grow" />
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t('common.menu')}
           onPress={openDrawer}
@@ -78,7 +87,7 @@ export function SideBar(): ReactNode {
             </Text>
           </View>
           <Icon name="menu" color="white" />
-        </Pressable>
+        </Touchable>
       </ScrollView>
     </View>
   );

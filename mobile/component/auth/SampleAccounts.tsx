@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, ListRow, Sheet, Text, type IconName } from '@/component/common';
+import { View } from 'react-native';
+import { Icon, ListRow, Sheet, Text, Touchable, type IconName } from '@/component/common';
 import { showError } from '@/services/toast';
 import { signInAs, useSampleAccounts, type SampleAccount } from './queries';
 
@@ -18,7 +18,7 @@ const kindOf = ({ role, applicant }: SampleAccount): keyof typeof icons => (appl
 
 function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       className="min-h-14 shrink grow items-center justify-center gap-1 rounded-2xl bg-night-field-deep px-1 active:opacity-60"
@@ -27,7 +27,7 @@ function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress
       <Text variant="tiny" color="white" className="text-center">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

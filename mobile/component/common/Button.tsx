@@ -1,19 +1,31 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
 import { CountBadge } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { ActivityIndicator } from './loaders';
+import { AppearanceShield, guardDoubleTap } from './tapGuard';
 import { Text } from './Text';
 import { colors, type Color } from './theme';
+import { Touchable } from './Touchable';
 
 const variants = {
-  primary: { box: 'bg-brand border-brand', text: 'ink', icon: 'ink' },
-  dark: { box: 'bg-ink border-ink', text: 'white', icon: 'brand' },
-  secondary: { box: 'bg-secondary border-secondary', text: 'ink', icon: 'ink' },
-  outline: { box: 'bg-white border-line', text: 'ink', icon: 'ink' },
-  danger: { box: 'bg-white border-danger', text: 'danger', icon: 'danger' },
-  disabled: { box: 'bg-disabled border-disabled', text: 'body', icon: 'body' },
-} satisfies Record<string, { box: string; text: Color; icon: Color }>;
+  primary: { ground: 'brand', border: 'brand', text: 'ink', icon: 'ink' },
+  dark: { ground: 'ink', border: 'ink', text: 'white', icon: 'brand' },
+  secondary: { ground: 'secondary', border: 'secondary', text: 'ink', icon: 'ink' },
+  outline: { ground: 'white', border: 'line', text: 'ink', icon: 'ink' },
+  danger: { ground: 'white', border: 'danger', text: 'danger', icon: 'danger' },
+  disabled: { ground: 'disabled', border: 'disabled', text: 'body', icon: 'body' },
+} satisfies Record<string, Record<'ground' | 'border' | 'text' | 'icon', Color>>;
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: 999 },
+  content: { flexDirection: 'column', alignItems: 'stretch', borderWidth: 1.5, paddingVertical: 4 },
+  // Paper adds 8 px at the start.
+  regular: { minHeight: 54, paddingLeft: 12, paddingRight: 20 },
+  small: { minHeight: 44, paddingLeft: 8, paddingRight: 16 },
+  hidden: { display: 'none' },
+});
 
 export interface ButtonProps {
   label: string;
@@ -41,17 +53,8 @@ export function Button(props: ButtonProps): ReactNode {
       {text}
     </Text>
   );
-  return (
-    <Pressable
-      role="button"
-      aria-label={props.name}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => void onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 active:opacity-70 ${
-        small ? 'min-h-11 px-4' : 'min-h-[54px] px-5'
-      } ${look.box} ${props.className ?? ''}`}
-    >
+  const content = (): ReactNode => (
+    <View className="flex-row items-center justify-center gap-2">
       {busy ? (
         <ActivityIndicator aria-hidden size={18} color={colors[look.text]} />
       ) : (
@@ -68,7 +71,33 @@ export function Button(props: ButtonProps): ReactNode {
         words(label)
       )}
       {iconAfter && <Icon name={iconAfter} size={small ? 16 : 19} color={look.icon} />}
-    </Pressable>
+    </View>
+  );
+  return (
+    <View aria-busy={busy} className={`max-w-full justify-center ${props.className ?? ''}`}>
+      {/* Paper cuts its own label off after one line. Ours must wrap in large text, so it takes the icon's place. */}
+      <PaperButton
+        compact
+        mode="contained"
+        icon={content}
+        accessibilityLabel={props.name}
+        disabled={disabled}
+        onPress={busy ? undefined : guardDoubleTap(onPress)}
+        buttonColor={colors[look.ground]}
+        textColor={colors[look.text]}
+        style={styles.pill}
+        contentStyle={[
+          styles.pill,
+          styles.content,
+          styles[small ? 'small' : 'regular'],
+          { borderColor: colors[look.border] },
+        ]}
+        labelStyle={styles.hidden}
+      >
+        {null}
+      </PaperButton>
+      <AppearanceShield key={label} />
+    </View>
   );
 }
 
@@ -87,17 +116,17 @@ export function LinkButton({
   className = '',
 }: LinkProps): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={name}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={onPress}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 active:opacity-60 ${className}`}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="smallStrong" color={color} className={disabled ? 'shrink' : 'shrink underline'}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
 import { useCramped } from '@/utils/useCramped';
 import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors } from './theme';
+import { Touchable } from './Touchable';
 
 const tones = {
   quiet: 'border-hairline bg-white',
@@ -36,9 +37,9 @@ export function Card({ tone = 'quiet', bare, onPress, name, className = '', test
     </>
   );
   return onPress ? (
-    <Pressable role="button" aria-label={name} testID={testID} onPress={onPress} className={`${box} active:opacity-70`}>
+    <Touchable role="button" aria-label={name} testID={testID} onPress={onPress} className={`${box} active:opacity-70`}>
       {content}
-    </Pressable>
+    </Touchable>
   ) : (
     <View testID={testID} className={box}>
       {content}

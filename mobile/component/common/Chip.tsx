@@ -1,9 +1,24 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { Art, type ArtName } from './Art';
 import { Text } from './Text';
 import { colors, PINNED_TEXT_SCALE, type Color } from './theme';
+import { Touchable } from './Touchable';
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: 999 },
+  label: {
+    flexShrink: 1,
+    flexGrow: 1,
+    marginVertical: 9.5,
+    textAlign: 'center',
+    lineHeight: 19,
+    fontWeight: '600',
+    letterSpacing: 0,
+  },
+});
 
 interface ChipProps {
   label: string;
@@ -31,28 +46,40 @@ export function Chip({
   className = '',
 }: ChipProps): ReactNode {
   const color = selected ? 'white' : 'ink';
-  const resting = outlined ? 'border-line bg-white' : 'border-field bg-field';
+  const ground = selected ? 'ink' : outlined ? 'white' : 'field';
+  const leading = art ? <Art name={art} size={24} /> : icon && <Icon name={icon} size={16} color={color} />;
   return (
-    <Pressable
+    // Paper's chip cannot tell a browser that it is checked, so the target around it has the role and takes the press.
+    <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      aria-label={name}
+      aria-label={name ?? label}
       onPress={onPress}
-      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${className}`}
+      className={`min-h-11 min-w-11 max-w-full justify-center active:opacity-60 ${className}`}
     >
-      <View
-        className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${
-          selected ? 'border-ink bg-ink' : resting
-        }`}
-      >
-        {art && <Art name={art} size={24} />}
-        {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="smallStrong" color={color} className="shrink">
+      <View aria-hidden pointerEvents="none" className="justify-center">
+        <PaperChip
+          accessibilityRole="none"
+          icon={leading && (() => <View className="pl-1.5">{leading}</View>)}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          style={[
+            styles.chip,
+            { backgroundColor: colors[ground], borderColor: colors[ground === 'white' ? 'line' : ground] },
+          ]}
+          textStyle={[
+            styles.label,
+            { color: colors[color], marginLeft: leading ? 6 : 14, marginRight: iconAfter ? 34 : 14 },
+          ]}
+        >
           {label}
-        </Text>
-        {iconAfter && <Icon name={iconAfter} size={14} color={color} />}
+        </PaperChip>
+        {iconAfter && (
+          <View className="absolute right-[15px]">
+            <Icon name={iconAfter} size={14} color={color} />
+          </View>
+        )}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

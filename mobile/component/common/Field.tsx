@@ -1,12 +1,16 @@
+import { plainDigits } from '@moto/contract/digits';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { ErrorLine } from './Messages';
+import { withoutAnimation } from './paperTheme';
 import { Text } from './Text';
 import { colors } from './theme';
+import { Touchable } from './Touchable';
 
-export interface FieldProps extends TextInputProps {
+export interface FieldProps extends Omit<TextInputProps, 'selectionColor'> {
   label: string;
   /** The label is then the placeholder, and still the field's name. */
   hideLabel?: boolean;
@@ -20,19 +24,45 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** The border and the ground. */
 const looks = {
-  light: { rest: 'border-field bg-field', focus: 'border-ink bg-white', error: 'border-danger bg-white' },
+  light: { rest: ['field', 'field'], focus: ['ink', 'white'], error: ['danger', 'white'] },
   dark: {
-    rest: 'border-night-field bg-night-field',
-    focus: 'border-brand bg-night-field-deep',
-    error: 'border-night-danger bg-night-field-deep',
+    rest: ['night-field', 'night-field'],
+    focus: ['brand', 'night-field-deep'],
+    error: ['night-danger', 'night-field-deep'],
   },
-};
+} as const;
+
+const numberPads: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
 
 export function Field(props: FieldProps): ReactNode {
   const { label, hideLabel, hint, error, icon, leading, trailing, dark, className = '', ...input } = props;
   const [focused, setFocused] = useState(false);
-  const look = looks[dark ? 'dark' : 'light'][error ? 'error' : focused ? 'focus' : 'rest'];
+  const [border, ground] = looks[dark ? 'dark' : 'light'][error ? 'error' : focused ? 'focus' : 'rest'];
+  const caret = colors[dark ? 'brand' : 'ink'];
+
+  // Paper's own row has a fixed height and room for icons alone. This one grows with the text and holds any view.
+  const renderRow = ({ style, onFocus, onBlur, ...native }: TextInputProps): ReactNode => (
+    <View className="flex-row items-center gap-2.5 border-[1.5px] border-transparent px-4">
+      {icon && <Icon name={icon} color={dark ? 'brand' : 'ink'} />}
+      {leading}
+      <TextInput
+        {...native}
+        placeholderTextColor={colors[dark ? 'night-text' : 'hint']}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        className={`min-w-0 flex-1 text-[16px] ${input.multiline ? 'min-h-24 py-3' : 'min-h-12'} ${dark ? 'text-white' : 'text-ink'}`}
+      />
+      {trailing}
+    </View>
+  );
   return (
     <View className={`gap-1.5 ${className}`}>
       {!hideLabel && (
@@ -40,30 +70,26 @@ export function Field(props: FieldProps): ReactNode {
           {label}
         </Text>
       )}
-      <View
-        className={`flex-row items-center gap-2.5 border-[1.5px] px-4 ${input.multiline ? 'rounded-card' : 'rounded-[26px]'} ${look}`}
-      >
-        {icon && <Icon name={icon} color={dark ? 'brand' : 'ink'} />}
-        {leading}
-        <TextInput
-          aria-label={label}
-          placeholder={hideLabel ? label : undefined}
-          placeholderTextColor={colors[dark ? 'night-text' : 'hint']}
-          maxFontSizeMultiplier={2}
-          textAlignVertical={input.multiline ? 'top' : 'center'}
-          {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          className={`min-w-0 flex-1 text-[16px] ${input.multiline ? 'min-h-24 py-3' : 'min-h-12'} ${dark ? 'text-white' : 'text-ink'}`}
-        />
-        {trailing}
-      </View>
+      <PaperTextInput
+        dense
+        mode="outlined"
+        theme={withoutAnimation}
+        aria-label={label}
+        placeholder={hideLabel ? label : undefined}
+        maxFontSizeMultiplier={2}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        {...input}
+        onChangeText={(text) => input.onChangeText?.(numberPads.includes(input.inputMode) ? plainDigits(text) : text)}
+        cursorColor={caret}
+        activeOutlineColor={caret}
+        outlineStyle={{
+          borderWidth: 1.5,
+          borderRadius: input.multiline ? 20 : 26,
+          borderColor: colors[border],
+          backgroundColor: colors[ground],
+        }}
+        render={renderRow}
+      />
       {error ? (
         <ErrorLine message={error} dark={dark} className="px-1.5" />
       ) : (
@@ -86,14 +112,14 @@ interface SearchProps extends Omit<FieldProps, 'value' | 'onChangeText'> {
 export function SearchField(props: SearchProps): ReactNode {
   const { t } = useTranslation();
   const clear = (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={t('common.clear')}
       onPress={() => props.onChangeText('')}
       className="-mr-3 h-11 w-11 items-center justify-center active:opacity-50"
     >
       <Icon name="close-circle" color="hint" />
-    </Pressable>
+    </Touchable>
   );
   return (
     <Field

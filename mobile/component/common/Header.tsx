@@ -46,6 +46,7 @@ export function Header({
             icon={leftIcons[left]}
             label={t(`common.${left}`)}
             tone={over ? 'white' : 'mist'}
+            repeatable={left === 'back'}
             onPress={left === 'menu' ? openDrawer : onBack}
           />
         )}

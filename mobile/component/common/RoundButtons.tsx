@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconDisc, type DiscTone, type IconName } from './Icon';
 import { Text } from './Text';
 import { floating } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props {
   icon: IconName;
@@ -12,36 +12,41 @@ interface Props {
   disabled?: boolean;
 }
 
-/** `white` floats over a map or a picture. */
-export function IconButton({ icon, label, onPress, disabled, tone = 'mist' }: Props & { tone?: DiscTone }): ReactNode {
+interface IconButtonProps extends Props, Pick<TouchableProps, 'repeatable'> {
+  /** `white` floats over a map or a picture. */
+  tone?: DiscTone;
+}
+
+export function IconButton({ icon, label, onPress, disabled, repeatable, tone = 'mist' }: IconButtonProps): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => void onPress()}
+      repeatable={repeatable}
+      onPress={onPress}
       className={`rounded-full active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
       style={tone === 'white' && floating}
     >
       <IconDisc icon={icon} tone={tone} size={44} />
-    </Pressable>
+    </Touchable>
   );
 }
 
 /** A yellow disc with a caption: Call, Navigate, Help. Set them in a `flex-row justify-evenly`. */
 export function ActionDisc({ icon, label, onPress, disabled }: Props): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={onPress}
       className={`min-w-[72px] shrink items-center gap-1.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <IconDisc icon={icon} tone="brand" size={48} />
       <Text variant="smallStrong" className="text-center">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -49,14 +54,14 @@ export function ActionDisc({ icon, label, onPress, disabled }: Props): ReactNode
 export function FloatingPlus({ label, onPress }: Pick<Props, 'label' | 'onPress'>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
-      onPress={() => void onPress()}
+      onPress={onPress}
       className="absolute right-5 rounded-full active:opacity-70"
       style={[floating, { bottom: bottom + 20 }]}
     >
       <IconDisc icon="add" tone="brand" size={58} />
-    </Pressable>
+    </Touchable>
   );
 }

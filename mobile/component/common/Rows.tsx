@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useNarrow } from '@/utils/useNarrow';
 import { Icon, IconDisc, type DiscTone, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -41,9 +42,9 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
   return onPress ? (
-    <Pressable role="button" disabled={disabled} onPress={onPress} className={`${row} active:opacity-60`}>
+    <Touchable role="button" disabled={disabled} onPress={onPress} className={`${row} active:opacity-60`}>
       {content}
-    </Pressable>
+    </Touchable>
   ) : (
     <View className={row}>{content}</View>
   );

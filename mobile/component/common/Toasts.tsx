@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { IconDisc, type DiscTone, type IconName } from './Icon';
 import { Text } from './Text';
 import { floating, PINNED_TEXT_SCALE } from './theme';
+import { Touchable } from './Touchable';
 
 function toastWith(icon: IconName, tone: DiscTone): ToastConfig[string] {
   return function ToastCard({ text1, text2, onPress, isVisible }) {
     if (!isVisible) return null;
     return (
-      <Pressable
+      <Touchable
         role="alert"
         onPress={onPress}
         className="w-[92%] max-w-[440px] flex-row items-center gap-3 rounded-card bg-night-deep p-3"
@@ -27,7 +28,7 @@ function toastWith(icon: IconName, tone: DiscTone): ToastConfig[string] {
             </Text>
           )}
         </View>
-      </Pressable>
+      </Touchable>
     );
   };
 }

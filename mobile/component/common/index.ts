@@ -24,5 +24,7 @@ export * from './SheetGrip';
 export * from './States';
 export * from './Tabs';
 export * from './TabStrip';
+export * from './tapGuard';
 export * from './Text';
 export * from './theme';
+export * from './Touchable';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { Button, Card, confirm, Screen, Text, ValueRow } from '@/component/common';
+import { Button, Card, Screen, Text, useConfirm, ValueRow } from '@/component/common';
 import { AmountCard } from './AmountCard';
 import { takeStep } from './outbox';
 import { stepRoutes } from './queries';
@@ -14,6 +14,7 @@ import { changeDue } from './wording';
 /** The amount comes first, so that no small screen or large text hides it. */
 export function CashStage({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm(job.id);
   const change = changeDue(job);
   const reportUnpaid = async (): Promise<void> => {
     const sure = await confirm({

@@ -2,13 +2,14 @@ import type { DriverJob } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm } from '@/component/common';
+import { Button, useConfirm } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { takeStep } from './outbox';
 import { stepRoutes } from './queries';
 
 export function HandBack({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm(job.id);
   const ask = async (): Promise<void> => {
     const sure = await confirm({
       title: t('driver.handBack.title'),

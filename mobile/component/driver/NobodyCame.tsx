@@ -2,7 +2,7 @@ import type { DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallSupportButton } from '@/component/calls/CallSupportButton';
-import { Banner, Button, confirm, Footnote } from '@/component/common';
+import { Banner, Button, Footnote, useConfirm } from '@/component/common';
 import { useSecondsLeft } from '@/services/clock';
 import { formatCountdown } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
@@ -15,6 +15,7 @@ const reports = { order: stepRoutes.reportUnreachable, ride: stepRoutes.cancelRi
 /** Counts down the wait, then offers the way out: an agent for a delivery, a cancellation for a ride. */
 function ReportNobody({ job, from }: { job: DriverJob; from: string }): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm(job.id);
   const seconds = useSecondsLeft(from);
   const { id, kind } = job;
   const sending = stepsOf(job, useObservable(outbox).steps).includes(reports[kind]);

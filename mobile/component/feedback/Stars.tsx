@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Art, Text } from '@/component/common';
+import { View } from 'react-native';
+import { Art, Text, Touchable } from '@/component/common';
 
 const verdicts = ['veryBad', 'bad', 'okay', 'good', 'excellent'] as const;
 
@@ -18,7 +18,8 @@ export function Stars({ value = 0, onChange }: Props): ReactNode {
     <View className="items-center">
       <View role="radiogroup" aria-label={t('feedback.stars')} className="flex-row">
         {verdicts.map((each, index) => (
-          <Pressable
+          <Touchable
+            repeatable
             key={each}
             role="radio"
             aria-checked={each === verdict}
@@ -27,7 +28,7 @@ export function Stars({ value = 0, onChange }: Props): ReactNode {
             className="h-14 w-14 items-center justify-center active:opacity-60"
           >
             <Art name={index < value ? 'star' : 'star-empty'} size={48} />
-          </Pressable>
+          </Touchable>
         ))}
       </View>
       <Text variant={verdict ? 'smallStrong' : 'small'} aria-live="polite">

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { addressTitle } from '@/component/addresses/wording';
-import { Card, Text } from '@/component/common';
+import { Card, Text, Touchable } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
@@ -21,7 +21,7 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
       : t('history.from', { place: addressTitle({ text: job.pickupText }) });
   return (
     <Card tone={job.endedAt ? 'quiet' : 'live'} testID="past-job">
-      <Pressable role="button" onPress={() => openJob(job)} className="gap-2.5 active:opacity-60">
+      <Touchable role="button" onPress={() => openJob(job)} className="gap-2.5 active:opacity-60">
         <JobSummary job={job} />
         <View className={largeText ? '' : 'flex-row items-center gap-3'}>
           <Text variant="small" numberOfLines={2} className={largeText ? '' : 'flex-1'}>
@@ -29,7 +29,7 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
           </Text>
           <Text variant="strong">{formatMoney(amountOf(job))}</Text>
         </View>
-      </Pressable>
+      </Touchable>
       {job.endedAt && (
         <View className="flex-row flex-wrap gap-x-2">
           <RateButton jobId={job.id} kind={job.kind} small variant="outline" className="mt-3 grow" />

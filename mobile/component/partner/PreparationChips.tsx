@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Text } from '@/component/common';
+import { View } from 'react-native';
+import { Text, Touchable } from '@/component/common';
 
 const MINUTES = [5, 10, 15, 20, 30, 45, 60, 90];
 /** As many as fit across an order on the smallest phone. */
@@ -28,7 +28,8 @@ export function PreparationChips({ label, value, around, onChange }: Props): Rea
       <Text variant="label">{label}</Text>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
         {(around ? timesAround(around, all) : all).map((minutes) => (
-          <Pressable
+          <Touchable
+            repeatable
             key={minutes}
             role="radio"
             aria-checked={minutes === value}
@@ -39,7 +40,7 @@ export function PreparationChips({ label, value, around, onChange }: Props): Rea
             <Text variant="smallStrong" color={minutes === value ? 'white' : 'ink'}>
               {minutes}
             </Text>
-          </Pressable>
+          </Touchable>
         ))}
       </View>
     </View>

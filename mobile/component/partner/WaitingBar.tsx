@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { Icon, PINNED_TEXT_SCALE, Text } from '@/component/common';
+import { Icon, PINNED_TEXT_SCALE, Text, Touchable } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { useWaitingCount } from './queries';
 
@@ -16,7 +15,7 @@ export function WaitingBar({ onPress = () => goToDesk('PartnerHome'), className 
   const count = useWaitingCount();
   if (count === 0) return null;
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       className={`min-h-11 flex-row items-center gap-2.5 rounded-full bg-brand px-4 py-1 active:opacity-70 ${className}`}
@@ -26,6 +25,6 @@ export function WaitingBar({ onPress = () => goToDesk('PartnerHome'), className 
         {t('partner.board.waiting', { count })}
       </Text>
       <Icon name="chevron-forward" size={18} />
-    </Pressable>
+    </Touchable>
   );
 }

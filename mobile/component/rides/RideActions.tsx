@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { Button, confirm, ErrorLine } from '@/component/common';
+import { Button, ErrorLine, useConfirm } from '@/component/common';
 import { useCancelRide } from './queries';
 
 /** In the footer, so that no small screen hides Call from someone at the kerb. */
 export function RideActions({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm(ride.canCancel);
   // Not a toast: if only the answer was lost, the error goes with this screen.
   const cancel = useCancelRide({
     inlineError: true,

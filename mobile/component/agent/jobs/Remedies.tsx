@@ -2,7 +2,7 @@ import type { DeskJob, JobRemedy } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, confirm, type ButtonProps } from '@/component/common';
+import { Button, useConfirm, type ButtonProps } from '@/component/common';
 import { formatMoney } from '@/utils/format';
 import { useApplyRemedy } from '../queries';
 
@@ -16,6 +16,7 @@ const variants: Record<JobRemedy, ButtonProps['variant']> = {
 
 export function Remedies({ job }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm([job.id, ...job.remedies].join());
   const apply = useApplyRemedy();
 
   async function take(remedy: JobRemedy): Promise<void> {

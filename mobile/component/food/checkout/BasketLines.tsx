@@ -2,8 +2,8 @@ import { limits } from '@moto/contract/limits';
 import type { RestaurantPage } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
-import { Card, DishPicture, StatusChip, Stepper, Text } from '@/component/common';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, DishPicture, StatusChip, Stepper, Text, Touchable } from '@/component/common';
 import { lineChanged, lineKey, type ShownLine } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
@@ -26,7 +26,7 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
   };
   return (
     <View testID="basket-line" className="flex-row flex-wrap items-center justify-end gap-2">
-      <Pressable
+      <Touchable
         role="button"
         accessibilityHint={t('common.edit')}
         disabled={!item}
@@ -42,7 +42,7 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
             {qty} × {formatMoney(unitPriceKurus)}
           </Text>
         </View>
-      </Pressable>
+      </Touchable>
       <Stepper
         name={name}
         value={qty}

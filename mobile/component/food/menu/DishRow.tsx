@@ -1,8 +1,8 @@
 import type { MenuItem } from '@moto/contract/restaurants';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { CountBadge, DishPicture, IconDisc, StatusChip, Text } from '@/component/common';
+import { View } from 'react-native';
+import { CountBadge, DishPicture, IconDisc, StatusChip, Text, Touchable } from '@/component/common';
 import { useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
 import { dishCount } from '../basket/lines';
@@ -20,7 +20,7 @@ export const DishRow = memo(function DishRow({ item, onOpen, onAdd }: Props): Re
   const color = available ? 'ink' : 'hint';
   return (
     <View testID="dish" className="mx-5 border-b border-hairline">
-      <Pressable
+      <Touchable
         role="button"
         disabled={!available}
         onPress={() => onOpen(item)}
@@ -43,18 +43,20 @@ export const DishRow = memo(function DishRow({ item, onOpen, onAdd }: Props): Re
           </View>
         </View>
         <DishPicture picture={item} faded={!available} />
-      </Pressable>
+      </Touchable>
       {available && (
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t(count ? 'food.menu.addMore' : 'food.menu.addNamed', { name, qty: count })}
+          // A dish with a required choice opens a sheet instead.
+          repeatable={item.optionGroups.every(({ min }) => min === 0)}
           onPress={() => onAdd(item)}
           className="absolute -right-3 top-1/2 mt-1.5 h-11 w-11 items-center justify-center active:opacity-60"
         >
           <View className="rounded-full bg-white p-0.5">
             {count ? <CountBadge count={count} size={30} /> : <IconDisc icon="add" tone="brand" size={30} />}
           </View>
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

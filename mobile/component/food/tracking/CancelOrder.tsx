@@ -1,12 +1,13 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, LinkButton } from '@/component/common';
+import { LinkButton, useConfirm } from '@/component/common';
 import { useCancelOrder } from '../queries';
 
 /** Draws nothing unless the order may be cancelled. */
 export function CancelOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
+  const confirm = useConfirm(order.id);
   const cancelling = useCancelOrder();
   if (!order.canCancel) return null;
   const cancel = async (): Promise<void> => {

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Art, Button, Icon, Text } from '@/component/common';
-import { Layer } from '@/component/common/Layer';
+import { Art, Button, Icon, Text, Touchable } from '@/component/common';
+import { ModalLayer } from '@/component/common/Overlay';
 
 function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }
   const { width, height } = useWindowDimensions();
   const fontSize = Math.min(width / (code.length + 0.4), height / 3);
   return (
-    <Layer name={t('food.tracking.code')} onBack={onClose}>
+    <ModalLayer name={t('food.tracking.code')} onBack={onClose}>
       <View className="flex-1 items-center bg-brand px-5" style={{ paddingTop: top, paddingBottom: bottom + 20 }}>
         <View className="flex-1 items-center justify-center gap-3">
           <Art name="scooter" size={120} />
@@ -31,7 +31,7 @@ function FullScreenCode({ code, onClose }: { code: string; onClose: () => void }
           <Button variant="dark" label={t('common.close')} onPress={onClose} />
         </View>
       </View>
-    </Layer>
+    </ModalLayer>
   );
 }
 
@@ -41,7 +41,7 @@ export function OrderCode({ code }: { code: string }): ReactNode {
   const [large, setLarge] = useState(false);
   return (
     <>
-      <Pressable
+      <Touchable
         role="button"
         aria-label={t('food.tracking.showCode', { code })}
         onPress={() => setLarge(true)}
@@ -52,7 +52,7 @@ export function OrderCode({ code }: { code: string }): ReactNode {
           <Icon name="expand" size={12} color="body" />
         </View>
         <Text variant="heading">#{code}</Text>
-      </Pressable>
+      </Touchable>
       {large && <FullScreenCode code={code} onClose={() => setLarge(false)} />}
     </>
   );

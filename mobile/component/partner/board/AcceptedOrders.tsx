@@ -7,7 +7,6 @@ import { Button, Card, Divider, ListRow, ProgressBar, StatusChip } from '@/compo
 import { useNow } from '@/services/clock';
 import { formatDuration } from '@/utils/format';
 import { useMarkReady } from '../queries';
-import { unlessDoubleTap } from './doubleTap';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 
 function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: ReactNode }): ReactNode {
@@ -61,7 +60,7 @@ export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
           icon="checkmark-sharp"
           label={t('partner.board.ready')}
           busy={ready.isPending}
-          onPress={() => unlessDoubleTap('ready', () => ready.mutate({ params: { id: order.id } }))}
+          onPress={() => ready.mutate({ params: { id: order.id } })}
           className="flex-1"
         />
         <MoreButton order={order} onMore={onMore} />

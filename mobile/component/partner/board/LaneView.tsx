@@ -2,7 +2,7 @@ import type { RestaurantOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Art, CountBadge, Text } from '@/component/common';
+import { AppearanceShield, Art, CountBadge, Text } from '@/component/common';
 import { whenTouched } from '@/utils/whenTouched';
 import type { Lane } from './lanes';
 import { OrderCard } from './OrderCard';
@@ -44,8 +44,12 @@ export function LaneView({ lane, orders, asTab, foot, onTouch, onMore }: Props):
         </View>
       )}
       <ScrollView contentContainerClassName={`grow gap-2.5 ${asTab ? 'py-3' : 'px-2.5 pb-2.5'}`}>
-        {orders.map((order) => (
-          <OrderCard key={order.id} order={order} onMore={() => onMore(order)} />
+        {orders.map((order, index) => (
+          <View key={order.id}>
+            <OrderCard order={order} onMore={() => onMore(order)} />
+            {/* A card moves when another tablet answers the one above it. */}
+            <AppearanceShield key={index} />
+          </View>
         ))}
         {orders.length === 0 && (
           <View className="grow items-center justify-center gap-3 p-6">

@@ -6,7 +6,6 @@ import { Banner, Button, Card, Countdown, StatusChip } from '@/component/common'
 import { useNow } from '@/services/clock';
 import { PreparationChips } from '../PreparationChips';
 import { useAcceptOrder, useAcknowledgeCancellation, useOwnRestaurant } from '../queries';
-import { unlessDoubleTap } from './doubleTap';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -42,9 +41,7 @@ export function NewOrder({ order, onMore }: OrderProps): ReactNode {
         <Button
           label={t('partner.board.accept')}
           busy={accept.isPending}
-          onPress={() =>
-            unlessDoubleTap('accept', () => accept.mutate({ params: { id: order.id }, body: { preparationMinutes } }))
-          }
+          onPress={() => accept.mutate({ params: { id: order.id }, body: { preparationMinutes } })}
           className="grow-[4]"
         />
       </View>
@@ -67,7 +64,7 @@ export function CancelledOrder({ order }: OrderProps): ReactNode {
         variant="dark"
         label={t('partner.board.acknowledge')}
         busy={acknowledge.isPending}
-        onPress={() => unlessDoubleTap('acknowledge', () => acknowledge.mutate({ params: { id: order.id } }))}
+        onPress={() => acknowledge.mutate({ params: { id: order.id } })}
       />
     </Card>
   );

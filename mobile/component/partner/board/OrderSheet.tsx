@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
-import { Button, confirm, Footnote, LinkButton, Sheet, SwitchRow, Text } from '@/component/common';
+import { Button, Footnote, LinkButton, Sheet, SwitchRow, Text, useConfirm } from '@/component/common';
 import { formatTime } from '@/utils/format';
 import { useDelayOrder, useMarkSoldOut, useRemoveLine } from '../queries';
 import { Line } from './OrderParts';
@@ -40,6 +40,7 @@ function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNo
 function Lines({ order }: { order: RestaurantOrder }): ReactNode {
   const { t } = useTranslation();
   const [alsoOnMenu, setAlsoOnMenu] = useState(true);
+  const confirm = useConfirm(order.id);
   const markSoldOut = useMarkSoldOut();
   const remove = useRemoveLine();
   const removable = order.items.filter((line) => !line.removed).length > 1;

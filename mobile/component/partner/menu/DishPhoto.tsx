@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Button, DishPicture, LinkButton, Sheet } from '@/component/common';
+import { View } from 'react-native';
+import { Button, DishPicture, LinkButton, Sheet, Touchable } from '@/component/common';
 import { pickPhoto } from '@/services/photos';
 import type { DishForm } from './dishForm';
 import type { PhotoChoice } from './useDishEditor';
@@ -49,7 +49,7 @@ export function DishPhoto({ control, savedUrl, photo, onChange }: Props): ReactN
         <Sheet title={t('partner.photo.drawing')} onClose={() => setChoosing(false)}>
           <View role="radiogroup" className="flex-row flex-wrap justify-center gap-1">
             {foodArt.options.map((each, index) => (
-              <Pressable
+              <Touchable
                 key={each}
                 role="radio"
                 aria-checked={each === art}
@@ -61,7 +61,7 @@ export function DishPhoto({ control, savedUrl, photo, onChange }: Props): ReactN
                 className={`rounded-2xl border-2 p-0.5 active:opacity-60 ${each === art ? 'border-ink' : 'border-white'}`}
               >
                 <DishPicture picture={{ art: each }} size={56} />
-              </Pressable>
+              </Touchable>
             ))}
           </View>
         </Sheet>
