@@ -1,12 +1,12 @@
 /** A server feature imports only those before it. */
 const features =
-  'platform tariff accounts geo addresses restaurants jobs drivers support ledger payments calls feedback dispatch orders rides books desk privacy'.split(
+  'platform tariff accounts geo addresses restaurants jobs drivers support ledger payments calls feedback chat dispatch orders rides books desk privacy'.split(
     ' ',
   );
 
 /** So does a folder of `mobile/component/`. */
 const appFeatures =
-  'common map home privacy auth jobs addresses payments feedback calls support application rides food history'.split(
+  'common map home privacy auth jobs addresses payments feedback chat calls support application rides food history'.split(
     ' ',
   );
 /** These may import any of the features above, and not each other. */

@@ -15,7 +15,8 @@ export type DeskAgent = z.infer<typeof deskAgent>;
 
 export const agentAction = z.enum([
   ...(['case.open', 'case.reply', 'case.call_back', 'case.close', 'case.allow_cash'] as const),
-  ...(['job.open', 'job.door', 'job.contact_customer', 'job.contact_driver', 'job.contact_restaurant'] as const),
+  ...(['job.open', 'job.door', 'job.chat'] as const),
+  ...(['job.contact_customer', 'job.contact_driver', 'job.contact_restaurant'] as const),
   ...(['job.reassign', 'job.cancel', 'job.refund', 'job.approve_fare', 'job.seen'] as const),
   ...(['document.look', 'document.ok', 'document.rejected'] as const),
   ...(['driver.open', 'driver.portrait', 'driver.interview', 'driver.interview_passed'] as const),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { applicationEvents } from './applications';
 import { callEvents } from './calls';
+import { chatEvents } from './chat';
 import { byId, id, nothing, point } from './common';
 import { deskEvents } from './desk';
 import { offer } from './driving';
@@ -29,6 +30,7 @@ export const serverEvents = {
   ...applicationEvents,
   ...supportEvents,
   ...callEvents,
+  ...chatEvents,
   ...deskEvents,
 };
 export type ServerEvent = keyof typeof serverEvents;

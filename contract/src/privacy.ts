@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { me } from './accounts';
 import { address } from './addresses';
 import { application } from './applications';
-import { instant, nothing } from './common';
+import { chatMessage } from './chat';
+import { id, instant, nothing } from './common';
 import { driverJob } from './driving';
 import { block, rating } from './feedback';
 import { driverCard } from './jobs';
@@ -32,6 +33,7 @@ export const myData = z.object({
   ratingsGiven: z.array(rating),
   blocks: z.array(block),
   tickets: z.array(ticket),
+  messages: z.array(chatMessage.extend({ jobId: id })),
   driving: z
     .object({
       application,

@@ -4,6 +4,7 @@ import { addressProblems } from './addresses';
 import { applicationProblems } from './applications';
 import { pricedBasket } from './basket';
 import { callProblems } from './calls';
+import { chatProblems } from './chat';
 import { deskProblems } from './desk';
 import { drivingProblems } from './driving';
 import { feedbackProblems } from './feedback';
@@ -29,6 +30,7 @@ export const problemStatuses = {
   ...supportProblems,
   ...paymentProblems,
   ...callProblems,
+  ...chatProblems,
   ...feedbackProblems,
   ...drivingProblems,
   ...orderProblems,

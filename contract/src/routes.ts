@@ -4,6 +4,7 @@ import { addressRoutes } from './addresses';
 import { applicationRoutes } from './applications';
 import { attemptRoutes } from './attempts';
 import { callRoutes } from './calls';
+import { chatRoutes } from './chat';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
 import { drivingRoutes } from './driving';
@@ -29,6 +30,7 @@ export const routes = {
   ...supportRoutes,
   ...paymentRoutes,
   ...callRoutes,
+  ...chatRoutes,
   ...feedbackRoutes,
   ...drivingRoutes,
   ...orderRoutes,

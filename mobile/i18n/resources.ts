@@ -4,6 +4,7 @@ import * as agent from './texts/agent';
 import * as application from './texts/application';
 import * as auth from './texts/auth';
 import * as calls from './texts/calls';
+import * as chat from './texts/chat';
 import * as common from './texts/common';
 import * as driver from './texts/driver';
 import * as feedback from './texts/feedback';
@@ -30,6 +31,7 @@ const features = {
   application,
   partner,
   calls,
+  chat,
   feedback,
   privacy,
   support,

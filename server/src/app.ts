@@ -8,6 +8,7 @@ import { registerCalls } from './calls/routes';
 import type { CallBackServices } from './calls/services';
 import { followJobWithCalls } from './calls/sessions';
 import type { CallSettings } from './calls/settings';
+import { registerChat } from './chat/routes';
 import { alertAgents } from './desk/alerts';
 import { recordCallBack } from './desk/record';
 import { registerDesk } from './desk/routes';
@@ -116,6 +117,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   registerPayments(host, s);
   registerCalls(host, s);
   registerFeedback(host, s);
+  registerChat(host, s);
   registerDispatch(host, s);
   registerOrders(host, s);
   registerRides(host, s);

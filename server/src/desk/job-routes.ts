@@ -1,9 +1,12 @@
+import { deskMessages } from '../chat/views';
 import type { DispatchServices } from '../dispatch/services';
 import { findJob, lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
+import { wholeList } from '../platform/paging';
 import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import { requireCauseToLook } from '../support/disputes';
 import { caseView } from './cases';
 import { partiesOf, requireOutsider } from './impartiality';
 import { jobQueue, jobView } from './jobs';
@@ -28,6 +31,12 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
     await record(s, request.caller.id, 'job.door', job.id);
     const { pickup, drop } = s.cipher.open(job.places);
     return { pickup: pickup.text, drop };
+  });
+  api.route('GET /desk/jobs/:id/messages', async (request) => {
+    const job = await admit(request);
+    await requireCauseToLook(s, job);
+    await record(s, request.caller.id, 'job.chat', job.id);
+    return wholeList(await deskMessages(s, job));
   });
   api.route('POST /desk/jobs/:id/contact', async ({ caller, params, body: { to } }) => {
     await admit({ caller, params });

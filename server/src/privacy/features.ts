@@ -1,6 +1,7 @@
 import { accountsData } from '../accounts/personal-data';
 import { addressesData } from '../addresses/personal-data';
 import { callsData } from '../calls/personal-data';
+import { chatData } from '../chat/personal-data';
 import { deskData } from '../desk/personal-data';
 import { dispatchData } from '../dispatch/personal-data';
 import type { BookingServices } from '../dispatch/services';
@@ -33,6 +34,7 @@ export const personalData: Record<string, PersonalData<PrivacyServices>> = {
   payments: paymentsData(fareAwaitsApproval),
   calls: callsData,
   feedback: feedbackData,
+  chat: chatData,
   dispatch: dispatchData,
   orders: ordersData,
   rides: ridesData,

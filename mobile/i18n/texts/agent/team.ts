@@ -37,6 +37,7 @@ export const en = {
       job: {
         open: 'Opened a job',
         door: 'Looked at door details',
+        chat: 'Read the messages',
         contact_customer: 'Contacted the customer',
         contact_driver: 'Contacted the driver',
         contact_restaurant: 'Contacted the restaurant',
@@ -112,6 +113,7 @@ export const tr: typeof en = {
       job: {
         open: 'İşi görüntüledi',
         door: 'Açık adrese baktı',
+        chat: 'Mesajları okudu',
         contact_customer: 'Müşteriyle iletişime geçti',
         contact_driver: 'Sürücüyle iletişime geçti',
         contact_restaurant: 'Restoranla iletişime geçti',

@@ -35,6 +35,7 @@ export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route,
   return {
     'POST /orders': { body: checkoutBody(customer, cast.otherPartner, { addressId: customer.address.id }) },
     'POST /payment-methods': { body: { cardToken: testCards.working.token } },
+    'POST /jobs/:id/messages': { body: { text: 'Deneme' } },
     'POST /ratings': { body: { stars: 1 } },
     'POST /partner/menu/import': { file: new File(['name,price\nAyran,30\n'], 'menu.csv') },
     'POST /desk/accounts/find': { body: { phone: cast.customer.phone } },
