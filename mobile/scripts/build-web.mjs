@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'vite';
 import { appFolder, resolve } from './expo.mjs';
-import { writeTrimmedIconFont } from './icon-font.mjs';
+import { writeIconFont } from './icon-font.mjs';
 import { licenceTexts } from './licences.mjs';
 
 const dist = join(appFolder, 'dist');
@@ -30,7 +30,7 @@ function shellFiles() {
   return [{ url: 'index.html', revision }, ...hashed.map((file) => ({ url: `static/${file}`, revision: null }))];
 }
 
-await writeTrimmedIconFont();
+await writeIconFont();
 await build({ root: appFolder, build: { sourcemap: process.argv.includes('--source-maps') } });
 await build({
   root: appFolder,
