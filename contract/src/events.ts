@@ -6,6 +6,7 @@ import { byId, id, nothing, point } from './common';
 import { deskEvents } from './desk';
 import { offer } from './driving';
 import { fix, party } from './jobs';
+import { limits } from './limits';
 import { orderStatus } from './orders';
 import { partnerEvents } from './partner';
 import { rideStatus } from './rides';
@@ -37,6 +38,13 @@ export type ServerEvent = keyof typeof serverEvents;
 export type ServerEventData<Name extends ServerEvent> = z.infer<(typeof serverEvents)[Name]>;
 export type ServerFrame = { [Name in ServerEvent]: { event: Name; data: ServerEventData<Name> } }[ServerEvent];
 
-export const clientEvents = { 'driver.location': point, 'offer.accept': byId, 'offer.decline': byId, ping: nothing };
+export const clientEvents = {
+  'driver.location': point,
+  'offer.accept': byId,
+  'offer.decline': byId,
+  /** The restaurants whose pages are open. Each frame replaces the last. */
+  'restaurant.watch': z.object({ ids: z.array(id).max(limits.watchedRestaurants) }),
+  ping: nothing,
+};
 export type ClientEvent = keyof typeof clientEvents;
 export type ClientEventData<Name extends ClientEvent> = z.infer<(typeof clientEvents)[Name]>;

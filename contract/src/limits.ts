@@ -7,6 +7,8 @@ export const limits = {
   socketFrameBytes: 4 * KB,
   socketFramesPerSecond: 10,
   socketsPerUser: 20,
+  watchedRestaurants: 3,
+  membersPerRestaurant: 50,
   photoBytes: 15 * MB,
   photoPixels: 50_000_000,
   menuFileBytes: 5 * MB,

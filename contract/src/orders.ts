@@ -5,6 +5,7 @@ import { basketLine, pricedLine, totals } from './basket';
 import { byId, id, instant, kurus, lat, listOf, lng, note, point } from './common';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
 import { limits } from './limits';
+import { whichRestaurant } from './members';
 import { orderSteps } from './order-steps';
 import { receiptPayment } from './payments';
 import { policy } from './policy';
@@ -135,7 +136,7 @@ export const orderRoutes = {
   'GET /orders': {
     summary: "My orders, newest first, in my role's view unless `as=customer`",
     roles: signedIn,
-    query: jobFilter.extend({ as: z.literal('customer').optional() }),
+    query: jobFilter.extend({ ...whichRestaurant.shape, as: z.literal('customer').optional() }),
     response: listOf(orderView),
   },
   'GET /orders/:id': { ...step, summary: 'My view of an order', roles: signedIn },
@@ -148,6 +149,7 @@ export const orderRoutes = {
   'GET /partner/board': {
     summary: "Every order that the kitchen still has to act on, oldest first, and the day's totals",
     roles: ['partner'],
+    query: whichRestaurant,
     response: z.object({
       orders: z.array(restaurantOrder),
       today: z.object({ delivered: z.int(), salesKurus: z.int(), lost: z.int() }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { byId, id, instant, listOf, nothing } from './common';
 import { MINUTES_A_DAY, weeklyHours } from './hours';
 import { limits } from './limits';
+import { memberRole, whichRestaurant } from './members';
 import { dishChanges, importReport, menuName, newDish, ownDish, repricing, sectionName } from './menu-editing';
 import { MAX_RADIUS_KM, restaurant } from './restaurants';
 import type { RouteTable } from './route';
@@ -27,17 +28,27 @@ export const ownRestaurant = restaurant.omit({ distanceM: true, etaMinutes: true
 });
 export type OwnRestaurant = z.infer<typeof ownRestaurant>;
 
+export const membership = restaurant
+  .pick({ id: true, name: true, area: true, art: true, photoUrl: true })
+  .extend({ role: memberRole });
+export type Membership = z.infer<typeof membership>;
+
 export const ownMenu = listOf(ownDish).extend({ version: z.int() });
 export type OwnMenu = z.infer<typeof ownMenu>;
 
-const roles = ['partner'] as const;
-const onRestaurant = { roles, response: ownRestaurant } as const;
+const asMember = { roles: ['partner'], query: whichRestaurant } as const;
+const onRestaurant = { ...asMember, response: ownRestaurant } as const;
 /** A menu can be large, and changes to it wait for each other. */
-const onMenu = { roles, heavy: true } as const;
+const onMenu = { ...asMember, heavy: true } as const;
 const onDish = { ...onMenu, params: byId, response: ownDish } as const;
 const flag = z.stringbool().default(false);
 
 export const partnerRoutes = {
+  'GET /partner/restaurants': {
+    roles: ['partner'],
+    summary: 'The restaurants that I am a member of',
+    response: listOf(membership),
+  },
   'GET /partner/restaurant': { ...onRestaurant, summary: 'My restaurant' },
   'PATCH /partner/restaurant': {
     ...onRestaurant,
@@ -87,19 +98,24 @@ export const partnerRoutes = {
   'POST /partner/menu/import': {
     ...onMenu,
     summary: 'Add and update dishes from XLSX, CSV or pasted cells. With `preview`, nothing is saved.',
-    query: z.object({ preview: flag, skipProblems: flag, hideOthers: flag }),
+    query: whichRestaurant.extend({ preview: flag, skipProblems: flag, hideOthers: flag }),
     uploadBytes: limits.menuFileBytes,
     response: importReport,
   },
   'GET /partner/menu/export': {
     ...onMenu,
     summary: 'The menu as a file that imports again unchanged',
-    query: z.object({ format: z.enum(['xlsx', 'csv']).default('xlsx'), language: z.enum(['tr', 'en']).default('tr') }),
+    query: whichRestaurant.extend({
+      format: z.enum(['xlsx', 'csv']).default('xlsx'),
+      language: z.enum(['tr', 'en']).default('tr'),
+    }),
     response: 'application/octet-stream',
   },
 } as const satisfies RouteTable;
 
 export const partnerProblems = {
+  restaurant_needed: 400,
+  owners_only: 403,
   dish_exists: 409,
   menu_changed: 409,
   menu_full: 409,
@@ -114,4 +130,7 @@ export const partnerProblems = {
   menu_file_has_problems: 422,
 } as const;
 
-export const partnerEvents = {} as const;
+export const partnerEvents = {
+  /** Its menu or settings changed. Its members hear this, and every socket that has sent `restaurant.watch` for it. */
+  'restaurant.changed': byId,
+} as const;

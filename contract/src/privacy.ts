@@ -10,7 +10,7 @@ import { driverCard } from './jobs';
 import { accountKind } from './ledger';
 import { ownDish } from './menu-editing';
 import { customerOrder, restaurantOrder } from './orders';
-import { ownRestaurant } from './partner';
+import { membership, ownRestaurant } from './partner';
 import { paymentMethod } from './payments';
 import { customerRide } from './rides';
 import { signedIn, type RouteTable } from './route';
@@ -18,6 +18,8 @@ import { ticket } from './support';
 
 /** A file is kept for good, so it holds no more of a driver than a history does once the call window has closed. */
 const driverByName = { driver: driverCard.pick({ firstName: true }).nullable() };
+
+const ownedRestaurant = ownRestaurant.extend({ menu: z.array(ownDish), orders: z.array(restaurantOrder) });
 
 /** What a user gave and what their own screens show, in the views of those screens. */
 export const myData = z.object({
@@ -43,7 +45,10 @@ export const myData = z.object({
       pastJobs: z.array(driverJob),
     })
     .nullable(),
-  restaurant: ownRestaurant.extend({ menu: z.array(ownDish), orders: z.array(restaurantOrder) }).nullable(),
+  memberships: z.array(membership.extend({ joinedAt: instant })),
+  /** The first restaurant that the user owns. Any others are in `branches`. */
+  restaurant: ownedRestaurant.nullable(),
+  branches: z.array(ownedRestaurant),
 });
 export type MyData = z.infer<typeof myData>;
 

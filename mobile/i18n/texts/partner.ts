@@ -40,6 +40,8 @@ export const en = {
     resume: 'Resume orders',
   },
   problems: {
+    restaurant_needed: 'Choose which of your restaurants this is for.',
+    owners_only: 'Only an owner of the restaurant can do that.',
     dish_exists: 'That section already has a dish with this name.',
     menu_changed: 'The menu changed meanwhile. Check the prices before you try again.',
     menu_full: 'A menu holds at most 5,000 dishes.',
@@ -92,6 +94,8 @@ export const tr: typeof en = {
     resume: 'Molayı bitir',
   },
   problems: {
+    restaurant_needed: 'Bunun hangi restoranınız için olduğunu seçin.',
+    owners_only: 'Bunu yalnızca restoranın sahibi yapabilir.',
     dish_exists: 'Bu kategoride aynı adla bir ürün zaten var.',
     menu_changed: 'Bu sırada menü değişti. Yeniden denemeden önce fiyatları kontrol edin.',
     menu_full: 'Bir menüde en fazla 5.000 ürün olabilir.',

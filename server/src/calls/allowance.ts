@@ -8,6 +8,7 @@ import { callRecords, callSessions, type Session } from './tables';
 /** A person who has used up their calls to one side. */
 export interface SpentAllowance {
   callerId: string | null;
+  from: CallSide | null;
   to: CallSide;
 }
 
@@ -19,11 +20,11 @@ function spentBy(key: 'id' | 'jobId'): LookUp<SpentAllowance> {
     column,
     (db, hasKey) =>
       db
-        .select({ key: column, callerId: callRecords.callerId, to: calledSide })
+        .select({ key: column, callerId: callRecords.callerId, from: callRecords.fromSide, to: calledSide })
         .from(callRecords)
         .innerJoin(callSessions, eq(callSessions.id, callRecords.sessionId))
         .where(hasKey)
-        .groupBy(column, callRecords.callerId, calledSide)
+        .groupBy(column, callRecords.callerId, callRecords.fromSide, calledSide)
         .having(gte(count(), limits.callsPerPersonAndSide)),
     (row) => row.key,
   );

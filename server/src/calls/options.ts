@@ -1,7 +1,7 @@
 import { party, type CallOption, type Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
 import { contactEndsAt } from '../jobs/contact';
-import { userOf } from '../jobs/jobs';
+import { partyIdOf } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
@@ -18,7 +18,7 @@ function callWindowEnd(job: Job, now: Date): Date | undefined {
 }
 
 export function callableUntil(job: Job, from: Party, to: Party, now: Date): Date | undefined {
-  if (!userOf(job, to) || userOf(job, to) === userOf(job, from)) return undefined;
+  if (!partyIdOf(job, to) || partyIdOf(job, to) === partyIdOf(job, from)) return undefined;
   if (from !== 'restaurant' && to !== 'restaurant') return contactEndsAt(job, now);
   // The customer opens the bag after the delivery. Courier and kitchen have nothing left to settle by then.
   const withCustomer = from === 'customer' || to === 'customer';
@@ -41,8 +41,11 @@ export function callOptions(
     const since = from === 'driver' || to === 'driver' ? job.assignedAt?.toISOString() : undefined;
     return until ? [{ to, until: until.toISOString(), since }] : [];
   });
+  // A restaurant's members share one view of the job.
+  const isTheirs = (spent: SpentAllowance): boolean =>
+    from === 'restaurant' ? spent.from === from : spent.callerId === partyIdOf(job, from);
   const isUsedUp = (option: CallOption): boolean =>
-    job.outOfCalls.some(({ callerId, to }) => callerId === userOf(job, from) && to === option.to);
+    job.outOfCalls.some((spent) => isTheirs(spent) && spent.to === option.to);
   const callsUsedUp = options.filter(isUsedUp);
   return { calls: options.filter((option) => !isUsedUp(option)), ...(callsUsedUp.length > 0 && { callsUsedUp }) };
 }

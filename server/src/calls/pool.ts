@@ -17,7 +17,7 @@ export interface End {
   side: CallSide;
   userId: string;
   /** Its line, if it has one, rings in place of the user's phone. */
-  restaurantId?: string | undefined;
+  restaurantId?: string | null;
 }
 
 type Phone = Omit<Hold, 'proxyNumber' | 'sessionId'>;
@@ -81,9 +81,12 @@ export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End
   await advisoryLock(tx, ...hashes.map((hash) => `calls of ${hash}`));
 
   const sides: Session['sides'] = [ends[0].side, ends[1].side];
+  // Each member of a restaurant has a session of their own, so that one's call does not end another's number.
+  const joinsThem = ({ holds }: HeldSession): boolean =>
+    ends.every((end) => holds.some(({ side, userId }) => side === end.side && userId === end.userId));
   const existing =
     'jobId' in topic
-      ? (await liveSessions.ofJob(tx, topic.jobId)).find((each) => sides.every((side) => each.sides.includes(side)))
+      ? (await liveSessions.ofJob(tx, topic.jobId)).find(joinsThem)
       : (await liveSessions.ofTicket(tx, topic.ticketId)).find((each) => each.agentId === topic.agentId);
   if (existing && stillServes(tx, existing, phones)) return existing;
   if (existing) await endSessions(tx, eq(callSessions.id, existing.id));

@@ -1,12 +1,13 @@
 import type { Party } from '@moto/contract/jobs';
 import { callableUntil } from '../calls/options';
-import { sidesOf } from '../jobs/jobs';
+import { sideOf } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
+import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import type { ChatMessageRow } from './tables';
 
-export function sideOf(job: Job, userId: string): Party {
-  return orNotFound(sidesOf(job, userId)[0]);
+export async function requireSide(s: Platform, job: Job, userId: string): Promise<Party> {
+  return orNotFound(await sideOf(s, job, userId));
 }
 
 /** Every thread has the customer at one end, and is open for as long as its two sides may call each other. */

@@ -5,13 +5,13 @@ import type { Party } from '@moto/contract/jobs';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { usualRecipient } from '../calls/options';
 import { hasBlocked } from '../feedback/blocks';
-import { findJob, lockJob, userOf } from '../jobs/jobs';
+import { findJob, lockJob, partyIdOf } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
 import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
-import { sideOf, writableUntil } from './access';
+import { requireSide, writableUntil } from './access';
 import { chatMessages } from './tables';
 import { messagesLeft, messagesOfJob, messageView } from './views';
 
@@ -22,8 +22,8 @@ function publishToSide<Name extends 'chat.message' | 'chat.changed'>(
   event: Name,
   data: ServerEventData<Name>,
 ): void {
-  const userId = userOf(job, side);
-  if (userId) publish(s, userId, event, data);
+  const partyId = partyIdOf(job, side);
+  if (partyId) publish(s, partyId, event, data);
 }
 
 interface Envelope {
@@ -37,7 +37,7 @@ export function sendMessage(s: Platform, envelope: Envelope, input: MessageInput
   return transact(s, async (tx) => {
     const { jobId, authorId } = envelope;
     const job = await lockJob(tx, jobId);
-    const from = sideOf(job, authorId);
+    const from = await requireSide(tx, job, authorId);
     const to = input.to ?? usualRecipient(from);
     const at = tx.clock.now();
     if (!writableUntil(job, from, to, at)) throw new Problem('chat_closed');
@@ -70,7 +70,7 @@ export function sendMessage(s: Platform, envelope: Envelope, input: MessageInput
 export async function markRead(s: Platform, userId: string, messageId: string): Promise<void> {
   const last = orNotFound((await s.db.select().from(chatMessages).where(eq(chatMessages.id, messageId)))[0]);
   const job = orNotFound(await findJob(s, last.jobId));
-  if (sideOf(job, userId) !== last.toSide || last.withheld) throw new Problem('not_found');
+  if ((await requireSide(s, job, userId)) !== last.toSide || last.withheld) throw new Problem('not_found');
   const inThread = and(
     eq(chatMessages.jobId, job.id),
     eq(chatMessages.fromSide, last.fromSide),

@@ -2,13 +2,13 @@ import type { Chat, ChatMessage, DeskMessage, UnreadThread } from '@moto/contrac
 import { party, type Party } from '@moto/contract/jobs';
 import { limits } from '@moto/contract/limits';
 import { and, eq, sql } from 'drizzle-orm';
-import { findJob, onAnySide } from '../jobs/jobs';
+import { findJob, onAnySide, personalSideOf } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
 import { rowsBy } from '../platform/database/look-up';
 import { wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { involves, isWithFormerDriver, mayRead, sideOf, writableUntil } from './access';
+import { involves, isWithFormerDriver, mayRead, requireSide, writableUntil } from './access';
 import { suggestedReplies } from './replies';
 import { chatMessages, type ChatMessageRow } from './tables';
 
@@ -26,7 +26,7 @@ export function messagesLeft(rows: readonly ChatMessageRow[], userId: string): n
 
 export async function chatView(s: Platform, userId: string, jobId: string, withSide?: Party): Promise<Chat> {
   const job = orNotFound(await findJob(s, jobId));
-  const viewer = sideOf(job, userId);
+  const viewer = await requireSide(s, job, userId);
   const rows = await messagesOfJob(s, jobId);
   const now = s.clock.now();
   const readable = rows.filter((row) => mayRead(viewer, row, job, now) && involves(row, withSide ?? viewer));
@@ -56,7 +56,7 @@ export async function unreadThreads(s: Platform, userId: string): Promise<Unread
     .orderBy(chatMessages.seq);
   const threads = new Map<string, UnreadThread>();
   for (const { message, job } of rows) {
-    const viewer = sideOf(job, userId);
+    const viewer = personalSideOf(job, userId) ?? 'restaurant';
     if (message.toSide !== viewer || !mayRead(viewer, message, job, s.clock.now())) continue;
     const key = `${job.id} ${message.fromSide}`;
     threads.set(key, { job, from: message.fromSide, count: (threads.get(key)?.count ?? 0) + 1 });

@@ -10,6 +10,7 @@ import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
+import { addMember } from '../restaurants/members';
 import { addRestaurant } from '../restaurants/restaurants';
 import { restaurants } from '../restaurants/tables';
 import { accountView, allowCash, formerAccountView } from './accounts';
@@ -56,7 +57,9 @@ export function registerAccountTools({ api }: Host, s: AccountServices & GeoServ
         const partner = await accountFor(tx, number);
         if (partner.role !== 'customer') throw new Problem('role_taken');
         await recordChange(tx, caller.id, 'restaurant.add', id);
-        return addRestaurant(tx, { ...fields, id, partnerId: partner.id });
+        const restaurant = await addRestaurant(tx, { ...fields, id });
+        await addMember(tx, { restaurantId: id, userId: partner.id, role: 'owner', name: '' });
+        return restaurant;
       });
     },
     replay: async (_request, id) => (await s.db.select().from(restaurants).where(eq(restaurants.id, id)))[0],

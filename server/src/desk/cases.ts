@@ -4,7 +4,7 @@ import type { CaseFilter, CaseSummary, DeskCase } from '@moto/contract/desk';
 import { and, count, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { users, type User } from '../accounts/tables';
 import { ratings } from '../feedback/tables';
-import { sidesOf } from '../jobs/jobs';
+import { sideOf } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
 import { isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
@@ -108,7 +108,7 @@ export async function caseView(s: Platform, agentId: string, id: string): Promis
   const { owner, job } = await admitToCase(s, agentId, id);
   return {
     ...onlyRow(await caseSummaries(s, [id])),
-    owner: owner && { ...owner, side: (job && sidesOf(job, owner.id)[0]) ?? null },
+    owner: owner && { ...owner, side: (job && (await sideOf(s, job, owner.id))) ?? null },
     messages: await threadOf(s, id),
   };
 }

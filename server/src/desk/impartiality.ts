@@ -11,7 +11,7 @@ export function requireOutsider(agentId: string, ...involved: (string | null | u
 }
 
 export function partiesOf(job: Job | null): (string | null)[] {
-  return job ? [job.customerId, job.driverId, job.partnerId] : [];
+  return job ? [job.customerId, job.driverId] : [];
 }
 
 /** Also true of the empty side of an outer join. */

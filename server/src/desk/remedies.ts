@@ -5,7 +5,7 @@ import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
 import { markAlertsSeen } from '../jobs/alerts';
 import type { Author } from '../jobs/changes';
-import { userOf } from '../jobs/jobs';
+import { contactOf, partyIdOf } from '../jobs/jobs';
 import { wrongStep } from '../jobs/steps';
 import type { Alert, Job } from '../jobs/tables';
 import { cancelOrder } from '../orders/cancellation';
@@ -49,12 +49,12 @@ export function remediesOffered(
 
 /** Nobody once the job has ended: a ticket sent to its driver then would show that someone had complained. */
 export function contactsOf(job: Job): Party[] {
-  return job.endedAt ? [] : party.options.filter((side) => userOf(job, side));
+  return job.endedAt ? [] : party.options.filter((side) => partyIdOf(job, side));
 }
 
 /** Messages and masked calls both go through a ticket. Returns its id. The caller holds the job's lock. */
 export async function ticketWith(tx: Platform, job: Job, side: Party): Promise<string> {
-  const userId = userOf(job, side);
+  const userId = await contactOf(tx, job, side);
   if (!userId || !contactsOf(job).includes(side)) throw wrongStep(job);
   const theirs = and(eq(tickets.jobId, job.id), eq(tickets.userId, userId), eq(tickets.category, 'call_centre'));
   const [earlier] = await tx.db.select().from(tickets).where(theirs);

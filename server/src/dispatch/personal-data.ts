@@ -1,6 +1,6 @@
 import { DAY } from '@moto/contract/policy';
 import { and, eq, exists, gt } from 'drizzle-orm';
-import { onAnySide } from '../jobs/jobs';
+import { onPersonalSide } from '../jobs/jobs';
 import { assertNoJob } from '../jobs/personal-data';
 import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
@@ -34,7 +34,7 @@ export const dispatchData: PersonalData<DispatchServices> = {
     const cashToConfirm = tx.db.select().from(engagements).where(eq(engagements.jobId, jobs.id));
     return assertNoJob(
       tx,
-      and(onAnySide(userId), exists(cashToConfirm), gt(jobs.endedAt, after(tx.clock.now(), -DAY))),
+      and(onPersonalSide(userId), exists(cashToConfirm), gt(jobs.endedAt, after(tx.clock.now(), -DAY))),
     );
   },
   erase: (tx, { userId }) => withdrawOfferTo(tx, userId),

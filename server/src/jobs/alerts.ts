@@ -6,7 +6,7 @@ import { rowsBy } from '../platform/database/look-up';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { insertEvent } from './events';
-import { sidesOf } from './jobs';
+import { personalSideOf } from './jobs';
 import { alerts, jobs, type Alert, type Job } from './tables';
 
 // An alert puts a job in front of the agents. It changes nothing on the job, and no rule or user's view may depend on
@@ -51,7 +51,7 @@ export const hasUnseenAlert = hasAlert(and(isNull(alerts.endedAt), isNull(alerts
 
 /** No agent hears of a job that they are part of. */
 async function agentsFor(tx: Platform, job: Job): Promise<string[]> {
-  return (await agentIds(tx)).filter((agentId) => sidesOf(job, agentId).length === 0);
+  return (await agentIds(tx)).filter((agentId) => !personalSideOf(job, agentId));
 }
 
 async function addToTimeline(

@@ -3,7 +3,7 @@ import type { Point } from '@moto/contract/common';
 import type { ServerEventData } from '@moto/contract/events';
 import { snappedToGrid } from '@moto/contract/geometry';
 import { audienceOf, type JobAction } from '@moto/contract/job-events';
-import { party, type CoarsePlace, type Party } from '@moto/contract/jobs';
+import { type CoarsePlace, type Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { GeoServices } from '../geo/geo';
@@ -13,31 +13,57 @@ import { publish } from '../platform/events';
 import { cursorId, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import { contactUserOf, isMember, restaurantIdsOf } from '../restaurants/members';
 import { jobs, type Job } from './tables';
 
 /** No letter or digit that is easily misread or misheard for another, and no vowel, so a code spells nothing. */
 const CODE_LETTERS = 'BCDFGHJKLMNPRSTVYZ';
 const CODE_DIGITS = '23456789';
 
-const partyKey = { customer: 'customerId', driver: 'driverId', restaurant: 'partnerId' } as const;
+const partyKey = { customer: 'customerId', driver: 'driverId', restaurant: 'restaurantId' } as const;
 
 function newCode(): string {
   const pick = (from: string): string => from.charAt(randomInt(from.length));
   return [CODE_LETTERS, CODE_DIGITS, CODE_LETTERS, CODE_DIGITS].map(pick).join('');
 }
 
-export function userOf(job: Job, side: Party): string | null {
+/** The id of the user on that side, or of the restaurant. */
+export function partyIdOf(job: Job, side: Party): string | null {
   return job[partyKey[side]];
 }
 
-/** The sides that a user holds in a job. A partner who orders from their own kitchen holds two. */
-export function sidesOf(job: Job, userId: string): Party[] {
-  return party.options.filter((side) => userOf(job, side) === userId);
+/** The user who answers for a side, when someone calls it or the call centre writes to it. */
+export async function contactOf(s: Platform, job: Job, side: Party): Promise<string | null> {
+  const id = partyIdOf(job, side);
+  return id && side === 'restaurant' ? contactUserOf(s, id) : id;
 }
 
-/** The jobs in which a user is the customer, the driver or the restaurant. */
+/** The side that a user holds in person. An agent can hold no other, since an account has one working role. */
+export function personalSideOf(job: Job, userId: string): 'customer' | 'driver' | undefined {
+  return (['customer', 'driver'] as const).find((side) => partyIdOf(job, side) === userId);
+}
+
+/** The sides that a user holds in a job. A member who orders from their own kitchen holds two. */
+export async function sidesOf(s: Platform, job: Job, userId: string): Promise<Party[]> {
+  const own = personalSideOf(job, userId);
+  const sides: Party[] = own ? [own] : [];
+  if (own !== 'driver' && job.restaurantId && (await isMember(s, job.restaurantId, userId))) sides.push('restaurant');
+  return sides;
+}
+
+/** The first of `sidesOf`. It asks the database only about someone who is neither the customer nor the driver. */
+export async function sideOf(s: Platform, job: Job, userId: string): Promise<Party | undefined> {
+  return personalSideOf(job, userId) ?? (await sidesOf(s, job, userId))[0];
+}
+
+/** The jobs in which a user is the customer or the driver. */
+export function onPersonalSide(userId: string): SQL {
+  return sql`(${userId} in (${jobs.customerId}, ${jobs.driverId}))`;
+}
+
+/** The jobs in which a user is the customer, the driver or a member of the restaurant. */
 export function onAnySide(userId: string): SQL {
-  return sql`(${userId} in (${jobs.customerId}, ${jobs.driverId}, ${jobs.partnerId}))`;
+  return sql`(${onPersonalSide(userId)} or ${jobs.restaurantId} = any(${restaurantIdsOf(userId)}))`;
 }
 
 const jobById = rowsBy(jobs, 'id');
@@ -55,10 +81,10 @@ export async function lockJob(tx: Platform, id: string): Promise<Job> {
   return orNotFound(job);
 }
 
-/** One page of the jobs where a user holds that side. Order by `jobs.seq`, descending. */
-export function jobsOf(userId: string, side: Party, page: Page & { state?: 'running' | 'ended' | undefined }): SQL {
+/** One page of the jobs where a user or a restaurant holds that side. Order by `jobs.seq`, descending. */
+export function jobsOf(partyId: string, side: Party, page: Page & { state?: 'running' | 'ended' | undefined }): SQL {
   const cursor = cursorId(page);
-  const mine = eq(jobs[partyKey[side]], userId);
+  const mine = eq(jobs[partyKey[side]], partyId);
   const state = page.state && (page.state === 'running' ? isNull(jobs.endedAt) : isNotNull(jobs.endedAt));
   const older = cursor ? sql`${jobs.seq} < (select seq from jobs where id = ${cursor} and ${mine})` : undefined;
   return and(mine, state, older) ?? mine;
@@ -74,9 +100,9 @@ export function announce(s: Platform, job: Job, action: JobAction): void {
   const { id, code, status } = job;
   for (const audience of audienceOf[action]) {
     const version = job.versions[audience];
-    const userId = userOf(job, audience);
+    const partyId = partyIdOf(job, audience);
     const data = { id, code, version, status, action, audience } as ServerEventData<`${Job['kind']}.status`>;
-    if (userId) publish(s, userId, `${job.kind}.status`, data);
+    if (partyId) publish(s, partyId, `${job.kind}.status`, data);
   }
 }
 
@@ -92,20 +118,20 @@ const givenAtCreation = [
   'earningsKurus',
   'paysCash',
 ] as const;
-type NewJob = Pick<Job, (typeof givenAtCreation)[number]> & { customerId: string; partnerId?: string | null };
+type NewJob = Pick<Job, (typeof givenAtCreation)[number]> & { customerId: string; restaurantId?: string | null };
 
 /** Gives no row when the restaurant has a running order with that code. */
 const insertJob = prepared((db, $: Slots<NewJob & Pick<Job, 'code' | 'createdAt'>>) =>
   db
     .insert(jobs)
-    .values({ ...pick($, ...givenAtCreation, 'partnerId', 'code', 'createdAt'), version: 1 })
-    .onConflictDoNothing({ target: [jobs.partnerId, jobs.code], where: sql`ended_at is null` })
+    .values({ ...pick($, ...givenAtCreation, 'restaurantId', 'code', 'createdAt'), version: 1 })
+    .onConflictDoNothing({ target: [jobs.restaurantId, jobs.code], where: sql`ended_at is null` })
     .returning(),
 );
 
 export async function createJob(tx: Platform, fields: NewJob): Promise<Job> {
   const createdAt = tx.clock.now();
-  const [job] = await insertJob(tx, { partnerId: null, ...fields, code: newCode(), createdAt });
+  const [job] = await insertJob(tx, { restaurantId: null, ...fields, code: newCode(), createdAt });
   if (!job) return createJob(tx, fields);
   announce(tx, job, 'request');
   return job;

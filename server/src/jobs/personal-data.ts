@@ -2,7 +2,8 @@ import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { onAnySide } from './jobs';
+import { membershipsOf, membersOf } from '../restaurants/members';
+import { onPersonalSide } from './jobs';
 import { alerts, jobEvents, jobs, type Job } from './tables';
 
 /** A subquery, for the features whose rows hang on a job. */
@@ -42,7 +43,14 @@ export const jobsData: PersonalData = {
     { table: jobEvents, exported: 'orders', erased: 'erase', aged: 'kept' },
     { table: alerts, exported: { never: 'Only agents see an alert.' }, erased: 'erase', aged: 'kept' },
   ],
-  assertErasable: (tx, userId) => assertNoJob(tx, and(onAnySide(userId), isNull(jobs.endedAt))),
+  async assertErasable(tx, userId) {
+    await assertNoJob(tx, and(onPersonalSide(userId), isNull(jobs.endedAt)));
+    // A restaurant's last member waits for its orders, since nobody else could finish them.
+    for (const { restaurant } of await membershipsOf(tx, userId)) {
+      if ((await membersOf(tx, restaurant.id)).length > 1) continue;
+      await assertNoJob(tx, and(eq(jobs.restaurantId, restaurant.id), isNull(jobs.endedAt)));
+    }
+  },
   /** Leaves each job as a receipt that is tied to nobody. It raises no version, so the other sides are told nothing. */
   erase: (tx, { userId }) => forgetPlaces(tx, eq(jobs.customerId, userId)),
 };

@@ -4,7 +4,7 @@ import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
 import { changeJob, type Author, type JobFields } from './changes';
 import { hasTakenStep } from './events';
-import { lockJob, sidesOf } from './jobs';
+import { lockJob, sideOf, sidesOf } from './jobs';
 import type { JobServices } from './services';
 import type { Job, JobStatus } from './tables';
 
@@ -37,8 +37,8 @@ export function wrongStep({ status, versions }: Job, side: Party = 'driver'): Pr
   return new Problem('wrong_step', { current: { status, version: versions[side] } });
 }
 
-function actorsOf(job: Job, taker: Taker, rule: StepRule<JobStatus>): Actor[] {
-  const held = 'by' in taker ? [taker.by] : sidesOf(job, taker.userId);
+async function actorsOf(tx: JobServices, job: Job, taker: Taker, rule: StepRule<JobStatus>): Promise<Actor[]> {
+  const held = 'by' in taker ? [taker.by] : await sidesOf(tx, job, taker.userId);
   if (held.length === 0) throw new Problem('not_found');
   const allowed = held.filter((actor) => actor in rule.from);
   if (allowed.length === 0) throw new Problem('forbidden');
@@ -58,11 +58,11 @@ export function transitionOf<Action extends JobAction>(
       const job = await lockJob(tx, jobId);
       if (job.kind !== kind) throw new Problem('not_found');
       const rule = rules[action];
-      const actors = actorsOf(job, taker, rule);
+      const actors = await actorsOf(tx, job, taker, rule);
       const by = actors.find((actor) => rule.from[actor]?.includes(job.status));
       if (!by) {
         if (!taker.userId || (!rule.recurs && (await hasTakenStep(tx, job, taker.userId, action)))) return job;
-        throw wrongStep(job, sidesOf(job, taker.userId)[0]);
+        throw wrongStep(job, await sideOf(tx, job, taker.userId));
       }
       const own = (await effect?.(tx, job, by)) ?? {};
       if (own === 'unchanged') return job;

@@ -20,6 +20,7 @@ import {
 import { users } from '../accounts/tables';
 import type { Sealed } from '../platform/cipher';
 import { bytes, moment } from '../platform/database/columns';
+import { restaurants } from '../restaurants/tables';
 
 export type JobStatus = OrderStatus | RideStatus;
 
@@ -51,7 +52,7 @@ export const jobs = pgTable(
 
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    partnerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    restaurantId: uuid().references(() => restaurants.id),
 
     places: bytes().$type<Sealed<JobPlaces>>().notNull(),
     pickupArea: jsonb().$type<CoarsePlace>().notNull(),
@@ -79,11 +80,11 @@ export const jobs = pgTable(
     return [
       index().on(table.customerId, table.seq),
       index().on(table.driverId, table.seq),
-      index().on(table.partnerId, table.seq),
+      index().on(table.restaurantId, table.seq),
       index().on(table.driverId, table.endedAt),
-      index().on(table.partnerId, table.endedAt),
+      index().on(table.restaurantId, table.endedAt),
       uniqueIndex('one_running_job_per_driver').on(table.driverId).where(running),
-      uniqueIndex('one_running_order_per_code').on(table.partnerId, table.code).where(running),
+      uniqueIndex('one_running_order_per_code').on(table.restaurantId, table.code).where(running),
     ];
   },
 );

@@ -2,6 +2,8 @@ import type { OrderEndReason } from '@moto/contract/orders';
 import type { JobServices } from '../jobs/services';
 import { wrongStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
+import { orNotFound } from '../platform/problem';
+import { isMember } from '../restaurants/members';
 import { stepOrder } from './steps';
 import type { Order } from './tables';
 
@@ -18,9 +20,11 @@ export function cancelOrder(
   taker: Taker,
   kitchenReason: OrderEndReason = 'other',
 ): Promise<Job> {
-  return stepOrder(s, id, 'cancel', taker, ({ job, order, by }) => {
-    // A partner who ordered from their own kitchen has the kitchen's wider right.
-    const asKitchen = by === 'restaurant' || (by === 'customer' && job.partnerId === job.customerId);
+  return stepOrder(s, id, 'cancel', taker, async ({ tx, job, order, by }) => {
+    // A member who ordered from their own kitchen has the kitchen's wider right.
+    const asKitchen =
+      by === 'restaurant' ||
+      (by === 'customer' && (await isMember(tx, order.restaurantId, orNotFound(job.customerId))));
     if (asKitchen) return { order: { endReason: kitchenReason } };
     if (by === 'customer' && !customerMayCancel(job, order)) throw wrongStep(job);
     const endReason = by === 'customer' || by === 'agent' ? by : 'no_courier';

@@ -116,7 +116,7 @@ export async function placeOrder(
       kind: 'order',
       status: 'placed',
       customerId,
-      partnerId: restaurant.partnerId,
+      restaurantId: restaurant.id,
       places: tx.cipher.seal({ pickup: { lat, lng, text: name }, drop }),
       pickupArea: { lat, lng, street, neighbourhood },
       dropArea,

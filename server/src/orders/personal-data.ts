@@ -17,12 +17,12 @@ function mapJsonArray(array: SQLWrapper, changed: SQL): SQL {
 
 function allOrders<View extends { id: string }>(
   s: Platform,
-  userId: string,
+  partyId: string,
   side: Party,
   view: (s: Platform, row: OrderRow) => View,
 ): Promise<View[]> {
   return allPages(async (page) => {
-    const rows = await loadOrders(s, jobsOf(userId, side, page), page.limit + 1);
+    const rows = await loadOrders(s, jobsOf(partyId, side, page), page.limit + 1);
     const views = rows.map((row) => view(s, row));
     return pageOf(views, page);
   });
@@ -30,12 +30,17 @@ function allOrders<View extends { id: string }>(
 
 export const ordersData: PersonalData = {
   tables: [{ table: orders, exported: 'orders', erased: 'erase', aged: 'kept' }],
-  export: async (s, userId, { restaurant }) => ({
-    orders: await allOrders(s, userId, 'customer', customerView),
-    ...(restaurant && {
-      restaurant: { ...restaurant, orders: await allOrders(s, userId, 'restaurant', restaurantView) },
-    }),
-  }),
+  async export(s, userId, { restaurant = null, branches = [] }) {
+    const withOrders = async (owned: (typeof branches)[number]): Promise<typeof owned> => ({
+      ...owned,
+      orders: await allOrders(s, owned.id, 'restaurant', restaurantView),
+    });
+    return {
+      orders: await allOrders(s, userId, 'customer', customerView),
+      restaurant: restaurant && (await withOrders(restaurant)),
+      branches: await Promise.all(branches.map(withOrders)),
+    };
+  },
   async erase(tx, { userId }) {
     await tx.db
       .update(orders)

@@ -29,22 +29,21 @@ export async function loadOrder(s: Platform, id: string): Promise<OrderRow> {
 }
 
 /** Oldest first: the orders still in the kitchen, and the cancellations that it has not acknowledged. */
-export async function loadBoard(s: Platform, partnerId: string): Promise<OrderRow[]> {
+export async function loadBoard(s: Platform, restaurantId: string): Promise<OrderRow[]> {
   const cooking = s.db
     .select({ id: jobs.id })
     .from(jobs)
-    .where(and(eq(jobs.partnerId, partnerId), isNull(jobs.endedAt), isNull(jobs.startedAt)));
+    .where(and(eq(jobs.restaurantId, restaurantId), isNull(jobs.endedAt), isNull(jobs.startedAt)));
   const ringing = s.db
     .select({ id: orders.id })
     .from(orders)
-    .innerJoin(restaurants, eq(restaurants.id, orders.restaurantId))
-    .where(and(eq(restaurants.partnerId, partnerId), sql`${orders.needsAcknowledgement}`));
+    .where(and(eq(orders.restaurantId, restaurantId), sql`${orders.needsAcknowledgement}`));
   return (await loadOrders(s, inArray(jobs.id, cooking.unionAll(ringing)))).reverse();
 }
 
 export async function totalsToday(
   s: Platform,
-  partnerId: string,
+  restaurantId: string,
 ): Promise<{ delivered: number; salesKurus: number; lost: number }> {
   const rows = await s.db
     .select({
@@ -54,6 +53,6 @@ export async function totalsToday(
     })
     .from(jobs)
     .innerJoin(orders, eq(orders.id, jobs.id))
-    .where(and(eq(jobs.partnerId, partnerId), gte(jobs.endedAt, startOfCityDay(s.clock.now()))));
+    .where(and(eq(jobs.restaurantId, restaurantId), gte(jobs.endedAt, startOfCityDay(s.clock.now()))));
   return onlyRow(rows);
 }

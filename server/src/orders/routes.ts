@@ -3,13 +3,14 @@ import type { OrderView } from '@moto/contract/orders';
 import type { Role } from '@moto/contract/route';
 import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
-import { jobsOf, sidesOf } from '../jobs/jobs';
+import { jobsOf, sideOf, sidesOf } from '../jobs/jobs';
 import type { Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
 import { pageOf } from '../platform/paging';
 import { orNotFound, Problem } from '../platform/problem';
+import { memberRestaurant } from '../restaurants/members';
 import { cancelOrder } from './cancellation';
 import { placeOrder } from './checkout';
 import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
@@ -34,7 +35,7 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
   /** Someone who holds two sides gets the preferred one, and otherwise the customer's. */
   async function viewFor(userId: string, id: string, preferred?: Party): Promise<OrderView> {
     const row = await loadOrder(s, id);
-    const sides = sidesOf(row.job, userId);
+    const sides = preferred ? await sidesOf(s, row.job, userId) : [await sideOf(s, row.job, userId)];
     return orderViews[orNotFound(sides.find((side) => side === preferred) ?? sides[0])](s, row);
   }
 
@@ -56,7 +57,8 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
   });
   api.route('GET /orders', async ({ caller, query }) => {
     const side = query.as ?? sideOfRole[caller.role];
-    const rows = await loadOrders(s, jobsOf(caller.id, side, query), query.limit + 1);
+    const { id } = side === 'restaurant' ? await memberRestaurant(s, { caller, query }, 'staff') : caller;
+    const rows = await loadOrders(s, jobsOf(id, side, query), query.limit + 1);
     return pageOf(
       rows.map((row) => orderViews[side](s, row)),
       query,
@@ -68,10 +70,10 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
     if (row.job.customerId !== caller.id) throw new Problem('not_found');
     return courierView(s, row);
   });
-  api.route('GET /partner/board', async ({ caller }) => ({
-    orders: (await loadBoard(s, caller.id)).map((row) => restaurantView(s, row)),
-    today: await totalsToday(s, caller.id),
-  }));
+  api.route('GET /partner/board', async (request) => {
+    const { id } = await memberRestaurant(s, request, 'staff');
+    return { orders: (await loadBoard(s, id)).map((row) => restaurantView(s, row)), today: await totalsToday(s, id) };
+  });
 
   step('POST /orders/:id/accept', (id, by, { body }) => accept(s, id, by, body.preparationMinutes), 'restaurant');
   step('POST /orders/:id/reject', (id, by, { body }) => reject(s, id, by, body.reason), 'restaurant');

@@ -6,6 +6,7 @@ import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
 import { guessArt } from './art-guess';
+import { announceChange } from './restaurants';
 import { indexForSearch } from './search';
 import { searchable } from './searchable';
 import { menuItems, PLAIN_ART, restaurants, type DishRow } from './tables';
@@ -69,6 +70,7 @@ export function changeMenu<Result>(
       .set({ menuVersion: version + 1, coverArt: coverArtOfMenu })
       .where(mine);
     await indexForSearch(tx, restaurantId);
+    announceChange(tx, restaurantId);
     return result;
   });
 }
@@ -102,7 +104,9 @@ const fromExcluded = Object.fromEntries(
 export async function writeDishes(tx: Platform, dishes: readonly DishRow[]): Promise<void> {
   const fields = dishColumns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
   for (const batch of batchesOf(dishes)) {
-    const json = JSON.stringify(batch.map((dish) => ({ ...dish, foldedName: searchable(dish.name) })));
+    const json = JSON.stringify(
+      batch.map((dish) => ({ ...dish, foldedName: searchable(dish.name), foldedSection: searchable(dish.section) })),
+    );
     await tx.db
       .insert(menuItems)
       .select(sql`select * from jsonb_to_recordset(${json}::text::jsonb) as dish(${sql.join(fields, sql`, `)})`)

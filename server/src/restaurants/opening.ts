@@ -1,6 +1,7 @@
-import { and, eq, gt, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Platform } from '../platform/platform';
 import { firstOpenMoment, minuteOfWeek } from './hours';
+import { announceChange } from './restaurants';
 import { restaurants, type RestaurantRow } from './tables';
 
 const UNANSWERED_BEFORE_PAUSE = 2;
@@ -10,10 +11,18 @@ export function isAway(restaurant: RestaurantRow): boolean {
   return restaurant.unansweredInARow >= UNANSWERED_BEFORE_PAUSE;
 }
 
+/** Customers can find it, whether it is open or not. */
+export function isListed({ published, suspended, closed }: RestaurantRow): boolean {
+  return published && !suspended && !closed;
+}
+
+/** `isListed`, for a query. */
+export const listed = sql`${restaurants.published} and not ${restaurants.suspended} and not ${restaurants.closed}`;
+
 /** `now` itself while it is open. Null when opening is up to the partner. */
 export function opensAt(restaurant: RestaurantRow, now: Date): Date | null {
-  const { switchedOn, partnerId, pausedUntil, hours } = restaurant;
-  if (!switchedOn || partnerId === null || isAway(restaurant)) return null;
+  const { switchedOn, pausedUntil, hours } = restaurant;
+  if (!switchedOn || !isListed(restaurant) || isAway(restaurant)) return null;
   return firstOpenMoment(hours, pausedUntil && pausedUntil > now ? pausedUntil : now);
 }
 
@@ -25,7 +34,7 @@ export function isOpen(restaurant: RestaurantRow, now: Date): boolean {
 export function openAt(now: Date): SQL | undefined {
   return and(
     eq(restaurants.switchedOn, true),
-    isNotNull(restaurants.partnerId),
+    listed,
     lt(restaurants.unansweredInARow, UNANSWERED_BEFORE_PAUSE),
     or(isNull(restaurants.pausedUntil), lte(restaurants.pausedUntil, now)),
     sql`${restaurants.openMinutes} @> ${minuteOfWeek(now)}::int`,
@@ -40,8 +49,10 @@ export async function noteOrderAnswered(s: Platform, id: string): Promise<void> 
 }
 
 export async function noteOrderUnanswered(s: Platform, id: string): Promise<void> {
-  await s.db
+  const [restaurant] = await s.db
     .update(restaurants)
     .set({ unansweredInARow: sql`${restaurants.unansweredInARow} + 1` })
-    .where(eq(restaurants.id, id));
+    .where(eq(restaurants.id, id))
+    .returning();
+  if (restaurant?.unansweredInARow === UNANSWERED_BEFORE_PAUSE) announceChange(s, id);
 }

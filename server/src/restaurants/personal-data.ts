@@ -1,35 +1,82 @@
-import { eq } from 'drizzle-orm';
+import { DAY } from '@moto/contract/policy';
+import { eq, lte, sql } from 'drizzle-orm';
 import { eraseNumber } from '../accounts/phones/directory';
 import type { PersonalData } from '../platform/personal-data';
 import { isFavouriteOf } from './favourites';
+import { membershipsOf, membersOf, restaurantIdsOf } from './members';
 import { menuRows } from './menu';
-import { favourites, menuItems, repricings, restaurants, searchTrigrams } from './tables';
-import { ownDishView, ownRestaurantView } from './views';
+import { announceChange } from './restaurants';
+import {
+  categories,
+  favourites,
+  invitations,
+  members,
+  menuItems,
+  repricings,
+  restaurants,
+  searchTrigrams,
+  searchWords,
+} from './tables';
+import { membershipView, ownDishView, ownRestaurantView } from './views';
 
 export const restaurantsData: PersonalData = {
   tables: [
     {
       table: restaurants,
       exported: 'restaurant',
-      erased: { never: 'It stays for its customers’ receipts, and counts as closed. Its phone line goes.' },
+      erased: { never: 'It outlives its members. With its last owner gone, it is switched off and its line goes.' },
       aged: 'kept',
     },
     { table: favourites, exported: 'favouriteRestaurants', erased: 'cascade', aged: 'kept' },
+    { table: members, exported: 'memberships', erased: 'cascade', aged: 'kept' },
+    {
+      table: invitations,
+      exported: { never: 'The inviter wrote it, and it lasts a week.' },
+      erased: 'erase',
+      aged: 'expire',
+    },
+    { table: categories, personal: false },
+    { table: searchWords, personal: false },
     { table: menuItems, personal: false },
     { table: searchTrigrams, personal: false },
     { table: repricings, personal: false },
   ],
   async export(s, userId) {
     const liked = await s.db.select({ name: restaurants.name }).from(restaurants).where(isFavouriteOf(userId));
-    const favouriteRestaurants = liked.map(({ name }) => name);
-    const [own] = await s.db.select().from(restaurants).where(eq(restaurants.partnerId, userId));
-    if (!own) return { favouriteRestaurants, restaurant: null };
+    const memberships = await membershipsOf(s, userId);
     const now = s.clock.now();
-    const menu = (await menuRows(s, own.id)).map((dish) => ownDishView(dish, now));
-    return { favouriteRestaurants, restaurant: { ...ownRestaurantView(own, now), menu, orders: [] } };
+    const [restaurant = null, ...branches] = await Promise.all(
+      memberships
+        .filter(({ member }) => member.role === 'owner')
+        .map(async ({ restaurant: row }) => ({
+          ...ownRestaurantView(row, now),
+          menu: (await menuRows(s, row.id)).map((dish) => ownDishView(dish, now)),
+          orders: [],
+        })),
+    );
+    return {
+      favouriteRestaurants: liked.map(({ name }) => name),
+      memberships: memberships.map((each) => ({
+        ...membershipView(each),
+        joinedAt: each.member.joinedAt.toISOString(),
+      })),
+      restaurant,
+      branches,
+    };
   },
-  async erase(tx, { userId }) {
-    const owned = await tx.db.select({ id: restaurants.id }).from(restaurants).where(eq(restaurants.partnerId, userId));
-    for (const { id } of owned) await eraseNumber(tx, id);
+  async erase(tx, { userId, phoneHash }) {
+    await tx.db.delete(invitations).where(eq(invitations.phoneHash, phoneHash));
+    const theirs = sql`${restaurants.id} = any(${restaurantIdsOf(userId)})`;
+    // The lock keeps two owners who leave at once from each counting on the other.
+    for (const { id } of await tx.db.select().from(restaurants).where(theirs).for('no key update')) {
+      if ((await membersOf(tx, id)).some((other) => other.role === 'owner' && other.userId !== userId)) continue;
+      await eraseNumber(tx, id);
+      await tx.db.update(restaurants).set({ switchedOn: false, hasLine: false }).where(eq(restaurants.id, id));
+      announceChange(tx, id);
+    }
+  },
+  expire: {
+    everyMs: DAY,
+    run: async (s) => void (await s.db.delete(invitations).where(lte(invitations.expiresAt, s.clock.now()))),
   },
 };

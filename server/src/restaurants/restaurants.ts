@@ -3,10 +3,10 @@ import { categoryArt } from '@moto/contract/category-art';
 import type { Point } from '@moto/contract/common';
 import { roundTheClock, type OpeningRange } from '@moto/contract/hours';
 import type { Category } from '@moto/contract/restaurants';
-import { grantRole } from '../accounts/accounts';
 import type { GeoServices } from '../geo/geo';
 import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
+import { publish, watchersOf } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { asMultirange } from './hours';
@@ -16,7 +16,6 @@ import { restaurants, type RestaurantRow } from './tables';
 
 export interface NewRestaurant extends Point {
   id?: string;
-  partnerId: string;
   name: string;
   category: Category;
   radiusKm: number;
@@ -36,11 +35,14 @@ export async function restaurantById(s: Platform, id: string): Promise<Restauran
   return orNotFound((await selectRestaurant(s, id))[0]);
 }
 
-/** Also makes the account a partner. */
+/** Tells its members' screens, and the customers who have its page open, to fetch it again. */
+export function announceChange(s: Platform, id: string): void {
+  for (const audience of [id, watchersOf(id)]) publish(s, audience, 'restaurant.changed', { id });
+}
+
 export async function addRestaurant(s: Platform & GeoServices, fields: NewRestaurant): Promise<RestaurantRow> {
   const locality = orNotFound(s.geo.locality(fields), 'off_map');
   return transact(s, async (tx) => {
-    await grantRole(tx, fields.partnerId, 'partner');
     const restaurant = onlyRow(
       await tx.db
         .insert(restaurants)

@@ -3,6 +3,7 @@ import type { AccountServices } from '../accounts/services';
 import type { Host } from '../platform/host';
 import { markFavourite, unmarkFavourite } from './favourites';
 import { listRestaurants } from './list';
+import { membershipsOf } from './members';
 import { createPageReader } from './page';
 import { registerPartner } from './partner/routes';
 import { readMenuPhoto } from './photos';
@@ -29,5 +30,7 @@ export function registerRestaurants(host: Host, s: AccountServices & LineRules):
     await unmarkFavourite(s, caller.id, params.id);
     return {};
   });
+  host.sockets.groupsOf = async ({ id, role }) =>
+    role === 'partner' ? (await membershipsOf(s, id)).map(({ restaurant }) => restaurant.id) : [];
   registerPartner(host, s);
 }

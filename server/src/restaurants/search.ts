@@ -1,7 +1,7 @@
 import { and, arrayContains, sql, type SQL } from 'drizzle-orm';
 import type { Platform } from '../platform/platform';
 import { searchable } from './searchable';
-import { menuItems, restaurants, searchTrigrams } from './tables';
+import { menuItems, restaurants, searchTrigrams, searchWords } from './tables';
 
 const MATCHED_DISHES = 3;
 const SEARCH_WORDS = 8;
@@ -9,11 +9,16 @@ const SHORTLIST = 200;
 
 /** Call it in the transaction that changes the restaurant's name or menu. */
 export async function indexForSearch(tx: Platform, restaurantId: string): Promise<void> {
-  const words = sql`
-    select string_to_table(folded_name, ' ') from ${menuItems} where restaurant_id = ${restaurantId}
-    union select string_to_table(folded_name, ' ') from ${restaurants} where id = ${restaurantId}`;
-  const trigrams = sql`array(select distinct substr(word, at, 3)
-    from (${words}) words (word), generate_series(1, length(word) - 2) at)`;
+  const texts = sql`(
+    select unnest(array[folded_name, folded_section]) from ${menuItems} where restaurant_id = ${restaurantId}
+    union select folded_name from ${restaurants} where id = ${restaurantId}) texts (text)`;
+  // In one order, so that two menus that bring the same new words cannot deadlock.
+  await tx.db
+    .insert(searchWords)
+    .select(sql`select distinct string_to_table(text, ' ') from ${texts} order by 1`)
+    .onConflictDoNothing();
+  const trigrams = sql`array(select distinct substr(joined, at, 3)
+    from ${texts}, replace(text, ' ', '') joined, generate_series(1, length(joined) - 2) at)`;
   await tx.db
     .insert(searchTrigrams)
     .values({ restaurantId, trigrams })

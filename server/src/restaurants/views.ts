@@ -1,10 +1,11 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import type { OwnDish } from '@moto/contract/menu-editing';
-import type { OwnRestaurant } from '@moto/contract/partner';
+import type { Membership, OwnRestaurant } from '@moto/contract/partner';
 import type { MenuItem, Restaurant } from '@moto/contract/restaurants';
 import { estimatedRideS } from '../geo/travel-time';
 import { isoOrNull } from '../platform/clock';
+import type { MembershipRow } from './members';
 import { isAway, opensAt } from './opening';
 import type { DishRow, RestaurantRow } from './tables';
 
@@ -56,6 +57,10 @@ export function ownRestaurantView(row: RestaurantRow, now: Date): OwnRestaurant 
     pausedUntil: pausedUntil && pausedUntil > now ? pausedUntil.toISOString() : null,
     away: isAway(row),
   };
+}
+
+export function membershipView({ member, restaurant }: MembershipRow): Membership {
+  return { id: restaurant.id, ...restaurantSummary(restaurant), role: member.role };
 }
 
 export function isSoldOut({ soldOutUntil }: DishRow, now: Date): boolean {

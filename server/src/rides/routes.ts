@@ -1,6 +1,6 @@
 import type { RideView } from '@moto/contract/rides';
 import type { BookingServices } from '../dispatch/services';
-import { jobsOf, sidesOf } from '../jobs/jobs';
+import { jobsOf, personalSideOf } from '../jobs/jobs';
 import type { Host } from '../platform/host';
 import { pageOf } from '../platform/paging';
 import { orNotFound } from '../platform/problem';
@@ -20,7 +20,7 @@ const steps = [
 export function registerRides({ api }: Host, s: BookingServices): void {
   async function viewFor(userId: string, id: string): Promise<RideView> {
     const row = await loadRide(s, id);
-    return orNotFound(sidesOf(row.job, userId)[0]) === 'customer' ? passengerView(s, row) : driverView(s, row);
+    return orNotFound(personalSideOf(row.job, userId)) === 'customer' ? passengerView(s, row) : driverView(s, row);
   }
 
   api.route('POST /rides/estimate', ({ body }) => estimateRide(s, body));

@@ -5,7 +5,7 @@ import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, gt } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { refreshDesks } from '../accounts/agents';
-import { findJob, sidesOf } from '../jobs/jobs';
+import { findJob, sideOf } from '../jobs/jobs';
 import { after } from '../platform/clock';
 import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
@@ -57,7 +57,7 @@ export function writeAsOwner(s: Platform, message: NewMessage): Promise<void> {
 
 export function openTicket(s: Platform, userId: string, id: string, { text, ...about }: TicketInput): Promise<void> {
   return transact(s, async (tx) => {
-    if (about.jobId) orNotFound(sidesOf(orNotFound(await findJob(tx, about.jobId)), userId)[0]);
+    if (about.jobId) orNotFound(await sideOf(tx, orNotFound(await findJob(tx, about.jobId)), userId));
     await tx.db.insert(tickets).values({ ...about, id, userId, createdAt: tx.clock.now() });
     await writeAsOwner(tx, { id: randomUUID(), ticketId: id, authorId: userId, text });
   });

@@ -11,6 +11,7 @@ import { town } from '../demo/town';
 import { createStandInGeo } from '../geo/stand-in';
 import { testCards } from '../payments/sandbox/gateway';
 import { createLog } from '../platform/log';
+import { addMember } from '../restaurants/members';
 import { addMenuItems, type NewMenuItem } from '../restaurants/menu';
 import { addRestaurant, type NewRestaurant } from '../restaurants/restaurants';
 import { emptyStore, sharedStore } from './store';
@@ -97,7 +98,8 @@ export async function startServer({ live, keepData, prepare, ...overrides }: Tes
     async partner({ menu = defaultMenu, firstName = 'Usta', phone, ...fields }: PartnerOptions = {}) {
       const user = await signIn(phone, firstName);
       const defaults = { name: 'Deneme Dürüm', category: 'kebab', radiusKm: 3, ...near(600) } as const;
-      const restaurant = await addRestaurant(s, { ...defaults, ...fields, partnerId: user.id });
+      const restaurant = await addRestaurant(s, { ...defaults, ...fields });
+      await addMember(s, { restaurantId: restaurant.id, userId: user.id, role: 'owner', name: '' });
       return Object.assign(user, { restaurant, menu: await addMenuItems(s, restaurant.id, menu) });
     },
 

@@ -28,11 +28,15 @@ export function sharedStore() {
   return shared;
 }
 
+/** Leaves what a new installation has, which is the categories that the migrations add. */
 export async function emptyStore({ db }: Store) {
   await db.execute(sql`do $$ declare name text; begin
     set local session_replication_role = replica;
+    create schema if not exists at_first;
+    create table if not exists at_first.categories as table public.categories;
     for name in select tablename from pg_tables where schemaname = 'public' loop
       execute format('delete from %I', name);
     end loop;
+    insert into public.categories table at_first.categories;
   end $$`);
 }

@@ -3,6 +3,7 @@ import { storeNumber } from '../../accounts/phones/directory';
 import { users } from '../../accounts/tables';
 import { jobs, type JobPlaces } from '../../jobs/tables';
 import type { Platform } from '../../platform/platform';
+import { members, restaurants } from '../../restaurants/tables';
 
 export interface Person {
   id: string;
@@ -26,6 +27,21 @@ export interface Parties {
   restaurant?: Person | undefined;
 }
 
+/** Each owns a restaurant that has their own id. */
+async function addKitchens(s: Platform, owners: Person[]) {
+  const place = { name: '', foldedName: '', street: '', neighbourhood: '', lat: 41, lng: 29, radiusKm: 1 };
+  for (const { id } of new Set(owners)) {
+    await s.db
+      .insert(restaurants)
+      .values({ ...place, id, category: 'kebab', hours: [], openMinutes: '{}' })
+      .onConflictDoNothing();
+    await s.db
+      .insert(members)
+      .values({ restaurantId: id, userId: id, role: 'owner', joinedAt: s.clock.now() })
+      .onConflictDoNothing();
+  }
+}
+
 /** Jobs that have their driver already, with no money or map behind them. Returns their ids. */
 export async function addRunningJobs(s: Platform, list: Parties[]) {
   const area = { street: '', neighbourhood: '', lat: 41, lng: 29 };
@@ -36,8 +52,12 @@ export async function addRunningJobs(s: Platform, list: Parties[]) {
     ...(restaurant
       ? ({ kind: 'order', status: 'preparing' } as const)
       : ({ kind: 'ride', status: 'assigned' } as const)),
-    ...{ customerId: customer.id, driverId: driver.id, partnerId: restaurant?.id },
+    ...{ customerId: customer.id, driverId: driver.id, restaurantId: restaurant?.id },
   }));
+  await addKitchens(
+    s,
+    list.flatMap(({ restaurant }) => restaurant ?? []),
+  );
   await s.db.insert(jobs).values(rows);
   return rows.map(({ id }) => id);
 }

@@ -6,8 +6,8 @@ import type { Role } from '@moto/contract/route';
 import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { GAP } from '../bus';
-import { eventsOf, sessionsOf } from '../events';
+import { GAP, type Bus } from '../bus';
+import { eventsOf, sessionsOf, watchersOf } from '../events';
 import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { tokenOf, type Authenticate, type Caller } from './caller';
@@ -47,8 +47,24 @@ function dropWhenSilent(socket: WebSocket): void {
   socket.on('pong', () => (answered = true)).on('close', () => clearInterval(heartbeat));
 }
 
-/** `/ws`. Nobody subscribes to anything: a socket hears what is told to its user. */
+interface Identity {
+  caller: Caller;
+  groups: string[];
+}
+
+/** Gives a function that replaces the audiences whose events reach `send`. */
+function eventSubscription(bus: Bus, send: (frame: string) => void): (audiences: string[]) => void {
+  let stops: (() => void)[] = [];
+  return (audiences) => {
+    for (const stop of stops) stop();
+    stops = [...new Set(audiences)].map((audience) => bus.subscribe(eventsOf(audience), send));
+  };
+}
+
+/** `/ws`. A socket hears what is sent to its user and their groups. It can ask only for news of public pages. */
 export class Sockets {
+  /** The ids of a user's groups, such as their restaurants. `recheckSockets` has it asked again. */
+  groupsOf: (caller: Caller) => Promise<string[]> = () => Promise.resolve([]);
   private readonly handlers = new Map<ClientEvent, (caller: Caller, data: unknown) => Promise<unknown> | undefined>();
   private readonly open = new Map<string, WebSocket[]>();
   private readonly inHand = new Map<string, Promise<unknown>>();
@@ -58,12 +74,16 @@ export class Sockets {
     private readonly s: Platform,
     private readonly authenticate: Authenticate,
   ) {
+    const identities = new WeakMap<FastifyRequest, Identity | undefined>();
     const preParsing = async (request: FastifyRequest): Promise<void> => {
-      request.caller = await authenticate(tokenOf(request) ?? '');
+      const identity = await this.identify(tokenOf(request) ?? '');
+      identities.set(request, identity);
+      request.caller = identity?.caller;
     };
     http.get('/ws', { ...publicPage, websocket: true, preParsing }, (socket, request) => {
+      const identity = identities.get(request);
       // A browser cannot read the status of a refused handshake, but it can read a close code.
-      if (request.caller) this.serve(socket, request.caller, tokenOf(request) ?? '');
+      if (identity) this.serve(socket, identity, tokenOf(request) ?? '');
       else socket.close(SOCKET_SIGNED_OUT);
     });
 
@@ -90,6 +110,11 @@ export class Sockets {
     );
   }
 
+  private async identify(token: string): Promise<Identity | undefined> {
+    const caller = await this.authenticate(token);
+    return caller && { caller, groups: await this.groupsOf(caller) };
+  }
+
   /** The oldest makes room, since it is the likeliest to be dead already. */
   private countAgainst(userId: string, socket: WebSocket): void {
     const theirs = [...(this.open.get(userId) ?? []), socket];
@@ -109,8 +134,8 @@ export class Sockets {
     this.inHand.set(userId, all);
   }
 
-  private serve(socket: WebSocket, signedIn: Caller, token: string): void {
-    let caller = signedIn;
+  private serve(socket: WebSocket, signedIn: Identity, token: string): void {
+    let { caller } = signedIn;
     let second = { startedAt: 0, frames: 0 };
     const report = (err: unknown): void => {
       if (!(err instanceof Problem)) this.s.log.error({ err, userId: caller.id }, 'socket event failed');
@@ -119,15 +144,23 @@ export class Sockets {
       if (socket.bufferedAmount > BACKLOG_BYTES) socket.terminate();
       else socket.send(frame);
     };
-    // Where the token cannot be checked now, it is checked when the socket comes back.
-    const recheck = (): void =>
-      void this.authenticate(token).then(
-        (current) => (current ? (caller = current) : socket.close(SOCKET_SIGNED_OUT)),
-        () => socket.close(RECONNECT),
-      );
+    const hearOwn = eventSubscription(this.s.bus, send);
+    const hearWatched = eventSubscription(this.s.bus, send);
+    const become = (identity: Identity | undefined): void => {
+      if (!identity) return socket.close(SOCKET_SIGNED_OUT);
+      caller = identity.caller;
+      if (socket.readyState === socket.OPEN) hearOwn([caller.id, ...identity.groups]);
+    };
+    become(signedIn);
+    // Checks run in turn, so that an older answer never wins. One that fails is made when the socket comes back.
+    let checked = Promise.resolve();
+    const recheck = (): void => {
+      checked = checked.then(() => this.identify(token)).then(become, () => socket.close(RECONNECT));
+    };
     const rechecking = setInterval(recheck, RECHECK_MS).unref();
     const subscriptions = [
-      this.s.bus.subscribe(eventsOf(caller.id), send),
+      () => hearOwn([]),
+      () => hearWatched([]),
       this.s.bus.subscribe(sessionsOf(caller.id), recheck),
       () => clearInterval(rechecking),
     ];
@@ -141,6 +174,8 @@ export class Sockets {
       const frame = readFrame(bytes);
       if (!frame) return socket.close(BAD_FRAME, 'not a known event');
       if (frame.event === 'ping') return send('{"event":"pong","data":{}}');
+      if (frame.event === 'restaurant.watch')
+        return hearWatched((frame.data as ClientEventData<'restaurant.watch'>).ids.map(watchersOf));
       const handling = this.handlers.get(frame.event)?.(caller, frame.data);
       if (handling) this.keepInHand(caller.id, handling.catch(report));
     });

@@ -1,6 +1,7 @@
 import { routes, type Route } from '@moto/contract/routes';
 import type { Client } from '../../demo/client';
 import { jobs } from '../../jobs/tables';
+import { members } from '../../restaurants/tables';
 import type { TestServer } from '../../testing/server';
 import type { TestSocket } from '../../testing/user';
 import type { Cast, Person } from './cast';
@@ -54,7 +55,11 @@ export async function watchEverything(server: TestServer, cast: Cast) {
   /** Judges what has arrived since the last call by the jobs as they now stand, so call it after every change. */
   async function judge() {
     await Promise.all(cast.everyone.map(collectFrames));
-    const state = { jobs: await server.s.db.select().from(jobs), now: server.s.clock.now() };
+    const state = {
+      jobs: await server.s.db.select().from(jobs),
+      members: await server.s.db.select().from(members),
+      now: server.s.clock.now(),
+    };
     const arrived = deliveries;
     deliveries = [];
     for (const { to, channel, bytes } of arrived) {

@@ -1,5 +1,6 @@
 import { MINUTE } from '@moto/contract/policy';
 import type { Job } from '../../jobs/tables';
+import type { MemberRow } from '../../restaurants/tables';
 import type { Field } from './markers';
 
 /** One marker reaching one person. */
@@ -10,11 +11,12 @@ export interface Sighting {
   /** A route, or `socket`. */
   channel: string;
   jobs: Job[];
+  members: MemberRow[];
   now: Date;
 }
 
 type Rule = (sighting: Sighting) => boolean;
-type Side = 'customerId' | 'driverId' | 'partnerId';
+type Side = 'customerId' | 'driverId';
 
 const any =
   (...rules: Rule[]): Rule =>
@@ -25,6 +27,12 @@ const onJob =
   (viewer: Side, owner: Side, when: (job: Job, now: Date) => boolean = () => true): Rule =>
   ({ jobs, viewerId, ownerId, now }) =>
     jobs.some((job) => job[viewer] === viewerId && job[owner] === ownerId && when(job, now));
+
+const inTheirKitchen: Rule = ({ jobs, members, viewerId, ownerId }) =>
+  members.some(
+    ({ userId, restaurantId }) =>
+      userId === viewerId && jobs.some((job) => job.restaurantId === restaurantId && job.customerId === ownerId),
+  );
 
 const nobody: Rule = () => false;
 const owner: Rule = ({ viewerId, ownerId }) => viewerId === ownerId;
@@ -58,7 +66,7 @@ export const whoMayKnow: Record<Field, Rule> = {
   door: theirDriver('order', underWay),
   pickup: theirDriver('ride', running),
   destination: theirDriver('ride', underWay),
-  kitchenNote: any(owner, onJob('partnerId', 'customerId')),
+  kitchenNote: any(owner, inTheirKitchen),
   caseText: any(owner, agents),
   plate: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
   portrait: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),

@@ -5,24 +5,19 @@ import { eraseNumber, storeNumber } from '../../accounts/phones/directory';
 import { parseLine, type LineRules } from '../../accounts/phones/parse';
 import { onlyRow } from '../../platform/database/database';
 import { transact, type Platform } from '../../platform/platform';
-import { orNotFound } from '../../platform/problem';
 import { replacePhoto } from '../photos';
-import { hoursColumns } from '../restaurants';
+import { announceChange, hoursColumns } from '../restaurants';
 import { restaurants, type RestaurantRow } from '../tables';
-
-export async function restaurantOf(s: Platform, partnerId: string): Promise<RestaurantRow> {
-  return orNotFound((await s.db.select().from(restaurants).where(eq(restaurants.partnerId, partnerId)))[0]);
-}
 
 async function update(s: Platform, id: string, fields: Partial<RestaurantRow>): Promise<RestaurantRow> {
   // The id keeps the statement valid when a request changes nothing.
-  return onlyRow(
-    await s.db
-      .update(restaurants)
-      .set({ ...fields, id })
-      .where(eq(restaurants.id, id))
-      .returning(),
-  );
+  const rows = await s.db
+    .update(restaurants)
+    .set({ ...fields, id })
+    .where(eq(restaurants.id, id))
+    .returning();
+  announceChange(s, id);
+  return onlyRow(rows);
 }
 
 export function changeSettings(s: Platform, id: string, changes: Partial<RestaurantSettings>): Promise<RestaurantRow> {
