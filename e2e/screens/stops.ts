@@ -28,6 +28,7 @@ type Tours = Record<Role, { user: TestUser; stops: Stop[] }>;
 
 const restaurantName = 'Tarihi Kadıköy Çarşısı Közde Dürüm ve Kebap Salonu';
 const dish = 'Közlenmiş Patlıcanlı Acılı Adana Dürüm (bol yeşillikli)';
+const message = 'Zil bozuk, bahçe kapısından girip resepsiyona bırakabilir misiniz?';
 const question = 'Atkımı sepette unuttum';
 
 async function aBusyDay(server: TestServer) {
@@ -57,6 +58,10 @@ async function aBusyDay(server: TestServer) {
   await server.advance(policy.jobs.doorWaitMs);
   await driver.moveTo(near(20));
   await driver.call('POST /orders/:id/unreachable', { params: order.params });
+  const { params } = order;
+  await driver.call('POST /jobs/:id/messages', { params, body: { reply: 'im_downstairs' } });
+  for (const to of ['driver', 'restaurant'] as const)
+    await customer.call('POST /jobs/:id/messages', { params, body: { text: message, to } });
   const ride = await rideUpTo(server, 'assigned', { customer });
   // A silent driver loses the ride, and a slow machine would get to its screen too late.
   const riding = setInterval(() => void ride.driver.moveTo(near(1000)).catch(() => undefined), 20 * SECOND);
@@ -92,6 +97,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'PartnerNewDish', shows: 'Price' },
         { screen: 'PartnerImport', shows: 'CSV' },
         { screen: 'PartnerHistory', shows: pastOrder.code },
+        { screen: 'Chat', params: order.params, shows: message, opens: ['We’re out of…'] },
         { screen: 'PartnerSettings', shows: '3.0 km' },
         { screen: 'PartnerHours', shows: 'Save' },
       ],
@@ -109,6 +115,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
           shows: 'at the door and can’t reach you',
           opens: [/^Show order code/],
         },
+        { screen: 'Chat', params: order.params, shows: message },
         { screen: 'CourierView', params: order.params, shows: door.note },
         { screen: 'OrderTracking', params: pastOrder.params, shows: pastOrder.code },
         { screen: 'Feedback', params: { kind: 'order', jobId: pastOrder.id }, shows: pastOrder.code },
@@ -135,7 +142,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       stops: [
         { screen: 'AgentHome', shows: 'Escalations' },
         { screen: 'Escalations', params: { id: ticket.id }, shows: question },
-        { screen: 'StuckJobs', params: order.params, shows: order.code },
+        { screen: 'StuckJobs', params: order.params, shows: order.code, opens: ['Show messages'] },
         { screen: 'Applications', params: application.params, shows: 'Baran' },
         { screen: 'FindAccount', shows: 'Caller’s number' },
         { screen: 'AddRestaurant', shows: 'Restaurant name' },
@@ -149,6 +156,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       user: day.driver,
       stops: [
         { screen: 'ActiveJob', params: { kind: 'order', id: order.id }, shows: door.note },
+        { screen: 'Chat', params: order.params, shows: message },
         { screen: 'DriverHome', shows: '₺' },
         { screen: 'PastJobs', shows: pastOrder.code, act: getAnOffer },
       ],

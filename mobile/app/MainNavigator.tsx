@@ -3,6 +3,7 @@ import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navi
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Suspense, useEffect, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { MissedCallFrame } from '@/component/calls/MissedCallFrame';
 import { colors } from '@/component/common';
 import { appName } from '@/environment/settings';
 import { navigationRef } from '@/services/navigation';
@@ -51,12 +52,14 @@ export function MainNavigator({ token, role }: { token: string; role: Role }): R
   };
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={documentTitle}>
-      <Drawer.Navigator
-        screenOptions={options}
-        drawerContent={({ navigation }) => <DrawerContent close={() => navigation.closeDrawer()} />}
-      >
-        <Drawer.Screen name="Main" component={MainStack} />
-      </Drawer.Navigator>
+      <MissedCallFrame>
+        <Drawer.Navigator
+          screenOptions={options}
+          drawerContent={({ navigation }) => <DrawerContent close={() => navigation.closeDrawer()} />}
+        >
+          <Drawer.Screen name="Main" component={MainStack} />
+        </Drawer.Navigator>
+      </MissedCallFrame>
       <LiveUpdates token={token} role={role} />
       {featuresOf(role).map(
         ({ AlwaysMounted }, index) =>

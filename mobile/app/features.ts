@@ -7,6 +7,7 @@ import { agent, type AgentScreens } from '@/component/agent/screens';
 import { application, type ApplicationScreens } from '@/component/application/screens';
 import { auth, type AuthScreens } from '@/component/auth/screens';
 import { calls, type CallsScreens } from '@/component/calls/screens';
+import { chat, type ChatScreens } from '@/component/chat/screens';
 import { driver, type DriverScreens } from '@/component/driver/screens';
 import { feedback, type FeedbackScreens } from '@/component/feedback/screens';
 import { food, type FoodScreens } from '@/component/food/screens';
@@ -26,6 +27,7 @@ type EveryScreen = { Home: NavigatorScreenParams<HomeTabs> | undefined } & HomeT
   ApplicationScreens &
   AuthScreens &
   CallsScreens &
+  ChatScreens &
   DriverScreens &
   FeedbackScreens &
   FoodScreens &
@@ -56,6 +58,7 @@ export const everyonesFeatures: Feature[] = [
   support,
   privacy,
   calls,
+  chat,
   feedback,
   application,
 ];

@@ -60,6 +60,11 @@ export function useJobDoor(id: string): QueryOf<'GET /desk/jobs/:id/door'> {
   return useApiQuery('GET /desk/jobs/:id/door', { params: { id } }, { gcTime: 0, staleTime: Infinity });
 }
 
+/** Like the door, they are fetched once for each opening. */
+export function useJobMessages(id: string): QueryOf<'GET /desk/jobs/:id/messages'> {
+  return useApiQuery('GET /desk/jobs/:id/messages', { params: { id } }, { gcTime: 0, staleTime: Infinity });
+}
+
 export const useApplyRemedy = defineMutation('POST /desk/jobs/:id/remedy', { refresh: refreshDesk });
 export const useContactParty = defineMutation('POST /desk/jobs/:id/contact');
 

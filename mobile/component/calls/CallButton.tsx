@@ -1,12 +1,14 @@
 import type { Party } from '@moto/contract/jobs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ContactableJob } from '@/component/chat/ChatButton';
+import { sideKey } from '@/component/chat/wording';
 import { CallControl, type CallLook } from './CallControl';
 import { CallSheet } from './CallSheet';
-import { useJobCall, type CallableJob } from './useJobCall';
+import { useJobCall } from './useJobCall';
 
 interface Props extends CallLook {
-  job: CallableJob;
+  job: ContactableJob;
   to: Party;
 }
 
@@ -14,11 +16,11 @@ interface Props extends CallLook {
 export function CallButton({ job, to, variant = 'disc', label, ...look }: Props): ReactNode {
   const { t } = useTranslation();
   const call = useJobCall(job, to);
-  const usualLabel = t(variant === 'disc' ? 'calls.call' : `calls.callTo.${to}`);
+  const usualLabel = t(variant === 'disc' ? 'calls.call' : `calls.callTo.${sideKey(to, job.kind)}`);
   return (
     <>
       {call.offered && <CallControl {...look} call={call} variant={variant} label={label ?? usualLabel} />}
-      <CallSheet call={call} />
+      <CallSheet call={call} about={{ jobId: job.id, to }} />
     </>
   );
 }

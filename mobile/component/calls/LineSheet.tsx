@@ -9,7 +9,15 @@ import { dial, type Line } from './useCall';
 import { asDialled } from './wording';
 
 /** Stays behind the dialler, and is all that a device with none shows. */
-export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }): ReactNode {
+export function LineSheet({
+  line,
+  onClose,
+  children,
+}: {
+  line: Line;
+  onClose: () => void;
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const demo = useDemo();
   const ownPhone = useMe().role === 'partner' ? 'calls.dialFromKitchen' : 'calls.dialByHand';
@@ -31,6 +39,7 @@ export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }
           {t(line.id ? 'calls.bothHidden' : 'calls.hiddenFromAgents')}
         </Text>
       </View>
+      {children}
       {line.id && <OtherPhonePin sessionId={line.id} />}
       {demo && <Banner tone="neutral" icon="flask-outline" title={t('calls.madeUp')} body={t('calls.madeUpWhy')} />}
       <Footnote text={t(line.id ? ownPhone : 'calls.dialFromAnywhere')} />

@@ -1,22 +1,37 @@
-import { useState, type ReactNode } from 'react';
-import { LineSheet } from './LineSheet';
-import { MissedCallCard } from './MissedCallCard';
-import { useDismissMissedCall, useMissedCalls } from './queries';
-import { dial, type Line } from './useCall';
+import type { MissedCall } from '@moto/contract/calls';
+import type { ReactNode } from 'react';
+import { problemCode } from '@/services/errors';
+import { CallSheet } from './CallSheet';
+import { MissedCallBar } from './MissedCallBar';
+import { connectJobCall, dismissMissedCall, refreshMissedCalls, useMissedCall } from './queries';
+import { useCall, type Line } from './useCall';
 
-/** The latest call that can still be returned. The server drops it from the list when its session ends. */
+/** Asks for the number again, since the job may have changed hands. With no data, the known one is the best guess. */
+async function lineBack({ job, from, session }: MissedCall): Promise<Line> {
+  if (!job || from === 'agent') return session;
+  try {
+    return await connectJobCall(job.id, from);
+  } catch (error) {
+    if (problemCode(error) === 'network') return session;
+    throw error;
+  }
+}
+
 export default function MissedCalls(): ReactNode {
-  const [line, setLine] = useState<Line>();
-  const dismiss = useDismissMissedCall();
-  const missed = useMissedCalls().data?.items.find(({ id }) => id !== dismiss.variables?.params.id);
-
-  if (line) return <LineSheet line={line} onClose={() => setLine(undefined)} />;
-  if (!missed) return null;
-  const close = (): void => dismiss.mutate({ params: { id: missed.id } });
-  const callBack = (): void => {
-    dial(missed.session);
-    setLine(missed.session);
-    close();
-  };
-  return <MissedCallCard missed={missed} onCallBack={callBack} onDismiss={close} />;
+  const missed = useMissedCall();
+  const call = useCall(
+    async () => {
+      if (!missed) throw new Error('There is no call to return');
+      const line = await lineBack(missed);
+      dismissMissedCall(missed.id);
+      return line;
+    },
+    () => void refreshMissedCalls(),
+  );
+  return (
+    <>
+      {missed && <MissedCallBar missed={missed} call={call} />}
+      <CallSheet call={call} />
+    </>
+  );
 }

@@ -1,9 +1,10 @@
+import type { MissedCall } from '@moto/contract/calls';
 import type { Party } from '@moto/contract/jobs';
 import { MINUTE, policy } from '@moto/contract/policy';
 import type { ResponseOf } from '@moto/contract/routes';
 import { api } from '@/services/api';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
-import { queryClient, refresh, setCached } from '@/services/queryClient';
+import { getCached, refresh, setCached } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
 
 export function connectJobCall(jobId: string, to: Party): Promise<ResponseOf<'POST /calls'>> {
@@ -18,22 +19,31 @@ export function connectSupportCall(): Promise<ResponseOf<'POST /calls/support'>>
   return api('POST /calls/support');
 }
 
-/** No event tells of the last call that is allowed, and any list or page may have a view that still offers one. */
-export const refreshCallOptions = (): Promise<void> => queryClient.invalidateQueries();
-
 export const useRequestPin = defineMutation('POST /calls/:id/pin');
 
-export function useMissedCalls(): QueryOf<'GET /calls/missed'> {
+/** The latest call that can still be returned. The server drops it from the list when its session ends. */
+export function useMissedCall(): MissedCall | undefined {
   return useApiQuery(
     'GET /calls/missed',
     {},
     { refetchInterval: ({ state }) => (state.data?.items.length ? policy.jobs.refetchMs : false) },
-  );
+  ).data?.items[0];
 }
 
-const refreshMissedCalls = (): Promise<void> => refresh('GET /calls/missed');
+export const refreshMissedCalls = (): Promise<void> => refresh('GET /calls/missed');
 
-export const useDismissMissedCall = defineMutation('DELETE /calls/missed/:id', { refresh: refreshMissedCalls });
+const cachedMissedCalls = (): MissedCall[] => getCached('GET /calls/missed', {})?.items ?? [];
+
+/** It goes at once. If the server does not hear of that, the next fetch brings it back. */
+export function dismissMissedCall(id: string): void {
+  setCached('GET /calls/missed', {}, { items: cachedMissedCalls().filter((call) => call.id !== id), nextCursor: null });
+  api('DELETE /calls/missed/:id', { params: { id } }).then(refreshMissedCalls, () => undefined);
+}
+
+/** A hand-back or a cancellation ends the session that a missed call came on. */
+function followJob({ id }: { id: string }): void {
+  if (cachedMissedCalls().some(({ job }) => job?.id === id)) void refreshMissedCalls();
+}
 
 export function useCallDuty(): QueryOf<'GET /calls/duty'> {
   return useApiQuery('GET /calls/duty', {}, { refetchInterval: MINUTE });
@@ -43,4 +53,9 @@ export const useSetCallDuty = defineMutation('PUT /calls/duty', {
   store: (duty) => setCached('GET /calls/duty', {}, duty),
 });
 
-export const callsUpdates: EventUpdates = { 'call.missed': refreshMissedCalls, 'call.returned': refreshMissedCalls };
+export const callsUpdates: EventUpdates = {
+  'call.missed': refreshMissedCalls,
+  'call.returned': refreshMissedCalls,
+  'order.status': followJob,
+  'ride.status': followJob,
+};

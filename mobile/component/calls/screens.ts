@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { AppState } from 'react-native';
-import { lazyPart, type Feature } from '@/component/feature';
+import type { Feature } from '@/component/feature';
 import { callsUpdates } from './queries';
 import { missedCallTitle } from './wording';
 
@@ -10,9 +10,8 @@ export const calls: Feature<CallsScreens> = {
   screens: {},
   updates: callsUpdates,
   notices: {
-    // In front, the app shows it as a card with a call-back button.
+    // In front, the app shows it as a bar with a call-back button.
     'call.missed': (call) =>
       AppState.currentState === 'background' ? { title: missedCallTitle(call), body: t('calls.openToCallBack') } : null,
   },
-  AlwaysMounted: lazyPart(() => import('./MissedCalls')),
 };

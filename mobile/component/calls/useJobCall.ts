@@ -1,18 +1,13 @@
 import type { CallSession } from '@moto/contract/calls';
 import type { CallOption, Party } from '@moto/contract/jobs';
 import { useState } from 'react';
-import { useBlocks } from '@/component/feedback/queries';
+import type { ContactableJob } from '@/component/chat/ChatButton';
+import { useNotBlocked } from '@/component/feedback/queries';
 import { serverNow, useNow } from '@/services/clock';
 import { problemCode } from '@/services/errors';
 import { useMe } from '@/store/store';
-import { connectJobCall, refreshCallOptions } from './queries';
+import { connectJobCall } from './queries';
 import { useCall, type Call } from './useCall';
-
-export interface CallableJob {
-  id: string;
-  endedAt: string | null;
-  calls: CallOption[];
-}
 
 /** For redialling with no data. By user, job, whom it reaches, and since when: a new driver has a new number. */
 const lastSessions = new Map<string, CallSession>();
@@ -27,21 +22,19 @@ async function connect(key: string, jobId: string, to: Party): Promise<CallSessi
     const known = lastSessions.get(key);
     if (problemCode(error) === 'network' && known && Date.parse(known.expiresAt) > serverNow()) return known;
     lastSessions.delete(key);
-    if (problemCode(error) === 'too_many_calls') void refreshCallOptions();
     throw error;
   }
 }
 
-/** Only the customer's own screen follows a block. The session stays as it is, or the driver could tell. */
-function useNotBlocked(jobId: string, couldBe: boolean): boolean {
-  const blocks = useBlocks({ enabled: couldBe });
-  return !couldBe || !(blocks.isPending || blocks.data?.items.some(({ id }) => id === jobId));
+/** The button stays when the calls are used up, so that a tap can say so. */
+export function optionToCall({ calls, callsUsedUp = [] }: ContactableJob, to: Party): CallOption | undefined {
+  return [...calls, ...callsUsedUp].find((option) => option.to === to);
 }
 
 /** The call to another side of a job, and whether to offer it now. */
-export function useJobCall(job: CallableJob, to: Party): Call & { offered: boolean } {
+export function useJobCall(job: ContactableJob, to: Party): Call & { offered: boolean } {
   const now = useNow();
-  const { until, since } = job.calls.find((option) => option.to === to) ?? {};
+  const { until, since } = optionToCall(job, to) ?? {};
   const key = [useMe().id, job.id, to, since].join(' ');
   const [dialled, setDialled] = useState<string>();
   // A refusal outdates this view alone: a later one, with a new driver say, may allow the call again.

@@ -1,8 +1,9 @@
 import type { MissedCall } from '@moto/contract/calls';
 import { t } from 'i18next';
+import { sideKey } from '@/component/chat/wording';
 
 export function missedCallTitle({ from, job }: Pick<MissedCall, 'from' | 'job'>): string {
-  return t(`calls.missed.${from === 'driver' && job?.kind === 'order' ? 'courier' : from}`);
+  return t(`calls.missed.${sideKey(from, job?.kind)}`);
 }
 
 /** As it is keyed in Turkey: 0850 000 00 01. Another country's number stays in international form. */

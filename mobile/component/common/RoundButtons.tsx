@@ -34,13 +34,14 @@ export function IconButton({ icon, label, onPress, disabled, repeatable, tone = 
 }
 
 /** A yellow disc with a caption: Call, Navigate, Help. Set them in a `flex-row justify-evenly`. */
-export function ActionDisc({ icon, label, onPress, disabled }: Props): ReactNode {
+export function ActionDisc({ icon, label, name, onPress, disabled }: Props & { name?: string }): ReactNode {
   return (
     <Touchable
       role="button"
+      aria-label={name}
       disabled={disabled}
       onPress={onPress}
-      className={`min-w-[72px] shrink items-center gap-1.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className={`min-w-14 shrink items-center gap-1.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <IconDisc icon={icon} tone="brand" size={48} />
       <Text variant="smallStrong" className="text-center">

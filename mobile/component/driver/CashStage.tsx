@@ -2,7 +2,7 @@ import type { DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, Card, Screen, Text, useConfirm, ValueRow } from '@/component/common';
 import { AmountCard } from './AmountCard';
 import { takeStep } from './outbox';
@@ -29,7 +29,7 @@ export function CashStage({ job }: { job: DriverJob }): ReactNode {
   return (
     <Screen
       title={`#${job.code}`}
-      right={<CallButton job={job} to="customer" variant="icon" />}
+      right={<ContactRow job={job} to="customer" variant="icon" />}
       footer={
         <>
           <Button variant="secondary" label={t('driver.cash.notPaid')} onPress={reportUnpaid} />

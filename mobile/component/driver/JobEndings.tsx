@@ -1,7 +1,7 @@
 import type { DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { CallSupportButton } from '@/component/calls/CallSupportButton';
 import { Button, EmptyState, Screen, SuccessView } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
@@ -19,7 +19,7 @@ function Ending({ job, children }: { job?: DriverJob; children: ReactNode }): Re
       title={job && `#${job.code}`}
       left="close"
       onBack={goToDriverHome}
-      right={job && <CallButton job={job} to="customer" variant="icon" />}
+      right={job && <ContactRow job={job} to="customer" variant="icon" />}
       footer={<Button label={t('driver.end.back')} onPress={goToDriverHome} />}
     >
       {children}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
+import { ChatButton } from '@/component/chat/ChatButton';
 import { ActionDisc, IconButton, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { openDirections } from '@/services/driverDirections';
 import { showToast } from '@/services/toast';
@@ -48,6 +49,7 @@ export function JobHeading({ job, stage }: JobAtStage): ReactNode {
           <StageBar job={job} stage={stage} />
         </View>
         <CallButton key={to} job={job} to={to} variant="icon" />
+        <ChatButton job={job} to="customer" variant="icon" />
         <IconButton tone="brand" {...navigate} />
       </View>
     );
@@ -61,6 +63,7 @@ export function JobHeading({ job, stage }: JobAtStage): ReactNode {
         </View>
         <View className="shrink grow flex-row justify-around">
           <CallButton key={to} job={job} to={to} label={to === 'restaurant' ? t('driver.job.restaurant') : undefined} />
+          <ChatButton job={job} to="customer" />
           <ActionDisc {...navigate} />
         </View>
       </View>

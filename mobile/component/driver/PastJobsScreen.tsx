@@ -2,7 +2,7 @@ import type { DriverJob } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Card, DishPicture, ListRow, PagedList, Screen, StatusChip, Text } from '@/component/common';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { usePastJobs } from './queries';
@@ -29,7 +29,7 @@ function PastJob({ job }: { job: DriverJob }): ReactNode {
             ) : (
               <Text variant="heading">{formatMoney(job.earningsKurus)}</Text>
             )}
-            <CallButton job={job} to="customer" variant="icon" />
+            <ContactRow job={job} to="customer" variant="icon" />
           </View>
         }
       />

@@ -16,6 +16,12 @@ export function useBlocks(options?: { enabled: boolean }): QueryOf<'GET /blocks'
   return useApiQuery('GET /blocks', {}, options);
 }
 
+/** Whether to offer the customer a way to reach a job's driver. It asks only where they `couldBe` blocked. */
+export function useNotBlocked(jobId: string, couldBe: boolean): boolean {
+  const blocks = useBlocks({ enabled: couldBe });
+  return !couldBe || !(blocks.isPending || blocks.data?.items.some(({ id }) => id === jobId));
+}
+
 export const useSendRating = defineMutation('POST /ratings', {
   refresh: ({ body }) =>
     Promise.all([

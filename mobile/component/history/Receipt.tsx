@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner, Card, LinkButton } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { DriverCard } from '@/component/jobs/DriverCard';
@@ -30,13 +30,8 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
       <PaymentOutcome job={job} />
       <Card className="gap-2.5">{places}</Card>
       {job.driver && <DriverCard driver={job.driver} label={t(`history.driver.${job.kind}`)} />}
-      <CallButton
-        job={job}
-        to="driver"
-        variant="pill"
-        tone="outline"
-        label={job.kind === 'order' ? t('food.tracking.callCourier') : undefined}
-      />
+      <ContactRow job={job} to="driver" tone="outline" />
+      <ContactRow job={job} to="restaurant" tone="outline" />
       {job.endedAt && <RateButton jobId={job.id} kind={job.kind} variant="outline" />}
       <LinkButton
         icon="help-buoy-outline"

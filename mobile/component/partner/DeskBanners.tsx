@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { useUnreadThreads } from '@/component/chat/queries';
 import { Banner, Button, LinkButton } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goTo, goToDesk } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
 import { useBoard, useOwnMenu, useOwnRestaurant, useResumeOrders, useUpdateRestaurant } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
-/** Each reason why the kitchen might miss an order. They scroll, so that large text leaves the orders room. */
+/** Each reason why the kitchen might miss an order or a message. They scroll, so that large text leaves the orders room. */
 export function DeskBanners(): ReactNode {
   const { t } = useTranslation();
   const silent = useObservable(soundBlocked);
@@ -15,8 +16,9 @@ export function DeskBanners(): ReactNode {
   const { away, switchedOn } = useOwnRestaurant().data ?? {};
   const switchOn = useUpdateRestaurant();
   const resume = useResumeOrders();
+  const unread = useUnreadThreads().filter(({ from }) => from === 'customer');
   const { height } = useWindowDimensions();
-  if (!silent && !stale && switchedOn !== false && !away) return null;
+  if (!silent && !stale && switchedOn !== false && !away && unread.length === 0) return null;
   return (
     <ScrollView style={{ maxHeight: height / 3 }} contentContainerClassName="gap-2">
       {silent && (
@@ -51,6 +53,14 @@ export function DeskBanners(): ReactNode {
           />
         </Banner>
       )}
+      {unread.map(({ job }) => (
+        <Banner
+          key={job.id}
+          icon="chatbubble-ellipses"
+          title={`${t('chat.from.customer')} · #${job.code}`}
+          trailing={<LinkButton label={t('chat.read')} onPress={() => goTo('Chat', { id: job.id })} />}
+        />
+      ))}
     </ScrollView>
   );
 }

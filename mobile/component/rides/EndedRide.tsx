@@ -1,7 +1,7 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner, Button, EmptyState, IconButton, Screen, SuccessView } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { methodName } from '@/component/payments/wording';
@@ -46,7 +46,7 @@ function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
             title={t('rides.refared', { estimate: formatMoney(ride.estimateKurus) })}
           />
         )}
-        <CallButton job={ride} to="driver" variant="pill" tone="outline" small />
+        <ContactRow job={ride} to="driver" tone="outline" small />
       </SuccessView>
     </Ending>
   );

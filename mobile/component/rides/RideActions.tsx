@@ -2,7 +2,7 @@ import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, ErrorLine, useConfirm } from '@/component/common';
 import { useCancelRide } from './queries';
 
@@ -38,7 +38,7 @@ export function RideActions({ ride }: { ride: CustomerRide }): ReactNode {
             className="shrink grow"
           />
         )}
-        <CallButton job={ride} to="driver" variant="pill" label={t('calls.call')} className="grow" />
+        <ContactRow job={ride} to="driver" label={t('calls.call')} className="grow" />
       </View>
     </>
   );

@@ -1,9 +1,9 @@
 import { limits } from '@moto/contract/limits';
 import type { Reader } from '@moto/contract/text-filter';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
-import { Chip, ChipRow, ErrorLine, Field, IconButton } from '@/component/common';
+import { View, type TextInput } from 'react-native';
+import { MessageField } from '@/component/chat/MessageField';
+import { Chip, ChipRow, ErrorLine } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { useMe } from '@/store/store';
 import type { SendMessage } from './queries';
@@ -23,7 +23,6 @@ interface Props {
 
 /** Give it the ticket's id as its `key`. */
 export function Composer({ ticketId, label, sendLabel, reader, openings, send }: Props): ReactNode {
-  const { t } = useTranslation();
   const draftKey = `${useMe().id} ${ticketId}`;
   const [text, setText] = useState(drafts.get(draftKey) ?? '');
   const write = (typed: string): void => {
@@ -35,9 +34,6 @@ export function Composer({ ticketId, label, sendLabel, reader, openings, send }:
     write(opening);
     field.current?.focus();
   };
-  const oneLine = 26 + 24 * useWindowDimensions().fontScale;
-  const most = limits.ticketMessageLength;
-  const tooLong = text.trim().length > most;
   const submit = (): Promise<void> =>
     send.mutateAsync({ params: { id: ticketId }, body: { text } }).then(
       () => write(''),
@@ -55,27 +51,15 @@ export function Composer({ ticketId, label, sendLabel, reader, openings, send }:
       )}
       <ContactWarning text={text} reader={reader} />
       <ErrorLine error={send.error} />
-      <Field
+      <MessageField
         ref={field}
-        hideLabel
-        multiline
         label={label}
+        sendLabel={sendLabel}
+        most={limits.ticketMessageLength}
         value={text}
         onChangeText={write}
-        readOnly={send.isPending}
-        error={tooLong ? t('common.tooLong', { most }) : undefined}
-        style={text ? { maxHeight: 140 } : { height: oneLine, minHeight: oneLine }}
-        trailing={
-          <View className="-mr-3 mb-1 self-end">
-            <IconButton
-              icon="send"
-              tone="brand"
-              label={sendLabel}
-              disabled={send.isPending || tooLong || text.trim() === ''}
-              onPress={submit}
-            />
-          </View>
-        }
+        busy={send.isPending}
+        onSend={submit}
       />
     </View>
   );

@@ -2,11 +2,12 @@ import type { Ticket } from '@moto/contract/support';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { threadSkeleton } from '@/component/chat/MessageLog';
 import { Banner, PINNED_TEXT_SCALE, QueryView, Screen, Text } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
 import { Composer } from './Composer';
 import { useMarkTicketRead, useSendTicketMessage, useTicket } from './queries';
-import { Thread, threadSkeleton } from './Thread';
+import { Thread } from './Thread';
 import { TicketStatusChip } from './TicketParts';
 import { ticketLine, whyOpened } from './wording';
 

@@ -1,6 +1,6 @@
 export const en = {
   call: 'Call',
-  callTo: { customer: 'Call customer', driver: 'Call driver', restaurant: 'Call restaurant' },
+  callTo: { customer: 'Call customer', driver: 'Call driver', courier: 'Call courier', restaurant: 'Call restaurant' },
   callSupport: 'Call support',
   callBack: 'Call back',
   title: 'Masked call',
@@ -36,7 +36,7 @@ export const en = {
   },
   problems: {
     call_not_allowed: 'This call is no longer available. Support can still help.',
-    too_many_calls: 'You have used all your calls for this order or ride. Support can help.',
+    too_many_calls: 'You have used all your calls to this number. Support can help.',
     phone_is_ours: 'That is one of our own numbers. Enter the number that rings in your restaurant.',
     no_free_number: 'All our lines are busy. Try again shortly, or call support.',
   },
@@ -44,7 +44,7 @@ export const en = {
 
 export const tr: typeof en = {
   call: 'Ara',
-  callTo: { customer: 'Müşteriyi ara', driver: 'Sürücüyü ara', restaurant: 'Restoranı ara' },
+  callTo: { customer: 'Müşteriyi ara', driver: 'Sürücüyü ara', courier: 'Kuryeyi ara', restaurant: 'Restoranı ara' },
   callSupport: 'Destek hattını ara',
   callBack: 'Geri ara',
   title: 'Aracı numarayla arama',
@@ -80,7 +80,7 @@ export const tr: typeof en = {
   },
   problems: {
     call_not_allowed: 'Bu arama artık yapılamıyor. Destek ekibi yardımcı olabilir.',
-    too_many_calls: 'Arama hakkınız doldu. Destek ekibi yardımcı olabilir.',
+    too_many_calls: 'Bu numara için arama hakkınız doldu. Destek ekibi yardımcı olabilir.',
     phone_is_ours: 'Bu, bizim numaralarımızdan biri. Restoranınızda çalan numarayı girin.',
     no_free_number: 'Tüm hatlarımız dolu. Birazdan tekrar deneyin ya da destek hattını arayın.',
   },

@@ -27,10 +27,8 @@ export const en = {
   empty: 'No messages yet',
   emptyBody: 'Tap a ready reply, or write your own.',
   private: 'Your number stays hidden. Support can read this chat if something goes wrong.',
-  closed: 'This chat is closed',
-  closedBody: 'Support can still help.',
+  noAnswer: 'No answer? Send “{{reply}}”',
   getHelp: 'Get help',
-  noDriverYet: 'You can write once someone has taken the job.',
   left_one: '{{count}} message left',
   left_other: '{{count}} messages left',
   replies: {
@@ -109,10 +107,8 @@ export const tr: typeof en = {
   empty: 'Henüz mesaj yok',
   emptyBody: 'Hazır bir yanıta dokunun ya da kendiniz yazın.',
   private: 'Numaranız gizli kalır. Bir sorun olursa destek ekibi bu yazışmayı okuyabilir.',
-  closed: 'Bu yazışma kapandı',
-  closedBody: 'Destek ekibi yardımcı olabilir.',
+  noAnswer: 'Açmadı mı? “{{reply}}” yaz',
   getHelp: 'Yardım al',
-  noDriverYet: 'İşi biri aldığında yazabilirsiniz.',
   left_one: '{{count}} mesaj hakkınız kaldı',
   left_other: '{{count}} mesaj hakkınız kaldı',
   replies: {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CountTabs, QueryView } from '@/component/common';
-import { threadSkeleton } from '@/component/support/Thread';
+import { threadSkeleton } from '@/component/chat/MessageLog';
 import { tripName } from '@/component/support/wording';
 import { useCramped } from '@/utils/useCramped';
 import { whenTouched } from '@/utils/whenTouched';

@@ -11,6 +11,7 @@ import { formatDateTime, formatMoney } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { Fact } from '../Fact';
 import { DoorSheet } from './DoorSheet';
+import { MessagesSheet } from './MessagesSheet';
 
 /** "Caferağa → Caddebostan", or the two streets of one neighbourhood. */
 export function routeLine({ pickup, drop }: DeskJobSummary): string {
@@ -37,6 +38,7 @@ export function JobHeading({ job }: { job: DeskJobSummary }): ReactNode {
 export function JobFacts({ job }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
   const [showsDoor, setShowsDoor] = useState(false);
+  const [showsMessages, setShowsMessages] = useState(false);
   const method = t(job.paysCash ? 'agent.jobs.cash' : 'agent.jobs.card');
   const paid = job.released && job.paymentStatus !== 'failed' ? 'released' : job.paymentStatus;
   return (
@@ -63,7 +65,15 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
           onPress={() => setShowsDoor(true)}
           className="mt-1.5"
         />
+        <Button
+          small
+          variant="outline"
+          icon="chatbubbles-outline"
+          label={t('chat.desk.show')}
+          onPress={() => setShowsMessages(true)}
+        />
       </View>
+      {showsMessages && <MessagesSheet job={job} onClose={() => setShowsMessages(false)} />}
       {showsDoor && <DoorSheet id={job.id} onClose={() => setShowsDoor(false)} />}
     </Card>
   );

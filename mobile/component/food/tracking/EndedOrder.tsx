@@ -2,7 +2,7 @@ import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, LinkButton, Screen, SuccessView } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
@@ -36,7 +36,8 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
     <Screen left="close" title={`#${order.code}`} footer={footer}>
       <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
         <PaymentOutcome job={order} />
-        <CallButton job={order} to="driver" variant="pill" tone="outline" label={t('food.tracking.callCourier')} />
+        <ContactRow job={order} to="driver" tone="outline" small />
+        <ContactRow job={order} to="restaurant" tone="outline" small />
         <View className="flex-row flex-wrap justify-evenly gap-x-3">
           <LinkButton
             icon="receipt-outline"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
+import { ChatButton } from '@/component/chat/ChatButton';
 import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
 import { DriverCard } from '@/component/jobs/DriverCard';
 import { useFollowedDriver } from '@/component/map';
@@ -67,8 +68,9 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       <Steps order={order} />
       {!cramped && courierCard}
       <View className={`-mx-3 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${largeText ? 'flex-wrap' : ''}`}>
-        {!order.unreachable && <CallButton job={order} to="driver" label={t('food.tracking.callCourier')} />}
-        <CallButton job={order} to="restaurant" label={t('food.tracking.callRestaurant')} />
+        {!order.unreachable && <CallButton job={order} to="driver" />}
+        <CallButton job={order} to="restaurant" />
+        <ChatButton job={order} />
         <MovePin order={order} />
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />
       </View>

@@ -1,7 +1,7 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner } from '@/component/common';
 import { formatDuration, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
@@ -18,14 +18,7 @@ export function Unreachable({ order }: { order: CustomerOrder }): ReactNode {
       title={t('food.notices.unreachable')}
       body={cramped ? undefined : t('food.tracking.unreachableBody')}
     >
-      <CallButton
-        job={order}
-        to="driver"
-        variant="pill"
-        small
-        className="grow"
-        label={t('food.tracking.callCourier')}
-      />
+      <ContactRow job={order} to="driver" small className="shrink grow" />
     </Banner>
   );
 }

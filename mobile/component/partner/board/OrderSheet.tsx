@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, Footnote, LinkButton, Sheet, SwitchRow, Text, useConfirm } from '@/component/common';
 import { formatTime } from '@/utils/format';
 import { useDelayOrder, useMarkSoldOut, useRemoveLine } from '../queries';
@@ -88,7 +89,7 @@ export function OrderSheet({ order, onClose }: { order: RestaurantOrder; onClose
     <Sheet title={t('partner.order.title', { code: order.code })} onClose={onClose} footer={cancel}>
       {order.foodDueAt && !order.readyAt && <Delay order={order} due={order.foodDueAt} />}
       <Lines order={order} />
-      <CallButton job={order} to="customer" variant="pill" />
+      <ContactRow job={order} to="customer" onOpenChat={onClose} />
       <CallButton job={order} to="driver" variant="pill" tone="secondary" label={t('partner.courier.call')} />
       {order.calls.length > 0 && <Footnote icon="lock-closed" text={t('partner.order.masked')} />}
     </Sheet>

@@ -2,6 +2,8 @@ import type { RestaurantOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { Card, PagedList, StatusChip, Text } from '@/component/common';
 import { formatDateTime } from '@/utils/format';
 import { DeskFrame } from '../DeskFrame';
@@ -25,11 +27,13 @@ function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
       </OrderHeading>
       <OrderContents order={order} />
       {endReason && <Text variant="small">{t(`partner.reasons.${endReason}`)}</Text>}
+      <ContactRow job={order} to="customer" tone="outline" small />
+      <CallButton job={order} to="driver" variant="pill" tone="outline" small />
     </Card>
   );
 }
 
-/** Every order, so that one on the road, which has left the board, can still be looked up. */
+/** Every order, so that one on the road, which has left the board, can still be looked up and called about. */
 export default function PastOrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const orders = useRestaurantOrders();
