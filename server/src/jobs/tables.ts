@@ -83,6 +83,7 @@ export const jobs = pgTable(
       index().on(table.restaurantId, table.seq),
       index().on(table.driverId, table.endedAt),
       index().on(table.restaurantId, table.endedAt),
+      index('running_jobs_by_customer').on(table.customerId).where(running),
       uniqueIndex('one_running_job_per_driver').on(table.driverId).where(running),
       uniqueIndex('one_running_order_per_code').on(table.restaurantId, table.code).where(running),
     ];
