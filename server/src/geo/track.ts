@@ -8,7 +8,7 @@ const LONGEST_STRIDE_M = 250;
 /** A fix that leaps this many ordinary steps away and comes straight back is false. */
 const SPIKE_IN_STEPS = 4;
 
-function quantile(values: number[], share: number): number {
+export function quantile(values: number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
 }
 
