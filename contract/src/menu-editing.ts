@@ -66,8 +66,11 @@ export const dishFields = z.object({
   allergens: z.array(allergen).overwrite((chosen) => allergen.options.filter((each) => chosen.includes(each))),
   optionGroups: z.array(optionGroupInput).max(menuLimits.optionGroups).refine(haveOwnIds, 'An id is used twice'),
 });
-export const dishChanges = dishFields.partial();
+const dishChanges = dishFields.partial();
 export type DishChanges = z.infer<typeof dishChanges>;
+/** With the `version` of the menu that the edit was made from, it is refused if the menu has changed since. */
+export const dishEdit = dishChanges.extend({ version: z.int().optional() });
+export type DishEdit = z.infer<typeof dishEdit>;
 export const newDish = dishChanges.required({ name: true, priceKurus: true });
 export type NewDish = z.infer<typeof newDish>;
 

@@ -3,7 +3,7 @@ import { byId, id, instant, listOf, nothing } from './common';
 import { MINUTES_A_DAY, weeklyHours } from './hours';
 import { limits } from './limits';
 import { memberRole, whichRestaurant } from './members';
-import { dishChanges, importReport, menuName, newDish, ownDish, repricing, sectionName } from './menu-editing';
+import { dishEdit, importReport, menuName, newDish, ownDish, repricing, sectionName } from './menu-editing';
 import { MAX_RADIUS_KM, restaurant } from './restaurants';
 import type { RouteTable } from './route';
 
@@ -72,7 +72,11 @@ export const partnerRoutes = {
 
   'GET /partner/menu': { ...onMenu, summary: 'My whole menu, in order', response: ownMenu },
   'POST /partner/menu/items': { ...onMenu, summary: 'Add a dish', body: newDish, response: ownDish, creates: true },
-  'PATCH /partner/menu/items/:id': { ...onDish, summary: 'Change the given fields of a dish', body: dishChanges },
+  'PATCH /partner/menu/items/:id': {
+    ...onDish,
+    summary: 'Change the given fields of a dish. A stale `version` gets 409.',
+    body: dishEdit,
+  },
   'DELETE /partner/menu/items/:id': { ...onDish, summary: 'Delete a dish. Past orders keep it.', response: nothing },
   'PUT /partner/menu/items/:id/photo': { ...onDish, summary: "Set a dish's photo", uploadBytes: limits.photoBytes },
   'DELETE /partner/menu/items/:id/photo': { ...onDish, summary: "Remove a dish's photo" },

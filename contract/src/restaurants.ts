@@ -72,6 +72,8 @@ export const restaurant = picture.extend({
   open: z.boolean(),
   /** While closed: when it opens next, or null if that is not known. */
   opensAt: instant.nullable(),
+  /** While open: when its hours end, unless they never do. */
+  closesAt: instant.optional(),
   /** Set when the request gave a position. */
   distanceM: z.int().nullable(),
   etaMinutes: z.object({ from: z.int(), to: z.int() }).nullable(),
@@ -92,7 +94,8 @@ export const restaurantSort = z.enum(['nearest', 'fastest', 'name']);
 
 export const restaurantRoutes = {
   'GET /restaurants': {
-    summary: 'Open restaurants that deliver to a point. `q` searches their names and dishes.',
+    summary:
+      'Open restaurants that deliver to a point. `q` searches names, categories and menus, and adds closed restaurants of that name at the end.',
     roles: signedIn,
     query: paging.extend(queryPoint.shape).extend({
       q: text(limits.searchLength).optional(),

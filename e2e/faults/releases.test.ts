@@ -31,7 +31,7 @@ async function startOn(dump: string) {
 test.each(releases)('the database in $name opens whole, and its running orders carry on', async (release) => {
   const server = await startOn(release.dump);
   if (release.everyState) await server.advance(release.everyState.tookMs);
-  expect(await everyonesAnswers(server)).toMatchObject(release.answers);
+  expect(await everyonesAnswers(server)).toMatchObject(storedFacts(release.answers));
 
   const [customer, driver] = [await server.signIn(phones.customer), await server.signIn(phones.driver)];
   await driver.call('POST /orders/:id/deliver', { params: { id: (await driver.call('GET /driver/me')).job!.id } });

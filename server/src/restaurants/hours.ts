@@ -39,3 +39,16 @@ export function firstOpenMoment(hours: readonly OpeningRange[], earliest: Date):
   const wait = Math.min(...spans.map(([start]) => (start - minute + MINUTES_A_WEEK) % MINUTES_A_WEEK));
   return new Date((Math.floor(+earliest / MINUTE) + wait) * MINUTE);
 }
+
+/** When the hours next close, seen from a moment inside them. Null if they never do. */
+export function closingMoment(hours: readonly OpeningRange[], now: Date): Date | null {
+  const minute = minuteOfWeek(now);
+  const spans = spansOf(hours);
+  for (let openFor = 0; openFor < MINUTES_A_WEEK;) {
+    const at = (minute + openFor) % MINUTES_A_WEEK;
+    const span = spans.find(([start, end]) => start <= at && at < end);
+    if (!span) return new Date((Math.floor(+now / MINUTE) + openFor) * MINUTE);
+    openFor += span[1] - at;
+  }
+  return null;
+}

@@ -8,8 +8,8 @@ import { nearestTo, projected, roughlyWithin } from '../platform/database/nearne
 import { cursorId, pageOf } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { isFavouriteOf } from './favourites';
-import { openAt } from './opening';
-import { search } from './search';
+import { listed, openAt } from './opening';
+import { correctTypos, search, searchWordsOf } from './search';
 import { restaurants } from './tables';
 import { restaurantView } from './views';
 
@@ -29,9 +29,39 @@ function sortKey(query: Query, now: Date): SQL {
   return sql`${restaurants.preparationMinutes} * 60 + ${metresTo(query)} / 1000 * ${secondsPerKm}`;
 }
 
-export async function listRestaurants(s: Platform, userId: string, query: Query): Promise<List<ListedRestaurant>> {
+/** One row more than a page, in the order asked for. */
+async function firstRestaurants(
+  s: Platform,
+  userId: string,
+  query: Query,
+  wanted: SQL | undefined,
+  dishes = sql`'[]'::jsonb`,
+): Promise<ListedRestaurant[]> {
   const now = s.clock.now();
-  const matching = await search(s, query.q ?? '', now);
+  const key = sortKey(query, now);
+  // A second sort key would stop the GiST index from giving the order, so ties are fetched whole and settled outside.
+  const firstIds = sql`select id from ${restaurants} where ${wanted}
+    order by ${key} fetch first ${sql.raw(String(query.limit + 1))} rows with ties`;
+  const rows = await s.db
+    .select({ row: restaurants, favourite: isFavouriteOf(userId), matchedDishes: sql<string[]>`${dishes}` })
+    .from(restaurants)
+    .where(sql`${restaurants.id} = any(array(${firstIds}))`)
+    .orderBy(key, restaurants.id)
+    .limit(query.limit + 1);
+  return rows.map(({ row, favourite, matchedDishes }) => ({
+    ...restaurantView(row, favourite, now, query),
+    matchedDishes,
+  }));
+}
+
+async function findRestaurants(
+  s: Platform,
+  userId: string,
+  query: Query,
+  words: string[],
+): Promise<ListedRestaurant[]> {
+  const now = s.clock.now();
+  const matching = words.length > 0 ? await search(s, words, now) : undefined;
   const key = sortKey(query, now);
   const cursor = cursorId(query);
   const wanted = and(
@@ -39,29 +69,35 @@ export async function listRestaurants(s: Platform, userId: string, query: Query)
       ? inArray(restaurants.id, matching.shortlist)
       : roughlyWithin(position, query, MAX_RADIUS_KM * 1000),
     sql`${metresTo(query)} <= ${restaurants.radiusKm} * 1000`,
-    openAt(now),
-    query.category && eq(restaurants.category, query.category),
+    query.category ? eq(restaurants.category, query.category) : undefined,
     query.favourites ? isFavouriteOf(userId) : undefined,
-    matching?.finds,
+  );
+  const afterCursor =
     cursor === undefined
       ? undefined
-      : sql`(${key}, ${restaurants.id}) > (select ${key}, id from ${restaurants} where id = ${cursor})`,
-  );
-  // A second sort key would stop the GiST index from giving the order, so ties are fetched whole and settled outside.
-  const firstIds = sql`select id from ${restaurants} where ${wanted}
-    order by ${key} fetch first ${sql.raw(String(query.limit + 1))} rows with ties`;
-  const rows = await s.db
-    .select({
-      row: restaurants,
-      favourite: isFavouriteOf(userId),
-      matchedDishes: sql<string[]>`${matching?.dishes ?? sql`'[]'::jsonb`}`,
-    })
-    .from(restaurants)
-    .where(sql`${restaurants.id} = any(array(${firstIds}))`)
-    .orderBy(key, restaurants.id)
-    .limit(query.limit + 1);
-  return pageOf(
-    rows.map(({ row, favourite, matchedDishes }) => ({ matchedDishes, ...restaurantView(row, favourite, now, query) })),
+      : sql`(${key}, ${restaurants.id}) > (select ${key}, id from ${restaurants} where id = ${cursor})`;
+  const open = await firstRestaurants(
+    s,
+    userId,
     query,
+    and(wanted, openAt(now), matching?.finds, afterCursor),
+    matching?.dishes,
   );
+  if (!matching || open.length >= query.limit) return open;
+
+  // Someone who types a closed restaurant's name wants to know when it opens. Those fill up the last page.
+  const closed = await firstRestaurants(
+    s,
+    userId,
+    query,
+    and(wanted, listed, sql`not ${openAt(now)}`, matching.findsByName),
+  );
+  return [...open, ...closed].slice(0, query.limit);
+}
+
+export async function listRestaurants(s: Platform, userId: string, query: Query): Promise<List<ListedRestaurant>> {
+  const words = searchWordsOf(query.q ?? '');
+  const asTyped = await findRestaurants(s, userId, query, words);
+  const corrected = asTyped.length === 0 && words.length > 0 ? await correctTypos(s, words) : undefined;
+  return pageOf(corrected ? await findRestaurants(s, userId, query, corrected) : asTyped, query);
 }

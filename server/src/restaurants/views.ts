@@ -5,6 +5,7 @@ import type { Membership, OwnRestaurant } from '@moto/contract/partner';
 import type { MenuItem, Restaurant } from '@moto/contract/restaurants';
 import { estimatedRideS } from '../geo/travel-time';
 import { isoOrNull } from '../platform/clock';
+import { closingMoment } from './hours';
 import type { MembershipRow } from './members';
 import { isAway, opensAt } from './opening';
 import type { DishRow, RestaurantRow } from './tables';
@@ -40,6 +41,7 @@ export function restaurantView(row: RestaurantRow, favourite: boolean, now: Date
     coverArt: row.coverArt,
     open: opening === now,
     opensAt: opening === now ? null : isoOrNull(opening),
+    closesAt: opening === now ? closingMoment(row.hours, now)?.toISOString() : undefined,
     distanceM: to ? Math.round(metresBetween(row, to)) : null,
     etaMinutes: to ? etaMinutes(row, to, now) : null,
     favourite,

@@ -5,29 +5,21 @@ import {
   menuLimits,
   nameKey,
   type DishChanges,
+  type DishEdit,
   type NewDish,
   type OptionGroupInput,
 } from '@moto/contract/menu-editing';
-import { HOUR } from '@moto/contract/policy';
 import type { OptionGroup } from '@moto/contract/restaurants';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, sql } from 'drizzle-orm';
-import { after } from '../../platform/clock';
 import { onlyRow } from '../../platform/database/database';
 import { mapInSlices } from '../../platform/in-slices';
-import { startOfCityDay } from '../../platform/local-time';
+import { businessDate, startOfBusinessDay } from '../../platform/local-time';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
 import { changeMenu, menuRows, newDishRow, nextPosition, writeDishes } from '../menu';
 import { replacePhoto } from '../photos';
 import { menuItems, type DishRow } from '../tables';
-
-/** Not midnight, or a dish that ran out at 23:30 would be back on sale in the middle of a night shift. */
-const KITCHEN_DAY_STARTS_MS = 5 * HOUR;
-
-function nextKitchenDay(now: Date): Date {
-  return after(startOfCityDay(after(now, -KITCHEN_DAY_STARTS_MS), 1), KITCHEN_DAY_STARTS_MS);
-}
 
 /** The section as the menu already spells it, so that "ÇORBALAR" joins "Çorbalar". */
 export async function sectionIn(menu: readonly DishRow[], typed: string): Promise<string> {
@@ -70,7 +62,7 @@ async function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[
     description: withoutContactDetails(description, 'public'),
     ...(moved && { position: nextPosition(others) }),
     ...(optionGroups && { optionGroups: await mapInSlices(optionGroups, groupOf) }),
-    ...(soldOutToday !== undefined && { soldOutUntil: soldOutToday ? nextKitchenDay(now) : null }),
+    ...(soldOutToday !== undefined && { soldOutUntil: soldOutToday ? startOfBusinessDay(businessDate(now), 1) : null }),
   };
 }
 
@@ -110,8 +102,14 @@ export function addDish(s: Platform, restaurantId: string, id: string, fields: N
   });
 }
 
-export function changeDish(s: Platform, restaurantId: string, id: string, changes: DishChanges): Promise<DishRow> {
-  return changeMenu(s, restaurantId, async (tx) => {
+export function changeDish(
+  s: Platform,
+  restaurantId: string,
+  id: string,
+  { version, ...changes }: DishEdit,
+): Promise<DishRow> {
+  return changeMenu(s, restaurantId, async (tx, current) => {
+    if ((version ?? current) !== current) throw new Problem('menu_changed');
     const before = orNotFound(await findDish(tx, restaurantId, id));
     // Only a new name or section is compared with the rest, so a sold-out tap does not read the whole menu.
     const { name = before.name, section = before.section } = changes;
