@@ -219,7 +219,7 @@ test('a restaurant says when addresses did not load, when it is out of reach, an
 const inAnHour = new Date(Date.now() + 3_600_000).toISOString();
 const callable = (...parties: Party[]) => parties.map((to) => ({ to, until: inAnHour, since: now }));
 
-test('with no data the last number is dialled again, until the courier changes; the limit on calls takes the buttons', async () => {
+test('with no data the last number is dialled again, until the courier changes; the limit on calls is explained', async () => {
   const order = { ...placed, id: uuid(31), calls: callable('driver', 'restaurant') };
   const session = { id: uuid(40), proxyNumber: '+908500000012', expiresAt: inAnHour };
   await renderApp({ at: `orders/${order.id}`, answers: { 'GET /orders/:id': order } });
@@ -239,11 +239,12 @@ test('with no data the last number is dialled again, until the courier changes; 
   await screen.findByText('We couldn’t start the call');
 
   server.answers['POST /calls'] = 'too_many_calls';
-  server.answers['GET /orders/:id'] = { ...order, version: 2, calls: [] };
-  await tap('Try again');
+  await tap('Close');
+  advance('ready', { ...order, version: 3, calls: callable('restaurant'), callsUsedUp: callable('driver') });
+  await tap('Call courier');
   await screen.findByText(/You have used all your calls/);
   await tap('Close');
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull());
+  for (const name of ['Call courier', 'Call restaurant', 'Message']) await screen.findByRole('button', { name });
 });
 
 test('a receipt offers no call to a courier whom the customer has blocked', async () => {

@@ -68,8 +68,8 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       <Steps order={order} />
       {!cramped && courierCard}
       <View className={`-mx-3 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${largeText ? 'flex-wrap' : ''}`}>
-        {!order.unreachable && <CallButton job={order} to="driver" />}
-        <CallButton job={order} to="restaurant" />
+        {!order.unreachable && <CallButton job={order} to="driver" label={t('calls.callTo.courier')} />}
+        <CallButton job={order} to="restaurant" label={t('calls.callTo.restaurant')} />
         <ChatButton job={order} />
         <MovePin order={order} />
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />
