@@ -10,6 +10,7 @@ import { limits } from './limits';
 import { orderStatus } from './orders';
 import { MIN_RADIUS_KM } from './partner';
 import { paymentStatus } from './payments';
+import { deskRefund, refundedLine, refundInput } from './refunds';
 import { category, MAX_RADIUS_KM } from './restaurants';
 import { rideStatus } from './rides';
 import { asManager, roles, type RouteTable } from './route';
@@ -40,14 +41,28 @@ export const deskApplication = deskDriver.extend({
 });
 export type DeskApplication = z.infer<typeof deskApplication>;
 
-export const jobRemedy = z.enum(['reassign', 'cancel', 'refund', 'approve_fare', 'seen']);
+export const jobRemedy = z.enum([
+  'reassign',
+  'cancel',
+  'refund',
+  'pay_back',
+  'cash_paid',
+  'cash_not_paid',
+  'approve_fare',
+  'seen',
+]);
 export type JobRemedy = z.infer<typeof jobRemedy>;
 
-const remedyInput = z.object({
-  remedy: jobRemedy,
-  /** With `seen`: the alerts that the agent was shown. Without it, every open alert is marked. */
-  alertIds: z.array(z.int()).max(100).optional(),
-});
+const remedyInput = refundInput
+  .extend({
+    remedy: jobRemedy,
+    /** With `seen`: the alerts that the agent was shown. Without it, every open alert is marked. */
+    alertIds: z.array(z.int()).max(100).optional(),
+  })
+  .refine(({ amountKurus, lines }) => !amountKurus || !lines, {
+    path: ['lines'],
+    error: 'Give either amountKurus or lines',
+  });
 export type RemedyInput = z.infer<typeof remedyInput>;
 
 export const deskJobSummary = trip.extend({
@@ -71,6 +86,13 @@ export const deskJob = deskJobSummary.extend({
   /** The whole fare, while part of it waits for a decision. */
   meteredKurus: z.int().nullable(),
   paysCash: z.boolean(),
+  creditKurus: z.int(),
+  refunds: z.array(deskRefund),
+  refundedKurus: z.int(),
+  refundableKurus: z.int(),
+  refundableLines: z.array(refundedLine),
+  /** The credit from this job's refunds that can be recorded as paid back. */
+  payBackKurus: z.int(),
   paymentStatus,
   /** The card's money has gone back, or was never taken. */
   released: z.boolean(),
@@ -184,6 +206,7 @@ export const deskRoutes = {
   },
   'GET /desk/cases/:id': { ...onCase, summary: 'A ticket, with its rating and thread' },
   'POST /desk/cases/:id/reply': { ...onCase, summary: 'Answer a ticket', body: messageInput, creates: true },
+  'GET /desk/cases/:id/photo': { ...photo, summary: "A complaint's photo. Looks are recorded." },
   'POST /desk/cases/:id/close': { ...onCase, summary: 'Close a ticket' },
   'POST /desk/cases/:id/allow-cash': { ...onCase, summary: "Let the ticket's owner pay cash again" },
 
@@ -202,7 +225,7 @@ export const deskRoutes = {
   },
   'POST /desk/jobs/:id/remedy': {
     ...onJob,
-    summary: 'Reassign, cancel or refund a job, approve its fare, or mark it as seen',
+    summary: 'Reassign, cancel or refund a job, correct its cash, approve its fare, or mark it as seen',
     body: remedyInput,
   },
 

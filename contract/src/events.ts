@@ -11,6 +11,7 @@ import { orderStatus } from './orders';
 import { partnerEvents } from './partner';
 import { rideStatus } from './rides';
 import { supportEvents } from './support';
+import { tariffEvents } from './tariff';
 
 /** A hint that a job changed: fetch it, unless the version you hold is as new. `action` is the step that was taken. */
 const jobChange = z.object({ id, code: z.string(), version: z.int(), audience: party, action: z.string() });
@@ -30,6 +31,7 @@ export const serverEvents = {
   ...partnerEvents,
   ...applicationEvents,
   ...supportEvents,
+  ...tariffEvents,
   ...callEvents,
   ...chatEvents,
   ...deskEvents,

@@ -37,7 +37,11 @@ export const audienceOf = {
   cash_collected: customerAndDriver,
   not_paid: customerAndDriver,
   // A driver who heard of these could tell which trip a customer complained of.
+  complain: ['customer'],
   refund: ['customer'],
+  refund_food: ['customer', 'restaurant'],
+  pay_back: ['customer'],
+  'payment:refunded': ['customer'],
   'payment:captured': ['customer'],
   'payment:declined': ['customer'],
   'payment:failed': ['customer'],

@@ -73,6 +73,8 @@ export const driverJobBase = jobBase.extend({
   cashToCollectKurus: z.int(),
   /** The driver has reported that the customer did not pay. */
   unpaid: z.boolean(),
+  /** Set while the driver can still record that cash as collected. */
+  paidAfterAll: z.object({ until: instant, cashKurus: z.int() }).nullable(),
   /** From when the driver may report that nobody came. */
   waitEndsAt: instant.nullable(),
   /** The call centre is looking into it. */

@@ -14,6 +14,7 @@ export const limits = {
   menuFileBytes: 5 * MB,
   menuFileUnpackedBytes: 50 * MB,
   menuFileRows: 5000,
+  workbookRows: 50_000,
   basketLines: 100,
   lineQuantity: 99,
   amountKurus: 100_000_000,

@@ -2,14 +2,17 @@ import { z } from 'zod';
 import { door, doorDetails, doorInput } from './addresses';
 import { picture } from './art';
 import { basketLine, pricedLine, totals } from './basket';
-import { byId, id, instant, kurus, lat, listOf, lng, note, point } from './common';
+import { byId, id, instant, kurus, lat, listOf, lng, note, point, text } from './common';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
+import { businessDay } from './ledger';
 import { limits } from './limits';
 import { whichRestaurant } from './members';
 import { orderSteps } from './order-steps';
 import { receiptPayment } from './payments';
 import { policy } from './policy';
+import { complaint, restaurantRefund } from './refunds';
 import { signedIn, type RouteTable } from './route';
+import { ticket } from './support';
 
 export const orderStatus = z.enum([...orderSteps, 'rejected', 'cancelled']);
 export type OrderStatus = z.infer<typeof orderStatus>;
@@ -67,6 +70,10 @@ export const customerOrder = orderContents.extend({
   /** The courier has waited at the door, and reported that nobody came. */
   unreachable: z.boolean(),
   canCancel: z.boolean(),
+  /** Set while missing or wrong lines can be reported. */
+  complainUntil: instant.nullable(),
+  /** The ticket in which they were. */
+  complaintId: id.nullable(),
   /** Set while the pin may be moved: where it was first put. */
   pinOrigin: point.nullable(),
 });
@@ -80,6 +87,8 @@ export const restaurantOrder = orderContents.extend({
   courierMinutes: z.int().nullable(),
   /** Cancelled by someone else, and ringing until the kitchen acknowledges it. */
   needsAcknowledgement: z.boolean(),
+  /** Only those that name its dishes, or that it bears. */
+  refunds: z.array(restaurantRefund),
 });
 export type RestaurantOrder = z.infer<typeof restaurantOrder>;
 
@@ -109,8 +118,10 @@ export const checkout = z
     address: doorInput.optional(),
     paymentMethodId: id,
     items: z.array(basketLine).min(1).max(limits.basketLines),
-    /** The total that the customer was shown. */
+    /** The total that the customer was shown, before credit. */
     totalKurus: kurus,
+    /** The credit that they were shown. With less left, the order is refused. */
+    creditKurus: kurus.optional(),
     note: note.default(''),
     wishes: wishes.prefault({}),
   })
@@ -134,12 +145,25 @@ export const orderRoutes = {
     creates: true,
   },
   'GET /orders': {
-    summary: "My orders, newest first, in my role's view unless `as=customer`",
+    summary:
+      "My orders, newest first, in my role's view unless `as=customer`. `q` is a code, and the days are those they ended on.",
     roles: signedIn,
-    query: jobFilter.extend({ ...whichRestaurant.shape, as: z.literal('customer').optional() }),
+    query: jobFilter.extend({
+      ...whichRestaurant.shape,
+      as: z.literal('customer').optional(),
+      q: text(20).optional(),
+      status: orderStatus.optional(),
+      from: businessDay.optional(),
+      to: businessDay.optional(),
+    }),
     response: listOf(orderView),
   },
-  'GET /orders/:id': { ...step, summary: 'My view of an order', roles: signedIn },
+  'GET /orders/:id': {
+    ...step,
+    summary: 'My view of an order. `as` chooses, for someone who ordered from their own kitchen.',
+    roles: signedIn,
+    query: z.object({ as: z.literal('restaurant').optional() }),
+  },
   'GET /orders/:id/courier-view': {
     summary: 'For the customer: exactly what a courier sees of this order now',
     roles: signedIn,
@@ -177,6 +201,14 @@ export const orderRoutes = {
   'POST /orders/:id/arriving': { ...courierStep, summary: 'The courier is nearly there' },
   'POST /orders/:id/deliver': { ...courierStep, summary: 'The food is handed over' },
   'POST /orders/:id/unreachable': { ...courierStep, summary: 'Nobody came to the door: hand the case to an agent' },
+  'POST /orders/:id/complaint': {
+    summary: 'Report missing or wrong lines, within 24 hours of delivery. It opens a ticket.',
+    roles: signedIn,
+    params: byId,
+    body: complaint,
+    response: ticket,
+    creates: true,
+  },
   'POST /orders/:id/cancel': {
     ...step,
     summary: 'Cancel, as the customer or (with a reason) the restaurant',
@@ -197,6 +229,9 @@ export const orderProblems = {
   restaurant_closed: 409,
   too_many_cash_orders: 409,
   last_line: 409,
+  already_reported: 409,
+  too_late_to_report: 409,
+  line_not_refundable: 409,
   below_minimum: 422,
   outside_radius: 422,
   leave_at_door_needs_card: 422,

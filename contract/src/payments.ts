@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { byId, id, instant, listOf, nothing, text } from './common';
+import { customerRefund } from './refunds';
 import { signedIn, type RouteTable } from './route';
 
 export const paymentKind = z.enum(['cash', 'card']);
@@ -11,15 +12,24 @@ export type PaymentStatus = z.infer<typeof paymentStatus>;
 export const paymentMethod = z.object({ id, kind: paymentKind, last4: z.string().nullable(), isDefault: z.boolean() });
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
-/** What a receipt says about the money. `releasedAt` is when a hold was released or a charge refunded. */
+/** What a receipt says about the money. `releasedAt` is when a hold was released or a charge refunded whole. */
 export const receiptPayment = z.object({
   paymentMethodId: id,
   paymentStatus,
   payment: z.object({ kind: paymentKind, last4: z.string().nullable(), releasedAt: instant.nullable() }),
+  /** The part of the price that credit paid. The card or cash pays the rest. */
+  creditKurus: z.int(),
+  refundedKurus: z.int(),
+  refunds: z.array(customerRefund),
 });
 export type ReceiptPayment = z.infer<typeof receiptPayment>;
 
 export const paymentRoutes = {
+  'GET /me/credit': {
+    summary: 'My credit from refunds, which pays toward my next orders and rides',
+    roles: signedIn,
+    response: z.object({ creditKurus: z.int() }),
+  },
   'GET /payment-methods': {
     summary: 'My payment methods; cash is always among them',
     roles: signedIn,
@@ -49,10 +59,15 @@ export const paymentRoutes = {
 
 export const paymentProblems = {
   card_declined: 402,
+  card_challenge: 402,
   card_unknown: 422,
   cards_not_accepted: 409,
   too_many_cards: 409,
   cash_not_allowed: 409,
+  cash_order_too_large: 422,
+  credit_changed: 409,
+  refund_too_large: 422,
+  refunded_meanwhile: 409,
   payment_expired: 409,
   payment_unavailable: 502,
 } as const;

@@ -3,16 +3,12 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-/** The service's figures, in one place. */
+/** The service's figures, in one place. Those about money are the operator's tariff. */
 export const policy = {
   timeZone: 'Europe/Istanbul',
   businessDayStartsAtHour: 5,
   accounts: { codeLifeMs: 5 * MINUTE, sessionLifeMs: 90 * DAY, recycledAfterMs: 274 * DAY },
   orders: {
-    minimumKurus: 5000,
-    deliveryFeeKurus: 1500,
-    freeDeliveryFromKurus: 25_000,
-    courierEarningsKurus: 1500,
     answerWithinMs: 5 * MINUTE,
     preparingAfterMs: 30 * SECOND,
     preparationMinutes: 10,
@@ -21,12 +17,9 @@ export const policy = {
     arrivingWithinM: 300,
     pinMoveM: 300,
     farAddressM: 500,
+    complainWithinMs: DAY,
   },
   rides: {
-    baseKurus: 2500,
-    perKmKurus: 900,
-    perMinuteKurus: 100,
-    minimumKurus: 4500,
     refareAbovePercent: 120,
     reviewAboveTimes: 2,
   },
@@ -35,6 +28,7 @@ export const policy = {
     locationEveryMs: 5 * SECOND,
     silenceMs: 3 * MINUTE,
     doorWaitMs: 5 * MINUTE,
+    paidAfterAllMs: 30 * MINUTE,
     overdueMs: 90 * MINUTE,
     finishedWithinM: 500,
     coarseGridM: 250,

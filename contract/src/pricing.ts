@@ -1,16 +1,20 @@
 import type { BasketLine, DroppedLine, PricedBasket, PricedLine, Totals } from './basket';
-import { policy } from './policy';
+import type { OrderLine } from './orders';
+import type { RefundedLine } from './refunds';
 import type { MenuItem } from './restaurants';
+import type { Tariff } from './tariff';
 
 type Priceable = Pick<MenuItem, 'id' | 'name' | 'priceKurus' | 'available' | 'optionGroups'>;
 
-/** `highestFeeKurus` keeps the fee from rising when the kitchen removes a line. */
-export function totalsOf(
-  lines: readonly Pick<PricedLine, 'unitPriceKurus' | 'qty'>[],
-  highestFeeKurus: number = policy.orders.deliveryFeeKurus,
-): Totals {
-  const subtotalKurus = lines.reduce((sum, line) => sum + line.unitPriceKurus * line.qty, 0);
-  const deliveryFeeKurus = subtotalKurus >= policy.orders.freeDeliveryFromKurus ? 0 : highestFeeKurus;
+type Lines = readonly Pick<PricedLine, 'unitPriceKurus' | 'qty'>[];
+
+export function subtotalOf(lines: Lines): number {
+  return lines.reduce((sum, line) => sum + line.unitPriceKurus * line.qty, 0);
+}
+
+export function totalsOf(lines: Lines, tariff: Tariff): Totals {
+  const subtotalKurus = subtotalOf(lines);
+  const deliveryFeeKurus = subtotalKurus >= tariff.freeDeliveryFromKurus ? 0 : tariff.deliveryFeeKurus;
   return { subtotalKurus, deliveryFeeKurus, totalKurus: subtotalKurus + deliveryFeeKurus };
 }
 
@@ -35,7 +39,7 @@ export function priceLine(item: Priceable | undefined, line: BasketLine): Priced
 }
 
 /** Prices lines against today's menu. The basket, "order again" and the server's checkout all use this. */
-export function priceBasket(menu: readonly Priceable[], lines: readonly BasketLine[]): PricedBasket {
+export function priceBasket(menu: readonly Priceable[], lines: readonly BasketLine[], tariff: Tariff): PricedBasket {
   const itemsById = new Map(menu.map((item) => [item.id, item]));
   const items: PricedLine[] = [];
   const dropped: DroppedLine[] = [];
@@ -44,5 +48,17 @@ export function priceBasket(menu: readonly Priceable[], lines: readonly BasketLi
     if (typeof priced === 'string') dropped.push({ index, menuItemId: line.menuItemId, reason: priced });
     else items.push(priced);
   });
-  return { items, dropped, ...totalsOf(items) };
+  return { items, dropped, ...totalsOf(items, tariff) };
+}
+
+/** What was delivered and has not been refunded yet. */
+export function unrefundedLines(
+  items: readonly OrderLine[],
+  refunds: readonly { lines: RefundedLine[] }[],
+): RefundedLine[] {
+  const refunded = refunds.flatMap(({ lines }) => lines);
+  return items.flatMap(({ nameSnapshot: name, unitPriceKurus, removed, qty: sold }, index) => {
+    const qty = refunded.reduce((left, line) => left - (line.index === index ? line.qty : 0), sold);
+    return removed || qty === 0 ? [] : [{ index, name, qty, unitPriceKurus }];
+  });
 }

@@ -10,6 +10,7 @@ import { drivingProblems } from './driving';
 import { feedbackProblems } from './feedback';
 import { geoProblems } from './geo';
 import { jobProblems } from './jobs';
+import { ledgerProblems } from './ledger';
 import { orderProblems } from './orders';
 import { partnerProblems } from './partner';
 import { paymentProblems } from './payments';
@@ -17,6 +18,7 @@ import { privacyProblems } from './privacy';
 import { rideProblems } from './rides';
 import { serviceProblems } from './service';
 import { supportProblems } from './support';
+import { tariffProblems } from './tariff';
 
 /** Every `code` that the server refuses with, and its HTTP status. The app translates each. */
 export const problemStatuses = {
@@ -28,6 +30,8 @@ export const problemStatuses = {
   ...jobProblems,
   ...applicationProblems,
   ...supportProblems,
+  ...tariffProblems,
+  ...ledgerProblems,
   ...paymentProblems,
   ...callProblems,
   ...chatProblems,
@@ -49,6 +53,10 @@ export const problemDetails = z.object({
   /** For the loser of a race: where the job stands. */
   current: z.object({ status: z.string(), version: z.int() }).optional(),
   basket: pricedBasket.optional(),
+  /** The most that would have been taken. */
+  limitKurus: z.int().optional(),
+  /** For `card_challenge`: open it with `?returnUrl=`, then repeat the request with the same Idempotency-Key. */
+  challengeUrl: z.string().optional(),
 });
 export type ProblemDetails = z.infer<typeof problemDetails>;
 

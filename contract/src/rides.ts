@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, id, instant, lat, listOf, lng, point, text } from './common';
+import { byId, id, instant, kurus, lat, listOf, lng, point, text } from './common';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
 import { receiptPayment } from './payments';
 import { signedIn, type RouteTable } from './route';
@@ -28,10 +28,17 @@ const rideRequest = ends.extend({
   dropText: endName,
   paymentMethodId: id,
   fareKurus: z.int().optional(),
+  /** The credit that the customer was shown. With less left, the request is refused. */
+  creditKurus: kurus.optional(),
 });
 export type RideRequest = z.infer<typeof rideRequest>;
 
 const fare = z.object({ fareKurus: z.int(), distanceM: z.int(), durationS: z.int() });
+const fareLine = z.object({
+  name: z.enum(['base', 'distance', 'time', 'minimum', 'adjustment']),
+  amountKurus: z.int(),
+});
+export type FareLine = z.infer<typeof fareLine>;
 const namedPoint = point.extend({ text: z.string() });
 const rideProgress = { kind: z.literal('ride'), status: rideStatus };
 
@@ -44,6 +51,8 @@ export const customerRide = jobBase.extend({
   pickupText: z.string(),
   dropText: z.string(),
   estimateKurus: z.int(),
+  /** At the rates that the ride was sold with. */
+  fareLines: z.array(fareLine),
   steps: z.array(z.object({ status: rideStatus, at: instant })),
   driver: driverCard.nullable(),
   canCancel: z.boolean(),

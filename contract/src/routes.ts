@@ -10,6 +10,7 @@ import { deskRoutes } from './desk';
 import { drivingRoutes } from './driving';
 import { feedbackRoutes } from './feedback';
 import { geoRoutes } from './geo';
+import { ledgerRoutes } from './ledger';
 import { orderRoutes } from './orders';
 import { partnerRoutes } from './partner';
 import { paymentRoutes } from './payments';
@@ -18,6 +19,7 @@ import { restaurantRoutes } from './restaurants';
 import { rideRoutes } from './rides';
 import { serviceRoutes } from './service';
 import { supportRoutes } from './support';
+import { tariffRoutes } from './tariff';
 
 export const routes = {
   ...serviceRoutes,
@@ -28,6 +30,8 @@ export const routes = {
   ...partnerRoutes,
   ...applicationRoutes,
   ...supportRoutes,
+  ...tariffRoutes,
+  ...ledgerRoutes,
   ...paymentRoutes,
   ...callRoutes,
   ...chatRoutes,

@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { byId, id, instant, listOf, nothing, paging, text } from './common';
 import { jobKind } from './jobs';
 import { limits } from './limits';
+import { reportedLine } from './refunds';
 import { signedIn, type RouteTable } from './route';
 
 /** What a user may choose. */
 export const ticketTopic = z.enum(['order', 'ride', 'safety', 'lost_item', 'payment', 'account', 'other']);
 
 /** What the service or an agent opens, in a user's name. */
-export const caseCause = z.enum(['low_rating', 'payment_failed', 'not_paid', 'call_centre']);
+export const caseCause = z.enum(['low_rating', 'payment_failed', 'not_paid', 'refund_delayed', 'call_centre']);
 export type CaseCause = z.infer<typeof caseCause>;
 
 export const ticketCategory = z.enum([...ticketTopic.options, ...caseCause.options]);
@@ -35,6 +36,11 @@ export const ticketSummary = z.object({
   lastMessage: ticketMessage.nullable(),
   /** The ticket's owner has not yet seen the call centre's latest reply. */
   unread: z.boolean(),
+  /** What a customer reported as missing or wrong in their order. */
+  lines: z.array(reportedLine),
+  hasPhoto: z.boolean(),
+  /** What was refunded for its job while it was open. */
+  refundedKurus: z.int(),
 });
 export type TicketSummary = z.infer<typeof ticketSummary>;
 
@@ -74,6 +80,14 @@ export const supportRoutes = {
     response: ticket,
     creates: true,
   },
+  'PUT /tickets/:id/photo': {
+    ...anyone,
+    summary: 'Add a photo to my report of missing or wrong lines',
+    params: byId,
+    uploadBytes: limits.photoBytes,
+    response: ticket,
+  },
+  'GET /tickets/:id/photo': { ...anyone, summary: 'That photo', params: byId, response: 'image/webp' },
   'POST /tickets/:id/read': { ...anyone, summary: 'I have seen the replies', params: byId, response: nothing },
 } as const satisfies RouteTable;
 

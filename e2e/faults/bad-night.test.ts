@@ -9,10 +9,11 @@ import { at } from '../../server/src/geo/testing/made-up-town';
 import { seeded } from '../../server/src/geo/testing/random';
 import { jobs } from '../../server/src/jobs/tables';
 import { loadOrders } from '../../server/src/orders/queries';
-import { payments } from '../../server/src/payments/tables';
+import { payments, refunds } from '../../server/src/payments/tables';
 import { openPostgres } from '../../server/src/platform/database/postgres';
 import { createLog } from '../../server/src/platform/log';
 import { loadRides } from '../../server/src/rides/queries';
+import { expectBooksToBalance, sum, totalsBy } from '../../server/src/testing/books';
 import { freePort } from '../../server/src/testing/free-port';
 import { postgresBin, startPostgres } from '../../server/src/testing/postgres-cluster';
 import { startServer } from '../../server/src/testing/server';
@@ -30,7 +31,6 @@ const night =
 const times = <Value>(count: number, make: (index: number) => Promise<Value>) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 const pgTool = (name: string, ...args: string[]) => promisify(execFile)(join(postgresBin()!, name), args);
-const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
 
 test(`${night.jobs} jobs over three processes come through ${night.kills} kills, database restarts and a failing gateway`, async () => {
   const dice = seeded(8);
@@ -51,7 +51,9 @@ test(`${night.jobs} jobs over three processes come through ${night.kills} kills,
   const backstage = await backstageOn(DATABASE_URL);
   const partners = await times(4, () => backstage.partner(at(400, 250)));
   const customers = await times(night.customers, () => backstage.customer());
-  const drivers = await times(night.drivers, () => backstage.driver({ at: at(200, 500) }));
+  const drivers = await times(night.drivers, (index) =>
+    backstage.driver({ at: at(200, 500), plate: `34 MTO ${100 + index}` }),
+  );
 
   const ports = await times(3, freePort);
   const env = { ...baseSettings, ...provider.env, DATABASE_URL, MOTO_SMS_URL: 'http://127.0.0.1/unused' };
@@ -62,6 +64,7 @@ test(`${night.jobs} jobs over three processes come through ${night.kills} kills,
   const crowd = new Crowd(
     processes.map(({ url }) => url),
     random,
+    await backstage.agent(),
   );
   onTestFinished(() => void (crowd.goneHome = true));
   const working = [...partners.map((partner) => crowd.cook(partner)), ...drivers.map((driver) => crowd.drive(driver))];
@@ -70,6 +73,7 @@ test(`${night.jobs} jobs over three processes come through ${night.kills} kills,
   const shopping = customers.map((customer, index) =>
     crowd.shop(customer, partners[index % partners.length], moreWanted),
   );
+  const managing = crowd.manage((plate) => drivers[Number(plate.slice(-2))], moreWanted);
 
   const dump = join(cwd, 'moto.dump');
   let beforeBackup: string[] = [];
@@ -85,11 +89,13 @@ test(`${night.jobs} jobs over three processes come through ${night.kills} kills,
     await pgTool('pg_dump', '--format=custom', `--file=${dump}`, DATABASE_URL);
   }
   troubleOver = true;
-  await Promise.all(shopping);
+  await Promise.all([...shopping, managing]);
 
   const { db } = backstage.s;
   const unsettled = async () =>
-    (await db.select().from(payments)).filter(({ state }) => /attempted|held|ing$|due/.test(state));
+    (await db.select().from(payments)).filter(
+      ({ state, refundKurus, refundedKurus }) => /attempted|held|ing$|due/.test(state) || refundedKurus < refundKurus,
+    );
   await expect.poll(unsettled, { timeout: 4 * MINUTE, interval: 500 }).toEqual([]);
   crowd.goneHome = true;
   await Promise.all(working);
@@ -112,13 +118,26 @@ test(`${night.jobs} jobs over three processes come through ${night.kills} kills,
       );
   }
 
-  const kept = provider.holds.filter(({ refunded }) => !refunded);
+  const kept = provider.holds.filter(({ released }) => !released);
   const captured = (await db.select().from(payments)).filter(({ state }) => state === 'captured');
+  const byCredit = sum(captured.map(({ creditKurus }) => creditKurus));
   const earned = all.filter((job) => job.completed && !job.paysCash);
   expect(Object.fromEntries(kept.map((hold) => [hold.reference, hold.capturedKurus]))).toEqual(
     Object.fromEntries(captured.map((payment) => [payment.reference, payment.captureKurus])),
   );
-  expect(sum(kept.map((hold) => hold.capturedKurus))).toBe(sum(earned.map((job) => job.amountKurus)));
+  expect(sum(kept.map((hold) => hold.capturedKurus))).toBe(sum(earned.map((job) => job.amountKurus)) - byCredit);
+
+  const refunded = (await db.select().from(refunds)).map((refund): [string, number] => [
+    refund.jobId,
+    refund.amountKurus,
+  ]);
+  expect(totalsBy(refunded), 'refunds lost or doubled').toEqual(Object.fromEntries(crowd.refunded));
+  const creditSpent = sum((await db.select().from(payments)).map(({ creditKurus }) => creditKurus));
+  for (const tried of [refunded.length, creditSpent, crowd.handIns.size]) expect(tried).toBeGreaterThan(0);
+  await expectBooksToBalance(backstage.s, {
+    transfers: [...crowd.handIns.values()],
+    providerKurus: sum(provider.holds.map((hold) => hold.capturedKurus - hold.refundedKurus)),
+  });
 
   const restoredUrl = await createDatabase(cluster.url);
   await pgTool('pg_restore', '--exit-on-error', `--dbname=${restoredUrl}`, dump);

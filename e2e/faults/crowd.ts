@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { priceBasket } from '@moto/contract/pricing';
 import type { Route } from '@moto/contract/routes';
 import type { WebSocket } from 'ws';
 import { Client } from '../../server/src/demo/client';
@@ -14,12 +15,17 @@ const [pickup, drop] = [at(400, 250), at(200, 1500)];
 export class Crowd {
   /** The jobs that the service said it had made, by the idempotency key that asked for each. */
   readonly acknowledged = new Map<string, Set<string>>();
+  /** The hand-ins that the service said it had recorded, by their ids. */
+  readonly handIns = new Map<string, [string, number]>();
+  /** What it said it had refunded, by job. */
+  readonly refunded = new Map<string, number>();
   finished = 0;
   goneHome = false;
 
   constructor(
     private readonly urls: string[],
     private readonly random: () => number,
+    private readonly manager: Client,
   ) {}
 
   private somewhere({ token }: Client) {
@@ -53,6 +59,10 @@ export class Crowd {
         kind === 'orders'
           ? checkoutBody(customer, partner, { paymentMethodId, address: { text: 'Işık Sokağı', ...drop } })
           : { pickupLat: pickup.lat, pickupLng: pickup.lng, dropLat: drop.lat, dropLng: drop.lng, paymentMethodId };
+      if ('items' in body) {
+        const lines = body.items.map((line) => ({ optionIds: [], note: '', ...line }));
+        body.totalKurus = priceBasket(partner.menu, lines, await this.insist(customer, 'GET /tariff')).totalKurus;
+      }
       const idempotencyKey = randomUUID();
       const ids = new Set<string>(
         (await this.tap(customer, `POST /${kind}`, { body, idempotencyKey })).flatMap(({ id }) => id ?? []),
@@ -63,7 +73,39 @@ export class Crowd {
       const params = { id };
       if (this.random() < 0.1) await this.tap(customer, `POST /${kind}/:id/cancel`, { params });
       while ((await this.insist(customer, `GET /${kind}/:id`, { params })).endedAt === null) await sleep(PACE_MS);
+      if (this.random() < 0.5) await this.refund(id, kind === 'orders' ? 'restaurant' : 'operator');
       this.finished++;
+    }
+  }
+
+  private async refund(id: string, borneBy: string) {
+    const body = { remedy: 'refund', amountKurus: 1250, borneBy };
+    const [answer] = await this.tap(this.manager, 'POST /desk/jobs/:id/remedy', {
+      params: { id },
+      body,
+      idempotencyKey: randomUUID(),
+    });
+    if (answer.id) this.refunded.set(id, body.amountKurus);
+  }
+
+  /** Keeps changing the tariff, and takes cash from whichever driver has the largest balance. */
+  async manage(driverWithPlate: (plate: string) => Courier, moreWanted: () => boolean) {
+    const upTo = (most: number) => Math.ceil(this.random() * most);
+    const tap = (route: Route, request: object) =>
+      this.tap(this.manager, route, { ...request, idempotencyKey: randomUUID() });
+    while (moreWanted()) {
+      await tap('POST /desk/tariff', {
+        body: { deliveryFeeKurus: upTo(3000), commissionPercent: upTo(20), fareSharePercent: upTo(20) },
+      });
+      const { items = [] } = await this.insist(this.manager, 'GET /desk/ledger/accounts', {
+        query: { kind: 'driver', limit: 1 },
+      });
+      for (const params of items) {
+        const body = { kind: 'hand_in', amountKurus: upTo(20_000) };
+        const [{ id }] = await tap('POST /desk/ledger/accounts/:id/transfers', { params, body });
+        if (id) this.handIns.set(id, [`driver ${driverWithPlate(params.detail).id}`, body.amountKurus]);
+      }
+      await sleep(5 * PACE_MS);
     }
   }
 

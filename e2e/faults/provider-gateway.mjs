@@ -8,7 +8,11 @@ async function ask(call, ...args) {
 export default {
   authorize: (amountKurus, token, reference) => ask('authorize', amountKurus, token, reference),
   capture: (id, reference, amountKurus) => ask('capture', id, amountKurus),
-  refund: (id) => ask('refund', id),
+  refund: (id, reference, amountKurus) => ask('refund', id, amountKurus),
+  lookUp: (reference) => ask('lookUp', reference),
+  // This provider challenges nobody, and stores no cards.
+  handleCallback: async () => undefined,
+  forgetCard: async () => undefined,
   cardFormUrl: async (returnUrl) => `https://cards.example/form?back=${encodeURIComponent(returnUrl)}`,
   describeCard: (token) => ask('describe', token),
 };

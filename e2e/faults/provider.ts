@@ -10,27 +10,38 @@ interface Hold {
   reference: string;
   amountKurus: number;
   capturedKurus: number;
-  refunded: boolean;
+  refundedKurus: number;
+  released: boolean;
 }
 
-/** A card provider on loopback, with books of its own that no fault of ours can touch. */
+/**
+ * A card provider on loopback, with books of its own that no fault of ours can touch. Like a real one, it does not
+ * recognise a repeated call: each places another hold, or refunds again.
+ */
 export async function startProvider(nextFault: () => Fault | undefined = () => undefined) {
   const holds: Hold[] = [];
   const holdBy = (key: 'id' | 'reference', value: string) => holds.find((hold) => hold[key] === value);
   const calls: Record<string, (...args: any[]) => unknown> = {
     describe: (token) => Object.values(testCards).find((card) => card.token === token),
+    lookUp: (reference) => holdBy('reference', reference),
     authorize(amountKurus, token, reference) {
+      assert.match(reference, /^[a-zA-Z0-9]{1,64}$/);
       if (token !== testCards.working.token) return 'declined';
-      if (!holdBy('reference', reference))
-        holds.push({ id: randomUUID(), reference, amountKurus, capturedKurus: 0, refunded: false });
-      return { id: holdBy('reference', reference)!.id };
+      const id = randomUUID();
+      holds.push({ id, reference, amountKurus, capturedKurus: 0, refundedKurus: 0, released: false });
+      return { id };
     },
     capture(id, amountKurus) {
       const hold = holdBy('id', id)!;
-      assert(!hold.refunded && amountKurus <= hold.amountKurus);
-      hold.capturedKurus ||= amountKurus;
+      assert(!hold.released && hold.capturedKurus === 0 && amountKurus <= hold.amountKurus);
+      hold.capturedKurus = amountKurus;
     },
-    refund: (id) => void (holdBy('id', id)!.refunded = true),
+    refund(id, amountKurus) {
+      const hold = holdBy('id', id)!;
+      assert(amountKurus ? hold.refundedKurus + amountKurus <= hold.capturedKurus : hold.capturedKurus === 0);
+      hold.refundedKurus += amountKurus ?? 0;
+      hold.released = hold.refundedKurus === hold.capturedKurus;
+    },
   };
 
   const http = Fastify({ forceCloseConnections: true });

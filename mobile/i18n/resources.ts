@@ -3,6 +3,7 @@ import * as addresses from './texts/addresses';
 import * as agent from './texts/agent';
 import * as application from './texts/application';
 import * as auth from './texts/auth';
+import * as books from './texts/books';
 import * as calls from './texts/calls';
 import * as chat from './texts/chat';
 import * as common from './texts/common';
@@ -14,8 +15,10 @@ import * as home from './texts/home';
 import * as partner from './texts/partner';
 import * as payments from './texts/payments';
 import * as privacy from './texts/privacy';
+import * as refunds from './texts/refunds';
 import * as rides from './texts/rides';
 import * as support from './texts/support';
+import * as tariff from './texts/tariff';
 import type { Language } from './language';
 
 const features = {
@@ -35,6 +38,9 @@ const features = {
   feedback,
   privacy,
   support,
+  refunds,
+  books,
+  tariff,
   agent,
 };
 

@@ -7,7 +7,7 @@ import { queryClient } from './queryClient';
 
 const KEPT_MS = 14 * DAY;
 /** Raise it when a view below changes shape. */
-const VERSION = '1';
+const VERSION = '0.4';
 
 interface Query {
   queryKey: readonly unknown[];
@@ -16,8 +16,9 @@ interface Query {
 
 const isCustomerView = ({ state }: Query): boolean => (state.data as { audience?: string }).audience === 'customer';
 
-/** All that may be written to the device: the user's own addresses, and their history as a customer. */
+/** All that may be written to the device: the prices, the user's own addresses, and their history as a customer. */
 const allowed: Partial<Record<Route, (query: Query) => boolean>> = {
+  'GET /tariff': () => true,
   'GET /addresses': () => true,
   'GET /orders': ({ queryKey }) => (queryKey[1] as { query?: { as?: string } }).query?.as === 'customer',
   'GET /orders/:id': isCustomerView,

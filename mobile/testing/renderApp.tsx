@@ -1,4 +1,5 @@
 import type { Me } from '@moto/contract/accounts';
+import { defaultTariff } from '@moto/contract/default-tariff';
 import type { Role } from '@moto/contract/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent } from '@testing-library/react-native';
@@ -32,7 +33,9 @@ export async function renderApp({ as = 'customer', at = '', location, answers }:
   server.answers = {
     'GET /service': { now: new Date().toISOString(), demo: null, sentryDsn: null },
     'GET /geo/map': { centre: KADIKOY, tiles: null, places: [] },
+    'GET /tariff': defaultTariff,
     'GET /me': user,
+    'GET /me/credit': { creditKurus: 0 },
     'GET /addresses': listOf(),
     'GET /restaurants': listOf(),
     'GET /orders': listOf(),

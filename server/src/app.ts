@@ -4,6 +4,8 @@ import { registerAccounts } from './accounts/routes';
 import type { SignInServices } from './accounts/services';
 import { createAuthenticator } from './accounts/sessions';
 import { registerAddresses } from './addresses/routes';
+import { followJobWithBooks } from './books/job-postings';
+import { registerBooks } from './books/routes';
 import { registerCalls } from './calls/routes';
 import type { CallBackServices } from './calls/services';
 import { followJobWithCalls } from './calls/sessions';
@@ -47,6 +49,8 @@ import { rideDispatch } from './rides/dispatching';
 import { recordTracks } from './rides/meter';
 import { registerRides } from './rides/routes';
 import { registerSupport } from './support/routes';
+import { registerTariff } from './tariff/routes';
+import { TariffCache } from './tariff/tariff';
 
 export interface AppOptions
   extends HttpSettings, Pick<SignInServices, 'countries' | 'codeSender' | 'codesPerCountryAndHour'> {
@@ -72,11 +76,13 @@ function createServices(options: AppOptions): Services {
   return {
     ...{ db: store.db, transaction: store.transaction, bus: store.bus, cipher: createCipher(key), clock, log },
     ...{ geo: withGuardedRouter(geo, log), gateway, calls, countries, codeSender, codesPerCountryAndHour },
+    tariffs: new TariffCache(store.bus),
     onAccountCreated: restoreStanding,
     onCallBack: recordCallBack,
     hasBlocked,
     // Money first: dispatch frees a driver only when no cash is left to confirm.
-    jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, alertAgents],
+    // The books come last, since they lock shared accounts.
+    jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, alertAgents, followJobWithBooks],
     jobKinds: { order: orderDispatch, ride: rideDispatch },
   };
 }
@@ -107,6 +113,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
     sentryDsn: options.sentryDsn,
   }));
 
+  registerTariff(host, s);
   registerAccounts(host, s);
   registerGeo(host, s);
   registerAddresses(host, s);
@@ -122,6 +129,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   registerOrders(host, s);
   registerRides(host, s);
   registerAttempts(host, s);
+  registerBooks(host, s);
   registerDesk(host, s);
   registerPrivacy(host, s);
 

@@ -28,7 +28,7 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
   const dispatch = useAppDispatch();
   const note = useAppSelector((state) => state.basket.note);
   const checkout = useCheckout(restaurant, track);
-  const { today, totals } = checkout;
+  const { today, totals, tariff } = checkout;
   const empty = async (): Promise<void> => {
     const question = { title: t('food.basket.emptyTitle'), confirmLabel: t('food.basket.empty'), danger: true };
     if (await confirm(question)) dispatch(basketEmptied());
@@ -54,7 +54,7 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
       <Totals amounts={totals} />
       <Banner
         icon="scooter"
-        title={nextGoal(totals.subtotalKurus).text}
+        title={nextGoal(totals.subtotalKurus, tariff).text}
         trailing={<LinkButton label={t('food.basket.addItems')} onPress={onAddItems} />}
       />
     </Screen>

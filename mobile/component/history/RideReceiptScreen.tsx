@@ -7,7 +7,6 @@ import { EndRows } from '@/component/rides/EndRows';
 import { endsOf } from '@/component/rides/ends';
 import type { ScreenProps } from '@/services/navigation';
 import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
-import { fareParts } from './fareParts';
 import { Receipt } from './Receipt';
 
 function Fare({ ride }: { ride: CustomerRide }): ReactNode {
@@ -15,8 +14,8 @@ function Fare({ ride }: { ride: CustomerRide }): ReactNode {
   const trip = { distance: formatDistance(ride.distanceM), time: formatDuration(ride.durationS) };
   return (
     <>
-      {fareParts(ride).map(([name, kurus]) => (
-        <ValueRow key={name} label={t(`history.fare.${name}`, trip)} value={formatMoney(kurus)} />
+      {ride.fareLines.map(({ name, amountKurus }) => (
+        <ValueRow key={name} label={t(`history.fare.${name}`, trip)} value={formatMoney(amountKurus)} />
       ))}
       <Divider />
       <ValueRow total label={t('food.total')} value={formatMoney(ride.fareKurus)} />

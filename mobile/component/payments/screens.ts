@@ -1,5 +1,6 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { screen, type Feature } from '@/component/feature';
+import { paymentsUpdates } from './queries';
 
 // On the web, the card form ends by loading the app in its pop-up, which must hand the token to the page that opened it.
 maybeCompleteAuthSession();
@@ -12,5 +13,6 @@ export const payments: Feature<PaymentsScreens> = {
   screens: {
     PaymentMethods: screen('payment-methods', () => import('./PaymentMethodsScreen')),
   },
+  updates: paymentsUpdates,
   drawer: [{ screen: 'PaymentMethods', icon: 'card-outline', label: 'payments.title' }],
 };

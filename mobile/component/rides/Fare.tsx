@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Art, Card, LinkButton, ListRow, Sheet, Text, ValueRow } from '@/component/common';
+import { useTariff } from '@/services/service';
 import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
 
 /** `caption` says what the amount is: an estimate, or how it is paid. */
@@ -26,10 +27,11 @@ export function FareCard({ trip, caption }: { trip: Trip & { fareKurus: number }
   );
 }
 
-const rates = ['baseKurus', 'perKmKurus', 'perMinuteKurus', 'minimumKurus'] as const;
+const rates = ['fareBaseKurus', 'farePerKmKurus', 'farePerMinuteKurus', 'minimumFareKurus'] as const;
 
 export function HowFaresWork(): ReactNode {
   const { t } = useTranslation();
+  const tariff = useTariff();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -41,9 +43,10 @@ export function HowFaresWork(): ReactNode {
       />
       {open && (
         <Sheet title={t('rides.fares.title')} onClose={() => setOpen(false)}>
-          {rates.map((rate) => (
-            <ValueRow key={rate} label={t(`rides.fares.${rate}`)} value={formatMoney(policy.rides[rate])} />
-          ))}
+          {tariff &&
+            rates.map((rate) => (
+              <ValueRow key={rate} label={t(`rides.fares.${rate}`)} value={formatMoney(tariff[rate])} />
+            ))}
           <Text color="body">{t('rides.fares.rule', { percent: policy.rides.refareAbovePercent - 100 })}</Text>
         </Sheet>
       )}

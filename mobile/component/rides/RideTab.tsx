@@ -1,4 +1,3 @@
-import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedAddresses } from '@/component/addresses/queries';
@@ -7,12 +6,14 @@ import { BrandCard, Button, Chip, ChipRow, Text } from '@/component/common';
 import { HomeFrame } from '@/component/home/HomeFrame';
 import { useRunningRide } from '@/component/jobs/queries';
 import { goTo } from '@/services/navigation';
+import { useTariff } from '@/services/service';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { RunningRide } from './RunningRide';
 
 function WhereTo(): ReactNode {
   const { t } = useTranslation();
+  const tariff = useTariff();
   const cramped = useCramped();
   const saved = useSavedAddresses().data?.items ?? [];
   return (
@@ -21,7 +22,7 @@ function WhereTo(): ReactNode {
         <BrandCard art="scooter">
           <Text variant="title">{t('rides.pitch')}</Text>
           <Text variant="small" color="ink">
-            {t('rides.pitchBody', { minimum: formatMoney(policy.rides.minimumKurus) })}
+            {tariff && t('rides.pitchBody', { minimum: formatMoney(tariff.minimumFareKurus) })}
           </Text>
         </BrandCard>
       )}

@@ -13,6 +13,7 @@ export const categoryIcons: Record<TicketCategory, IconName> = {
   low_rating: 'star-outline',
   payment_failed: 'card-outline',
   call_centre: 'headset-outline',
+  refund_delayed: 'card-outline',
   not_paid: 'cash-outline',
 };
 

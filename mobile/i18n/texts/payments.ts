@@ -18,6 +18,21 @@ export const en = {
   deleteNamed: 'Delete {{name}}',
   deleteTitle: 'Delete the card ending {{last4}}?',
   deleteBody: 'Orders and rides under way, and your receipts, stay as they are.',
+  credit: {
+    title: 'Credit',
+    left: 'To pay',
+    hint: 'Pays toward your next order or ride',
+    pays: 'Your credit pays {{amount}} of this',
+    paidAll: 'Paid with your credit',
+    returned: 'Your {{amount}} of credit is back in your account',
+  },
+  challenge: {
+    title: 'Your bank wants to confirm this payment',
+    body: 'Its page opens next. Nothing is charged or ordered until you confirm there.',
+    open: 'Go to my bank',
+  },
+  charges:
+    'The restaurant may pay {{app}} a commission on the food, and bears refunds for its own mistakes. Neither is added to your price.',
   outcome: {
     held: 'Held on your card, and charged on arrival',
     charging: 'Being charged to your card',
@@ -29,7 +44,11 @@ export const en = {
     nothingDue: 'There is nothing to pay',
     failed: 'The payment didn’t go through. Our call centre will be in touch.',
   },
-  problems: {},
+  problems: {
+    card_challenge: 'Your bank didn’t get your confirmation, so nothing was ordered or charged.',
+    cash_order_too_large: 'This order is too large to pay in cash. Pay by card, or order less.',
+    credit_changed: 'Your credit has just been used elsewhere. Check the new total.',
+  },
 };
 
 export const tr: typeof en = {
@@ -52,6 +71,21 @@ export const tr: typeof en = {
   deleteNamed: 'Sil: {{name}}',
   deleteTitle: 'Sonu {{last4}} olan kart silinsin mi?',
   deleteBody: 'Devam eden sipariş ve yolculuklarınız ile fişleriniz olduğu gibi kalır.',
+  credit: {
+    title: 'Bakiye',
+    left: 'Ödenecek',
+    hint: 'Sonraki sipariş ya da yolculuğunuzda kullanılır',
+    pays: 'Bunun {{amount}} kadarı bakiyenizden ödenir',
+    paidAll: 'Bakiyenizle ödendi',
+    returned: '{{amount}} bakiyenize geri eklendi',
+  },
+  challenge: {
+    title: 'Bankanız bu ödemeyi onaylamanızı istiyor',
+    body: 'Bankanızın sayfası açılacak. Orada onaylamadan para çekilmez, sipariş verilmez.',
+    open: 'Bankama git',
+  },
+  charges:
+    'Restoran, yemek tutarı üzerinden {{app}} hizmetine komisyon ödeyebilir ve kendi hatasından doğan iadeleri karşılar. Bunlar ödediğiniz tutara eklenmez.',
   outcome: {
     held: 'Kartınızda bloke edildi, varışta çekilecek',
     charging: 'Kartınızdan çekiliyor',
@@ -63,5 +97,9 @@ export const tr: typeof en = {
     nothingDue: 'Ödemeniz gereken bir tutar yok',
     failed: 'Ödeme alınamadı. Çağrı merkezimiz sizinle iletişime geçecek.',
   },
-  problems: {},
+  problems: {
+    card_challenge: 'Bankanıza onay vermediğiniz için sipariş verilmedi ve para çekilmedi.',
+    cash_order_too_large: 'Bu sipariş nakit ödeme sınırını aşıyor. Kartla ödeyin ya da sepeti küçültün.',
+    credit_changed: 'Bakiyeniz az önce başka bir yerde kullanıldı. Yeni tutarı kontrol edin.',
+  },
 };

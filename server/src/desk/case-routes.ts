@@ -1,7 +1,10 @@
 import type { DeskCase } from '@moto/contract/desk';
+import { eq } from 'drizzle-orm';
 import type { Host } from '../platform/host';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import { ticketPhoto } from '../support/photos';
+import { tickets } from '../support/tables';
 import { closeTicket, messageExists, replyAsAgent } from '../support/tickets';
 import { allowCash } from './accounts';
 import { admitToCase, caseQueue, casesFor, caseView } from './cases';
@@ -26,6 +29,12 @@ export function registerCases({ api }: Host, s: Platform): void {
     const view = await caseView(s, caller.id, params.id);
     await recordOpening(s, caller.id, 'case.open', params.id);
     return view;
+  });
+  api.route('GET /desk/cases/:id/photo', async ({ caller, params }) => {
+    await admitToCase(s, caller.id, params.id);
+    const photo = await ticketPhoto(s, eq(tickets.id, params.id));
+    await recordOpening(s, caller.id, 'case.photo', params.id);
+    return photo;
   });
   api.creates('POST /desk/cases/:id/reply', {
     create: ({ caller, params, body }, id) =>

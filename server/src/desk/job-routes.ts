@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { deskMessages } from '../chat/views';
 import type { DispatchServices } from '../dispatch/services';
 import { findJob, lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
+import { refundExists } from '../payments/refunds';
 import type { Host } from '../platform/host';
+import { createOnce, scopeKey } from '../platform/http/idempotency';
 import { wholeList } from '../platform/paging';
 import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
@@ -46,11 +49,20 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
     });
     return caseView(s, caller.id, ticketId);
   });
-  api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body }) => {
+  api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body, reply }) => {
     await admit({ caller, params });
-    const job = await transact(s, async (tx) => {
-      await recordChange(tx, caller.id, `job.${body.remedy}`, params.id);
-      return remedies[body.remedy](tx, await lockJob(tx, params.id), { by: 'agent', userId: caller.id }, body);
+    const apply = (refundId: string): Promise<Job> =>
+      transact(s, async (tx) => {
+        await recordChange(tx, caller.id, `job.${body.remedy}`, params.id);
+        const job = await lockJob(tx, params.id);
+        return remedies[body.remedy](tx, job, { by: 'agent', userId: caller.id }, { ...body, refundId });
+      });
+    // Repeating any other remedy changes nothing. A part refund would be made twice, so it honours Idempotency-Key.
+    const header = reply.request.headers['idempotency-key'];
+    if (body.remedy !== 'refund' || typeof header !== 'string') return jobView(s, await apply(randomUUID()));
+    const job = await createOnce(s, scopeKey(caller.id, 'POST /desk/jobs/:id/remedy', header), [params, body], {
+      create: apply,
+      replay: async (id) => ((await refundExists(s, id)) ? findJob(s, params.id) : undefined),
     });
     return jobView(s, job);
   });

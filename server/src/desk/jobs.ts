@@ -1,13 +1,15 @@
 import type { List } from '@moto/contract/common';
 import type { DeskJob, DeskJobSummary } from '@moto/contract/desk';
+import { unrefundedLines } from '@moto/contract/pricing';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
 import { hasUnseenAlert, openAlertsOf } from '../jobs/alerts';
 import { eventsOfJob, timelineOf } from '../jobs/events';
 import { jobs, type Alert, type Job } from '../jobs/tables';
 import { loadOrder } from '../orders/queries';
-import type { Payment } from '../payments/tables';
-import { paymentStatusOf } from '../payments/views';
+import { creditUsed, isGivenBack, refundableKurus, totalOf } from '../payments/amounts';
+import { creditToPayBack } from '../payments/refunds';
+import { paymentStatusOf, refundViews, type JobMoney } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
@@ -53,16 +55,22 @@ export async function jobQueue(s: Platform, agentId: string, page: Page): Promis
   return queuePage(places, items, page);
 }
 
-type Particulars = Pick<DeskJob, 'restaurantName' | 'items' | 'meteredKurus'> & { payments: Payment[] };
+type Particulars = Pick<DeskJob, 'restaurantName' | 'items' | 'refundableLines' | 'meteredKurus'> & { money: JobMoney };
 
 async function particularsOf(s: Platform, job: Job): Promise<Particulars> {
   if (job.kind === 'ride') {
-    const { ride, payments } = await loadRide(s, job.id);
-    return { payments, meteredKurus: ride.meteredKurus, restaurantName: null, items: [] };
+    const { ride, ...money } = await loadRide(s, job.id);
+    return { money, meteredKurus: ride.meteredKurus, restaurantName: null, items: [], refundableLines: [] };
   }
-  const { order, restaurant, payments } = await loadOrder(s, job.id);
+  const { order, restaurant, ...money } = await loadOrder(s, job.id);
   const items = order.items.filter((line) => !line.removed).map((line) => ({ name: line.nameSnapshot, qty: line.qty }));
-  return { payments, meteredKurus: null, restaurantName: restaurant.name, items };
+  return {
+    money,
+    meteredKurus: null,
+    restaurantName: restaurant.name,
+    items,
+    refundableLines: unrefundedLines(order.items, money.refunds),
+  };
 }
 
 function driverInQuestion(job: Job, open: Alert[]): string | null {
@@ -70,19 +78,25 @@ function driverInQuestion(job: Job, open: Alert[]): string | null {
 }
 
 export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
-  const { payments, ...particulars } = await particularsOf(s, job);
+  const { money, ...particulars } = await particularsOf(s, job);
+  const { payments, refunds } = money;
   const [open, events] = await Promise.all([openAlertsOf(s, job), eventsOfJob(s, job.id)]);
   return {
     ...summaryOf(job, open),
     ...particulars,
     amountKurus: job.amountKurus,
     paysCash: job.paysCash,
+    creditKurus: creditUsed(job, payments),
+    refunds: refundViews(money),
+    refundedKurus: totalOf(refunds, 'amountKurus'),
+    refundableKurus: refundableKurus(job, payments, refunds),
+    payBackKurus: await creditToPayBack(s, job, refunds),
     timeline: timelineOf({ job, events }).map((event) => ({ ...event, at: event.at.toISOString() })),
     customerName: job.customerId && (await userById(s, job.customerId)).firstName,
     driver: await driverSummary(s, driverInQuestion(job, open)),
     paymentStatus: paymentStatusOf(payments),
-    released: payments.every(({ state }) => state === 'releasing' || state === 'released' || state === 'void'),
+    released: payments.every(isGivenBack),
     contacts: contactsOf(job),
-    remedies: remediesOffered(job, payments, particulars.meteredKurus, open),
+    remedies: await remediesOffered(s, money, particulars.meteredKurus, open),
   };
 }

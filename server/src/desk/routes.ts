@@ -12,6 +12,8 @@ import { registerDriverFiles } from './driver-routes';
 import { driversFor } from './drivers';
 import { registerStuckJobs } from './job-routes';
 import { stuckJobsFor } from './jobs';
+import { registerLedger } from './ledger-routes';
+import { registerTariffChanges } from './tariff-routes';
 
 export function registerDesk(host: Host, s: AccountServices & DispatchServices & GeoServices): void {
   host.api.route('GET /desk/counts', async ({ caller }) => ({
@@ -24,4 +26,6 @@ export function registerDesk(host: Host, s: AccountServices & DispatchServices &
   registerDriverFiles(host, s);
   registerAccountTools(host, s);
   registerAgents(host, s);
+  registerTariffChanges(host, s);
+  registerLedger(host, s);
 }

@@ -1,16 +1,17 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
-import { and, eq, gte, inArray, isNull, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { barOnDriver } from '../drivers/eligibility';
 import { drivers } from '../drivers/tables';
 import { driverBlocks } from '../feedback/tables';
 import type { Job } from '../jobs/tables';
+import { balanceOf } from '../ledger/accounts';
 import { after } from '../platform/clock';
 import { nearestTo, projected, roughlyWithin } from '../platform/database/nearness';
-import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import { currentTariff, type TariffServices } from '../tariff/tariff';
 import { engagements, type Search } from './tables';
 
 /** More than one, since another search may engage the nearest a moment before this one does. */
@@ -27,7 +28,7 @@ function noRowIn(table: PgTable, where: SQL | undefined): SQL {
   return sql`(select true from ${table} where ${where} limit 1) is null`;
 }
 
-function allowedOn(s: Platform, job: Job): SQL | undefined {
+async function allowedOn(s: TariffServices, job: Job): Promise<SQL | undefined> {
   const customerId = orNotFound(job.customerId);
   const blocked = and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, drivers.userId));
   return and(
@@ -35,14 +36,17 @@ function allowedOn(s: Platform, job: Job): SQL | undefined {
     ne(drivers.userId, customerId),
     isNull(barOnDriver(s.clock.now())),
     noRowIn(driverBlocks, blocked),
+    job.paysCash
+      ? lte(balanceOf('driver', sql`drivers.user_id`), (await currentTariff(s)).driverCashCeilingKurus)
+      : undefined,
   );
 }
 
-export async function mayTake(s: Platform, driverId: string, job: Job): Promise<boolean> {
-  return (await s.db.$count(drivers, and(eq(drivers.userId, driverId), allowedOn(s, job)))) > 0;
+export async function mayTake(s: TariffServices, driverId: string, job: Job): Promise<boolean> {
+  return (await s.db.$count(drivers, and(eq(drivers.userId, driverId), await allowedOn(s, job)))) > 0;
 }
 
-async function nearestFree(s: Platform, job: Job, among: SQL): Promise<Candidate[]> {
+async function nearestFree(s: TariffServices, job: Job, among: SQL): Promise<Candidate[]> {
   const { pickup } = s.cipher.open(job.places);
   const { radiusM, seenWithinMs } = policy.matching;
   const inReach = and(
@@ -57,14 +61,14 @@ async function nearestFree(s: Platform, job: Job, among: SQL): Promise<Candidate
   const rows = await s.db
     .select({ driverId: sql<string>`user_id`, lat: sql<number>`last_lat`, lng: sql<number>`last_lng` })
     .from(nearestFirst)
-    .where(and(noRowIn(engagements, eq(engagements.driverId, drivers.userId)), allowedOn(s, job), among))
+    .where(and(noRowIn(engagements, eq(engagements.driverId, drivers.userId)), await allowedOn(s, job), among))
     .orderBy(sql`away`)
     .limit(CANDIDATES);
   return rows.filter((driver) => metresBetween(driver, pickup) <= radiusM);
 }
 
 /** Whom to ask next, in order. */
-export async function candidatesFor(s: Platform, job: Job, { declined, timedOut }: Search): Promise<Candidate[]> {
+export async function candidatesFor(s: TariffServices, job: Job, { declined, timedOut }: Search): Promise<Candidate[]> {
   const unasked = await nearestFree(s, job, notInArray(drivers.userId, [...declined, ...timedOut]));
   if (unasked.length > 0 || timedOut.length === 0) return unasked;
   const again = await nearestFree(s, job, inArray(drivers.userId, timedOut));

@@ -1,10 +1,12 @@
 import type { List } from '@moto/contract/common';
 import type { DriverHome, DriverJob } from '@moto/contract/driving';
 import { jobKind } from '@moto/contract/jobs';
-import { and, count, desc, eq, gte, sum } from 'drizzle-orm';
+import { and, desc, eq, gte } from 'drizzle-orm';
 import { driverById } from '../drivers/presence';
 import { jobsOf } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
+import { earnedKurus } from '../payments/amounts';
+import { payments } from '../payments/tables';
 import { isoOrNull } from '../platform/clock';
 import { startOfCityDay } from '../platform/local-time';
 import { pageOf, type Page } from '../platform/paging';
@@ -36,15 +38,20 @@ export async function pastJobs(s: DispatchServices, driverId: string, page: Page
 }
 
 async function earningsToday(s: Platform, driverId: string): Promise<DriverHome['today']> {
-  const kinds = await s.db
-    .select({ kind: jobs.kind, done: count(), earned: sum(jobs.earningsKurus).mapWith(Number) })
+  const { kind, endedAt, completed, unreachableAt, amountKurus, earningsKurus } = jobs;
+  const today = await s.db
+    .select({
+      job: { kind, endedAt, completed, unreachableAt, amountKurus, earningsKurus },
+      payment: { state: payments.state, creditKurus: payments.creditKurus },
+    })
     .from(jobs)
-    .where(and(eq(jobs.driverId, driverId), eq(jobs.completed, true), gte(jobs.endedAt, startOfCityDay(s.clock.now()))))
-    .groupBy(jobs.kind);
+    .innerJoin(payments, and(eq(payments.jobId, jobs.id), eq(payments.part, 0)))
+    .where(and(eq(jobs.driverId, driverId), gte(endedAt, startOfCityDay(s.clock.now()))));
+  const done = today.filter(({ job }) => job.completed);
   return {
-    earningsKurus: kinds.reduce((total, { earned }) => total + earned, 0),
-    rides: kinds.find(({ kind }) => kind === 'ride')?.done ?? 0,
-    deliveries: kinds.find(({ kind }) => kind === 'order')?.done ?? 0,
+    earningsKurus: today.reduce((total, { job, payment }) => total + earnedKurus(job, [payment]), 0),
+    rides: done.filter(({ job }) => job.kind === 'ride').length,
+    deliveries: done.filter(({ job }) => job.kind === 'order').length,
   };
 }
 

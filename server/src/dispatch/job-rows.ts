@@ -4,8 +4,8 @@ import { withCalls, type JobWithCalls } from '../calls/options';
 import { withDriver, type DriverOnJob } from '../drivers/on-job';
 import { eventsOfJob } from '../jobs/events';
 import { jobs, type JobEvent } from '../jobs/tables';
-import type { Payment } from '../payments/tables';
-import { paymentsOfJob } from '../payments/views';
+import type { Payment, Refund } from '../payments/tables';
+import { paymentsOfJob, refundsOfJob } from '../payments/views';
 import type { Database } from '../platform/database/database';
 import { lookUp } from '../platform/database/look-up';
 import type { Platform } from '../platform/platform';
@@ -14,6 +14,7 @@ import type { Platform } from '../platform/platform';
 export interface JobRow extends DriverOnJob {
   job: JobWithCalls;
   payments: Payment[];
+  refunds: Refund[];
   events: JobEvent[];
 }
 
@@ -30,12 +31,13 @@ export function jobRows<Row extends JobRow>(ofKind: (db: Database) => PgSelect):
 
   async function completed(s: Platform, selected: unknown): Promise<Row> {
     const row = selected as Row;
-    const [job, payments, events] = await Promise.all([
+    const [job, payments, refunds, events] = await Promise.all([
       withCalls(s, row.job),
       paymentsOfJob(s, row.job.id),
+      row.job.completed ? refundsOfJob(s, row.job.id) : [],
       eventsOfJob(s, row.job.id),
     ]);
-    return Object.assign({}, row, { job, payments, events });
+    return Object.assign({}, row, { job, payments, refunds, events });
   }
 
   return {

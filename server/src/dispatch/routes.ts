@@ -1,7 +1,7 @@
 import type { DriverJob } from '@moto/contract/driving';
 import { SECOND } from '@moto/contract/policy';
 import { goOffline, goOnline } from '../drivers/presence';
-import { reportCash } from '../payments/outcomes';
+import { reportCash } from '../payments/cash';
 import { GAP } from '../platform/bus';
 import { onlyRow } from '../platform/database/database';
 import { publish } from '../platform/events';

@@ -7,6 +7,7 @@ import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import { lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
+import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { after } from '../platform/clock';
 import { schedule } from '../platform/due-work';
 import { publish } from '../platform/events';
@@ -49,7 +50,7 @@ async function offerToNext(tx: DispatchServices, job: Job, search: Search): Prom
       toPickupM: roundedMetres(driver, job.pickupArea),
       distanceM: roundedMetres(job.pickupArea, job.dropArea),
       earningsKurus: job.earningsKurus,
-      cashToCollectKurus: job.paysCash ? job.amountKurus : 0,
+      cashToCollectKurus: job.paysCash ? cashToCollect(job, await paymentsOfJob(tx, job.id)) : 0,
       ...(await tx.jobKinds[job.kind].offerDetails(tx, job)),
     };
     const [engaged] = await tx.db

@@ -6,6 +6,7 @@ import type { JobServices } from '../jobs/services';
 import type { Job } from '../jobs/tables';
 import type { PaymentServices } from '../payments/services';
 import type { Platform } from '../platform/platform';
+import type { TariffServices } from '../tariff/tariff';
 
 /** All that dispatch needs from a kind of job. Each step is called with the job's lock held. */
 export interface Dispatchable {
@@ -23,7 +24,7 @@ export interface Dispatchable {
   driverView(s: Platform, jobId: string, driverId: string): Promise<DriverJob | undefined>;
 }
 
-export interface DispatchServices extends JobServices {
+export interface DispatchServices extends JobServices, TariffServices {
   jobKinds: Record<JobKind, Dispatchable>;
 }
 

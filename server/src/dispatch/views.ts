@@ -2,8 +2,9 @@ import type { driverJobBase, jobBase, Party } from '@moto/contract/jobs';
 import type { z } from 'zod';
 import { callOptions, type JobWithCalls } from '../calls/options';
 import { waitEndsAt } from '../jobs/waiting';
+import { earnedKurus, isUnpaid, payableKurus } from '../payments/amounts';
 import type { Payment } from '../payments/tables';
-import { cashToCollect } from '../payments/views';
+import { cashToCollect, paidAfterAllUntil } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
 
 export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<typeof jobBase> {
@@ -13,13 +14,15 @@ export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<
 }
 
 export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
+  const until = paidAfterAllUntil(payments, now);
   return {
     audience: 'driver',
     ...jobBaseView(job, 'driver', now),
     neighbourhood: job.dropArea.neighbourhood,
-    earningsKurus: job.endedAt && !job.completed ? 0 : job.earningsKurus,
+    earningsKurus: earnedKurus(job, payments),
     cashToCollectKurus: cashToCollect(job, payments),
-    unpaid: payments.some(({ state }) => state === 'unpaid'),
+    unpaid: payments.some(isUnpaid),
+    paidAfterAll: until && { until: until.toISOString(), cashKurus: payableKurus(job, payments) },
     waitEndsAt: isoOrNull(waitEndsAt(job)),
     withAgent: job.unreachableAt !== null && !job.endedAt,
   };

@@ -4,9 +4,9 @@ import { deliversTo } from '@moto/contract/delivery-area';
 import { limits } from '@moto/contract/limits';
 import type { Checkout, CustomerOrder, Wishes } from '@moto/contract/orders';
 import type { PaymentKind } from '@moto/contract/payments';
-import { policy } from '@moto/contract/policy';
 import { priceBasket } from '@moto/contract/pricing';
 import type { MenuItem } from '@moto/contract/restaurants';
+import type { Tariff } from '@moto/contract/tariff';
 import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
@@ -14,8 +14,11 @@ import type { BookingServices } from '../dispatch/services';
 import { estimatedRideS } from '../geo/travel-time';
 import { coarsePlaceAt, createJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
-import { withPayment } from '../payments/holds';
+import { enforceCashCeiling } from '../payments/cash';
+import { creditToward } from '../payments/credit';
+import { withPayment, type Charge } from '../payments/holds';
 import { findMethod } from '../payments/methods';
+import type { Visit } from '../payments/provider';
 import { onlyRow } from '../platform/database/database';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
 import { schedule } from '../platform/due-work';
@@ -24,8 +27,10 @@ import { orNotFound, Problem } from '../platform/problem';
 import { menuItemsById } from '../restaurants/menu';
 import { isOpen } from '../restaurants/opening';
 import { restaurantById } from '../restaurants/restaurants';
+import { currentTariff } from '../tariff/tariff';
 import { answerBy } from './kitchen';
 import { requireDoor } from './pin';
+import { courierPayKurus } from './road-time';
 import { orders } from './tables';
 import { orderTasks } from './tasks';
 import { customerView } from './views';
@@ -35,20 +40,21 @@ function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): 
   return { lat, lng, ...fieldsWithoutContactDetails({ text, building, floor, flat, note }) };
 }
 
-function priceAsShown(menu: MenuItem[], { items, totalKurus }: Checkout): PricedBasket {
+function priceAsShown(menu: MenuItem[], { items, totalKurus }: Checkout, tariff: Tariff): PricedBasket {
   const basket = priceBasket(
     menu,
     items.map((line) => ({ ...line, note: withoutContactDetails(line.note) })),
+    tariff,
   );
   if (basket.dropped.length > 0 || basket.totalKurus !== totalKurus) throw new Problem('basket_changed', { basket });
-  if (basket.subtotalKurus < policy.orders.minimumKurus) throw new Problem('below_minimum');
+  if (basket.subtotalKurus < tariff.minimumOrderKurus) throw new Problem('below_minimum');
   return basket;
 }
 
-function wishesFor(kind: PaymentKind, { wishes, totalKurus }: Checkout): Wishes {
+function wishesFor(kind: PaymentKind, wishes: Wishes, toPayKurus: number): Wishes {
   if (kind === 'card') return { ...wishes, payingWithKurus: null };
   if (wishes.leaveAtDoor) throw new Problem('leave_at_door_needs_card');
-  if ((wishes.payingWithKurus ?? totalKurus) < totalKurus) throw new Problem('banknote_too_small');
+  if ((wishes.payingWithKurus ?? toPayKurus) < toPayKurus) throw new Problem('banknote_too_small');
   return wishes;
 }
 
@@ -73,6 +79,7 @@ const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert>) =>
         'items',
         'subtotalKurus',
         'deliveryFeeKurus',
+        'commissionPercent',
         'note',
         'wishes',
         'roadS',
@@ -87,9 +94,11 @@ export async function placeOrder(
   customerId: string,
   id: string,
   request: Checkout,
+  visit?: Visit,
 ): Promise<CustomerOrder> {
   const now = s.clock.now();
-  const [restaurant, chosen, menu, ownMethod] = await Promise.all([
+  const [tariff, restaurant, chosen, menu, ownMethod] = await Promise.all([
+    currentTariff(s),
     restaurantById(s, request.restaurantId),
     request.addressId ? findAddress(s, customerId, request.addressId) : request.address,
     menuItemsById(
@@ -104,11 +113,24 @@ export async function placeOrder(
   if (!deliversTo(restaurant, drop)) throw new Problem('outside_radius');
   requireDoor(s.geo, drop);
   const dropArea = coarsePlaceAt(s, drop);
-  const basket = priceAsShown(menu, request);
+  const basket = priceAsShown(menu, request, tariff);
   const method = orNotFound(ownMethod);
-  const wishes = wishesFor(method.kind, request);
+  const priceKurus = basket.totalKurus;
+  const creditKurus = creditToward(priceKurus, method.creditKurus, request.creditKurus);
+  const wishes = wishesFor(method.kind, request.wishes, priceKurus - creditKurus);
+  if (method.kind === 'cash') await enforceCashCeiling(s, tariff, customerId, priceKurus - creditKurus);
+  const earningsKurus = await courierPayKurus(s, tariff, restaurant, drop);
 
-  return withPayment(s, { jobId: id, method, amountKurus: basket.totalKurus }, async (tx, payment) => {
+  const charge: Charge = {
+    jobId: id,
+    kind: 'order',
+    neighbourhood: dropArea.neighbourhood,
+    method,
+    priceKurus,
+    creditKurus,
+    visit,
+  };
+  return withPayment(s, charge, async (tx, payment) => {
     if (method.kind === 'cash') await enforceCashLimit(tx, customerId);
     const { lat, lng, name, street, neighbourhood } = restaurant;
     const job = await createJob(tx, {
@@ -121,7 +143,7 @@ export async function placeOrder(
       pickupArea: { lat, lng, street, neighbourhood },
       dropArea,
       amountKurus: basket.totalKurus,
-      earningsKurus: policy.orders.courierEarningsKurus,
+      earningsKurus,
       paysCash: method.kind === 'cash',
     });
     const inserted = await insertOrder(tx, {
@@ -131,6 +153,7 @@ export async function placeOrder(
       items: basket.items.map((line) => ({ removed: false, ...line })),
       subtotalKurus: basket.subtotalKurus,
       deliveryFeeKurus: basket.deliveryFeeKurus,
+      commissionPercent: restaurant.commissionPercent ?? tariff.commissionPercent,
       note: withoutContactDetails(request.note),
       wishes,
       roadS: Math.round(estimatedRideS(restaurant, drop, now)),
@@ -141,6 +164,7 @@ export async function placeOrder(
       order: onlyRow(inserted),
       restaurant,
       payments: [payment],
+      refunds: [],
       events: [],
     };
     return customerView(tx, { driver: null, driverName: null, ...row });

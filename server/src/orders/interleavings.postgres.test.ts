@@ -5,9 +5,11 @@ import { expect, test } from 'vitest';
 import { engagements, searches } from '../dispatch/tables';
 import { eventsOfJob, timelineOf } from '../jobs/events';
 import { jobs } from '../jobs/tables';
+import { referenceOf } from '../payments/provider';
 import { alertsOn } from '../testing/alerts';
+import { expectBooksToBalance } from '../testing/books';
 import { faultyGateway } from '../testing/gateway';
-import { checkoutBody } from '../testing/journeys';
+import { checkoutBody, orderUpTo } from '../testing/journeys';
 import { near, startServer, type Courier } from '../testing/server';
 
 const ORDERS = Number(process.env.MODEL_ORDERS ?? 200);
@@ -41,7 +43,8 @@ const orderMove = weighted<string>(
   [1, 'customer cancel'],
   [2, 'customer move-pin'],
   [2, 'customer retry'],
-  [12, 'nothing'],
+  [8, 'agent refund'],
+  [4, 'nothing'],
 );
 const courierMove = weighted<string>([10, 'next'], [1, 'refuse'], [1, 'skip ahead'], [1, 'nothing']);
 const fault = fc.tuple(fc.constantFrom('authorize', 'capture', 'refund'), fc.constantFrom('before', 'after'));
@@ -51,6 +54,7 @@ const evening = fc.record({
     AT_ONCE,
     fc.record({
       cash: fc.boolean(),
+      creditKurus: weighted([8, 0], [1, 2500], [1, 25_000]),
       quantities: fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 3 }),
     }),
   ),
@@ -61,6 +65,12 @@ const evening = fc.record({
       moves: exactly(AT_ONCE, fc.tuple(orderMove, orderMove, fc.nat(2))),
       couriers: exactly(AT_ONCE / 2, fc.tuple(courierMove, courierMove)),
       faults: fc.array(fault, { maxLength: 3 }),
+      tariff: fc.record({
+        deliveryFeeKurus: fc.constantFrom(0, 1500, 2490),
+        commissionPercent: fc.constantFrom(0, 12.5, 18),
+        courierPayKurus: fc.constantFrom(1500, 4000),
+      }),
+      handInKurus: fc.integer({ min: 1, max: 30_000 }),
       waitMs: weighted([12, 2 * SECOND], [4, 21 * SECOND], [1, 3 * MINUTE]),
     }),
   ),
@@ -84,27 +94,65 @@ async function courierTurn(courier: Courier, moves: string[]) {
 }
 
 const plans = fc.sample(evening, { numRuns: Math.ceil(ORDERS / AT_ONCE), unbiased: true });
-const endings = new Set<string>();
+const reached = new Set<string>();
 
 test.each(plans)(
-  'evening %#: whatever races, totals add up, holds end once, and no order is left adrift',
+  'evening %#: whatever races, totals add up, holds end once, the books balance, and no order is left adrift',
   async (plan) => {
     const { gateway, faults, books } = await faultyGateway();
     const server = await startServer({ gateway });
     const kitchen = await server.partner();
-    const couriers = await Promise.all(plan.rounds[0].couriers.map(() => server.driver({ at: near(400) })));
+    const manager = await server.agent();
+    const refund = (id: string, body: object) =>
+      manager.send('POST /desk/jobs/:id/remedy', { params: { id }, body: { remedy: 'refund', ...body } });
+    const changeTariff = (round: (typeof plan.rounds)[number]) =>
+      manager.send('POST /desk/tariff', { body: round.tariff });
+
+    // Some customers come with credit from a lunch that went wrong.
+    const customers = await Promise.all(plan.orders.map(() => server.customer()));
+    const driver = await server.driver({ at: near(400), plate: '34 MTO 100' });
+    const lunches: string[] = [];
+    for (const [at, { creditKurus }] of plan.orders.entries()) {
+      if (creditKurus === 0) continue;
+      lunches.push(
+        (await orderUpTo(server, 'delivered', { customer: customers[at], partner: kitchen, driver, cash: true })).id,
+      );
+      await refund(lunches.at(-1)!, { amountKurus: creditKurus });
+    }
+    const others = plan.rounds[0].couriers
+      .slice(1)
+      .map((_, at) => server.driver({ at: near(400), plate: `34 MTO ${101 + at}` }));
+    const couriers = [driver, ...(await Promise.all(others))];
+
+    const transfers: [string, number][] = [];
+    async function handIn(amountKurus: number) {
+      const [params] = (await manager.call('GET /desk/ledger/accounts', { query: { kind: 'driver' } })).items;
+      if (!params) return [];
+      const answer = await manager.send('POST /desk/ledger/accounts/:id/transfers', {
+        params,
+        body: { kind: 'hand_in', amountKurus },
+      });
+      if (answer.ok) transfers.push([`driver ${couriers[Number(params.detail!.slice(-2))].id}`, amountKurus]);
+      return answer;
+    }
+
     const checkouts = await Promise.all(
-      plan.orders.map(async ({ cash, quantities }) => {
-        const customer = await server.customer();
+      plan.orders.map(async ({ cash, quantities }, at) => {
+        const customer = customers[at];
         const items = quantities.map((qty, line) => ({ menuItemId: kitchen.menu[line].id, qty }));
         const body = checkoutBody(customer, kitchen, {
           items,
           paymentMethodId: cash ? customer.cashId : customer.cardId,
         });
-        const order = { customer, id: undefined as string | undefined, place };
+        const order: any = { customer, body, place };
         async function place() {
-          const answer = await customer.send('POST /orders', { body, idempotencyKey: 'tonight' });
-          if (answer.ok) order.id = ((await answer.clone().json()) as any).id;
+          const answer = await customer.send('POST /orders', {
+            body,
+            idempotencyKey: `tonight for ${body.totalKurus}`,
+          });
+          const { id, deliveryFeeKurus, basket } = (await answer.json()) as any;
+          if (id) Object.assign(order, { id, soldFeeKurus: order.soldFeeKurus ?? deliveryFeeKurus });
+          order.newTotalKurus = basket?.totalKurus;
           return answer;
         }
         return order;
@@ -112,8 +160,11 @@ test.each(plans)(
     );
 
     faults.authorize.push(...plan.firstFaults);
-    const answers = await Promise.all(checkouts.map(({ place }) => place()));
+    const answers = await Promise.all([changeTariff(plan.rounds[0]), ...checkouts.map(({ place }) => place())]);
     for (const round of plan.rounds) {
+      // Whoever was refused because the fee had changed agrees to the new total.
+      for (const order of checkouts)
+        if (!order.id) order.body.totalKurus = order.newTotalKurus ?? order.body.totalKurus;
       for (const [call, when] of round.faults) faults[call].push(when);
       const moves = round.moves.flatMap(([first, second, index], at) =>
         [first, second].map((move) => {
@@ -121,6 +172,11 @@ test.each(plans)(
           const [who, step] = move.split(' ');
           if (!id || step === 'retry') return step ? place() : [];
           if (!step) return [];
+          if (who === 'agent')
+            return refund(
+              id,
+              index ? { lines: [{ index: index - 1, qty: 1 }], borneBy: 'restaurant' } : { amountKurus: 1250 },
+            );
           const body = { index, delayMinutes: index + 1, ...near(index * 100) };
           return (who === 'kitchen' ? kitchen : customer).send(`POST /orders/:id/${step}` as Route, {
             params: { id },
@@ -129,7 +185,13 @@ test.each(plans)(
         }),
       );
       const turns = couriers.map((courier, at) => courierTurn(courier, round.couriers[at]));
-      const [, ...raced] = await Promise.all([server.advance(round.waitMs), ...moves, ...turns]);
+      const [, ...raced] = await Promise.all([
+        server.advance(round.waitMs),
+        ...moves,
+        ...turns,
+        changeTariff(round),
+        handIn(round.handInKurus),
+      ]);
       answers.push(...raced.flat());
     }
     // Everyone goes home. The deadlines, and then the gateway's recovery, must finish the rest.
@@ -138,13 +200,17 @@ test.each(plans)(
     await server.advance(16 * MINUTE);
 
     expect(answers.filter(({ status }) => status === 500)).toEqual([]);
-    const all = await server.s.db.select().from(jobs);
+    await expectBooksToBalance(server.s, { transfers });
+    if (transfers.length > 0) reached.add('hand-in');
+    const all = (await server.s.db.select().from(jobs)).filter(({ id }) => !lunches.includes(id));
     const holds = await books();
     expect(all.map(({ id }) => id).sort()).toEqual(checkouts.flatMap(({ id }) => id ?? []).sort());
     for (const job of all) {
-      const { customer } = checkouts.find(({ id }) => id === job.id)!;
+      const { customer, soldFeeKurus } = checkouts.find(({ id }) => id === job.id)!;
       const order: any = await customer.call('GET /orders/:id', { params: { id: job.id } });
-      endings.add(order.status);
+      reached.add(order.status).add(`fee ${order.deliveryFeeKurus}`);
+      if (order.creditKurus > 0) reached.add(`credit ${order.status}`);
+      if (order.refundedKurus > 0) reached.add(`refund ${order.payment.kind}`);
 
       const timeline = timelineOf({ job, events: await eventsOfJob(server.s, job.id) });
       const statuses = timeline.map(({ status }) => status).filter((status, at, list) => status !== list[at - 1]);
@@ -157,13 +223,19 @@ test.each(plans)(
       expect(order.subtotalKurus).toBe(
         kept.reduce((sum: number, line: any) => sum + line.unitPriceKurus * line.qty, 0),
       );
+      expect(order.deliveryFeeKurus).toBe(soldFeeKurus);
       expect(order.totalKurus).toBe(order.subtotalKurus + order.deliveryFeeKurus);
 
-      const paid = order.status === 'delivered' && order.paymentStatus !== 'failed';
-      const hold = paid ? { capturedKurus: order.totalKurus, refunded: false } : { refunded: job.endedAt !== null };
-      expect(holds.filter(({ reference }) => reference === job.id)).toMatchObject(job.paysCash ? [] : [hold]);
+      const payable = order.totalKurus - order.creditKurus;
+      const paid = order.status === 'delivered' && order.paymentStatus !== 'failed' && payable > 0;
+      const hold = paid
+        ? { capturedKurus: payable, refunded: order.refundedKurus >= payable }
+        : { refunded: job.endedAt !== null };
+      const own = holds.filter(({ reference }) => reference === referenceOf(job.id));
+      // Credit that covered the order from the start needed no hold.
+      expect(own).toMatchObject(job.paysCash || (payable === 0 && own.length === 0) ? [] : [hold]);
     }
-    const orphans = holds.filter(({ reference }) => !all.some(({ id }) => id === reference));
+    const orphans = holds.filter(({ reference }) => !all.some(({ id }) => referenceOf(id) === reference));
     expect(orphans.filter(({ refunded }) => !refunded)).toEqual([]);
     expect(await server.s.db.select().from(searches)).toEqual([]);
     for (const { jobId } of await server.s.db.select().from(engagements)) {
@@ -173,6 +245,7 @@ test.each(plans)(
   },
 );
 
-test('the evenings reached every ending', () => {
-  expect([...endings]).toEqual(expect.arrayContaining(['delivered', 'rejected', 'cancelled']));
+test('the evenings reached every ending, and every way that money moves', () => {
+  const money = ['fee 2490', 'refund card', 'refund cash', 'credit delivered', 'hand-in'];
+  expect([...reached]).toEqual(expect.arrayContaining(['delivered', 'rejected', 'cancelled', ...money]));
 });

@@ -1,6 +1,6 @@
 import type { OrderEndReason } from '@moto/contract/orders';
 import { MINUTE, policy } from '@moto/contract/policy';
-import { totalsOf } from '@moto/contract/pricing';
+import { subtotalOf } from '@moto/contract/pricing';
 import { stopSearch } from '../dispatch/engagements';
 import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
@@ -80,8 +80,9 @@ export function removeLine(s: BookingServices, id: string, taker: Taker, index: 
     const items = order.items.map((line, at) => (at === index ? { ...line, removed: true } : line));
     const left = items.filter((line) => !line.removed);
     if (left.length === 0) throw new Problem('last_line');
-    const { totalKurus, ...amounts } = totalsOf(left, order.deliveryFeeKurus);
-    return { order: { items, ...amounts }, job: { amountKurus: totalKurus } };
+    // The fee stays as it was sold, even if the subtotal no longer earns free delivery.
+    const subtotalKurus = subtotalOf(left);
+    return { order: { items, subtotalKurus }, job: { amountKurus: subtotalKurus + order.deliveryFeeKurus } };
   });
 }
 

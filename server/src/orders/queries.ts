@@ -1,9 +1,10 @@
-import { and, count, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import type { ParsedRequestOf } from '@moto/contract/routes';
+import { and, count, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { jobRows, type JobRow } from '../dispatch/job-rows';
 import { jobColumns } from '../drivers/on-job';
 import { jobs } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
-import { startOfCityDay } from '../platform/local-time';
+import { businessDate, startOfBusinessDay } from '../platform/local-time';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { restaurants, type RestaurantRow } from '../restaurants/tables';
@@ -26,6 +27,24 @@ export const { find: findOrder, list: loadOrders } = jobRows<OrderRow>((db) =>
 
 export async function loadOrder(s: Platform, id: string): Promise<OrderRow> {
   return orNotFound(await findOrder(s, id));
+}
+
+/** An order belongs to the business day that it ended on, as in the statement. One that is still running is today's. */
+export function ordersMatching(
+  { q, status, from, to }: ParsedRequestOf<'GET /orders'>['query'],
+  now: Date,
+): SQL | undefined {
+  const endedThen = and(
+    from ? gte(jobs.endedAt, startOfBusinessDay(from)) : undefined,
+    to ? lt(jobs.endedAt, startOfBusinessDay(to, 1)) : undefined,
+  );
+  const today = businessDate(now);
+  const includesToday = (from ?? today) <= today && today <= (to ?? today);
+  return and(
+    q ? sql`starts_with(${jobs.code}, ${q.toUpperCase().replace(/[\s#]/g, '')})` : undefined,
+    status && eq(jobs.status, status),
+    endedThen && includesToday ? sql`(${endedThen} or ${isNull(jobs.endedAt)})` : endedThen,
+  );
 }
 
 /** Oldest first: the orders still in the kitchen, and the cancellations that it has not acknowledged. */
@@ -53,6 +72,8 @@ export async function totalsToday(
     })
     .from(jobs)
     .innerJoin(orders, eq(orders.id, jobs.id))
-    .where(and(eq(jobs.restaurantId, restaurantId), gte(jobs.endedAt, startOfCityDay(s.clock.now()))));
+    .where(
+      and(eq(jobs.restaurantId, restaurantId), gte(jobs.endedAt, startOfBusinessDay(businessDate(s.clock.now())))),
+    );
   return onlyRow(rows);
 }

@@ -1,23 +1,28 @@
 import type { Party } from '@moto/contract/jobs';
 import type { OrderView } from '@moto/contract/orders';
 import type { Role } from '@moto/contract/route';
+import { and } from 'drizzle-orm';
 import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
 import { jobsOf, sideOf, sidesOf } from '../jobs/jobs';
 import type { Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
+import { visitOf } from '../payments/provider';
 import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
 import { pageOf } from '../platform/paging';
 import { orNotFound, Problem } from '../platform/problem';
 import { memberRestaurant } from '../restaurants/members';
+import { ownTicket } from '../support/tickets';
+import { findTicket } from '../support/views';
 import { cancelOrder } from './cancellation';
 import { placeOrder } from './checkout';
+import { complain } from './complaints';
 import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
 import { findCourier } from './dispatching';
 import { accept, acknowledge, delay, markReady, reject, rejectUnanswered, removeLine } from './kitchen';
 import { editDoor, movePin } from './pin';
-import { findOrder, loadBoard, loadOrder, loadOrders, totalsToday } from './queries';
+import { findOrder, loadBoard, loadOrder, loadOrders, ordersMatching, totalsToday } from './queries';
 import { stepOrder } from './steps';
 import { orderTasks } from './tasks';
 import { courierView, customerView, orderViews, restaurantView } from './views';
@@ -52,19 +57,30 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
   }
 
   api.creates('POST /orders', {
-    create: ({ caller, body }, id) => placeOrder(s, caller.id, id, body),
+    create: ({ caller, body, reply }, id) => placeOrder(s, caller.id, id, body, visitOf(reply)),
     replay: (_request, id) => findOrder(s, id).then((row) => row && customerView(s, row)),
   });
   api.route('GET /orders', async ({ caller, query }) => {
     const side = query.as ?? sideOfRole[caller.role];
     const { id } = side === 'restaurant' ? await memberRestaurant(s, { caller, query }, 'staff') : caller;
-    const rows = await loadOrders(s, jobsOf(id, side, query), query.limit + 1);
+    const rows = await loadOrders(
+      s,
+      and(jobsOf(id, side, query), ordersMatching(query, s.clock.now())),
+      query.limit + 1,
+    );
     return pageOf(
       rows.map((row) => orderViews[side](s, row)),
       query,
     );
   });
-  api.route('GET /orders/:id', ({ caller, params }) => viewFor(caller.id, params.id));
+  api.route('GET /orders/:id', ({ caller, params, query }) => viewFor(caller.id, params.id, query.as));
+  api.creates('POST /orders/:id/complaint', {
+    async create({ caller, params, body }, id) {
+      await complain(s, params.id, caller.id, id, body);
+      return orNotFound(await findTicket(s, ownTicket(caller.id, id)));
+    },
+    replay: ({ caller }, id) => findTicket(s, ownTicket(caller.id, id)),
+  });
   api.route('GET /orders/:id/courier-view', async ({ caller, params }) => {
     const row = await loadOrder(s, params.id);
     if (row.job.customerId !== caller.id) throw new Problem('not_found');

@@ -41,6 +41,7 @@ export const orderRules = {
     to: 'cancelled',
     ends: 'abandoned',
   },
+  complain: { from: { customer: ['delivered'] } },
   acknowledge: { from: { restaurant: ['cancelled'] } },
 } as const satisfies Record<string, StepRule<OrderStatus>>;
 

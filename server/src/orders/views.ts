@@ -5,11 +5,12 @@ import { MINUTE } from '@moto/contract/policy';
 import { driverJobBaseView, jobBaseView } from '../dispatch/views';
 import { driverCard } from '../drivers/views';
 import { stepTimes } from '../jobs/events';
-import { receiptPayment } from '../payments/views';
+import { concernsRestaurant, receiptPayment, refundViews } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import { restaurantSummary } from '../restaurants/views';
 import { customerMayCancel } from './cancellation';
+import { complaintDeadline } from './complaints';
 import { courierAwayMs, etaAt } from './eta';
 import { answerBy } from './kitchen';
 import { pinOrigin } from './pin';
@@ -17,7 +18,7 @@ import type { OrderRow } from './queries';
 import { orderRules } from './steps';
 
 type Progress = Pick<OrderView, 'kind' | 'status' | 'foodDueAt' | 'readyAt'>;
-type Contents = Omit<Pick<CustomerOrder, keyof CustomerOrder & keyof RestaurantOrder>, 'audience'>;
+type Contents = Omit<Pick<CustomerOrder, keyof CustomerOrder & keyof RestaurantOrder>, 'audience' | 'refunds'>;
 
 function progress({ job, order }: OrderRow): Progress {
   const status = job.status as OrderStatus;
@@ -48,7 +49,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
   return {
     audience: 'customer',
     ...contents(row, 'customer', now),
-    ...receiptPayment(row.payments),
+    ...receiptPayment(row),
     restaurantId: order.restaurantId,
     restaurant: restaurantSummary(row.restaurant),
     addressId: order.addressId,
@@ -59,6 +60,8 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     driver: driverCard(row, now),
     courierLate: order.courierLate && !job.endedAt,
     unreachable: job.unreachableAt !== null && !job.endedAt,
+    complainUntil: isoOrNull(complaintDeadline(job, order, now)),
+    complaintId: order.complaintId,
     canCancel: customerMayCancel(job, order),
     pinOrigin: pinMoves ? pinOrigin(places) : null,
   };
@@ -73,6 +76,7 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
     noCutlery: row.order.wishes.noCutlery,
     acceptedAt: stepTimes(row, 'restaurant').find(({ status }) => status === 'accepted')?.at ?? null,
     courierMinutes: awayMs === undefined ? null : Math.ceil(awayMs / MINUTE),
+    refunds: refundViews(row).filter(concernsRestaurant),
     needsAcknowledgement: row.order.needsAcknowledgement,
   };
 }

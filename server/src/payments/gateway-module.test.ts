@@ -8,14 +8,24 @@ import { SECOND } from '@moto/contract/policy';
 import { expect, onTestFinished, test } from 'vitest';
 import { loadGateway } from './gateway-module';
 
-const hangs = `const never = () => new Promise(() => {});
-export default { authorize: never, capture: never, refund: never, cardFormUrl: never, describeCard: never };`;
+const methodsOf030 = ['authorize', 'capture', 'refund', 'cardFormUrl', 'describeCard'];
 
-test('every call to a gateway that hangs is given up after 12 seconds, and no sooner', async () => {
+function moduleThatHangs(methods: string[]) {
   const folder = mkdtempSync(join(tmpdir(), 'moto-gateway-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  writeFileSync(join(folder, 'hangs.mjs'), hangs);
-  const gateway = await loadGateway(join(folder, 'hangs.mjs'));
+  const file = join(folder, 'hangs.mjs');
+  writeFileSync(file, `export default { ${methods.map((name) => `${name}: () => new Promise(() => {})`).join()} };`);
+  return file;
+}
+
+test('a module written for 0.3.0 is refused, with the upgrade step', async () => {
+  await expect(loadGateway(moduleThatHangs(methodsOf030))).rejects.toThrow(
+    /lacks lookUp, handleCallback, forgetCard.*refund a whole payment.*only the amount/,
+  );
+});
+
+test('every call to a gateway that hangs is given up after 12 seconds, and no sooner', async () => {
+  const gateway = await loadGateway(moduleThatHangs([...methodsOf030, 'lookUp', 'handleCallback', 'forgetCard']));
 
   // Node's own fake timers, since Vitest's do not reach `node:timers/promises`.
   mock.timers.enable({ apis: ['setTimeout'] });
@@ -25,13 +35,8 @@ test('every call to a gateway that hangs is given up after 12 seconds, and no so
     syncBuiltinESMExports();
   });
   const givenUp: string[] = [];
-  const calls = [
-    gateway.authorize(100, 'token', 'reference'),
-    gateway.capture('id', 'reference', 100),
-    gateway.refund('id', 'reference'),
-    gateway.cardFormUrl('http://127.0.0.1/', 'tr'),
-    gateway.describeCard('token'),
-  ];
+  const calls = Object.values(gateway).map((call) => call());
+  expect(calls).toHaveLength(8);
   for (const call of calls) call.catch((error: Error) => givenUp.push(error.message));
 
   mock.timers.tick(12 * SECOND - 1);

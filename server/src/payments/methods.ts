@@ -1,16 +1,38 @@
 import { limits } from '@moto/contract/limits';
 import type { PaymentMethod } from '@moto/contract/payments';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
+import { users } from '../accounts/tables';
+import { balanceOf } from '../ledger/accounts';
 import { onlyRow } from '../platform/database/database';
-import { rowsBy } from '../platform/database/look-up';
+import { lookUp } from '../platform/database/look-up';
+import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { askProvider } from './provider';
 import type { PaymentServices } from './services';
-import { paymentMethods, type Method } from './tables';
+import { cardsToForget, paymentMethods, type Method } from './tables';
 
-const rowsOf = rowsBy(paymentMethods, 'userId', paymentMethods.seq);
+export const FORGET_CARD = 'payments.forget-card';
+
+/** A method with all else that paying needs to know of its owner, so that a checkout asks once. */
+export type OwnedMethod = Method & { firstName: string | null; creditKurus: number };
+
+const rowsOf = lookUp(
+  paymentMethods.userId,
+  (db, isTheirs) =>
+    db
+      .select({
+        ...getTableColumns(paymentMethods),
+        firstName: users.firstName,
+        creditKurus: sql`-${balanceOf('credit', users.id)}`.mapWith(Number),
+      })
+      .from(paymentMethods)
+      .innerJoin(users, eq(users.id, paymentMethods.userId))
+      .where(isTheirs)
+      .orderBy(paymentMethods.seq),
+  (row) => row.userId,
+);
 
 /** Cash first, then the cards in the order they were added. */
 export async function methodsOf(s: PaymentServices, userId: string): Promise<PaymentMethod[]> {
@@ -24,8 +46,21 @@ export async function methodsOf(s: PaymentServices, userId: string): Promise<Pay
   return [{ ...cash, isDefault: !cards.some((card) => card.isDefault) }, ...cards];
 }
 
-export async function findMethod(s: Platform, userId: string, id: string): Promise<Method | undefined> {
+export async function findMethod(s: Platform, userId: string, id: string): Promise<OwnedMethod | undefined> {
   return (await rowsOf(s, userId)).find((method) => method.id === id);
+}
+
+/** Due work tells the provider, so that its outage cannot stop anyone from deleting a card. */
+export async function forgetCardLater(tx: Platform, cardToken: Method['cardToken']): Promise<void> {
+  if (!cardToken) return;
+  const { id } = onlyRow(await tx.db.insert(cardsToForget).values({ cardToken }).returning());
+  await schedule(tx, FORGET_CARD, id);
+}
+
+export async function forgetCard(s: PaymentServices, id: string): Promise<void> {
+  const [card] = await s.db.select().from(cardsToForget).where(eq(cardsToForget.id, id));
+  if (card) await s.gateway?.forgetCard(s.cipher.open(card.cardToken));
+  await s.db.delete(cardsToForget).where(eq(cardsToForget.id, id));
 }
 
 /** A card that the user has saved already is given back as it is. */
@@ -35,10 +70,13 @@ export async function addCard(s: PaymentServices, userId: string, token: string,
   return transact(s, async (tx) => {
     await lockUser(tx, userId);
     const cards = (await rowsOf(tx, userId)).filter(({ kind }) => kind === 'card');
-    const saved = cards.find(
-      (card) => card.fingerprint === fingerprint || tx.cipher.open(orNotFound(card.cardToken)) === token,
-    );
-    if (saved) return saved;
+    const sameToken = cards.find((card) => tx.cipher.open(orNotFound(card.cardToken)) === token);
+    if (sameToken) return sameToken;
+    const sameCard = cards.find((card) => card.fingerprint === fingerprint);
+    if (sameCard) {
+      await forgetCardLater(tx, tx.cipher.seal(token));
+      return sameCard;
+    }
     if (cards.length >= limits.savedCards) throw new Problem('too_many_cards');
     const card = { id, userId, cardToken: tx.cipher.seal(token), last4: described.last4, fingerprint };
     return onlyRow(
@@ -59,9 +97,11 @@ export async function makeDefault(s: Platform, userId: string, id: string): Prom
 }
 
 export async function deleteCard(s: Platform, userId: string, id: string): Promise<void> {
-  const [card] = await s.db
-    .delete(paymentMethods)
-    .where(and(eq(paymentMethods.userId, userId), eq(paymentMethods.id, id), eq(paymentMethods.kind, 'card')))
-    .returning();
-  orNotFound(card);
+  await transact(s, async (tx) => {
+    const [card] = await tx.db
+      .delete(paymentMethods)
+      .where(and(eq(paymentMethods.userId, userId), eq(paymentMethods.id, id), eq(paymentMethods.kind, 'card')))
+      .returning();
+    await forgetCardLater(tx, orNotFound(card).cardToken);
+  });
 }

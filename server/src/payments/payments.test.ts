@@ -10,9 +10,9 @@ import { checkGateway } from './gateway-kit';
 import { testCards } from './sandbox/gateway';
 
 async function start() {
-  const { gateway, faults, books } = await faultyGateway();
+  const { gateway, faults, calls, books } = await faultyGateway();
   const server = await startServer({ gateway });
-  return { server, gateway, faults, books, customer: await server.customer(), partner: await server.partner() };
+  return { server, gateway, faults, calls, books, customer: await server.customer(), partner: await server.partner() };
 }
 
 test('cash is always there, a card can be the default, and deleting it strands no order', async () => {
@@ -76,7 +76,7 @@ test("a declined card, or someone else's, makes no order", async () => {
 });
 
 test('a double tap, or a retry after the gateway timed out, gives one order and one hold', async () => {
-  const { server, faults, books, customer, partner } = await start();
+  const { server, faults, calls, books, customer, partner } = await start();
   const request = { body: checkoutBody(customer, partner), idempotencyKey: 'dinner' };
   faults.authorize.push('after');
   expect((await refusal(customer.call('POST /orders', request))).code).toBe('payment_unavailable');
@@ -86,6 +86,8 @@ test('a double tap, or a retry after the gateway timed out, gives one order and 
   expect(new Set(orders.map(({ id }) => id)).size).toBe(1);
   expect((await customer.call('GET /orders')).items).toHaveLength(1);
   expect(await books()).toMatchObject([{ amountKurus: 25_500, refunded: false }]);
+  await Promise.all([1, 2, 3].map(() => customer.call('POST /orders', { ...request, idempotencyKey: 'supper' })));
+  expect(calls).toEqual(['authorize 25500', 'authorize 25500']);
 });
 
 test.each(['before', 'after'] as const)(
@@ -96,19 +98,20 @@ test.each(['before', 'after'] as const)(
     faults.authorize.push(fault);
     await refusal(customer.call('POST /orders', request));
     await server.advance(3 * MINUTE);
-    expect(await books()).toMatchObject([{ capturedKurus: null, refunded: true }]);
+    expect(await books()).toMatchObject(fault === 'after' ? [{ capturedKurus: null, refunded: true }] : []);
     expect((await refusal(customer.call('POST /orders', request))).code).toBe('payment_expired');
   },
 );
 
 test('a capture is retried through timeouts, and takes the money once', async () => {
-  const { server, faults, books, customer, partner } = await start();
+  const { server, faults, calls, books, customer, partner } = await start();
   faults.capture.push('before', 'after');
   const { params } = await orderUpTo(server, 'delivered', { customer, partner });
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'pending' });
   for (let tries = 0; tries < 2; tries++) await server.advance(MINUTE);
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'paid' });
   expect(await books()).toMatchObject([{ capturedKurus: 25_500, refunded: false }]);
+  expect(calls).toEqual(['authorize 25500', 'capture 25500']);
 });
 
 test('a capture that keeps failing sets failed, frees the hold and opens a ticket; the order stays delivered', async () => {
@@ -132,6 +135,7 @@ test('"not paid" frees the driver, opens a ticket and bars that customer from ca
   for (let taps = 0; taps < 2; taps++) await driver.call('POST /jobs/:id/not-paid', { params });
 
   expect((await driver.call('GET /driver/me')).job).toBeNull();
+  await server.advance(30 * MINUTE);
   expect((await refusal(driver.call('POST /jobs/:id/cash-collected', { params }))).code).toBe('wrong_step');
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ paymentStatus: 'failed' });
   expect(await server.s.db.select().from(tickets)).toMatchObject([{ jobId: id }]);
@@ -141,17 +145,17 @@ test('"not paid" frees the driver, opens a ticket and bars that customer from ca
   expect((await placeOrder(customer, partner)).status).toBe('placed');
 });
 
-test('the gateway kit passes the sandbox, and fails a gateway that ignores our reference', async () => {
+test('the gateway kit passes the sandbox, and fails a gateway that refunds everything when asked for a part', async () => {
   const { gateway } = await start();
   const cards = { working: testCards.working.token, declining: testCards.declining.token };
   const failures = async (candidate: typeof gateway) =>
     (await checkGateway(candidate, cards)).filter(({ failure }) => failure).map(({ name }) => name);
   expect(await failures(gateway)).toEqual([]);
-  const forgetful = {
+  const generous = {
     ...gateway,
-    authorize: (amount: number, token: string) => gateway.authorize(amount, token, crypto.randomUUID()),
+    refund: (id: string, reference: string, amount?: number) => gateway.refund(id, reference, amount && 900),
   };
-  expect(await failures(forgetful)).toContain('one reference gives one hold, even when asked twice at once');
+  expect(await failures(generous)).toEqual(['a capture may be for less, and is refunded in parts']);
 });
 
 test('a provider that hangs holds up no offer, and one that is down is named as the cause', async () => {

@@ -34,7 +34,7 @@ export type Method = typeof paymentMethods.$inferSelect;
 
 /**
  * A card goes attempted → declined | held → capturing → captured, or from any of those → releasing → released.
- * The two `-ing` states are promises that due work keeps. Cash goes due → collected | unpaid | void.
+ * The two `-ing` states are promises that due work keeps. Cash goes due → collected ⇄ unpaid, or void.
  */
 export type PaymentState =
   | 'attempted'
@@ -49,6 +49,9 @@ export type PaymentState =
   | 'unpaid'
   | 'void';
 
+/** The due work that keeps a payment's promises. Its subject is the reference. */
+export const SETTLE = 'payments.settle';
+
 /** One hold on a card, or a job's cash. */
 export const payments = pgTable(
   'payments',
@@ -62,8 +65,6 @@ export const payments = pgTable(
     methodId: uuid().notNull(),
     kind: text().$type<PaymentKind>().notNull(),
     last4: text(),
-    /** A copy, so that deleting a card strands no running job. */
-    cardToken: bytes().$type<Sealed<string>>(),
     state: text().$type<PaymentState>().notNull(),
     /** What is authorised. */
     amountKurus: integer().notNull(),

@@ -4,6 +4,8 @@ import { afterCommit, type Platform } from './platform';
 export const eventsOf = (audience: string): string => `events:${audience}`;
 /** The audience of the sockets that have a restaurant's page open. */
 export const watchersOf = (restaurantId: string): string => `watchers:${restaurantId}`;
+/** Publishing to this in place of a user reaches every open socket. */
+export const EVERYONE = 'everyone';
 export const sessionsOf = (userId: string): string => `sessions:${userId}`;
 
 /**

@@ -13,7 +13,7 @@ import { ordersData } from '../orders/personal-data';
 import { paymentsData } from '../payments/personal-data';
 import { platformData, type PersonalData } from '../platform/personal-data';
 import { restaurantsData } from '../restaurants/personal-data';
-import { fareAwaitsApproval, ridesData } from '../rides/personal-data';
+import { ridesData } from '../rides/personal-data';
 import { supportData } from '../support/personal-data';
 import { tariffData } from '../tariff/personal-data';
 import { privacyData } from './personal-data';
@@ -31,7 +31,7 @@ export const personalData: Record<string, PersonalData<PrivacyServices>> = {
   drivers: driversData,
   support: supportData,
   ledger: ledgerData,
-  payments: paymentsData(fareAwaitsApproval),
+  payments: paymentsData,
   calls: callsData,
   feedback: feedbackData,
   chat: chatData,

@@ -1,5 +1,6 @@
 import type { Point } from '@moto/contract/common';
-import { fareKurusFor, finalFareKurus } from '@moto/contract/fares';
+import { defaultTariff } from '@moto/contract/default-tariff';
+import { fareKurusFor, fareLinesOf, finalFareKurus } from '@moto/contract/fares';
 import { pathMetres } from '@moto/contract/geometry';
 import { SECOND } from '@moto/contract/policy';
 import fc from 'fast-check';
@@ -48,14 +49,37 @@ test.each([
   [3001, 301, 5703],
   [3005, 300, 5705],
 ])('%i m in %i s costs %i kuruş', (distanceM, durationS, kurus) => {
-  expect(fareKurusFor({ distanceM, durationS })).toBe(kurus);
+  expect(fareKurusFor({ distanceM, durationS }, defaultTariff)).toBe(kurus);
+});
+
+test("a receipt's lines add up to the fare at any rates, with no adjustment unless part of it was held back", () => {
+  const trips = fc.record({ distanceM: fc.nat(60_000), durationS: fc.nat(7200) });
+  const rate = fc.nat(10_000);
+  const tariffs = fc.record({
+    fareBaseKurus: rate,
+    farePerKmKurus: rate,
+    farePerMinuteKurus: rate,
+    minimumFareKurus: rate,
+    fareSharePercent: fc.constant(0),
+  });
+  const property = fc.property(trips, tariffs, (trip, rates) => {
+    const fareKurus = fareKurusFor(trip, rates);
+    const lines = fareLinesOf(trip, fareKurus, rates);
+    expect(lines.reduce((sum, { amountKurus }) => sum + amountKurus, 0)).toBe(fareKurus);
+    expect(lines.map(({ name }) => name)).not.toContain('adjustment');
+  });
+  fc.assert(property, { numRuns: 2000 });
+  const lastLine = (distanceM: number, durationS: number, fareKurus: number) =>
+    fareLinesOf({ distanceM, durationS }, fareKurus, defaultTariff).at(-1);
+  expect(lastLine(1000, 120, 4500)).toEqual({ name: 'minimum', amountKurus: 900 });
+  expect(lastLine(10_000, 600, 10_000)).toEqual({ name: 'adjustment', amountKurus: -2500 });
 });
 
 test('the final fare is the estimate up to 120% of its distance, and is never below it', () => {
   const trip = fc.record({ distanceM: fc.nat(80_000), durationS: fc.nat(10_000) });
   fc.assert(
     fc.property(trip, trip, (planned, actual) => {
-      const [estimated, final] = [fareKurusFor(planned), finalFareKurus(planned, actual)];
+      const [estimated, final] = [fareKurusFor(planned, defaultTariff), finalFareKurus(planned, actual, defaultTariff)];
       return (
         Number.isInteger(final) &&
         (actual.distanceM * 5 <= planned.distanceM * 6 ? final === estimated : final >= estimated)

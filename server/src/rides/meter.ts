@@ -1,4 +1,4 @@
-import { finalFareKurus } from '@moto/contract/fares';
+import { driverShareKurus, finalFareKurus } from '@moto/contract/fares';
 import { policy, SECOND } from '@moto/contract/policy';
 import { eq } from 'drizzle-orm';
 import { alertIfFinishedFarAway } from '../dispatch/assignment';
@@ -9,11 +9,10 @@ import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
 import { wrongStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
-import type { Payment } from '../payments/tables';
-import { paymentStatusOf } from '../payments/views';
+import { canChargeMore } from '../payments/outcomes';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { loadRide } from './queries';
+import { loadRide, ratesOf } from './queries';
 import { stepRide } from './steps';
 import { rides, trackPoints } from './tables';
 
@@ -33,7 +32,7 @@ export function completeRide(s: BookingServices, id: string, taker: Taker): Prom
       distanceM: Math.round(await tx.geo.trackMetres(track.map(({ point }) => tx.cipher.open(point)))),
       durationS: Math.round((+tx.clock.now() - +orNotFound(job.startedAt)) / SECOND),
     };
-    const meteredKurus = finalFareKurus(ride, actual);
+    const meteredKurus = finalFareKurus(ride, actual, ratesOf(ride));
     const fareKurus = Math.min(meteredKurus, ride.estimateKurus * policy.rides.reviewAboveTimes);
     const needsReview = meteredKurus > fareKurus;
     if (meteredKurus !== ride.estimateKurus) {
@@ -44,15 +43,8 @@ export function completeRide(s: BookingServices, id: string, taker: Taker): Prom
     }
     await alertIfFinishedFarAway(tx, job, 'drop');
     if (needsReview) await openAlert(tx, job, 'fare_review');
-    return { amountKurus: fareKurus, earningsKurus: fareKurus };
+    return { amountKurus: fareKurus, earningsKurus: driverShareKurus(fareKurus, ratesOf(ride)) };
   });
-}
-
-/** It takes a card that paid, or cash that has not yet changed hands. */
-export function canChargeMore(job: Job, payments: Payment[]): boolean {
-  return job.paysCash
-    ? paymentStatusOf(payments) === 'cash_due'
-    : payments.every(({ state }) => state === 'capturing' || state === 'captured');
 }
 
 /** Charges the part that was held back. */
@@ -60,9 +52,9 @@ export function approveFare(s: JobServices, id: string, agent: Author): Promise<
   return stepRide(s, id, 'approve_fare', agent, async (tx, job) => {
     const { ride, payments } = await loadRide(tx, id);
     if (ride.meteredKurus === null) return 'unchanged';
-    if (!canChargeMore(job, payments)) throw wrongStep(job);
+    if (!(await canChargeMore(tx, job, payments))) throw wrongStep(job);
     await tx.db.update(rides).set({ meteredKurus: null }).where(eq(rides.id, id));
     await closeAlert(tx, job, 'fare_review');
-    return { amountKurus: ride.meteredKurus, earningsKurus: ride.meteredKurus };
+    return { amountKurus: ride.meteredKurus, earningsKurus: driverShareKurus(ride.meteredKurus, ratesOf(ride)) };
   });
 }

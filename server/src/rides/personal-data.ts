@@ -1,5 +1,5 @@
 import { HOUR } from '@moto/contract/policy';
-import { and, eq, exists, inArray, isNotNull, lte, or, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, inArray, lte, or } from 'drizzle-orm';
 import { POSITIONS_KEPT_MS } from '../drivers/personal-data';
 import { jobsOf } from '../jobs/jobs';
 import { jobIdsWhere } from '../jobs/personal-data';
@@ -12,16 +12,6 @@ import { isUndisputed } from '../support/disputes';
 import { loadRides } from './queries';
 import { rides, trackPoints } from './tables';
 import { passengerView } from './views';
-
-/** Part of the ride's fare waits for an agent, so its card is still needed. */
-export function fareAwaitsApproval({ db }: Platform, jobId: SQLWrapper): SQL {
-  return exists(
-    db
-      .select()
-      .from(rides)
-      .where(and(eq(rides.id, jobId), isNotNull(rides.meteredKurus))),
-  );
-}
 
 async function forgetOldTracks(s: Platform): Promise<void> {
   const longAgo = after(s.clock.now(), -POSITIONS_KEPT_MS);

@@ -1,3 +1,5 @@
+import { defaultTariff } from '@moto/contract/default-tariff';
+import type { FareRates } from '@moto/contract/tariff';
 import { eq } from 'drizzle-orm';
 import { jobRows, type JobRow } from '../dispatch/job-rows';
 import { jobColumns } from '../drivers/on-job';
@@ -21,4 +23,8 @@ export const { find: findRide, list: loadRides } = jobRows<RideRow>((db) =>
 
 export async function loadRide(s: Platform, id: string): Promise<RideRow> {
   return orNotFound(await findRide(s, id));
+}
+
+export function ratesOf(ride: Ride): FareRates {
+  return ride.rates ?? defaultTariff;
 }

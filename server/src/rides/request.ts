@@ -1,8 +1,9 @@
 import type { Point } from '@moto/contract/common';
-import { fareKurusFor } from '@moto/contract/fares';
+import { driverShareKurus, fareKurusFor } from '@moto/contract/fares';
 import type { RoadRoute } from '@moto/contract/geo';
 import { metresBetween } from '@moto/contract/geometry';
 import type { RideEnds, RideRequest } from '@moto/contract/rides';
+import type { FareRates } from '@moto/contract/tariff';
 import { fieldsWithoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
@@ -10,10 +11,13 @@ import { startSearch } from '../dispatch/search';
 import type { BookingServices } from '../dispatch/services';
 import { coarsePlaceAt, createJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
-import { withPayment } from '../payments/holds';
+import { creditToward } from '../payments/credit';
+import { withPayment, type Charge } from '../payments/holds';
 import { findMethod } from '../payments/methods';
+import type { Visit } from '../payments/provider';
 import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
+import { currentTariff } from '../tariff/tariff';
 import { rides } from './tables';
 
 const SHORTEST_RIDE_M = 50;
@@ -33,11 +37,17 @@ function namedEnds({ geo }: BookingServices, ends: RideEnds & Partial<RideReques
   };
 }
 
-export async function estimateRide(s: BookingServices, ends: RideEnds): Promise<RoadRoute & { fareKurus: number }> {
+export async function estimateRide(
+  s: BookingServices,
+  ends: RideEnds,
+): Promise<RoadRoute & { fareKurus: number; rates: FareRates }> {
   const { pickup, drop } = namedEnds(s, ends);
   if (metresBetween(pickup, drop) < SHORTEST_RIDE_M) throw new Problem('ride_too_short');
   const route = orNotFound(await s.geo.route(pickup, drop, s.clock.now()), 'no_route');
-  return { ...route, fareKurus: fareKurusFor(route) };
+  const { fareBaseKurus, farePerKmKurus, farePerMinuteKurus, minimumFareKurus, fareSharePercent } =
+    await currentTariff(s);
+  const rates = { fareBaseKurus, farePerKmKurus, farePerMinuteKurus, minimumFareKurus, fareSharePercent };
+  return { ...route, fareKurus: fareKurusFor(route, rates), rates };
 }
 
 async function refuseSecondRide(s: Platform, customerId: string): Promise<void> {
@@ -50,15 +60,27 @@ export async function requestRide(
   customerId: string,
   id: string,
   request: RideRequest,
+  visit?: Visit,
 ): Promise<void> {
-  const { fareKurus, distanceM, durationS } = await estimateRide(s, request);
+  const { fareKurus, distanceM, durationS, rates } = await estimateRide(s, request);
   if (fareKurus > (request.fareKurus ?? fareKurus)) throw new Problem('fare_changed');
   const method = orNotFound(await findMethod(s, customerId, request.paymentMethodId));
   const { pickup, drop } = namedEnds(s, request);
   // Once before the card is touched, and again under the lock for two requests at once.
   await refuseSecondRide(s, customerId);
 
-  await withPayment(s, { jobId: id, method, amountKurus: fareKurus }, async (tx) => {
+  const dropArea = coarsePlaceAt(s, drop);
+  const creditKurus = creditToward(fareKurus, method.creditKurus, request.creditKurus);
+  const charge: Charge = {
+    jobId: id,
+    kind: 'ride',
+    neighbourhood: dropArea.neighbourhood,
+    method,
+    priceKurus: fareKurus,
+    creditKurus,
+    visit,
+  };
+  await withPayment(s, charge, async (tx) => {
     await lockUser(tx, customerId);
     await refuseSecondRide(tx, customerId);
     const job = await createJob(tx, {
@@ -68,12 +90,12 @@ export async function requestRide(
       customerId,
       places: tx.cipher.seal({ pickup, drop: { ...drop, note: '', building: '', floor: '', flat: '' } }),
       pickupArea: coarsePlaceAt(tx, pickup),
-      dropArea: coarsePlaceAt(tx, drop),
+      dropArea,
       amountKurus: fareKurus,
-      earningsKurus: fareKurus,
+      earningsKurus: driverShareKurus(fareKurus, rates),
       paysCash: method.kind === 'cash',
     });
-    await tx.db.insert(rides).values({ id, estimateKurus: fareKurus, distanceM, durationS });
+    await tx.db.insert(rides).values({ id, estimateKurus: fareKurus, distanceM, durationS, rates });
     await startSearch(tx, job);
   });
 }

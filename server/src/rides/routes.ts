@@ -1,6 +1,7 @@
 import type { RideView } from '@moto/contract/rides';
 import type { BookingServices } from '../dispatch/services';
 import { jobsOf, personalSideOf } from '../jobs/jobs';
+import { visitOf } from '../payments/provider';
 import type { Host } from '../platform/host';
 import { pageOf } from '../platform/paging';
 import { orNotFound } from '../platform/problem';
@@ -25,8 +26,8 @@ export function registerRides({ api }: Host, s: BookingServices): void {
 
   api.route('POST /rides/estimate', ({ body }) => estimateRide(s, body));
   api.creates('POST /rides', {
-    async create({ caller, body }, id) {
-      await requestRide(s, caller.id, id, body);
+    async create({ caller, body, reply }, id) {
+      await requestRide(s, caller.id, id, body, visitOf(reply));
       return passengerView(s, await loadRide(s, id));
     },
     replay: (_request, id) => findRide(s, id).then((row) => row && passengerView(s, row)),

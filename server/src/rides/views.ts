@@ -1,10 +1,11 @@
+import { fareLinesOf } from '@moto/contract/fares';
 import type { CustomerRide, DriverRide, RideStatus } from '@moto/contract/rides';
 import { driverJobBaseView, jobBaseView } from '../dispatch/views';
 import { driverCard } from '../drivers/views';
 import { stepTimes } from '../jobs/events';
 import { receiptPayment } from '../payments/views';
 import type { Platform } from '../platform/platform';
-import type { RideRow } from './queries';
+import { ratesOf, type RideRow } from './queries';
 import { rideRules } from './steps';
 
 export function passengerView(s: Platform, row: RideRow): CustomerRide {
@@ -14,7 +15,7 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
   return {
     audience: 'customer',
     ...jobBaseView(job, 'customer', now),
-    ...receiptPayment(row.payments),
+    ...receiptPayment(row),
     kind: 'ride',
     status: job.status as RideStatus,
     pickupLat: pickup.lat,
@@ -24,6 +25,7 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
     dropLng: drop.lng,
     dropText: drop.text,
     fareKurus: job.amountKurus,
+    fareLines: fareLinesOf(ride, job.amountKurus, ratesOf(ride)),
     estimateKurus: ride.estimateKurus,
     distanceM: ride.distanceM,
     durationS: ride.durationS,

@@ -1,8 +1,10 @@
+import { DAY } from '@moto/contract/policy';
 import { ticketTopic } from '@moto/contract/support';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { allPages, pageOf } from '../platform/paging';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
+import { deleteOldPhotos, deletePhotos } from './photos';
 import { ticketMessages, tickets } from './tables';
 import { threadOf, ticketsAfter, ticketSummaries } from './views';
 
@@ -27,7 +29,7 @@ export async function reassignUnpaidCases(tx: Platform, caseIds: string[], userI
 
 export const supportData: PersonalData = {
   tables: [
-    { table: tickets, exported: 'tickets', erased: 'erase', aged: 'kept' },
+    { table: tickets, exported: 'tickets', erased: 'erase', aged: 'expire' },
     { table: ticketMessages, exported: 'tickets', erased: 'erase', aged: 'kept' },
   ],
   async export(s, userId) {
@@ -41,7 +43,9 @@ export const supportData: PersonalData = {
   async erase(tx, { userId }) {
     const theirs = eq(tickets.userId, userId);
     const ticketIds = tx.db.select({ id: tickets.id }).from(tickets).where(theirs);
+    await deletePhotos(tx, theirs);
     await tx.db.delete(ticketMessages).where(inArray(ticketMessages.ticketId, ticketIds));
     await tx.db.delete(tickets).where(and(theirs, inArray(tickets.category, ticketTopic.options)));
   },
+  expire: { everyMs: DAY, run: deleteOldPhotos },
 };

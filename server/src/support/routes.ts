@@ -4,6 +4,7 @@ import type { Host } from '../platform/host';
 import { pageOf, wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import { attachPhoto, ticketPhoto } from './photos';
 import { tickets } from './tables';
 import { messageExists, openTicket, ownTicket, writeAsOwner } from './tickets';
 import { findTicket, latestTrips, ticketsAfter, ticketSummaries } from './views';
@@ -44,6 +45,11 @@ export function registerSupport({ api }: Host, s: Platform): void {
     },
     replay: async ({ caller, params }, id) => ((await messageExists(s, id)) ? view(caller.id, params.id) : undefined),
   });
+  api.route('PUT /tickets/:id/photo', async ({ caller, params, file }) => {
+    await attachPhoto(s, caller.id, params.id, file.bytes);
+    return view(caller.id, params.id);
+  });
+  api.route('GET /tickets/:id/photo', ({ caller, params }) => ticketPhoto(s, ownTicket(caller.id, params.id)));
   api.route('POST /tickets/:id/read', async ({ caller, params }) => {
     const [read] = await s.db.update(tickets).set({ unread: false }).where(ownTicket(caller.id, params.id)).returning();
     orNotFound(read);

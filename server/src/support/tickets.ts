@@ -21,7 +21,7 @@ interface NewMessage {
   text: string;
 }
 
-async function change(tx: Platform, id: string, fields: Partial<TicketRow>): Promise<void> {
+export async function changeTicket(tx: Platform, id: string, fields: Partial<TicketRow>): Promise<void> {
   const [ticket] = await tx.db.update(tickets).set(fields).where(eq(tickets.id, id)).returning();
   // The ticket goes with its owner's account, which may have been deleted since the ticket was read.
   const { userId, status } = orNotFound(ticket);
@@ -32,7 +32,10 @@ async function change(tx: Platform, id: string, fields: Partial<TicketRow>): Pro
 /** Both directions are filtered: an agent may learn no number, and may pass none on. */
 async function append(tx: Platform, from: TicketMessage['from'], message: NewMessage): Promise<void> {
   const text = tx.cipher.seal(withoutContactDetails(message.text, from === 'agent' ? 'user' : 'call_centre'));
-  await change(tx, message.ticketId, { status: from === 'agent' ? 'answered' : 'open', unread: from === 'agent' });
+  await changeTicket(tx, message.ticketId, {
+    status: from === 'agent' ? 'answered' : 'open',
+    unread: from === 'agent',
+  });
   await tx.db.insert(ticketMessages).values({ ...message, from, text, at: tx.clock.now() });
 }
 
@@ -55,11 +58,18 @@ export function writeAsOwner(s: Platform, message: NewMessage): Promise<void> {
   });
 }
 
-export function openTicket(s: Platform, userId: string, id: string, { text, ...about }: TicketInput): Promise<void> {
+/** A report of missing or wrong lines may have no words. */
+export function openTicket(
+  s: Platform,
+  userId: string,
+  id: string,
+  { text, ...about }: TicketInput & Partial<Pick<TicketRow, 'lines'>>,
+): Promise<void> {
   return transact(s, async (tx) => {
     if (about.jobId) orNotFound(await sideOf(tx, orNotFound(await findJob(tx, about.jobId)), userId));
     await tx.db.insert(tickets).values({ ...about, id, userId, createdAt: tx.clock.now() });
-    await writeAsOwner(tx, { id: randomUUID(), ticketId: id, authorId: userId, text });
+    if (text) await writeAsOwner(tx, { id: randomUUID(), ticketId: id, authorId: userId, text });
+    else await refreshDesks(tx);
   });
 }
 
@@ -68,7 +78,7 @@ export function replyAsAgent(tx: Platform, message: NewMessage): Promise<void> {
 }
 
 export function closeTicket(tx: Platform, id: string): Promise<void> {
-  return change(tx, id, { status: 'closed' });
+  return changeTicket(tx, id, { status: 'closed' });
 }
 
 export async function messageExists(s: Platform, id: string): Promise<boolean> {

@@ -50,14 +50,19 @@ export async function ticketSummaries(s: Platform, which: SQL | undefined, limit
     .from(ticketMessages)
     .where(inArray(ticketMessages.ticketId, ids))
     .orderBy(ticketMessages.ticketId, desc(ticketMessages.seq));
-  return rows.map(({ ticket: { id, category, status, unread, createdAt }, reference, job }) => {
-    const last = latest.find(({ ticketId }) => ticketId === id);
-    return {
-      ...{ id, reference, category, status, unread, createdAt: createdAt.toISOString() },
-      trip: job && tripOf(job),
-      lastMessage: last ? preview(messageView(s, last)) : null,
-    };
-  });
+  return rows.map(
+    ({ ticket: { id, category, status, unread, createdAt, lines, photoId, refundedKurus }, reference, job }) => {
+      const last = latest.find(({ ticketId }) => ticketId === id);
+      return {
+        ...{ id, reference, category, status, unread, createdAt: createdAt.toISOString() },
+        lines,
+        hasPhoto: photoId !== null,
+        refundedKurus,
+        trip: job && tripOf(job),
+        lastMessage: last ? preview(messageView(s, last)) : null,
+      };
+    },
+  );
 }
 
 const messagesOf = lookUp(

@@ -13,11 +13,14 @@ export async function faultyGateway() {
   const { db } = await sharedStore();
   const sandbox = createSandboxGateway(db);
   const faults: Record<MoneyCall, Fault[]> = { authorize: [], capture: [], refund: [] };
+  /** The calls that reached the provider. A real one would move money for each, so none may come twice. */
+  const calls: string[] = [];
   const flaky =
     (name: MoneyCall) =>
     async (...args: unknown[]) => {
       const fault = faults[name].shift();
       if (fault === 'before') throw new Error('timed out');
+      calls.push(`${name} ${args.find((arg) => typeof arg === 'number') ?? 'all'}`);
       const answer = await (sandbox[name] as (...args: unknown[]) => Promise<any>)(...args);
       if (fault === 'after') throw new Error('timed out');
       return answer;
@@ -28,5 +31,5 @@ export async function faultyGateway() {
     capture: flaky('capture'),
     refund: flaky('refund'),
   };
-  return { gateway, faults, books: () => db.select().from(sandboxHolds) };
+  return { gateway, faults, calls, books: () => db.select().from(sandboxHolds) };
 }

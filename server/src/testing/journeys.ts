@@ -1,3 +1,4 @@
+import { defaultTariff } from '@moto/contract/default-tariff';
 import { priceBasket } from '@moto/contract/pricing';
 import type { RequestOf } from '@moto/contract/routes';
 import { near, spot, type Courier, type Customer, type Partner, type TestServer } from './server';
@@ -19,6 +20,7 @@ export function checkoutBody(customer: Customer, partner: Partner, changes: Part
   const { totalKurus } = priceBasket(
     partner.menu,
     items.map((line) => ({ optionIds: [], note: '', ...line })),
+    defaultTariff,
   );
   const where = changes.addressId ? {} : { address: door };
   return {

@@ -1,16 +1,20 @@
 import type { DeskJob, JobRemedy } from '@moto/contract/desk';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, useConfirm, type ButtonProps } from '@/component/common';
 import { formatMoney } from '@/utils/format';
 import { useApplyRemedy } from '../queries';
+import { RefundSheet } from './RefundSheet';
 
 const variants: Record<JobRemedy, ButtonProps['variant']> = {
   reassign: 'primary',
   approve_fare: 'primary',
   cancel: 'danger',
-  refund: 'danger',
+  refund: 'outline',
+  pay_back: 'outline',
+  cash_paid: 'primary',
+  cash_not_paid: 'danger',
   seen: 'secondary',
 };
 
@@ -18,9 +22,15 @@ export function Remedies({ job }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm([job.id, ...job.remedies].join());
   const apply = useApplyRemedy();
+  const [refunding, setRefunding] = useState(false);
+  const amounts: Partial<Record<JobRemedy, number | null>> = {
+    approve_fare: job.meteredKurus,
+    pay_back: job.payBackKurus,
+  };
 
   async function take(remedy: JobRemedy): Promise<void> {
-    const amount = formatMoney((remedy === 'approve_fare' && job.meteredKurus) || job.amountKurus);
+    if (remedy === 'refund') return setRefunding(true);
+    const amount = formatMoney(amounts[remedy] ?? job.amountKurus - job.creditKurus);
     const sure =
       remedy === 'seen' ||
       (await confirm({
@@ -47,6 +57,7 @@ export function Remedies({ job }: { job: DeskJob }): ReactNode {
           className="shrink grow"
         />
       ))}
+      {refunding && <RefundSheet job={job} onClose={() => setRefunding(false)} />}
     </View>
   );
 }

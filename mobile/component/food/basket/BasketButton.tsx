@@ -1,9 +1,10 @@
-import { totalsOf } from '@moto/contract/pricing';
+import { subtotalOf } from '@moto/contract/pricing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, PINNED_TEXT_SCALE, ProgressBar, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
+import { useTariff } from '@/services/service';
 import { useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
 import { nextGoal } from './goal';
@@ -12,13 +13,14 @@ import { dishCount } from './lines';
 /** Draws nothing while the basket is empty. `withGoal` adds how far it is to the minimum or to free delivery. */
 export function BasketButton({ withGoal }: { withGoal?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const tariff = useTariff();
   const lines = useAppSelector((state) => state.basket.lines);
   if (lines.length === 0) return null;
-  const { subtotalKurus } = totalsOf(lines);
-  const goal = nextGoal(subtotalKurus);
+  const subtotalKurus = subtotalOf(lines);
+  const goal = withGoal && tariff && nextGoal(subtotalKurus, tariff);
   return (
     <>
-      {withGoal && (
+      {goal && (
         <View className="gap-1.5">
           <View className="flex-row items-center gap-1.5">
             <Icon name="scooter" size={18} />

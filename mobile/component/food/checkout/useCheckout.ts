@@ -1,11 +1,13 @@
 import type { Totals } from '@moto/contract/basket';
+import { defaultTariff } from '@moto/contract/default-tariff';
 import type { CustomerOrder, Wishes } from '@moto/contract/orders';
-import { policy } from '@moto/contract/policy';
 import { totalsOf } from '@moto/contract/pricing';
 import type { RestaurantPage } from '@moto/contract/restaurants';
+import type { Tariff } from '@moto/contract/tariff';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { usePaymentChoice, type PaymentChoice } from '@/component/payments/usePaymentChoice';
 import { useOnline } from '@/services/network';
+import { useTariff } from '@/services/service';
 import { checkoutChanged, linesRepriced, type BasketRestaurant } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { asRequested, reprice, type MenuChange } from '../basket/lines';
@@ -20,6 +22,7 @@ export interface Checkout {
   restaurant: BasketRestaurant;
   /** The restaurant as it is now. Undefined while it loads, and offline after a restart. */
   today: RestaurantPage | undefined;
+  tariff: Tariff;
   totals: Totals;
   wishes: Wishes;
   payment: PaymentChoice;
@@ -43,7 +46,9 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
   ]);
 
   const { method } = payment;
-  const totals = totalsOf(basket.lines);
+  const loadedTariff = useTariff();
+  const tariff = loadedTariff ?? defaultTariff;
+  const totals = totalsOf(basket.lines, tariff);
   const wishes = wishesThatApply(basket.wishes, method?.kind, totals.totalKurus);
   const contents = { items: basket.lines.map(asRequested), totalKurus: totals.totalKurus, note: basket.note, wishes };
   const placing = usePlaceOrder(
@@ -57,15 +62,16 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
   const obstacles: [Obstacle, boolean][] = [
     ['offline', !online],
     ['closed', current?.open === false],
-    ['minimum', totals.subtotalKurus < policy.orders.minimumKurus],
+    ['minimum', totals.subtotalKurus < tariff.minimumOrderKurus],
     ['tooFar', outOfReach],
-    ['loading', (!forOrder && saved.isPending) || payment.methods.isPending],
+    ['loading', !loadedTariff || (!forOrder && saved.isPending) || payment.methods.isPending],
     ['address', !forOrder],
     ['payment', !method],
   ];
   return {
     restaurant,
     today,
+    tariff,
     totals,
     wishes,
     payment,

@@ -1,13 +1,27 @@
-import { policy } from '@moto/contract/policy';
 import type { ListedRestaurant } from '@moto/contract/restaurants';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Cover, Icon, StatusChip, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
+import { useTariff } from '@/services/service';
 import { formatDistance, formatMoney } from '@/utils/format';
 import { FavouriteButton } from '../FavouriteButton';
 import { etaRange } from '../wording';
+
+function DeliveryTerms(): ReactNode {
+  const { t } = useTranslation();
+  const tariff = useTariff();
+  if (!tariff) return null;
+  const { deliveryFeeKurus, freeDeliveryFromKurus } = tariff;
+  if (deliveryFeeKurus === 0) return <Text variant="smallStrong">{formatMoney(0)}</Text>;
+  return (
+    <>
+      <Text variant="smallStrong">{formatMoney(deliveryFeeKurus)} ·</Text>
+      <Text variant="small">{t('food.list.freeFrom', { amount: formatMoney(freeDeliveryFromKurus) })}</Text>
+    </>
+  );
+}
 
 export const RestaurantCard = memo(function RestaurantCard({
   restaurant,
@@ -33,10 +47,7 @@ export const RestaurantCard = memo(function RestaurantCard({
           <View className="flex-row flex-wrap items-center gap-x-1">
             <Text variant="small">{t(`food.categories.${category}`)} ·</Text>
             <Icon name="scooter" size={16} />
-            <Text variant="smallStrong">{formatMoney(policy.orders.deliveryFeeKurus)} ·</Text>
-            <Text variant="small">
-              {t('food.list.freeFrom', { amount: formatMoney(policy.orders.freeDeliveryFromKurus) })}
-            </Text>
+            <DeliveryTerms />
           </View>
           {matchedDishes.length > 0 && (
             <Text variant="label" numberOfLines={2}>

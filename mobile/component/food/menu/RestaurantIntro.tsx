@@ -1,4 +1,3 @@
-import { policy } from '@moto/contract/policy';
 import type { Restaurant } from '@moto/contract/restaurants';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeliveryAddressCard } from '@/component/addresses/DeliveryAddressCard';
 import { Cover, HEADER_HEIGHT, Icon, StatusChip, Text } from '@/component/common';
+import { useTariff } from '@/services/service';
 import { formatMoney } from '@/utils/format';
 import { ClosedBanner } from '../ClosedBanner';
 import { etaRange } from '../wording';
@@ -17,10 +17,13 @@ export const RestaurantIntro = memo(function RestaurantIntro({ restaurant }: { r
   const { top } = useSafeAreaInsets();
   const coverHeight = useCoverHeight();
   const eta = restaurant.open && etaRange(restaurant);
-  const terms = t('food.menu.terms', {
-    fee: formatMoney(policy.orders.deliveryFeeKurus),
-    minimum: formatMoney(policy.orders.minimumKurus),
-  });
+  const tariff = useTariff();
+  const terms =
+    tariff &&
+    t('food.menu.terms', {
+      fee: formatMoney(tariff.deliveryFeeKurus),
+      minimum: formatMoney(tariff.minimumOrderKurus),
+    });
   return (
     <>
       <Cover picture={restaurant} around={restaurant.coverArt} height={top + HEADER_HEIGHT + coverHeight} />

@@ -1,19 +1,9 @@
 import { dishFields, menuName, type OwnDish } from '@moto/contract/menu-editing';
-import { asDishPrice, parsePrice, writePrice, type PriceFault } from '@moto/contract/menu-prices';
+import { asDishPrice, parsePrice } from '@moto/contract/menu-prices';
 import type { OptionGroup } from '@moto/contract/restaurants';
-import { t } from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { currentLanguage } from '@/i18n/language';
-
-function typedPrice(read: (typed: string) => number | PriceFault): z.ZodType<number, string> {
-  return z.string().transform((value, context) => {
-    const price = read(value);
-    if (typeof price === 'number') return price;
-    context.addIssue({ code: 'custom', message: t(`partner.faults.${price}`, { value }) });
-    return NaN;
-  });
-}
+import { priceAsTyped, typedPrice } from '@/utils/typedPrice';
 
 const option = z.object({
   id: z.string().optional(),
@@ -36,7 +26,7 @@ export type DishFields = z.output<typeof dishForm>;
 export type DishForm = UseFormReturn<TypedDish, unknown, DishFields>;
 type TypedGroup = TypedDish['optionGroups'][number];
 
-const priceText = (kurus: number): string => (kurus ? writePrice(kurus, currentLanguage() === 'tr' ? ',' : '.') : '');
+const priceText = (kurus: number): string => (kurus ? priceAsTyped(kurus) : '');
 
 export const blankOption = { name: '', priceKurus: '' };
 export const blankGroup: TypedGroup = { name: '', min: 0, max: 1, options: [blankOption] };

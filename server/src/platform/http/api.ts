@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import { SECOND } from '@moto/contract/policy';
 import { problem } from '@moto/contract/problems';
 import type { RouteSpec } from '@moto/contract/route';
@@ -20,7 +21,8 @@ export type ApiRequest<Key extends Route> = ParsedRequestOf<Key> & {
   reply: FastifyReply;
 };
 
-type Answer<Key extends Route> = ResponseOf<Key> | EncodedJson<ResponseOf<Key>>;
+type Streamed<Key extends Route> = ResponseOf<Key> extends Uint8Array ? Readable : never;
+type Answer<Key extends Route> = ResponseOf<Key> | EncodedJson<ResponseOf<Key>> | Streamed<Key>;
 type Handler<Key extends Route> = (request: ApiRequest<Key>) => Answer<Key> | Promise<Answer<Key>>;
 type CreatingRoute = { [Key in Route]: Routes[Key] extends { creates: true } ? Key : never }[Route];
 

@@ -7,7 +7,7 @@ import { SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { GAP, type Bus } from '../bus';
-import { eventsOf, sessionsOf, watchersOf } from '../events';
+import { eventsOf, EVERYONE, sessionsOf, watchersOf } from '../events';
 import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { tokenOf, type Authenticate, type Caller } from './caller';
@@ -161,6 +161,7 @@ export class Sockets {
     const subscriptions = [
       () => hearOwn([]),
       () => hearWatched([]),
+      this.s.bus.subscribe(eventsOf(EVERYONE), send),
       this.s.bus.subscribe(sessionsOf(caller.id), recheck),
       () => clearInterval(rechecking),
     ];

@@ -1,9 +1,17 @@
 import { routes, type Route } from '@moto/contract/routes';
 import type { FastifyInstance } from 'fastify';
+import { CALLBACK_PATH, CHALLENGE_PATH, RETURN_PATH } from '../../payments/challenges';
 import { CARD_FORM_PATH } from '../../payments/sandbox/gateway';
 
 /** Outside the contract. Each answers everyone alike, but for the socket, whose frames are watched. */
-const pages = ['/ws', '/openapi.json', CARD_FORM_PATH];
+const pages = [
+  '/ws',
+  '/openapi.json',
+  CARD_FORM_PATH,
+  CALLBACK_PATH,
+  `${CHALLENGE_PATH}/:reference`,
+  `${RETURN_PATH}/:reference`,
+];
 
 /** Read from the router's own listing, where a path continues the one that it is indented under. */
 function served(http: FastifyInstance) {

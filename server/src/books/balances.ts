@@ -1,0 +1,70 @@
+import type { List } from '@moto/contract/common';
+import { fold } from '@moto/contract/folding';
+import type { LedgerAccountView } from '@moto/contract/ledger';
+import type { ParsedRequestOf, ResponseOf } from '@moto/contract/routes';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { ledgerAccounts } from '../ledger/tables';
+import type { AccountRef } from '../ledger/accounts';
+import type { Platform } from '../platform/platform';
+import { orNotFound } from '../platform/problem';
+
+const { id, key, kind, ownerId, balanceKurus } = ledgerAccounts;
+
+const ofRestaurant = (column: SQL): SQL => sql`(select ${column} from restaurants where id = ledger_accounts.owner_id)`;
+const plate = sql`(select plate from drivers where user_id = ledger_accounts.owner_id)`;
+
+/** For a row of `ledger_accounts`. A customer's credit is never named. */
+export const ownerName = sql<string | null>`case ledger_accounts.kind
+  when 'restaurant' then ${ofRestaurant(sql`name`)}
+  when 'driver' then (select first_name from users where id = ledger_accounts.owner_id)
+end`;
+
+const accountFields = {
+  id,
+  key,
+  ownerId,
+  kind: sql<LedgerAccountView['kind']>`${kind}`,
+  name: ownerName,
+  detail: sql<string | null>`coalesce(${plate}, ${ofRestaurant(sql`neighbourhood`)})`,
+  balanceKurus: sql`-${balanceKurus}`.mapWith(Number),
+};
+
+export async function accountById(s: Platform, accountId: string): Promise<LedgerAccountView & AccountRef> {
+  const [account] = await s.db
+    .select(accountFields)
+    .from(ledgerAccounts)
+    .where(and(eq(id, accountId), inArray(kind, ['restaurant', 'driver'])));
+  return orNotFound(account);
+}
+
+/** The cursor is an offset, since balances move while someone reads the list. */
+export async function listAccounts(
+  s: Platform,
+  wanted: ParsedRequestOf<'GET /desk/ledger/accounts'>['query'],
+): Promise<List<LedgerAccountView>> {
+  const offset = Number(wanted.cursor ?? 0);
+  const end = offset + wanted.limit;
+  const all = s.db
+    .select(accountFields)
+    .from(ledgerAccounts)
+    .where(eq(kind, wanted.kind))
+    .orderBy(desc(sql`abs(${balanceKurus})`), id);
+  const searchable = (text: string): string => fold(text).replaceAll(' ', '');
+  // A city has a few thousand accounts, and only our own folding reads Turkish names as people type them.
+  const matching = wanted.q
+    ? (await all).filter(({ name, detail }) => searchable([name, detail].join('\n')).includes(searchable(wanted.q)))
+    : await all.limit(end + 1);
+  return { items: matching.slice(offset, end), nextCursor: matching.length > end ? String(end) : null };
+}
+
+export function balancesByKind(s: Platform): Promise<ResponseOf<'GET /desk/ledger/balances'>['items']> {
+  return s.db
+    .select({
+      kind,
+      owedKurus: sql`-sum(least(${balanceKurus}, 0))`.mapWith(Number),
+      heldKurus: sql`sum(greatest(${balanceKurus}, 0))`.mapWith(Number),
+    })
+    .from(ledgerAccounts)
+    .groupBy(kind)
+    .orderBy(kind);
+}

@@ -1,0 +1,84 @@
+import type { Tariff } from '@moto/contract/tariff';
+import { and, eq, inArray } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { changeJob, type Author } from '../jobs/changes';
+import { lockJob } from '../jobs/jobs';
+import type { JobServices } from '../jobs/services';
+import { wrongStep } from '../jobs/steps';
+import { jobs, type Job } from '../jobs/tables';
+import { onlyRow } from '../platform/database/database';
+import type { Platform } from '../platform/platform';
+import { Problem } from '../platform/problem';
+import { closeCases, openCase } from '../support/cases';
+import { payableKurus } from './amounts';
+import { payments, type Payment, type Refund } from './tables';
+import { paidAfterAllUntil, paymentsOfJob, refundsOfJob } from './views';
+
+/** Cash that has been refunded cannot turn out to be unpaid: the customer would keep credit for money they never gave. */
+export function agentMayRecordCash(job: Job, [cash]: Payment[], refunds: Refund[], paid: boolean): boolean {
+  if (!job.completed || !cash) return false;
+  if (cash.state === 'collected') return !paid && cash.captureKurus > 0 && refunds.length === 0;
+  return cash.state === 'due' || (cash.state === 'unpaid' && paid);
+}
+
+async function setCashBar(tx: Platform, customerId: string | null, cashBarred: boolean): Promise<void> {
+  if (customerId) await tx.db.update(users).set({ cashBarred }).where(eq(users.id, customerId));
+}
+
+async function hasPaymentIn(s: Platform, customerId: string, states: Payment['state'][]): Promise<boolean> {
+  const [found] = await s.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .innerJoin(payments, eq(payments.jobId, jobs.id))
+    .where(and(eq(jobs.customerId, customerId), inArray(payments.state, states)))
+    .limit(1);
+  return found !== undefined;
+}
+
+/** Records whether a completed job's cash was paid. Saying the same again changes nothing. The caller holds its lock. */
+export async function recordCash(tx: JobServices, job: Job, author: Author, paid: boolean): Promise<Job> {
+  const all = await paymentsOfJob(tx, job.id);
+  const cash = onlyRow(all);
+  if (cash.state === (paid ? 'collected' : 'unpaid')) return job;
+  const allowed =
+    author.by === 'agent'
+      ? agentMayRecordCash(job, all, await refundsOfJob(tx, job.id), paid)
+      : job.completed && (cash.state === 'due' || paidAfterAllUntil(all, tx.clock.now()) !== null);
+  if (!allowed) throw wrongStep(job);
+
+  const outcome: Partial<Payment> = paid
+    ? { state: 'collected', failed: false, captureKurus: payableKurus(job, all), unpaidAt: null }
+    : { state: 'unpaid', failed: true, captureKurus: 0, unpaidAt: tx.clock.now() };
+  await tx.db.update(payments).set(outcome).where(eq(payments.reference, cash.reference));
+  if (!paid) {
+    await setCashBar(tx, job.customerId, true);
+    await openCase(tx, job, 'not_paid');
+  } else if (cash.state === 'unpaid') {
+    await closeCases(tx, job, 'not_paid');
+    const owesForAnother = job.customerId !== null && (await hasPaymentIn(tx, job.customerId, ['unpaid']));
+    if (!owesForAnother) await setCashBar(tx, job.customerId, false);
+  }
+  return changeJob(tx, job, { action: paid ? 'cash_collected' : 'not_paid', author });
+}
+
+/** The driver's word on the cash of their job. */
+export async function reportCash(tx: JobServices, jobId: string, driverId: string, paid: boolean): Promise<void> {
+  const job = await lockJob(tx, jobId);
+  if (job.driverId !== driverId) throw new Problem('not_found');
+  await recordCash(tx, job, { by: 'driver', userId: driverId }, paid);
+}
+
+/** Most orders are under both ceilings, and cost no query. */
+export async function enforceCashCeiling(
+  s: Platform,
+  tariff: Tariff,
+  customerId: string,
+  cashKurus: number,
+): Promise<void> {
+  const { firstCashOrderKurus, largestCashOrderKurus } = tariff;
+  const forNewcomers = Math.min(firstCashOrderKurus, largestCashOrderKurus);
+  if (cashKurus <= forNewcomers) return;
+  const hasPaid = await hasPaymentIn(s, customerId, ['captured', 'collected']);
+  const limitKurus = hasPaid ? largestCashOrderKurus : forNewcomers;
+  if (cashKurus > limitKurus) throw new Problem('cash_order_too_large', { limitKurus });
+}

@@ -1,0 +1,9 @@
+import { EVERYONE, publish } from '../platform/events';
+import type { Host } from '../platform/host';
+import { ANNOUNCE } from './changes';
+import { currentTariff, type TariffServices } from './tariff';
+
+export function registerTariff({ api, due }: Host, s: TariffServices): void {
+  api.route('GET /tariff', () => currentTariff(s));
+  due.on(ANNOUNCE, () => Promise.resolve(publish(s, EVERYONE, 'tariff.changed', {})));
+}
