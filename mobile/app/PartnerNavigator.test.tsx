@@ -25,7 +25,7 @@ const placed: RestaurantOrder = {
     endedAt: null,
   },
   ...{ subtotalKurus: 24_000, deliveryFeeKurus: 1500, totalKurus: 25_500, note: '', noCutlery: false },
-  ...{ delayMinutes: 0, endReason: null, courierMinutes: null, needsAcknowledgement: false },
+  ...{ delayMinutes: 0, endReason: null, courierMinutes: null, needsAcknowledgement: false, refunds: [] },
   items: [
     {
       menuItemId: uuid(4),

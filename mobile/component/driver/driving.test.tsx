@@ -60,6 +60,7 @@ const ride: DriverRide = {
   waitEndsAt: inMinutes(-1),
   withAgent: false,
   unpaid: false,
+  paidAfterAll: null,
   pickup: { lat: 40.99, lng: 29.03, text: 'Şair Nefi Sokağı 14' },
   dropArea: area,
   drop: null,

@@ -27,7 +27,7 @@ const menu: OwnMenu = {
 const order: RestaurantOrder = {
   ...{ id: uuid(12), code: 'K7M4', version: 1, createdAt: now, endedAt: null, calls: [], answerBy: now },
   ...{ kind: 'order', audience: 'restaurant', status: 'placed', note: '', noCutlery: true, delayMinutes: 0 },
-  ...{ subtotalKurus: 12_000, deliveryFeeKurus: 1500, totalKurus: 13_500, needsAcknowledgement: false },
+  ...{ subtotalKurus: 12_000, deliveryFeeKurus: 1500, totalKurus: 13_500, needsAcknowledgement: false, refunds: [] },
   ...{ foodDueAt: null, readyAt: null, acceptedAt: null, endReason: null, courierMinutes: null },
   items: [
     {

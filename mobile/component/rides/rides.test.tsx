@@ -35,6 +35,10 @@ const searching: CustomerRide = {
   endReason: null,
   paymentMethodId: cash.id,
   paymentStatus: 'cash_due',
+  creditKurus: 0,
+  refundedKurus: 0,
+  refunds: [],
+  fareLines: [],
   payment: { kind: 'cash', last4: null, releasedAt: null },
 };
 
