@@ -19,6 +19,7 @@ export const limits = {
   lineQuantity: 99,
   amountKurus: 100_000_000,
   noteLength: 500,
+  basketNotesLength: 3000,
   ticketMessageLength: 5000,
   searchLength: 200,
   addresses: 50,
@@ -26,6 +27,7 @@ export const limits = {
   codesPerQuarterHour: 5,
   codesPerDay: 10,
   codeTries: 5,
+  unfinishedOrders: 10,
   unfinishedCashOrders: 3,
   /** From one person to each other side of a job. */
   callsPerPersonAndSide: 10,

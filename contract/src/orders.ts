@@ -227,6 +227,8 @@ export const orderRoutes = {
 export const orderProblems = {
   basket_changed: 409,
   restaurant_closed: 409,
+  notes_too_long: 422,
+  too_many_orders: 409,
   too_many_cash_orders: 409,
   last_line: 409,
   already_reported: 409,

@@ -9,6 +9,7 @@ import type { ImageSource } from 'expo-image';
 import { serverUrl } from '@/environment/server';
 import { store } from '@/store/store';
 import { ApiError } from './errors';
+import { revalidateWithETags } from './etags';
 import { formPart, saveFile, type PickedFile } from './files';
 import { endSession } from './session';
 
@@ -31,6 +32,7 @@ axiosRetry(http, {
   retryCondition: (error) => (error.response ? isProxyFailure(error.response) : !isCancel(error)),
   retryDelay: (attempt) => attempt * 300,
 });
+revalidateWithETags(http);
 
 const currentToken = (): string | null => store.getState().session.token;
 const bearer = (token: string | null): Record<string, string> => (token ? { Authorization: `Bearer ${token}` } : {});

@@ -6,13 +6,16 @@ import type { PickedFile } from './files';
 import { showToast } from './toast';
 
 const LONGEST_SIDE = 2000;
+const MAY_BE_TRANSPARENT = /^image\/(png|webp|gif|avif|svg)/;
 
 /** The server reads no HEIC, and keeps no more pixels than these. */
-async function asJpeg({ uri, width, height }: ImagePickerAsset): Promise<PickedFile> {
+async function forUpload({ uri, width, height, mimeType }: ImagePickerAsset): Promise<PickedFile> {
   const picture = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) picture.resize({ [width > height ? 'width' : 'height']: LONGEST_SIDE });
-  const saved = await (await picture.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+  // As a JPEG, whatever is transparent would turn black. The server puts it on white.
+  const format = MAY_BE_TRANSPARENT.test(mimeType ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await (await picture.renderAsync()).saveAsync({ format, compress: 0.85 });
+  return { uri: saved.uri, name: `photo.${format}`, mimeType: `image/${format}` };
 }
 
 /** A photo ready to upload, or null when there is none. The user has then backed out, or been told why. */
@@ -23,7 +26,7 @@ export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFil
       return null;
     }
     const asset = (await (source === 'camera' ? launchCameraAsync() : launchImageLibraryAsync())).assets?.[0];
-    return asset ? await asJpeg(asset) : null;
+    return asset ? await forUpload(asset) : null;
   } catch {
     showToast({ title: t('problems.picture_unreadable'), tone: 'error' });
     return null;

@@ -2,7 +2,6 @@ import type { DriverJob } from '@moto/contract/driving';
 import { SECOND } from '@moto/contract/policy';
 import { goOffline, goOnline } from '../drivers/presence';
 import { reportCash } from '../payments/cash';
-import { GAP } from '../platform/bus';
 import { onlyRow } from '../platform/database/database';
 import { publish } from '../platform/events';
 import type { Host } from '../platform/host';
@@ -15,7 +14,7 @@ import { ADVANCE, advanceSearch } from './search';
 import type { DispatchServices } from './services';
 import { watchAssignedJobs } from './watch';
 
-export function registerDispatch({ api, sockets, due, http }: Host, s: DispatchServices): void {
+export function registerDispatch({ api, sockets, due, health }: Host, s: DispatchServices): void {
   api.route('GET /driver/me', ({ caller }) => driverHome(s, caller.id));
   api.route('GET /driver/jobs', ({ caller, query }) => pastJobs(s, caller.id, query));
   api.route('POST /driver/online', async ({ caller, body: { online, lat, lng } }) => {
@@ -55,8 +54,5 @@ export function registerDispatch({ api, sockets, due, http }: Host, s: DispatchS
   api.route('POST /jobs/:id/not-paid', ({ caller, params }) => answerForCash(caller.id, params.id, false));
 
   due.on(ADVANCE, (jobId) => advanceSearch(s, jobId));
-  let listeningSince = s.clock.now();
-  const stopWatching = s.bus.subscribe(GAP, () => (listeningSince = s.clock.now()));
-  http.addHook('onClose', () => stopWatching());
-  due.every('dispatch.watch', 10 * SECOND, () => watchAssignedJobs(s, listeningSince));
+  due.every('dispatch.watch', 10 * SECOND, () => watchAssignedJobs(s, health.availableSince));
 }

@@ -8,7 +8,7 @@ import { priceBasket } from '@moto/contract/pricing';
 import type { MenuItem } from '@moto/contract/restaurants';
 import type { Tariff } from '@moto/contract/tariff';
 import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
 import type { BookingServices } from '../dispatch/services';
 import { estimatedRideS } from '../geo/travel-time';
@@ -29,6 +29,7 @@ import { isOpen } from '../restaurants/opening';
 import { restaurantById } from '../restaurants/restaurants';
 import { currentTariff } from '../tariff/tariff';
 import { answerBy } from './kitchen';
+import { countUnfinishedOrders, enforceNotesLimit, enforceOrderLimit, lockedUnfinishedOrderCount } from './limits';
 import { requireDoor } from './pin';
 import { courierPayKurus } from './road-time';
 import { orders } from './tables';
@@ -41,11 +42,7 @@ function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): 
 }
 
 function priceAsShown(menu: MenuItem[], { items, totalKurus }: Checkout, tariff: Tariff): PricedBasket {
-  const basket = priceBasket(
-    menu,
-    items.map((line) => ({ ...line, note: withoutContactDetails(line.note) })),
-    tariff,
-  );
+  const basket = priceBasket(menu, items, tariff);
   if (basket.dropped.length > 0 || basket.totalKurus !== totalKurus) throw new Problem('basket_changed', { basket });
   if (basket.subtotalKurus < tariff.minimumOrderKurus) throw new Problem('below_minimum');
   return basket;
@@ -67,7 +64,8 @@ async function enforceCashLimit(tx: Platform, customerId: string): Promise<void>
   if (unfinished >= limits.unfinishedCashOrders) throw new Problem('too_many_cash_orders');
 }
 
-const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert>) =>
+/** It also counts the customer's orders, which saves checkout a round trip. */
+const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert & { customerId: string }>) =>
   db
     .insert(orders)
     .values(
@@ -85,10 +83,10 @@ const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert>) =>
         'roadS',
       ),
     )
-    .returning(),
+    .returning({ ...getTableColumns(orders), unfinishedOrders: lockedUnfinishedOrderCount($.customerId) }),
 );
 
-/** Everything that can be refused is checked before the card is touched. */
+/** Everything that can be refused is checked before the card is touched, and before any text is filtered. */
 export async function placeOrder(
   s: BookingServices,
   customerId: string,
@@ -96,8 +94,9 @@ export async function placeOrder(
   request: Checkout,
   visit?: Visit,
 ): Promise<CustomerOrder> {
+  enforceNotesLimit(request);
   const now = s.clock.now();
-  const [tariff, restaurant, chosen, menu, ownMethod] = await Promise.all([
+  const [tariff, restaurant, chosen, menu, ownMethod, unfinishedBefore] = await Promise.all([
     currentTariff(s),
     restaurantById(s, request.restaurantId),
     request.addressId ? findAddress(s, customerId, request.addressId) : request.address,
@@ -107,19 +106,21 @@ export async function placeOrder(
       request.items.map((line) => line.menuItemId),
     ),
     findMethod(s, customerId, request.paymentMethodId),
+    countUnfinishedOrders(s, customerId),
   ]);
+  enforceOrderLimit(unfinishedBefore + 1);
   if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
-  const drop = doorForCourier(orNotFound(chosen));
-  if (!deliversTo(restaurant, drop)) throw new Problem('outside_radius');
-  requireDoor(s.geo, drop);
-  const dropArea = coarsePlaceAt(s, drop);
+  const door = orNotFound(chosen);
+  if (!deliversTo(restaurant, door)) throw new Problem('outside_radius');
+  requireDoor(s.geo, door);
+  const dropArea = coarsePlaceAt(s, door);
   const basket = priceAsShown(menu, request, tariff);
   const method = orNotFound(ownMethod);
   const priceKurus = basket.totalKurus;
   const creditKurus = creditToward(priceKurus, method.creditKurus, request.creditKurus);
   const wishes = wishesFor(method.kind, request.wishes, priceKurus - creditKurus);
   if (method.kind === 'cash') await enforceCashCeiling(s, tariff, customerId, priceKurus - creditKurus);
-  const earningsKurus = await courierPayKurus(s, tariff, restaurant, drop);
+  const earningsKurus = await courierPayKurus(s, tariff, restaurant, door);
 
   const charge: Charge = {
     jobId: id,
@@ -130,6 +131,8 @@ export async function placeOrder(
     creditKurus,
     visit,
   };
+  const drop = doorForCourier(door);
+  const items = basket.items.map((line) => ({ ...line, note: withoutContactDetails(line.note), removed: false }));
   return withPayment(s, charge, async (tx, payment) => {
     if (method.kind === 'cash') await enforceCashLimit(tx, customerId);
     const { lat, lng, name, street, neighbourhood } = restaurant;
@@ -150,7 +153,8 @@ export async function placeOrder(
       id,
       restaurantId: restaurant.id,
       addressId: request.addressId,
-      items: basket.items.map((line) => ({ removed: false, ...line })),
+      customerId,
+      items,
       subtotalKurus: basket.subtotalKurus,
       deliveryFeeKurus: basket.deliveryFeeKurus,
       commissionPercent: restaurant.commissionPercent ?? tariff.commissionPercent,
@@ -158,15 +162,17 @@ export async function placeOrder(
       wishes,
       roadS: Math.round(estimatedRideS(restaurant, drop, now)),
     });
+    const { unfinishedOrders, ...order } = onlyRow(inserted);
+    enforceOrderLimit(unfinishedOrders);
     await schedule(tx, orderTasks.unanswered, id, answerBy(job));
     const row = {
-      job: { outOfCalls: [], ...job },
-      order: onlyRow(inserted),
+      job: { ...job, outOfCalls: [] },
+      order,
       restaurant,
       payments: [payment],
       refunds: [],
       events: [],
     };
-    return customerView(tx, { driver: null, driverName: null, ...row });
+    return customerView(tx, { ...row, driver: null, driverName: null });
   });
 }

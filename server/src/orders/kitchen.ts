@@ -15,6 +15,9 @@ import { roadSeconds } from './road-time';
 import { stepOrder } from './steps';
 import { orderTasks } from './tasks';
 
+/** A deadline that runs later than this shows that the service itself was not working. */
+const ON_TIME_MS = 2 * MINUTE;
+
 export function answerBy(job: Job): Date {
   return after(job.createdAt, policy.orders.answerWithinMs);
 }
@@ -44,14 +47,19 @@ export function accept(s: BookingServices, id: string, taker: Taker, preparation
 }
 
 export function reject(s: BookingServices, id: string, taker: Taker, endReason: OrderEndReason): Promise<Job> {
-  return stepOrder(s, id, 'reject', taker, async ({ tx, order, by }) => {
-    await (by === 'system' ? noteOrderUnanswered : noteOrderAnswered)(tx, order.restaurantId);
+  return stepOrder(s, id, 'reject', taker, async ({ tx, order }) => {
+    await noteOrderAnswered(tx, order.restaurantId);
     return { order: { endReason } };
   });
 }
 
-export function rejectUnanswered(s: BookingServices, id: string): Promise<Job> {
-  return reject(s, id, bySystem, 'unanswered');
+/** It counts against the kitchen only if the service was there to be answered for the whole of the wait. */
+export function rejectUnanswered(s: BookingServices, id: string, availableSince: Date): Promise<Job> {
+  return stepOrder(s, id, 'reject', bySystem, async ({ tx, job, order }) => {
+    const couldAnswer = availableSince <= job.createdAt && tx.clock.now() < after(answerBy(job), ON_TIME_MS);
+    if (couldAnswer) await noteOrderUnanswered(tx, order.restaurantId);
+    return { order: { endReason: 'unanswered' } };
+  });
 }
 
 export function markReady(s: BookingServices, id: string, taker: Taker): Promise<Job> {

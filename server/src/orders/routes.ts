@@ -36,7 +36,7 @@ const sideOfRole: Record<Role, Party> = {
 
 type StepRoute = Parameters<Host['api']['route']>[0] & `POST /orders/:id/${string}`;
 
-export function registerOrders({ api, due }: Host, s: BookingServices): void {
+export function registerOrders({ api, due, health }: Host, s: BookingServices): void {
   /** Someone who holds two sides gets the preferred one, and otherwise the customer's. */
   async function viewFor(userId: string, id: string, preferred?: Party): Promise<OrderView> {
     const row = await loadOrder(s, id);
@@ -105,7 +105,7 @@ export function registerOrders({ api, due }: Host, s: BookingServices): void {
   step('POST /orders/:id/move-pin', (id, by, { body }) => movePin(s, id, by, body));
   step('POST /orders/:id/edit-door', (id, by, { body }) => editDoor(s, id, by, body));
 
-  due.on(orderTasks.unanswered, (id) => rejectUnanswered(s, id));
+  due.on(orderTasks.unanswered, (id) => rejectUnanswered(s, id, health.availableSince));
   due.on(orderTasks.preparing, (id) => stepOrder(s, id, 'prepare', bySystem));
   due.on(orderTasks.findCourier, (id) => findCourier(s, id));
 }

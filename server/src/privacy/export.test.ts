@@ -49,6 +49,10 @@ test('a history longer than a page is exported whole', async () => {
   const server = await startServer();
   const [customer, partner] = [await server.customer(), await server.partner()];
   const placed: string[] = [];
-  while (placed.length <= ALL_PAGES_LIMIT) placed.unshift((await placeOrder(customer, partner)).id);
+  while (placed.length <= ALL_PAGES_LIMIT) {
+    const { id } = await placeOrder(customer, partner);
+    await customer.call('POST /orders/:id/cancel', { params: { id } });
+    placed.unshift(id);
+  }
   expect((await customer.call('GET /me/export')).orders.map(({ id }) => id)).toEqual(placed);
 });
