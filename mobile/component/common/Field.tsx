@@ -37,7 +37,19 @@ const looks = {
 const numberPads: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
 
 export function Field(props: FieldProps): ReactNode {
-  const { label, hideLabel, hint, error, icon, leading, trailing, dark, className = '', ...input } = props;
+  const {
+    label,
+    hideLabel,
+    hint,
+    error,
+    icon,
+    leading,
+    trailing,
+    dark,
+    style: inputStyle,
+    className = '',
+    ...input
+  } = props;
   const [focused, setFocused] = useState(false);
   const [border, ground] = looks[dark ? 'dark' : 'light'][error ? 'error' : focused ? 'focus' : 'rest'];
   const caret = colors[dark ? 'brand' : 'ink'];
@@ -49,6 +61,7 @@ export function Field(props: FieldProps): ReactNode {
       {leading}
       <TextInput
         {...native}
+        style={inputStyle}
         placeholderTextColor={colors[dark ? 'night-text' : 'hint']}
         onFocus={(event) => {
           setFocused(true);
