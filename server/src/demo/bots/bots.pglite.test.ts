@@ -36,7 +36,7 @@ async function orderAWrap({ server }: Town) {
   const { id } = await customer.call('POST /orders', {
     body: { restaurantId: params.id, address: door, paymentMethodId: customer.cashId, ...basket },
   });
-  return { socket, view: () => customer.call('GET /orders/:id', { params: { id } }) };
+  return { id, customer, socket, view: () => customer.call('GET /orders/:id', { params: { id } }) };
 }
 
 async function requestARide({ server }: Town) {
@@ -45,16 +45,22 @@ async function requestARide({ server }: Town) {
   return { ...ride, customer, view: () => customer.call('GET /rides/:id', { params: { id: ride.id } }) };
 }
 
-test('simulated people carry a cash order through every step, and ride up to the door', async () => {
+test('simulated people carry a cash order through every step, ride up to the door, and answer messages', async () => {
   const town = await startTown();
   await town.wake();
-  const { socket, view } = await orderAWrap(town);
+  const { id, customer, socket, view } = await orderAWrap(town);
 
   const steps = ['placed', 'accepted', 'preparing', 'picked_up', 'arriving', 'delivered'].map((status) => ({ status }));
   await expect.poll(view, patiently).toMatchObject({ steps, paymentStatus: 'paid' });
   const awayM = (await socket.heard('driver.location')).map((fix) => Math.round(metresBetween(fix, door)));
   expect(awayM).toEqual(awayM.toSorted((a, b) => b - a));
   expect(awayM.at(-1)).toBe(0);
+
+  for (const body of [{ reply: 'thanks' }, { text: 'Ayran nerede?', to: 'restaurant' }] as const)
+    await customer.call('POST /jobs/:id/messages', { params: { id }, body });
+  const answers = async () =>
+    (await socket.heard('chat.message')).map(({ message }) => `${message.from} ${message.reply}`);
+  await expect.poll(async () => (await answers()).sort(), patiently).toEqual(['driver thanks', 'restaurant checking']);
 });
 
 test('after a restart in mid-trip, the driver finishes the ride at the estimated fare', async () => {

@@ -6,13 +6,29 @@ import { openTown, playDay } from '../testing/day';
 import type { Field } from '../testing/markers';
 import { markersIn } from '../testing/search';
 
-/** An id that names nobody any more stays in the agents' record, and a restaurant keeps its photo. */
-const leftBehind: Field[] = ['id', 'menuPhoto'];
+/**
+ * An id that names nobody any more stays in the agents' record, and a restaurant keeps its photo. What was written to
+ * the customer stays while a case about that job is open.
+ */
+const leftBehind: Field[] = ['id', 'menuPhoto', 'chatUnderCase', 'chatWithheld'];
 
 const heldBefore = {
-  customer: ['phone', 'name', 'label', 'door', 'pickup', 'destination', 'kitchenNote', 'caseText', 'secret'],
+  customer: [
+    'phone',
+    'name',
+    'label',
+    'door',
+    'pickup',
+    'destination',
+    'kitchenNote',
+    'caseText',
+    'secret',
+    'chatOnJob',
+    'chatAfterJob',
+    'chatToKitchen',
+  ],
   courier: ['phone', 'name', 'plate', 'portrait', 'document', 'position', 'caseText'],
-  rider: ['phone', 'name', 'plate', 'position'],
+  rider: ['phone', 'name', 'plate', 'position', 'chatToCustomer'],
   partner: ['phone', 'name'],
   agent: ['phone', 'name'],
 } satisfies Record<string, Field[]>;

@@ -1,6 +1,8 @@
+import { limits } from '@moto/contract/limits';
 import { DAY, policy } from '@moto/contract/policy';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { callUnanswered } from '../../calls/testing/calling';
 import { drivers } from '../../drivers/tables';
 import { jobs } from '../../jobs/tables';
 import { offerTo, orderUpTo, rideUpTo } from '../../testing/journeys';
@@ -35,13 +37,22 @@ async function driversRecord(kind: 'order' | 'ride', feedback?: Feedback) {
     lines.push(`${label} ${response.status} ${await response.text()}`);
   }
 
+  const message = { params: { id: jobId }, body: { text: 'Merhaba' } };
   const ticket = { body: { category: 'other', jobId, text: 'Bir şey mi oldu?' } };
   await note('ticket', driver.send('POST /tickets', ticket));
+  await callUnanswered(server, job.customer, jobId);
+  await job.customer.call('POST /jobs/:id/messages', message);
   await feedback?.(server, job);
+  // The last of these uses up the driver's calls, which a block must not change either.
+  for (let call = 0; call < limits.callsPerPersonAndSide; call++) {
+    await note('call', driver.send('POST /calls', { body: { jobId } }));
+    await callUnanswered(server, driver, jobId);
+  }
   for (const wait of [0, 8 * DAY]) {
     await server.advance(wait);
     await note('ticket', driver.send('POST /tickets', ticket));
     await note('call', driver.send('POST /calls', { body: { jobId } }));
+    await note('message', driver.send('POST /jobs/:id/messages', message));
     await note('rating', driver.send('POST /ratings', { body: { jobId, stars: 5 } }));
     await note('block', driver.send('DELETE /blocks/:id', { params: { id: jobId } }));
     for (const route of routeTable(server.app.http).filter((each) => each.startsWith('GET'))) {
@@ -78,6 +89,7 @@ test.each(['order', 'ride'] as const)(
   async (kind) => {
     const silence = await driversRecord(kind);
     expect(silence.filter((line) => line.includes('"earningsKurus"')).length).toBeGreaterThan(4);
+    expect(silence.join()).toMatch(/call 429.*message 201/);
     expect(await driversRecord(kind, complaint)).toEqual(silence);
   },
 );
@@ -86,7 +98,7 @@ test('the comparison notices feedback that only raises the version of its job', 
   const touch: Feedback = ({ s }, { id }) =>
     s.db
       .update(jobs)
-      .set({ version: sql`version + 1` })
+      .set({ versions: sql`versions || '{"driver": 99}'` })
       .where(eq(jobs.id, id));
   const [silence, touched] = [await driversRecord('ride'), await driversRecord('ride', touch)];
   expect(touched.find((line, at) => line !== silence[at])).toContain('"version"');

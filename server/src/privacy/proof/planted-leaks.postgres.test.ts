@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import type { App } from '../../app';
+import { chatMessages } from '../../chat/tables';
 import { jobs } from '../../jobs/tables';
 import { eventsOf } from '../../platform/events';
 import { publicPage } from '../../platform/http/server';
@@ -35,6 +36,20 @@ test('a door that outlives its job is caught', async () => {
   );
   await playDay(town);
   expect(await town.watch.findings()).toEqual(["customer's door reached courier by POST /orders/:id/deliver"]);
+});
+
+test('messages that outlive their job, or get past a block, are caught', async () => {
+  const town = await openTown();
+  await playDay(town, async (moment) => {
+    if (moment !== 'after') return;
+    await town.server.s.db.update(chatMessages).set({ afterJob: true, withheld: false });
+    await sweep(town, ['GET /jobs/:id/messages'], []);
+  });
+  expect((await town.watch.findings()).sort()).toEqual([
+    "courier's chatWithheld reached customer by GET /jobs/:id/messages",
+    "courier's chatWithheld reached customer by GET /me/export",
+    "customer's chatOnJob reached courier by GET /jobs/:id/messages",
+  ]);
 });
 
 test('an event to the wrong user is caught', async () => {

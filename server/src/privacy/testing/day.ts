@@ -1,6 +1,5 @@
 import { MINUTE, policy } from '@moto/contract/policy';
-import { recordEnd } from '../../calls/records';
-import { routeCall } from '../../calls/router/route-call';
+import { callUnanswered } from '../../calls/testing/calling';
 import { placeOrder, takeOffer } from '../../testing/journeys';
 import { near, startServer, type TestOptions } from '../../testing/server';
 import { assembleCast, type Person } from './cast';
@@ -31,12 +30,8 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
   }
   const everyoneMoves = () => Promise.all([courier, rider, quitter, otherDriver].map((each) => each.moveTo(each.at)));
 
-  async function missedCall(from: Person, jobId: string, to: 'customer' | 'driver') {
-    const { proxyNumber } = await from.call('POST /calls', { body: { jobId, to } });
-    const decision = await routeCall(server.s, { from: from.phone, dialled: proxyNumber });
-    if (typeof decision === 'string') throw new Error(`The call was refused: ${decision}`);
-    await recordEnd(server.s, decision.callId, { outcome: 'unanswered', seconds: 0 });
-  }
+  const write = (from: Person, id: string, text: string, to?: 'restaurant') =>
+    from.call('POST /jobs/:id/messages', { params: { id }, body: { text, to } });
 
   async function ticket(from: Person, jobId: string) {
     const text = from === customer ? withContact(mark.word('caseText')) : from.mark.word('caseText');
@@ -59,6 +54,7 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
     () => partner.call('POST /orders/:id/accept', order),
     () => takeOffer(server, quitter),
     everyoneMoves,
+    () => write(quitter, orderId, quitter.mark.word('chatUnderCase')),
     () => quitter.call('POST /jobs/:id/hand-back', order),
     () => server.advance(),
   );
@@ -81,7 +77,9 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
     () => takeOffer(server, courier),
     () => takeOffer(server, rider),
     everyoneMoves,
-    () => missedCall(partner, orderId, 'customer'),
+    () => callUnanswered(server, partner, orderId, 'customer'),
+    () => write(partner, orderId, partner.mark.word('chatUnderCase')),
+    () => write(customer, orderId, withContact(mark.word('chatToKitchen')), 'restaurant'),
   );
   await at('assigned');
 
@@ -90,8 +88,12 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
     () => rider.call('POST /rides/:id/arrive', ride),
     () => rider.call('POST /rides/:id/start', ride),
     everyoneMoves,
-    () => missedCall(courier, orderId, 'customer'),
-    () => missedCall(customer, rideId, 'driver'),
+    () => callUnanswered(server, courier, orderId, 'customer'),
+    () => callUnanswered(server, customer, rideId, 'driver'),
+    () => write(customer, orderId, withContact(mark.word('chatOnJob'))),
+    // A courier can repeat the door in a message of their own.
+    () => write(courier, orderId, mark.word('chatOnJob')),
+    () => write(rider, rideId, rider.mark.word('chatToCustomer')),
     () => ticket(customer, orderId),
     () => ticket(courier, orderId),
   );
@@ -104,7 +106,9 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
     () => rider.call('POST /jobs/:id/cash-collected', ride),
     () => server.advance(MINUTE),
     everyoneMoves,
+    () => write(customer, orderId, mark.word('chatAfterJob')),
     () => customer.call('POST /ratings', { body: { jobId: orderId, stars: 1, comment, blockDriver: true } }),
+    () => write(courier, orderId, courier.mark.word('chatWithheld')),
   );
   await at('after');
 

@@ -53,6 +53,10 @@ const theirDriver = (kind: Job['kind'], when: (job: Job) => boolean) =>
     agentsOnRequest('GET /desk/jobs/:id/door'),
   );
 
+const chatAgents = agentsOnRequest('GET /desk/jobs/:id/messages');
+/** All of the day's jobs are one customer's. */
+const theCustomer: Rule = ({ jobs, viewerId }) => jobs.some(({ customerId }) => customerId === viewerId);
+
 /** The table of docs/privacy.md. It shares no code with the views that it judges. */
 export const whoMayKnow: Record<Field, Rule> = {
   phone: nobody,
@@ -68,6 +72,22 @@ export const whoMayKnow: Record<Field, Rule> = {
   destination: theirDriver('ride', underWay),
   kitchenNote: any(owner, inTheirKitchen),
   caseText: any(owner, agents),
+  chatOnJob: any(
+    owner,
+    chatAgents,
+    onJob('driverId', 'customerId', (job) => job.kind === 'order' && running(job)),
+  ),
+  chatAfterJob: any(
+    owner,
+    chatAgents,
+    onJob('driverId', 'customerId', (job, now) => job.kind === 'order' && inCallWindow(job, now)),
+  ),
+  chatToKitchen: any(owner, chatAgents, (sighting) =>
+    inTheirKitchen({ ...sighting, jobs: sighting.jobs.filter((job) => inCallWindow(job, sighting.now)) }),
+  ),
+  chatToCustomer: any(owner, chatAgents, theCustomer),
+  chatUnderCase: any(owner, chatAgents, theCustomer),
+  chatWithheld: any(owner, chatAgents),
   plate: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
   portrait: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
   document: any(owner, agentsOnRequest('GET /desk/documents/:id/photo')),
