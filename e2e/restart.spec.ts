@@ -27,7 +27,7 @@ test('killed mid-order and started again, the demo loses nothing and the screen 
   await expect.poll(status, { timeout: 90_000 }).toBe('preparing');
   await partner.call('POST /orders/:id/cancel', { params, body: { reason: 'closing' } });
   await expect(page.getByRole('heading', { name: 'Your order was cancelled' })).toBeVisible();
-  await expect(page.getByText('Refunded to your card').first()).toBeVisible();
+  await expect(page.getByText('Hold released').first()).toBeVisible();
 
   await page.context().close();
   await demo.stop();

@@ -5,8 +5,8 @@ import { Suspense, useEffect, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MissedCallFrame } from '@/component/calls/MissedCallFrame';
 import { colors } from '@/component/common';
-import { appName } from '@/environment/settings';
 import { navigationRef } from '@/services/navigation';
+import { useServiceName } from '@/services/service';
 import { useAppSelector } from '@/store/store';
 import { CustomerNavigator } from './CustomerNavigator';
 import { DrawerContent } from './DrawerContent';
@@ -18,7 +18,6 @@ import { ScreenStack } from './ScreenStack';
 
 const Drawer = createDrawerNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white, primary: colors.ink } };
-const documentTitle = { formatter: () => appName };
 
 function MainStack(): ReactNode {
   const role = useAppSelector((state) => state.session.user?.role);
@@ -50,8 +49,14 @@ export function MainNavigator({ token, role }: { token: string; role: Role }): R
       borderBottomRightRadius: 28,
     },
   };
+  const serviceName = useServiceName();
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={documentTitle}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => serviceName }}
+    >
       <MissedCallFrame>
         <Drawer.Navigator
           screenOptions={options}

@@ -33,5 +33,7 @@ export function useTariff(): Tariff | undefined {
 
 /** The operator's name for the service. The build's own label stands in until it has loaded. */
 export function useServiceName(): string {
-  return useTariff()?.serviceName ?? appName;
+  return (
+    useApiQuery('GET /tariff', {}, { staleTime: MINUTE, select: ({ serviceName }) => serviceName }).data ?? appName
+  );
 }

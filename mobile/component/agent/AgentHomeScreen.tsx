@@ -5,10 +5,11 @@ import { OnDutySwitch } from '@/component/calls/OnDutySwitch';
 import { Art, Banner, Card, CountBadge, ErrorLine, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { useGreeting } from '@/component/home/useGreeting';
 import { goToDesk } from '@/services/navigation';
+import { useMe } from '@/store/store';
 import { useNarrow } from '@/utils/useNarrow';
 import { DeskScreen } from './DeskScreen';
 import { useDeskCounts } from './queries';
-import { queues, tools } from './sections';
+import { queues, toolsFor } from './sections';
 
 function Queues(): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ function Queues(): ReactNode {
 
 export default function AgentHomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const { manager } = useMe();
   return (
     <DeskScreen title={useGreeting()} left="menu">
       <Card tone="night">
@@ -47,7 +49,7 @@ export default function AgentHomeScreen(): ReactNode {
       </Card>
       <Queues />
       <View className="flex-row flex-wrap gap-3">
-        {tools.map(({ screen, art }) => (
+        {toolsFor(manager).map(({ screen, art }) => (
           <Card key={screen} onPress={() => goToDesk(screen)} className="grow basis-2/5 items-center gap-1.5">
             <Art name={art} size={56} />
             <Text variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="text-center">

@@ -13,11 +13,11 @@ import {
   Touchable,
   type IconName,
 } from '@/component/common';
-import { appName } from '@/environment/settings';
 import { goToDesk, openDrawer } from '@/services/navigation';
+import { useServiceName } from '@/services/service';
 import { useMe } from '@/store/store';
 import { useDeskCounts } from './queries';
-import { queues, tools, type SectionName } from './sections';
+import { queues, toolsFor, type SectionName } from './sections';
 
 interface RowProps {
   screen: SectionName;
@@ -48,7 +48,8 @@ function SideRow({ screen, icon, count }: RowProps): ReactNode {
 export function SideBar(): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const { firstName } = useMe();
+  const { firstName, manager } = useMe();
+  const serviceName = useServiceName();
   const counts = useDeskCounts().data;
   return (
     <View role="navigation" className="w-[220px]" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -56,7 +57,7 @@ export function SideBar(): ReactNode {
       <ScrollView contentContainerClassName="grow gap-1 px-3 py-5">
         <View className="flex-row flex-wrap items-baseline gap-x-2 px-4 pb-4">
           <Text variant="title" color="brand" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-            {appName}
+            {serviceName}
           </Text>
           <Text role="heading" variant="small" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {t('agent.title')}
@@ -67,7 +68,7 @@ export function SideBar(): ReactNode {
           <SideRow key={screen} screen={screen} icon={icon} count={counts?.[count]} />
         ))}
         <View className="mx-4 my-2 h-px bg-night-field" />
-        {tools.map(({ screen, icon }) => (
+        {toolsFor(manager).map(({ screen, icon }) => (
           <SideRow key={screen} screen={screen} icon={icon} />
         ))}
         <View className="grow" />
@@ -83,7 +84,7 @@ export function SideBar(): ReactNode {
               {firstName}
             </Text>
             <Text variant="caption" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-              {t('agent.role.agent')}
+              {t(manager ? 'agent.team.manager' : 'agent.role.agent')}
             </Text>
           </View>
           <Icon name="menu" color="white" />

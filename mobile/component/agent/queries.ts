@@ -100,6 +100,9 @@ export function useAgentRecord(query: FiltersOf<'GET /desk/record'>): PagesOf<'G
 const refreshAgents = (): Promise<void> => refresh('GET /desk/agents');
 
 export const useAddAgent = defineMutation('POST /desk/agents', { refresh: refreshAgents });
+export const useSetManager = defineMutation('PATCH /desk/agents/:id', {
+  refresh: () => Promise.all([refreshAgents(), refreshProfile()]),
+});
 export const useRemoveAgent = defineMutation('DELETE /desk/agents/:id', { refresh: refreshAgents });
 /** An agent who removes themselves may no longer read the list, and their own role has changed. */
 export const useLeaveTeam = defineMutation('DELETE /desk/agents/:id', { refresh: refreshProfile });

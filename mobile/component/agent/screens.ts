@@ -15,6 +15,10 @@ export type AgentScreens = {
   AddRestaurant: undefined;
   Agents: undefined;
   AgentRecord: undefined;
+  Books: undefined;
+  Balances: undefined;
+  LedgerAccount: { id: string };
+  Tariff: undefined;
 };
 
 export const agent: Feature<AgentScreens> = {
@@ -26,6 +30,10 @@ export const agent: Feature<AgentScreens> = {
     FindAccount: screen('desk/find', () => import('./accounts/FindAccountScreen')),
     AddRestaurant: screen('desk/add-restaurant', () => import('./accounts/AddRestaurantScreen')),
     Agents: screen('desk/agents', () => import('./team/AgentsScreen')),
+    Books: screen('desk/books', () => import('./money/BooksScreen')),
+    Balances: screen('desk/balances', () => import('./money/BalancesScreen')),
+    LedgerAccount: screen('desk/balances/:id', () => import('./money/AccountScreen')),
+    Tariff: screen('desk/tariff', () => import('./money/TariffScreen')),
     AgentRecord: screen('desk/record', () => import('./team/RecordScreen')),
   },
   drawer: [{ screen: 'AgentHome', icon: 'headset-outline', label: 'agent.title' }],

@@ -17,9 +17,18 @@ export const queues: (Section & { count: keyof DeskCounts })[] = [
   { screen: 'StuckJobs', icon: 'time-outline', art: 'stopwatch', count: 'jobs' },
   { screen: 'Applications', icon: 'document-text-outline', art: 'id-card', count: 'applications' },
 ];
-export const tools: Section[] = [
+const tools: Section[] = [
   { screen: 'FindAccount', icon: 'search-outline', art: 'search' },
   { screen: 'AddRestaurant', icon: 'restaurant-outline', art: 'cook' },
   { screen: 'Agents', icon: 'people-outline', art: 'phone' },
   { screen: 'AgentRecord', icon: 'eye-outline', art: 'shield' },
 ];
+const managerTools: Section[] = [
+  { screen: 'Books', icon: 'bar-chart-outline', art: 'receipt' },
+  { screen: 'Balances', icon: 'wallet-outline', art: 'cash' },
+  { screen: 'Tariff', icon: 'pricetags-outline', art: 'clipboard' },
+];
+
+export function toolsFor(manager: boolean): Section[] {
+  return manager ? [...tools, ...managerTools] : tools;
+}

@@ -7,6 +7,7 @@ import { Button, EmptyState, Screen, SuccessView } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { TodaysEarnings } from './AmountCard';
+import { PaidAfterAll } from './PaidAfterAll';
 import { useDriverHome } from './queries';
 import { WaitingSteps } from './Warnings';
 
@@ -44,6 +45,7 @@ export function JobFinished({ job, unpaid }: { job: DriverJob; unpaid: boolean }
           {counted && <TodaysEarnings {...home.today} />}
         </SuccessView>
       )}
+      <PaidAfterAll job={job} />
     </Ending>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Card, DishPicture, ListRow, PagedList, Screen, StatusChip, Text } from '@/component/common';
 import { formatDateTime, formatMoney } from '@/utils/format';
+import { PaidAfterAll } from './PaidAfterAll';
 import { usePastJobs } from './queries';
 import { breakOf } from './stages';
 import { rideArt } from './wording';
@@ -13,7 +14,7 @@ function PastJob({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
   const broke = breakOf(job, []);
   return (
-    <Card>
+    <Card className="gap-2">
       <ListRow
         leading={<DishPicture picture={job.kind === 'order' ? job.restaurant : rideArt} size={52} />}
         label={t(`driver.kind.${job.kind}`)}
@@ -21,18 +22,18 @@ function PastJob({ job }: { job: DriverJob }): ReactNode {
         subtitle={`${job.neighbourhood}\n${formatDateTime(job.endedAt ?? job.createdAt)}`}
         trailing={
           <View className="flex-row items-center gap-2">
-            {broke ? (
+            {broke && (
               <StatusChip
                 tone="neutral"
                 label={t(broke === 'unpaid' ? 'driver.cash.notPaid' : 'driver.past.cancelled')}
               />
-            ) : (
-              <Text variant="heading">{formatMoney(job.earningsKurus)}</Text>
             )}
+            {job.earningsKurus > 0 && <Text variant="heading">{formatMoney(job.earningsKurus)}</Text>}
             <ContactRow job={job} to="customer" variant="icon" />
           </View>
         }
       />
+      <PaidAfterAll job={job} />
     </Card>
   );
 }

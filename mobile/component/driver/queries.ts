@@ -101,7 +101,13 @@ export function refreshAfterStep(jobId: string, refused: boolean): void {
   void refresh('GET /driver/jobs');
 }
 
-function applyJobChange(job: JobVersion): void {
+export const useRecordPaidAfterAll = defineMutation('POST /jobs/:id/cash-collected', {
+  store: storeJob,
+  refresh: () => Promise.all([refreshHome(), refresh('GET /driver/jobs')]),
+});
+
+function applyJobChange(job: JobVersion & { status: string }): void {
+  if (['delivered', 'completed', 'cancelled'].includes(job.status)) void refresh('GET /driver/statement');
   void refreshIfBehind(job, 'GET /driver/me');
   void refreshIfBehind(job, 'GET /driver/jobs');
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, confirm, EmptyState, IconButton, LinkButton, Screen } from '@/component/common';
+import { Banner, confirm, EmptyState, Footnote, IconButton, LinkButton, Screen } from '@/component/common';
 import { goHome, goTo, isShowing, type ScreenProps } from '@/services/navigation';
 import { basketEmptied, checkoutChanged, type BasketRestaurant } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
@@ -57,6 +57,7 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
         title={nextGoal(totals.subtotalKurus, tariff).text}
         trailing={<LinkButton label={t('food.basket.addItems')} onPress={onAddItems} />}
       />
+      <Footnote text={t('payments.charges')} />
     </Screen>
   );
 }

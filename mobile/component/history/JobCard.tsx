@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addressTitle } from '@/component/addresses/wording';
-import { Card, Text, Touchable } from '@/component/common';
+import { Card, StatusChip, Text, Touchable } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
 import { amountOf, type OwnJob } from '@/component/jobs/ownJobs';
 import { openJob } from '@/component/jobs/queries';
 import { formatMoney } from '@/utils/format';
+import { wasFulfilled } from '@/utils/fulfilled';
 import { useLargeText } from '@/utils/useLargeText';
 import { JobSummary } from './JobSummary';
 
@@ -27,8 +28,16 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
           <Text variant="small" numberOfLines={2} className={largeText ? '' : 'flex-1'}>
             {summary}
           </Text>
-          <Text variant="strong">{formatMoney(amountOf(job))}</Text>
+          {(!job.endedAt || wasFulfilled(job.status)) && <Text variant="strong">{formatMoney(amountOf(job))}</Text>}
         </View>
+        {job.refundedKurus > 0 && (
+          <StatusChip
+            tone="success"
+            icon="arrow-undo"
+            label={t('refunds.refunded', { amount: formatMoney(job.refundedKurus) })}
+            className="self-start"
+          />
+        )}
       </Touchable>
       {job.endedAt && (
         <View className="flex-row flex-wrap gap-x-2">

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
-import { Banner, Card, LinkButton } from '@/component/common';
+import { Banner, Card, Footnote, LinkButton } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { DriverCard } from '@/component/jobs/DriverCard';
 import type { OwnJob } from '@/component/jobs/ownJobs';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
+import { Refunds } from '@/component/payments/Refunds';
+import { ComplaintButton } from '@/component/support/ComplaintButton';
 import { goTo } from '@/services/navigation';
+import { useServiceName } from '@/services/service';
 import { JobSummary } from './JobSummary';
 
 interface Props {
   job: OwnJob;
   /** Why it was not carried out, if it was not. */
   endReason: string | null;
-  /** The itemised amounts. */
+  /** The itemised amounts. A ride that never took place has none. */
   items: ReactNode;
   /** Where it went. */
   places: ReactNode;
@@ -22,11 +25,14 @@ interface Props {
 /** What the receipts of orders and rides share. */
 export function Receipt({ job, endReason, items, places }: Props): ReactNode {
   const { t } = useTranslation();
+  const serviceName = useServiceName();
   return (
     <>
       <JobSummary job={job} />
       {endReason && <Banner tone="danger" icon="close-circle" title={endReason} />}
-      <Card className="gap-2.5">{items}</Card>
+      <Refunds refunds={job.refunds} />
+      {items && <Card className="gap-2.5">{items}</Card>}
+      {job.kind === 'order' && <ComplaintButton order={job} />}
       <PaymentOutcome job={job} />
       <Card className="gap-2.5">{places}</Card>
       {job.driver && <DriverCard driver={job.driver} label={t(`history.driver.${job.kind}`)} />}
@@ -38,6 +44,7 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
         label={t('history.help')}
         onPress={() => goTo('NewTicket', { jobId: job.id })}
       />
+      <Footnote text={`${serviceName} · #${job.code}`} />
     </>
   );
 }

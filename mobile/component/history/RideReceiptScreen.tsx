@@ -1,8 +1,9 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, QueryView, Screen, Text, ValueRow } from '@/component/common';
+import { QueryView, Screen, Text, ValueRow } from '@/component/common';
 import { useOwnRide } from '@/component/jobs/queries';
+import { TotalRows } from '@/component/payments/TotalRows';
 import { EndRows } from '@/component/rides/EndRows';
 import { endsOf } from '@/component/rides/ends';
 import type { ScreenProps } from '@/services/navigation';
@@ -17,8 +18,7 @@ function Fare({ ride }: { ride: CustomerRide }): ReactNode {
       {ride.fareLines.map(({ name, amountKurus }) => (
         <ValueRow key={name} label={t(`history.fare.${name}`, trip)} value={formatMoney(amountKurus)} />
       ))}
-      <Divider />
-      <ValueRow total label={t('food.total')} value={formatMoney(ride.fareKurus)} />
+      <TotalRows priceKurus={ride.fareKurus} creditKurus={ride.creditKurus} />
       {ride.fareKurus > ride.estimateKurus && (
         <Text variant="small">{t('history.fare.longer', { estimate: formatMoney(ride.estimateKurus) })}</Text>
       )}
@@ -38,7 +38,7 @@ export default function RideReceiptScreen({ route }: ScreenProps<'RideReceipt'>)
             <Receipt
               job={ride}
               endReason={reason && t(`history.rideEndReasons.${reason}`)}
-              items={<Fare ride={ride} />}
+              items={!reason && <Fare ride={ride} />}
               places={<EndRows {...endsOf(ride)} />}
             />
           );

@@ -3,14 +3,7 @@ import type { RequestOf, ResponseOf } from '@moto/contract/routes';
 import { currentLanguage } from '@/i18n/language';
 import { api, download } from '@/services/api';
 import type { PickedFile } from '@/services/files';
-import {
-  defineMutation,
-  useApiQuery,
-  usePagedQuery,
-  type ApiQuery,
-  type PagesOf,
-  type QueryOf,
-} from '@/services/queries';
+import { defineMutation, useApiQuery, type ApiQuery, type QueryOf } from '@/services/queries';
 import { refresh, refreshIfBehind } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
 
@@ -32,10 +25,6 @@ export function awaitsAnswer(order: RestaurantOrder): boolean {
 
 export function useWaitingCount(): number {
   return useBoard().data?.orders.filter(awaitsAnswer).length ?? 0;
-}
-
-export function useRestaurantOrders(): PagesOf<'GET /orders'> {
-  return usePagedQuery('GET /orders', { query: {} });
 }
 
 const refreshBoard = (): Promise<void> => refresh('GET /partner/board');

@@ -9,6 +9,8 @@ export type PartnerScreens = {
   PartnerHome: undefined;
   PartnerMenu: undefined;
   PartnerHistory: undefined;
+  PartnerOrder: { id: string };
+  PartnerStatement: undefined;
   PartnerSettings: undefined;
   PartnerHours: undefined;
   PartnerImport: undefined;
@@ -25,7 +27,9 @@ export const partner: Feature<PartnerScreens> = {
   screens: {
     PartnerHome: screen('kitchen', () => import('./board/BoardScreen')),
     PartnerMenu: screen('kitchen/menu', () => import('./menu/MenuScreen')),
-    PartnerHistory: screen('kitchen/history', () => import('./board/PastOrdersScreen')),
+    PartnerHistory: screen('kitchen/history', () => import('./history/PastOrdersScreen')),
+    PartnerOrder: screen('kitchen/orders/:id', () => import('./history/PastOrderScreen')),
+    PartnerStatement: screen('kitchen/statement', () => import('./history/StatementScreen')),
     PartnerSettings: screen('kitchen/settings', () => import('./settings/SettingsScreen')),
     PartnerHours: screen('kitchen/hours', () => import('./settings/HoursScreen')),
     PartnerImport: screen('kitchen/import', () => import('./importing/ImportScreen')),

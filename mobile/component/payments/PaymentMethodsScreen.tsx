@@ -17,8 +17,9 @@ import {
   StatusChip,
 } from '@/component/common';
 import { showToast } from '@/services/toast';
+import { formatMoney } from '@/utils/format';
 import { useNarrow } from '@/utils/useNarrow';
-import { useDeleteCard, usePaymentMethods, useSetDefaultMethod } from './queries';
+import { useCreditKurus, useDeleteCard, usePaymentMethods, useSetDefaultMethod } from './queries';
 import { useAddCard } from './useAddCard';
 import { methodName } from './wording';
 
@@ -69,6 +70,7 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
 export default function PaymentMethodsScreen(): ReactNode {
   const { t } = useTranslation();
   const methods = usePaymentMethods();
+  const creditKurus = useCreditKurus();
   const adding = useAddCard(() => showToast({ title: t('payments.added'), tone: 'success' }));
   const footer = methods.data?.cardsAccepted && (
     <>
@@ -81,6 +83,14 @@ export default function PaymentMethodsScreen(): ReactNode {
       <QueryView query={methods}>
         {({ items, cardsAccepted }) => (
           <>
+            {creditKurus > 0 && (
+              <Banner
+                tone="success"
+                icon="wallet"
+                title={`${t('payments.credit.title')}: ${formatMoney(creditKurus)}`}
+                body={t('payments.credit.hint')}
+              />
+            )}
             {items.map((method) => (
               <MethodCard key={method.id} method={method} />
             ))}

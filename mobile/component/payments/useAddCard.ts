@@ -9,9 +9,12 @@ import { problemCode } from '@/services/errors';
 import { showError, showToast } from '@/services/toast';
 import { requestCardForm, saveCard } from './queries';
 
+/** Where a provider's or a bank's page hands back to the app. */
+export const cardReturnUrl = (): string => createURL(`${webBase}/card-return`);
+
 /** The number is typed into the gateway's own form, and only its token comes back. Null if the form was closed. */
 async function addCard(): Promise<PaymentMethod | null> {
-  const returnUrl = createURL(`${webBase}/card-return`);
+  const returnUrl = cardReturnUrl();
   const form = await requestCardForm(returnUrl);
   const outcome = await openAuthSessionAsync(new URL(form.url, serverUrl).href, returnUrl);
   const cardToken = outcome.type === 'success' && parse(outcome.url).queryParams?.cardToken;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner, Button, EmptyState, IconButton, Screen, SuccessView } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
+import { toPayOf } from '@/component/jobs/ownJobs';
 import { methodName } from '@/component/payments/wording';
 import { goHome, goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
@@ -36,7 +37,7 @@ function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
     <Ending ride={ride} next={<RateButton jobId={ride.id} kind="ride" />}>
       <SuccessView
         title={t('rides.status.completed')}
-        body={cashDue ? t('rides.payCash', { fare: formatMoney(ride.fareKurus) }) : ride.dropText}
+        body={cashDue ? t('rides.payCash', { fare: formatMoney(toPayOf(ride)) }) : ride.dropText}
       >
         <FareCard trip={ride} caption={methodName(ride.payment)} />
         {ride.fareKurus !== ride.estimateKurus && (

@@ -8,7 +8,13 @@ import { useTariff } from '@/services/service';
 import { formatDistance, formatDuration, formatMoney } from '@/utils/format';
 
 /** `caption` says what the amount is: an estimate, or how it is paid. */
-export function FareCard({ trip, caption }: { trip: Trip & { fareKurus: number }; caption: string }): ReactNode {
+export function FareCard({
+  trip,
+  caption,
+}: {
+  trip: Trip & { fareKurus: number; creditKurus: number };
+  caption: string;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Card bare tone="live" className="px-3 py-2">
@@ -23,6 +29,11 @@ export function FareCard({ trip, caption }: { trip: Trip & { fareKurus: number }
           </View>
         }
       />
+      {trip.creditKurus > 0 && (
+        <Text variant="smallStrong" color="success">
+          {t('payments.credit.pays', { amount: formatMoney(trip.creditKurus) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { LocationBanner } from '@/component/home/LocationBanner';
 import { useRunningRide } from '@/component/jobs/queries';
 import { MapView, RouteLine } from '@/component/map';
 import { PaymentChip } from '@/component/payments/PaymentChip';
+import { useCreditKurus } from '@/component/payments/queries';
 import { usePaymentChoice } from '@/component/payments/usePaymentChoice';
 import { errorMessage } from '@/services/errors';
 import type { ScreenProps } from '@/services/navigation';
@@ -51,11 +52,12 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
   });
   // A request whose answer was lost may have become this ride.
   const underWay = useRunningRide() !== undefined && !request.isPending;
-  const trip = estimate.data;
+  const creditKurus = Math.min(useCreditKurus(), estimate.data?.fareKurus ?? 0);
+  const trip = estimate.data && { ...estimate.data, creditKurus };
   const names = { pickupText: pickup?.text, dropText: destination?.text };
   const body = ends &&
     trip &&
-    payment.method && { ...ends, ...names, fareKurus: trip.fareKurus, paymentMethodId: payment.method.id };
+    payment.method && { ...ends, ...names, fareKurus: trip.fareKurus, creditKurus, paymentMethodId: payment.method.id };
   // Nobody should request a ride with its fare scrolled out of sight.
   const fareInFooter = useCramped() && trip !== undefined;
   const known = [pickup, destination].filter((end) => end !== undefined);
@@ -77,7 +79,11 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
           {!underWay && <ErrorLine error={request.error} className="justify-center" />}
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <PaymentChip choice={payment} />
-            {fareInFooter ? <Text variant="heading">{formatMoney(trip.fareKurus)}</Text> : <HowFaresWork />}
+            {fareInFooter ? (
+              <Text variant="heading">{formatMoney(trip.fareKurus - creditKurus)}</Text>
+            ) : (
+              <HowFaresWork />
+            )}
           </View>
           <Button
             label={t('rides.request')}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '@/component/common';
 import { CardFoot, TicketStatusChip } from './TicketParts';
-import { categoryIcons, ticketLine, whyOpened } from './wording';
+import { categoryIcons, reportSummary, ticketLine, whyOpened } from './wording';
 
 interface Props {
   ticket: TicketSummary;
@@ -23,7 +23,7 @@ export function TicketCard({ ticket, onPress }: Props): ReactNode {
         trailing={<TicketStatusChip status={status} unread={unread} />}
       />
       <Text variant={unread ? 'smallStrong' : 'small'} numberOfLines={2}>
-        {preview ?? whyOpened(category)}
+        {preview ?? whyOpened(category) ?? reportSummary(ticket)}
       </Text>
       <CardFoot text={ticketLine(ticket)} at={lastMessage?.at ?? createdAt} />
     </Card>

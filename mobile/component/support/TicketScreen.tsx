@@ -9,6 +9,7 @@ import { Composer } from './Composer';
 import { useMarkTicketRead, useSendTicketMessage, useTicket } from './queries';
 import { Thread } from './Thread';
 import { TicketStatusChip } from './TicketParts';
+import { TicketReport } from './TicketReport';
 import { ticketLine, whyOpened } from './wording';
 
 function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
@@ -36,6 +37,7 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
         authorOf={({ from }) => t(`support.author.${from}`)}
       >
         {why && <Banner icon="information-circle" title={why} />}
+        <TicketReport ticket={ticket} />
       </Thread>
       <Composer
         key={id}

@@ -1,4 +1,5 @@
 import { policy } from '@moto/contract/policy';
+import { refreshJob } from '@/component/jobs/queries';
 import {
   defineMutation,
   useApiQuery,
@@ -42,6 +43,12 @@ async function refreshTicket(id: string): Promise<void> {
 }
 
 export const useOpenTicket = defineMutation('POST /tickets', { refresh: refreshTicketLists });
+export const useComplain = defineMutation('POST /orders/:id/complaint', {
+  refresh: ({ params }) => Promise.all([refreshTicketLists(), refreshJob('order', params.id)]),
+});
+export const useAttachPhoto = defineMutation('PUT /tickets/:id/photo', {
+  refresh: ({ params }) => refreshTicket(params.id),
+});
 export const useSendTicketMessage = defineMutation('POST /tickets/:id/messages', {
   refresh: ({ params }) => refreshTicket(params.id),
 });

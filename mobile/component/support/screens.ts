@@ -7,12 +7,14 @@ export type SupportScreens = {
   Support: undefined;
   NewTicket: { jobId?: string } | undefined;
   Ticket: { id: string };
+  Complaint: { id: string };
 };
 
 export const support: Feature<SupportScreens> = {
   screens: {
     Support: screen('support', () => import('./SupportScreen')),
     NewTicket: screen('support/new', () => import('./NewTicketScreen')),
+    Complaint: screen('orders/:id/report', () => import('./ComplaintScreen')),
     Ticket: screen('support/tickets/:id', () => import('./TicketScreen')),
   },
   drawer: [{ screen: 'Support', icon: 'headset-outline', label: 'support.title', useCount: useUnreadReplies }],

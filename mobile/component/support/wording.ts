@@ -1,6 +1,7 @@
 import { caseCause, type TicketCategory, type TicketSummary, type Trip } from '@moto/contract/support';
 import { t } from 'i18next';
 import type { IconName } from '@/component/common';
+import { formatMoney } from '@/utils/format';
 
 export const categoryIcons: Record<TicketCategory, IconName> = {
   order: 'fast-food-outline',
@@ -31,4 +32,10 @@ export function ticketLine({ reference, trip }: TicketSummary): string {
 export function whyOpened(category: TicketCategory): string | undefined {
   const cause = caseCause.options.find((each) => each === category);
   return cause && t(`support.opened.${cause}`);
+}
+
+/** For a report that has no words: "Missing: 1× Ayran", or what was refunded for it. */
+export function reportSummary({ lines, refundedKurus }: TicketSummary): string {
+  if (refundedKurus > 0) return t('refunds.refunded', { amount: formatMoney(refundedKurus) });
+  return lines.map(({ fault, qty, name }) => `${t(`refunds.fault.${fault}`)}: ${qty}× ${name}`).join(', ');
 }

@@ -14,6 +14,9 @@ export const en = {
     AddRestaurant: 'Add a restaurant',
     Agents: 'Agents',
     AgentRecord: 'Activity record',
+    Books: 'Books',
+    Balances: 'Balances',
+    Tariff: 'Tariff',
   },
   holds: {
     escalations: 'Low ratings and tickets',
@@ -119,6 +122,9 @@ export const tr: typeof en = {
     AddRestaurant: 'Restoran ekle',
     Agents: 'Temsilciler',
     AgentRecord: 'İşlem geçmişi',
+    Books: 'Gelir gider',
+    Balances: 'Bakiyeler',
+    Tariff: 'Tarife',
   },
   holds: {
     escalations: 'Düşük puanlar ve talepler',

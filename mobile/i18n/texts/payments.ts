@@ -31,6 +31,7 @@ export const en = {
     body: 'Its page opens next. Nothing is charged or ordered until you confirm there.',
     open: 'Go to my bank',
   },
+  feeChanged: 'The delivery fee has changed from {{was}} to {{now}}',
   charges:
     'The restaurant may pay {{app}} a commission on the food, and bears refunds for its own mistakes. Neither is added to your price.',
   outcome: {
@@ -38,14 +39,14 @@ export const en = {
     charging: 'Being charged to your card',
     charged: 'Charged to your card',
     releasing: 'Your card won’t be charged. The hold is being released.',
-    released: 'Refunded to your card: {{when}}',
+    released: 'Your card wasn’t charged. Hold released: {{when}}',
     cashDue: 'To pay in cash',
     cashPaid: 'Paid in cash',
     nothingDue: 'There is nothing to pay',
     failed: 'The payment didn’t go through. Our call centre will be in touch.',
   },
   problems: {
-    card_challenge: 'Your bank didn’t get your confirmation, so nothing was ordered or charged.',
+    card_challenge: 'You didn’t confirm with your bank, so nothing was ordered or charged.',
     cash_order_too_large: 'This order is too large to pay in cash. Pay by card, or order less.',
     credit_changed: 'Your credit has just been used elsewhere. Check the new total.',
   },
@@ -84,6 +85,7 @@ export const tr: typeof en = {
     body: 'Bankanızın sayfası açılacak. Orada onaylamadan para çekilmez, sipariş verilmez.',
     open: 'Bankama git',
   },
+  feeChanged: 'Teslimat ücreti değişti: {{was}} yerine {{now}}',
   charges:
     'Restoran, yemek tutarı üzerinden {{app}} hizmetine komisyon ödeyebilir ve kendi hatasından doğan iadeleri karşılar. Bunlar ödediğiniz tutara eklenmez.',
   outcome: {
@@ -91,7 +93,7 @@ export const tr: typeof en = {
     charging: 'Kartınızdan çekiliyor',
     charged: 'Kartınızdan çekildi',
     releasing: 'Kartınızdan ücret alınmayacak. Bloke kaldırılıyor.',
-    released: 'Kartınıza iade edildi: {{when}}',
+    released: 'Kartınızdan para çekilmedi. Provizyon kaldırıldı: {{when}}',
     cashDue: 'Nakit ödenecek',
     cashPaid: 'Nakit ödendi',
     nothingDue: 'Ödemeniz gereken bir tutar yok',

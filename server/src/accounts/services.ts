@@ -1,9 +1,10 @@
 import type { Platform } from '../platform/platform';
+import type { TariffServices } from '../tariff/tariff';
 import type { Countries } from './phones/parse';
 
 export interface CodeSender {
   /** `unknown`: the gateway did not answer in time, and may have sent it. */
-  send(number: string, code: string): Promise<'sent' | 'refused' | 'unknown'>;
+  send(number: string, code: string, serviceName: string): Promise<'sent' | 'refused' | 'unknown'>;
 }
 
 export interface AccountServices extends Platform {
@@ -13,7 +14,7 @@ export interface AccountServices extends Platform {
   onAccountCreated: (tx: Platform, userId: string, phoneHash: string) => Promise<void>;
 }
 
-export interface SignInServices extends AccountServices {
+export interface SignInServices extends AccountServices, TariffServices {
   /** `on-screen` is the demo's: the answer carries the code, and sending has no limits. */
   codeSender: CodeSender | 'on-screen';
   codesPerCountryAndHour: number;

@@ -7,6 +7,7 @@ import { Composer } from '@/component/support/Composer';
 import { Thread } from '@/component/support/Thread';
 import { useCramped } from '@/utils/useCramped';
 import { useAllowCashForCase, useReplyToCase } from '../queries';
+import { ComplaintCard } from './ComplaintCard';
 import { RatingStars } from './RatingStars';
 
 const openings = ['sorry', 'details', 'looking'] as const;
@@ -40,6 +41,7 @@ export function CaseThread({ ticket, heading }: { ticket: DeskCase; heading: Rea
         authorOf={({ from, firstName }) => firstName ?? t(from === 'agent' ? 'agent.role.agent' : 'agent.noName')}
       >
         {heading}
+        {ticket.trip && ticket.lines.length > 0 && <ComplaintCard ticket={ticket} jobId={ticket.trip.id} />}
         {rating && <RatingCard rating={rating} />}
         {owner?.cashBarred && (
           <Banner

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '@/component/common';
 import { CardFoot, TicketStatusChip } from '@/component/support/TicketParts';
-import { ticketLine } from '@/component/support/wording';
+import { reportSummary, ticketLine } from '@/component/support/wording';
 import { useCases } from '../queries';
 import { QueueScreen, type QueueCardProps } from '../QueueScreen';
 import { useQueueFilters } from '../useQueueFilters';
@@ -17,7 +17,7 @@ function CaseCard({ item, selected, onPress }: QueueCardProps<CaseSummary>): Rea
   const preview =
     lastMessage?.from === 'agent'
       ? t('agent.cases.weWrote', { text: lastMessage.text })
-      : (lastMessage?.text ?? rating?.comment);
+      : (lastMessage?.text ?? rating?.comment ?? reportSummary(item));
   return (
     <Card tone={selected ? 'live' : 'quiet'} onPress={onPress} className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2">

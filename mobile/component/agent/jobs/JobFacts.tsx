@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, StatusChip, Text } from '@/component/common';
 import { CoarseTripMap } from '@/component/map';
+import { refundedLinesText } from '@/component/payments/wording';
 import { tripName } from '@/component/support/wording';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
@@ -35,6 +36,17 @@ export function JobHeading({ job }: { job: DeskJobSummary }): ReactNode {
   );
 }
 
+function RefundFact({
+  refund: { amountKurus, restaurantKurus, lines },
+}: {
+  refund: DeskJob['refunds'][number];
+}): ReactNode {
+  const { t } = useTranslation();
+  const borne = restaurantKurus > 0 && t('refunds.byRestaurant', { amount: formatMoney(restaurantKurus) });
+  const parts = [formatMoney(amountKurus), refundedLinesText(lines), borne];
+  return <Fact label={t('refunds.hasRefund')} value={parts.filter(Boolean).join('\n')} />;
+}
+
 export function JobFacts({ job }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
   const [showsDoor, setShowsDoor] = useState(false);
@@ -56,7 +68,11 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
           label={t('agent.jobs.metered')}
           value={job.meteredKurus === null ? null : formatMoney(job.meteredKurus)}
         />
+        <Fact label={t('payments.credit.title')} value={job.creditKurus > 0 ? formatMoney(-job.creditKurus) : null} />
         <Fact label={t('agent.jobs.payment')} value={t(`agent.jobs.paid.${paid}`)} />
+        {job.refunds.map((refund, index) => (
+          <RefundFact key={index} refund={refund} />
+        ))}
         <Button
           small
           variant="outline"

@@ -1,16 +1,17 @@
 import { phoneInput } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, SectionTitle } from '@/component/common';
+import { Button, confirm, Footnote, SectionTitle } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
 import { showToast } from '@/services/toast';
+import { useMe } from '@/store/store';
 import { phoneField } from '../accounts/ToolScreen';
 import { DeskScreen } from '../DeskScreen';
 import { useAddAgent } from '../queries';
 import { AgentList } from './AgentList';
 
-export default function AgentsScreen(): ReactNode {
+function AddAgent(): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useSchemaForm(phoneInput, { phone: '' });
   const add = useAddAgent({
@@ -26,8 +27,7 @@ export default function AgentsScreen(): ReactNode {
     if (await confirm(question)) add.mutate({ body });
   });
   return (
-    <DeskScreen title={t('agent.section.Agents')}>
-      <AgentList />
+    <>
       <SectionTitle title={t('agent.team.add')} />
       <FormField
         {...phoneField}
@@ -39,6 +39,16 @@ export default function AgentsScreen(): ReactNode {
         onSubmitEditing={() => void submit()}
       />
       <Button label={label} busy={add.isPending} onPress={submit} />
+    </>
+  );
+}
+
+export default function AgentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DeskScreen title={t('agent.section.Agents')}>
+      <AgentList />
+      {useMe().manager ? <AddAgent /> : <Footnote text={t('agent.team.managersOnly')} />}
     </DeskScreen>
   );
 }

@@ -8,6 +8,8 @@ import type { Checkout, Obstacle } from './useCheckout';
 
 const mendedByAnotherMethod: ApiError['code'][] = [
   'card_declined',
+  'card_challenge',
+  'cash_order_too_large',
   'payment_unavailable',
   'cards_not_accepted',
   'cash_not_allowed',

@@ -14,7 +14,7 @@ export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkou
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const cramped = useCramped();
-  const sums = payment.method?.kind === 'cash' ? sumsToPayWith(totals.totalKurus) : [];
+  const sums = payment.method?.kind === 'cash' ? sumsToPayWith(totals.toPayKurus) : [];
   return (
     <Card bare className="gap-1 px-3.5 py-2.5">
       <View className="flex-row flex-wrap items-center gap-x-3">

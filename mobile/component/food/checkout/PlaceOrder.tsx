@@ -11,9 +11,12 @@ import type { Checkout } from './useCheckout';
 /** Checkout's foot: the pill, with whatever the customer must know before tapping it. */
 export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { changes, obstacle, placing, totals } = checkout;
+  const { changes, obstacle, placing, totals, earlierFeeKurus } = checkout;
   const { height } = useWindowDimensions();
-  const changed = changes.length > 0 && !placing.busy;
+  const feeChange =
+    earlierFeeKurus !== undefined &&
+    t('payments.feeChanged', { was: formatMoney(earlierFeeKurus), now: formatMoney(totals.deliveryFeeKurus) });
+  const changed = (changes.length > 0 || feeChange !== false) && !placing.busy;
   return (
     <>
       {/* However much there is to say, the pill stays on the screen. */}
@@ -34,8 +37,8 @@ export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAdd
           <Banner
             tone="danger"
             icon="alert-circle"
-            title={t('food.changes.uncharged')}
-            body={describeChanges(changes)}
+            title={feeChange || t('food.changes.uncharged')}
+            body={describeChanges(changes) || undefined}
           />
         ) : (
           <CheckoutBlocker checkout={checkout} onAddItems={onAddItems} />
@@ -44,7 +47,7 @@ export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAdd
       {changed && <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />}
       <Button
         label={t('food.checkout.place')}
-        amount={formatMoney(totals.totalKurus)}
+        amount={formatMoney(totals.toPayKurus)}
         busy={placing.busy}
         disabled={changed || obstacle !== undefined}
         onPress={placing.place}

@@ -4,7 +4,9 @@ import type { CustomerOrder, Wishes } from '@moto/contract/orders';
 import { totalsOf } from '@moto/contract/pricing';
 import type { RestaurantPage } from '@moto/contract/restaurants';
 import type { Tariff } from '@moto/contract/tariff';
+import { useState } from 'react';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
+import { useCreditKurus } from '@/component/payments/queries';
 import { usePaymentChoice, type PaymentChoice } from '@/component/payments/usePaymentChoice';
 import { useOnline } from '@/services/network';
 import { useTariff } from '@/services/service';
@@ -23,7 +25,9 @@ export interface Checkout {
   /** The restaurant as it is now. Undefined while it loads, and offline after a restart. */
   today: RestaurantPage | undefined;
   tariff: Tariff;
-  totals: Totals;
+  totals: Totals & { creditKurus: number; toPayKurus: number };
+  /** The fee that was showing before the tariff changed it. The customer accepts that like any other change. */
+  earlierFeeKurus: number | undefined;
   wishes: Wishes;
   payment: PaymentChoice;
   /** How the menu differs from the basket. Nothing can be ordered until the customer accepts them. */
@@ -48,9 +52,20 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
   const { method } = payment;
   const loadedTariff = useTariff();
   const tariff = loadedTariff ?? defaultTariff;
-  const totals = totalsOf(basket.lines, tariff);
-  const wishes = wishesThatApply(basket.wishes, method?.kind, totals.totalKurus);
-  const contents = { items: basket.lines.map(asRequested), totalKurus: totals.totalKurus, note: basket.note, wishes };
+  const price = totalsOf(basket.lines, tariff);
+  const creditKurus = Math.min(useCreditKurus(), price.totalKurus);
+  const totals = { ...price, creditKurus, toPayKurus: price.totalKurus - creditKurus };
+  const [acceptedTariff, acceptTariff] = useState(loadedTariff);
+  if (loadedTariff && !acceptedTariff) acceptTariff(loadedTariff);
+  const acceptedFeeKurus = totalsOf(basket.lines, acceptedTariff ?? tariff).deliveryFeeKurus;
+  const wishes = wishesThatApply(basket.wishes, method?.kind, totals.toPayKurus);
+  const contents = {
+    items: basket.lines.map(asRequested),
+    totalKurus: totals.totalKurus,
+    creditKurus,
+    note: basket.note,
+    wishes,
+  };
   const placing = usePlaceOrder(
     forOrder && method ? { restaurantId: restaurant.id, paymentMethodId: method.id, ...forOrder, ...contents } : null,
     onPlaced,
@@ -73,10 +88,14 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
     today,
     tariff,
     totals,
+    earlierFeeKurus: acceptedFeeKurus === price.deliveryFeeKurus ? undefined : acceptedFeeKurus,
     wishes,
     payment,
     changes: repriced?.changes ?? [],
-    acceptChanges: () => repriced && dispatch(linesRepriced(repriced.lines)),
+    acceptChanges: () => {
+      acceptTariff(loadedTariff);
+      if (repriced) dispatch(linesRepriced(repriced.lines));
+    },
     obstacle: obstacles.find(([, applies]) => applies)?.[0],
     placing,
   };

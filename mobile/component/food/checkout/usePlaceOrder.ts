@@ -1,5 +1,6 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import { useMutation } from '@tanstack/react-query';
+import { withCardChallenge } from '@/component/payments/cardChallenge';
 import { attemptAt, isRefusal, requestHash } from '@/services/attempts';
 import type { ApiError } from '@/services/errors';
 import { basketEmptied, checkoutChanged } from '@/store/basket';
@@ -21,7 +22,7 @@ async function send(body: OrderRequest): Promise<CustomerOrder> {
   const attempt = attemptAt(body, store.getState().basket.attempt);
   store.dispatch(checkoutChanged({ attempt }));
   await basketSaved();
-  return placeOrder(body, attempt.idempotencyKey);
+  return withCardChallenge(() => placeOrder(body, attempt.idempotencyKey));
 }
 
 /** `body` is null until there is all that an order needs. */

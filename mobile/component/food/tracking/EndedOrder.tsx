@@ -6,6 +6,7 @@ import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, LinkButton, Screen, SuccessView } from '@/component/common';
 import { RateButton } from '@/component/feedback/RateButton';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
+import { ComplaintButton } from '@/component/support/ComplaintButton';
 import { goHome, goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
 import { ReorderButton } from '../ReorderButton';
@@ -36,6 +37,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
     <Screen left="close" title={`#${order.code}`} footer={footer}>
       <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
         <PaymentOutcome job={order} />
+        <ComplaintButton order={order} />
         <ContactRow job={order} to="driver" tone="outline" small />
         <ContactRow job={order} to="restaurant" tone="outline" small />
         <View className="flex-row flex-wrap justify-evenly gap-x-3">

@@ -7,6 +7,7 @@ import { CallButton } from '@/component/calls/CallButton';
 import { ChatButton } from '@/component/chat/ChatButton';
 import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
 import { DriverCard } from '@/component/jobs/DriverCard';
+import { toPayOf } from '@/component/jobs/ownJobs';
 import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
 import { formatMoney, formatTime } from '@/utils/format';
@@ -41,7 +42,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const onTheRoad = order.status === 'picked_up' || order.status === 'arriving';
   const courierLabel =
     onTheRoad && order.payment.kind === 'cash'
-      ? t('food.tracking.collects', { total: formatMoney(order.totalKurus) })
+      ? t('food.tracking.collects', { total: formatMoney(toPayOf(order)) })
       : t('food.tracking.yourCourier');
   const courierCard = driver && <DriverCard driver={driver} label={courierLabel} />;
   const receipt = (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner } from '@/component/common';
+import { toPayOf } from '@/component/jobs/ownJobs';
 import { formatDuration, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { linesSummary } from '../wording';
@@ -34,7 +35,7 @@ export function OrderWarnings({ order }: { order: CustomerOrder }): ReactNode {
         <Banner
           icon="remove-circle"
           title={t('food.tracking.removed', { dishes: linesSummary(removed) })}
-          body={t('food.tracking.newTotal', { total: formatMoney(order.totalKurus) })}
+          body={t('food.tracking.newTotal', { total: formatMoney(toPayOf(order)) })}
         />
       )}
       {order.delayMinutes > 0 && inKitchen && !order.readyAt && (

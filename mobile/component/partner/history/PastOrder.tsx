@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { ContactRow } from '@/component/calls/ContactRow';
-import { Card, PagedList, StatusChip, Text } from '@/component/common';
+import { Card, LinkButton, StatusChip, Text } from '@/component/common';
 import { formatDateTime } from '@/utils/format';
-import { DeskFrame } from '../DeskFrame';
-import { useBoard, useRestaurantOrders } from '../queries';
-import { DayTotals } from './DayTotals';
-import { OrderContents, OrderHeading } from './OrderParts';
+import { OrderContents, OrderHeading } from '../board/OrderParts';
 
-function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
+export function PastOrder({ order, onOpen }: { order: RestaurantOrder; onOpen?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { status, endReason, endedAt } = order;
   return (
@@ -27,31 +24,20 @@ function PastOrder({ order }: { order: RestaurantOrder }): ReactNode {
       </OrderHeading>
       <OrderContents order={order} />
       {endReason && <Text variant="small">{t(`partner.reasons.${endReason}`)}</Text>}
+      {order.refunds.length > 0 && (
+        <StatusChip tone="info" icon="arrow-undo" label={t('refunds.hasRefund')} className="self-start" />
+      )}
       <ContactRow job={order} to="customer" tone="outline" small />
       <CallButton job={order} to="driver" variant="pill" tone="outline" small />
+      {onOpen && (
+        <LinkButton
+          icon="receipt-outline"
+          label={t('history.details')}
+          name={`${t('history.details')}: #${order.code}`}
+          onPress={onOpen}
+          className="-mb-2 self-start"
+        />
+      )}
     </Card>
-  );
-}
-
-/** Every order, so that one on the road, which has left the board, can still be looked up and called about. */
-export default function PastOrdersScreen(): ReactNode {
-  const { t } = useTranslation();
-  const orders = useRestaurantOrders();
-  const today = useBoard().data?.today;
-  return (
-    <DeskFrame tab="PartnerHistory">
-      <PagedList
-        query={orders}
-        header={
-          today && (
-            <Card tone="grey" bare>
-              <DayTotals today={today} />
-            </Card>
-          )
-        }
-        renderItem={(order) => (order.audience === 'restaurant' ? <PastOrder order={order} /> : <View />)}
-        empty={{ art: 'receipt', title: t('partner.history.empty'), body: t('partner.history.emptyBody') }}
-      />
-    </DeskFrame>
   );
 }
