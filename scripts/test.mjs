@@ -33,13 +33,23 @@ const parts = {
   },
 };
 
+/** `npm run check`: what needs no browser, build or other program. The caches skip files that have not changed. */
+const check = {
+  lint: { command: `${all.lint.command} --cache --cache-location .cache/eslint` },
+  server: all.server,
+  app: { command: `${all.app.command} -- --selectProjects ios` },
+  types: all.types,
+  format: { command: `${all.format.command} --cache --cache-location .cache/prettier` },
+  walls: all.walls,
+};
+
 const [only, ...extra] = process.argv.slice(2);
 const known = { ...all, ...parts };
-if (only && !known[only]) {
+if (only && only !== 'check' && !known[only]) {
   console.error(`There is no suite "${only}". Choose from: ${Object.keys(known).join(', ')}.`);
   process.exit(1);
 }
-const chosen = only ? { [only]: known[only] } : all;
+const chosen = only === 'check' ? check : only ? { [only]: known[only] } : all;
 const suites = Object.values(chosen);
 
 const [missing] = await Promise.all([provide([...new Set(suites.flatMap(({ needs = [] }) => needs))]), install()]);
@@ -59,7 +69,7 @@ async function runLane() {
     }
     if (suite.built) await built;
     const startedAt = Date.now();
-    const { ok, output } = await run([suite.command, ...extra].join(' '), { quiet: !only });
+    const { ok, output } = await run([suite.command, ...extra].join(' '), { quiet: suites.length > 1 });
     const result = {
       name,
       outcome: ok ? 'passed' : 'failed',

@@ -15,7 +15,8 @@ function servedPage(): Promise<string | undefined> {
 
 /** Stores the app's files, so that it starts offline. Browsers allow that only over HTTPS and on localhost. */
 export async function keepBuild(): Promise<void> {
-  if (isSecureContext) await navigator.serviceWorker.register(`${webBase}/service-worker.js`).catch(() => undefined);
+  if (!isSecureContext || process.env.NODE_ENV === 'development') return;
+  await navigator.serviceWorker.register(`${webBase}/service-worker.js`).catch(() => undefined);
 }
 
 /** A kitchen's tab stays open for weeks. Reloading unasked could lose what someone is typing. */

@@ -28,6 +28,8 @@ moto
   .option('--map <file>', 'an OpenStreetMap .osm.pbf of Istanbul, for real streets')
   .option('--no-bots', 'no simulated kitchens or drivers')
   .option('--lan', 'let phones on the same network connect')
+  // `npm run dev` serves the app itself.
+  .addOption(new Option('--app-url <url>').hideHelp())
   .action(async (options: DemoOptions) => (await import('./demo')).demoCommand(options));
 
 moto
