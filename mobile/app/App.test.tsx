@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/services/queryClient';
 import { placeNamed, savedAddress } from '@/testing/fixtures';
 import { server } from '@/testing/network';
 import { KADIKOY, phone } from '@/testing/phone';
@@ -124,4 +125,16 @@ describe('Addresses', () => {
     expect(requests[3]?.body).toMatchObject({ label: 'Home', building: '14', text: found.text, lat: found.lat });
     expect(new Set(requests.map(({ headers }) => headers['Idempotency-Key'])).size).toBe(1);
   });
+});
+
+test('the restaurant list is requested once, before Home is drawn', async () => {
+  const homeWasDrawn: boolean[] = [];
+  const answer = () => {
+    homeWasDrawn.push(screen.queryByText('Food') !== null);
+    return listOf();
+  };
+  await renderApp({ answers: { 'GET /restaurants': answer } });
+  await screen.findByText('Food');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(homeWasDrawn).toEqual([false]);
 });

@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApplication } from '@/component/application/queries';
 import { signOut } from '@/component/auth/queries';
 import {
   Avatar,
+  BrandCard,
+  Button,
   CountBadge,
   Divider,
   IconDisc,
@@ -22,7 +25,6 @@ import { useDemo } from '@/services/service';
 import { useMe } from '@/store/store';
 import { useDebounced } from '@/utils/useDebounced';
 import { useLargeText } from '@/utils/useLargeText';
-import { DriveWithUs } from './DriveWithUs';
 import { desks, everyonesFeatures } from './features';
 
 const CLOSING_MS = 400;
@@ -35,6 +37,21 @@ interface RowProps extends Pick<DrawerEntry, 'useCount'> {
   onPress: () => void;
   active?: boolean;
   danger?: boolean;
+}
+
+function DriveWithUs({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const status = useApplication().data?.status ?? 'draft';
+  const label = t(status === 'draft' ? 'home.apply' : 'home.myApplication');
+  return (
+    <BrandCard art="scooter">
+      <Text variant="strong">{t('home.drive')}</Text>
+      <Text variant="caption" color="ink">
+        {t('home.driveBody')}
+      </Text>
+      <Button small variant="dark" className="mt-1.5" label={label} onPress={onPress} />
+    </BrandCard>
+  );
 }
 
 function Row({ icon, label, onPress, active, danger, useCount = noCount }: RowProps): ReactNode {

@@ -1,13 +1,15 @@
+import type { Role } from '@moto/contract/route';
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { lazyPart } from '@/component/feature';
+import { PrefetchRestaurants } from '@/component/food/list/PrefetchRestaurants';
 import { startCrashReports } from '@/services/crashReports';
 import { queryClient } from '@/services/queryClient';
 import { savedQueriesOf } from '@/services/savedQueries';
 import { useService } from '@/services/service';
 import { useAppSelector } from '@/store/store';
 import { Boundary } from './Boundary';
-import { HeadStart } from './HeadStart';
 import { MainNavigator } from './MainNavigator';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -22,6 +24,15 @@ function CrashReports(): ReactNode {
   return null;
 }
 
+/** The screens wait until the answers saved on the device are read, and a customer's first request has left. */
+function SignedIn({ token, role }: { token: string; role: Role }): ReactNode {
+  const restoring = useIsRestoring();
+  const [prefetching, setPrefetching] = useState(role === 'customer');
+  const finishPrefetch = useCallback(() => setPrefetching(false), []);
+  if (prefetching) return <PrefetchRestaurants onDone={finishPrefetch} />;
+  return restoring ? null : <MainNavigator token={token} role={role} />;
+}
+
 /** Sign-in stands outside the navigators, so that a pasted link is still there when they start. */
 export function Root(): ReactNode {
   const { token, user } = useAppSelector((state) => state.session);
@@ -32,9 +43,7 @@ export function Root(): ReactNode {
       <Boundary>
         {token && user?.firstName ? (
           <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>
-            <HeadStart ordering={user.role === 'customer'}>
-              <MainNavigator token={token} role={user.role} />
-            </HeadStart>
+            <SignedIn token={token} role={user.role} />
           </PersistQueryClientProvider>
         ) : (
           <SignInScreen />

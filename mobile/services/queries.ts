@@ -5,6 +5,8 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryFunction,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -14,6 +16,7 @@ import { useRef } from 'react';
 import { api, type Call } from './api';
 import { attemptAt, isRefusal, requestHash, type Attempt } from './attempts';
 import type { ApiError } from './errors';
+import { queryClient } from './queryClient';
 import { showError } from './toast';
 
 export type ApiQuery<Data> = UseQueryResult<Data, ApiError>;
@@ -53,6 +56,32 @@ function itemsOfPages<Item>({ pages }: InfiniteData<List<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
+type Cursor = string | undefined;
+
+interface PagesOptions<Item> {
+  queryKey: QueryKey;
+  queryFn: QueryFunction<List<Item>, QueryKey, Cursor>;
+  initialPageParam: Cursor;
+  getNextPageParam: (page: List<Item>) => string | null;
+}
+
+function pagesOptions<Key extends Route>(route: Key, request: RequestOf<Key> | null): PagesOptions<ItemOf<Key>> {
+  return {
+    queryKey: [route, request, 'pages'],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const query = { ...(request as { query?: object }).query, cursor };
+      return (await call(route, { ...request, query, signal })) as List<ItemOf<Key>>;
+    },
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Fetches the first page ahead of the `usePagedQuery` that will ask with the same request. */
+export function prefetchPages<Key extends Route>(route: Key, request: RequestOf<Key>): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(pagesOptions(route, request));
+}
+
 /** For a route that answers `{items, nextCursor}`. `data` holds the items of every page so far. */
 export function usePagedQuery<Key extends Route>(
   route: Key,
@@ -60,14 +89,8 @@ export function usePagedQuery<Key extends Route>(
   { keepPrevious = false, ...options }: { refetchInterval?: number; staleTime?: number; keepPrevious?: boolean } = {},
 ): PagedQuery<ItemOf<Key>> {
   return useInfiniteQuery({
-    queryKey: [route, request, 'pages'],
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = { ...(request as { query?: object }).query, cursor };
-      return (await call(route, { ...request, query, signal })) as List<ItemOf<Key>>;
-    },
+    ...pagesOptions(route, request),
     enabled: request !== null,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
     select: itemsOfPages,
     placeholderData: (previous) => (keepPrevious ? previous : undefined),
     ...options,

@@ -1,9 +1,10 @@
-import { jobKind } from '@moto/contract/jobs';
+import { jobKind, type JobKind } from '@moto/contract/jobs';
 import { limits } from '@moto/contract/limits';
 import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -14,14 +15,26 @@ import {
   Screen,
   SwitchRow,
 } from '@/component/common';
+import { amountOf } from '@/component/jobs/ownJobs';
+import { useOwnJob } from '@/component/jobs/queries';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { PrivacyNote } from '@/component/privacy/PrivacyNote';
 import { goHome, type ScreenProps } from '@/services/navigation';
-import { CashDue } from './CashDue';
+import { formatMoney } from '@/utils/format';
 import { useJobFeedback } from './queries';
 import { Question } from './Question';
 import { Stars } from './Stars';
 import { useFeedbackForm } from './useFeedbackForm';
+
+/** Feedback opens while the driver still stands there, so the sum to pay stays until they confirm it. */
+function CashDue({ jobId, kind }: { jobId: string; kind: JobKind }): ReactNode {
+  const { t } = useTranslation();
+  const job = useOwnJob(kind, jobId).data;
+  if (job?.paymentStatus !== 'cash_due') return null;
+  const amount = formatMoney(amountOf(job));
+  const title = kind === 'order' ? t('feedback.payCourier', { amount }) : t('rides.payCash', { fare: amount });
+  return <Banner icon="cash-outline" title={title} />;
+}
 
 function NothingDue({ given, onDone }: { given: boolean; onDone: () => void }): ReactNode {
   const { t } = useTranslation();

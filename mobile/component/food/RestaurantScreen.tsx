@@ -1,12 +1,31 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen } from '@/component/common';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorState, Header, HEADER_HEIGHT, Screen, Skeleton } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
 import { useAppSelector } from '@/store/store';
 import { BasketButton } from './basket/BasketButton';
 import { Menu } from './menu/Menu';
-import { MenuSkeleton } from './menu/MenuSkeleton';
+import { useCoverHeight } from './menu/useMenuScroll';
 import { useRestaurant } from './queries';
+
+/** The page's own shape, so that nothing jumps when the menu comes. */
+function MenuSkeleton(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 overflow-hidden">
+      <View className="bg-brand-wash" style={{ paddingTop: top, height: top + HEADER_HEIGHT + useCoverHeight() }}>
+        <Header over />
+      </View>
+      <View className="-mt-3 gap-3 rounded-t-card bg-white px-5 pt-5">
+        <View className="h-6 w-3/5 rounded-full bg-field" />
+        <View className="mb-2 h-4 w-4/5 rounded-full bg-field" />
+        <Skeleton rows={5} />
+      </View>
+    </View>
+  );
+}
 
 export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { refreshPaymentMethods } from '@/component/payments/queries';
 import { api } from '@/services/api';
 import {
   defineMutation,
+  prefetchPages,
   useApiQuery,
   usePagedQuery,
   type FiltersOf,
@@ -25,6 +26,10 @@ export function useRestaurants(filters: FiltersOf<'GET /restaurants'> | null): P
     keepPrevious: true,
     refetchInterval: MINUTE,
   });
+}
+
+export function prefetchRestaurants(filters: FiltersOf<'GET /restaurants'>): Promise<void> {
+  return prefetchPages('GET /restaurants', { query: filters });
 }
 
 /** A restaurant with today's menu. It stays on screen while a new address changes its ETA. */

@@ -14,6 +14,8 @@ export interface Filters {
   sort: Sort;
 }
 
+export const defaultFilters: Filters = { text: '', shelf: 'all', sort: 'nearest' };
+
 export interface RestaurantList {
   filters: Filters;
   change: (changes: Partial<Filters>) => void;
@@ -26,7 +28,7 @@ export interface RestaurantList {
 
 export function useRestaurantList(): RestaurantList {
   const { spot, loading } = useDeliveryAddress();
-  const [filters, setFilters] = useState<Filters>({ text: '', shelf: 'all', sort: 'nearest' });
+  const [filters, setFilters] = useState<Filters>(defaultFilters);
   const change = useCallback((changes: Partial<Filters>) => setFilters((was) => ({ ...was, ...changes })), []);
   const { shelf, sort } = filters;
   const q = useDebounced(filters.text.trim());
