@@ -61,7 +61,7 @@ export function Chip({
         <PaperChip
           accessibilityRole="none"
           icon={leading && (() => <View className="pl-1.5">{leading}</View>)}
-          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          maxFontSizeMultiplier={2}
           style={[
             styles.chip,
             { backgroundColor: colors[ground], borderColor: colors[ground === 'white' ? 'line' : ground] },

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useWide } from '@/utils/useWide';
 import { AboveKeyboard } from './AboveKeyboard';
 import { MapArea, SHEET_OVERLAP, useMapTop, type MapAreaProps } from './MapArea';
 import { Footer } from './Screen';
 import { SheetGrip } from './SheetGrip';
 import { floating } from './theme';
+import { useRaisedHeight } from './useSheetSlide';
 
 /** Enough for a pin under its hint, or for a courier and a door apart. */
 const LEAST_MAP_HEIGHT = 200;
@@ -25,12 +26,14 @@ interface Props extends MapAreaProps {
  */
 export function MapScreen({ footer, sheetKey, children, ...area }: Props): ReactNode {
   const wide = useWide();
-  const underMap = useWindowDimensions().height - useMapTop(area) - LEAST_MAP_HEIGHT;
+  const windowHeight = useWindowDimensions().height;
+  const underMap = windowHeight - useMapTop(area) - LEAST_MAP_HEIGHT;
   const [raised, setRaised] = useState(false);
   const [shownHeight, setShownHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const lowered = Math.max(underMap, LEAST_CONTENT_HEIGHT + footerHeight);
+  const maxHeight = useRaisedHeight(raised, lowered, windowHeight);
   const sheet = useRef<ScrollView>(null);
   useEffect(() => {
     sheet.current?.scrollTo({ y: 0 });
@@ -41,23 +44,26 @@ export function MapScreen({ footer, sheetKey, children, ...area }: Props): React
         <MapArea {...area} />
         {!wide && <View style={{ marginTop: -SHEET_OVERLAP }} />}
         {!wide && (raised || contentHeight > shownHeight + 1) && <SheetGrip raised={raised} onChange={setRaised} />}
-        <View
-          className={`bg-white ${wide ? 'w-[420px] pt-6' : 'shrink rounded-t-sheet pt-5'}`}
-          style={[floating, !wide && !raised && { maxHeight: lowered }]}
-        >
-          <ScrollView
-            ref={sheet}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={`gap-3.5 px-5 pt-1 ${footer ? 'pb-1' : 'pb-5'}`}
-            onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
+        <Animated.View style={!wide && { flexShrink: 1, maxHeight }}>
+          {' '}
+          <View
+            className={`bg-white ${wide ? 'w-[420px] flex-1 pt-6' : 'shrink rounded-t-sheet pt-5'}`}
+            style={floating}
           >
-            {children}
-          </ScrollView>
-          <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-            <Footer>{footer}</Footer>
+            <ScrollView
+              ref={sheet}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={`gap-3.5 px-5 pt-1 ${footer ? 'pb-1' : 'pb-5'}`}
+              onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+            >
+              {children}
+            </ScrollView>
+            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              <Footer>{footer}</Footer>
+            </View>
           </View>
-        </View>
+        </Animated.View>
       </View>
     </AboveKeyboard>
   );

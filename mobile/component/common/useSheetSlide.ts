@@ -20,13 +20,29 @@ AccessibilityInfo.addEventListener('reduceMotionChanged', (enabled) => (reduceMo
 
 const offScreen = (): number => Dimensions.get('window').height;
 
-function slide(offset: Animated.Value, toValue: number): Animated.CompositeAnimation {
+function slide(
+  offset: Animated.Value,
+  toValue: number,
+  useNativeDriver = Platform.OS !== 'web',
+): Animated.CompositeAnimation {
   return Animated.timing(offset, {
     toValue,
     duration: reduceMotion ? 0 : SLIDE_MS,
     easing: toValue === 0 ? Easing.out(Easing.cubic) : Easing.quad,
-    useNativeDriver: Platform.OS !== 'web',
+    useNativeDriver,
   });
+}
+
+/** The height of a map's sheet, which slides between its lowered and its raised size. */
+export function useRaisedHeight(raised: boolean, low: number, high: number): Animated.AnimatedInterpolation<number> {
+  const [share] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    // The native driver cannot change a layout.
+    const animation = slide(share, raised ? 1 : 0, false);
+    animation.start();
+    return () => animation.stop();
+  }, [share, raised]);
+  return share.interpolate({ inputRange: [0, 1], outputRange: [low, high] });
 }
 
 interface SheetSlide {
