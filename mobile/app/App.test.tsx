@@ -95,7 +95,7 @@ describe('Addresses', () => {
       at: 'addresses',
       answers: {
         'GET /geo/reverse': placeNamed('Şair Nefi Sokağı'),
-        'GET /geo/search': listOf(found),
+        'GET /geo/search': listOf({ ...found, isArea: false, building: '', floor: '', flat: '' }),
         'POST /addresses': 'network',
       },
     });
