@@ -36,10 +36,20 @@ const paper = {
   },
 };
 
+/** A missing export fails the build, and this file of Expo's imports types as if they were values. */
+const expoTypeImports = {
+  name: 'expo-type-imports',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /expo-modules-core\/src\/ts-declarations\/global\.ts/ },
+    handler: (code) => code.replace(/^import \{/gm, 'import type {'),
+  },
+};
+
 export default defineConfig({
   root,
   base: `${experiments.baseUrl}/`,
-  plugins: [worklets, paper],
+  plugins: [worklets, paper, expoTypeImports],
   // The warnings are all about how Expo's packages are written.
   logLevel: 'error',
   define: {
@@ -57,7 +67,7 @@ export default defineConfig({
       // Written by scripts/icon-font.mjs.
       { find: /^.*\/Ionicons\.json$/, replacement: join(root, 'assets/dist/Ionicons.json') },
       // Its CommonJS build would keep all of react-native-web in the first download.
-      { find: /^@shopify\/flash-list$/, replacement: '@shopify/flash-list/src/index.ts' },
+      { find: /^@shopify\/flash-list$/, replacement: '@shopify/flash-list/src/FlashList.ts' },
       { find: /^react-native$/, replacement: 'react-native-web' },
     ],
   },
@@ -74,8 +84,6 @@ export default defineConfig({
     rolldownOptions: {
       // Expo's packages publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
-      // expo-modules-core imports some of its types as if they were values.
-      shimMissingExports: true,
       output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },
   },

@@ -1,1 +1,6 @@
-export { GestureHandlerRootView as Host } from 'react-native-gesture-handler';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+export function Host({ children }: { children: ReactNode }): ReactNode {
+  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+}

@@ -18,8 +18,8 @@ async function writeCompressed(file) {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
-/** Few visits need Sentry, and none the phones' icon font, which Paper brings along. */
-const leftToTheServer = /^sentry-|\.(ttf|map)$/;
+/** Few visits need Sentry. */
+const leftToTheServer = /^sentry-|\.map$/;
 
 /** Workbox needs a revision only for a file whose name holds no hash. */
 function shellFiles() {

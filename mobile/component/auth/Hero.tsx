@@ -20,7 +20,11 @@ const treats: { name: ArtName; left: number; top: number; size: number; turn: st
 
 function Scene({ scale }: { scale: number }): ReactNode {
   return (
-    <View aria-hidden className="absolute bottom-0 origin-bottom" style={{ ...SCENE, transform: [{ scale }] }}>
+    <View
+      aria-hidden
+      className="absolute bottom-0"
+      style={{ ...SCENE, transformOrigin: 'bottom', transform: [{ scale }] }}
+    >
       <Svg width={790} height={SCENE.height} viewBox="-200 0 790 310" style={{ position: 'absolute', left: -200 }}>
         <Circle cx={195} cy={190} r={150} fill={colors.white} opacity={0.26} />
         <Path d={skyline} fill={colors['brand-deep']} opacity={0.7} />

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import type { ImageStyle } from 'react-native';
 import { artFiles } from '@/assets/art';
+import { OnPictureShown } from './pictureShown';
 
 export type ArtName = keyof typeof artFiles;
 
@@ -18,6 +19,7 @@ export function Art({ name, size, style }: ArtProps): ReactNode {
       source={artFiles[name]}
       accessibilityLabel=""
       aria-hidden
+      onDisplay={use(OnPictureShown)}
       contentFit="contain"
       style={[{ width: size, height: size }, style]}
     />

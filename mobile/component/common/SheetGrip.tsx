@@ -19,7 +19,7 @@ export function SheetGrip({ raised, onChange }: Props): ReactNode {
   const swiped = useRef(false);
   return (
     <View
-      className="z-10 -mb-5 -mt-6 touch-none self-center"
+      className="z-10 -mb-5 -mt-6 web:touch-none self-center"
       onTouchStart={(touch) => {
         touchedAt.current = heightOf(touch);
         swiped.current = false;

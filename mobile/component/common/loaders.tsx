@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import type { JSXElementConstructor, ReactNode } from 'react';
 import ContentLoader, { Rect } from 'react-content-loader/native';
-// Imported, then exported: Paper's Babel plugin trims only imports.
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator as PaperActivityIndicator } from 'react-native-paper';
 import { colors } from './theme';
 
-export { ActivityIndicator };
+export const ActivityIndicator: JSXElementConstructor<{ color: string; size?: number }> = PaperActivityIndicator;
 
 export interface ShimmerProps {
   rows: number;

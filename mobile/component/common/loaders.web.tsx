@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ShimmerProps } from './loaders';
 
-// Paper's asks for the native animation driver, and a browser warns that it has none.
+// This one turns by CSS. Paper's would keep the page's thread busy.
 export { ActivityIndicator } from 'react-native';
 
 /** A CSS pulse, which unlike a moving gradient costs the page's thread nothing. */

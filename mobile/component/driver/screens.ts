@@ -1,7 +1,5 @@
 import type { JobKind } from '@moto/contract/jobs';
 import { lazyPart, screen, type Feature } from '@/component/feature';
-// Defines the background task, which must exist from start-up.
-import './background';
 import { driverNotices } from './notices';
 import { driverUpdates } from './queries';
 

@@ -1,5 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMap, {
   Circle,
@@ -11,6 +11,7 @@ import NativeMap, {
   type MapMarker,
 } from 'react-native-maps';
 import { colors, Text } from '@/component/common';
+import { OnPictureShown } from '@/component/common/pictureShown';
 import { framing } from './framing';
 import type { AreaCircleProps, Camera, CanvasProps, PinProps, RouteLineProps } from './types';
 
@@ -92,14 +93,18 @@ export function Canvas({
 
 export function Pin({ at, layer, label, onPress, children }: PinProps): ReactNode {
   const marker = useRef<MapMarker>(null);
-  // Android draws a marker as a bitmap, and again only when its size changes: "6 min" would never become "5 min".
-  useEffect(() => {
+  // Android draws a marker as a bitmap, and again only when its size changes. Left alone, "6 min" would never become
+  // "5 min", and a picture that loads late would stay blank.
+  const redraw = useCallback(() => {
     if (Platform.OS === 'android') marker.current?.redraw();
-  }, [label]);
+  }, []);
+  useEffect(redraw, [redraw, label]);
   return (
     <Marker ref={marker} coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }} zIndex={layer} onPress={onPress}>
       {/* The bitmap takes the size of the first native view, so this one must not be optimised away. */}
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false}>
+        <OnPictureShown value={redraw}>{children}</OnPictureShown>
+      </View>
     </Marker>
   );
 }
