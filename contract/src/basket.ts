@@ -14,9 +14,11 @@ export type BasketLine = z.infer<typeof basketLine>;
 export const pricedLine = z.object({
   menuItemId: id,
   nameSnapshot: z.string(),
+  /** Two dishes or options may share a name. Orders from before 0.4.0 have neither `section` nor `group`. */
+  section: z.string().optional(),
   unitPriceKurus: z.int(),
   qty: z.int(),
-  options: z.array(z.object({ id, name: z.string() })),
+  options: z.array(z.object({ id, name: z.string(), group: z.string().optional() })),
   note: z.string(),
 });
 export type PricedLine = z.infer<typeof pricedLine>;

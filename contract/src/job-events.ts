@@ -17,6 +17,7 @@ export const audienceOf = {
   reject: everyone,
   prepare: everyone,
   ready: everyone,
+  undo_ready: everyone,
   delay: everyone,
   remove_line: everyone,
   move_pin: customerAndDriver,

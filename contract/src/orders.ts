@@ -87,6 +87,8 @@ export const restaurantOrder = orderContents.extend({
   courierMinutes: z.int().nullable(),
   /** Cancelled by someone else, and ringing until the kitchen acknowledges it. */
   needsAcknowledgement: z.boolean(),
+  /** On the board: the dishes of a new order that have sold out or left the menu since it was placed. */
+  soldOutItemIds: z.array(id).optional(),
   /** Only those that name its dishes, or that it bears. */
   refunds: z.array(restaurantRefund),
 });
@@ -186,6 +188,7 @@ export const orderRoutes = {
   },
   'POST /orders/:id/reject': { ...kitchenStep, summary: 'Reject a new order', body: withReason },
   'POST /orders/:id/ready': { ...kitchenStep, summary: 'The food is ready' },
+  'POST /orders/:id/undo-ready': { ...kitchenStep, summary: 'The food is not ready after all' },
   'POST /orders/:id/delay': {
     ...kitchenStep,
     summary: 'Set the whole delay so far, so that repeating the request adds nothing',
@@ -193,8 +196,11 @@ export const orderRoutes = {
   },
   'POST /orders/:id/remove-line': {
     ...kitchenStep,
-    summary: 'Remove a sold-out line, by its index in `items`',
-    body: z.object({ index: z.int().min(0).max(limits.basketLines) }),
+    summary: 'Remove a sold-out line, by its index in `items`, or lower its quantity to `keepQty`',
+    body: z.object({
+      index: z.int().min(0).max(limits.basketLines),
+      keepQty: z.int().min(0).max(limits.lineQuantity).default(0),
+    }),
   },
   'POST /orders/:id/acknowledge': { ...kitchenStep, summary: 'The kitchen has seen the cancellation' },
   'POST /orders/:id/pickup': { ...courierStep, summary: 'The courier has the food' },

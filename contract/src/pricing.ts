@@ -4,7 +4,7 @@ import type { RefundedLine } from './refunds';
 import type { MenuItem } from './restaurants';
 import type { Tariff } from './tariff';
 
-type Priceable = Pick<MenuItem, 'id' | 'name' | 'priceKurus' | 'available' | 'optionGroups'>;
+type Priceable = Pick<MenuItem, 'id' | 'section' | 'name' | 'priceKurus' | 'available' | 'optionGroups'>;
 
 type Lines = readonly Pick<PricedLine, 'unitPriceKurus' | 'qty'>[];
 
@@ -31,9 +31,10 @@ export function priceLine(item: Priceable | undefined, line: BasketLine): Priced
   return {
     menuItemId: item.id,
     nameSnapshot: item.name,
+    section: item.section,
     unitPriceKurus: chosen.reduce((sum, option) => sum + option.priceKurus, item.priceKurus),
     qty: line.qty,
-    options: chosen.map(({ id, name }) => ({ id, name })),
+    options: groups.flatMap((group) => group.chosen.map(({ id, name }) => ({ id, name, group: group.name }))),
     note: line.note,
   };
 }

@@ -8,7 +8,16 @@ import type { Notice } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
 import { handedBack } from './outbox';
 
-const worthTelling = ['move_pin', 'edit_door', 'cancel', 'unassign', 'ready', 'delay', 'remove_line'] as const;
+const worthTelling = [
+  'move_pin',
+  'edit_door',
+  'cancel',
+  'unassign',
+  'ready',
+  'undo_ready',
+  'delay',
+  'remove_line',
+] as const;
 
 function jobNotice(kind: JobKind, change: ServerEventData<'order.status' | 'ride.status'>): Notice | null {
   const { id, code, audience } = change;

@@ -171,6 +171,7 @@ export const tr: typeof en = {
     cancel: '#{{code}} iptal edildi',
     unassign: '#{{code}} artık sizde değil',
     ready: '#{{code}} hazır, alabilirsiniz',
+    undo_ready: '#{{code}} henüz hazır değilmiş',
     delay: 'Restoran #{{code}} için ek süre istedi',
     remove_line: '#{{code}} siparişinden tükenen bir ürün çıkarıldı',
   },

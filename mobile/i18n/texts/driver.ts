@@ -169,6 +169,7 @@ export const en = {
     cancel: '#{{code}} was cancelled',
     unassign: '#{{code}} is no longer your job',
     ready: '#{{code}} is ready for pickup',
+    undo_ready: '#{{code}} is not ready after all',
     delay: 'The restaurant needs longer for #{{code}}',
     remove_line: 'A sold-out dish was removed from #{{code}}',
   },

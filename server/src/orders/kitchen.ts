@@ -1,4 +1,5 @@
-import type { OrderEndReason } from '@moto/contract/orders';
+import { isDeepStrictEqual } from 'node:util';
+import type { OrderEndReason, OrderLine } from '@moto/contract/orders';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { subtotalOf } from '@moto/contract/pricing';
 import { stopSearch } from '../dispatch/engagements';
@@ -10,9 +11,11 @@ import { after } from '../platform/clock';
 import { schedule } from '../platform/due-work';
 import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
+import { menuItemsById } from '../restaurants/menu';
 import { noteOrderAnswered, noteOrderUnanswered } from '../restaurants/opening';
 import { roadSeconds } from './road-time';
 import { stepOrder } from './steps';
+import type { Order } from './tables';
 import { orderTasks } from './tasks';
 
 /** A deadline that runs later than this shows that the service itself was not working. */
@@ -70,6 +73,15 @@ export function markReady(s: BookingServices, id: string, taker: Taker): Promise
   });
 }
 
+/** A courier who has taken the order keeps it. */
+export function undoReady(s: BookingServices, id: string, taker: Taker): Promise<Job> {
+  return stepOrder(s, id, 'undo_ready', taker, async ({ tx, job, order }) => {
+    if (!order.readyAt) return 'unchanged';
+    await planCourierSearch(tx, job, orNotFound(order.foodDueAt));
+    return { order: { readyAt: null } };
+  });
+}
+
 export function delay(s: BookingServices, id: string, taker: Taker, delayMinutes: number): Promise<Job> {
   return stepOrder(s, id, 'delay', taker, async ({ tx, job, order }) => {
     if (delayMinutes <= order.delayMinutes) return 'unchanged';
@@ -82,10 +94,28 @@ export function delay(s: BookingServices, id: string, taker: Taker, delayMinutes
   });
 }
 
-export function removeLine(s: BookingServices, id: string, taker: Taker, index: number): Promise<Job> {
+/** What is taken off a line becomes a removed line at the end, so that receipts show it and no index moves. */
+function withLowerQuantity(items: OrderLine[], index: number, keepQty: number): OrderLine[] {
+  const line = orNotFound(items[index]);
+  const removed = { ...line, qty: line.qty - keepQty, removed: true };
+  if (keepQty === 0) return items.with(index, removed);
+  const lowered = items.with(index, { ...line, qty: keepQty });
+  const earlier = items.find((other) => isDeepStrictEqual({ ...other, qty: removed.qty }, removed));
+  return earlier
+    ? lowered.with(items.indexOf(earlier), { ...earlier, qty: earlier.qty + removed.qty })
+    : [...lowered, removed];
+}
+
+export function removeLine(
+  s: BookingServices,
+  id: string,
+  taker: Taker,
+  { index, keepQty }: { index: number; keepQty: number },
+): Promise<Job> {
   return stepOrder(s, id, 'remove_line', taker, ({ order }) => {
-    if (orNotFound(order.items[index]).removed) return 'unchanged';
-    const items = order.items.map((line, at) => (at === index ? { ...line, removed: true } : line));
+    const { removed, qty } = orNotFound(order.items[index]);
+    if (removed || qty <= keepQty) return 'unchanged';
+    const items = withLowerQuantity(order.items, index, keepQty);
     const left = items.filter((line) => !line.removed);
     if (left.length === 0) throw new Problem('last_line');
     // The fee stays as it was sold, even if the subtotal no longer earns free delivery.
@@ -98,4 +128,11 @@ export function acknowledge(s: BookingServices, id: string, taker: Taker): Promi
   return stepOrder(s, id, 'acknowledge', taker, ({ order }) =>
     order.needsAcknowledgement ? { order: { needsAcknowledgement: false } } : 'unchanged',
   );
+}
+
+export async function soldOutItemIds(s: Platform, { job, order }: { job: Job; order: Order }): Promise<string[]> {
+  if (job.status !== 'placed') return [];
+  const ordered = [...new Set(order.items.flatMap((line) => (line.removed ? [] : line.menuItemId)))];
+  const dishes = await menuItemsById(s, order.restaurantId, ordered);
+  return ordered.filter((id) => !dishes.some((dish) => dish.id === id && dish.available));
 }

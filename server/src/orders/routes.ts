@@ -20,7 +20,17 @@ import { placeOrder } from './checkout';
 import { complain } from './complaints';
 import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
 import { findCourier } from './dispatching';
-import { accept, acknowledge, delay, markReady, reject, rejectUnanswered, removeLine } from './kitchen';
+import {
+  accept,
+  acknowledge,
+  delay,
+  markReady,
+  reject,
+  rejectUnanswered,
+  removeLine,
+  soldOutItemIds,
+  undoReady,
+} from './kitchen';
 import { editDoor, movePin } from './pin';
 import { findOrder, loadBoard, loadOrder, loadOrders, ordersMatching, totalsToday } from './queries';
 import { stepOrder } from './steps';
@@ -88,14 +98,19 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
   });
   api.route('GET /partner/board', async (request) => {
     const { id } = await memberRestaurant(s, request, 'staff');
-    return { orders: (await loadBoard(s, id)).map((row) => restaurantView(s, row)), today: await totalsToday(s, id) };
+    const views = (await loadBoard(s, id)).map(async (row) => ({
+      ...restaurantView(s, row),
+      soldOutItemIds: await soldOutItemIds(s, row),
+    }));
+    return { orders: await Promise.all(views), today: await totalsToday(s, id) };
   });
 
   step('POST /orders/:id/accept', (id, by, { body }) => accept(s, id, by, body.preparationMinutes), 'restaurant');
   step('POST /orders/:id/reject', (id, by, { body }) => reject(s, id, by, body.reason), 'restaurant');
   step('POST /orders/:id/ready', (id, by) => markReady(s, id, by), 'restaurant');
+  step('POST /orders/:id/undo-ready', (id, by) => undoReady(s, id, by), 'restaurant');
   step('POST /orders/:id/delay', (id, by, { body }) => delay(s, id, by, body.delayMinutes), 'restaurant');
-  step('POST /orders/:id/remove-line', (id, by, { body }) => removeLine(s, id, by, body.index), 'restaurant');
+  step('POST /orders/:id/remove-line', (id, by, { body }) => removeLine(s, id, by, body), 'restaurant');
   step('POST /orders/:id/acknowledge', (id, by) => acknowledge(s, id, by), 'restaurant');
   step('POST /orders/:id/pickup', (id, by) => pickUp(s, id, by));
   step('POST /orders/:id/arriving', (id, by) => markArriving(s, id, by));

@@ -20,6 +20,7 @@ export const orderRules = {
   reject: { from: { restaurant: ['placed'], system: ['placed'] }, to: 'rejected', ends: 'abandoned' },
   prepare: { from: { system: ['accepted'] }, to: 'preparing' },
   ready: { from: { restaurant: inKitchen }, to: 'preparing' },
+  undo_ready: { from: { restaurant: inKitchen }, recurs: true },
   delay: { from: { restaurant: inKitchen }, recurs: true },
   remove_line: { from: { restaurant: beforePickup }, recurs: true },
   move_pin: { from: { customer: [...beforePickup, 'picked_up'] }, recurs: true },

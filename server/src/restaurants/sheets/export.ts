@@ -3,7 +3,7 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import Papa from 'papaparse';
 import type { DishRow } from '../tables';
 import { allergenNames } from './cells';
-import { looksLikeFormula } from './formulas';
+import { keepingApostrophe, looksLikeFormula } from './formulas';
 
 type Choices = ParsedRequestOf<'GET /partner/menu/export'>['query'];
 /** The one number in a row is its price, in kuruş. */
@@ -39,7 +39,7 @@ async function asWorkbook(headings: readonly string[], rows: Row[]): Promise<Buf
       // Formatted as text, a cell stays text even when someone edits it.
       typeof value === 'number'
         ? { value: value / 100, type: Number, format: '#,##0.00' }
-        : { value: value.replace(characterCode, '_x005F_'), type: String, format: '@' },
+        : { value: keepingApostrophe(value).replace(characterCode, '_x005F_'), type: String, format: '@' },
     ),
   );
   const top = headings.map((value) => ({ value, fontWeight: 'bold' as const }));

@@ -2,6 +2,7 @@ import { limits } from '@moto/contract/limits';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { orNotFound, Problem } from '../../platform/problem';
+import { withoutFormulaEscape } from './formulas';
 import { roundedAsShown, textOf, type Cell, type Grid, type Spreadsheet } from './grid';
 import { columnNumber, sheetLayouts, type SheetLayout } from './workbook-layout';
 
@@ -109,7 +110,9 @@ async function readAsShown(parts: Map<string, string>): Promise<Spreadsheet> {
     const emptied = emptyHiddenCells(rows, layout);
     hidden.rows += emptied.rows;
     hidden.columns += emptied.columns;
-    grids.push({ name, rows });
+    // Our CSV export keeps its escapes when a spreadsheet saves it as a workbook.
+    const unescaped = (cell: Cell): Cell => (typeof cell === 'string' ? withoutFormulaEscape(cell) : cell);
+    grids.push({ name, rows: rows.map((cells) => cells.map(unescaped)) });
   }
   return { grids, hidden };
 }
