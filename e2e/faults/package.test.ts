@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { satisfies } from 'semver';
 import { expect, onTestFinished, test } from 'vitest';
 import { town } from '../../server/src/demo/town';
 import { packageFile } from '../../server/src/platform/package-files';
@@ -19,13 +20,22 @@ const sources: Record<string, (folder: string) => string> = {
   ...(process.env.FAULTS === 'long' && { 'a git URL': () => `git+file://${packageFile('.')}` }),
 };
 
+test('every package in the lock file supports the Node that the README names', () => {
+  const read = (name: string) => readFileSync(packageFile(name), 'utf8');
+  const [, node] = /Node (\d+\.\d+\.\d+)/.exec(read('README.md'))!;
+  const packages = Object.entries<any>(JSON.parse(read('package-lock.json')).packages);
+  expect(packages.filter(([, { engines }]) => !satisfies(node, engines?.node ?? '*')).map(([name]) => name)).toEqual(
+    [],
+  );
+});
+
 test.each(Object.keys(sources))(
   'installed from %s outside the checkout, the demo delivers an order',
   async (source) => {
     const cwd = scratchFolder();
     onTestFinished(() => rmSync(cwd, { recursive: true }));
     writeFileSync(join(cwd, 'package.json'), '{}');
-    npm(cwd, 'install', '--prefer-offline', '--no-audit', sources[source](cwd));
+    npm(cwd, 'install', '--prefer-offline', '--no-audit', '--engine-strict', sources[source](cwd));
     const installed = readdirSync(join(cwd, 'node_modules'));
     for (const tool of ['expo', 'typescript', 'tsdown', 'esbuild', 'drizzle-kit', 'react'])
       expect(installed).not.toContain(tool);

@@ -1,8 +1,15 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { madeUpTown } from '../../server/src/geo/testing/made-up-town';
-import { runMoto, scratchFolder } from '../support/moto';
+import { openMap } from '../../server/src/geo/osm/open-map';
+import { at, madeUpTown } from '../../server/src/geo/testing/made-up-town';
+import { openPostgres } from '../../server/src/platform/database/postgres';
+import { createLog } from '../../server/src/platform/log';
+import { door, placeOrder } from '../../server/src/testing/journeys';
+import { startServer, type Customer } from '../../server/src/testing/server';
+import { createDatabase } from '../../server/src/testing/store';
+import type { TestUser } from '../../server/src/testing/user';
+import { runMoto, scratchFolder, startMoto } from '../support/moto';
 
 export const KEY = 'a key for the fault tests, 32 or more';
 
@@ -26,3 +33,33 @@ export const baseSettings = {
   MOTO_ROUTER_LISTEN: '127.0.0.1:0',
   LOG_LEVEL: 'warn',
 };
+
+/** The same person, calling another process. */
+export function through<User extends TestUser>({ url }: { url: string }, user: User): User {
+  return Object.assign(Object.create(user), { url });
+}
+
+/** A cash-only service in the made-up town, with one restaurant. `backstage` sets the scene and runs no due work. */
+export async function openTown(givenDatabase?: string) {
+  const cwd = folderWithMap();
+  const databaseUrl = givenDatabase ?? (await createDatabase());
+  const store = await openPostgres(databaseUrl, createLog('silent'));
+  onTestFinished(() => store.close());
+  const geo = await openMap(join(cwd, 'data/map'));
+  const backstage = await startServer({ store, geo, key: KEY, demo: null, clock: store.clock });
+  const partner = await backstage.partner(at(400, 250));
+
+  async function serve(settings: Record<string, string> = {}, nodeFlags: string[] = []) {
+    const env = { ...baseSettings, DATABASE_URL: databaseUrl, MOTO_SMS_URL: `${backstage.url}/unused`, ...settings };
+    const moto = await startMoto(['serve'], { cwd, env, nodeFlags });
+    onTestFinished(async () => void (await moto.stop('SIGKILL')));
+    return moto;
+  }
+
+  async function order(server: { url: string }, given?: Customer) {
+    const customer = given ?? (await backstage.customer());
+    const address = { ...door, ...at(200, 1500) };
+    return placeOrder(through(server, customer), partner, { address, paymentMethodId: customer.cashId });
+  }
+  return { backstage, databaseUrl, partner, serve, order };
+}
