@@ -43,8 +43,13 @@ const check = {
   walls: all.walls,
 };
 
+/** These run only when named. */
+const onRequest = {
+  spreadsheets: { needs: ['libreoffice-calc'], command: 'vitest run -c e2e/spreadsheets/vitest.config.ts' },
+};
+
 const [only, ...extra] = process.argv.slice(2);
-const known = { ...all, ...parts };
+const known = { ...all, ...parts, ...onRequest };
 if (only && only !== 'check' && !known[only]) {
   console.error(`There is no suite "${only}". Choose from: ${Object.keys(known).join(', ')}.`);
   process.exit(1);

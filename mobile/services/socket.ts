@@ -1,4 +1,5 @@
 import type { ClientEvent, ClientEventData, ServerEvent, ServerEventData, ServerFrame } from '@moto/contract/events';
+import { limits } from '@moto/contract/limits';
 import { SECOND } from '@moto/contract/policy';
 import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT } from '@moto/contract/socket';
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -33,6 +34,24 @@ export function send<Name extends ClientEvent>(event: Name, data: ClientEventDat
   return true;
 }
 
+/** One entry for each screen that shows a restaurant. */
+const watched: string[] = [];
+
+function sendWatched(): void {
+  send('restaurant.watch', { ids: [...new Set(watched)].slice(-limits.watchedRestaurants) });
+}
+
+/** Asks for that restaurant's `restaurant.changed` events, until the returned function is called. */
+export function watchRestaurant(id: string): () => void {
+  const isNew = !watched.includes(id);
+  watched.push(id);
+  if (isNew) sendWatched();
+  return () => {
+    watched.splice(watched.indexOf(id), 1);
+    if (!watched.includes(id)) sendWatched();
+  };
+}
+
 function openSocket(token: string): () => void {
   const socket = new ReconnectingSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`, [SOCKET_PROTOCOL, token], {
     minReconnectionDelay: SECOND * (0.5 + Math.random()),
@@ -46,6 +65,7 @@ function openSocket(token: string): () => void {
   socket.onopen = () => {
     heardAt = Date.now();
     awaitingPong = false;
+    if (watched.length > 0) sendWatched();
     // Whatever happened while nobody was listening.
     void queryClient.invalidateQueries({ predicate: ({ queryKey }) => !String(queryKey[0]).startsWith('GET /geo') });
   };

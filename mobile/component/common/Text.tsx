@@ -33,7 +33,8 @@ export function Text({ variant = 'text', color, className = '', style, ...rest }
   return (
     <PlainText
       maxFontSizeMultiplier={largestScales[variant] ?? 2}
-      className={`${variants[variant]} ${className}`}
+      // Without `min-w-0`, a browser lets a long word push its text out of a row.
+      className={`min-w-0 ${variants[variant]} ${className}`}
       style={[{ color: colors[color ?? usualColors[variant] ?? 'ink'] }, style]}
       {...rest}
     />

@@ -30,6 +30,11 @@ function useEmptyList({ filters, narrowed, change }: RestaurantList): EmptyProps
     return { art: 'heart', title: t('food.list.noFavourites'), body: t('food.list.noFavouritesBody'), action: showAll };
   }
   const title = t('food.list.empty');
+  const search = filters.text.trim();
+  if (search) {
+    const action = { ...showAll, label: t('food.list.clearSearch') };
+    return { art: 'search', title, body: t('food.list.noMatchFor', { search }), action };
+  }
   return narrowed
     ? { art: 'search', title, body: t('food.list.noMatch'), action: showAll }
     : {
@@ -75,7 +80,10 @@ export default function FoodTab(): ReactNode {
       <Notices />
       <ListFilters filters={list.filters} change={list.change} />
       {!list.narrowed && <OrderAgain />}
-      <SectionTitle title={t('food.list.open')} trailing={<SortButton {...list} />} />
+      <SectionTitle
+        title={t(list.filters.text.trim() ? 'food.list.results' : 'food.list.open')}
+        trailing={<SortButton {...list} />}
+      />
     </View>
   );
   return (

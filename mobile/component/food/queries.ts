@@ -1,11 +1,14 @@
 import type { CustomerOrder } from '@moto/contract/orders';
-import { MINUTE, policy } from '@moto/contract/policy';
+import { MINUTE, policy, SECOND } from '@moto/contract/policy';
+import type { Restaurant } from '@moto/contract/restaurants';
 import type { RequestOf, ResponseOf } from '@moto/contract/routes';
+import { useEffect } from 'react';
 import { refreshAddresses } from '@/component/addresses/queries';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { refreshJob, refreshJobLists, storeJob } from '@/component/jobs/queries';
 import { refreshPaymentMethods } from '@/component/payments/queries';
 import { api } from '@/services/api';
+import { serverNow } from '@/services/clock';
 import {
   defineMutation,
   prefetchPages,
@@ -16,7 +19,7 @@ import {
   type QueryOf,
 } from '@/services/queries';
 import { dropCached, refresh, refreshIfBehind } from '@/services/queryClient';
-import type { EventUpdates } from '@/services/socket';
+import { watchRestaurant, type EventUpdates } from '@/services/socket';
 
 export type OrderRequest = RequestOf<'POST /orders'>['body'];
 
@@ -32,13 +35,23 @@ export function prefetchRestaurants(filters: FiltersOf<'GET /restaurants'>): Pro
   return prefetchPages('GET /restaurants', { query: filters });
 }
 
+/** No event tells that the hours have begun or ended, so the next fetch is timed for that. */
+function msUntilRefetch(restaurant: Restaurant | undefined): number {
+  const changesAt = restaurant?.opensAt ?? restaurant?.closesAt;
+  return changesAt ? Math.min(MINUTE, Math.max(0, Date.parse(changesAt) - serverNow()) + SECOND) : MINUTE;
+}
+
 /** A restaurant with today's menu. It stays on screen while a new address changes its ETA. */
 export function useRestaurant(id: string): QueryOf<'GET /restaurants/:id'> {
   const { spot } = useDeliveryAddress();
+  useEffect(() => watchRestaurant(id), [id]);
   return useApiQuery(
     'GET /restaurants/:id',
     { params: { id }, query: spot ?? {} },
-    { placeholderData: (previous) => (previous?.id === id ? previous : undefined), refetchInterval: MINUTE },
+    {
+      placeholderData: (previous) => (previous?.id === id ? previous : undefined),
+      refetchInterval: ({ state }) => (state.error ? MINUTE : msUntilRefetch(state.data)),
+    },
   );
 }
 
@@ -77,5 +90,6 @@ export function useCourierView(id: string): QueryOf<'GET /orders/:id/courier-vie
 }
 
 export const foodUpdates: EventUpdates = {
+  'restaurant.changed': (params) => refresh('GET /restaurants/:id', { params }),
   'order.status': (order) => refreshIfBehind(order, 'GET /orders/:id/courier-view', { params: { id: order.id } }),
 };

@@ -9,9 +9,17 @@ export function etaRange({ etaMinutes }: Pick<Restaurant, 'etaMinutes'>): string
   return etaMinutes && t('common.minutes', { minutes: `${etaMinutes.from}–${etaMinutes.to}` });
 }
 
-/** "Medium · Pickles · “no onions”" */
-export function lineDetails({ options, note }: PricedLine): string {
-  return [...options.map(({ name }) => name), ...(note ? [`“${note}”`] : [])].join(' · ');
+/** One entry for each group: "Size: Medium", "Leave out: Pickles, Onion". */
+export function optionsByGroup({ options }: PricedLine): string[] {
+  return [...new Set(options.map(({ group }) => group))].map((group) => {
+    const names = options.flatMap((option) => (option.group === group ? option.name : [])).join(', ');
+    return group ? `${group.replace(/[:?]$/, '')}: ${names}` : names;
+  });
+}
+
+/** "Burgers · Size: Medium · “no onions”" */
+export function lineDetails(line: PricedLine): string {
+  return [line.section, ...optionsByGroup(line), line.note && `“${line.note}”`].filter(Boolean).join(' · ');
 }
 
 /** "2 × Chicken dürüm, Ayran" */

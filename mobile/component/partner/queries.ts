@@ -35,6 +35,7 @@ export const useCancelAcceptedOrder = defineMutation('POST /orders/:id/cancel', 
 export const useDelayOrder = defineMutation('POST /orders/:id/delay', { refresh: refreshBoard });
 export const useRemoveLine = defineMutation('POST /orders/:id/remove-line', { refresh: refreshBoard });
 export const useMarkReady = defineMutation('POST /orders/:id/ready', { refresh: refreshBoard });
+export const useUndoReady = defineMutation('POST /orders/:id/undo-ready', { refresh: refreshBoard });
 export const useAcknowledgeCancellation = defineMutation('POST /orders/:id/acknowledge', { refresh: refreshBoard });
 
 export function useOwnRestaurant(polling?: Polling): QueryOf<'GET /partner/restaurant'> {
@@ -53,6 +54,10 @@ export const useRemoveCoverPhoto = defineMutation('DELETE /partner/photo', { ref
 
 export function useOwnMenu(polling?: Polling): QueryOf<'GET /partner/menu'> {
   return useApiQuery('GET /partner/menu', {}, polling);
+}
+
+export function fetchOwnMenu(): Promise<ResponseOf<'GET /partner/menu'>> {
+  return api('GET /partner/menu');
 }
 
 export const refreshMenu = (): Promise<void> => refresh('GET /partner/menu');
@@ -91,6 +96,7 @@ export function downloadMenu(format: 'xlsx' | 'csv'): Promise<void> {
 }
 
 export const partnerUpdates: EventUpdates = {
+  'restaurant.changed': () => Promise.all([refreshRestaurant(), refreshMenu(), refreshBoard()]),
   // An order that nobody answered can pause the restaurant.
   'order.status': (order) => Promise.all([refreshIfBehind(order, 'GET /partner/board'), refreshRestaurant()]),
 };

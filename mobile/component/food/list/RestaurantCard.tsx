@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, Cover, Icon, StatusChip, Text } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useTariff } from '@/services/service';
-import { formatDistance, formatMoney } from '@/utils/format';
+import { formatDateTime, formatDistance, formatMoney } from '@/utils/format';
 import { FavouriteButton } from '../FavouriteButton';
 import { etaRange } from '../wording';
 
@@ -29,13 +29,21 @@ export const RestaurantCard = memo(function RestaurantCard({
   restaurant: ListedRestaurant;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, name, category, coverArt, distanceM, matchedDishes } = restaurant;
-  const eta = etaRange(restaurant);
+  const { id, name, category, coverArt, distanceM, matchedDishes, open, opensAt } = restaurant;
+  const closed = opensAt ? t('food.opensAt', { when: formatDateTime(opensAt) }) : t('food.closed');
+  const when = open ? etaRange(restaurant) : closed;
   return (
     <View testID="restaurant">
       <Card bare onPress={() => goTo('Restaurant', { id })}>
         <Cover picture={restaurant} around={coverArt} height={112} align="end">
-          {eta && <StatusChip tone="white" icon="time-outline" label={eta} className="absolute left-2.5 top-2.5" />}
+          {when && (
+            <StatusChip
+              tone={open ? 'white' : 'danger'}
+              icon={open ? 'time-outline' : 'moon'}
+              label={when}
+              className="absolute left-2.5 top-2.5"
+            />
+          )}
         </Cover>
         <View className="gap-0.5 px-3.5 py-2.5">
           <View className="flex-row items-baseline gap-2">

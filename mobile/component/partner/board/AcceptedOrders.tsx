@@ -6,7 +6,7 @@ import { CallButton } from '@/component/calls/CallButton';
 import { Button, Card, Divider, ListRow, ProgressBar, StatusChip } from '@/component/common';
 import { useNow } from '@/services/clock';
 import { formatDuration } from '@/utils/format';
-import { useMarkReady } from '../queries';
+import { useMarkReady, useUndoReady } from '../queries';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 
 function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: ReactNode }): ReactNode {
@@ -72,6 +72,7 @@ export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
 export function ReadyOrder({ order, onMore, since }: OrderProps & { since: string }): ReactNode {
   const { t } = useTranslation();
   const time = formatDuration((useNow(TICK_MS) - Date.parse(since)) / SECOND);
+  const undo = useUndoReady();
   return (
     <Card testID={`order-${order.code}`} className="gap-2.5">
       <OrderHeading order={order}>
@@ -86,6 +87,14 @@ export function ReadyOrder({ order, onMore, since }: OrderProps & { since: strin
       <Courier order={order}>
         <MoreButton order={order} onMore={onMore} />
       </Courier>
+      <Button
+        small
+        variant="secondary"
+        icon="arrow-undo"
+        label={t('partner.board.undoReady')}
+        busy={undo.isPending}
+        onPress={() => undo.mutate({ params: { id: order.id } })}
+      />
     </Card>
   );
 }

@@ -9,6 +9,14 @@ import { useAcceptOrder, useAcknowledgeCancellation, useOwnRestaurant } from '..
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
 
+function SoldOutWarning({ order }: Pick<OrderProps, 'order'>): ReactNode {
+  const { t } = useTranslation();
+  const lines = order.items.filter((line) => order.soldOutItemIds?.includes(line.menuItemId));
+  if (lines.length === 0) return null;
+  const dishes = [...new Set(lines.map((line) => line.nameSnapshot))].join(', ');
+  return <Banner tone="danger" icon="alert-circle" title={t('partner.board.soldOutSince', { dishes })} />;
+}
+
 export function NewOrder({ order, onMore }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const usual = useOwnRestaurant().data?.preparationMinutes ?? policy.orders.preparationMinutes;
@@ -24,6 +32,7 @@ export function NewOrder({ order, onMore }: OrderProps): ReactNode {
           <Countdown deadline={order.answerBy} totalMs={policy.orders.answerWithinMs} />
         </View>
       </OrderHeading>
+      <SoldOutWarning order={order} />
       <OrderContents order={order} />
       <PreparationChips
         label={t('partner.board.preparation')}

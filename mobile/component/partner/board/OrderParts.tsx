@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconButton, StatusChip, Text } from '@/component/common';
+import { optionsByGroup } from '@/component/food/wording';
 import { orderSummary } from '../wording';
 
 /** How often a card's minutes are redrawn. */
@@ -50,7 +51,12 @@ export function Line({ line, trailing }: { line: OrderLine; trailing?: ReactNode
           <Text variant="strong" color={color} className={line.removed ? 'line-through' : ''}>
             {line.nameSnapshot}
           </Text>
-          {line.options.length > 0 && <Text variant="small">{line.options.map(({ name }) => name).join(' · ')}</Text>}
+          {line.section ? <Text variant="caption">{line.section}</Text> : null}
+          {optionsByGroup(line).map((words) => (
+            <Text key={words} variant="small" color={color}>
+              {words}
+            </Text>
+          ))}
           {line.note ? (
             <Text variant="smallStrong" color="label">
               “{line.note}”

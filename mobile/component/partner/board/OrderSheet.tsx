@@ -1,14 +1,16 @@
-import type { OrderLine, RestaurantOrder } from '@moto/contract/orders';
+import type { RestaurantOrder } from '@moto/contract/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { ContactRow } from '@/component/calls/ContactRow';
-import { Button, Footnote, LinkButton, Sheet, SwitchRow, Text, useConfirm } from '@/component/common';
+import { Button, Footnote, LinkButton, Sheet, Text } from '@/component/common';
 import { formatTime } from '@/utils/format';
-import { useDelayOrder, useMarkSoldOut, useRemoveLine } from '../queries';
+import { useDelayOrder } from '../queries';
+import { itemCount } from '../wording';
 import { Line } from './OrderParts';
 import { ReasonSheet } from './ReasonSheet';
+import { RemoveLineSheet } from './RemoveLineSheet';
 
 const DELAY_MINUTES = [5, 10, 20];
 const LONGEST_DELAY_MINUTES = 120;
@@ -38,21 +40,9 @@ function Delay({ order, due }: { order: RestaurantOrder; due: string }): ReactNo
   );
 }
 
-function Lines({ order }: { order: RestaurantOrder }): ReactNode {
+function Lines({ order, onRemove }: { order: RestaurantOrder; onRemove: (index: number) => void }): ReactNode {
   const { t } = useTranslation();
-  const [alsoOnMenu, setAlsoOnMenu] = useState(true);
-  const confirm = useConfirm(order.id);
-  const markSoldOut = useMarkSoldOut();
-  const remove = useRemoveLine();
-  const removable = order.items.filter((line) => !line.removed).length > 1;
-
-  async function askToRemove({ nameSnapshot: name, menuItemId }: OrderLine, index: number): Promise<void> {
-    const question = { title: t('partner.order.removeTitle', { name }), body: t('partner.order.removeBody') };
-    if (!(await confirm({ ...question, confirmLabel: t('partner.order.remove'), danger: true }))) return;
-    remove.mutate({ params: { id: order.id }, body: { index } });
-    if (alsoOnMenu) markSoldOut(menuItemId);
-  }
-
+  const removable = itemCount(order) > 1;
   return (
     <>
       <Text variant="label">{t(removable ? 'partner.order.ranOut' : 'problems.last_line')}</Text>
@@ -66,13 +56,12 @@ function Lines({ order }: { order: RestaurantOrder }): ReactNode {
                 color="danger"
                 label={t('partner.order.remove')}
                 name={t('partner.order.removeNamed', { name: line.nameSnapshot })}
-                onPress={() => askToRemove(line, index)}
+                onPress={() => onRemove(index)}
               />
             )
           }
         />
       ))}
-      {removable && <SwitchRow label={t('partner.order.alsoOnMenu')} value={alsoOnMenu} onChange={setAlsoOnMenu} />}
     </>
   );
 }
@@ -81,14 +70,17 @@ function Lines({ order }: { order: RestaurantOrder }): ReactNode {
 export function OrderSheet({ order, onClose }: { order: RestaurantOrder; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [cancelling, setCancelling] = useState(false);
+  const [removing, setRemoving] = useState(-1);
   const cancel = order.status !== 'placed' && (
     <Button variant="danger" label={t('partner.ending.cancel')} onPress={() => setCancelling(true)} />
   );
+  const line = order.items[removing];
+  if (line) return <RemoveLineSheet order={order} line={line} index={removing} onClose={() => setRemoving(-1)} />;
   if (cancelling) return <ReasonSheet order={order} onClose={() => setCancelling(false)} />;
   return (
     <Sheet title={t('partner.order.title', { code: order.code })} onClose={onClose} footer={cancel}>
       {order.foodDueAt && !order.readyAt && <Delay order={order} due={order.foodDueAt} />}
-      <Lines order={order} />
+      <Lines order={order} onRemove={setRemoving} />
       <ContactRow job={order} to="customer" onOpenChat={onClose} />
       <CallButton job={order} to="driver" variant="pill" tone="secondary" label={t('partner.courier.call')} />
       {order.calls.length > 0 && <Footnote icon="lock-closed" text={t('partner.order.masked')} />}

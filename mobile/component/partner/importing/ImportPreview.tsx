@@ -8,7 +8,7 @@ import { goToDesk } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { EditorScreen } from '../EditorScreen';
 import { useImportMenu } from '../queries';
-import { ChangeRow, CountTile, ProblemRow } from './PreviewRows';
+import { ChangeRow, CountTile, HiddenParts, ProblemRow } from './PreviewRows';
 
 interface Props {
   file: PickedFile;
@@ -18,7 +18,7 @@ interface Props {
 
 export function ImportPreview({
   file,
-  report: { items, problems, notInFile, ignoredColumns },
+  report: { items, problems, notInFile, ignoredColumns, hidden },
   onChangeFile,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +56,7 @@ export function ImportPreview({
           <CountTile kind="problems" count={problems.length} />
         </View>
       </View>
+      <HiddenParts hidden={hidden} />
       {ignoredColumns.length > 0 && (
         <Banner tone="neutral" title={t('partner.importing.ignored', { columns: ignoredColumns.join(', ') })} />
       )}

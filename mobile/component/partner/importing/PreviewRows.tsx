@@ -1,8 +1,8 @@
-import type { ImportedDish, RowProblem } from '@moto/contract/menu-editing';
+import type { ImportedDish, ImportReport, RowProblem } from '@moto/contract/menu-editing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, DishPicture, Icon, StatusChip, Text } from '@/component/common';
+import { Banner, Card, DishPicture, Icon, StatusChip, Text } from '@/component/common';
 import { formatMoney, formatNumber } from '@/utils/format';
 
 const grounds = { add: 'bg-success-soft', change: 'bg-brand-soft', keep: 'bg-field', problems: 'bg-danger-soft' };
@@ -25,6 +25,16 @@ export function CountTile({ kind, count }: { kind: keyof typeof grounds; count: 
   );
 }
 
+export function HiddenParts({ hidden: { sheets, rows, columns } }: Pick<ImportReport, 'hidden'>): ReactNode {
+  const { t } = useTranslation();
+  const parts = [
+    ...sheets.map((name) => t('partner.importing.hiddenSheet', { name })),
+    rows > 0 && t('partner.importing.hiddenRows', { count: rows }),
+    columns > 0 && t('partner.importing.hiddenColumns', { count: columns }),
+  ].filter(Boolean);
+  return parts.length > 0 && <Banner icon="eye-off" title={t('partner.importing.hidden')} body={parts.join(', ')} />;
+}
+
 export function ProblemRow({ problem: { sheet, row, name, code, value } }: { problem: RowProblem }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -35,7 +45,9 @@ export function ProblemRow({ problem: { sheet, row, name, code, value } }: { pro
           {[sheet, t('partner.importing.row', { row }), name].filter(Boolean).join(' · ')}
         </Text>
         <Text variant="small" color="danger">
-          {t(`partner.faults.${code}`, { value })}
+          {code === 'price_missing' && !value
+            ? t('partner.importing.titleOrDish')
+            : t(`partner.faults.${code}`, { value })}
         </Text>
       </View>
     </Card>

@@ -8,8 +8,8 @@ import { DeskFrame } from '../DeskFrame';
 import { useOwnMenu } from '../queries';
 import { MenuList } from './MenuList';
 
-/** No event tells of a dish that another tablet marks sold out, or that comes back in the morning. */
-const sharedWithOtherDevices = { refetchInterval: MINUTE };
+/** No event tells of a sold-out dish that comes back in the morning. */
+const polling = { refetchInterval: MINUTE };
 
 function EmptyMenu(): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ function EmptyMenu(): ReactNode {
 }
 
 export default function MenuScreen(): ReactNode {
-  const menu = useOwnMenu(sharedWithOtherDevices);
+  const menu = useOwnMenu(polling);
   const skeleton = (
     <View className="p-5">
       <Skeleton rows={6} height={64} />

@@ -4,6 +4,7 @@ import type { OptionGroup } from '@moto/contract/restaurants';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { priceAsTyped, typedPrice } from '@/utils/typedPrice';
+import { isSame } from './mergeEdits';
 
 const option = z.object({
   id: z.string().optional(),
@@ -41,7 +42,7 @@ export const blankDish: TypedDish = {
   optionGroups: [],
 };
 
-function typedGroup(group: OptionGroup): TypedGroup {
+function typedGroup(group: DishFields['optionGroups'][number]): TypedGroup {
   return { ...group, options: group.options.map((each) => ({ ...each, priceKurus: priceText(each.priceKurus) })) };
 }
 
@@ -51,15 +52,16 @@ export function copyOfGroup(group: OptionGroup): TypedGroup {
   return { name, min, max, options: options.map(({ id, ...each }) => each) };
 }
 
-export function typedDish({ id, photoUrl, ...dish }: OwnDish): TypedDish {
+export function fieldsOf({ id, photoUrl, ...fields }: OwnDish): DishFields {
+  return fields;
+}
+
+export function typedDish(dish: DishFields): TypedDish {
   return { ...dish, priceKurus: priceText(dish.priceKurus), optionGroups: dish.optionGroups.map(typedGroup) };
 }
 
-/** A field that was left alone is not sent, or it would undo what another tablet has changed meanwhile. */
-export function onlyEdited(fields: DishFields, before: Record<string, unknown> = {}): Partial<DishFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
-  );
+export function fieldsThatDiffer(fields: DishFields, other: Record<string, unknown>): Partial<DishFields> {
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => !isSame(value, other[name])));
 }
 
 /** Everything typed that customers will read. */
