@@ -1,9 +1,8 @@
 import { MINUTE } from '@moto/contract/policy';
 import type { Page } from '@playwright/test';
-import { recordEnd } from '../server/src/calls/records';
-import { routeCall } from '../server/src/calls/router/route-call';
-import { sessionOf, whoRings } from '../server/src/calls/testing/calling';
-import { orderUpTo } from '../server/src/testing/journeys';
+import { callUnanswered, sessionOf, whoRings } from '../server/src/calls/testing/calling';
+import { orderUpTo, takeOffer } from '../server/src/testing/journeys';
+import { near } from '../server/src/testing/server';
 import { watchDialling } from './support/browser';
 import { expect, test } from './support/test';
 
@@ -20,9 +19,7 @@ test('a missed call is returned with a PIN; a failure offers support; a refusal 
   const call = page.getByRole('button', { name: /^Call (driver|courier)$/ });
   await expect(call).toBeVisible();
 
-  const ringing = await routeCall(server.s, { from: driver.phone, dialled: proxyNumber });
-  if (typeof ringing === 'string') throw new Error(ringing);
-  await recordEnd(server.s, ringing.callId, { outcome: 'unanswered', seconds: 0 });
+  await callUnanswered(server, driver, id);
   const notice = page.getByRole('alert').filter({ hasText: 'Missed call from the courier' });
   await expect(notice).toContainText(`#${code}`);
   await button(page, 'Call back').click();
@@ -50,4 +47,34 @@ test('a missed call is returned with a PIN; a failure offers support; a refusal 
   await expect(page.getByText('This call is no longer available')).toBeVisible();
   await expect(call).toBeHidden();
   expect(await dialled()).toHaveLength(2);
+});
+
+test('a kitchen’s missed call covers nothing and goes with its courier; after pickup the kitchen can still call', async ({
+  server,
+  open,
+}) => {
+  const { id, params, customer, driver, partner } = await orderUpTo(server, 'assigned');
+  const page = await open(partner, { path: 'kitchen' });
+  await callUnanswered(server, driver, id, 'restaurant');
+  const notice = page.getByRole('alert').filter({ hasText: 'Missed call from the courier' });
+  const bar = (await notice.boundingBox())!;
+  for (const part of [button(page, 'Open menu'), page.getByRole('tab').first()])
+    expect((await part.boundingBox())!.y).toBeGreaterThanOrEqual(bar.y + bar.height);
+
+  // The kitchen has not heard of the hand-back when it taps.
+  const dialled = await watchDialling(page);
+  await page.route('**/calls/missed', (route) => route.abort());
+  await driver.call('POST /jobs/:id/hand-back', { params });
+  await button(page, 'Call back').click();
+  await expect(page.getByText('This call is no longer available')).toBeVisible();
+  await page.unroute('**/calls/missed');
+  expect(await dialled()).toEqual([]);
+
+  const next = await server.driver({ at: near(700) });
+  await takeOffer(server, next);
+  await next.call('POST /orders/:id/pickup', { params });
+  await expect(notice).toBeHidden();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await button(page, 'Call customer').click();
+  await expect.poll(dialled).toEqual([`tel:${(await sessionOf(customer, id, 'restaurant')).proxyNumber}`]);
 });
