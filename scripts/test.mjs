@@ -13,7 +13,11 @@ const all = {
   postgres: { needs: ['postgresql'], command: 'vitest run --project postgres' },
   lint: { command: 'eslint --max-warnings 0 .' },
   calls: { needs: ['postgresql'], command: 'vitest run -c telephony/vitest.config.ts' },
-  faults: { needs: ['postgresql', 'kannel-extras'], built: true, command: 'vitest run -c e2e/faults/vitest.config.ts' },
+  faults: {
+    needs: ['postgresql', 'kannel-extras', 'hledger'],
+    built: true,
+    command: 'vitest run -c e2e/faults/vitest.config.ts',
+  },
   native: { command: 'npm run --silent check:native -w mobile' },
   app: { command: 'npm test --silent -w mobile' },
   server: { command: 'vitest run --project contract --project pglite' },

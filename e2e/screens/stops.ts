@@ -52,6 +52,17 @@ async function aBusyDay(server: TestServer) {
     body: { category: 'lost_item', jobId: pastRide.id, text: question },
   });
 
+  await agent.call('POST /desk/tariff', { body: { commissionPercent: 12.5 } });
+  const items = partner.menu.map(({ id }) => ({ menuItemId: id, qty: 2 }));
+  const faultyOrder = await orderUpTo(server, 'delivered', {
+    customer,
+    partner,
+    driver,
+    cash: true,
+    checkout: { items },
+  });
+  const lines = [{ index: 1, qty: 1, fault: 'missing' as const }];
+  const complaint = await customer.call('POST /orders/:id/complaint', { params: faultyOrder.params, body: { lines } });
   const pastOrder = await orderUpTo(server, 'delivered', { customer, partner, driver });
   const order = await orderUpTo(server, 'picked_up', { customer, partner, driver, cash: true });
   await driver.moveTo(near(20));
@@ -67,15 +78,20 @@ async function aBusyDay(server: TestServer) {
   const riding = setInterval(() => void ride.driver.moveTo(near(1000)).catch(() => undefined), 20 * SECOND);
   server.app.http.server.once('close', () => clearInterval(riding));
   await placeOrder(await server.customer(), partner);
+  const refund = { remedy: 'refund', lines, borneBy: 'restaurant' } as const;
+  await agent.call('POST /desk/jobs/:id/remedy', { params: faultyOrder.params, body: refund });
+  const [account] = (await agent.call('GET /desk/ledger/accounts', { query: { kind: 'driver' } })).items;
+  const money = { faultyOrder, complaint: { id: complaint.id }, account: { id: account!.id } };
   const application = await applicationUpTo(server, 'submitted', { agent });
-  return { customer, partner, driver, agent, address, pastRide, ticket, pastOrder, order, ride, application };
+  return { customer, partner, driver, agent, address, pastRide, ticket, pastOrder, order, ride, application, money };
 }
 
 /** Fills the server with one of everything, under long names, and lists where each role goes to see it. */
 export async function prepareTours(server: TestServer): Promise<Tours> {
   const day = await aBusyDay(server);
-  const { partner, order, pastOrder, pastRide, ticket, application } = day;
+  const { partner, order, pastOrder, pastRide, ticket, application, money } = day;
   const addDish = (page: Page) => page.getByTestId('dish').first().getByRole('button').last().click();
+  const tickFirstLine = (page: Page) => page.getByRole('checkbox').first().click();
   const openDrawer = async (page: Page, say: Say) => {
     await button(page, say('Open menu')).click();
     await button(page, say('Sign out')).click({ trial: true });
@@ -97,6 +113,8 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'PartnerNewDish', shows: 'Price' },
         { screen: 'PartnerImport', shows: 'CSV' },
         { screen: 'PartnerHistory', shows: pastOrder.code },
+        { screen: 'PartnerOrder', params: money.faultyOrder.params, shows: 'Commission given back' },
+        { screen: 'PartnerStatement', shows: pastOrder.code, opens: ['Export'] },
         { screen: 'Chat', params: order.params, shows: message, opens: ['We’re out of…'] },
         { screen: 'PartnerSettings', shows: '3.0 km' },
         { screen: 'PartnerHours', shows: 'Save' },
@@ -120,6 +138,9 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'OrderTracking', params: pastOrder.params, shows: pastOrder.code },
         { screen: 'Feedback', params: { kind: 'order', jobId: pastOrder.id }, shows: pastOrder.code },
         { screen: 'OrderReceipt', params: pastOrder.params, shows: dish, act: watchDialling, opens: ['Call courier'] },
+        { screen: 'OrderReceipt', params: money.faultyOrder.params, shows: 'added to your credit' },
+        { screen: 'Complaint', params: pastOrder.params, shows: dish, act: tickFirstLine },
+        { screen: 'Ticket', params: money.complaint, shows: 'added to your credit' },
         { screen: 'History', shows: pastOrder.code },
         { screen: 'Privacy', shows: 'The call centre' },
         { screen: 'Blocks', shows: 'Emre' },
@@ -144,6 +165,12 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'Escalations', params: { id: ticket.id }, shows: question },
         { screen: 'StuckJobs', params: order.params, shows: order.code, opens: ['Show messages'] },
         { screen: 'Applications', params: application.params, shows: 'Baran' },
+        { screen: 'Escalations', params: money.complaint, shows: '₺85.50 refunded' },
+        { screen: 'StuckJobs', params: money.faultyOrder.params, shows: money.faultyOrder.code, opens: ['Refund'] },
+        { screen: 'Books', shows: 'Sales by day', opens: ['Export'] },
+        { screen: 'Balances', shows: restaurantName },
+        { screen: 'LedgerAccount', params: money.account, shows: pastOrder.code, opens: ['Record a hand-in'] },
+        { screen: 'Tariff', shows: 'Earlier changes' },
         { screen: 'FindAccount', shows: 'Caller’s number' },
         { screen: 'AddRestaurant', shows: 'Restaurant name' },
         { screen: 'Agents', shows: 'Their mobile number' },
@@ -158,6 +185,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'ActiveJob', params: { kind: 'order', id: order.id }, shows: door.note },
         { screen: 'Chat', params: order.params, shows: message },
         { screen: 'DriverHome', shows: '₺' },
+        { screen: 'DriverStatement', shows: pastOrder.code },
         { screen: 'PastJobs', shows: pastOrder.code, act: getAnOffer },
       ],
     },

@@ -4,10 +4,11 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { lazyPart } from '@/component/feature';
 import { PrefetchRestaurants } from '@/component/food/list/PrefetchRestaurants';
+import { setServiceNameInTexts } from '@/i18n/start';
 import { startCrashReports } from '@/services/crashReports';
 import { queryClient } from '@/services/queryClient';
 import { savedQueriesOf } from '@/services/savedQueries';
-import { useService } from '@/services/service';
+import { useService, useServiceName } from '@/services/service';
 import { useAppSelector } from '@/store/store';
 import { Boundary } from './Boundary';
 import { MainNavigator } from './MainNavigator';
@@ -33,6 +34,12 @@ function SignedIn({ token, role }: { token: string; role: Role }): ReactNode {
   return restoring ? null : <MainNavigator token={token} role={role} />;
 }
 
+function ServiceName(): ReactNode {
+  const name = useServiceName();
+  useEffect(() => setServiceNameInTexts(name), [name]);
+  return null;
+}
+
 /** Sign-in stands outside the navigators, so that a pasted link is still there when they start. */
 export function Root(): ReactNode {
   const { token, user } = useAppSelector((state) => state.session);
@@ -40,6 +47,7 @@ export function Root(): ReactNode {
   return (
     <OfflineBanner>
       <CrashReports />
+      <ServiceName />
       <Boundary>
         {token && user?.firstName ? (
           <PersistQueryClientProvider key={user.id} client={queryClient} persistOptions={savedQueriesOf(user.id)}>

@@ -8,6 +8,7 @@ const postgres = '/usr/lib/postgresql';
 /** By Debian package. */
 const isInstalled = {
   chromium: () => Boolean(process.env.CHROMIUM) || onPath('chromium'),
+  hledger: () => onPath('hledger'),
   postgresql: () =>
     onPath('initdb') ||
     (existsSync(postgres) &&

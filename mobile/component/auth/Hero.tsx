@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { Art, colors, Text, type ArtName } from '@/component/common';
-import { appName } from '@/environment/settings';
+import { useServiceName } from '@/services/service';
 
 /** The scene is drawn on this grid, and scaled to the room there is. */
 const SCENE = { width: 390, height: 310 };
@@ -42,7 +42,7 @@ function Scene({ scale }: { scale: number }): ReactNode {
       <View className="absolute left-[122px] top-[106px] h-[62px] w-[76px] overflow-hidden rounded-xl bg-white">
         <View className="h-3.5 bg-night-deep" />
         <Text variant="heading" maxFontSizeMultiplier={1} className="mt-3 text-center">
-          {appName}
+          {useServiceName()}
         </Text>
       </View>
     </View>
@@ -56,7 +56,7 @@ export function Hero(): ReactNode {
   return (
     <View className="grow items-center" style={{ paddingTop: top + 32 }}>
       <Text variant="display" maxFontSizeMultiplier={1} style={{ fontSize: 56, lineHeight: 62, letterSpacing: -2.5 }}>
-        {appName}
+        {useServiceName()}
       </Text>
       <Text variant="strong" className="px-5 text-center">
         {t('auth.tagline')}

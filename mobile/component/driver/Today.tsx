@@ -7,6 +7,7 @@ import { goToDesk } from '@/services/navigation';
 import { formatNumber } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
 import { TodaysEarnings } from './AmountCard';
+import { BalanceRow, CashCeilingBanner } from './Balance';
 import { DocumentsTile, EligibilityBanner } from './Eligibility';
 import { outbox } from './outbox';
 import { currentStage } from './stages';
@@ -33,6 +34,7 @@ export function Today({ home: { today, ratingAvg, job, barredBy } }: { home: Dri
   return (
     <>
       <EligibilityBanner barredBy={barredBy} />
+      <CashCeilingBanner />
       {job && <OpenJob job={job} />}
       <TodaysEarnings {...today} />
       <View className="flex-row flex-wrap gap-3">
@@ -44,7 +46,8 @@ export function Today({ home: { today, ratingAvg, job, barredBy } }: { home: Dri
         />
         <DocumentsTile barredBy={barredBy} />
       </View>
-      <Card bare className="px-3.5 py-1.5">
+      <Card bare className="gap-1.5 px-3.5 py-1.5">
+        <BalanceRow />
         <ListRow icon="receipt-outline" title={t('driver.past.title')} onPress={() => goToDesk('PastJobs')} />
       </Card>
     </>

@@ -15,7 +15,7 @@ import {
   Screen,
   SwitchRow,
 } from '@/component/common';
-import { amountOf } from '@/component/jobs/ownJobs';
+import { toPayOf } from '@/component/jobs/ownJobs';
 import { useOwnJob } from '@/component/jobs/queries';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { PrivacyNote } from '@/component/privacy/PrivacyNote';
@@ -31,7 +31,7 @@ function CashDue({ jobId, kind }: { jobId: string; kind: JobKind }): ReactNode {
   const { t } = useTranslation();
   const job = useOwnJob(kind, jobId).data;
   if (job?.paymentStatus !== 'cash_due') return null;
-  const amount = formatMoney(amountOf(job));
+  const amount = formatMoney(toPayOf(job));
   const title = kind === 'order' ? t('feedback.payCourier', { amount }) : t('rides.payCash', { fare: amount });
   return <Banner icon="cash-outline" title={title} />;
 }

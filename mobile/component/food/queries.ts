@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { refreshAddresses } from '@/component/addresses/queries';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { refreshJob, refreshJobLists, storeJob } from '@/component/jobs/queries';
-import { refreshPaymentMethods } from '@/component/payments/queries';
+import { refreshPaymentMethods, refreshPrices } from '@/component/payments/queries';
 import { api } from '@/services/api';
 import { serverNow } from '@/services/clock';
 import {
@@ -77,7 +77,7 @@ export async function placeOrder(body: OrderRequest, idempotencyKey: string): Pr
 
 /** A refused order means that the menu, the address or the card is not what Checkout showed. */
 export async function refreshCheckout(): Promise<void> {
-  await Promise.all([refresh('GET /restaurants/:id'), refreshAddresses(), refreshPaymentMethods()]);
+  await Promise.all([refresh('GET /restaurants/:id'), refreshAddresses(), refreshPaymentMethods(), refreshPrices()]);
 }
 
 const refreshOrder = ({ params }: { params: { id: string } }): Promise<void> => refreshJob('order', params.id);

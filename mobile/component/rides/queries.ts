@@ -1,7 +1,8 @@
 import type { RequestOf } from '@moto/contract/routes';
 import { refreshJob, refreshJobLists, storeJob } from '@/component/jobs/queries';
+import { withCardChallenge } from '@/component/payments/cardChallenge';
+import { refreshPrices } from '@/component/payments/queries';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
-import { refresh } from '@/services/queryClient';
 
 export function useRideEstimate(
   ends: RequestOf<'POST /rides/estimate'>['body'] | undefined,
@@ -10,8 +11,9 @@ export function useRideEstimate(
 }
 
 export const useRequestRide = defineMutation('POST /rides', {
+  sendWith: withCardChallenge,
   store: storeJob,
-  refresh: () => Promise.all([refreshJobLists('ride'), refresh('POST /rides/estimate')]),
+  refresh: () => Promise.all([refreshJobLists('ride'), refreshPrices()]),
 });
 export const useCancelRide = defineMutation('POST /rides/:id/cancel', {
   refresh: ({ params }) => refreshJob('ride', params.id),

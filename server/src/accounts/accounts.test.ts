@@ -57,7 +57,7 @@ test('a code works once, for five minutes and five tries', async () => {
   for (let tries = 0; tries < 4; tries++)
     expect((await refusal(verify(server, otherThan(first)))).code).toBe('code_wrong');
   const { user } = await verify(server, ` ${first.slice(0, 3)} ${first.slice(3)} `);
-  expect(user).toEqual({ id: expect.any(String), role: 'customer', firstName: null });
+  expect(user).toEqual({ id: expect.any(String), role: 'customer', manager: false, firstName: null });
   expect((await refusal(verify(server, first))).code).toBe('code_expired');
 
   const second = (await ask(server)).demoCode!;

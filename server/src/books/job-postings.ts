@@ -112,5 +112,7 @@ export const followJobWithBooks: JobListener = async (tx, job, before) => {
     ...customerParts(job, payments, refunds),
   ];
   const wanted = parts.map(([kind, line, amountKurus]) => ({ account: accounts[kind], line, amountKurus }));
-  await post(tx, { jobId: job.id }, [...wanted, ...reversed(posted)]);
+  // A job from before the ledger began was settled outside it, and stays settled.
+  const derived = posted.filter(({ line }) => line !== 'settled_before');
+  await post(tx, { jobId: job.id }, [...wanted, ...reversed(derived)]);
 };
