@@ -24,7 +24,7 @@ test('customer and courier write in their own languages, through a dead zone, un
   });
 
   await test.step('the writer sees what will arrive', async () => {
-    await page.getByRole('textbox', { name: 'Write a message' }).fill('Yeşil kapı, şifre 4821, 0532 000 00 01');
+    await page.getByRole('textbox', { name: 'Message' }).fill('Yeşil kapı, şifre 4821, 0532 000 00 01');
     await expect(page.getByText('It will read: “Yeşil kapı, şifre 4821, •••”')).toBeVisible();
     await button(page, 'Send').click();
     await expect(log(phone)).toContainText('Yeşil kapı, şifre 4821, •••');

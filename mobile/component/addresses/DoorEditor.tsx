@@ -94,7 +94,7 @@ export function DoorEditor({
       {!point && <LocationBanner onSearch={() => setSearching(true)} />}
       <PinSummary pin={pin} problem={tooFar ? t('problems.outside_radius') : undefined} />
       {!savingOptional && <LabelField control={control} />}
-      <DoorFields control={control} />
+      <DoorFields control={control} text={place?.text ?? ''} />
       {savingOptional && (
         <>
           <ChoiceRow kind="checkbox" label={t('addresses.saveThis')} checked={save} onPress={toggleSaving} />

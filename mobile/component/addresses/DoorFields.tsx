@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 import { Chip } from '@/component/common';
 import { FormField } from '@/component/common/forms';
-import { ContactWarning } from '@/component/privacy/ContactWarning';
+import { DoorContactWarning } from '@/component/privacy/ContactWarning';
 import { useLargeText } from '@/utils/useLargeText';
 import { usualLabels } from './wording';
 
@@ -33,10 +33,14 @@ export function LabelField({ control }: Props): ReactNode {
   );
 }
 
-export function DoorFields({ control }: Props): ReactNode {
+/** `text` is the address's own line, which the filter reads together with these fields. */
+export function DoorFields({ control, text }: Props & { text: string }): ReactNode {
   const { t } = useTranslation();
   const stacked = useLargeText();
-  const forTheCourier = useWatch({ control, name: ['building', 'floor', 'flat', 'note'] });
+  const [building = '', floor = '', flat = '', note = ''] = useWatch({
+    control,
+    name: ['building', 'floor', 'flat', 'note'],
+  });
   return (
     <>
       <View className={`gap-2.5 ${stacked ? '' : 'flex-row'}`}>
@@ -56,7 +60,7 @@ export function DoorFields({ control }: Props): ReactNode {
         label={t('addresses.directions')}
         placeholder={t('addresses.directionsExample')}
       />
-      <ContactWarning text={forTheCourier.join(' ')} />
+      <DoorContactWarning door={{ text, building, floor, flat, note }} />
     </>
   );
 }

@@ -35,7 +35,8 @@ export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): 
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useChat(id, { refetchInterval: policy.jobs.refetchMs });
-  const chat = query.data;
+  // A driver whom the job has left must not go on seeing the last answer.
+  const chat = query.error?.status === 404 ? undefined : query.data;
   const unread = useUnreadThreads();
   const sides = chat ? otherSides(chat) : [];
   const to = party.safeParse(route.params.to).data ?? sides[0] ?? (chat?.viewer === 'customer' ? 'driver' : 'customer');
@@ -58,7 +59,7 @@ export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): 
           className="mx-5"
         />
       )}
-      <QueryView query={query} skeleton={threadSkeleton}>
+      <QueryView query={{ ...query, data: chat }} skeleton={threadSkeleton}>
         {(data) => (
           <ChatThread
             key={thread}

@@ -252,6 +252,29 @@ test('with no data the last number is dialled again, until the courier changes; 
   for (const name of ['Call courier', 'Call restaurant', 'Message']) await screen.findByRole('button', { name });
 });
 
+test('a refused message stays until it is discarded, and a chat that is no longer one’s own leaves the screen', async () => {
+  const job = { id: placed.id, kind: 'order', code: 'K7M4' } as const;
+  const message = { id: uuid(41), from: 'driver', to: 'customer', at: now, reply: 'im_downstairs' } as const;
+  const open = [{ to: 'driver', until: inAnHour, replies: ['coming_down'] }];
+  const chat = { ...listOf(message), job, viewer: 'customer', open, messagesLeft: 50 };
+  await renderApp({
+    at: `chat/${job.id}`,
+    answers: { 'GET /jobs/:id/messages': chat, 'POST /jobs/:id/messages': 'chat_closed' },
+  });
+  await screen.findByText('I’m downstairs');
+  await tap('Coming down');
+  await screen.findByText('Not sent');
+  await tap('Discard');
+  expect(screen.queryByText('Not sent')).toBeNull();
+  expect(server.requestsTo('POST /jobs/:id/messages')).toMatchObject([
+    { body: { to: 'driver', reply: 'coming_down' } },
+  ]);
+
+  server.answers['GET /jobs/:id/messages'] = 'not_found';
+  server.emit('chat.changed', { jobId: job.id });
+  await waitFor(() => expect(screen.queryByText('I’m downstairs')).toBeNull());
+});
+
 test('a receipt offers no call to a courier whom the customer has blocked', async () => {
   const block = { id: delivered.id, kind: 'order', code: 'K7M4', firstName: 'Emre', createdAt: now } as const;
   const answers = { 'GET /orders/:id': { ...delivered, calls: callable('driver') }, 'GET /blocks': listOf() };

@@ -7,7 +7,7 @@ import type { PaymentKind } from '@moto/contract/payments';
 import { priceBasket } from '@moto/contract/pricing';
 import type { MenuItem } from '@moto/contract/restaurants';
 import type { Tariff } from '@moto/contract/tariff';
-import { fieldsWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
+import { doorWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
 import type { BookingServices } from '../dispatch/services';
@@ -38,7 +38,7 @@ import { customerView } from './views';
 
 /** Field by field, so that a saved address's label and id never reach the courier. */
 function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): Door {
-  return { lat, lng, ...fieldsWithoutContactDetails({ text, building, floor, flat, note }) };
+  return { lat, lng, ...doorWithoutContactDetails({ text, building, floor, flat, note }) };
 }
 
 function priceAsShown(menu: MenuItem[], { items, totalKurus }: Checkout, tariff: Tariff): PricedBasket {

@@ -5,7 +5,7 @@ import { deliversTo } from '@moto/contract/delivery-area';
 import { describesDoor, lineBeside, withNumberInBuilding } from '@moto/contract/door-rules';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
-import { fieldsWithoutContactDetails } from '@moto/contract/text-filter';
+import { doorWithoutContactDetails } from '@moto/contract/text-filter';
 import type { BookingServices } from '../dispatch/services';
 import type { Geo } from '../geo/geo';
 import { coarsePlaceAt } from '../jobs/jobs';
@@ -58,7 +58,7 @@ export function editDoor(s: BookingServices, id: string, taker: Taker, details: 
     const before = tx.cipher.open(job.places);
     const { building, floor, flat, note } = details;
     const text = lineBeside(building, before.drop.text);
-    const drop = { ...before.drop, ...fieldsWithoutContactDetails({ text, building, floor, flat, note }) };
+    const drop = { ...before.drop, ...doorWithoutContactDetails({ text, building, floor, flat, note }) };
     if (isDeepStrictEqual(drop, before.drop)) return 'unchanged';
     requireDoor(tx.geo, drop);
     return { job: { places: tx.cipher.seal({ ...before, drop, editedSincePickup: job.startedAt !== null }) } };
