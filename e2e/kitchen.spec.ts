@@ -137,7 +137,7 @@ test('a dish is added with a photo and a choice, and keeps them through an edit 
   await field('Extra price 2').fill('20');
   await page.getByRole('switch', { name: 'Required' }).click();
   await page.getByRole('checkbox', { name: 'Milk' }).click();
-  const buffer = await sharp({ create: { width: 60, height: 40, channels: 3, background: 'brown' } })
+  const buffer = await sharp({ create: { width: 60, height: 40, channels: 4, background: 'transparent' } })
     .png()
     .toBuffer();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a photo').click()]);
@@ -156,6 +156,8 @@ test('a dish is added with a photo and a choice, and keeps them through an edit 
     photoUrl: expect.any(String),
     optionGroups: [{ min: 1, max: 1 }],
   });
+  const stored = sharp(await (await fetch(partner.url + first.photoUrl)).arrayBuffer());
+  expect(Math.min(...(await stored.raw().toBuffer())), 'a transparent picture gets a white ground').toBe(255);
   await field('Price').fill('100');
   await partner.call('PATCH /partner/menu/items/:id', { params: first, body: { soldOutToday: true } });
   await button(page, 'Save').click();

@@ -23,11 +23,19 @@ export function queryNumber(schema: z.ZodNumber): z.ZodType<number, string | num
     .pipe(schema);
 }
 
+/** No language stacks over 30 accents on a letter, and normalizing thousands takes most of a second. */
+const excessAccents = /(\p{M}{30})\p{M}+/gu;
+
 /** Typed text: composed, trimmed, and free of the control characters and broken pairs that PostgreSQL refuses. */
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((value) => value.normalize('NFC').replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, ''))
+    .overwrite((value) =>
+      value
+        .replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, '')
+        .replace(excessAccents, '$1')
+        .normalize('NFC'),
+    )
     .trim()
     .max(maxLength);
 }

@@ -4,6 +4,7 @@ const MB = 1024 * KB;
 /** Past these, a request is refused. */
 export const limits = {
   jsonBytes: 64 * KB,
+  jsonValues: 2500,
   socketFrameBytes: 4 * KB,
   socketFramesPerSecond: 10,
   socketsPerUser: 20,

@@ -13,6 +13,7 @@ import {
   listOf,
   mostOptions,
   progressiveJpeg,
+  stackedAccents,
   workbookOfRows,
 } from '../support/costly-inputs';
 import { openTown, through } from './town';
@@ -34,6 +35,14 @@ test('a basket with too many notes or a wrong total is refused before any note i
   const atTheLimit = lines(6, 'a'.repeat(500));
   expect(await refused({ items: atTheLimit, note: 'a' })).toMatchObject({ code: 'notes_too_long' });
   expect(await placeOrder(customer, partner, { items: atTheLimit })).toMatchObject({ status: 'placed' });
+});
+
+test('thousands of accents on a letter, or of values in a body, are cut short before they are worked through', async () => {
+  const partner = await (await startServer()).partner();
+  const edit = { params: partner.menu[0], body: { description: stackedAccents } };
+  expect((await partner.call('PATCH /partner/menu/items/:id', edit)).description).toBe(`á${'\u0301'.repeat(29)}`);
+  const reorder = partner.call('PUT /partner/menu/order', { body: { itemIds: listOf(20_000, () => '') } });
+  expect(await refusal(reorder)).toMatchObject({ code: 'too_large' });
 });
 
 test('a customer has ten unfinished orders at most, however many processes take them at once', async () => {

@@ -14,6 +14,9 @@ export const listOf = <Item>(length: number, make: (index: number) => Item) =>
 /** Single digits give the text filter the most ways to read a phone number. */
 export const costlyText = (length: number) => '1 '.repeat(length).slice(0, length).trim();
 
+/** Normalizing has to move each accent below past all the accents above. */
+export const stackedAccents = `a${'\u0301'.repeat(16_000)}${'\u0316'.repeat(16_000)}`;
+
 /** These two kinds of picture cannot be decoded a strip at a time. */
 export async function progressiveJpeg() {
   return asFile(await blank().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(), 'photo.jpg');

@@ -40,7 +40,7 @@ interface Sheet {
   rows: Row[];
 }
 
-export async function workbookOf({ name, headings, widths, rows }: Sheet): Promise<Buffer> {
+async function workbookOf({ name, headings, widths, rows }: Sheet): Promise<Buffer> {
   const { default: writeWorkbook } = await import('write-excel-file/node');
   const cells = rows.map((row) =>
     row.map((cell) => {
@@ -56,4 +56,9 @@ export async function workbookOf({ name, headings, widths, rows }: Sheet): Promi
     stickyRowsCount: 1,
     columns: widths.map((width) => ({ width })),
   }).toBuffer();
+}
+
+/** Each batch is a list of rows as JSON, which is copied to a worker thread far faster than the rows would be. */
+export function workbookOfBatches(sheet: Omit<Sheet, 'rows'>, batches: string[]): Promise<Uint8Array> {
+  return workbookOf({ ...sheet, rows: batches.flatMap((batch) => JSON.parse(batch) as Row[]) });
 }

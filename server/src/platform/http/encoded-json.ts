@@ -44,10 +44,15 @@ export async function encodeJson<Value>(
     pending = '';
   }
 
+  function writeWhole(schema: z.core.$ZodType, part: unknown): void {
+    pending += JSON.stringify(z.encode(schema, part));
+  }
+
   async function writeList(item: z.core.$ZodType, list: unknown[]): Promise<void> {
     pending += '[';
     await mapInSlices(list.entries(), ([index, entry]) => {
-      pending += (index > 0 ? ',' : '') + JSON.stringify(z.encode(item, entry));
+      if (index > 0) pending += ',';
+      writeWhole(item, entry);
       if (pending.length > CHUNK_BYTES) flush();
     });
     pending += ']';
@@ -57,10 +62,12 @@ export async function encodeJson<Value>(
     let separator = '';
     pending += '{';
     for (const [name, schema] of Object.entries(shape)) {
-      if (fields[name] === undefined && schema instanceof z.ZodOptional) continue;
+      const field = fields[name];
+      if (field === undefined && schema instanceof z.ZodOptional) continue;
       pending += `${separator}${JSON.stringify(name)}:`;
       separator = ',';
-      await write(schema, fields[name]);
+      if (typeof field === 'object' && field !== null) await write(schema, field);
+      else writeWhole(schema, field);
     }
     pending += '}';
   }
@@ -73,7 +80,7 @@ export async function encodeJson<Value>(
     } else if (schema instanceof z.ZodNullable && part !== null) await write(schema.unwrap(), part);
     else if (schema instanceof z.ZodArray) await writeList(schema.element, part as unknown[]);
     else if (schema instanceof z.ZodObject) await writeObject(schema.shape, part as Record<string, unknown>);
-    else pending += JSON.stringify(z.encode(schema, part));
+    else writeWhole(schema, part);
   }
 
   await write(view, value);

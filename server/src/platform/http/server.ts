@@ -39,12 +39,24 @@ export interface HttpSettings {
   limitsFloods: boolean;
 }
 
-/** A step's body is optional, and some clients still label the empty body as JSON. */
-function acceptEmptyJson(http: FastifyInstance): void {
+/** Every wrong value costs a validation error, and a body has room for 32,000 of them. */
+function hasTooManyValues(body: unknown): boolean {
+  const values = [body];
+  for (const value of values) {
+    if (typeof value === 'object' && value !== null) values.push(...Object.values(value as Record<string, unknown>));
+    if (values.length > limits.jsonValues) return true;
+  }
+  return false;
+}
+
+function parseJsonBodies(http: FastifyInstance): void {
   const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) => {
-    if (body === '') done(null, {});
-    else void parseJson(request, body, done);
+  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
+    // A step's body is optional, and some clients still label the empty body as JSON.
+    if (text === '') return done(null, {});
+    void parseJson(request, text, (error, body: unknown) =>
+      done(error ?? (hasTooManyValues(body) ? new Problem('too_large') : null), body),
+    );
   });
 }
 
@@ -60,7 +72,7 @@ export async function createHttpServer(log: FastifyBaseLogger, settings: HttpSet
   });
   http.setErrorHandler(sendError).setNotFoundHandler((_request, reply) => sendProblem(reply, new Problem('not_found')));
   http.decorateRequest('caller');
-  acceptEmptyJson(http);
+  parseJsonBodies(http);
   closePromptly(http);
 
   http.addHook('onRoute', ({ method, url, config }) => {

@@ -11,7 +11,7 @@ import { memberRestaurant, membershipsOf, type MemberRequest } from '../members'
 import { menuRows } from '../menu';
 import { cleanMenuPhoto } from '../photos';
 import { importMenu } from '../sheets/import';
-import { exportMenuInWorker } from '../sheets/pool';
+import { exportMenuInWorker } from '../sheets/in-worker';
 import type { DishRow, RestaurantRow } from '../tables';
 import { membershipView, ownDishView, ownRestaurantView } from '../views';
 import { renameSection, reorderMenu } from './arranging';

@@ -4,9 +4,9 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { changeMenu, menuRows, writeDishes } from '../menu';
+import { readMenuFileInWorker } from './in-worker';
 import type { MenuFile } from './menu-file';
 import { planImport, type ImportPlan } from './plan';
-import { readMenuFileInWorker } from './pool';
 
 type Choices = ParsedRequestOf<'POST /partner/menu/import'>['query'];
 

@@ -46,8 +46,8 @@ function sheetsWithDishes(grids: Grid[]): { grid: Grid; headings: Headings }[] {
   throw new Problem('menu_file_no_headings');
 }
 
-export async function readMenuFile(bytes: Buffer): Promise<MenuFile> {
-  const { grids, hidden } = await openSpreadsheet(bytes);
+export async function readMenuFile(bytes: Uint8Array): Promise<MenuFile> {
+  const { grids, hidden } = await openSpreadsheet(Buffer.from(bytes));
   const sheets = sheetsWithDishes(grids);
   const lines = new Map<string, DishLine>();
   const problems: RowProblem[] = [];

@@ -1,4 +1,4 @@
 // A worker thread does not inherit its parent's TypeScript loader, which tests and `npm run dev` rely on.
 import { tsImport } from 'tsx/esm/api';
 
-export const { read, write } = await tsImport('./worker.ts', import.meta.url);
+export default (await tsImport('./worker.ts', import.meta.url)).default;
