@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { follow, linkTo, screenPaths } from './screens/links';
 import { prepareTours, type Stop } from './screens/stops';
+import { doubleTap } from './support/double-tap';
 import { button, shown } from './support/ordering';
 import { expect, test } from './support/test';
 
@@ -28,7 +29,7 @@ async function expectLoaded(page: Page, stop: Stop) {
 }
 
 async function expectAccessibleDialog(page: Page, opener: string | RegExp) {
-  await button(page, opener).first().click();
+  await doubleTap(button(page, opener).first());
   const dialog = page.getByRole('dialog');
   await expect(dialog).toBeVisible();
   await expectAccessible(page, String(opener), '[role=dialog]');

@@ -18,8 +18,10 @@ export interface Stop {
   shows: string;
   /** Runs once the screen is open, to reach a state that no link names. */
   act?: (page: Page, say: Say) => Promise<unknown>;
-  /** Buttons that each open a sheet or a dialog, which is checked too. */
+  /** Buttons that each open a sheet or a dialog, which is checked too. Each gets a double tap. */
   opens?: (string | RegExp)[];
+  /** The native tour runs no `act`, so it skips a stop that needs an earlier one's. */
+  browserOnly?: boolean;
 }
 
 export const roles = ['customer', 'driver', 'partner', 'agent', 'applicant'] as const;
@@ -109,7 +111,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       stops: [
         { screen: 'PartnerHome', shows: dish },
         { screen: 'PartnerMenu', shows: dish },
-        { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price' },
+        { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price', opens: ['Delete dish'] },
         { screen: 'PartnerNewDish', shows: 'Price' },
         { screen: 'PartnerImport', shows: 'CSV' },
         { screen: 'PartnerHistory', shows: pastOrder.code },
@@ -142,19 +144,19 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'Complaint', params: pastOrder.params, shows: dish, act: tickFirstLine },
         { screen: 'Ticket', params: money.complaint, shows: 'added to your credit' },
         { screen: 'History', shows: pastOrder.code },
-        { screen: 'Privacy', shows: 'The call centre' },
-        { screen: 'Blocks', shows: 'Emre' },
-        { screen: 'Addresses', shows: day.address.label },
+        { screen: 'Privacy', shows: 'The call centre', opens: ['Delete my account'] },
+        { screen: 'Blocks', shows: 'Emre', opens: ['Unblock'] },
+        { screen: 'Addresses', shows: day.address.label, opens: ['Delete'] },
         { screen: 'AddressForm', params: { id: day.address.id }, shows: 'Save address' },
-        { screen: 'PaymentMethods', shows: '4242' },
+        { screen: 'PaymentMethods', shows: '4242', opens: ['Delete'] },
         { screen: 'RideTab', shows: 'Ride in progress' },
         { screen: 'RideRequest', params: { again: pastRide.id }, shows: '₺' },
-        { screen: 'RideTracking', params: day.ride.params, shows: 'Emre' },
+        { screen: 'RideTracking', params: day.ride.params, shows: 'Emre', opens: ['Cancel ride'] },
         { screen: 'RideReceipt', params: pastRide.params, shows: pastRide.code },
         { screen: 'Support', shows: pastRide.code },
         { screen: 'NewTicket', shows: 'Lost item' },
         { screen: 'Ticket', params: { id: ticket.id }, shows: question },
-        { screen: 'Profile', shows: 'First name' },
+        { screen: 'Profile', shows: 'First name', opens: ['Sign out on all devices'] },
         { screen: 'DemoPosition', shows: 'Moda Caddesi' },
       ],
     },
