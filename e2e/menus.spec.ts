@@ -55,7 +55,7 @@ test('an open menu follows the kitchen, and the basket and receipt say which dis
     .getByRole('dialog')
     .getByRole('button', { name: /^Add.*₺100/ })
     .click();
-  await button(page, /^View basket/).click();
+  await button(page, /View basket/).click();
   await expect(shown(page, 'Tostlar · Ekle: Ceviz')).toBeVisible();
 
   // The kitchen pauses while the order is on its way, and then opens again.

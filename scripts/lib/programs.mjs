@@ -9,6 +9,7 @@ const postgres = '/usr/lib/postgresql';
 const isInstalled = {
   chromium: () => Boolean(process.env.CHROMIUM) || onPath('chromium'),
   hledger: () => onPath('hledger'),
+  'libreoffice-calc': () => onPath('soffice'),
   postgresql: () =>
     onPath('initdb') ||
     (existsSync(postgres) &&
