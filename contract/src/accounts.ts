@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, nothing, text } from './common';
+import { ageMs } from './jobs';
 import { roles, signedIn, type RouteTable } from './route';
 
 /** As typed: the server normalises it, and names the cause when it cannot. */
@@ -29,9 +30,9 @@ export const accountRoutes = {
     response: z.object({ token: z.string(), user: me }),
   },
   'POST /auth/sign-out': {
-    summary: 'End this session, or all of mine',
+    summary: 'End this session, or all of mine, and my shift. A sign-out made offline gives its `ageMs`.',
     roles: signedIn,
-    body: z.object({ everywhere: z.boolean().default(false) }),
+    body: z.object({ everywhere: z.boolean().default(false), ageMs }),
     response: nothing,
   },
   'GET /me': { summary: 'Who I am', roles: signedIn, response: me },

@@ -17,7 +17,7 @@ export const agentAction = z.enum([
   ...(['case.open', 'case.reply', 'case.call_back', 'case.close', 'case.allow_cash', 'case.photo'] as const),
   ...(['job.open', 'job.door', 'job.chat'] as const),
   ...(['job.contact_customer', 'job.contact_driver', 'job.contact_restaurant'] as const),
-  ...(['job.reassign', 'job.cancel', 'job.refund', 'job.approve_fare', 'job.seen'] as const),
+  ...(['job.reassign', 'job.cancel', 'job.refund', 'job.approve_fare', 'job.waive_fare', 'job.seen'] as const),
   ...(['job.pay_back', 'job.cash_paid', 'job.cash_not_paid'] as const),
   ...(['tariff.change', 'tariff.withdraw'] as const),
   ...(['ledger.hand_in', 'ledger.payout', 'ledger.reverse', 'ledger.export'] as const),

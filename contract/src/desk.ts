@@ -49,6 +49,7 @@ export const jobRemedy = z.enum([
   'cash_paid',
   'cash_not_paid',
   'approve_fare',
+  'waive_fare',
   'seen',
 ]);
 export type JobRemedy = z.infer<typeof jobRemedy>;
@@ -86,6 +87,8 @@ export const deskJob = deskJobSummary.extend({
   /** The whole fare, while part of it waits for a decision. */
   meteredKurus: z.int().nullable(),
   paysCash: z.boolean(),
+  /** The cash that the driver took, where that is not what was due. */
+  cashTakenKurus: z.int().nullable(),
   creditKurus: z.int(),
   refunds: z.array(deskRefund),
   refundedKurus: z.int(),
@@ -225,7 +228,7 @@ export const deskRoutes = {
   },
   'POST /desk/jobs/:id/remedy': {
     ...onJob,
-    summary: 'Reassign, cancel or refund a job, correct its cash, approve its fare, or mark it as seen',
+    summary: 'Reassign, cancel or refund a job, correct its cash, approve or waive its extra fare, or mark it as seen',
     body: remedyInput,
   },
 

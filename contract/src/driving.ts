@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { picture } from './art';
-import { byId, id, instant, lat, listOf, lng, nothing, paging, point } from './common';
-import { coarsePlace, jobKind } from './jobs';
+import { byId, id, instant, lat, listOf, lng, nothing, paging } from './common';
+import { coarsePlace, jobKind, reportedFix, tap } from './jobs';
 import { driverOrder } from './orders';
 import { driverRide } from './rides';
 import { signedIn, type RouteTable } from './route';
@@ -63,10 +63,20 @@ export const drivingRoutes = {
   'POST /driver/online': {
     ...asDriver,
     summary: 'Go online or offline',
-    body: z.object({ online: z.boolean(), lat: lat.optional(), lng: lng.optional() }),
+    body: z.object({
+      online: z.boolean(),
+      lat: lat.optional(),
+      lng: lng.optional(),
+      accuracyM: reportedFix.shape.accuracyM,
+    }),
     response: driverHome,
   },
-  'POST /driver/location': { ...asDriver, summary: 'A fix sent from the background', body: point, response: nothing },
+  'POST /driver/location': {
+    ...asDriver,
+    summary: 'A fix sent from the background',
+    body: reportedFix,
+    response: nothing,
+  },
   'POST /driver/offers/:id/accept': {
     ...asDriver,
     summary: 'The same as `offer.accept` on the socket',
@@ -85,14 +95,26 @@ export const drivingRoutes = {
     params: byId,
     response: driverHome,
   },
-  'POST /jobs/:id/cash-collected': { ...asDriver, summary: 'I have the cash', params: byId, response: driverJob },
+  'POST /jobs/:id/cash-collected': {
+    ...asDriver,
+    summary: 'I have the cash',
+    params: byId,
+    body: tap,
+    response: driverJob,
+  },
   'GET /jobs/:id/portrait': {
     summary: "The driver's photo, for this job's customer until the call window closes",
     roles: signedIn,
     params: byId,
     response: 'image/webp',
   },
-  'POST /jobs/:id/not-paid': { ...asDriver, summary: 'The customer did not pay', params: byId, response: driverJob },
+  'POST /jobs/:id/not-paid': {
+    ...asDriver,
+    summary: 'The customer did not pay',
+    params: byId,
+    body: tap,
+    response: driverJob,
+  },
 } as const satisfies RouteTable;
 
-export const drivingProblems = { driver_barred: 403, offer_expired: 409 } as const;
+export const drivingProblems = { driver_barred: 403, offer_expired: 409, location_imprecise: 422 } as const;

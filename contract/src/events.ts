@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { applicationEvents } from './applications';
 import { callEvents } from './calls';
 import { chatEvents } from './chat';
-import { byId, id, nothing, point } from './common';
+import { byId, id, nothing } from './common';
 import { deskEvents } from './desk';
 import { offer } from './driving';
-import { fix, party } from './jobs';
+import { fix, party, reportedFix } from './jobs';
 import { limits } from './limits';
 import { orderStatus } from './orders';
 import { partnerEvents } from './partner';
@@ -41,7 +41,7 @@ export type ServerEventData<Name extends ServerEvent> = z.infer<(typeof serverEv
 export type ServerFrame = { [Name in ServerEvent]: { event: Name; data: ServerEventData<Name> } }[ServerEvent];
 
 export const clientEvents = {
-  'driver.location': point,
+  'driver.location': reportedFix,
   'offer.accept': byId,
   'offer.decline': byId,
   /** The restaurants whose pages are open. Each frame replaces the last. */

@@ -12,6 +12,7 @@ export const audienceOf = {
   assign: everyone,
   unassign: everyone,
   cancel: everyone,
+  late_step: ['driver'],
 
   accept: everyone,
   reject: everyone,
@@ -23,10 +24,17 @@ export const audienceOf = {
   move_pin: customerAndDriver,
   edit_door: customerAndDriver,
   courier_late: everyone,
+  ask_if_left: ['restaurant'],
+  courier_heard: ['restaurant'],
+  food_left: ['restaurant'],
+  courier_absent: ['restaurant'],
   pickup: everyone,
   arriving: everyone,
+  at_door: customerAndDriver,
   unreachable: customerAndDriver,
   deliver: everyone,
+  food_came: ['customer'],
+  food_missing: ['customer'],
   acknowledge: ['restaurant'],
 
   give_up: customerAndDriver,
@@ -34,8 +42,11 @@ export const audienceOf = {
   start: customerAndDriver,
   complete: customerAndDriver,
   approve_fare: customerAndDriver,
+  waive_fare: [],
+  keep_estimate: customerAndDriver,
 
   cash_collected: customerAndDriver,
+  cash_differs: [],
   not_paid: customerAndDriver,
   // A driver who heard of these could tell which trip a customer complained of.
   complain: ['customer'],

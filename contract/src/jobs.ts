@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, instant, lat, lng, paging } from './common';
+import { id, instant, kurus, lat, lng, paging } from './common';
+import { DAY } from './policy';
 
 export const jobKind = z.enum(['order', 'ride']);
 export type JobKind = z.infer<typeof jobKind>;
@@ -21,8 +22,30 @@ export const alertReason = z.enum([
   'overdue',
   'finished_far_away',
   'fare_review',
+  'late_step',
+  'cash_differs',
 ]);
 export type AlertReason = z.infer<typeof alertReason>;
+
+/** How long ago something happened on the phone. Unlike a time, it does not depend on the phone's clock being right. */
+export const ageMs = z
+  .int()
+  .min(0)
+  .max(365 * DAY)
+  .default(0);
+
+/** A position as the driver's phone reports it. */
+export const reportedFix = z.object({ lat, lng, accuracyM: z.number().min(0).default(0), ageMs });
+export type ReportedFix = z.infer<typeof reportedFix>;
+
+/** The body of a driver's step: when and where it was tapped, which may be long before it is sent. */
+export const tap = z.object({
+  ageMs,
+  fix: reportedFix.omit({ ageMs: true }).optional(),
+  /** The cash that the driver was shown. With the end of a trip, it keeps the fare at the estimate. */
+  amountKurus: kurus.optional(),
+});
+export type TapBody = z.infer<typeof tap>;
 
 export const fix = z.object({ lat, lng, at: instant });
 export type Fix = z.infer<typeof fix>;
@@ -79,8 +102,10 @@ export const driverJobBase = jobBase.extend({
   waitEndsAt: instant.nullable(),
   /** The call centre is looking into it. */
   withAgent: z.boolean(),
+  /** A driver who had this job earlier may have its food or passenger. Absent when none does. */
+  contested: z.boolean().optional(),
 });
 
 export const jobFilter = paging.extend({ state: z.enum(['running', 'ended']).optional() });
 
-export const jobProblems = { wrong_step: 409, wait_longer: 409 } as const;
+export const jobProblems = { wrong_step: 409, wait_longer: 409, job_passed_on: 404 } as const;

@@ -3,7 +3,7 @@ import { door, doorDetails, doorInput } from './addresses';
 import { picture } from './art';
 import { basketLine, pricedLine, totals } from './basket';
 import { byId, id, instant, kurus, lat, listOf, lng, note, point, text } from './common';
-import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
+import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter, tap } from './jobs';
 import { businessDay } from './ledger';
 import { limits } from './limits';
 import { whichRestaurant } from './members';
@@ -20,6 +20,9 @@ export type OrderStatus = z.infer<typeof orderStatus>;
 export const kitchenReason = z.enum(['too_busy', 'sold_out', 'closing', 'other']);
 export const orderEndReason = z.enum([...kitchenReason.options, 'unanswered', 'customer', 'no_courier', 'agent']);
 export type OrderEndReason = z.infer<typeof orderEndReason>;
+
+const deliveryCheck = z.enum(['asked', 'came', 'missing']);
+export type DeliveryCheck = z.infer<typeof deliveryCheck>;
 
 export const wishes = z.object({
   dontRing: z.boolean().default(false),
@@ -69,6 +72,8 @@ export const customerOrder = orderContents.extend({
   courierLate: z.boolean(),
   /** The courier has waited at the door, and reported that nobody came. */
   unreachable: z.boolean(),
+  /** Present if it was marked as delivered far from the door: the customer is asked whether the food came. */
+  deliveryCheck: deliveryCheck.optional(),
   canCancel: z.boolean(),
   /** Set while missing or wrong lines can be reported. */
   complainUntil: instant.nullable(),
@@ -85,6 +90,8 @@ export const restaurantOrder = orderContents.extend({
   acceptedAt: instant.nullable(),
   /** Null with no courier yet, and after pickup. 0 means at the door. */
   courierMinutes: z.int().nullable(),
+  /** Present while the courier is silent nearby: the kitchen is asked whether the food has left. */
+  askedIfLeft: z.boolean().optional(),
   /** Cancelled by someone else, and ringing until the kitchen acknowledges it. */
   needsAcknowledgement: z.boolean(),
   /** On the board: the dishes of a new order that have sold out or left the menu since it was placed. */
@@ -105,7 +112,7 @@ export const driverOrder = driverJobBase.extend(orderProgress).extend({
   pinMovedM: z.int(),
   /** The customer has corrected the door's details since pickup. */
   doorEdited: z.boolean(),
-  /** The note to bring change for, from pickup until the cash is answered for. */
+  /** The note to bring change for, until the cash is answered for. */
   payingWithKurus: z.int().nullable(),
 });
 export type DriverOrder = z.infer<typeof driverOrder>;
@@ -135,7 +142,7 @@ export type Checkout = z.infer<typeof checkout>;
 
 const step = { params: byId, response: orderView } as const;
 const kitchenStep = { ...step, roles: ['partner'] } as const;
-const courierStep = { ...step, roles: ['driver'] } as const;
+const courierStep = { ...step, roles: ['driver'], body: tap } as const;
 const withReason = z.object({ reason: kitchenReason.default('other') });
 
 export const orderRoutes = {
@@ -203,8 +210,19 @@ export const orderRoutes = {
     }),
   },
   'POST /orders/:id/acknowledge': { ...kitchenStep, summary: 'The kitchen has seen the cancellation' },
+  'POST /orders/:id/food-left': {
+    ...kitchenStep,
+    summary: 'Answer `askedIfLeft`. Yes counts as the pickup; no sends another courier.',
+    body: z.object({ left: z.boolean() }),
+  },
+  'POST /orders/:id/food-came': {
+    ...step,
+    summary: 'Answer `deliveryCheck`. No opens a ticket.',
+    roles: signedIn,
+    body: z.object({ came: z.boolean() }),
+  },
   'POST /orders/:id/pickup': { ...courierStep, summary: 'The courier has the food' },
-  'POST /orders/:id/arriving': { ...courierStep, summary: 'The courier is nearly there' },
+  'POST /orders/:id/arriving': { ...courierStep, summary: 'The courier is at the door, and the wait begins' },
   'POST /orders/:id/deliver': { ...courierStep, summary: 'The food is handed over' },
   'POST /orders/:id/unreachable': { ...courierStep, summary: 'Nobody came to the door: hand the case to an agent' },
   'POST /orders/:id/complaint': {

@@ -22,6 +22,7 @@ export const policy = {
   rides: {
     refareAbovePercent: 120,
     reviewAboveTimes: 2,
+    waivedAfterMs: 7 * DAY,
   },
   matching: { radiusM: 5000, seenWithinMs: 60 * SECOND, offerMs: 20 * SECOND, roundMs: 3 * MINUTE },
   jobs: {
@@ -31,6 +32,10 @@ export const policy = {
     paidAfterAllMs: 30 * MINUTE,
     overdueMs: 90 * MINUTE,
     finishedWithinM: 500,
+    atPickupWithinM: 300,
+    atDoorWithinM: 75,
+    /** A driver's fix that is less accurate than this is no position at all. */
+    usableAccuracyM: 200,
     coarseGridM: 250,
     handBacksPerDay: 3,
     refetchMs: 15 * SECOND,

@@ -52,6 +52,8 @@ export const problemDetails = z.object({
   missing: z.array(z.string()).optional(),
   /** For the loser of a race: where the job stands. */
   current: z.object({ status: z.string(), version: z.int() }).optional(),
+  /** How far the driver is from where the step is taken. */
+  distanceM: z.int().optional(),
   basket: pricedBasket.optional(),
   /** The most that would have been taken. */
   limitKurus: z.int().optional(),

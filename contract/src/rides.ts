@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byId, id, instant, kurus, lat, listOf, lng, point, text } from './common';
-import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter } from './jobs';
+import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter, tap } from './jobs';
 import { receiptPayment } from './payments';
 import { signedIn, type RouteTable } from './route';
 
@@ -63,7 +63,8 @@ export type CustomerRide = z.infer<typeof customerRide>;
 export const driverRide = driverJobBase.extend(rideProgress).extend({
   /** From assignment until the job ends. */
   pickup: namedPoint.nullable(),
-  /** Until the job ends. */
+  /** Both until the job ends. */
+  pickupArea: coarsePlace.nullable(),
   dropArea: coarsePlace.nullable(),
   /** From the start of the trip until it ends. */
   drop: namedPoint.nullable(),
@@ -74,7 +75,7 @@ export const rideView = z.discriminatedUnion('audience', [customerRide, driverRi
 export type RideView = z.infer<typeof rideView>;
 
 const step = { params: byId, response: rideView } as const;
-const driverStep = { ...step, roles: ['driver'] } as const;
+const driverStep = { ...step, roles: ['driver'], body: tap } as const;
 
 export const rideRoutes = {
   'POST /rides/estimate': {
@@ -97,14 +98,23 @@ export const rideRoutes = {
     response: listOf(customerRide),
   },
   'GET /rides/:id': { ...step, summary: 'My view of a ride', roles: signedIn },
-  'POST /rides/:id/arrive': { ...driverStep, summary: 'The driver is at the pickup' },
+  'POST /rides/:id/arrive': {
+    ...driverStep,
+    summary: 'The driver is at the pickup. From over 300 m away it is refused, with `distanceM`.',
+  },
   'POST /rides/:id/start': { ...driverStep, summary: 'The trip begins' },
   'POST /rides/:id/complete': { ...driverStep, summary: 'The trip is over' },
   'POST /rides/:id/cancel': {
     ...step,
     summary: 'Cancel, as the customer before the driver arrives, or as the driver after waiting five minutes',
+    body: tap,
     roles: signedIn,
   },
 } as const satisfies RouteTable;
 
-export const rideProblems = { ride_under_way: 409, fare_changed: 409, ride_too_short: 422 } as const;
+export const rideProblems = {
+  ride_under_way: 409,
+  fare_changed: 409,
+  too_far_from_pickup: 409,
+  ride_too_short: 422,
+} as const;

@@ -9,7 +9,14 @@ import { signedIn, type RouteTable } from './route';
 export const ticketTopic = z.enum(['order', 'ride', 'safety', 'lost_item', 'payment', 'account', 'other']);
 
 /** What the service or an agent opens, in a user's name. */
-export const caseCause = z.enum(['low_rating', 'payment_failed', 'not_paid', 'refund_delayed', 'call_centre']);
+export const caseCause = z.enum([
+  'low_rating',
+  'payment_failed',
+  'not_paid',
+  'not_delivered',
+  'refund_delayed',
+  'call_centre',
+]);
 export type CaseCause = z.infer<typeof caseCause>;
 
 export const ticketCategory = z.enum([...ticketTopic.options, ...caseCause.options]);

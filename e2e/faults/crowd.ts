@@ -150,7 +150,11 @@ export class Crowd {
       await this.insist(driver, 'POST /driver/location', { body: drop });
       const { offer, job } = await this.insist(driver, 'GET /driver/me');
       if (offer) await this.tap(driver, 'POST /driver/offers/:id/accept', { params: { id: offer.id } });
-      else if (job) await this.tap(driver, next[job.status], { params: { id: job.id } });
+      else if (job)
+        await this.tap(driver, next[job.status], {
+          params: { id: job.id },
+          body: { fix: job.status === 'assigned' ? job.pickup : drop },
+        });
       await sleep(job ? 0 : 2 * PACE_MS);
     }
     socket?.terminate();

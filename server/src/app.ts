@@ -6,16 +6,16 @@ import { createAuthenticator } from './accounts/sessions';
 import { registerAddresses } from './addresses/routes';
 import { followJobWithBooks } from './books/job-postings';
 import { registerBooks } from './books/routes';
+import { endDutyAtSignOut } from './calls/duty';
 import { registerCalls } from './calls/routes';
 import type { CallBackServices } from './calls/services';
 import { followJobWithCalls } from './calls/sessions';
 import type { CallSettings } from './calls/settings';
 import { registerChat } from './chat/routes';
-import { alertAgents } from './desk/alerts';
 import { recordCallBack } from './desk/record';
 import { registerDesk } from './desk/routes';
 import { followJobWithDispatch } from './dispatch/engagements';
-import { registerDispatch } from './dispatch/routes';
+import { endShiftAtSignOut, registerDispatch } from './dispatch/routes';
 import type { BookingServices } from './dispatch/services';
 import { registerApplications } from './drivers/application/routes';
 import { batchedFixListener } from './drivers/fixes';
@@ -78,11 +78,12 @@ function createServices(options: AppOptions): Services {
     ...{ geo: withGuardedRouter(geo, log), gateway, calls, countries, codeSender, codesPerCountryAndHour },
     tariffs: new TariffCache(store.bus),
     onAccountCreated: restoreStanding,
+    signOutListeners: [endShiftAtSignOut, endDutyAtSignOut],
     onCallBack: recordCallBack,
     hasBlocked,
     // Money first: dispatch frees a driver only when no cash is left to confirm.
     // The books come last, since they lock shared accounts.
-    jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, alertAgents, followJobWithBooks],
+    jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, followJobWithBooks],
     jobKinds: { order: orderDispatch, ride: rideDispatch },
   };
 }

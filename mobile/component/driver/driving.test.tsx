@@ -62,6 +62,7 @@ const ride: DriverRide = {
   unpaid: false,
   paidAfterAll: null,
   pickup: { lat: 40.99, lng: 29.03, text: 'Şair Nefi Sokağı 14' },
+  pickupArea: area,
   dropArea: area,
   drop: null,
 };

@@ -30,7 +30,7 @@ export async function sendPosition(lastFixAt?: string | null): Promise<void> {
   const { fix } = deviceLocation.get();
   // A fix that overtook a waiting "finish" would be measured as part of the trip.
   if (!fix || outbox.get().steps.length > 0 || sendsFromBackground()) return;
-  const body = { lat: fix.lat, lng: fix.lng };
+  const body = { ...fix, ageMs: 0 };
   const unheard = lastFixAt && serverNow() - Date.parse(lastFixAt) > SILENT_AFTER_MS;
   if (!unheard && send('driver.location', body)) return;
   // `PositionWarning` tells the driver of a failure that lasts.

@@ -62,7 +62,9 @@ export function currentStage(job: DriverJob, waiting: Step[]): Stage | undefined
   const tapped = stepsOf(job, waiting);
   const stages = stagesOf(job);
   const pastTapped = stages.map((stage, index) => (tapped.includes(stepOfStage[stage]) ? index + 1 : 0));
-  return stages[Math.max(stepsBehind[job.status] ?? 0, ...pastTapped)];
+  // An order is arriving from streets away. The courier is at the door once the wait has begun.
+  const done = job.status === 'arriving' && !job.waitEndsAt ? 1 : (stepsBehind[job.status] ?? 0);
+  return stages[Math.max(done, ...pastTapped)];
 }
 
 export const isBeforeStart = (stage: Stage): boolean => ['toRestaurant', 'toPassenger', 'atPickup'].includes(stage);

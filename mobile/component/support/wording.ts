@@ -12,6 +12,7 @@ export const categoryIcons: Record<TicketCategory, IconName> = {
   account: 'person-outline',
   other: 'chatbubble-outline',
   low_rating: 'star-outline',
+  not_delivered: 'fast-food-outline',
   payment_failed: 'card-outline',
   call_centre: 'headset-outline',
   refund_delayed: 'card-outline',

@@ -52,7 +52,9 @@ export const en = {
     hand_backs: 'A driver keeps handing jobs back',
     overdue: 'It is taking too long',
     finished_far_away: 'Finished far from its destination',
-    fare_review: 'The fare is over twice the estimate',
+    fare_review: 'An extra fare waits for a decision',
+    late_step: 'A driver carried on after losing the job',
+    cash_differs: 'The driver took a different amount of cash',
   },
   cases: {
     one: 'Case',
@@ -160,7 +162,9 @@ export const tr: typeof en = {
     hand_backs: 'Bir sürücü işleri sürekli bırakıyor',
     overdue: 'Çok uzun sürüyor',
     finished_far_away: 'Varış noktasından uzakta sonlandırıldı',
-    fare_review: 'Ücret, tahminin iki katını aştı',
+    fare_review: 'Ek ücret karar bekliyor',
+    late_step: 'Bir sürücü, iş kendisinden çıktıktan sonra devam etti',
+    cash_differs: 'Sürücü farklı bir nakit tutar aldı',
   },
   cases: {
     one: 'Destek kaydı',

@@ -187,5 +187,9 @@ export const tr: typeof en = {
     stop: 'Simülasyonu durdur',
     hint: 'Demo: iş için başka sekmeden sipariş verin.',
   },
-  problems: {},
+  problems: {
+    job_passed_on: 'Bu iş artık sizde değil. İşaretlediğiniz adım çağrı merkezine bildirildi.',
+    too_far_from_pickup: 'Henüz biniş noktasında değilsiniz.',
+    location_imprecise: 'Çevrimiçi olmak için tam konumu açın.',
+  },
 };

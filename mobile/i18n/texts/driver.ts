@@ -185,7 +185,11 @@ export const en = {
     stop: 'Stop the simulation',
     hint: 'Demo: for a job, order from another tab.',
   },
-  problems: {},
+  problems: {
+    job_passed_on: 'This job is no longer yours. The call centre has been told of your step.',
+    too_far_from_pickup: 'You’re not at the pickup yet.',
+    location_imprecise: 'Switch on precise location to go online.',
+  },
 };
 
 export { tr } from './driver.tr';

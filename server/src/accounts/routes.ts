@@ -1,4 +1,5 @@
 import { MINUTE } from '@moto/contract/policy';
+import { after } from '../platform/clock';
 import type { Host } from '../platform/host';
 import { accountFor, rename, userById } from './accounts';
 import { redeemCode, sendCode } from './codes';
@@ -24,6 +25,8 @@ export function registerAccounts({ api }: Host, s: SignInServices): void {
     limited,
   );
   api.route('POST /auth/sign-out', async ({ caller, body }) => {
+    // The session goes last, so that a request which fails halfway can be repeated.
+    for (const listener of s.signOutListeners) await listener(s, caller, after(s.clock.now(), -body.ageMs));
     await endSessions(s, caller.id, body.everywhere ? undefined : caller.sessionHash);
     return {};
   });

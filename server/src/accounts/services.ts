@@ -1,3 +1,4 @@
+import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
 import type { TariffServices } from '../tariff/tariff';
 import type { Countries } from './phones/parse';
@@ -14,7 +15,11 @@ export interface AccountServices extends Platform {
   onAccountCreated: (tx: Platform, userId: string, phoneHash: string) => Promise<void>;
 }
 
+/** `at` is when the user signed out, which is long ago if their device was offline. */
+export type SignOutListener = (s: Platform, user: Caller, at: Date) => Promise<void>;
+
 export interface SignInServices extends AccountServices, TariffServices {
+  signOutListeners: readonly SignOutListener[];
   /** `on-screen` is the demo's: the answer carries the code, and sending has no limits. */
   codeSender: CodeSender | 'on-screen';
   codesPerCountryAndHour: number;

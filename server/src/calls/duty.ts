@@ -1,4 +1,5 @@
-import { and, eq, gt, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import type { SignOutListener } from '../accounts/services';
 import { users } from '../accounts/tables';
 import { after } from '../platform/clock';
 import { advisoryLock } from '../platform/database/turns';
@@ -23,6 +24,16 @@ export async function setDuty(s: Platform, agentId: string, on: boolean): Promis
     .values({ agentId, endsAt })
     .onConflictDoUpdate({ target: agentShifts.agentId, set: { endsAt } });
 }
+
+/** A shift that began after the sign-out, on another device, goes on. */
+export const endDutyAtSignOut: SignOutListener = async (s, { id, role }, at) => {
+  if (role !== 'agent') return;
+  const begunByThen = lte(agentShifts.endsAt, after(at, callRules.shiftMs));
+  await s.db
+    .update(agentShifts)
+    .set({ endsAt: at })
+    .where(and(eq(agentShifts.agentId, id), onDuty(s), begunByThen));
+};
 
 /** The agent on duty who was rung longest ago, and who now goes to the back of the queue. */
 export async function takeNextAgent(tx: Platform, except: string[]): Promise<string | undefined> {

@@ -175,7 +175,7 @@ test('a fare above twice the estimate is approved, and can then be refunded', as
   await driver.call('POST /rides/:id/complete', { params });
   const held = await agent.call('GET /desk/jobs/:id', { params });
   expect(held).toMatchObject({ attention: 'fare_review', amountKurus: 2 * fareKurus });
-  expect(held.remedies).toEqual(['refund', 'approve_fare', 'seen']);
+  expect(held.remedies).toEqual(['refund', 'approve_fare', 'waive_fare', 'seen']);
 
   expect(await apply(agent, id, 'approve_fare')).toMatchObject({ amountKurus: held.meteredKurus, attention: null });
   await server.advance();

@@ -86,6 +86,7 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
     ...particulars,
     amountKurus: job.amountKurus,
     paysCash: job.paysCash,
+    cashTakenKurus: job.cashTakenKurus,
     creditKurus: creditUsed(job, payments),
     refunds: refundViews(money),
     refundedKurus: totalOf(refunds, 'amountKurus'),

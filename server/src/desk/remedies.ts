@@ -17,7 +17,7 @@ import { creditToPayBack, payBackCredit, refundJob } from '../payments/refunds';
 import { refundsOfJob, type JobMoney } from '../payments/views';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { approveFare } from '../rides/meter';
+import { approveFare, waiveFare } from '../rides/fare-review';
 import { cancelRide } from '../rides/steps';
 import { openCase } from '../support/cases';
 import { tickets } from '../support/tables';
@@ -57,6 +57,7 @@ export const remedies: Record<JobRemedy, Remedy> = {
   cash_paid: (tx, job, agent) => recordCash(tx, job, agent, true),
   cash_not_paid: (tx, job, agent) => recordCash(tx, job, agent, false),
   approve_fare: (tx, job, agent) => approveFare(tx, job.id, agent),
+  waive_fare: (tx, job, agent) => waiveFare(tx, job.id, agent),
   async seen(tx, job, agent, { alertIds }) {
     await markAlertsSeen(tx, job, agent.userId, alertIds);
     return job;
@@ -77,6 +78,7 @@ export async function remediesOffered(
     cash_paid: agentMayRecordCash(job, payments, refunds, true),
     cash_not_paid: agentMayRecordCash(job, payments, refunds, false),
     approve_fare: meteredKurus !== null && (await canChargeMore(s, job, payments)),
+    waive_fare: meteredKurus !== null,
     seen: open.some((alert) => !alert.seenAt),
   };
   return jobRemedy.options.filter((remedy) => applies[remedy]);

@@ -82,7 +82,7 @@ test('an order handed back during a long delay waits for its time too, or for Re
 
 test("the server's own outage is not a driver's silence", async () => {
   const first = await startServer();
-  const { id, driver } = await rideUpTo(first, 'arrived');
+  const { id, driver } = await rideUpTo(first, 'assigned');
   await first.close();
   let now = after(first.s.clock.now(), 10 * MINUTE);
   const server = await startServer({ keepData: true, clock: { now: () => now } });

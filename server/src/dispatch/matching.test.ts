@@ -175,10 +175,10 @@ test('a job handed back goes to the next driver and is no longer visible; the th
   expect(alerts).toEqual([[], [], ['hand_backs']]);
 });
 
-test('three silent minutes hand a job back before pickup, and tell an agent after it', async () => {
+test('three silent minutes take a job away on the way to its pickup, and tell an agent after it', async () => {
   const server = await startServer();
   const carrying = await orderUpTo(server, 'picked_up');
-  const fetching = await orderUpTo(server, 'assigned');
+  const fetching = await orderUpTo(server, 'assigned', { driver: await server.driver({ at: near(910) }) });
   expect((await refusal(carrying.driver.call('POST /jobs/:id/hand-back', carrying))).code).toBe('wrong_step');
   await server.advance(3 * MINUTE - 10 * SECOND);
   expect(await findJob(server.s, fetching.id)).toMatchObject({ driverId: fetching.driver.id });

@@ -1,28 +1,41 @@
-import type { DriverJob } from '@moto/contract/driving';
-import { SECOND } from '@moto/contract/policy';
-import { goOffline, goOnline } from '../drivers/presence';
-import { reportCash } from '../payments/cash';
+import { policy, SECOND } from '@moto/contract/policy';
+import type { SignOutListener } from '../accounts/services';
+import { driverById, goOffline, goOnline } from '../drivers/presence';
+import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { publish } from '../platform/events';
 import type { Host } from '../platform/host';
-import { transact } from '../platform/platform';
+import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
+import { answerForCash } from './cash';
 import { driverHome, driverJobs, pastJobs } from './driver-home';
 import { handBack } from './hand-backs';
 import { acceptOffer, declineOffer, withdrawOfferTo } from './offers';
 import { ADVANCE, advanceSearch } from './search';
 import type { DispatchServices } from './services';
+import { tapOf } from './taps';
 import { watchAssignedJobs } from './watch';
+
+async function endShift(s: Platform, driverId: string): Promise<void> {
+  await goOffline(s, driverId);
+  await withdrawOfferTo(s, driverId);
+}
+
+/** A driver who has been heard since they signed out is at work on another phone. */
+export const endShiftAtSignOut: SignOutListener = async (s, { id, role }, at) => {
+  if (role !== 'driver') return;
+  const { lastSeenAt } = await driverById(s, id);
+  if (!lastSeenAt || lastSeenAt <= after(at, policy.matching.seenWithinMs)) await endShift(s, id);
+};
 
 export function registerDispatch({ api, sockets, due, health }: Host, s: DispatchServices): void {
   api.route('GET /driver/me', ({ caller }) => driverHome(s, caller.id));
   api.route('GET /driver/jobs', ({ caller, query }) => pastJobs(s, caller.id, query));
-  api.route('POST /driver/online', async ({ caller, body: { online, lat, lng } }) => {
+  api.route('POST /driver/online', async ({ caller, body: { online, lat, lng, accuracyM } }) => {
     if (online) {
-      await goOnline(s, caller.id, lat === undefined || lng === undefined ? undefined : { lat, lng });
+      await goOnline(s, caller.id, lat === undefined || lng === undefined ? undefined : { lat, lng }, accuracyM);
     } else {
-      await goOffline(s, caller.id);
-      await withdrawOfferTo(s, caller.id);
+      await endShift(s, caller.id);
     }
     return driverHome(s, caller.id);
   });
@@ -46,12 +59,16 @@ export function registerDispatch({ api, sockets, due, health }: Host, s: Dispatc
     }),
   );
 
-  async function answerForCash(driverId: string, jobId: string, paid: boolean): Promise<DriverJob> {
-    await transact(s, (tx) => reportCash(tx, jobId, driverId, paid));
-    return onlyRow(await driverJobs(s, driverId, [jobId]));
+  const cashAnswers = [
+    ['POST /jobs/:id/cash-collected', true],
+    ['POST /jobs/:id/not-paid', false],
+  ] as const;
+  for (const [route, paid] of cashAnswers) {
+    api.route(route, async ({ caller, params, body }) => {
+      await answerForCash(s, params.id, tapOf(s, caller.id, body), paid);
+      return onlyRow(await driverJobs(s, caller.id, [params.id]));
+    });
   }
-  api.route('POST /jobs/:id/cash-collected', ({ caller, params }) => answerForCash(caller.id, params.id, true));
-  api.route('POST /jobs/:id/not-paid', ({ caller, params }) => answerForCash(caller.id, params.id, false));
 
   due.on(ADVANCE, (jobId) => advanceSearch(s, jobId));
   due.every('dispatch.watch', 10 * SECOND, () => watchAssignedJobs(s, health.availableSince));

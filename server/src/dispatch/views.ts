@@ -3,9 +3,9 @@ import type { z } from 'zod';
 import { callOptions, type JobWithCalls } from '../calls/options';
 import { waitEndsAt } from '../jobs/waiting';
 import { earnedKurus, isUnpaid, payableKurus } from '../payments/amounts';
-import type { Payment } from '../payments/tables';
 import { cashToCollect, paidAfterAllUntil } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
+import type { JobRow } from './job-rows';
 
 export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<typeof jobBase> {
   const { id, code } = job;
@@ -13,7 +13,7 @@ export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<
   return { id, code, version: job.versions[side], ...times, ...callOptions(job, side, now) };
 }
 
-export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: Date): z.infer<typeof driverJobBase> {
+export function driverJobBaseView({ job, payments, events }: JobRow, now: Date): z.infer<typeof driverJobBase> {
   const until = paidAfterAllUntil(payments, now);
   return {
     audience: 'driver',
@@ -24,6 +24,11 @@ export function driverJobBaseView(job: JobWithCalls, payments: Payment[], now: D
     unpaid: payments.some(isUnpaid),
     paidAfterAll: until && { until: until.toISOString(), cashKurus: payableKurus(job, payments) },
     waitEndsAt: isoOrNull(waitEndsAt(job)),
+    contested:
+      (!job.startedAt &&
+        !job.endedAt &&
+        events.some(({ action, userId }) => action === 'late_step' && userId !== job.driverId)) ||
+      undefined,
     withAgent: job.unreachableAt !== null && !job.endedAt,
   };
 }

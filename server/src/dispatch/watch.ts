@@ -1,13 +1,16 @@
+import { metresBetween } from '@moto/contract/geometry';
 import type { AlertReason } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { driverById, lastPosition } from '../drivers/presence';
 import { drivers } from '../drivers/tables';
 import { closeAlert, openAlert } from '../jobs/alerts';
 import { bySystem } from '../jobs/changes';
 import { lockJob } from '../jobs/jobs';
-import { alerts, jobs } from '../jobs/tables';
+import { alerts, jobs, type Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { transact } from '../platform/platform';
+import { orNotFound } from '../platform/problem';
 import { canReassign, reassignJob } from './hand-backs';
 import type { DispatchServices } from './services';
 import { engagements } from './tables';
@@ -34,9 +37,27 @@ function newsAt(now: Date, listeningSince: Date): Record<'heardAgain' | 'fellSil
   };
 }
 
+/** A driver who was last seen near the pickup keeps the job, since the food or the passenger may be aboard. */
+async function beginSilence(tx: DispatchServices, job: Job): Promise<void> {
+  const position = lastPosition(await driverById(tx, orNotFound(job.driverId)));
+  const nearPickup =
+    position && metresBetween(position, tx.cipher.open(job.places).pickup) <= policy.jobs.atPickupWithinM;
+  if (canReassign(job) && !nearPickup && !job.waitingSince) {
+    await reassignJob(tx, job, bySystem);
+    return;
+  }
+  await openAlert(tx, job, 'driver_silent');
+  await tx.jobKinds[job.kind].silenceAtPickupChanged?.(tx, job, true);
+}
+
+async function endSilence(tx: DispatchServices, job: Job): Promise<Job> {
+  await closeAlert(tx, job, 'driver_silent');
+  return (await tx.jobKinds[job.kind].silenceAtPickupChanged?.(tx, job, false)) ?? job;
+}
+
 /**
- * Gives a deadline to everything that keeps a driver busy. A silent driver loses a job that has not started. After the
- * start, or when a job or its cash simply takes too long, an agent is told.
+ * Gives a deadline to everything that keeps a driver busy. A driver who falls silent on the way to the pickup loses the
+ * job. Any other silence, and a job or its cash that simply takes too long, goes to an agent.
  * Silence counts from `listeningSince` at the earliest, since nobody could be heard during our own outage.
  */
 export async function watchAssignedJobs(s: DispatchServices, listeningSince: Date): Promise<void> {
@@ -52,11 +73,9 @@ export async function watchAssignedJobs(s: DispatchServices, listeningSince: Dat
     await transact(s, async (tx) => {
       const job = await lockJob(tx, id);
       if (job.version !== version) return;
-      if (heardAgain) await closeAlert(tx, job, 'driver_silent');
       if (becameOverdue) await openAlert(tx, job, 'overdue');
-      if (!fellSilent) return;
-      if (canReassign(job)) await reassignJob(tx, job, bySystem);
-      else await openAlert(tx, job, 'driver_silent');
+      const current = heardAgain ? await endSilence(tx, job) : job;
+      if (fellSilent) await beginSilence(tx, current);
     }).catch((err: unknown) => s.log.error({ err, jobId: id }, 'a stalled job could not be moved on'));
   }
 }

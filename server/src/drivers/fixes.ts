@@ -1,8 +1,11 @@
 import type { Point } from '@moto/contract/common';
+import type { ReportedFix } from '@moto/contract/jobs';
+import { policy } from '@moto/contract/policy';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { customerSeesPosition } from '../jobs/contact';
 import { jobs } from '../jobs/tables';
 import { createBatcher } from '../platform/batcher';
+import { after } from '../platform/clock';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
@@ -13,7 +16,7 @@ const GATHER_MS = { relay: 4, store: 100 };
 
 export interface JobFix {
   job: Awaited<ReturnType<typeof runningJobsOf>>[number];
-  fix: Point & { at: Date };
+  fix: Point & { at: Date; accuracyM: number };
 }
 
 /** Hears each fix from a driver who is on a job. */
@@ -22,14 +25,15 @@ export type FixListener = (fix: JobFix) => Promise<void>;
 interface DriverFix extends Point {
   driverId: string;
   at: Date;
+  accuracyM: number;
   /** Known once it has been relayed. */
   job?: JobFix['job'] | undefined;
 }
 
 const runningJobsOf = prepared((db, $: Slots<{ driverIds: string[] }>) => {
-  const { id, kind, status, customerId, driverId, startedAt, endedAt, dropArea, places } = jobs;
+  const { id, kind, status, customerId, driverId, startedAt, waitingSince, endedAt, dropArea, places } = jobs;
   return db
-    .select({ id, kind, status, customerId, driverId, startedAt, endedAt, dropArea, places })
+    .select({ id, kind, status, customerId, driverId, startedAt, waitingSince, endedAt, dropArea, places })
     .from(jobs)
     .where(and(sql`${driverId} = any(${$.driverIds}::uuid[])`, isNull(endedAt)));
 });
@@ -67,7 +71,7 @@ async function relay(s: Platform, fixes: DriverFix[]): Promise<void> {
 }
 
 async function store(s: Platform, fixes: DriverFix[]): Promise<void> {
-  const latest = [...new Map(fixes.map((fix) => [fix.driverId, fix])).values()];
+  const latest = [...new Map(fixes.toSorted((a, b) => +a.at - +b.at).map((fix) => [fix.driverId, fix])).values()];
   // In id order, so that two processes writing at once cannot deadlock.
   latest.sort((a, b) => (a.driverId < b.driverId ? -1 : 1));
   await storeFixes(s, {
@@ -87,11 +91,12 @@ export function batchedFixListener(write: (fixes: JobFix[]) => Promise<void>): F
 export function createFixRecorder(
   s: Platform,
   listeners: FixListener[],
-): (driverId: string, at: Point) => Promise<void> {
+): (driverId: string, reported: ReportedFix) => Promise<void> {
   const toRelay = createBatcher<DriverFix>((fixes) => relay(s, fixes), GATHER_MS.relay);
   const toStore = createBatcher<DriverFix>((fixes) => store(s, fixes), GATHER_MS.store);
-  return async (driverId, { lat, lng }) => {
-    const fix: DriverFix = { driverId, lat, lng, at: s.clock.now() };
+  return async (driverId, { lat, lng, accuracyM, ageMs }) => {
+    if (accuracyM > policy.jobs.usableAccuracyM || ageMs > policy.matching.seenWithinMs) return;
+    const fix: DriverFix = { driverId, lat, lng, accuracyM, at: after(s.clock.now(), -ageMs) };
     await toRelay(fix);
     const { job } = fix;
     await Promise.all([toStore(fix), ...(job ? listeners.map((listener) => listener({ job, fix })) : [])]);

@@ -1,5 +1,6 @@
 import type { Point } from '@moto/contract/common';
 import type { DriverBar } from '@moto/contract/driving';
+import { policy } from '@moto/contract/policy';
 import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
@@ -21,8 +22,9 @@ export function lastPosition(driver: Driver | null): (Point & { at: Date }) | un
 }
 
 /** The fix is written before the answer, so a request made right after it can find this driver. */
-export async function goOnline(s: Platform, userId: string, at: Point | undefined): Promise<void> {
+export async function goOnline(s: Platform, userId: string, at: Point | undefined, accuracyM = 0): Promise<void> {
   if ((await driverById(s, userId)).barredBy) throw new Problem('driver_barred');
+  if (accuracyM > policy.jobs.usableAccuracyM) throw new Problem('location_imprecise');
   const fix = at && { lastLat: at.lat, lastLng: at.lng, lastSeenAt: s.clock.now() };
   await s.db
     .update(drivers)

@@ -29,6 +29,8 @@ const causes: Record<AlertReason, Cause | 'untilSeen'> = {
   hand_backs: 'untilSeen',
   finished_far_away: 'untilSeen',
   fare_review: 'untilSeen',
+  late_step: 'untilSeen',
+  cash_differs: 'untilSeen',
 };
 
 const alertsOfJob = rowsBy(alerts, 'jobId', alerts.id);

@@ -1,6 +1,7 @@
 import type { JobAction } from '@moto/contract/job-events';
 import type { Actor, JobKind, Party } from '@moto/contract/jobs';
-import { transact } from '../platform/platform';
+import { max } from 'date-fns/max';
+import { transact, type Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
 import { changeJob, type Author, type JobFields } from './changes';
 import { hasTakenStep } from './events';
@@ -17,8 +18,8 @@ export interface StepRule<Status extends JobStatus> {
   recurs?: true;
 }
 
-/** A user acts as the side they hold in the job. An agent or the system says so. */
-export type Taker = { userId: string } | Author;
+/** A user acts as the side they hold in the job. An agent or the system says so. `at` is the time of a driver's tap. */
+export type Taker = ({ userId: string } | Author) & { at?: Date };
 
 /** The step's own checks and writes. It returns the job fields to set, or `unchanged` when it was already done. */
 type Effect<Services> = (tx: Services, job: Job, by: Actor) => Outcome | Promise<Outcome>;
@@ -31,6 +32,11 @@ type Transition<Action extends JobAction> = <Services extends JobServices>(
   taker: Taker,
   effect?: Effect<Services>,
 ) => Promise<Job>;
+
+/** A step counts from its tap, but never from before the step that it follows. */
+export function timeOfStep(s: Platform, job: Job, { at = s.clock.now() }: Taker): Date {
+  return max([at, job.createdAt, job.startedAt ?? 0, job.waitingSince ?? 0]);
+}
 
 /** Without `side` it gives the driver's version, which says nothing that any side must not know. */
 export function wrongStep({ status, versions }: Job, side: Party = 'driver'): Problem {
@@ -66,8 +72,9 @@ export function transitionOf<Action extends JobAction>(
       }
       const own = (await effect?.(tx, job, by)) ?? {};
       if (own === 'unchanged') return job;
-      const ending = rule.ends && { endedAt: tx.clock.now(), completed: rule.ends === 'completed' };
+      const at = timeOfStep(tx, job, taker);
+      const ending = rule.ends && { endedAt: at, completed: rule.ends === 'completed' };
       const fields = { status: rule.to ?? job.status, ...ending, ...own };
-      return changeJob(tx, job, { action, author: { ...taker, by }, fields });
+      return changeJob(tx, job, { action, author: { ...taker, by }, fields, at });
     });
 }

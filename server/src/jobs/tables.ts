@@ -62,6 +62,8 @@ export const jobs = pgTable(
     amountKurus: integer().notNull(),
     earningsKurus: integer().notNull(),
     paysCash: boolean().notNull(),
+    /** The cash that the driver was shown and took, where that is not what was due. */
+    cashTakenKurus: integer(),
 
     createdAt: moment().notNull(),
     assignedAt: moment(),

@@ -1,14 +1,15 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
-import { alertIfFinishedFarAway } from '../dispatch/assignment';
+import { alertIfFinishedFarAway, type Tap } from '../dispatch/taps';
 import type { JobFix } from '../drivers/fixes';
 import type { GeoServices } from '../geo/geo';
 import { openAlert } from '../jobs/alerts';
 import type { JobServices } from '../jobs/services';
-import type { Taker } from '../jobs/steps';
+import { timeOfStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { requireWaitIsOver } from '../jobs/waiting';
+import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
 import { routeIfAny } from './road-time';
 import { stepOrder } from './steps';
@@ -17,26 +18,35 @@ import { stepOrder } from './steps';
 const WALKING_M = 40;
 
 export function pickUp(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'pickup', taker, ({ tx }) => ({ job: { startedAt: tx.clock.now() } }));
+  return stepOrder(s, id, 'pickup', taker, ({ tx, job, order }) => ({
+    job: { startedAt: timeOfStep(tx, job, taker) },
+    ...(order.askedIfLeft && { order: { askedIfLeft: false } }),
+  }));
 }
 
-export function markArriving(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'arriving', taker, ({ tx }) => ({ job: { waitingSince: tx.clock.now() } }));
-}
-
-export function deliver(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'deliver', taker, async ({ tx, job }) => {
-    await alertIfFinishedFarAway(tx, job, 'drop');
-    return {};
+/** The wait for the customer begins here, and not where the order becomes `arriving`, which can be streets away. */
+export function arriveAtDoor(s: JobServices, id: string, taker: Taker): Promise<Job> {
+  return transact(s, async (tx) => {
+    const job = await stepOrder(tx, id, 'arriving', taker, ({ job }) => ({
+      job: { waitingSince: timeOfStep(tx, job, taker) },
+    }));
+    if (job.waitingSince || job.endedAt) return job;
+    return stepOrder(tx, id, 'at_door', taker, () => ({ job: { waitingSince: timeOfStep(tx, job, taker) } }));
   });
 }
 
-export function reportUnreachable(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'unreachable', taker, async ({ tx, job }) => {
+export function deliver(s: JobServices, id: string, tap: Tap): Promise<Job> {
+  return stepOrder(s, id, 'deliver', tap, async ({ tx, job }) =>
+    (await alertIfFinishedFarAway(tx, job, tap, 'drop')) ? { order: { deliveryCheck: 'asked' } } : {},
+  );
+}
+
+export function reportUnreachable(s: JobServices, id: string, tap: Tap): Promise<Job> {
+  return stepOrder(s, id, 'unreachable', tap, async ({ tx, job }) => {
     if (job.unreachableAt) return 'unchanged';
     requireWaitIsOver(job, tx.clock.now());
     await openAlert(tx, job, 'customer_unreachable');
-    return { job: { unreachableAt: tx.clock.now() } };
+    return { job: { unreachableAt: timeOfStep(tx, job, tap) } };
   });
 }
 
@@ -48,14 +58,19 @@ async function isNearByRoad(s: JobServices & GeoServices, courier: Point, door: 
   return (route?.distanceM ?? straightM) <= policy.orders.arrivingWithinM;
 }
 
-/** Coming near the door counts as the courier's own tap, so a tap that follows it is a harmless repeat. */
+/** A fix near the door counts as the courier's own step, so a tap that follows it is a harmless repeat. */
 export async function noticeArrival(s: JobServices & GeoServices, { job, fix }: JobFix): Promise<void> {
-  if (job.status !== 'picked_up' || !job.driverId) return;
+  if (job.kind !== 'order' || !job.startedAt || job.waitingSince || !job.driverId) return;
   // The coarse point rules most fixes out, which spares decrypting the door.
   if (metresBetween(fix, job.dropArea) > policy.orders.arrivingWithinM + policy.jobs.coarseGridM) return;
-  if (!(await isNearByRoad(s, fix, s.cipher.open(job.places).drop))) return;
-  await markArriving(s, job.id, { userId: job.driverId }).catch((error: unknown) => {
-    // Delivered or cancelled since the fix was read.
-    if (!(error instanceof Problem)) throw error;
-  });
+  const { drop } = s.cipher.open(job.places);
+  const atDoor = metresBetween(fix, drop) <= policy.jobs.atDoorWithinM;
+  if (!(job.status === 'arriving' ? atDoor : await isNearByRoad(s, fix, drop))) return;
+  const courier = { userId: job.driverId, at: fix.at };
+  await (atDoor ? arriveAtDoor(s, job.id, courier) : stepOrder(s, job.id, 'arriving', courier)).catch(
+    (error: unknown) => {
+      // Delivered or cancelled since the fix was read.
+      if (!(error instanceof Problem)) throw error;
+    },
+  );
 }

@@ -14,6 +14,7 @@ import { findOrder, loadOrder } from './queries';
 import { orderById, stepOrder } from './steps';
 import { orderTasks } from './tasks';
 import { courierView } from './views';
+import { askIfFoodLeft } from './whereabouts';
 
 export function findCourier(s: DispatchServices, id: string): Promise<void> {
   return transact(s, async (tx) => startSearch(tx, await lockJob(tx, id)));
@@ -34,7 +35,8 @@ export const orderDispatch: Dispatchable = {
       job: assignedTo(s, userId),
       order: { courierLate: false },
     })),
-  unassign: (s, { id }, author) => stepOrder(s, id, 'unassign', author, () => ({ job: unassigned })),
+  unassign: (s, { id }, author) =>
+    stepOrder(s, id, 'unassign', author, () => ({ job: unassigned, order: { askedIfLeft: false } })),
   async roundFoundNobody(tx, { id }) {
     const job = await stepOrder(tx, id, 'courier_late', bySystem, ({ order }) =>
       order.courierLate ? 'unchanged' : { order: { courierLate: true } },
@@ -42,6 +44,7 @@ export const orderDispatch: Dispatchable = {
     await openAlert(tx, job, 'no_courier');
     return job;
   },
+  silenceAtPickupChanged: askIfFoodLeft,
   async giveUp(tx, { id }) {
     const job = await cancelOrder(tx, id, bySystem);
     await openAlert(tx, job, 'cancelled_no_courier');

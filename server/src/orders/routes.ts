@@ -2,7 +2,9 @@ import type { Party } from '@moto/contract/jobs';
 import type { OrderView } from '@moto/contract/orders';
 import type { Role } from '@moto/contract/route';
 import { and } from 'drizzle-orm';
+import { takeDriverStep } from '../dispatch/late-steps';
 import type { BookingServices } from '../dispatch/services';
+import { tapOf } from '../dispatch/taps';
 import { bySystem } from '../jobs/changes';
 import { jobsOf, sideOf, sidesOf } from '../jobs/jobs';
 import type { Taker } from '../jobs/steps';
@@ -18,7 +20,7 @@ import { findTicket } from '../support/views';
 import { cancelOrder } from './cancellation';
 import { placeOrder } from './checkout';
 import { complain } from './complaints';
-import { deliver, markArriving, pickUp, reportUnreachable } from './courier';
+import { arriveAtDoor, deliver, pickUp, reportUnreachable } from './courier';
 import { findCourier } from './dispatching';
 import {
   accept,
@@ -36,6 +38,7 @@ import { findOrder, loadBoard, loadOrder, loadOrders, ordersMatching, totalsToda
 import { stepOrder } from './steps';
 import { orderTasks } from './tasks';
 import { courierView, customerView, orderViews, restaurantView } from './views';
+import { answerIfFoodCame, answerIfFoodLeft } from './whereabouts';
 
 const sideOfRole: Record<Role, Party> = {
   customer: 'customer',
@@ -43,6 +46,13 @@ const sideOfRole: Record<Role, Party> = {
   partner: 'restaurant',
   agent: 'customer',
 };
+
+const courierSteps = [
+  ['POST /orders/:id/pickup', pickUp],
+  ['POST /orders/:id/arriving', arriveAtDoor],
+  ['POST /orders/:id/deliver', deliver],
+  ['POST /orders/:id/unreachable', reportUnreachable],
+] as const;
 
 type StepRoute = Parameters<Host['api']['route']>[0] & `POST /orders/:id/${string}`;
 
@@ -112,10 +122,11 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
   step('POST /orders/:id/delay', (id, by, { body }) => delay(s, id, by, body.delayMinutes), 'restaurant');
   step('POST /orders/:id/remove-line', (id, by, { body }) => removeLine(s, id, by, body), 'restaurant');
   step('POST /orders/:id/acknowledge', (id, by) => acknowledge(s, id, by), 'restaurant');
-  step('POST /orders/:id/pickup', (id, by) => pickUp(s, id, by));
-  step('POST /orders/:id/arriving', (id, by) => markArriving(s, id, by));
-  step('POST /orders/:id/deliver', (id, by) => deliver(s, id, by));
-  step('POST /orders/:id/unreachable', (id, by) => reportUnreachable(s, id, by));
+  step('POST /orders/:id/food-left', (id, by, { body }) => answerIfFoodLeft(s, id, by, body.left), 'restaurant');
+  step('POST /orders/:id/food-came', (id, by, { body }) => answerIfFoodCame(s, id, by, body.came));
+  for (const [route, take] of courierSteps) {
+    step(route, (id, _by, { caller, body }) => takeDriverStep(s, id, tapOf(s, caller.id, body), take));
+  }
   step('POST /orders/:id/cancel', (id, by, { body }) => cancelOrder(s, id, by, body.reason));
   step('POST /orders/:id/move-pin', (id, by, { body }) => movePin(s, id, by, body));
   step('POST /orders/:id/edit-door', (id, by, { body }) => editDoor(s, id, by, body));

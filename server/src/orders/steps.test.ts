@@ -183,12 +183,12 @@ test('after five minutes at the door, "unreachable" goes to an agent', async () 
   expect(await seenBy(customer, params)).toMatchObject({ unreachable: true });
 });
 
-test("the courier's view keeps the banknote until the cash is answered for, and its events carry its version", async () => {
+test("the courier's view has the banknote from before pickup until the cash is answered for, and its events carry its version", async () => {
   const server = await startServer();
   const checkout = { wishes: { payingWithKurus: 40_000 } };
   const { params, driver } = await orderUpTo(server, 'assigned', { cash: true, checkout });
   const socket = await driver.connect();
-  expect(await driver.call('GET /orders/:id', { params })).toMatchObject({ payingWithKurus: null });
+  expect(await driver.call('GET /orders/:id', { params })).toMatchObject({ payingWithKurus: 40_000 });
   await driver.call('POST /orders/:id/pickup', { params });
   // The silence is flagged for the agents, which the courier must not be able to tell.
   await server.advance(3 * MINUTE);

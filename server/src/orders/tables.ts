@@ -1,4 +1,4 @@
-import type { OrderEndReason, OrderLine, Wishes } from '@moto/contract/orders';
+import type { DeliveryCheck, OrderEndReason, OrderLine, Wishes } from '@moto/contract/orders';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { jobs } from '../jobs/tables';
@@ -32,6 +32,9 @@ export const orders = pgTable(
     readyAt: moment(),
     delayMinutes: integer().notNull().default(0),
     courierLate: boolean().notNull().default(false),
+    /** The courier fell silent near the restaurant, and the kitchen has not yet said whether the food has left. */
+    askedIfLeft: boolean().notNull().default(false),
+    deliveryCheck: text().$type<DeliveryCheck>(),
     endReason: text().$type<OrderEndReason>(),
     needsAcknowledgement: boolean().notNull().default(false),
   },

@@ -62,6 +62,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     unreachable: job.unreachableAt !== null && !job.endedAt,
     complainUntil: isoOrNull(complaintDeadline(job, order, now)),
     complaintId: order.complaintId,
+    deliveryCheck: order.deliveryCheck ?? undefined,
     canCancel: customerMayCancel(job, order),
     pinOrigin: pinMoves ? pinOrigin(places) : null,
   };
@@ -77,6 +78,7 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
     acceptedAt: stepTimes(row, 'restaurant').find(({ status }) => status === 'accepted')?.at ?? null,
     courierMinutes: awayMs === undefined ? null : Math.ceil(awayMs / MINUTE),
     refunds: refundViews(row).filter(concernsRestaurant),
+    askedIfLeft: (row.order.askedIfLeft && !row.job.endedAt) || undefined,
     needsAcknowledgement: row.order.needsAcknowledgement,
   };
 }
@@ -84,7 +86,7 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
 /** The door appears at pickup, so that accepting and handing back reveals none, and goes when the job ends. */
 export function courierView(s: Platform, row: OrderRow): DriverOrder {
   const { job, order } = row;
-  const base = driverJobBaseView(job, row.payments, s.clock.now());
+  const base = driverJobBaseView(row, s.clock.now());
   const places = job.startedAt && !job.endedAt ? s.cipher.open(job.places) : undefined;
   return {
     restaurant: restaurantSummary(row.restaurant),
@@ -95,7 +97,7 @@ export function courierView(s: Platform, row: OrderRow): DriverOrder {
     door: places ? { ...places.drop, ...order.wishes } : null,
     pinMovedM: places?.dropAtPickup ? Math.round(metresBetween(places.dropAtPickup, places.drop)) : 0,
     doorEdited: places?.editedSincePickup ?? false,
-    payingWithKurus: job.startedAt && base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
+    payingWithKurus: base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
   };
 }
 

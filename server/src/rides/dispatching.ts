@@ -2,6 +2,7 @@ import { policy } from '@moto/contract/policy';
 import { assignedTo, unassigned } from '../dispatch/assignment';
 import type { Dispatchable } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
+import { keepEstimate } from './fare-review';
 import { findRide } from './queries';
 import { stepRide } from './steps';
 import { driverView } from './views';
@@ -11,6 +12,7 @@ export const rideDispatch: Dispatchable = {
   offerDetails: () => Promise.resolve({ restaurant: null }),
   assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, userId)),
   unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned),
+  acceptLessCash: keepEstimate,
   giveUp: (s, job) => stepRide(s, job.id, 'give_up', bySystem),
   async driverView(s, id, driverId) {
     const row = await findRide(s, id);

@@ -13,7 +13,7 @@ import { alertsOn } from '../testing/alerts';
 import { destination, rideEnds, rideUpTo } from '../testing/journeys';
 import { near, spot, startServer, type TestServer } from '../testing/server';
 import { refusal } from '../testing/user';
-import { approveFare } from './meter';
+import { approveFare } from './fare-review';
 
 /** 25 + 9 × 5 + 10 = 80 TRY. */
 const estimate = { distanceM: 5000, durationS: 600 };

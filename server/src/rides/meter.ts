@@ -1,39 +1,55 @@
-import { driverShareKurus, finalFareKurus } from '@moto/contract/fares';
+import { driverShareKurus, finalFareKurus, type Trip } from '@moto/contract/fares';
 import { policy, SECOND } from '@moto/contract/policy';
-import { eq } from 'drizzle-orm';
-import { alertIfFinishedFarAway } from '../dispatch/assignment';
+import { and, between, eq } from 'drizzle-orm';
+import { alertIfFinishedFarAway, type Tap } from '../dispatch/taps';
 import type { BookingServices } from '../dispatch/services';
 import type { JobFix } from '../drivers/fixes';
-import { closeAlert, openAlert } from '../jobs/alerts';
-import type { Author } from '../jobs/changes';
-import type { JobServices } from '../jobs/services';
-import { wrongStep, type Taker } from '../jobs/steps';
+import { withoutFalseFixes, type TimedFix } from '../geo/false-fixes';
+import { openAlert } from '../jobs/alerts';
+import { timeOfStep } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
-import { canChargeMore } from '../payments/outcomes';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { loadRide, ratesOf } from './queries';
 import { stepRide } from './steps';
 import { rides, trackPoints } from './tables';
 
+/** A fix that is less accurate than this adds more error than distance. */
+const METERED_ACCURACY_M = 75;
+
 export async function recordTracks(s: Platform, fixes: JobFix[]): Promise<void> {
   const points = fixes
-    .filter(({ job }) => job.status === 'on_trip')
+    .filter(({ job, fix }) => job.status === 'on_trip' && fix.accuracyM <= METERED_ACCURACY_M)
     .map(({ job, fix: { lat, lng, at } }) => ({ jobId: job.id, at, point: s.cipher.seal({ lat, lng }) }));
   if (points.length > 0) await s.db.insert(trackPoints).values(points);
 }
 
-/** Nothing above twice the estimate is charged until an agent approves it. */
-export function completeRide(s: BookingServices, id: string, taker: Taker): Promise<Job> {
-  return stepRide(s, id, 'complete', taker, async (tx, job) => {
+/** From the pickup to `end`, between the driver's two taps. */
+async function measureTrip(tx: BookingServices, job: Job, end: TimedFix): Promise<Trip> {
+  const start = { ...tx.cipher.open(job.places).pickup, at: orNotFound(job.startedAt) };
+  const points = await tx.db
+    .select()
+    .from(trackPoints)
+    .where(and(eq(trackPoints.jobId, job.id), between(trackPoints.at, start.at, end.at)))
+    .orderBy(trackPoints.at);
+  const track = points.map(({ at, point }) => ({ ...tx.cipher.open(point), at }));
+  return {
+    distanceM: Math.round(await tx.geo.trackMetres(withoutFalseFixes(track, start, end))),
+    durationS: Math.round((+end.at - +start.at) / SECOND),
+  };
+}
+
+/** Until an agent decides, a ride costs at most twice its estimate, and one finished far away no more than it. */
+export function completeRide(s: BookingServices, id: string, tap: Tap): Promise<Job> {
+  return stepRide(s, id, 'complete', tap, async (tx, job) => {
+    const farAway = await alertIfFinishedFarAway(tx, job, tap, 'drop');
+    // With no signal the driver was shown the estimate, and has asked the passenger for that.
+    if (job.paysCash && tap.amountKurus !== undefined) return {};
     const { ride } = await loadRide(tx, id);
-    const track = await tx.db.select().from(trackPoints).where(eq(trackPoints.jobId, id)).orderBy(trackPoints.at);
-    const actual = {
-      distanceM: Math.round(await tx.geo.trackMetres(track.map(({ point }) => tx.cipher.open(point)))),
-      durationS: Math.round((+tx.clock.now() - +orNotFound(job.startedAt)) / SECOND),
-    };
+    const end = farAway ?? tx.cipher.open(job.places).drop;
+    const actual = await measureTrip(tx, job, { ...end, at: timeOfStep(tx, job, tap) });
     const meteredKurus = finalFareKurus(ride, actual, ratesOf(ride));
-    const fareKurus = Math.min(meteredKurus, ride.estimateKurus * policy.rides.reviewAboveTimes);
+    const fareKurus = Math.min(meteredKurus, ride.estimateKurus * (farAway ? 1 : policy.rides.reviewAboveTimes));
     const needsReview = meteredKurus > fareKurus;
     if (meteredKurus !== ride.estimateKurus) {
       await tx.db
@@ -41,20 +57,7 @@ export function completeRide(s: BookingServices, id: string, taker: Taker): Prom
         .set({ ...actual, meteredKurus: needsReview ? meteredKurus : null })
         .where(eq(rides.id, id));
     }
-    await alertIfFinishedFarAway(tx, job, 'drop');
     if (needsReview) await openAlert(tx, job, 'fare_review');
     return { amountKurus: fareKurus, earningsKurus: driverShareKurus(fareKurus, ratesOf(ride)) };
-  });
-}
-
-/** Charges the part that was held back. */
-export function approveFare(s: JobServices, id: string, agent: Author): Promise<Job> {
-  return stepRide(s, id, 'approve_fare', agent, async (tx, job) => {
-    const { ride, payments } = await loadRide(tx, id);
-    if (ride.meteredKurus === null) return 'unchanged';
-    if (!(await canChargeMore(tx, job, payments))) throw wrongStep(job);
-    await tx.db.update(rides).set({ meteredKurus: null }).where(eq(rides.id, id));
-    await closeAlert(tx, job, 'fare_review');
-    return { amountKurus: ride.meteredKurus, earningsKurus: driverShareKurus(ride.meteredKurus, ratesOf(ride)) };
   });
 }

@@ -1,10 +1,14 @@
+import { HOUR } from '@moto/contract/policy';
 import type { RideView } from '@moto/contract/rides';
+import { takeDriverStep } from '../dispatch/late-steps';
 import type { BookingServices } from '../dispatch/services';
+import { tapOf } from '../dispatch/taps';
 import { jobsOf, personalSideOf } from '../jobs/jobs';
 import { visitOf } from '../payments/provider';
 import type { Host } from '../platform/host';
 import { pageOf } from '../platform/paging';
 import { orNotFound } from '../platform/problem';
+import { waiveUndecidedFares } from './fare-review';
 import { completeRide } from './meter';
 import { findRide, loadRide, loadRides } from './queries';
 import { estimateRide, requestRide } from './request';
@@ -18,7 +22,7 @@ const steps = [
   ['POST /rides/:id/cancel', cancelRide],
 ] as const;
 
-export function registerRides({ api }: Host, s: BookingServices): void {
+export function registerRides({ api, due }: Host, s: BookingServices): void {
   async function viewFor(userId: string, id: string): Promise<RideView> {
     const row = await loadRide(s, id);
     return orNotFound(personalSideOf(row.job, userId)) === 'customer' ? passengerView(s, row) : driverView(s, row);
@@ -41,9 +45,10 @@ export function registerRides({ api }: Host, s: BookingServices): void {
   });
   api.route('GET /rides/:id', ({ caller, params }) => viewFor(caller.id, params.id));
   for (const [route, take] of steps) {
-    api.route(route, async ({ caller, params }) => {
-      await take(s, params.id, { userId: caller.id });
+    api.route(route, async ({ caller, params, body }) => {
+      await takeDriverStep(s, params.id, tapOf(s, caller.id, body), take);
       return viewFor(caller.id, params.id);
     });
   }
+  due.every('rides.waive-undecided-fares', HOUR, () => waiveUndecidedFares(s));
 }

@@ -13,13 +13,14 @@ test('a ride goes through its steps in order, each once, and the destination sho
   const { params, customer, driver, fareKurus } = await rideUpTo(server, 'assigned');
   const socket = await customer.connect();
   expect(await driver.call('GET /rides/:id', { params })).toMatchObject({ pickup: spot, drop: null });
-  await driver.moveTo(destination);
+  await driver.moveTo(spot);
 
   const views = [];
   for (const [index, step] of driverSteps.entries()) {
     for (const later of driverSteps.slice(index + 1)) {
       expect((await refusal(driver.call(`POST /rides/:id/${later}`, { params }))).code).toBe('wrong_step');
     }
+    if (step === 'complete') await driver.moveTo(destination);
     const view = await driver.call(`POST /rides/:id/${step}`, { params });
     expect((await driver.call(`POST /rides/:id/${step}`, { params })).version).toBe(view.version);
     views.push(view);
@@ -94,6 +95,7 @@ test('a driver ends a ride only after five minutes at the pickup, and it costs t
   const giveUp = () => driver.call('POST /rides/:id/cancel', { params });
   expect((await refusal(giveUp())).code).toBe('wrong_step');
 
+  await driver.moveTo(spot);
   await driver.call('POST /rides/:id/arrive', { params });
   for (const waitMs of [2 * MINUTE, 2 * MINUTE, MINUTE - SECOND]) {
     await driver.moveTo(spot);
@@ -114,6 +116,7 @@ test('a ride handed back at the pickup goes to another driver, and cannot be onc
   expect((await refusal(driver.call('GET /rides/:id', { params }))).code).toBe('not_found');
 
   expect((await takeOffer(server, next)).job).toMatchObject({ status: 'assigned', waitEndsAt: null });
+  await next.moveTo(spot);
   await next.call('POST /rides/:id/arrive', { params });
   await next.call('POST /rides/:id/start', { params });
   expect((await refusal(next.call('POST /jobs/:id/hand-back', { params }))).code).toBe('wrong_step');

@@ -1,10 +1,14 @@
+import { metresBetween } from '@moto/contract/geometry';
+import { policy } from '@moto/contract/policy';
 import type { RideStatus } from '@moto/contract/rides';
 import { eq } from 'drizzle-orm';
-import { alertIfFinishedFarAway } from '../dispatch/assignment';
+import { alertIfFinishedFarAway, isFresh, isFurtherThan, positionAt, type Tap } from '../dispatch/taps';
+import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
-import { transitionOf, type StepRule, type Taker } from '../jobs/steps';
+import { timeOfStep, transitionOf, type StepRule } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { requireWaitIsOver } from '../jobs/waiting';
+import { Problem } from '../platform/problem';
 import { rides } from './tables';
 
 const beforeTrip = ['assigned', 'arrived'] as const;
@@ -23,24 +27,34 @@ export const rideRules = {
     ends: 'abandoned',
   },
   approve_fare: { from: { agent: ['completed'] } },
+  waive_fare: { from: { agent: ['completed'], system: ['completed'] } },
+  keep_estimate: { from: { system: ['completed'] } },
 } as const satisfies Record<string, StepRule<RideStatus>>;
 
 export const stepRide = transitionOf('ride', rideRules);
 
-export function arrive(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepRide(s, id, 'arrive', taker, (tx) => ({ waitingSince: tx.clock.now() }));
+/** A tap that waited for a signal is not refused, since the whole trip may be waiting behind it. */
+export function arrive(s: JobServices, id: string, tap: Tap): Promise<Job> {
+  return stepRide(s, id, 'arrive', tap, async (tx, job) => {
+    const position = await positionAt(tx, tap);
+    const { pickup } = tx.cipher.open(job.places);
+    if (position && isFresh(tx, position) && isFurtherThan(policy.jobs.atPickupWithinM, position, pickup)) {
+      throw new Problem('too_far_from_pickup', { distanceM: Math.round(metresBetween(position, pickup)) });
+    }
+    return { waitingSince: timeOfStep(tx, job, tap) };
+  });
 }
 
-export function startTrip(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepRide(s, id, 'start', taker, (tx) => ({ startedAt: tx.clock.now(), waitingSince: null }));
+export function startTrip(s: JobServices, id: string, tap: Tap): Promise<Job> {
+  return stepRide(s, id, 'start', tap, (tx, job) => ({ startedAt: timeOfStep(tx, job, tap), waitingSince: null }));
 }
 
-export function cancelRide(s: JobServices, id: string, taker: Taker): Promise<Job> {
+export function cancelRide(s: JobServices, id: string, taker: Tap | Author): Promise<Job> {
   return stepRide(s, id, 'cancel', taker, async (tx, job, by) => {
     if (by === 'driver') requireWaitIsOver(job, tx.clock.now());
     const endReason = by === 'customer' || by === 'agent' ? by : 'no_show';
     await tx.db.update(rides).set({ endReason }).where(eq(rides.id, id));
-    if (by === 'driver') await alertIfFinishedFarAway(tx, job, 'pickup');
+    if (by === 'driver' && !('by' in taker)) await alertIfFinishedFarAway(tx, job, taker, 'pickup');
     return {};
   });
 }

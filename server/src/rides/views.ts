@@ -36,13 +36,15 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
   };
 }
 
-export function driverView(s: Platform, { job, payments }: RideRow): DriverRide {
+export function driverView(s: Platform, row: RideRow): DriverRide {
+  const { job } = row;
   const places = job.endedAt ? undefined : s.cipher.open(job.places);
   return {
     kind: 'ride',
-    ...driverJobBaseView(job, payments, s.clock.now()),
+    ...driverJobBaseView(row, s.clock.now()),
     status: job.status as RideStatus,
     pickup: places?.pickup ?? null,
+    pickupArea: places ? job.pickupArea : null,
     dropArea: places ? job.dropArea : null,
     drop: places && job.startedAt ? places.drop : null,
   };

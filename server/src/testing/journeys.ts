@@ -110,7 +110,10 @@ export async function rideUpTo(
   const params = { id };
   const steps = [
     () => takeOffer(server, driver),
-    () => driver.call('POST /rides/:id/arrive', { params }),
+    async () => {
+      await driver.moveTo(spot);
+      await driver.call('POST /rides/:id/arrive', { params });
+    },
     () => driver.call('POST /rides/:id/start', { params }),
     async () => {
       await driver.moveTo(destination);

@@ -69,6 +69,10 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
           value={job.meteredKurus === null ? null : formatMoney(job.meteredKurus)}
         />
         <Fact label={t('payments.credit.title')} value={job.creditKurus > 0 ? formatMoney(-job.creditKurus) : null} />
+        <Fact
+          label={t('agent.jobs.cashTaken')}
+          value={job.cashTakenKurus === null ? null : formatMoney(job.cashTakenKurus)}
+        />
         <Fact label={t('agent.jobs.payment')} value={t(`agent.jobs.paid.${paid}`)} />
         {job.refunds.map((refund, index) => (
           <RefundFact key={index} refund={refund} />

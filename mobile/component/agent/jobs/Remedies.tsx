@@ -10,6 +10,7 @@ import { RefundSheet } from './RefundSheet';
 const variants: Record<JobRemedy, ButtonProps['variant']> = {
   reassign: 'primary',
   approve_fare: 'primary',
+  waive_fare: 'secondary',
   cancel: 'danger',
   refund: 'outline',
   pay_back: 'outline',

@@ -85,7 +85,7 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
 
   await steps(
     () => courier.call('POST /orders/:id/pickup', order),
-    () => rider.call('POST /rides/:id/arrive', ride),
+    () => rider.call('POST /rides/:id/arrive', { ...ride, body: { fix: from } }),
     () => rider.call('POST /rides/:id/start', ride),
     everyoneMoves,
     () => callUnanswered(server, courier, orderId, 'customer'),

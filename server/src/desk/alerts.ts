@@ -1,1 +1,0 @@
-export { closeResolvedAlerts as alertAgents } from '../jobs/alerts';
