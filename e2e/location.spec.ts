@@ -9,7 +9,9 @@ test('with location denied, a searched address serves; going offline shows the b
   await expect(page.getByText('Location permission is off')).toBeVisible();
   await button(page, 'Search address').click();
   await page.getByLabel('Street, place or neighbourhood').fill('moda');
-  await button(page, /^Moda/).first().click();
+  await button(page, /^Moda Caddesi/)
+    .first()
+    .click();
   await test.step('on a small phone the map keeps its room, until the grip raises the sheet', async () => {
     const mapHeight = async () => (await page.getByRole('region', { name: 'Map' }).first().boundingBox())!.height;
     const saveThis = page.getByRole('checkbox', { name: 'Save this address' });

@@ -123,17 +123,18 @@ test('a new price is confirmed, a lost answer orders once, and an auto-rejection
   expect(await holds()).toEqual([]);
   await button(page, 'Update my basket').click();
 
+  await page.route(/\/attempts\?/, (route) => route.abort());
   await page.route('/orders', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Place order ₺145.00').dblclick();
-  await expect(shown(page, 'Your last try wasn’t confirmed')).toBeVisible();
+  await expect(shown(page, 'Checking whether your order went through')).toBeVisible();
   // With little room, the warnings scroll and the pill stays.
   await page.setViewportSize({ width: 320, height: 240 });
   await expect(button(page, 'Place order')).toBeInViewport({ ratio: 1 });
   await page.setViewportSize({ width: 390, height: 844 });
-  await page.unrouteAll({ behavior: 'wait' });
   await reprice(14_000);
   await page.reload();
-  await button(page, 'Place order ₺145.00').click();
+  await expect(button(page, 'Place order ₺145.00')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
   const params = await trackedOrder(page);
   expect((await customer.call('GET /orders', { query: {} })).items).toMatchObject([params]);
   expect(await holds()).toMatchObject([{ amountKurus: 14_500, refunded: false }]);

@@ -23,7 +23,7 @@ test('Acceptance 2: the offer goes to the driver 1 km away before the one 3 km a
 
   await button(page, 'Request').click();
   const offer = phone.getByRole('dialog', { name: 'Job offer' });
-  await expect(offer.getByText(/Pickup · 1\.\d km away|Pickup · 9\d0 m away/)).toBeVisible();
+  await expect(offer.getByText(/Pickup · 1\.\d\skm away|Pickup · 9\d0\sm away/)).toBeVisible();
   expect(await heardByFurther.heard('offer.new')).toEqual([]);
 
   await offer.getByRole('button', { name: 'Decline' }).click();

@@ -12,6 +12,7 @@ import * as feedback from './texts/feedback';
 import * as food from './texts/food';
 import * as history from './texts/history';
 import * as home from './texts/home';
+import * as jobs from './texts/jobs';
 import * as partner from './texts/partner';
 import * as payments from './texts/payments';
 import * as privacy from './texts/privacy';
@@ -25,6 +26,7 @@ const features = {
   common,
   auth,
   home,
+  jobs,
   addresses,
   food,
   history,

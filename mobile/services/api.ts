@@ -11,7 +11,7 @@ import { store } from '@/store/store';
 import { ApiError } from './errors';
 import { revalidateWithETags } from './etags';
 import { formPart, saveFile, type PickedFile } from './files';
-import { endSession } from './session';
+import { endSession, expiredSession } from './session';
 
 export interface CallOptions {
   /** Give one to make a request repeatable across restarts. Otherwise each call has its own. */
@@ -79,7 +79,10 @@ async function request(route: Route, call: AnyCall = {}, config: AxiosRequestCon
     return response.data;
   } catch (error) {
     if (!isAxiosError<unknown>(error)) throw error;
-    if (error.response?.status === 401 && token && token === currentToken()) void endSession();
+    if (error.response?.status === 401 && token && token === currentToken()) {
+      expiredSession.set('idle');
+      void endSession();
+    }
     throw new ApiError(problemIn(error.response?.data));
   }
 }

@@ -99,8 +99,6 @@ export function usePagedQuery<Key extends Route>(
 
 /** What a mutation does to the cache. The feature's `queries.ts` decides this. */
 interface CacheUpdate<Key extends Route> {
-  /** Takes over the sending, for a request that may have to be sent again under the same Idempotency-Key. */
-  sendWith?: (send: () => Promise<ResponseOf<Key>>) => Promise<ResponseOf<Key>>;
   /** Stores the answer, before the screen's `onSuccess` runs. */
   store?: (answer: ResponseOf<Key>) => void;
   /** Runs once the server has answered, with a refusal too: a refusal often means that the app was out of date. */
@@ -126,8 +124,7 @@ function useApiMutation<Key extends Route>(
     mutationFn: (request) => {
       const attempt = attemptAt(request, undecided.current.get(requestHash(request)));
       undecided.current.set(attempt.request, attempt);
-      const send = (): Promise<ResponseOf<Key>> => call(route, { idempotencyKey: attempt.idempotencyKey, ...request });
-      return update.sendWith?.(send) ?? send();
+      return call(route, { idempotencyKey: attempt.idempotencyKey, ...request });
     },
     onSuccess: (data, request) => {
       update.store?.(data);

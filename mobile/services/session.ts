@@ -1,8 +1,10 @@
 import type { Me } from '@moto/contract/accounts';
+import type { JobKind } from '@moto/contract/jobs';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { restoreBasket } from '@/store/basketStorage';
 import { profileChanged, signedIn, signedOut, type Credentials } from '@/store/session';
 import { store } from '@/store/store';
+import { observable } from '@/utils/observable';
 import { readJson, wipeAccountStorage } from './accountStorage';
 import { forgetLink } from './currentLink';
 import { restoreDelivery } from './deliveryChoice';
@@ -16,7 +18,11 @@ const KEY = 'session';
 /** Where this session is stored. */
 let home = secrets;
 
+/** Set from a 401 until the next sign-in. A kind of job means that a request for one was turned away. */
+export const expiredSession = observable<JobKind | 'idle' | null>(null);
+
 async function enter(credentials: Credentials): Promise<void> {
+  expiredSession.set(null);
   await Promise.all([restoreBasket(credentials.user.id), restoreDelivery(credentials.user.id)]);
   store.dispatch(signedIn(credentials));
 }

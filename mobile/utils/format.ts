@@ -33,10 +33,10 @@ export function formatMoney(kurus: number): string {
   return `${kurus < 0 ? '−' : ''}₺${formatNumber(Math.abs(kurus) / 100, 2)}`;
 }
 
-/** 350 m, 1,2 km. */
+/** 350 m, 1,2 km. The space does not break, so the unit stays with its number. */
 export function formatDistance(metres: number): string {
   const rounded = metres < 100 ? Math.round(metres) : Math.round(metres / 10) * 10;
-  return rounded < 1000 ? `${rounded} m` : `${formatNumber(metres / 1000, 1)} km`;
+  return rounded < 1000 ? `${rounded}\u00a0m` : `${formatNumber(metres / 1000, 1)}\u00a0km`;
 }
 
 /** 11 min, 5 h 20 min. Never less than a minute. */

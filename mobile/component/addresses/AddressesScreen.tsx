@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from '@/component/common';
+import { forgetDelivery, useDeliveryChoice } from '@/services/deliveryChoice';
 import { goTo } from '@/services/navigation';
 import { useNarrow } from '@/utils/useNarrow';
 import { useDeleteAddress, useSavedAddresses } from './queries';
@@ -23,7 +24,9 @@ function AddressCard({ address }: { address: Address }): ReactNode {
   const narrow = useNarrow();
   const { id, label, note } = address;
   const details = addressDetails(address);
-  const deleting = useDeleteAddress();
+  const choice = useDeliveryChoice();
+  const chosen = choice && 'addressId' in choice && choice.addressId === id;
+  const deleting = useDeleteAddress({ onSuccess: () => chosen && forgetDelivery() });
   const remove = async (): Promise<void> => {
     const question = {
       title: t('addresses.deleteTitle', { label }),

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner, Button, Card, ErrorLine, LinkButton, ListRow, Skeleton, Text } from '@/component/common';
 import { useDeviceLocation } from '@/services/location';
 import { goTo } from '@/services/navigation';
-import { formatDistance } from '@/utils/format';
+import { AddressWarning } from './AddressWarning';
 import { DeliveryPicker, type DeliveringRestaurant } from './DeliveryPicker';
 import { useDeliveryAddress } from './useDeliveryAddress';
 import { addressDetails, addressIcon, addressTitle } from './wording';
@@ -40,7 +40,8 @@ function Ask({ restaurant, onHere, onPick }: Props & Record<'onHere' | 'onPick',
 /** The address with its Change button, the far-away hint, or the picker when there is no address yet. */
 export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode {
   const { t } = useTranslation();
-  const { address, saved, farM, outOfReach } = useDeliveryAddress(restaurant);
+  const delivery = useDeliveryAddress(restaurant);
+  const { address, saved, outOfReach } = delivery;
   const [picking, setPicking] = useState(false);
   const pick = (): void => setPicking(true);
   const deliverHere = (): void => goTo('DeliverHere', { restaurantId: restaurant.id });
@@ -71,13 +72,7 @@ export function DeliveryAddressCard({ restaurant, detailed }: Props): ReactNode 
       )}
       {row && (detailed ? row : <View className="rounded-card bg-field py-2 pl-2.5 pr-4">{row}</View>)}
       {outOfReach && <ErrorLine message={t('problems.outside_radius')} />}
-      {farM !== null && (
-        <Banner
-          icon="walk"
-          title={t('addresses.far', { distance: formatDistance(farM) })}
-          trailing={<LinkButton label={t('addresses.hereInstead')} onPress={deliverHere} className="shrink" />}
-        />
-      )}
+      <AddressWarning delivery={delivery} restaurantId={restaurant.id} />
       {picking && <DeliveryPicker restaurant={restaurant} onClose={() => setPicking(false)} />}
     </View>
   );

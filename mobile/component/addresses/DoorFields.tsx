@@ -1,24 +1,21 @@
-import { addressInput } from '@moto/contract/addresses';
+import { addressInput, type DoorDetails } from '@moto/contract/addresses';
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { z } from 'zod';
 import { Chip } from '@/component/common';
 import { FormField } from '@/component/common/forms';
 import { DoorContactWarning } from '@/component/privacy/ContactWarning';
 import { useLargeText } from '@/utils/useLargeText';
-import { usualLabels } from './wording';
+import { doorParts, usualLabels } from './wording';
 
-/** What the customer types. The pin gives the rest, so no search result can overwrite these. */
+/** What the customer types. The pin gives the rest, so no move of the pin can overwrite these. */
 export const typedFields = addressInput.pick({ label: true, building: true, floor: true, flat: true, note: true });
 
-interface Props {
-  control: Control<z.input<typeof typedFields>, unknown, z.output<typeof typedFields>>;
-}
-
-export function LabelField({ control }: Props): ReactNode {
+/** Goes inside a `FormProvider`. */
+export function LabelField(): ReactNode {
   const { t } = useTranslation();
+  const { control } = useFormContext<{ label: string }>();
   const { field } = useController({ control, name: 'label' });
   const stacked = useLargeText();
   return (
@@ -33,18 +30,16 @@ export function LabelField({ control }: Props): ReactNode {
   );
 }
 
-/** `text` is the address's own line, which the filter reads together with these fields. */
-export function DoorFields({ control, text }: Props & { text: string }): ReactNode {
+/** Goes inside a `FormProvider`. The filter reads the fields together with the address line. */
+export function DoorFields({ addressLine }: { addressLine: string }): ReactNode {
   const { t } = useTranslation();
+  const { control } = useFormContext<DoorDetails>();
   const stacked = useLargeText();
-  const [building = '', floor = '', flat = '', note = ''] = useWatch({
-    control,
-    name: ['building', 'floor', 'flat', 'note'],
-  });
+  const [building, floor, flat, note] = useWatch({ control, name: ['building', 'floor', 'flat', 'note'] });
   return (
     <>
       <View className={`gap-2.5 ${stacked ? '' : 'flex-row'}`}>
-        {(['building', 'floor', 'flat'] as const).map((name) => (
+        {doorParts.map((name) => (
           <FormField
             key={name}
             control={control}
@@ -60,7 +55,7 @@ export function DoorFields({ control, text }: Props & { text: string }): ReactNo
         label={t('addresses.directions')}
         placeholder={t('addresses.directionsExample')}
       />
-      <DoorContactWarning door={{ text, building, floor, flat, note }} />
+      <DoorContactWarning door={{ text: addressLine, building, floor, flat, note }} />
     </>
   );
 }

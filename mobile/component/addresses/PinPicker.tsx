@@ -48,7 +48,7 @@ export function PinPicker({
         <Button
           label={confirmLabel}
           busy={busy}
-          disabled={!place || Boolean(problem)}
+          disabled={!place || pin.poor || Boolean(problem)}
           onPress={() => place && onPick(place)}
         />
       }

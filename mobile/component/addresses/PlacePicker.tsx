@@ -1,5 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import type { Place } from '@moto/contract/geo';
+import type { Place, SearchResult } from '@moto/contract/geo';
 import { metresBetween } from '@moto/contract/geometry';
 import { limits } from '@moto/contract/limits';
 import { useState, type ReactNode } from 'react';
@@ -12,17 +12,22 @@ import { PinPicker } from './PinPicker';
 import { usePlaceSearch, useSavedAddresses } from './queries';
 import { addressIcon, placeOf } from './wording';
 
-interface Props {
+interface SheetProps {
   title: string;
   /** Results are sorted from here, and the pin starts here. Without it, from the device. */
   near?: Point | null;
-  /** Only the search, for a screen that has a map of its own. */
-  searchOnly?: boolean;
-  onPick: (place: Place) => void;
   onClose: () => void;
 }
 
-function Results({ q, from, onPick }: { q: string; from: Point | null; onPick: Props['onPick'] }): ReactNode {
+interface SearchProps extends SheetProps {
+  onFound: (result: SearchResult) => void;
+  /** "Choose on the map" was tapped. A screen that has a map of its own only needs the sheet closed. */
+  onMap?: () => void;
+  /** Shown until something is typed. */
+  children?: ReactNode;
+}
+
+function Results({ q, from, onFound }: { q: string; from: Point | null; onFound: SearchProps['onFound'] }): ReactNode {
   const { t } = useTranslation();
   const found = usePlaceSearch(q, from);
   return (
@@ -38,7 +43,7 @@ function Results({ q, from, onPick }: { q: string; from: Point | null; onPick: P
               title={place.title}
               subtitle={place.area}
               trailing={from && <Text variant="caption">{formatDistance(metresBetween(from, place))}</Text>}
-              onPress={() => onPick(place)}
+              onPress={() => onFound(place)}
             />
           ))
         )
@@ -47,16 +52,37 @@ function Results({ q, from, onPick }: { q: string; from: Point | null; onPick: P
   );
 }
 
-/** A sheet for finding a place: by search, among saved addresses, or on the map. The caller closes it after `onPick`. */
-export function PlacePicker({ title, near, searchOnly, onPick, onClose }: Props): ReactNode {
+/** A sheet with the address search. The caller closes it after `onFound`. */
+export function PlaceSearch({ title, near, onFound, onClose, onMap = onClose, children }: SearchProps): ReactNode {
   const { t } = useTranslation();
   const [from] = useState(() => near ?? deviceLocation.get().fix);
   const [typed, setTyped] = useState('');
-  const [onMap, setOnMap] = useState(false);
   const q = useDebounced(typed.trim());
-  const addresses = useSavedAddresses({ enabled: !searchOnly });
-  const saved = searchOnly ? [] : (addresses.data?.items ?? []);
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <SearchField
+        autoFocus
+        label={t('addresses.searchField')}
+        maxLength={limits.searchLength}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <ListRow icon="map" iconTone="brand" title={t('addresses.onMap')} onPress={onMap} />
+      {q ? <Results q={q} from={from} onFound={onFound} /> : children}
+    </Sheet>
+  );
+}
 
+/** A sheet for finding a place: by search, among saved addresses, or on the map. The caller closes it after `onPick`. */
+export function PlacePicker({
+  title,
+  near,
+  onPick,
+  onClose,
+}: SheetProps & { onPick: (place: Place) => void }): ReactNode {
+  const { t } = useTranslation();
+  const [onMap, setOnMap] = useState(false);
+  const saved = useSavedAddresses().data?.items ?? [];
   if (onMap) {
     return (
       <PinPicker
@@ -69,34 +95,17 @@ export function PlacePicker({ title, near, searchOnly, onPick, onClose }: Props)
     );
   }
   return (
-    <Sheet tall title={title} onClose={onClose}>
-      <SearchField
-        autoFocus
-        label={t('addresses.searchField')}
-        maxLength={limits.searchLength}
-        value={typed}
-        onChangeText={setTyped}
-      />
-      <ListRow
-        icon="map"
-        iconTone="brand"
-        title={t('addresses.onMap')}
-        onPress={searchOnly ? onClose : () => setOnMap(true)}
-      />
-      {q ? (
-        <Results q={q} from={from} onPick={onPick} />
-      ) : (
-        saved.map((address) => (
-          <ListRow
-            key={address.id}
-            icon={addressIcon(address)}
-            iconTone="soft"
-            title={address.label}
-            subtitle={address.text}
-            onPress={() => onPick(placeOf(address))}
-          />
-        ))
-      )}
-    </Sheet>
+    <PlaceSearch title={title} near={near} onFound={onPick} onMap={() => setOnMap(true)} onClose={onClose}>
+      {saved.map((address) => (
+        <ListRow
+          key={address.id}
+          icon={addressIcon(address)}
+          iconTone="soft"
+          title={address.label}
+          subtitle={address.text}
+          onPress={() => onPick(placeOf(address))}
+        />
+      ))}
+    </PlaceSearch>
   );
 }

@@ -1,7 +1,9 @@
 import type { Point } from '@moto/contract/common';
 import type { DeliveryArea } from '@moto/contract/delivery-area';
-import { HOUR } from '@moto/contract/policy';
+import type { CustomerOrder } from '@moto/contract/orders';
+import { HOUR, MINUTE } from '@moto/contract/policy';
 import { keepPreviousData } from '@tanstack/react-query';
+import { isOwn } from '@/component/jobs/ownJobs';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
 import { refresh } from '@/services/queryClient';
 
@@ -30,4 +32,13 @@ export function usePlaceAt(point: Point | null): QueryOf<'GET /geo/reverse'> {
 
 export function useDeliveryArea(restaurantId: string | undefined): DeliveryArea | undefined {
   return useApiQuery('GET /restaurants/:id', restaurantId ? { params: { id: restaurantId } } : null).data;
+}
+
+export function useDeliveryAreasAround(point: Point | null): DeliveryArea[] {
+  const options = { placeholderData: keepPreviousData, staleTime: 5 * MINUTE };
+  return useApiQuery('GET /restaurants', point && { query: point }, options).data?.items ?? [];
+}
+
+export function useLastOrder(enabled: boolean): CustomerOrder | undefined {
+  return useApiQuery('GET /orders', enabled ? { query: { as: 'customer', limit: 1 } } : null).data?.items.find(isOwn);
 }

@@ -1,5 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import type { Place } from '@moto/contract/geo';
+import type { Place, SearchResult } from '@moto/contract/geo';
 import { useState } from 'react';
 import type { ApiError } from '@/services/errors';
 import { POOR_ACCURACY_M, useDeviceLocation } from '@/services/location';
@@ -14,6 +14,8 @@ interface Position {
   place?: Place;
   /** Set while the pin is where the device put it. */
   accuracyM?: number;
+  /** Set while the pin is where a search for a district or neighbourhood put it. */
+  onAreaCentre?: boolean;
   /** Counts the moves that the map must follow. */
   jumps: number;
 }
@@ -26,7 +28,7 @@ export interface Pin extends Position {
   error: ApiError | null;
   retry: () => unknown;
   dragTo: (point: Point) => void;
-  jumpTo: (place: Place) => void;
+  jumpTo: (place: SearchResult) => void;
   toDevice: () => void;
 }
 
@@ -52,7 +54,7 @@ export function usePin(initial?: Point | Place | null): Pin {
     error: named.error,
     retry: named.refetch,
     dragTo: (to) => setPosition({ point: to, jumps }),
-    jumpTo: (place) => setPosition({ point: place, place, jumps: jumps + 1 }),
+    jumpTo: (place) => setPosition({ point: place, place, onAreaCentre: place.isArea, jumps: jumps + 1 }),
     toDevice,
   };
 }

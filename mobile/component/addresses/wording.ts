@@ -1,4 +1,5 @@
 import type { Door } from '@moto/contract/addresses';
+import { startsWithHouseNumber } from '@moto/contract/door-rules';
 import type { Place } from '@moto/contract/geo';
 import type { CoarsePlace } from '@moto/contract/jobs';
 import { t } from 'i18next';
@@ -17,13 +18,23 @@ export function addressTitle({ label, text }: Named): string {
   return [label, splitText(text).title].filter(Boolean).join(' · ');
 }
 
-/** "No. 14, floor 3, flat 7 · Caferağa, Kadıköy" */
+export const doorParts = ['building', 'floor', 'flat'] as const;
+export type DoorPart = (typeof doorParts)[number];
+
+/** A building's name gets no "No.", and "3. kat" needs no second word for floor. */
+function labelled(part: DoorPart, value: string): string {
+  const readsAlone = part === 'building' ? !startsWithHouseNumber(value) : /kat|floor|daire|flat/i.test(value);
+  return readsAlone ? value : t(`addresses.short.${part}`, { value }).replace(' ', '\u00a0');
+}
+
+/** "No. 14, Floor 3, Flat 7" */
+export function doorSummary(door: Pick<Door, DoorPart>, parts: readonly DoorPart[] = doorParts): string {
+  return parts.flatMap((part) => (door[part] ? labelled(part, door[part]) : [])).join(', ');
+}
+
+/** "No. 14, Floor 3, Flat 7 · Caferağa, Kadıköy" */
 export function addressDetails(door: Door): string {
-  const parts = (['building', 'floor', 'flat'] as const).filter((part) => door[part]);
-  const inside = parts
-    .map((part) => t(`addresses.short.${part}`, { value: door[part] }).replace(' ', '\u00a0'))
-    .join(', ');
-  return [inside, splitText(door.text).area].filter(Boolean).join(' · ');
+  return [doorSummary(door), splitText(door.text).area].filter(Boolean).join(' · ');
 }
 
 export function addressIcon({ label }: Named): IconName {

@@ -56,18 +56,22 @@ export function FormField<Input extends FieldValues, Output>({
   );
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: t('common.discardTitle'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    danger: true,
+  });
+}
+
 /** Asks before typed text is lost by leaving the screen. Call the result after saving, to leave without the question. */
 export function useDiscardGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   const stay = usePageGuard(dirty);
   usePreventRemove(dirty, ({ data }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-    };
-    void (saved.current ? Promise.resolve(true) : confirm({ ...question, danger: true })).then((leave) => {
+    void (saved.current ? Promise.resolve(true) : confirmDiscard()).then((leave) => {
       if (leave) navigation.dispatch(data.action);
       else stay();
     });

@@ -28,3 +28,4 @@ export * from './tapGuard';
 export * from './Text';
 export * from './theme';
 export * from './Touchable';
+export { Lockable } from './Lockable';

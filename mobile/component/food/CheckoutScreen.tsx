@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, confirm, EmptyState, Footnote, IconButton, LinkButton, Screen } from '@/component/common';
-import { goHome, goTo, isShowing, type ScreenProps } from '@/services/navigation';
+import { Banner, confirm, EmptyState, Footnote, IconButton, LinkButton, Lockable, Screen } from '@/component/common';
+import { goHome, type ScreenProps } from '@/services/navigation';
 import { basketEmptied, checkoutChanged, type BasketRestaurant } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { nextGoal } from './basket/goal';
@@ -12,22 +12,13 @@ import { PlaceOrder } from './checkout/PlaceOrder';
 import { useCheckout } from './checkout/useCheckout';
 import { ClosedBanner } from './ClosedBanner';
 import { KitchenNote } from './KitchenNote';
-import { ordersPlaced } from './ordersPlaced';
 import { Totals } from './Totals';
-
-/** Back from the order leads Home, not to an empty basket. */
-function track({ id }: { id: string }): void {
-  ordersPlaced.set(ordersPlaced.get() + 1);
-  if (!isShowing('Checkout')) return;
-  goHome('FoodTab');
-  goTo('OrderTracking', { id });
-}
 
 function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const note = useAppSelector((state) => state.basket.note);
-  const checkout = useCheckout(restaurant, track);
+  const checkout = useCheckout(restaurant);
   const { today, totals, tariff } = checkout;
   const empty = async (): Promise<void> => {
     const question = { title: t('food.basket.emptyTitle'), confirmLabel: t('food.basket.empty'), danger: true };
@@ -40,24 +31,26 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
         <IconButton
           icon="trash-outline"
           label={t('food.basket.empty')}
-          disabled={checkout.placing.busy}
+          disabled={checkout.placing.locked}
           onPress={empty}
         />
       }
       footer={<PlaceOrder checkout={checkout} onAddItems={onAddItems} />}
     >
       {today && <ClosedBanner restaurant={today} />}
-      <BasketLines today={today} />
-      <KitchenNote about="order" value={note} onChange={(text) => dispatch(checkoutChanged({ note: text }))} />
-      <DeliveryCard checkout={checkout} />
-      <PaymentCard checkout={checkout} />
-      <Totals amounts={totals} />
-      <Banner
-        icon="scooter"
-        title={nextGoal(totals.subtotalKurus, tariff).text}
-        trailing={<LinkButton label={t('food.basket.addItems')} onPress={onAddItems} />}
-      />
-      <Footnote text={t('payments.charges')} />
+      <Lockable locked={checkout.placing.locked} className="gap-3">
+        <BasketLines today={today} />
+        <KitchenNote about="order" value={note} onChange={(text) => dispatch(checkoutChanged({ note: text }))} />
+        <DeliveryCard checkout={checkout} />
+        <PaymentCard checkout={checkout} />
+        <Totals amounts={totals} />
+        <Banner
+          icon="scooter"
+          title={nextGoal(totals.subtotalKurus, tariff).text}
+          trailing={<LinkButton label={t('food.basket.addItems')} onPress={onAddItems} />}
+        />
+        <Footnote text={t('payments.charges')} />
+      </Lockable>
     </Screen>
   );
 }

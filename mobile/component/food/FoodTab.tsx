@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { AddressWarning } from '@/component/addresses/AddressWarning';
 import { DeliverToChip } from '@/component/addresses/DeliverToChip';
 import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
@@ -12,6 +13,7 @@ import { goTo } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
 import { useCramped } from '@/utils/useCramped';
 import { BasketButton } from './basket/BasketButton';
+import { ordersPlaced } from './checkout/finishCheckout';
 import { ListFilters } from './list/ListFilters';
 import { NearbyMap } from './list/NearbyMap';
 import { OrderAgain } from './list/OrderAgain';
@@ -19,7 +21,6 @@ import { RestaurantCard } from './list/RestaurantCard';
 import { SortButton } from './list/SortButton';
 import { UnderWay } from './list/UnderWay';
 import { useRestaurantList, type RestaurantList } from './list/useRestaurantList';
-import { ordersPlaced } from './ordersPlaced';
 
 const chooseAddress = (): void => goTo('DeliverHere', { start: 'search' });
 
@@ -47,10 +48,12 @@ function useEmptyList({ filters, narrowed, change }: RestaurantList): EmptyProps
 
 /** What scrolls above the list, so that on a short phone it never crowds the list out. */
 function Notices(): ReactNode {
+  const delivery = useDeliveryAddress();
   return (
     <>
-      {!useDeliveryAddress().byHand && <LocationBanner onSearch={chooseAddress} />}
+      {!delivery.byHand && <LocationBanner onSearch={chooseAddress} />}
       <UnderWay />
+      <AddressWarning delivery={delivery} />
     </>
   );
 }

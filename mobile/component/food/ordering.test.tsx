@@ -132,6 +132,7 @@ test('a dish goes from the list to Feedback, under one key until the server give
       'GET /payment-methods': methods(cash),
       'POST /payment-methods/card-form': { url: '/form' },
       'POST /payment-methods': card,
+      'GET /attempts': { state: 'not_created', jobId: null },
     },
   });
   await tap('Deneme Dürüm');
@@ -306,4 +307,75 @@ test('a cancelled order goes back into the basket with its note, and a second ad
   await screen.findByText('Moda Parkı');
   await tap('Save this address', 'checkbox');
   screen.getByDisplayValue('Moda Parkı');
+});
+
+const cashOnly = { ...listOf(cash), cardsAccepted: false };
+
+async function openCheckout() {
+  await renderApp({
+    at: `orders/${placed.id}`,
+    answers: {
+      'GET /orders/:id': { ...placed, status: 'cancelled', endReason: 'customer', endedAt: now },
+      'GET /restaurants/:id': restaurant,
+      'GET /addresses': listOf(home),
+      'GET /payment-methods': cashOnly,
+    },
+  });
+  await tap('Order again');
+  await screen.findByRole('button', { name: 'Payment: Cash' });
+}
+
+test('a cash-only service does not offer to leave food at the door', async () => {
+  await openCheckout();
+  expect(screen.queryByText(/Leave at the door/)).toBeNull();
+});
+
+test('Checkout says when the total has outgrown the banknote', async () => {
+  await openCheckout();
+  await tap('₺150', 'radio');
+  await tap(/more.*Tavuk Dürüm/i);
+  await screen.findByText('₺150 no longer covers the total');
+});
+
+test('a session that expired at Place order says that nothing was ordered', async () => {
+  await openCheckout();
+  server.answers['POST /orders'] = 'not_signed_in';
+  await tap(/Place order/);
+  await screen.findByText('Your session has ended');
+  await screen.findByText(/Your order wasn’t placed/);
+});
+
+test('with location denied, Home starts from the last address used', async () => {
+  await renderApp({
+    location: 'denied',
+    answers: { 'GET /addresses': listOf(home), 'GET /orders': listOf(delivered) },
+  });
+  await screen.findByRole('button', { name: /^Deliver to Home/ });
+});
+
+test('Home names the distant address that a restaurant’s page would fill in', async () => {
+  const nearby = listOf({ ...restaurant, matchedDishes: [] });
+  await renderApp({ answers: { 'GET /addresses': listOf(savedAddress('Work', 610)), 'GET /restaurants': nearby } });
+  await screen.findByRole('button', { name: /^Deliver to Work/ });
+  await screen.findByText('This address is 610\u00a0m from you', { normalizer: (text) => text });
+});
+
+test('no arrival is promised while there is no courier', async () => {
+  const etaAt = new Date(Date.now() + 600_000).toISOString();
+  const ready = { ...placed, status: 'preparing', readyAt: now, foodDueAt: now, etaAt } as const;
+  await renderApp({ answers: { 'GET /orders': listOf(ready), 'GET /orders/:id': ready } });
+  await screen.findByText('Finding a courier · Deneme Dürüm');
+  await tap(/Ready, and waiting/);
+  await screen.findByText('Finding a courier');
+  expect(screen.queryByText(/Arrives in/)).toBeNull();
+});
+
+test.each(['the question', 'the request'])('a cancel that the kitchen overtook during %s says so', async (moment) => {
+  const accepted = { ...placed, version: 2, status: 'accepted', canCancel: false } as const;
+  await renderApp({ at: `orders/${placed.id}`, answers: { 'GET /orders/:id': placed } });
+  await tap('Cancel order');
+  Object.assign(server.answers, { 'POST /orders/:id/cancel': 'wrong_step', 'GET /orders/:id': accepted });
+  if (moment === 'the question') advance('accept', accepted);
+  else await tap('Yes, cancel it');
+  await screen.findByText('It’s too late to cancel');
 });

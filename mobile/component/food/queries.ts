@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { refreshAddresses } from '@/component/addresses/queries';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { refreshJob, refreshJobLists, storeJob } from '@/component/jobs/queries';
+import { withCardChallenge } from '@/component/payments/cardChallenge';
 import { refreshPaymentMethods, refreshPrices } from '@/component/payments/queries';
 import { api } from '@/services/api';
 import { serverNow } from '@/services/clock';
@@ -69,7 +70,7 @@ export const useAddFavourite = defineMutation('PUT /favourites/:id', { refresh: 
 export const useRemoveFavourite = defineMutation('DELETE /favourites/:id', { refresh: refreshRestaurant });
 
 export async function placeOrder(body: OrderRequest, idempotencyKey: string): Promise<CustomerOrder> {
-  const order = await api('POST /orders', { body, idempotencyKey });
+  const order = await withCardChallenge(() => api('POST /orders', { body, idempotencyKey }));
   storeJob(order);
   void refreshJobLists('order');
   return order;
@@ -84,6 +85,7 @@ const refreshOrder = ({ params }: { params: { id: string } }): Promise<void> => 
 
 export const useCancelOrder = defineMutation('POST /orders/:id/cancel', { refresh: refreshOrder });
 export const useMovePin = defineMutation('POST /orders/:id/move-pin', { refresh: refreshOrder });
+export const useEditDoor = defineMutation('POST /orders/:id/edit-door', { refresh: refreshOrder });
 
 export function useCourierView(id: string): QueryOf<'GET /orders/:id/courier-view'> {
   return useApiQuery('GET /orders/:id/courier-view', { params: { id } }, { refetchInterval: policy.jobs.refetchMs });

@@ -1,4 +1,5 @@
 import { screen, type Feature } from '@/component/feature';
+import { UnansweredOrderWatcher } from './checkout/finishCheckout';
 import { orderNotice } from './notices';
 import { foodUpdates } from './queries';
 
@@ -16,6 +17,7 @@ export const food: Feature<FoodScreens> = {
     OrderTracking: screen('orders/:id', () => import('./OrderTrackingScreen')),
     CourierView: screen('orders/:id/courier-view', () => import('./CourierViewScreen')),
   },
+  AlwaysMounted: UnansweredOrderWatcher,
   updates: foodUpdates,
   notices: { 'order.status': orderNotice },
 };

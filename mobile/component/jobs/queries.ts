@@ -1,12 +1,14 @@
+import type { AttemptOutcome, JobAttempt } from '@moto/contract/attempts';
 import type { List } from '@moto/contract/common';
 import type { JobKind } from '@moto/contract/jobs';
 import type { CustomerOrder, OrderView } from '@moto/contract/orders';
-import { policy } from '@moto/contract/policy';
+import { policy, SECOND } from '@moto/contract/policy';
 import type { CustomerRide, RideView } from '@moto/contract/rides';
+import { api } from '@/services/api';
 import { ApiError } from '@/services/errors';
 import { goTo } from '@/services/navigation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagesOf } from '@/services/queries';
-import { refresh, refreshIfBehind, setCached, type JobVersion } from '@/services/queryClient';
+import { getCached, refresh, refreshIfBehind, setCached, type JobVersion } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
 import { isOwn, type OwnJob } from './ownJobs';
 
@@ -98,7 +100,22 @@ export async function refreshJob(kind: JobKind, id: string): Promise<void> {
   await Promise.all([refresh(jobRoutes[kind], { params: { id } }), refreshJobLists(kind)]);
 }
 
+/** Asks until the server has a verdict. The answer is not kept, because sending the same attempt again outdates it. */
+export function useAttemptOutcome(attempt: JobAttempt | null): AttemptOutcome | undefined {
+  return useApiQuery('GET /attempts', attempt && { query: attempt }, {
+    gcTime: 0,
+    refetchInterval: ({ state }) => (state.data?.state ?? 'pending') === 'pending' && 2 * SECOND,
+  }).data;
+}
+
+export const hasFailed = (attempt: JobAttempt): boolean =>
+  getCached('GET /attempts', { query: attempt })?.state === 'not_created';
+
+export const withdrawAttempt = (body: JobAttempt): Promise<AttemptOutcome> => api('POST /attempts/withdraw', { body });
+
 function applyJobChange(kind: JobKind, job: JobVersion): void {
+  // A request that seemed lost may have arrived after all.
+  void refresh('GET /attempts');
   void refreshIfBehind(job, jobRoutes[kind], { params: { id: job.id } });
   void refreshIfBehind(job, listRoutes[kind]);
 }

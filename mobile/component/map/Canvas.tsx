@@ -91,14 +91,14 @@ export function Canvas({
   );
 }
 
-export function Pin({ at, layer, label, onPress, children }: PinProps): ReactNode {
+export function Pin({ at, layer, label, labelAbove, onPress, children }: PinProps): ReactNode {
   const marker = useRef<MapMarker>(null);
   // Android draws a marker as a bitmap, and again only when its size changes. Left alone, "6 min" would never become
   // "5 min", and a picture that loads late would stay blank.
   const redraw = useCallback(() => {
     if (Platform.OS === 'android') marker.current?.redraw();
   }, []);
-  useEffect(redraw, [redraw, label]);
+  useEffect(redraw, [redraw, label, labelAbove]);
   return (
     <Marker ref={marker} coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }} zIndex={layer} onPress={onPress}>
       {/* The bitmap takes the size of the first native view, so this one must not be optimised away. */}

@@ -17,11 +17,13 @@ export function DriverMarker({ driver, name }: { driver: FollowedDriver; name?: 
   const label = age
     ? t('common.lastSeen', { time: age })
     : [name, etaS !== null && etaS >= ALMOST_THERE_S && formatDuration(etaS)].filter(Boolean).join(' · ');
+  // The label stands on the side away from the destination, whose pin it would otherwise hide.
+  const headingSouth = (ahead.at(-1) ?? marker).lat < marker.lat;
   return (
     <>
       {ahead.length > 0 && <RouteLine points={behind} dotted />}
       {ahead.length > 0 && <RouteLine points={ahead} />}
-      <Marker at={marker} layer={2} label={label || undefined} name={label || undefined}>
+      <Marker at={marker} layer={2} label={label || undefined} labelAbove={headingSouth} name={label || undefined}>
         <MarkerDisc icon="scooter" tone={staleS ? 'mist' : 'brand'} halo={!staleS} />
       </Marker>
     </>

@@ -39,16 +39,20 @@ interface MarkerProps extends PinProps {
 }
 
 /** Any view, centred on a point. */
-export function Marker({ at, layer, label, onPress, name, glideMs = 0, children }: MarkerProps): ReactNode {
+export function Marker({ at, layer, label, labelAbove, onPress, name, glideMs = 0, children }: MarkerProps): ReactNode {
   const shown = useGlide(at, glideMs);
   return (
-    <Pin at={glideMs ? shown : at} layer={layer} label={label} onPress={onPress}>
+    <Pin at={glideMs ? shown : at} layer={layer} label={label} labelAbove={labelAbove} onPress={onPress}>
       {/* Android clips a marker to its box, so the label is inside it and a spacer keeps the marker centred. */}
-      <View role={name ? 'img' : undefined} aria-label={name} className="items-center p-1.5">
+      <View
+        role={name ? 'img' : undefined}
+        aria-label={name}
+        className={`items-center p-1.5 ${labelAbove ? 'flex-col-reverse' : ''}`}
+      >
         {label && <View className="h-8" />}
         {children}
         {label && (
-          <View className="h-8 justify-end">
+          <View className={`h-8 ${labelAbove ? 'justify-start' : 'justify-end'}`}>
             <MapLabel text={label} />
           </View>
         )}

@@ -23,6 +23,7 @@ export interface PinProps {
   layer?: number;
   /** The words in a black pill under the marker. */
   label?: string;
+  labelAbove?: boolean;
   /** A short cut for a pointer. Whatever it does must also be on offer outside the map. */
   onPress?: () => void;
   children: ReactNode;

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactRow } from '@/component/calls/ContactRow';
-import { Button, ErrorLine, useConfirm } from '@/component/common';
+import { Button, ErrorLine } from '@/component/common';
+import { useCancelling } from '@/component/jobs/useCancelling';
 import { useCancelRide } from './queries';
 
 /** In the footer, so that no small screen hides Call from someone at the kerb. */
 export function RideActions({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm(ride.canCancel);
+  const { confirm, tooLate } = useCancelling(ride.canCancel);
   // Not a toast: if only the answer was lost, the error goes with this screen.
   const cancel = useCancelRide({
     inlineError: true,
@@ -27,6 +28,9 @@ export function RideActions({ ride }: { ride: CustomerRide }): ReactNode {
   return (
     <>
       {ride.canCancel && <ErrorLine error={cancel.error} className="justify-center" />}
+      {tooLate && ride.status === 'arrived' && (
+        <ErrorLine message={t('jobs.tooLateToCancel')} className="justify-center" />
+      )}
       <View className="flex-row flex-wrap gap-2.5">
         {ride.status !== 'on_trip' && (
           <Button

@@ -1,14 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PlacePicker } from '@/component/addresses/PlacePicker';
-import { Banner, Button, ErrorLine, Footnote, LinkButton, MapScreen, Skeleton, Text } from '@/component/common';
+import {
+  Banner,
+  Button,
+  ErrorLine,
+  Footnote,
+  LinkButton,
+  Lockable,
+  MapScreen,
+  Skeleton,
+  Text,
+} from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
+import { BookingNotice } from '@/component/jobs/BookingNotice';
 import { useRunningRide } from '@/component/jobs/queries';
+import { useBooking, useLateBooking } from '@/component/jobs/useBooking';
 import { MapView, RouteLine } from '@/component/map';
 import { PaymentChip } from '@/component/payments/PaymentChip';
 import { useCreditKurus } from '@/component/payments/queries';
 import { usePaymentChoice } from '@/component/payments/usePaymentChoice';
+import type { Attempt } from '@/services/attempts';
 import { errorMessage } from '@/services/errors';
 import type { ScreenProps } from '@/services/navigation';
 import { useOnline } from '@/services/network';
@@ -19,7 +31,7 @@ import { useCramped } from '@/utils/useCramped';
 import { EndMarker, EndRows } from './EndRows';
 import { endNames, type EndName } from './ends';
 import { FareCard, HowFaresWork } from './Fare';
-import { useRequestRide, useRideEstimate } from './queries';
+import { refreshRideRequest, requestRide, useRideEstimate } from './queries';
 import { RunningRide } from './RunningRide';
 import { forgetRideDraft, useRideEnds } from './useRideEnds';
 
@@ -43,21 +55,29 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
   const ends = pickup &&
     destination && { pickupLat: pickup.lat, pickupLng: pickup.lng, dropLat: destination.lat, dropLng: destination.lng };
   const estimate = useRideEstimate(ends);
-  const request = useRequestRide({
-    inlineError: true,
-    onSuccess: (ride) => {
-      void forgetRideDraft(me.id);
-      navigation.replace('RideTracking', { id: ride.id });
-    },
-  });
-  // A request whose answer was lost may have become this ride.
-  const underWay = useRunningRide() !== undefined && !request.isPending;
   const creditKurus = Math.min(useCreditKurus(), estimate.data?.fareKurus ?? 0);
   const trip = estimate.data && { ...estimate.data, creditKurus };
   const names = { pickupText: pickup?.text, dropText: destination?.text };
   const body = ends &&
     trip &&
     payment.method && { ...ends, ...names, fareKurus: trip.fareKurus, creditKurus, paymentMethodId: payment.method.id };
+  const [attempt, keep] = useState<Attempt | null>(null);
+  const track = (id: string): void => {
+    keep(null);
+    void forgetRideDraft(me.id);
+    if (navigation.isFocused()) navigation.replace('RideTracking', { id });
+  };
+  const booking = useBooking({
+    kind: 'ride',
+    body: body ?? null,
+    attempt,
+    keep,
+    send: requestRide,
+    onBooked: track,
+    onRefused: refreshRideRequest,
+  });
+  useLateBooking('ride', attempt, track);
+  const underWay = useRunningRide() !== undefined && !booking.locked;
   // Nobody should request a ride with its fare scrolled out of sight.
   const fareInFooter = useCramped() && trip !== undefined;
   const known = [pickup, destination].filter((end) => end !== undefined);
@@ -76,20 +96,21 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
       }
       footer={
         <>
-          {!underWay && <ErrorLine error={request.error} className="justify-center" />}
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <BookingNotice booking={booking} />
+          {!underWay && <ErrorLine error={booking.error} className="justify-center" />}
+          <Lockable locked={booking.locked} className="flex-row flex-wrap items-center justify-between gap-x-2">
             <PaymentChip choice={payment} />
             {fareInFooter ? (
               <Text variant="heading">{formatMoney(trip.fareKurus - creditKurus)}</Text>
             ) : (
               <HowFaresWork />
             )}
-          </View>
+          </Lockable>
           <Button
             label={t('rides.request')}
-            busy={request.isPending}
+            busy={booking.locked}
             disabled={!online || !body || underWay}
-            onPress={() => body && request.mutate({ body })}
+            onPress={booking.book}
           />
         </>
       }
@@ -97,7 +118,9 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
       {underWay && <RunningRide />}
       {!pickup && <LocationBanner onSearch={() => setPicking('pickup')} />}
       {!trip && <NoEstimate estimate={estimate} />}
-      <EndRows pickup={pickup} destination={destination} onPress={setPicking} />
+      <Lockable locked={booking.locked}>
+        <EndRows pickup={pickup} destination={destination} onPress={setPicking} />
+      </Lockable>
       {trip && <FareCard trip={trip} caption={t('rides.estimate')} />}
       {!trip && ends && !estimate.error && <Skeleton rows={1} height={66} />}
       <Footnote text={t('rides.freeToCancel')} />
@@ -108,7 +131,6 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
           near={(picking === 'destination' ? destination : undefined) ?? pickup}
           onPick={(place) => {
             choose(picking, place);
-            request.reset();
             navigation.setParams({ pick: undefined, draft: 'yes' });
           }}
           onClose={() => setPicking(undefined)}

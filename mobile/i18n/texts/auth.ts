@@ -1,6 +1,12 @@
 export const en = {
   tagline: 'Beat the traffic. Eat anywhere.',
   welcome: 'Welcome',
+  sessionEnded: {
+    title: 'Your session has ended',
+    idle: 'Sign in again to carry on.',
+    order: 'Your order wasn’t placed, and nothing was charged. Sign in and fill your basket again.',
+    ride: 'Your ride wasn’t requested, and nothing was charged. Sign in to try again.',
+  },
   phoneBody: 'Enter your phone number and we’ll text you a one-time code.',
   phone: 'Phone number',
   sendCode: 'Send code',
@@ -41,6 +47,12 @@ export const en = {
 export const tr: typeof en = {
   tagline: 'Trafiğe takılma. Nerede istersen ye.',
   welcome: 'Hoş geldiniz',
+  sessionEnded: {
+    title: 'Oturumunuz sona erdi',
+    idle: 'Devam etmek için yeniden giriş yapın.',
+    order: 'Siparişiniz verilmedi, ücret alınmadı. Giriş yapıp sepetinizi yeniden doldurun.',
+    ride: 'Motosiklet çağrılmadı, ücret alınmadı. Giriş yapıp yeniden deneyin.',
+  },
   phoneBody: 'Telefon numaranızı girin, size tek kullanımlık bir kod gönderelim.',
   phone: 'Telefon numarası',
   sendCode: 'Kod gönder',

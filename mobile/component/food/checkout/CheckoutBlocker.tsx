@@ -30,6 +30,7 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
     minimum: onAddItems,
     tooFar: pickAddress,
     address: pickAddress,
+    addressDeleted: pickAddress,
     payment: pickPayment,
   };
   const remedy = obstacle && remedies[obstacle];
@@ -44,8 +45,12 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
           icon="alert-circle"
           title={errorMessage(error)}
           trailing={
-            mendedByAnotherMethod.includes(error.code) && (
-              <LinkButton label={t('payments.another')} onPress={pickPayment} className="shrink" />
+            error.code === 'door_needed' ? (
+              <LinkButton label={t('addresses.change')} onPress={pickAddress} className="shrink" />
+            ) : (
+              mendedByAnotherMethod.includes(error.code) && (
+                <LinkButton label={t('payments.another')} onPress={pickPayment} className="shrink" />
+              )
             )
           }
         />

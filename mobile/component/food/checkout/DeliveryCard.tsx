@@ -22,6 +22,7 @@ export function DeliveryCard({ checkout }: { checkout: Checkout }): ReactNode {
       <Divider className="mb-1.5 mt-3" />
       {switches.map(([wish, icon]) => {
         const needsCard = wish === 'leaveAtDoor' && checkout.payment.method?.kind !== 'card';
+        if (needsCard && !checkout.payment.methods.data?.cardsAccepted) return null;
         return (
           <SwitchRow
             key={wish}

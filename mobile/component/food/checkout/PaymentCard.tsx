@@ -14,7 +14,10 @@ export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkou
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const cramped = useCramped();
-  const sums = payment.method?.kind === 'cash' ? sumsToPayWith(totals.toPayKurus) : [];
+  const offered = payment.method?.kind === 'cash' ? sumsToPayWith(totals.toPayKurus) : [];
+  // A sum that was chosen for another total stays on show for as long as it covers this one.
+  const chosen = wishes.payingWithKurus;
+  const sums = chosen && !offered.includes(chosen) ? [...offered, chosen].sort((a, b) => a - b) : offered;
   return (
     <Card bare className="gap-1 px-3.5 py-2.5">
       <View className="flex-row flex-wrap items-center gap-x-3">

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Banner, Button, LinkButton } from '@/component/common';
-import { goTo } from '@/services/navigation';
-import { formatMoney } from '@/utils/format';
+import { Banner, Button } from '@/component/common';
+import { BookingNotice } from '@/component/jobs/BookingNotice';
+import { formatMoney, formatNumber } from '@/utils/format';
 import { describeChanges } from '../wording';
 import { CheckoutBlocker } from './CheckoutBlocker';
 import type { Checkout } from './useCheckout';
@@ -11,26 +11,22 @@ import type { Checkout } from './useCheckout';
 /** Checkout's foot: the pill, with whatever the customer must know before tapping it. */
 export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { changes, obstacle, placing, totals, earlierFeeKurus } = checkout;
+  const { changes, obstacle, outgrownSumKurus, placing, totals, earlierFeeKurus } = checkout;
   const { height } = useWindowDimensions();
   const feeChange =
     earlierFeeKurus !== undefined &&
     t('payments.feeChanged', { was: formatMoney(earlierFeeKurus), now: formatMoney(totals.deliveryFeeKurus) });
-  const changed = (changes.length > 0 || feeChange !== false) && !placing.busy;
+  const changed = changes.length > 0 || feeChange !== false;
   return (
     <>
       {/* However much there is to say, the pill stays on the screen. */}
       <ScrollView className="grow-0" contentContainerClassName="gap-2.5" style={{ maxHeight: height * 0.35 }}>
-        {placing.unconfirmed && (
+        <BookingNotice booking={placing} />
+        {outgrownSumKurus !== null && (
           <Banner
-            icon="help-circle"
-            title={t('food.checkout.unconfirmed.title')}
-            body={t(`food.checkout.unconfirmed.${placing.unconfirmed}`)}
-            trailing={
-              placing.unconfirmed === 'changed' && (
-                <LinkButton label={t('history.title')} onPress={() => goTo('History')} />
-              )
-            }
+            icon="wallet"
+            title={t('food.checkout.outgrown', { sum: formatNumber(outgrownSumKurus / 100) })}
+            body={t('food.checkout.outgrownBody')}
           />
         )}
         {changed ? (
@@ -48,9 +44,9 @@ export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAdd
       <Button
         label={t('food.checkout.place')}
         amount={formatMoney(totals.toPayKurus)}
-        busy={placing.busy}
+        busy={placing.locked}
         disabled={changed || obstacle !== undefined}
-        onPress={placing.place}
+        onPress={placing.book}
       />
     </>
   );

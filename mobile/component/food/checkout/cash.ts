@@ -11,10 +11,10 @@ export function sumsToPayWith(totalKurus: number): number[] {
 
 /** A wish that the payment method or the total rules out is kept in the basket, and left out of the order. */
 export function wishesThatApply(wishes: Wishes, kind: PaymentKind | undefined, totalKurus: number): Wishes {
-  const sums = kind === 'cash' ? sumsToPayWith(totalKurus) : [];
+  const covers = kind === 'cash' && (wishes.payingWithKurus ?? 0) >= totalKurus;
   return {
     ...wishes,
     leaveAtDoor: wishes.leaveAtDoor && kind === 'card',
-    payingWithKurus: sums.find((sum) => sum === wishes.payingWithKurus) ?? null,
+    payingWithKurus: covers ? wishes.payingWithKurus : null,
   };
 }

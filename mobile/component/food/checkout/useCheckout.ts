@@ -1,12 +1,13 @@
 import type { Totals } from '@moto/contract/basket';
 import { defaultTariff } from '@moto/contract/default-tariff';
-import type { CustomerOrder, Wishes } from '@moto/contract/orders';
+import type { Wishes } from '@moto/contract/orders';
 import { totalsOf } from '@moto/contract/pricing';
 import type { RestaurantPage } from '@moto/contract/restaurants';
 import type { Tariff } from '@moto/contract/tariff';
 import { useState } from 'react';
-import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
+import { useCheckoutAddress } from '@/component/addresses/useDeliveryAddress';
 import { useCreditKurus } from '@/component/payments/queries';
+import type { Booking } from '@/component/jobs/useBooking';
 import { usePaymentChoice, type PaymentChoice } from '@/component/payments/usePaymentChoice';
 import { useOnline } from '@/services/network';
 import { useTariff } from '@/services/service';
@@ -15,9 +16,10 @@ import { useAppDispatch, useAppSelector } from '@/store/store';
 import { asRequested, reprice, type MenuChange } from '../basket/lines';
 import { useRestaurant } from '../queries';
 import { wishesThatApply } from './cash';
-import { usePlaceOrder, type Placing } from './usePlaceOrder';
+import { usePlaceOrder } from './usePlaceOrder';
 
-export type Obstacle = 'offline' | 'closed' | 'minimum' | 'tooFar' | 'address' | 'loading' | 'payment';
+export type Obstacle =
+  'offline' | 'closed' | 'minimum' | 'tooFar' | 'addressDeleted' | 'address' | 'loading' | 'payment';
 
 export interface Checkout {
   /** With today's radius, once that is known. */
@@ -29,21 +31,23 @@ export interface Checkout {
   /** The fee that was showing before the tariff changed it. The customer accepts that like any other change. */
   earlierFeeKurus: number | undefined;
   wishes: Wishes;
+  /** The sum that the customer wanted change from, if the total has since passed it. */
+  outgrownSumKurus: number | null;
   payment: PaymentChoice;
   /** How the menu differs from the basket. Nothing can be ordered until the customer accepts them. */
   changes: MenuChange[];
   acceptChanges: () => void;
   obstacle: Obstacle | undefined;
-  placing: Placing;
+  placing: Booking;
 }
 
-export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOrder) => void): Checkout {
+export function useCheckout(kept: BasketRestaurant): Checkout {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const basket = useAppSelector((state) => state.basket);
   const { data: today } = useRestaurant(kept.id);
   const restaurant = today ?? kept;
-  const { forOrder, outOfReach, saved } = useDeliveryAddress(restaurant);
+  const { forOrder, outOfReach, deleted, saved } = useCheckoutAddress(restaurant);
   const payment = usePaymentChoice([
     basket.paymentMethodId,
     (paymentMethodId) => dispatch(checkoutChanged({ paymentMethodId })),
@@ -68,11 +72,10 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
   };
   const placing = usePlaceOrder(
     forOrder && method ? { restaurantId: restaurant.id, paymentMethodId: method.id, ...forOrder, ...contents } : null,
-    onPlaced,
   );
 
-  // An attempt that may have gone through is repeated as it was, whatever the restaurant has done since.
-  const current = placing.unconfirmed === 'same' ? undefined : today;
+  // An order that may have gone through stays as it was, whatever the restaurant has done since.
+  const current = placing.locked ? undefined : today;
   const repriced = current && reprice(current.menu, basket.lines);
   const obstacles: [Obstacle, boolean][] = [
     ['offline', !online],
@@ -80,6 +83,7 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
     ['minimum', totals.subtotalKurus < tariff.minimumOrderKurus],
     ['tooFar', outOfReach],
     ['loading', !loadedTariff || (!forOrder && saved.isPending) || payment.methods.isPending],
+    ['addressDeleted', deleted],
     ['address', !forOrder],
     ['payment', !method],
   ];
@@ -90,6 +94,7 @@ export function useCheckout(kept: BasketRestaurant, onPlaced: (order: CustomerOr
     totals,
     earlierFeeKurus: acceptedFeeKurus === price.deliveryFeeKurus ? undefined : acceptedFeeKurus,
     wishes,
+    outgrownSumKurus: method?.kind === 'cash' && !wishes.payingWithKurus ? basket.wishes.payingWithKurus : null,
     payment,
     changes: repriced?.changes ?? [],
     acceptChanges: () => {

@@ -12,7 +12,7 @@ const MARKERS = 8;
 export function NearbyMap({ restaurants = [] }: { restaurants: Restaurant[] | undefined }): ReactNode {
   const { fix } = useDeviceLocation();
   const { address, byHand } = useDeliveryAddress();
-  const centre = byHand ? address : fix;
+  const centre = byHand ? address : (fix ?? address);
   return (
     <MapView camera={centre && { centre, zoom: 14 }} cameraKey={address?.lat}>
       {restaurants.slice(0, MARKERS).map((each) => (

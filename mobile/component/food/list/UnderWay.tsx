@@ -6,19 +6,20 @@ import { View } from 'react-native';
 import { Art, Card, ChipRow, Icon, ProgressRing, Text } from '@/component/common';
 import { openJob, useOwnOrders, useRunningRide } from '@/component/jobs/queries';
 import { RunningRide } from '@/component/rides/RunningRide';
+import { serverNow } from '@/services/clock';
 import { formatTime } from '@/utils/format';
 import { useLargeText } from '@/utils/useLargeText';
-import { headline, stepIndex } from '../tracking/progress';
+import { headline, isFindingCourier, stepIndex } from '../tracking/progress';
 import { useSlideWidth } from './useSlideWidth';
 
 function OrderBanner({ order, className }: { order: CustomerOrder; className: string }): ReactNode {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const { restaurant, etaAt } = order;
-  const eta =
-    etaAt && order.status !== 'placed' && !order.unreachable
-      ? [t('food.tracking.around', { time: formatTime(etaAt) })]
-      : [];
+  const promised = etaAt && order.status !== 'placed' && !order.unreachable;
+  const eta = isFindingCourier(order, serverNow())
+    ? t('food.tracking.findingCourier')
+    : promised && t('food.tracking.around', { time: formatTime(etaAt) });
   return (
     <Card
       bare
@@ -34,7 +35,7 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
       <View className="flex-1">
         <Text variant="strong">{headline(order)}</Text>
         <Text variant="small" numberOfLines={1}>
-          {[...eta, restaurant.name].join(' · ')}
+          {[eta, restaurant.name].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} />

@@ -1,14 +1,28 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkButton, useConfirm } from '@/component/common';
+import { CallButton } from '@/component/calls/CallButton';
+import { LinkButton, Sheet, Text } from '@/component/common';
+import { useCancelling } from '@/component/jobs/useCancelling';
+import { showError } from '@/services/toast';
 import { useCancelOrder } from '../queries';
 
-/** Draws nothing unless the order may be cancelled. */
+/** The link while the order may be cancelled, and an explanation if the customer's cancellation came too late. */
 export function CancelOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm(order.id);
-  const cancelling = useCancelOrder();
+  const { confirm, tooLate, dismiss } = useCancelling(order.canCancel);
+  const request = useCancelOrder({
+    inlineError: true,
+    onError: (error) => error.code !== 'wrong_step' && showError(error),
+  });
+  if (tooLate) {
+    const call = <CallButton job={order} to="restaurant" variant="pill" label={t('calls.callTo.restaurant')} />;
+    return (
+      <Sheet title={t('jobs.tooLateToCancel')} onClose={dismiss} footer={call}>
+        <Text color="body">{t('food.tracking.cancelTooLate')}</Text>
+      </Sheet>
+    );
+  }
   if (!order.canCancel) return null;
   const cancel = async (): Promise<void> => {
     const agreed = await confirm({
@@ -18,9 +32,7 @@ export function CancelOrder({ order }: { order: CustomerOrder }): ReactNode {
       cancelLabel: t('food.tracking.keep'),
       danger: true,
     });
-    if (agreed) cancelling.mutate({ params: { id: order.id }, body: {} });
+    if (agreed) request.mutate({ params: { id: order.id }, body: {} });
   };
-  return (
-    <LinkButton color="danger" label={t('food.tracking.cancel')} disabled={cancelling.isPending} onPress={cancel} />
-  );
+  return <LinkButton color="danger" label={t('food.tracking.cancel')} disabled={request.isPending} onPress={cancel} />;
 }

@@ -1,6 +1,6 @@
 import { orderSteps } from '@moto/contract/order-steps';
 import type { CustomerOrder } from '@moto/contract/orders';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
@@ -15,6 +15,7 @@ import { useCramped } from '@/utils/useCramped';
 import { CancelOrder } from './CancelOrder';
 import { MovePin } from './MovePin';
 import { OrderCode } from './OrderCode';
+import { DoorRow, EditDoorSheet } from './OrderDoor';
 import { OrderMap } from './OrderMap';
 import { OrderWarnings, Unreachable } from './OrderWarnings';
 import { stepIndex } from './progress';
@@ -36,6 +37,8 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const { id, restaurant, address, driver } = order;
   const courier = useFollowedDriver({ jobId: id, position: driver?.position, to: address });
+  const [editingDoor, setEditingDoor] = useState(false);
+  const editDoor = (): void => setEditingDoor(true);
   const largeText = useWindowDimensions().fontScale > 1.15;
   // In a short sheet, Call comes before the courier's card.
   const cramped = useCramped();
@@ -72,11 +75,13 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         {!order.unreachable && <CallButton job={order} to="driver" label={t('calls.callTo.courier')} />}
         <CallButton job={order} to="restaurant" label={t('calls.callTo.restaurant')} />
         <ChatButton job={order} />
-        <MovePin order={order} />
+        <MovePin order={order} onEditDoor={editDoor} />
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />
       </View>
       {order.calls.length > 0 && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
       {cramped && courierCard}
+      <DoorRow order={order} onEdit={editDoor} />
+      {editingDoor && <EditDoorSheet order={order} onClose={() => setEditingDoor(false)} />}
       <View className="-my-3 flex-row flex-wrap justify-evenly gap-x-3">
         <LinkButton
           icon="eye-outline"

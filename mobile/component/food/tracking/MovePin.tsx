@@ -6,26 +6,53 @@ import { policy } from '@moto/contract/policy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PinPicker } from '@/component/addresses/PinPicker';
-import { ActionDisc } from '@/component/common';
+import { CallButton } from '@/component/calls/CallButton';
+import { ActionDisc, Button, Sheet, Text } from '@/component/common';
 import { AreaCircle } from '@/component/map';
-import { showToast } from '@/services/toast';
+import { showError, showToast } from '@/services/toast';
 import { formatDistance } from '@/utils/format';
 import { useMovePin } from '../queries';
 
 const WHOLE_CIRCLE_ZOOM = 15;
 
-/** Draws nothing once the courier is arriving. */
-export function MovePin({ order }: { order: CustomerOrder }): ReactNode {
+interface Props {
+  order: CustomerOrder;
+  onEditDoor: () => void;
+}
+
+function TooLate({ order, onEditDoor, onClose }: Props & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const editDoor = (): void => {
+    onClose();
+    onEditDoor();
+  };
+  const footer = (
+    <>
+      <CallButton job={order} to="driver" variant="pill" label={t('calls.callTo.courier')} />
+      <Button variant="secondary" label={t('food.tracking.editDoor')} onPress={editDoor} />
+    </>
+  );
+  return (
+    <Sheet title={t('food.tracking.pinTooLate')} onClose={onClose} footer={footer}>
+      <Text color="body">{t('food.tracking.pinTooLateBody')}</Text>
+    </Sheet>
+  );
+}
+
+/** The button goes once the courier is arriving. A customer who had the map open then is told why. */
+export function MovePin({ order, onEditDoor }: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const moving = useMovePin({
+    inlineError: true,
+    onError: (error) => error.code !== 'wrong_step' && showError(error),
     onSuccess: () => {
       setOpen(false);
       showToast({ title: t('food.tracking.pinMoved'), tone: 'success' });
     },
   });
   const { id, pinOrigin, address, restaurant } = order;
-  if (!pinOrigin) return null;
+  if (!pinOrigin) return open && <TooLate order={order} onEditDoor={onEditDoor} onClose={() => setOpen(false)} />;
 
   const { pinMoveM } = policy.orders;
   const problemAt = (point: Point): string | undefined => {

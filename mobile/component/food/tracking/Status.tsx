@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/component/common';
 import { ALMOST_THERE_S, useDriverProgress, type FollowedDriver } from '@/component/map';
-import { useNow } from '@/services/clock';
+import { serverNow, useNow } from '@/services/clock';
 import { formatDuration, formatTime } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { headline } from './progress';
+import { headline, isFindingCourier } from './progress';
 
 interface Props {
   order: CustomerOrder;
@@ -23,6 +23,7 @@ function useEta({ order, courier }: Props): string {
   const liveS = order.driver?.position && staleS === null ? etaS : null;
   const leftS = liveS ?? (Date.parse(order.etaAt ?? '') - now) / SECOND;
   if (order.unreachable) return t('food.tracking.atDoor');
+  if (isFindingCourier(order, serverNow())) return t('food.tracking.findingCourier');
   if (leftS >= ALMOST_THERE_S) return t('food.tracking.arrivesIn', { time: formatDuration(leftS) });
   const overdue = leftS * SECOND < -MINUTE && order.status !== 'arriving';
   return t(overdue ? 'food.tracking.late' : 'food.tracking.anyMoment');

@@ -1,4 +1,0 @@
-import { observable } from '@/utils/observable';
-
-/** How many orders this run of the app has placed. */
-export const ordersPlaced = observable(0);
