@@ -62,7 +62,7 @@ export default defineConfig(
     },
   },
   // These two hand the query client to React Query's providers.
-  { files: ['mobile/app/{Providers,Root}.tsx'], rules: { 'no-restricted-imports': 'off' } },
+  { files: ['mobile/app/{App,Root}.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: { globals: { process: 'readonly', console: 'readonly', URL: 'readonly', fetch: 'readonly' } },

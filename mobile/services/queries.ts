@@ -78,8 +78,9 @@ function pagesOptions<Key extends Route>(route: Key, request: RequestOf<Key> | n
 }
 
 /** Fetches the first page ahead of the `usePagedQuery` that will ask with the same request. */
-export function prefetchPages<Key extends Route>(route: Key, request: RequestOf<Key>): Promise<void> {
-  return queryClient.prefetchInfiniteQuery(pagesOptions(route, request));
+export async function prefetchPages<Key extends Route>(route: Key, request: RequestOf<Key>): Promise<void> {
+  // After a failure the screen asks again, and shows its own error.
+  await queryClient.infiniteQuery(pagesOptions(route, request)).catch(() => undefined);
 }
 
 /** For a route that answers `{items, nextCursor}`. `data` holds the items of every page so far. */

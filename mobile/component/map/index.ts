@@ -1,5 +1,3 @@
-import { fetchRoute, usePlannedRoute } from './queries';
-
 export { AreaCircle, RouteLine } from './Canvas';
 export * from './CentrePin';
 export * from './CoarseTripMap';

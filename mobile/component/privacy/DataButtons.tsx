@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, ErrorLine } from '@/component/common';
-import { download } from '@/services/api';
 import { endSession } from '@/services/session';
 import { showToast } from '@/services/toast';
 import { downloadMyData, useDeleteAccount } from './queries';
