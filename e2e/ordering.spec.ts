@@ -192,6 +192,6 @@ test("History reads offline, and a reorder follows today's menu", async ({ serve
     'Tavuk Dürüm is now ₺135.00 (was ₺120.00). Mercimek Çorbası is sold out. Ayran is no longer on the menu.',
   );
   await button(page, 'Continue').click();
-  await expect(page.getByTestId('basket-line')).toHaveText([/Tavuk Dürüm1 × ₺135.00/]);
+  await expect(page.getByTestId('basket-line')).toHaveText([/Tavuk DürümDürümler1 × ₺135.00/]);
   await expect(button(page, 'Place order ₺150.00')).toBeEnabled();
 });
