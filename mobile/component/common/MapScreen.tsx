@@ -45,7 +45,6 @@ export function MapScreen({ footer, sheetKey, children, ...area }: Props): React
         {!wide && <View style={{ marginTop: -SHEET_OVERLAP }} />}
         {!wide && (raised || contentHeight > shownHeight + 1) && <SheetGrip raised={raised} onChange={setRaised} />}
         <Animated.View style={!wide && { flexShrink: 1, maxHeight }}>
-          {' '}
           <View
             className={`bg-white ${wide ? 'w-[420px] flex-1 pt-6' : 'shrink rounded-t-sheet pt-5'}`}
             style={floating}

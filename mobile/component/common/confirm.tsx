@@ -119,7 +119,6 @@ function Dialog({ title, body, art, confirmLabel, cancelLabel, danger, answer }:
 }
 
 export function ConfirmHost(): ReactNode {
-  const { t } = useTranslation();
   const id = useId();
   const question = useObservable(asked);
   const inFront = useObservable(hosts).at(-1) === id;
