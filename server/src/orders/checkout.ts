@@ -96,15 +96,10 @@ export async function placeOrder(
 ): Promise<CustomerOrder> {
   enforceNotesLimit(request);
   const now = s.clock.now();
-  const [tariff, restaurant, chosen, menu, ownMethod, unfinishedBefore] = await Promise.all([
+  const [tariff, restaurant, chosen, ownMethod, unfinishedBefore] = await Promise.all([
     currentTariff(s),
     restaurantById(s, request.restaurantId),
     request.addressId ? findAddress(s, customerId, request.addressId) : request.address,
-    menuItemsById(
-      s,
-      request.restaurantId,
-      request.items.map((line) => line.menuItemId),
-    ),
     findMethod(s, customerId, request.paymentMethodId),
     countUnfinishedOrders(s, customerId),
   ]);
@@ -114,6 +109,8 @@ export async function placeOrder(
   if (!deliversTo(restaurant, door)) throw new Problem('outside_radius');
   requireDoor(s.geo, door);
   const dropArea = coarsePlaceAt(s, door);
+  const dishIds = request.items.map((line) => line.menuItemId);
+  const menu = await menuItemsById(s, restaurant, dishIds);
   const basket = priceAsShown(menu, request, tariff);
   const method = orNotFound(ownMethod);
   const priceKurus = basket.totalKurus;

@@ -13,9 +13,9 @@ import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { menuItemsById } from '../restaurants/menu';
 import { noteOrderAnswered, noteOrderUnanswered } from '../restaurants/opening';
+import type { OrderRow } from './queries';
 import { roadSeconds } from './road-time';
 import { stepOrder } from './steps';
-import type { Order } from './tables';
 import { orderTasks } from './tasks';
 
 /** A deadline that runs later than this shows that the service itself was not working. */
@@ -130,9 +130,9 @@ export function acknowledge(s: BookingServices, id: string, taker: Taker): Promi
   );
 }
 
-export async function soldOutItemIds(s: Platform, { job, order }: { job: Job; order: Order }): Promise<string[]> {
+export async function soldOutItemIds(s: Platform, { job, order, restaurant }: OrderRow): Promise<string[]> {
   if (job.status !== 'placed') return [];
   const ordered = [...new Set(order.items.flatMap((line) => (line.removed ? [] : line.menuItemId)))];
-  const dishes = await menuItemsById(s, order.restaurantId, ordered);
+  const dishes = await menuItemsById(s, restaurant, ordered);
   return ordered.filter((id) => !dishes.some((dish) => dish.id === id && dish.available));
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MenuItem } from '@moto/contract/restaurants';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { LRUCache } from 'lru-cache';
 import { onlyRow } from '../platform/database/database';
 import { rowsBy } from '../platform/database/look-up';
 import { transact, type Platform } from '../platform/platform';
@@ -9,17 +10,24 @@ import { guessArt } from './art-guess';
 import { announceChange } from './restaurants';
 import { indexForSearch } from './search';
 import { searchable } from './searchable';
-import { menuItems, PLAIN_ART, restaurants, type DishRow } from './tables';
+import { menuItems, PLAIN_ART, restaurants, type DishRow, type RestaurantRow } from './tables';
 import { menuItemView } from './views';
 
 const COVER_PICTURES = 4;
 /** A statement's rows are converted in one go, during which no other request is served. */
-const DISHES_A_STATEMENT = 100;
+const DISHES_A_STATEMENT = { read: 25, write: 100 };
 
 export type NewMenuItem = Pick<MenuItem, 'section' | 'name' | 'priceKurus'> & Partial<Omit<MenuItem, 'photoUrl'>>;
 
-function* batchesOf<Dish>(dishes: readonly Dish[]): Generator<Dish[]> {
-  for (let at = 0; at < dishes.length; at += DISHES_A_STATEMENT) yield dishes.slice(at, at + DISHES_A_STATEMENT);
+function* batchesOf<Dish>(dishes: readonly Dish[], size: number): Generator<Dish[]> {
+  for (let at = 0; at < dishes.length; at += size) yield dishes.slice(at, at + size);
+}
+
+async function readInBatches<Key>(keys: Key[], read: (key: Key) => Promise<DishRow[]>): Promise<DishRow[]> {
+  const rows: DishRow[] = [];
+  for (const batch of batchesOf(keys, DISHES_A_STATEMENT.read))
+    rows.push(...(await Promise.all(batch.map(read))).flat());
+  return rows;
 }
 
 const selectDish = rowsBy(menuItems, 'id');
@@ -31,17 +39,29 @@ export async function menuRows(s: Platform, restaurantId: string): Promise<DishR
     .from(menuItems)
     .where(eq(menuItems.restaurantId, restaurantId))
     .orderBy(sql`min(${menuItems.position}) over (partition by ${menuItems.section})`, menuItems.position);
-  const rows: DishRow[] = [];
-  for (const batch of batchesOf(inOrder)) {
-    rows.push(...(await Promise.all(batch.map(({ id }) => selectDish(s, id)))).flat());
-  }
-  return rows;
+  return readInBatches(inOrder, ({ id }) => selectDish(s, id));
 }
 
-/** Those of the given items that are on this restaurant's menu now. */
-export async function menuItemsById(s: Platform, restaurantId: string, ids: string[]): Promise<MenuItem[]> {
-  const rows = (await Promise.all(ids.map((id) => selectDish(s, id)))).flat();
-  return rows.filter((row) => row.restaurantId === restaurantId).map((row) => menuItemView(row, s.clock.now()));
+export function optionCount({ optionGroups }: DishRow): number {
+  return optionGroups.reduce((count, group) => count + group.options.length, 0);
+}
+
+/** Ordered dishes by id and menu version. Reading a full basket's options anew can take 30 ms of every checkout. */
+const orderedDishes = new LRUCache<string, DishRow>({
+  maxSize: 100_000,
+  sizeCalculation: (dish) => 5 + optionCount(dish),
+});
+
+/** Those of the given items that are on this restaurant's menu, at least as new as the restaurant's row. */
+export async function menuItemsById(s: Platform, restaurant: RestaurantRow, ids: string[]): Promise<MenuItem[]> {
+  async function find(id: string): Promise<DishRow[]> {
+    const key = `${restaurant.id} ${restaurant.menuVersion} ${id}`;
+    const dish = orderedDishes.get(key) ?? (await selectDish(s, id))[0];
+    if (dish?.restaurantId !== restaurant.id) return [];
+    orderedDishes.set(key, dish);
+    return [dish];
+  }
+  return (await readInBatches(ids, find)).map((row) => menuItemView(row, s.clock.now()));
 }
 
 /** Each section's first illustration comes before any section's second, so that the cover shows the menu's range. */
@@ -103,7 +123,7 @@ const fromExcluded = Object.fromEntries(
 /** Adds or replaces whole rows, inside `changeMenu`. Each batch travels as one JSON value. */
 export async function writeDishes(tx: Platform, dishes: readonly DishRow[]): Promise<void> {
   const fields = dishColumns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
-  for (const batch of batchesOf(dishes)) {
+  for (const batch of batchesOf(dishes, DISHES_A_STATEMENT.write)) {
     const json = JSON.stringify(
       batch.map((dish) => ({ ...dish, foldedName: searchable(dish.name), foldedSection: searchable(dish.section) })),
     );

@@ -5,13 +5,6 @@ import { Problem } from '../problem';
 /** Fastify's own messages quote the request, so only their status is used. */
 function problemFor(error: FastifyError): Problem | undefined {
   if (error instanceof Problem) return error;
-  if (error.validation) {
-    const fields = error.validation.slice(0, 10).map(({ instancePath, message = '' }) => ({
-      path: instancePath.slice(1).replaceAll('/', '.'),
-      message,
-    }));
-    return new Problem('invalid_request', { fields });
-  }
   // What the request refers to was deleted under it, as when an order races the deletion of its account.
   if (failedWith(error, 'foreignKey')) return new Problem('not_found');
   const { statusCode = 500 } = error;

@@ -6,7 +6,8 @@ import { limits } from '@moto/contract/limits';
 import { SECOND } from '@moto/contract/policy';
 import { SOCKET_PROTOCOL } from '@moto/contract/socket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 import { Problem } from '../problem';
 import { limitFloods } from './floods';
 import { sendError, sendProblem } from './problems';
@@ -27,6 +28,22 @@ const socketOptions = {
   handleProtocols: () => SOCKET_PROTOCOL,
   closeTimeout: SECOND,
 };
+
+const FIELDS_NAMED = 10;
+
+/** The plugin's own validator would describe every wrong field, of which one body can hold thousands. */
+function validatorCompiler({
+  schema,
+}: {
+  schema: z.ZodType;
+}): (data: unknown) => { value: unknown } | { error: Problem } {
+  return (data) => {
+    const { error, data: value } = schema.safeParse(data);
+    if (!error) return { value };
+    const fields = error.issues.slice(0, FIELDS_NAMED).map(({ path, message }) => ({ path: path.join('.'), message }));
+    return { error: new Problem('invalid_request', { fields }) };
+  };
+}
 
 /** Given at the start, they keep Fastify from loading its own, which is a tenth of our start-up time. */
 const zodCompilers = { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler };

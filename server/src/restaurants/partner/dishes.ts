@@ -17,7 +17,7 @@ import { mapInSlices } from '../../platform/in-slices';
 import { businessDate, startOfBusinessDay } from '../../platform/local-time';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
-import { changeMenu, menuRows, newDishRow, nextPosition, writeDishes } from '../menu';
+import { changeMenu, menuRows, newDishRow, nextPosition, optionCount, writeDishes } from '../menu';
 import { replacePhoto } from '../photos';
 import { menuItems, type DishRow } from '../tables';
 
@@ -69,10 +69,6 @@ async function withChanges(dish: DishRow, changes: DishChanges, others: DishRow[
 export async function refuseNamesakes(dishes: readonly DishRow[], others: readonly DishRow[]): Promise<void> {
   const taken = new Set(await mapInSlices(others, dishKey));
   if ((await mapInSlices(dishes, dishKey)).some((key) => taken.has(key))) throw new Problem('dish_exists');
-}
-
-function optionCount({ optionGroups }: DishRow): number {
-  return optionGroups.reduce((count, group) => count + group.options.length, 0);
 }
 
 /** A menu that is over the limit already can still be edited, as long as it gains no option. */
