@@ -21,6 +21,7 @@ import { ContactWarning } from '@/component/privacy/ContactWarning';
 import { PrivacyNote } from '@/component/privacy/PrivacyNote';
 import { goHome, type ScreenProps } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
+import { DeliveryQuestion } from './DeliveryQuestion';
 import { useJobFeedback } from './queries';
 import { Question } from './Question';
 import { Stars } from './Stars';
@@ -72,6 +73,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
         )
       }
     >
+      {kind === 'order' && <DeliveryQuestion orderId={jobId} />}
       <QueryView query={feedback}>
         {(job) =>
           due ? (

@@ -1,4 +1,5 @@
 import type { ServerEventData } from '@moto/contract/events';
+import { storeJob } from '@/component/jobs/queries';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
 import { refresh } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
@@ -38,3 +39,8 @@ function refreshRatingsDue({ status }: ServerEventData<'order.status' | 'ride.st
 }
 
 export const feedbackUpdates: EventUpdates = { 'order.status': refreshRatingsDue, 'ride.status': refreshRatingsDue };
+
+export const useAnswerFoodCame = defineMutation('POST /orders/:id/food-came', {
+  store: storeJob,
+  refresh: () => refresh('GET /tickets'),
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner, Card, Footnote, LinkButton } from '@/component/common';
+import { DeliveryQuestion } from '@/component/feedback/DeliveryQuestion';
 import { RateButton } from '@/component/feedback/RateButton';
 import { DriverCard } from '@/component/jobs/DriverCard';
 import type { OwnJob } from '@/component/jobs/ownJobs';
@@ -29,6 +30,7 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
   return (
     <>
       <JobSummary job={job} />
+      {job.kind === 'order' && <DeliveryQuestion orderId={job.id} />}
       {endReason && <Banner tone="danger" icon="close-circle" title={endReason} />}
       <Refunds refunds={job.refunds} />
       {items && <Card className="gap-2.5">{items}</Card>}

@@ -34,6 +34,7 @@ export const useRejectOrder = defineMutation('POST /orders/:id/reject', { refres
 export const useCancelAcceptedOrder = defineMutation('POST /orders/:id/cancel', { refresh: refreshBoard });
 export const useDelayOrder = defineMutation('POST /orders/:id/delay', { refresh: refreshBoard });
 export const useRemoveLine = defineMutation('POST /orders/:id/remove-line', { refresh: refreshBoard });
+export const useAnswerFoodLeft = defineMutation('POST /orders/:id/food-left', { refresh: refreshBoard });
 export const useMarkReady = defineMutation('POST /orders/:id/ready', { refresh: refreshBoard });
 export const useUndoReady = defineMutation('POST /orders/:id/undo-ready', { refresh: refreshBoard });
 export const useAcknowledgeCancellation = defineMutation('POST /orders/:id/acknowledge', { refresh: refreshBoard });

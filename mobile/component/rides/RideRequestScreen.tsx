@@ -14,7 +14,7 @@ import {
 } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { BookingNotice } from '@/component/jobs/BookingNotice';
-import { useRunningRide } from '@/component/jobs/queries';
+import { useOwnRide, useRunningRide } from '@/component/jobs/queries';
 import { useBooking, useLateBooking } from '@/component/jobs/useBooking';
 import { MapView, RouteLine } from '@/component/map';
 import { PaymentChip } from '@/component/payments/PaymentChip';
@@ -49,7 +49,9 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
   const { pickup, destination, choose } = useRideEnds(route.params);
   const picking = endNames.find((name) => name === route.params?.pick);
   const setPicking = (pick: EndName | undefined): void => navigation.setParams({ pick });
-  const payment = usePaymentChoice();
+  const earlier = useOwnRide(route.params?.again).data;
+  const [chosenId, chooseMethod] = useState<string>();
+  const payment = usePaymentChoice([chosenId ?? earlier?.paymentMethodId ?? null, chooseMethod]);
   const online = useOnline();
 
   const ends = pickup &&

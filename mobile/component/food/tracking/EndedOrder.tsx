@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, LinkButton, Screen, SuccessView } from '@/component/common';
+import { DeliveryQuestion } from '@/component/feedback/DeliveryQuestion';
 import { RateButton } from '@/component/feedback/RateButton';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
 import { ComplaintButton } from '@/component/support/ComplaintButton';
@@ -36,6 +37,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
   return (
     <Screen left="close" title={`#${order.code}`} footer={footer}>
       <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
+        <DeliveryQuestion orderId={id} />
         <PaymentOutcome job={order} />
         <ComplaintButton order={order} />
         <ContactRow job={order} to="driver" tone="outline" small />

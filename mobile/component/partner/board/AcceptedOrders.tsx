@@ -7,6 +7,7 @@ import { Button, Card, Divider, ListRow, ProgressBar, StatusChip } from '@/compo
 import { useNow } from '@/services/clock';
 import { formatDuration } from '@/utils/format';
 import { useMarkReady, useUndoReady } from '../queries';
+import { FoodLeftQuestion } from './FoodLeftQuestion';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
 
 function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: ReactNode }): ReactNode {
@@ -16,8 +17,10 @@ function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: R
   const here = minutes === 0;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <View className="shrink grow" style={{ flexBasis: 140 * fontScale }}>
-        {minutes === null ? (
+      <View className="shrink grow" style={{ flexBasis: order.askedIfLeft ? '100%' : 140 * fontScale }}>
+        {order.askedIfLeft ? (
+          <FoodLeftQuestion order={order} />
+        ) : minutes === null ? (
           <ListRow icon="search" title={t('partner.courier.searching')} />
         ) : (
           <ListRow

@@ -34,6 +34,16 @@ export const en = {
     stop: 'Don’t prepare this order',
     acknowledge: 'Got it',
   },
+  foodLeft: {
+    title: 'Has this order left?',
+    body: 'The courier’s phone has no signal. If they are still waiting with you, answer when they go.',
+    left: {
+      label: 'It has left',
+      title: 'Did the courier take #{{code}}?',
+      body: 'The customer is told that it is on its way.',
+    },
+    absent: { label: 'No courier came', title: 'Is #{{code}} still with you?', body: 'We’ll send another courier.' },
+  },
   courier: {
     searching: 'Finding a courier',
     coming: 'Courier on the way',
@@ -120,6 +130,16 @@ export const tr: typeof en = {
     noCutlery: 'Çatal bıçak istemiyor',
     stop: 'Bu siparişi hazırlamayın',
     acknowledge: 'Gördüm',
+  },
+  foodLeft: {
+    title: 'Bu sipariş yola çıktı mı?',
+    body: 'Kuryenin telefonu çekmiyor. Hâlâ yanınızda bekliyorsa o gidince yanıtlayın.',
+    left: {
+      label: 'Yola çıktı',
+      title: 'Kurye #{{code}} siparişini aldı mı?',
+      body: 'Müşteriye siparişin yolda olduğu bildirilir.',
+    },
+    absent: { label: 'Kurye gelmedi', title: '#{{code}} hâlâ sizde mi?', body: 'Başka bir kurye göndereceğiz.' },
   },
   courier: {
     searching: 'Kurye aranıyor',
