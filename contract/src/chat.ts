@@ -24,7 +24,7 @@ export const messageInput = z
     to: party.optional(),
   })
   .refine(({ text, reply, substitute }) => [text, reply, substitute].filter(Boolean).length === 1, {
-    message: 'Give one of text, reply and substitute',
+    error: 'Give one of text, reply and substitute',
     path: ['text'],
   });
 export type MessageInput = z.infer<typeof messageInput>;

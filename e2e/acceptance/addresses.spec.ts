@@ -29,7 +29,7 @@ test('Acceptance 1: a new customer has no addresses, and adding "Home" lists it'
     await page.reload();
     await page.getByLabel('Flat').fill('7');
     await page.getByLabel('Directions for the courier').fill('Call 0532 000 00 01');
-    await expect(page.getByRole('status')).toContainText('Contact details will be removed');
+    await expect(page.getByRole('status')).toContainText(/Contact details will be removed.*“Call •••”/);
     await button('Back').click();
     await button('Keep editing').click();
     await page.goBack();

@@ -10,6 +10,7 @@ const FEWEST_DIGITS = 8;
 const MOBILE = String.raw`5(?:0[1-9]|[345]\d|61)\d{7}`;
 const LANDLINE = String.raw`(?:[2-4][1-8][2468]|850)\d{7}`;
 export const TURKISH_NUMBER = new RegExp(`^(?:${MOBILE}|${LANDLINE})$`);
+const WITH_PREFIX = new RegExp(`(?:(?:00)?900?|0)(?:${MOBILE}|${LANDLINE})`, 'y');
 const PADDED_MOBILE = new RegExp(`0${MOBILE}`);
 
 /** Neighbouring groups, as one candidate for a number. */
@@ -37,16 +38,19 @@ const isLargelyOrdinary = (groups: Stretch): boolean =>
 const isRound = (groups: Stretch, step: number): boolean =>
   groups.length > 1 && groups.every(({ digits }) => !digits.startsWith('0') && Number(digits) % step === 0);
 
+/** Such as `0532 000 00 01` and `+90 532 0000001`. */
+const hasUsualLayoutWithPrefix = (groups: Stretch): boolean =>
+  /^(\d\d|(\d )+10|(\d )*[3-8] (7|3 4|3 2 2))$/.test(layoutOf(groups));
+
 /** Few ordinary figures begin with a zero, so any layout counts unless the text explains that zero. */
 function isTurkishWithPrefix(groups: Stretch): boolean {
   const [first, second] = groups;
   if (followsPlus(groups) || isDigitByDigit(groups)) return true;
   // The ground floor, or building 90.
   if (/^9?0$/.test(first.digits) && second?.gap.includes(FIELD_BREAK)) return false;
-  const usual = /^(\d\d|(\d )+10|(\d )*[3-8] (7|3 4|3 2 2))$/.test(layoutOf(groups));
+  const usual = hasUsualLayoutWithPrefix(groups);
   if (crossesFields(groups))
     return usual ? !isLargelyOrdinary(groups) : first.digits[0] === '0' && isUnexplained(groups);
-  if (usual && isEvenlySpaced(groups)) return true;
   if (first.digits[0] === '0') return !(first.ordinary && isLargelyOrdinary(groups));
   return isUnexplained(groups) && (usual || isEvenlySpaced(groups));
 }
@@ -91,7 +95,8 @@ interface Rule {
 
 /** The surest come first, so that a looser rule does not take the floor number that follows a phone number. */
 const RULES: Rule[] = [
-  { digits: new RegExp(`(?:(?:00)?900?|0)(?:${MOBILE}|${LANDLINE})`, 'y'), fits: isTurkishWithPrefix },
+  { digits: WITH_PREFIX, fits: (groups) => hasUsualLayoutWithPrefix(groups) && isEvenlySpaced(groups) },
+  { digits: WITH_PREFIX, fits: isTurkishWithPrefix },
   { digits: /[1-9]\d{9,14}/y, fewest: 10, opens: (first) => followsPlus([first]), fits: isWrittenAsANumber },
   { digits: new RegExp(MOBILE, 'y'), fits: isBareMobile },
   {

@@ -60,3 +60,14 @@ test('none of 100,000 ordinary doors and notes is damaged', { timeout: 120_000 }
   const examples = damaged.slice(0, 20).map((door) => Object.values(door).join(' | '));
   expect(examples, `${damaged.length} were damaged`).toEqual([]);
 });
+
+test.each(['0532 418 76 93', '05324187693', '+90 (532) 418-76-93', '532 418 76 93', '532 418 7693', '0216 418 76 93'])(
+  '%s goes from between any two ordinary notes',
+  (number) => {
+    const nextDoor = ordinaryDoors(2028);
+    const notes = Array.from({ length: 2000 }, () => `${nextDoor().note} ${number} ${nextDoor().note}`);
+    expect(
+      notes.map((note) => withoutContactDetails(note)).filter((text) => /418\D?76\D?93|•\W*(76\D?)?93\b/.test(text)),
+    ).toEqual([]);
+  },
+);

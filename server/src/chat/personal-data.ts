@@ -6,7 +6,7 @@ import { after } from '../platform/clock';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { isUndisputed } from '../support/disputes';
-import { chatMessages } from './tables';
+import { chatMessages, type ChatMessageRow } from './tables';
 import { messageView } from './views';
 
 const MESSAGES_KEPT_MS = 30 * DAY;
@@ -38,7 +38,8 @@ export const chatData: PersonalData = {
   tables: [{ table: chatMessages, exported: 'messages', erased: 'erase', aged: 'expire' }],
   /** A file is kept for good and messages may hold the door, so a driver's has none, and a kitchen's only its own. */
   async export(s, userId) {
-    const select = (which: SQL | undefined) => s.db.select().from(chatMessages).where(which).orderBy(chatMessages.seq);
+    const select = (which: SQL | undefined): Promise<ChatMessageRow[]> =>
+      s.db.select().from(chatMessages).where(which).orderBy(chatMessages.seq);
     const rows = [
       ...(await select(and(onJobsOf(s, userId), not(chatMessages.withheld)))),
       ...(await select(and(eq(chatMessages.authorId, userId), eq(chatMessages.fromSide, 'restaurant')))),

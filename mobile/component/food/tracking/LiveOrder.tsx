@@ -2,7 +2,7 @@ import { orderSteps } from '@moto/contract/order-steps';
 import type { CustomerOrder } from '@moto/contract/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { ChatButton } from '@/component/chat/ChatButton';
 import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
@@ -11,6 +11,7 @@ import { toPayOf } from '@/component/jobs/ownJobs';
 import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
 import { formatMoney, formatTime } from '@/utils/format';
+import { useNarrow } from '@/utils/useNarrow';
 import { useCramped } from '@/utils/useCramped';
 import { CancelOrder } from './CancelOrder';
 import { MovePin } from './MovePin';
@@ -21,6 +22,7 @@ import { OrderWarnings, Unreachable } from './OrderWarnings';
 import { stepIndex } from './progress';
 import { Status } from './Status';
 
+const FIVE_DISCS_WIDTH = 350;
 const stepIcons = ['receipt', 'checkmark', 'flame', 'scooter', 'location'] as const;
 
 function Steps({ order }: { order: CustomerOrder }): ReactNode {
@@ -39,7 +41,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const courier = useFollowedDriver({ jobId: id, position: driver?.position, to: address });
   const [editingDoor, setEditingDoor] = useState(false);
   const editDoor = (): void => setEditingDoor(true);
-  const largeText = useWindowDimensions().fontScale > 1.15;
+  const narrow = useNarrow(FIVE_DISCS_WIDTH);
   // In a short sheet, Call comes before the courier's card.
   const cramped = useCramped();
   const onTheRoad = order.status === 'picked_up' || order.status === 'arriving';
@@ -71,7 +73,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       {!onTheRoad && <OrderWarnings order={order} />}
       <Steps order={order} />
       {!cramped && courierCard}
-      <View className={`-mx-3 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${largeText ? 'flex-wrap' : ''}`}>
+      <View className={`-mx-3 flex-row items-start justify-evenly gap-x-1 gap-y-3 ${narrow ? 'flex-wrap' : ''}`}>
         {!order.unreachable && <CallButton job={order} to="driver" label={t('calls.callTo.courier')} />}
         <CallButton job={order} to="restaurant" label={t('calls.callTo.restaurant')} />
         <ChatButton job={order} />
