@@ -21,6 +21,12 @@ const anyAppFeature = inApp('[^/]+');
 export default {
   forbidden: [
     wall('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only', 'dynamic-import'] } }),
+    // An import that is not resolved would pass every wall below.
+    wall(
+      'app-imports-resolve',
+      { path: '^mobile/' },
+      { path: '^@/', pathNot: '^@/assets/dist/', couldNotResolve: true },
+    ),
     wall('contract-imports-nothing-of-ours', { path: '^contract/' }, { path: '^(server|mobile)/' }),
     wall('app-and-server-meet-only-in-the-contract', { path: '^mobile/' }, { path: '^server/' }),
     wall('server-and-app-meet-only-in-the-contract', { path: '^server/' }, { path: '^mobile/' }),
@@ -91,7 +97,7 @@ export default {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^mobile/(dist|\\.cache|\\.expo)/' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: `${import.meta.dirname}/mobile/tsconfig.json` },
+    tsConfig: { fileName: `${import.meta.dirname}/scripts/tsconfig.walls.json` },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
   },
 };
