@@ -165,7 +165,12 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       stops: [
         { screen: 'AgentHome', shows: 'Escalations' },
         { screen: 'Escalations', params: { id: ticket.id }, shows: question },
-        { screen: 'StuckJobs', params: order.params, shows: order.code, opens: ['Show messages'] },
+        {
+          screen: 'StuckJobs',
+          params: order.params,
+          shows: order.code,
+          opens: ['Show messages', 'Cancel job', 'Suspend driver'],
+        },
         { screen: 'Applications', params: application.params, shows: 'Baran' },
         { screen: 'Escalations', params: money.complaint, shows: '₺85.50 refunded' },
         { screen: 'StuckJobs', params: money.faultyOrder.params, shows: money.faultyOrder.code, opens: ['Refund'] },
