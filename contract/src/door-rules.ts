@@ -8,7 +8,7 @@ export function startsWithHouseNumber(building: string): boolean {
   return /^\d+(\s?\p{L}|\s?[/-]\s?[\p{L}\d]{1,3})?\s*(,|$)/u.test(building);
 }
 
-export function withoutHouseNumber(line: string): string {
+function withoutHouseNumber(line: string): string {
   return line.replace(NUMBER_IN_LINE, '');
 }
 

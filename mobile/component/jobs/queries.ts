@@ -8,7 +8,7 @@ import { api } from '@/services/api';
 import { ApiError } from '@/services/errors';
 import { goTo } from '@/services/navigation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagesOf } from '@/services/queries';
-import { getCached, refresh, refreshIfBehind, setCached, type JobVersion } from '@/services/queryClient';
+import { getCached, queryClient, refresh, refreshIfBehind, setCached, type JobVersion } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
 import { isOwn, type OwnJob } from './ownJobs';
 
@@ -99,6 +99,9 @@ export const refreshJobLists = (kind: JobKind): Promise<void> => refresh(listRou
 export async function refreshJob(kind: JobKind, id: string): Promise<void> {
   await Promise.all([refresh(jobRoutes[kind], { params: { id } }), refreshJobLists(kind)]);
 }
+
+export const bookingOf = (kind: JobKind): { mutationKey: string[] } => ({ mutationKey: ['booking', kind] });
+export const isSending = (kind: JobKind): boolean => queryClient.isMutating(bookingOf(kind)) > 0;
 
 /** Asks until the server has a verdict. The answer is not kept, because sending the same attempt again outdates it. */
 export function useAttemptOutcome(attempt: JobAttempt | null): AttemptOutcome | undefined {

@@ -3,9 +3,8 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { attemptAt, isRefusal, requestHash, type Attempt } from '@/services/attempts';
 import { ApiError } from '@/services/errors';
-import { queryClient } from '@/services/queryClient';
 import { expiredSession } from '@/services/session';
-import { useAttemptOutcome, withdrawAttempt } from './queries';
+import { bookingOf, isSending, useAttemptOutcome, withdrawAttempt } from './queries';
 
 interface BookingOptions<Body> {
   kind: JobKind;
@@ -31,9 +30,6 @@ export interface Booking {
   /** Why this very request failed. It goes when the customer changes anything. */
   error: ApiError | null;
 }
-
-const bookingOf = (kind: JobKind): { mutationKey: string[] } => ({ mutationKey: ['booking', kind] });
-const isSending = (kind: JobKind): boolean => queryClient.isMutating(bookingOf(kind)) > 0;
 
 /** The server is not asked while a request is on its way, since the question could overtake it. */
 function useOutcome(kind: JobKind, attempt: Attempt | null): ReturnType<typeof useAttemptOutcome> {

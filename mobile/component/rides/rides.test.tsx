@@ -85,9 +85,9 @@ test('a request whose answer was lost leads to the ride that it became, and a lo
   });
   await tap('Request');
   server.answers['GET /rides'] = listOf(searching);
+  server.answers['GET /attempts'] = { state: 'created', jobId: searching.id };
   act(() => server.emit('ride.status', { ...searching, action: 'request' }));
   await waitFor(() => expect(server.requestsTo('POST /rides')).toHaveLength(3));
-  await tap(/Ride in progress/);
 
   server.answers['POST /rides/:id/cancel'] = 'network';
   await tap('Cancel ride');
