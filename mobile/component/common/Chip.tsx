@@ -55,7 +55,7 @@ export function Chip({
       aria-checked={selected}
       aria-label={name ?? label}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full justify-center active:opacity-60 ${className}`}
+      className={`min-h-11 min-w-11 max-w-full justify-center py-0.5 active:opacity-60 ${className}`}
     >
       <View aria-hidden pointerEvents="none" className="justify-center">
         <PaperChip
