@@ -7,6 +7,7 @@ import { mapInSlices } from '../in-slices';
 const CHUNK_BYTES = 64 * 1024;
 
 /** A value that has passed through its view and been written as JSON. It can be kept, and sent any number of times. */
+// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- A route may send only its own view.
 export class EncodedJson<Value> {
   /** This ties the bytes to their type, and does not exist at run time. */
   declare readonly encodes: Value;
