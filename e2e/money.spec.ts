@@ -153,6 +153,8 @@ test('a week is settled: the courier hands cash in, the restaurant is paid, and 
   await orderUpTo(server, 'delivered', { customer, partner, driver });
   const bike = await open(driver, { path: 'driver/statement' });
   await expect(bike.getByTestId('balance')).toHaveText('You owe Moto₺155.00');
+  const kitchen = await open(partner, { path: 'kitchen/statement' });
+  await expect(kitchen.getByTestId('balance')).toHaveText('Moto owes you₺369.00');
 
   const desk = await open(manager, { path: 'desk/books' });
   await desk.getByRole('tab', { name: 'Week' }).click();
@@ -172,7 +174,7 @@ test('a week is settled: the courier hands cash in, the restaurant is paid, and 
   await bike.reload();
   await expect(bike.getByTestId('balance')).toHaveText('Settled₺0.00');
 
-  const kitchen = await open(partner, { path: 'kitchen/statement' });
+  await kitchen.reload();
   for (const line of ['Food delivered (2) ₺410.00', 'Commission (2) −₺41.00', 'Closing balance ₺0.00']) {
     await expect(amount(kitchen, line)).toBeVisible();
   }

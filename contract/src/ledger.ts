@@ -134,6 +134,12 @@ export const ledgerRoutes = {
     summary: 'For each kind of account, what the service owes in all, and what is held for it',
     response: listOf(z.object({ kind: accountKind, owedKurus: z.int(), heldKurus: z.int() })),
   },
+  'GET /desk/ledger/balances/export': {
+    ...asManager,
+    ...file,
+    summary: "Every restaurant's and driver's balance as a spreadsheet",
+    query: statementFile.pick({ format: true, language: true }),
+  },
   'GET /desk/ledger/accounts': {
     ...asManager,
     summary: "Restaurants' or drivers' balances, the largest first. `q` is a name or a plate.",

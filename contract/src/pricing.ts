@@ -58,8 +58,10 @@ export function unrefundedLines(
   refunds: readonly { lines: RefundedLine[] }[],
 ): RefundedLine[] {
   const refunded = refunds.flatMap(({ lines }) => lines);
-  return items.flatMap(({ nameSnapshot: name, unitPriceKurus, removed, qty: sold }, index) => {
+  return items.flatMap(({ nameSnapshot, options, unitPriceKurus, removed, qty: sold }, index) => {
     const qty = refunded.reduce((left, line) => left - (line.index === index ? line.qty : 0), sold);
+    // The options tell two lines of one dish apart.
+    const name = [nameSnapshot, ...options.map((option) => option.name)].join(' · ');
     return removed || qty === 0 ? [] : [{ index, name, qty, unitPriceKurus }];
   });
 }

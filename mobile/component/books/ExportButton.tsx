@@ -2,16 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, Sheet, Text } from '@/component/common';
-import { formatDays, type Days } from './periods';
 
 interface Props<Format> {
-  days: Days;
+  /** What the file holds. */
+  caption: string;
   formats: readonly Format[];
   save: (format: Format) => Promise<void>;
 }
 
 export function ExportButton<Format extends 'xlsx' | 'csv' | 'journal'>({
-  days,
+  caption,
   formats,
   save,
 }: Props<Format>): ReactNode {
@@ -23,7 +23,7 @@ export function ExportButton<Format extends 'xlsx' | 'csv' | 'journal'>({
       <Button small variant="outline" icon="download-outline" label={t('books.export')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('books.export')} onClose={() => setOpen(false)}>
-          <Text color="body">{formatDays(days)}</Text>
+          <Text color="body">{caption}</Text>
           {formats.map((format, index) => (
             <Button
               key={format}

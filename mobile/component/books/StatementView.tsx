@@ -7,7 +7,7 @@ import { tripName } from '@/component/support/wording';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { ExportButton } from './ExportButton';
 import { PeriodPicker } from './PeriodPicker';
-import { currentPeriod, daysOf } from './periods';
+import { currentPeriod, daysOf, formatDays } from './periods';
 import { downloadStatement, useStatement, useStatementEntries, type Holder } from './queries';
 import { balanceWords, sumOfLines } from './wording';
 
@@ -17,7 +17,8 @@ function Totals({ statement, kind }: { statement: Statement; kind: Kind }): Reac
   const { t } = useTranslation();
   const { openingKurus, lines, closingKurus } = statement;
   const earned = sumOfLines(lines, 'courier_pay', 'fares', 'fare_share', 'unpaid');
-  const inHand = Math.max(0, -sumOfLines(lines, 'cash', 'hand_in'));
+  // A debt brought forward is cash that was collected earlier and is still with the driver.
+  const inHand = Math.max(0, Math.max(0, -openingKurus) - sumOfLines(lines, 'cash', 'hand_in'));
   return (
     <>
       {kind === 'driver' && (
@@ -77,6 +78,7 @@ function EntryCard({
 export function StatementView({ holder, kind, actions, ...onEntries }: Props): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState(() => currentPeriod('week'));
+  const reader = holder !== 'driver' && 'accountId' in holder ? 'manager' : 'holder';
   const days = daysOf(period);
   const statement = useStatement(holder, days);
   const entries = useStatementEntries(holder, days);
@@ -96,7 +98,7 @@ export function StatementView({ holder, kind, actions, ...onEntries }: Props): R
             <View className="gap-3">
               <Card tone="night" testID="balance">
                 <Text variant="small" color="night-text">
-                  {balanceWords(balanceKurus, typeof holder === 'string' ? 'holder' : 'manager')}
+                  {balanceWords(balanceKurus, reader)}
                 </Text>
                 <Text variant="display" color="brand">
                   {formatMoney(Math.abs(balanceKurus))}
@@ -106,7 +108,7 @@ export function StatementView({ holder, kind, actions, ...onEntries }: Props): R
               <PeriodPicker period={period} onChange={setPeriod} />
               {statement.data && <Totals statement={statement.data} kind={kind} />}
               <ExportButton
-                days={days}
+                caption={formatDays(days)}
                 formats={['xlsx', 'csv']}
                 save={(format) => downloadStatement(holder, days, format)}
               />

@@ -32,13 +32,13 @@ export function LineChooser({ lines, ticked, onChange, detailsOf }: Props): Reac
       <View key={index}>
         <ChoiceRow
           kind="checkbox"
-          label={qty > 1 ? `${name} (${qty})` : name}
+          label={qty > 1 ? `${qty}× ${name}` : name}
           detail={formatMoney(unitPriceKurus * (count || 1))}
           checked={count > 0}
           onPress={() => setCount(count > 0 ? 0 : 1)}
         />
         {count > 0 && (
-          <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1 pl-8">
+          <View className="flex-row flex-wrap items-center justify-between gap-2 py-1 pl-8">
             {detailsOf?.(line)}
             {qty > 1 && <Stepper name={name} value={count} max={qty} onChange={setCount} />}
           </View>

@@ -1,5 +1,7 @@
 import type { Ticket, Trip } from '@moto/contract/support';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/component/common';
 import { useOwnJob } from '@/component/jobs/queries';
 import { Refunds } from '@/component/payments/Refunds';
 import { PhotoButtons } from './PhotoButtons';
@@ -16,6 +18,7 @@ export function TicketReport({
 }: {
   ticket: Ticket;
 }): ReactNode {
+  const { t } = useTranslation();
   const attach = useAttachPhoto();
   return (
     <>
@@ -24,6 +27,9 @@ export function TicketReport({
           <PhotoButtons busy={attach.isPending} onPick={(file) => attach.mutate({ params: { id }, file })} />
         )}
       </ReportedLines>
+      {lines.length > 0 && status === 'open' && refundedKurus === 0 && (
+        <Banner icon="checkmark-circle" title={t('refunds.received')} />
+      )}
       {trip && refundedKurus > 0 && <Outcome trip={trip} />}
     </>
   );

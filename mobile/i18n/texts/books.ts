@@ -34,7 +34,9 @@ export const en = {
   sales: 'Sales',
   salesByDay: 'Sales by day',
   bestDay: 'Highest: {{amount}}',
+  passedOn: { food: 'Restaurants’ takings', fares: 'Drivers’ fares' },
   income: 'Our income',
+  everyBalance: 'Every restaurant’s and driver’s balance, as it is now',
   overview: {
     toRestaurants: 'We owe restaurants',
     fromRestaurants: 'Restaurants owe us',
@@ -100,7 +102,9 @@ export const tr: typeof en = {
   sales: 'Satış',
   salesByDay: 'Günlük satış',
   bestDay: 'En yüksek: {{amount}}',
+  passedOn: { food: 'Restoran hasılatı', fares: 'Sürücü ücretleri' },
   income: 'Gelirimiz',
+  everyBalance: 'Tüm restoran ve sürücülerin güncel bakiyeleri',
   overview: {
     toRestaurants: 'Restoranlara borcumuz',
     fromRestaurants: 'Restoranlardan alacağımız',

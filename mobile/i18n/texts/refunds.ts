@@ -8,6 +8,7 @@ export const en = {
   more: 'Anything else? (optional)',
   whoSees: 'Only the call centre sees your words and photo',
   send: 'Send report',
+  received: 'We have your report. The call centre will answer here.',
   seeReport: 'See your report',
   refunded: '{{amount}} refunded',
   went: {
@@ -54,6 +55,7 @@ export const tr: typeof en = {
   more: 'Eklemek istedikleriniz (isteğe bağlı)',
   whoSees: 'Yazdıklarınızı ve fotoğrafı yalnızca çağrı merkezi görür',
   send: 'Bildir',
+  received: 'Bildiriminizi aldık. Çağrı merkezi buradan yanıt verecek.',
   seeReport: 'Bildiriminizi görün',
   refunded: '{{amount}} iade edildi',
   went: {

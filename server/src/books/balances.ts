@@ -1,12 +1,14 @@
 import type { List } from '@moto/contract/common';
 import { fold } from '@moto/contract/folding';
-import type { LedgerAccountView } from '@moto/contract/ledger';
+import type { LedgerAccountView, StatementFile } from '@moto/contract/ledger';
 import type { ParsedRequestOf, ResponseOf } from '@moto/contract/routes';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { ledgerAccounts } from '../ledger/tables';
 import type { AccountRef } from '../ledger/accounts';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import type { Row } from '../platform/spreadsheet';
+import { tableFile, type FileBody } from './files';
 
 const { id, key, kind, ownerId, balanceKurus } = ledgerAccounts;
 
@@ -37,6 +39,19 @@ export async function accountById(s: Platform, accountId: string): Promise<Ledge
   return orNotFound(account);
 }
 
+function largestFirst(
+  s: Platform,
+  ofKind: LedgerAccountView['kind'],
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<LedgerAccountView[]> {
+  return s.db
+    .select(accountFields)
+    .from(ledgerAccounts)
+    .where(eq(kind, ofKind))
+    .orderBy(desc(sql`abs(${balanceKurus})`), id)
+    .limit(limit);
+}
+
 /** The cursor is an offset, since balances move while someone reads the list. */
 export async function listAccounts(
   s: Platform,
@@ -44,16 +59,13 @@ export async function listAccounts(
 ): Promise<List<LedgerAccountView>> {
   const offset = Number(wanted.cursor ?? 0);
   const end = offset + wanted.limit;
-  const all = s.db
-    .select(accountFields)
-    .from(ledgerAccounts)
-    .where(eq(kind, wanted.kind))
-    .orderBy(desc(sql`abs(${balanceKurus})`), id);
   const searchable = (text: string): string => fold(text).replaceAll(' ', '');
   // A city has a few thousand accounts, and only our own folding reads Turkish names as people type them.
   const matching = wanted.q
-    ? (await all).filter(({ name, detail }) => searchable([name, detail].join('\n')).includes(searchable(wanted.q)))
-    : await all.limit(end + 1);
+    ? (await largestFirst(s, wanted.kind)).filter(({ name, detail }) =>
+        searchable([name, detail].join('\n')).includes(searchable(wanted.q)),
+      )
+    : await largestFirst(s, wanted.kind, end + 1);
   return { items: matching.slice(offset, end), nextCursor: matching.length > end ? String(end) : null };
 }
 
@@ -67,4 +79,33 @@ export function balancesByKind(s: Platform): Promise<ResponseOf<'GET /desk/ledge
     .from(ledgerAccounts)
     .groupBy(kind)
     .orderBy(kind);
+}
+
+const fileWords = {
+  en: {
+    headings: ['Account', 'Name', 'Area or plate', 'We owe', 'Owes us'],
+    restaurant: 'Restaurant',
+    driver: 'Driver',
+  },
+  tr: {
+    headings: ['Hesap', 'Ad', 'Semt ya da plaka', 'Borcumuz', 'Alacağımız'],
+    restaurant: 'Restoran',
+    driver: 'Sürücü',
+  },
+};
+
+export function exportBalances(s: Platform, { format, language }: StatementFile): Promise<FileBody> {
+  const words = fileWords[language];
+  async function* batches(): AsyncGenerator<Row[]> {
+    for (const ofKind of ['restaurant', 'driver'] as const) {
+      yield (await largestFirst(s, ofKind)).map(({ name, detail, balanceKurus: owedKurus }) => [
+        words[ofKind],
+        name ?? '',
+        detail ?? '',
+        { kurus: Math.max(0, owedKurus) },
+        { kurus: Math.max(0, -owedKurus) },
+      ]);
+    }
+  }
+  return tableFile({ headings: words.headings, widths: [14, 44, 22, 16, 16], batches: batches() }, format, language);
 }

@@ -140,6 +140,13 @@ test('exports hold amounts as numbers, and no name becomes a formula or another 
   );
   const workbook = await manager.send('GET /desk/ledger/export', { query: { ...week, format: 'xlsx' } });
   expect(await readSheet(Buffer.from(await workbook.arrayBuffer()))).toHaveLength(data.length + 1);
+  const balances = (format: 'csv' | 'xlsx') =>
+    manager.send('GET /desk/ledger/balances/export', { query: { format, language: 'en' } });
+  expect(await (await balances('csv')).text()).toContain(`Restaurant,"'=1+1; ""Dürüm""",Osmanağa,630.00,0.00`);
+  expect((await readSheet(Buffer.from(await (await balances('xlsx')).arrayBuffer()))).slice(1)).toEqual([
+    ['Restaurant', partner.restaurant.name, 'Osmanağa', 630, 0],
+    ['Driver', 'Emre', '34 MTO 218', 0, 210],
+  ]);
   const search = async (q: string) => (await manager.call('GET /desk/ledger/accounts', { query: { q } })).items.length;
   expect([await search('DURUM'), await search('pide')]).toEqual([1, 0]);
 });

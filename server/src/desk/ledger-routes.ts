@@ -1,4 +1,4 @@
-import { accountById, balancesByKind, listAccounts } from '../books/balances';
+import { accountById, balancesByKind, exportBalances, listAccounts } from '../books/balances';
 import { asDownload } from '../books/files';
 import { exportLedger } from '../books/ledger-export';
 import { exportStatement } from '../books/statement-export';
@@ -12,6 +12,9 @@ import { record, recordChange } from './record';
 export function registerLedger({ api }: Host, s: Platform): void {
   api.route('GET /desk/ledger/summary', ({ query }) => summaryOf(s, periodOf(s, query)));
   api.route('GET /desk/ledger/balances', async () => wholeList(await balancesByKind(s)));
+  api.route('GET /desk/ledger/balances/export', async ({ query, reply }) =>
+    asDownload(reply, 'balances', periodOf(s, {}), query.format, await exportBalances(s, query)),
+  );
   api.route('GET /desk/ledger/export', async ({ caller, query, reply }) => {
     const period = periodOf(s, query);
     const body = await exportLedger(s, period, query.format);

@@ -56,10 +56,10 @@ export async function claimPayment(s: Platform, reference: string): Promise<Paym
   return claimed;
 }
 
-/** It leaves alone a later claim, made after this one ran out. */
-export async function endClaim(s: Platform, { reference, busyUntil }: Payment): Promise<void> {
+/** Ends it now, or at `at`. It leaves alone a later claim, made after this one ran out. */
+export async function endClaim(s: Platform, { reference, busyUntil }: Payment, at: Date | null = null): Promise<void> {
   await s.db
     .update(payments)
-    .set({ busyUntil: null })
+    .set({ busyUntil: at })
     .where(and(eq(payments.reference, reference), eq(payments.busyUntil, orNotFound(busyUntil))));
 }

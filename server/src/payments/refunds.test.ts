@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@moto/contract/policy';
+import { TimeoutError } from 'p-timeout';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { pictures } from '../platform/tables';
 import { expectBooksToBalance } from '../testing/books';
 import { faultyGateway } from '../testing/gateway';
@@ -115,6 +116,18 @@ test('a refund that the provider keeps refusing goes to an agent, and is made wh
   await server.advance(10 * MINUTE);
   expect(await receipt()).toMatchObject({ refunds: [{ pending: false }] });
   await expectBooksToBalance(server.s);
+});
+
+test('a refund that hangs, and then goes through after all, is not made twice', async () => {
+  const { server, agent, gateway, calls, remedy, receipt } = await delivered();
+  const refund = vi.spyOn(gateway, 'refund').mockRejectedValueOnce(new TimeoutError());
+  await remedy({ amountKurus: 700 });
+  for (const waitMs of [0, MINUTE]) await server.advance(waitMs);
+  expect((await agent.call('GET /desk/cases')).items).toMatchObject([{ category: 'refund_delayed' }]);
+  await gateway.refund(...refund.mock.calls[0]!);
+  await server.advance(5 * MINUTE);
+  expect(await receipt()).toMatchObject({ refunds: [{ pending: false }] });
+  expect(calls.slice(2)).toEqual(['refund 700']);
 });
 
 test('refunded cash is credit: one order gets it, a cancelled one gives it back, and the courier collects the rest', async () => {

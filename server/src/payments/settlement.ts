@@ -1,13 +1,14 @@
 import type { JobAction } from '@moto/contract/job-events';
-import { SECOND } from '@moto/contract/policy';
+import { MINUTE, SECOND } from '@moto/contract/policy';
 import { and, eq } from 'drizzle-orm';
+import { TimeoutError } from 'p-timeout';
 import { bySystem, changeJob } from '../jobs/changes';
 import { findJob, lockJob } from '../jobs/jobs';
 import { after } from '../platform/clock';
 import { schedule } from '../platform/due-work';
 import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { openCase } from '../support/cases';
+import { openCase, openCaseOnce } from '../support/cases';
 import type { CardGateway, Hold } from './gateway';
 import { findMethod } from './methods';
 import { buyerOf, claimPayment, endClaim } from './provider';
@@ -16,6 +17,9 @@ import { payments, SETTLE, type Payment } from './tables';
 
 /** With backoff, about eight minutes. Then a capture is given up, and a refund goes to an agent while we keep trying. */
 const TRIES = 9;
+
+/** A refund that got no answer in time may still be on its way, and a look-up would not show it yet. */
+const LATE_REFUND_MS = 5 * MINUTE;
 
 /** What to write on the payment, and what to tell its job. */
 type Outcome = Partial<Payment> & { action: JobAction & `payment:${string}` };
@@ -115,9 +119,11 @@ export async function settle(s: PaymentServices, reference: string, attempt: num
   const outcome = await askGateway(s, payment).catch(async (error: unknown) => {
     // Nobody knows whether the capture went through, so it is released: then `failed` is true either way.
     if (payment.state === 'capturing' && attempt >= TRIES) return notCaptured;
-    await endClaim(s, payment);
-    if (owesRefund(payment) && attempt === TRIES)
-      await openCase(s, orNotFound(await findJob(s, payment.jobId)), 'refund_delayed');
+    const refundHung = owesRefund(payment) && error instanceof TimeoutError;
+    await endClaim(s, payment, refundHung ? after(s.clock.now(), LATE_REFUND_MS) : null);
+    if (refundHung || (owesRefund(payment) && attempt === TRIES)) {
+      await openCaseOnce(s, orNotFound(await findJob(s, payment.jobId)), 'refund_delayed');
+    }
     throw error;
   });
   await (outcome ? record(s, payment, outcome) : endClaim(s, payment));

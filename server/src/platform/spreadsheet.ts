@@ -40,7 +40,7 @@ interface Sheet {
   rows: Row[];
 }
 
-async function workbookOf({ name, headings, widths, rows }: Sheet): Promise<Buffer> {
+export async function workbookOf({ name, headings, widths, rows }: Sheet): Promise<Buffer> {
   const { default: writeWorkbook } = await import('write-excel-file/node');
   const cells = rows.map((row) =>
     row.map((cell) => {

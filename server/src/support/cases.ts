@@ -15,6 +15,12 @@ export async function openCase(s: Platform, job: Job, category: CaseCause, userI
   return id;
 }
 
+/** For a cause that keeps recurring, and that an agent needs to hear of only once. */
+export async function openCaseOnce(s: Platform, job: Job, cause: CaseCause): Promise<void> {
+  const earlier = await s.db.$count(tickets, and(eq(tickets.jobId, job.id), eq(tickets.category, cause)));
+  if (earlier === 0) await openCase(s, job, cause);
+}
+
 function unclosedTicketsOf(s: Platform, job: Job): Promise<TicketRow[]> {
   return s.db
     .select()

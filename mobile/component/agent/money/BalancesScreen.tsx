@@ -3,13 +3,14 @@ import { limits } from '@moto/contract/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ExportButton } from '@/component/books/ExportButton';
 import { balanceWords } from '@/component/books/wording';
 import { Card, ListRow, PagedList, SearchField, Segmented, Text, ValueRow } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { useDebounced } from '@/utils/useDebounced';
 import { DeskScreen } from '../DeskScreen';
-import { useBalances, useLedgerAccounts } from './queries';
+import { downloadBalances, useBalances, useLedgerAccounts } from './queries';
 
 const overview = [
   ['toRestaurants', 'restaurant', 'owedKurus'],
@@ -72,6 +73,7 @@ export default function BalancesScreen(): ReactNode {
         header={
           <View className="gap-3">
             <Overview />
+            <ExportButton caption={t('books.everyBalance')} formats={['xlsx', 'csv']} save={downloadBalances} />
             <Segmented tabs={tabs} value={kind} onChange={setKind} />
             <SearchField
               label={t(`books.findAccount.${kind}`)}

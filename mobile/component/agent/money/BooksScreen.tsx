@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExportButton } from '@/component/books/ExportButton';
 import { PeriodPicker } from '@/component/books/PeriodPicker';
-import { currentPeriod, daysOf } from '@/component/books/periods';
+import { currentPeriod, daysOf, formatDays } from '@/component/books/periods';
 import { sumOfLines } from '@/component/books/wording';
 import { Card, Divider, Footnote, QueryView, StatTile, ValueRow } from '@/component/common';
 import { formatMoney, formatNumber } from '@/utils/format';
@@ -46,13 +46,17 @@ export default function BooksScreen(): ReactNode {
             <SalesChart period={period} />
             <Card className="gap-1.5">
               {lines.map(({ line, amountKurus }) => (
-                <ValueRow key={line} label={t(`books.line.${line}`)} value={formatMoney(amountKurus)} />
+                <ValueRow
+                  key={line}
+                  label={t(line === 'food' || line === 'fares' ? `books.passedOn.${line}` : `books.line.${line}`)}
+                  value={formatMoney(amountKurus)}
+                />
               ))}
               {lines.length > 0 && <Divider className="my-1" />}
               <ValueRow total label={t('books.income')} value={formatMoney(sumOfLines(lines))} />
             </Card>
             <ExportButton
-              days={days}
+              caption={formatDays(days)}
               formats={['xlsx', 'csv', 'journal']}
               save={(format) => downloadLedger(days, format)}
             />

@@ -1,4 +1,5 @@
 import type { Days } from '@/component/books/periods';
+import { currentLanguage } from '@/i18n/language';
 import { download } from '@/services/api';
 import {
   defineMutation,
@@ -59,5 +60,11 @@ export const useReverseTransfer = defineMutation('POST /desk/ledger/transfers/:i
 export function downloadLedger(days: Days, format: 'xlsx' | 'csv' | 'journal'): Promise<void> {
   return download(`ledger-${days.from}-${days.to}.${format}`, 'GET /desk/ledger/export', {
     query: { ...days, format },
+  });
+}
+
+export function downloadBalances(format: 'xlsx' | 'csv'): Promise<void> {
+  return download(`balances.${format}`, 'GET /desk/ledger/balances/export', {
+    query: { format, language: currentLanguage() },
   });
 }

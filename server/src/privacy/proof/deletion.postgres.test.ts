@@ -70,6 +70,8 @@ test('whoever deletes their account leaves no marker, even for the holder of the
     expect(await fieldsHeld(), name).toEqual(expect.arrayContaining(heldBefore[name]));
 
     await cast[name].call('DELETE /me');
+    // A card's token stays for the moment that it takes to have the provider forget it.
+    await town.server.advance();
     expect(await fieldsHeld(), name).toEqual([]);
     expect((await refusal(cast[name].call('GET /me'))).status).toBe(401);
     await openHistories(cast, cast[name], day);

@@ -8,7 +8,7 @@ import { jobs } from '../../jobs/tables';
 import { offerTo, orderUpTo, rideUpTo } from '../../testing/journeys';
 import { near, startServer, type TestServer } from '../../testing/server';
 import { refusal } from '../../testing/user';
-import { requestsTo } from '../testing/requests';
+import { asCsv, requestsTo } from '../testing/requests';
 import { routeTable } from '../testing/route-table';
 import { UUID } from '../testing/watch';
 
@@ -34,7 +34,7 @@ async function driversRecord(kind: 'order' | 'ride', feedback?: Feedback) {
   const lines: string[] = [];
   async function note(label: string, asking: Promise<Response>) {
     const response = await asking;
-    lines.push(`${label} ${response.status} ${await response.text()}`);
+    lines.push(`${label} ${response.status} ${(await response.text()).replaceAll(`;${job.code};`, ';CODE;')}`);
   }
 
   const message = { params: { id: jobId }, body: { text: 'Merhaba' } };
@@ -61,7 +61,7 @@ async function driversRecord(kind: 'order' | 'ride', feedback?: Feedback) {
         route,
         driver.send(
           route,
-          slots.reduce((request, { fill }) => fill(request, jobId), sample()),
+          slots.reduce((request, { fill }) => fill(request, jobId), sample(asCsv)),
         ),
       );
       if (slots.some(({ name }) => name === 'cursor') && slots.length === 1)

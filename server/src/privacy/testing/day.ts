@@ -40,6 +40,16 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
     await agent.call('POST /calls/tickets/:id', { params: { id } });
   }
 
+  async function reportAndRefund(params: { id: string }) {
+    const body = { lines: [{ index: 0, qty: 1, fault: 'wrong' as const }], text: withContact(mark.word('caseText')) };
+    const { id } = await customer.call('POST /orders/:id/complaint', { params, body });
+    await customer.call('PUT /tickets/:id/photo', { params: { id }, file: await mark.photo('casePhoto') });
+    await agent.call('POST /desk/jobs/:id/remedy', {
+      params,
+      body: { remedy: 'refund', lines: body.lines, borneBy: 'restaurant' },
+    });
+  }
+
   await server.anonymous.signIn('0534 000 00 03');
   const { photoUrl } = await partner.call('PUT /partner/photo', { file: await partner.mark.photo('menuPhoto') });
   await server.anonymous.call('GET /menu-photos/:id', { params: { id: photoUrl!.split('/').at(-1)! } });
@@ -104,6 +114,7 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
     () => courier.call('POST /orders/:id/deliver', order),
     () => rider.call('POST /rides/:id/complete', ride),
     () => rider.call('POST /jobs/:id/cash-collected', ride),
+    () => reportAndRefund(order.params),
     () => server.advance(MINUTE),
     everyoneMoves,
     () => write(customer, orderId, mark.word('chatAfterJob')),

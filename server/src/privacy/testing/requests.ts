@@ -29,6 +29,8 @@ const fieldSamples: Record<string, unknown> = {
   returnUrl: 'http://127.0.0.1/app/',
 };
 
+export const asCsv = { query: { format: 'csv' } };
+
 /** What a route needs beyond that, to get past its first checks. */
 export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route, Request>> {
   const customer = caller === cast.otherCustomer ? cast.otherCustomer : cast.customer;
@@ -36,6 +38,12 @@ export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route,
     'POST /orders': { body: checkoutBody(customer, cast.otherPartner, { addressId: customer.address.id }) },
     'POST /payment-methods': { body: { cardToken: testCards.working.token } },
     'POST /jobs/:id/messages': { body: { text: 'Deneme' } },
+    'POST /desk/tariff': { body: { commissionPercent: 0 } },
+    // A workbook is compressed, which would hide a marker from the search.
+    'GET /partner/statement/export': asCsv,
+    'GET /driver/statement/export': asCsv,
+    'GET /desk/ledger/balances/export': asCsv,
+    'GET /desk/ledger/accounts/:id/statement/export': asCsv,
     'POST /ratings': { body: { stars: 1 } },
     'POST /partner/menu/import': { file: new File(['name,price\nAyran,30\n'], 'menu.csv') },
     'POST /desk/accounts/find': { body: { phone: cast.customer.phone } },

@@ -72,6 +72,7 @@ export const whoMayKnow: Record<Field, Rule> = {
   destination: theirDriver('ride', underWay),
   kitchenNote: any(owner, inTheirKitchen),
   caseText: any(owner, agents),
+  casePhoto: any(owner, agentsOnRequest('GET /desk/cases/:id/photo')),
   chatOnJob: any(
     owner,
     chatAgents,

@@ -1,5 +1,4 @@
-/** A spreadsheet would run such a CSV cell as a formula. Leading apostrophes count, so that escaping can be undone. */
-export const looksLikeFormula = /^'*[=+\-@]/;
+import { looksLikeFormula } from '../../platform/spreadsheet';
 
 export function withoutFormulaEscape(cell: string): string {
   return cell.startsWith("'") && looksLikeFormula.test(cell) ? cell.slice(1) : cell;
