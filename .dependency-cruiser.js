@@ -6,7 +6,7 @@ const features =
 
 /** So does a folder of `mobile/component/`. */
 const appFeatures =
-  'common map home privacy auth jobs addresses payments feedback chat calls support application rides food history books'.split(
+  'common map home privacy auth jobs addresses payments feedback chat calls support application rides restaurants food history books'.split(
     ' ',
   );
 /** These may import any of the features above, and not each other. */

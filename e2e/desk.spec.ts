@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { applicationUpTo } from '../server/src/testing/applicants';
 import { door, orderUpTo, rideUpTo } from '../server/src/testing/journeys';
+import { acceptLatestInvitation } from '../server/src/testing/members';
 import { follow } from './screens/links';
 import { expect, test } from './support/test';
 
@@ -86,11 +87,12 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await expect(desk.getByText('Nothing is stuck')).toBeVisible();
   expect((await customer.call('GET /orders/:id', { params })).status).toBe('cancelled');
 
-  await desk.getByRole('link', { name: 'Add a restaurant' }).click();
+  await desk.getByRole('link', { name: 'Restaurants' }).click();
+  await button(desk, 'Add a restaurant').click();
   await desk.getByLabel('Restaurant name').fill('Yeni Fırın');
   await desk.getByRole('link', { name: 'Home' }).click();
   await button(desk, 'Keep editing').click();
-  await desk.getByLabel('Partner’s mobile number').fill('0532 000 00 03');
+  await desk.getByLabel('Owner’s mobile number').fill('0532 000 00 03');
   await button(desk, /Choose where it is/).click();
   await desk.getByRole('dialog').getByRole('textbox').fill('caddebostan');
   await desk
@@ -101,6 +103,7 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await desk.getByRole('radio', { name: 'Coffee' }).click();
   await button(desk, 'Add restaurant').click();
   await expect(desk.getByText('Yeni Fırın added')).toBeVisible();
+  await acceptLatestInvitation(await server.signIn('5320000003'));
 
   await desk.getByRole('link', { name: 'Find an account' }).click();
   await desk.getByLabel('Caller’s number').fill('+90 532 000 00 03');

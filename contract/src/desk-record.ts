@@ -27,7 +27,11 @@ export const agentAction = z.enum([
   ...(['driver.suspend', 'driver.lift'] as const),
   ...(['account.find', 'account.hand_back', 'account.allow_cash'] as const),
   ...(['account.make_manager', 'account.remove_manager'] as const),
-  ...(['account.make_agent', 'account.remove_agent', 'restaurant.add'] as const),
+  ...(['account.make_agent', 'account.remove_agent'] as const),
+  ...(['restaurant.add', 'restaurant.open', 'restaurant.edit', 'restaurant.commission', 'restaurant.import'] as const),
+  ...(['restaurant.suspend', 'restaurant.lift', 'restaurant.close', 'restaurant.reopen'] as const),
+  ...(['restaurant.invite', 'restaurant.transfer', 'restaurant.withdraw', 'restaurant.remove_member'] as const),
+  ...(['category.add', 'category.change', 'category.delete'] as const),
 ]);
 export type AgentAction = z.infer<typeof agentAction>;
 

@@ -2,16 +2,14 @@ import { z } from 'zod';
 import { typedPhone } from './accounts';
 import { door } from './addresses';
 import { application, calendarDate, requirement, typedPlate } from './applications';
-import { byId, id, instant, lat, listOf, lng, note, nothing, paging, text } from './common';
+import { byId, id, instant, listOf, note, nothing, paging, text } from './common';
 import { deskAgent, recordEntry } from './desk-record';
 import { driverBar, driverStatus } from './driving';
 import { actor, alertReason, coarsePlace, party } from './jobs';
 import { limits } from './limits';
 import { orderStatus } from './orders';
-import { MIN_RADIUS_KM } from './partner';
 import { paymentStatus } from './payments';
 import { deskRefund, refundedLine, refundInput } from './refunds';
-import { category, MAX_RADIUS_KM } from './restaurants';
 import { rideStatus } from './rides';
 import { asManager, roles, type RouteTable } from './route';
 import { messageInput, ticketMessage, ticketSummary, trip } from './support';
@@ -171,16 +169,6 @@ export type DecisionInput = z.infer<typeof decisionInput>;
 
 export const phoneInput = z.object({ phone: typedPhone });
 
-export const restaurantInput = z.object({
-  name: text(80).min(1),
-  category,
-  radiusKm: z.number().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM),
-  lat,
-  lng,
-  partnerPhone: typedPhone,
-});
-export type RestaurantInput = z.infer<typeof restaurantInput>;
-
 const search = paging.extend({ q: text(limits.searchLength).default('') });
 
 const queuePaging = paging.extend({
@@ -264,13 +252,6 @@ export const deskRoutes = {
   },
   'POST /desk/accounts/hand-back': { ...onNumber, summary: 'Give a number back to the account that it had before' },
   'POST /desk/accounts/allow-cash': { ...onNumber, summary: 'Let this account pay cash again' },
-  'POST /desk/restaurants': {
-    ...asAgent,
-    summary: "Add a restaurant, and make that number's account its partner",
-    body: restaurantInput,
-    response: z.object({ id, name: z.string() }),
-    creates: true,
-  },
 
   'GET /desk/agents': { ...asAgent, summary: 'Every agent, by first name', response: listOf(deskAgent) },
   'POST /desk/agents': {

@@ -18,7 +18,7 @@ const jobChange = z.object({ id, code: z.string(), version: z.int(), audience: p
 
 /** What the server sends on `/ws`, as `{event, data}`. Each schema is an allow-list. */
 export const serverEvents = {
-  'order.status': jobChange.extend({ status: orderStatus }),
+  'order.status': jobChange.extend({ status: orderStatus, restaurantId: id.optional() }),
   'ride.status': jobChange.extend({ status: rideStatus }),
   'driver.location': fix.extend({ jobId: id }),
   'offer.new': offer,

@@ -86,6 +86,7 @@ export type CustomerOrder = z.infer<typeof customerOrder>;
 
 export const restaurantOrder = orderContents.extend({
   audience: z.literal('restaurant'),
+  restaurantId: id,
   noCutlery: z.boolean(),
   acceptedAt: instant.nullable(),
   /** Null with no courier yet, and after pickup. 0 means at the door. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { byId, id, instant, listOf, nothing } from './common';
+import { byId, id, instant, listOf, nothing, text } from './common';
+import { plainDigits } from './digits';
 import { MINUTES_A_DAY, weeklyHours } from './hours';
 import { limits } from './limits';
-import { memberRole, whichRestaurant } from './members';
+import { asMember, memberRole, memberRoutes, whichRestaurant } from './members';
 import { dishEdit, importReport, menuName, newDish, ownDish, repricing, sectionName } from './menu-editing';
 import { MAX_RADIUS_KM, restaurant } from './restaurants';
 import type { RouteTable } from './route';
@@ -18,6 +19,20 @@ export const restaurantSettings = z.object({
 });
 export type RestaurantSettings = z.infer<typeof restaurantSettings>;
 
+/** Customers find only a `listed` restaurant. A `new` one has never been switched on. Agents decide the other two. */
+export const restaurantStatus = z.enum(['new', 'listed', 'suspended', 'closed']);
+export type RestaurantStatus = z.infer<typeof restaurantStatus>;
+
+/** Each may be blank. A company's tax number has ten digits, and a sole trader's eleven. */
+export const legalDetails = z.object({
+  legalName: text(200),
+  taxNumber: text(30)
+    .overwrite((typed) => plainDigits(typed).replace(/[\s.-]/g, ''))
+    .regex(/^(?:\d{10,11})?$/),
+  address: text(300),
+});
+export type LegalDetails = z.infer<typeof legalDetails>;
+
 export const ownRestaurant = restaurant.omit({ distanceM: true, etaMinutes: true, favourite: true }).extend({
   ...restaurantSettings.shape,
   radiusKm: z.number(),
@@ -25,6 +40,9 @@ export const ownRestaurant = restaurant.omit({ distanceM: true, etaMinutes: true
   /** Two orders in a row went unanswered, so it is paused until the partner returns. */
   away: z.boolean(),
   hasLine: z.boolean(),
+  status: restaurantStatus,
+  /** Only an owner who fetches the restaurant gets these. */
+  legal: legalDetails.optional(),
 });
 export type OwnRestaurant = z.infer<typeof ownRestaurant>;
 
@@ -36,14 +54,22 @@ export type Membership = z.infer<typeof membership>;
 export const ownMenu = listOf(ownDish).extend({ version: z.int() });
 export type OwnMenu = z.infer<typeof ownMenu>;
 
-const asMember = { roles: ['partner'], query: whichRestaurant } as const;
 const onRestaurant = { ...asMember, response: ownRestaurant } as const;
 /** A menu can be large, and changes to it wait for each other. */
 const onMenu = { ...asMember, heavy: true } as const;
 const onDish = { ...onMenu, params: byId, response: ownDish } as const;
 const flag = z.stringbool().default(false);
 
+export const menuImport = {
+  summary: 'Add and update dishes from XLSX, CSV or pasted cells. With `preview`, nothing is saved.',
+  query: z.object({ preview: flag, skipProblems: flag, hideOthers: flag }),
+  uploadBytes: limits.menuFileBytes,
+  response: importReport,
+  heavy: true,
+} as const;
+
 export const partnerRoutes = {
+  ...memberRoutes,
   'GET /partner/restaurants': {
     roles: ['partner'],
     summary: 'The restaurants that I am a member of',
@@ -99,12 +125,12 @@ export const partnerRoutes = {
     response: z.object({ changed: z.int() }),
     creates: true,
   },
-  'POST /partner/menu/import': {
+  'POST /partner/menu/import': { ...asMember, ...menuImport, query: whichRestaurant.extend(menuImport.query.shape) },
+  'POST /partner/menu/copy': {
     ...onMenu,
-    summary: 'Add and update dishes from XLSX, CSV or pasted cells. With `preview`, nothing is saved.',
-    query: whichRestaurant.extend({ preview: flag, skipProblems: flag, hideOthers: flag }),
-    uploadBytes: limits.menuFileBytes,
-    response: importReport,
+    summary: 'Add and update dishes from another restaurant that I own, with their photos and choices',
+    body: z.object({ fromRestaurantId: id }),
+    response: z.object({ added: z.int(), updated: z.int() }),
   },
   'GET /partner/menu/export': {
     ...onMenu,
@@ -120,6 +146,14 @@ export const partnerRoutes = {
 export const partnerProblems = {
   restaurant_needed: 400,
   owners_only: 403,
+  last_owner: 409,
+  team_full: 409,
+  invitation_answered: 404,
+  orders_under_way: 409,
+  category_exists: 409,
+  category_in_use: 409,
+  category_unknown: 400,
+  menu_empty: 409,
   dish_exists: 409,
   menu_changed: 409,
   menu_full: 409,
@@ -137,4 +171,6 @@ export const partnerProblems = {
 export const partnerEvents = {
   /** Its menu or settings changed. Its members hear this, and every socket that has sent `restaurant.watch` for it. */
   'restaurant.changed': byId,
+  /** Something in `GET /me/invitations` changed. */
+  'invitations.changed': nothing,
 } as const;

@@ -5,19 +5,17 @@ import { queryPoint } from './geo';
 import { limits } from './limits';
 import { signedIn, type RouteTable } from './route';
 
-export const category = z.enum([
-  'kebab',
-  'coffee',
-  'burger',
-  'pide',
-  'pizza',
-  'home_cooking',
-  'breakfast',
-  'seafood',
-  'dessert',
-  'healthy',
-]);
+/** A category's id. Managers keep the list, which `GET /categories` gives. */
+export const category = z.string().regex(/^[\w-]{1,40}$/);
 export type Category = z.infer<typeof category>;
+
+const categoryName = text(30).min(1);
+export const categoryDetails = z.object({
+  id: category,
+  names: z.object({ tr: categoryName, en: categoryName }),
+  art: foodArt,
+});
+export type CategoryDetails = z.infer<typeof categoryDetails>;
 
 export const allergen = z.enum([
   'gluten',
@@ -93,6 +91,7 @@ export type RestaurantPage = z.infer<typeof restaurantPage>;
 export const restaurantSort = z.enum(['nearest', 'fastest', 'name']);
 
 export const restaurantRoutes = {
+  'GET /categories': { summary: 'The categories of restaurants', roles: signedIn, response: listOf(categoryDetails) },
   'GET /restaurants': {
     summary:
       'Open restaurants that deliver to a point. `q` searches names, categories and menus, and adds closed restaurants of that name at the end.',

@@ -7,6 +7,7 @@ import { callRoutes } from './calls';
 import { chatRoutes } from './chat';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
+import { deskRestaurantRoutes } from './desk-restaurants';
 import { drivingRoutes } from './driving';
 import { feedbackRoutes } from './feedback';
 import { geoRoutes } from './geo';
@@ -41,6 +42,7 @@ export const routes = {
   ...rideRoutes,
   ...attemptRoutes,
   ...deskRoutes,
+  ...deskRestaurantRoutes,
   ...privacyRoutes,
   ...demoRoutes,
 };

@@ -8,6 +8,7 @@ import { at } from '../../server/src/geo/testing/made-up-town';
 import { testCards } from '../../server/src/payments/sandbox/gateway';
 import { packageFile } from '../../server/src/platform/package-files';
 import { freePort } from '../../server/src/testing/free-port';
+import { acceptLatestInvitation } from '../../server/src/testing/members';
 import { postgresBin } from '../../server/src/testing/postgres-cluster';
 import { createDatabase } from '../../server/src/testing/store';
 import { refusal } from '../../server/src/testing/user';
@@ -100,7 +101,9 @@ test('from an empty database to a delivered order, a backup and a restore, as th
     body: { ...restaurant, partnerPhone: '0532 000 00 02' },
   });
   const partner = await signIn('+905320000002', 'Usta');
+  await acceptLatestInvitation(partner);
   const dish = await partner.call('POST /partner/menu/items', { body: { name: 'Kuru Fasulye', priceKurus: 14_000 } });
+  await partner.call('PATCH /partner/restaurant', { body: { switchedOn: true } });
 
   const courier = await signIn('+905320000003', 'Emre');
   const file = new File([await drawPortrait(1)], 'photo.webp');

@@ -2,6 +2,7 @@ import { policy, SECOND } from '@moto/contract/policy';
 import { expect, type Page } from '@playwright/test';
 import { applicationUpTo } from '../../server/src/testing/applicants';
 import { door, orderUpTo, placeOrder, rideUpTo } from '../../server/src/testing/journeys';
+import { join } from '../../server/src/testing/members';
 import { near, type TestServer } from '../../server/src/testing/server';
 import type { TestUser } from '../../server/src/testing/user';
 import { watchDialling } from '../support/browser';
@@ -31,6 +32,7 @@ type Tours = Record<Role, { user: TestUser; stops: Stop[] }>;
 const restaurantName = 'Tarihi Kadıköy Çarşısı Közde Dürüm ve Kebap Salonu';
 const dish = 'Közlenmiş Patlıcanlı Acılı Adana Dürüm (bol yeşillikli)';
 const message = 'Zil bozuk, bahçe kapısından girip resepsiyona bırakabilir misiniz?';
+const cook = 'Muhammed Mustafa Usta';
 const question = 'Atkımı sepette unuttum';
 
 async function aBusyDay(server: TestServer) {
@@ -44,6 +46,13 @@ async function aBusyDay(server: TestServer) {
   });
   const driver = await server.driver({ at: near(900), firstName: 'Abdurrahman' });
   const agent = await server.agent();
+  const branch = await server.partner({ name: `${restaurantName} Yeldeğirmeni`, ...near(6000) });
+  await join(branch, partner, 'owner');
+  await join(partner, await server.signIn(), 'staff', cook);
+  await partner.call('POST /partner/invitations', {
+    query: { restaurantId: partner.restaurant.id },
+    body: { phone: customer.phone, name: 'Akşam vardiyası', role: 'staff' },
+  });
   const address = await customer.call('POST /addresses', { body: { ...door, label: 'Anneannemin evi' } });
 
   const blocked = await server.driver({ at: near(10) });
@@ -92,6 +101,7 @@ async function aBusyDay(server: TestServer) {
 export async function prepareTours(server: TestServer): Promise<Tours> {
   const day = await aBusyDay(server);
   const { partner, order, pastOrder, pastRide, ticket, application, money } = day;
+  const restaurant = { id: partner.restaurant.id };
   const addDish = (page: Page) => page.getByTestId('dish').first().getByRole('button').last().click();
   const tickFirstLine = (page: Page) => page.getByRole('checkbox').first().click();
   const openDrawer = async (page: Page, say: Say) => {
@@ -109,8 +119,8 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
     partner: {
       user: partner,
       stops: [
-        { screen: 'PartnerHome', shows: dish },
-        { screen: 'PartnerMenu', shows: dish },
+        { screen: 'PartnerHome', shows: dish, opens: [/^More for #/, /^Switch restaurant/] },
+        { screen: 'PartnerMenu', shows: dish, opens: ['Copy the menu from…'] },
         { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price', opens: ['Delete dish'] },
         { screen: 'PartnerNewDish', shows: 'Price' },
         { screen: 'PartnerImport', shows: 'CSV' },
@@ -118,7 +128,8 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'PartnerOrder', params: money.faultyOrder.params, shows: 'Commission given back' },
         { screen: 'PartnerStatement', shows: pastOrder.code, opens: ['Export'] },
         { screen: 'Chat', params: order.params, shows: message, opens: ['We’re out of…'] },
-        { screen: 'PartnerSettings', shows: '3.0 km' },
+        { screen: 'PartnerSettings', shows: '3.0 km', opens: ['Leave this restaurant'] },
+        { screen: 'PartnerTeam', shows: cook, opens: ['Invite someone'] },
         { screen: 'PartnerHours', shows: 'Save' },
       ],
     },
@@ -157,6 +168,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'NewTicket', shows: 'Lost item' },
         { screen: 'Ticket', params: { id: ticket.id }, shows: question },
         { screen: 'Profile', shows: 'First name', opens: ['Sign out on all devices'] },
+        { screen: 'Invitations', shows: 'Staff work the Orders board' },
         { screen: 'DemoPosition', shows: 'Moda Caddesi' },
       ],
     },
@@ -179,7 +191,17 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'LedgerAccount', params: money.account, shows: pastOrder.code, opens: ['Record a hand-in'] },
         { screen: 'Tariff', shows: 'Earlier changes' },
         { screen: 'FindAccount', shows: 'Caller’s number' },
+        { screen: 'DeskRestaurants', shows: restaurantName },
+        {
+          screen: 'DeskRestaurants',
+          params: restaurant,
+          shows: cook,
+          opens: ['Transfer to a new owner', 'Close down'],
+        },
         { screen: 'AddRestaurant', shows: 'Restaurant name' },
+        { screen: 'EditRestaurant', params: restaurant, shows: 'Restaurant name' },
+        { screen: 'LoadMenu', params: restaurant, shows: 'CSV' },
+        { screen: 'Categories', shows: 'Ev yemeği', opens: ['Add a category'] },
         { screen: 'Agents', shows: 'Their mobile number' },
         { screen: 'AgentRecord', shows: 'Opened a job' },
         { screen: 'AgentHome', shows: 'Escalations', act: openDrawer },

@@ -11,11 +11,20 @@ const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered:
 const restaurant = {
   ...{ id: uuid(2), name: 'Deneme Dürüm', category: 'kebab' as const, area: 'Caferağa', ...KADIKOY, radiusKm: 3 },
   ...{ art: 'burrito' as const, photoUrl: null, coverArt: [], open: true, opensAt: null, switchedOn: true, hours: [] },
-  ...{ preparationMinutes: 10, pausedUntil: null, away: false, hasLine: false },
+  ...{ preparationMinutes: 10, pausedUntil: null, away: false, hasLine: false, status: 'listed' as const },
 };
 
 const placed: RestaurantOrder = {
-  ...{ id: uuid(3), code: 'K7M4', version: 1, kind: 'order', audience: 'restaurant', status: 'placed', calls: [] },
+  ...{
+    id: uuid(3),
+    code: 'K7M4',
+    version: 1,
+    kind: 'order',
+    audience: 'restaurant',
+    restaurantId: restaurant.id,
+    status: 'placed',
+    calls: [],
+  },
   ...{
     createdAt: inMinutes(0),
     answerBy: inMinutes(5),

@@ -16,6 +16,7 @@ import { jobs } from '@/component/jobs/screens';
 import { partner, type PartnerScreens } from '@/component/partner/screens';
 import { payments, type PaymentsScreens } from '@/component/payments/screens';
 import { privacy, type PrivacyScreens } from '@/component/privacy/screens';
+import { restaurants, type RestaurantsScreens } from '@/component/restaurants/screens';
 import { rides, type RidesScreens } from '@/component/rides/screens';
 import { support, type SupportScreens } from '@/component/support/screens';
 
@@ -35,6 +36,7 @@ type EveryScreen = { Home: NavigatorScreenParams<HomeTabs> | undefined } & HomeT
   PartnerScreens &
   PaymentsScreens &
   PrivacyScreens &
+  RestaurantsScreens &
   RidesScreens &
   SupportScreens;
 
@@ -51,6 +53,7 @@ export const everyonesFeatures: Feature[] = [
   auth,
   jobs,
   food,
+  restaurants,
   rides,
   history,
   addresses,

@@ -13,6 +13,7 @@ import * as food from './texts/food';
 import * as history from './texts/history';
 import * as home from './texts/home';
 import * as jobs from './texts/jobs';
+import * as members from './texts/members';
 import * as partner from './texts/partner';
 import * as payments from './texts/payments';
 import * as privacy from './texts/privacy';
@@ -35,6 +36,7 @@ const features = {
   driver,
   application,
   partner,
+  members,
   calls,
   chat,
   feedback,

@@ -98,8 +98,10 @@ export function usePagedQuery<Key extends Route>(
   });
 }
 
-/** What a mutation does to the cache. The feature's `queries.ts` decides this. */
+/** What a mutation adds to its request and does to the cache. The feature's `queries.ts` decides this. */
 interface CacheUpdate<Key extends Route> {
+  /** Query parameters that go with every request, such as which restaurant it is for. */
+  scope?: () => object;
   /** Stores the answer, before the screen's `onSuccess` runs. */
   store?: (answer: ResponseOf<Key>) => void;
   /** Runs once the server has answered, with a refusal too: a refusal often means that the app was out of date. */
@@ -123,9 +125,10 @@ function useApiMutation<Key extends Route>(
   const undecided = useRef(new Map<string, Attempt>());
   return useMutation<ResponseOf<Key>, ApiError, Call<Key>>({
     mutationFn: (request) => {
+      const query = { ...update.scope?.(), ...(request as { query?: object }).query };
       const attempt = attemptAt(request, undecided.current.get(requestHash(request)));
       undecided.current.set(attempt.request, attempt);
-      return call(route, { idempotencyKey: attempt.idempotencyKey, ...request });
+      return call(route, { idempotencyKey: attempt.idempotencyKey, ...request, query });
     },
     onSuccess: (data, request) => {
       update.store?.(data);

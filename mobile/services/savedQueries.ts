@@ -16,9 +16,10 @@ interface Query {
 
 const isCustomerView = ({ state }: Query): boolean => (state.data as { audience?: string }).audience === 'customer';
 
-/** All that may be written to the device: the prices, the user's own addresses, and their history as a customer. */
+/** All that may be written to the device: the prices and categories, the user's own addresses, and their history as a customer. */
 const allowed: Partial<Record<Route, (query: Query) => boolean>> = {
   'GET /tariff': () => true,
+  'GET /categories': () => true,
   'GET /addresses': () => true,
   'GET /orders': ({ queryKey }) => (queryKey[1] as { query?: { as?: string } }).query?.as === 'customer',
   'GET /orders/:id': isCustomerView,

@@ -9,7 +9,7 @@ import { registerBooks } from './books/routes';
 import { endDutyAtSignOut } from './calls/duty';
 import { registerCalls } from './calls/routes';
 import type { CallBackServices } from './calls/services';
-import { followJobWithCalls } from './calls/sessions';
+import { endCallsOfMember, followJobWithCalls } from './calls/sessions';
 import type { CallSettings } from './calls/settings';
 import { registerChat } from './chat/routes';
 import { recordCallBack } from './desk/record';
@@ -45,6 +45,7 @@ import { checkInstallation } from './platform/installation';
 import { restoreStanding } from './privacy/erase';
 import { registerPrivacy } from './privacy/routes';
 import { registerRestaurants } from './restaurants/routes';
+import type { TeamServices } from './restaurants/team/team';
 import { rideDispatch } from './rides/dispatching';
 import { recordTracks } from './rides/meter';
 import { registerRides } from './rides/routes';
@@ -65,7 +66,7 @@ export interface AppOptions
   demo: DemoTown | null;
 }
 
-export type Services = SignInServices & BookingServices & CallBackServices;
+export type Services = SignInServices & TeamServices & BookingServices & CallBackServices;
 
 export interface App extends Host {
   services: Services;
@@ -79,6 +80,7 @@ function createServices(options: AppOptions): Services {
     tariffs: new TariffCache(store.bus),
     onAccountCreated: restoreStanding,
     signOutListeners: [endShiftAtSignOut, endDutyAtSignOut],
+    onMemberRemoved: endCallsOfMember,
     onCallBack: recordCallBack,
     hasBlocked,
     // Money first: dispatch frees a driver only when no cash is left to confirm.

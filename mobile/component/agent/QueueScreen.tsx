@@ -8,7 +8,7 @@ import type { PagedQuery } from '@/services/queries';
 import { useWide } from '@/utils/useWide';
 import { DeskScreen } from './DeskScreen';
 
-type QueueProps = ScreenProps<'Escalations' | 'StuckJobs' | 'Applications'>;
+type QueueProps = ScreenProps<'Escalations' | 'StuckJobs' | 'Applications' | 'DeskRestaurants'>;
 
 export interface QueueCardProps<Item> {
   item: Item;

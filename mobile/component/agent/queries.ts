@@ -12,7 +12,7 @@ import { refresh } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
 
 /** Events are only hints, so whatever an agent has open is also fetched on a timer. */
-const polling = { refetchInterval: policy.jobs.refetchMs };
+export const polling = { refetchInterval: policy.jobs.refetchMs };
 
 export function useDeskCounts(): QueryOf<'GET /desk/counts'> {
   return useApiQuery('GET /desk/counts', {}, polling);
@@ -26,12 +26,14 @@ const deskRoutes = [
   'GET /desk/jobs/:id',
   'GET /desk/drivers',
   'GET /desk/drivers/:id',
+  'GET /desk/restaurants',
+  'GET /desk/restaurants/:id',
   'GET /desk/agents',
   'GET /desk/record',
 ] as const;
 
 /** A case shows its job and a job its driver, so one change can outdate any queue. Only what is on screen is fetched. */
-async function refreshDesk(): Promise<void> {
+export async function refreshDesk(): Promise<void> {
   await Promise.all(deskRoutes.map((route) => refresh(route)));
 }
 
@@ -87,7 +89,6 @@ export const useLiftSuspension = defineMutation('POST /desk/drivers/:id/lift', {
 export const useFindAccount = defineMutation('POST /desk/accounts/find');
 export const useRestoreAccount = defineMutation('POST /desk/accounts/hand-back');
 export const useAllowCashForAccount = defineMutation('POST /desk/accounts/allow-cash');
-export const useAddRestaurant = defineMutation('POST /desk/restaurants');
 
 export function useAgents(): QueryOf<'GET /desk/agents'> {
   return useApiQuery('GET /desk/agents', {});

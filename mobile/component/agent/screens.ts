@@ -12,7 +12,11 @@ export type AgentScreens = {
   StuckJobs: Queue;
   Applications: Queue;
   FindAccount: undefined;
+  DeskRestaurants: Queue;
   AddRestaurant: undefined;
+  EditRestaurant: { id: string };
+  LoadMenu: { id: string };
+  Categories: undefined;
   Agents: undefined;
   AgentRecord: undefined;
   Books: undefined;
@@ -28,7 +32,11 @@ export const agent: Feature<AgentScreens> = {
     StuckJobs: screen('desk/stuck', () => import('./jobs/StuckJobsScreen')),
     Applications: screen('desk/applications', () => import('./drivers/ApplicationsScreen')),
     FindAccount: screen('desk/find', () => import('./accounts/FindAccountScreen')),
-    AddRestaurant: screen('desk/add-restaurant', () => import('./accounts/AddRestaurantScreen')),
+    DeskRestaurants: screen('desk/restaurants', () => import('./restaurants/RestaurantsScreen')),
+    AddRestaurant: screen('desk/add-restaurant', () => import('./restaurants/AddRestaurantScreen')),
+    EditRestaurant: screen('desk/restaurants/:id/edit', () => import('./restaurants/EditRestaurantScreen')),
+    LoadMenu: screen('desk/restaurants/:id/menu', () => import('./restaurants/LoadMenuScreen')),
+    Categories: screen('desk/categories', () => import('./restaurants/CategoriesScreen')),
     Agents: screen('desk/agents', () => import('./team/AgentsScreen')),
     Books: screen('desk/books', () => import('./money/BooksScreen')),
     Balances: screen('desk/balances', () => import('./money/BalancesScreen')),

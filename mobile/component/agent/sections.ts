@@ -19,7 +19,7 @@ export const queues: (Section & { count: keyof DeskCounts })[] = [
 ];
 const tools: Section[] = [
   { screen: 'FindAccount', icon: 'search-outline', art: 'search' },
-  { screen: 'AddRestaurant', icon: 'restaurant-outline', art: 'cook' },
+  { screen: 'DeskRestaurants', icon: 'restaurant-outline', art: 'cook' },
   { screen: 'Agents', icon: 'people-outline', art: 'phone' },
   { screen: 'AgentRecord', icon: 'eye-outline', art: 'shield' },
 ];
@@ -27,6 +27,7 @@ const managerTools: Section[] = [
   { screen: 'Books', icon: 'bar-chart-outline', art: 'receipt' },
   { screen: 'Balances', icon: 'wallet-outline', art: 'cash' },
   { screen: 'Tariff', icon: 'pricetags-outline', art: 'clipboard' },
+  { screen: 'Categories', icon: 'grid-outline', art: 'pizza' },
 ];
 
 export function toolsFor(manager: boolean): Section[] {

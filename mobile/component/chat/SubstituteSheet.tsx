@@ -29,7 +29,7 @@ export function SubstituteSheet({ orderId, onClose }: { orderId: string; onClose
   const [typed, setTyped] = useState('');
   const soldOut = chosen ?? (ordered.data?.length === 1 ? ordered.data[0] : undefined);
   const instead = typed.trim();
-  const suggestions = (useDishesOnSale().data ?? [])
+  const suggestions = (useDishesOnSale(orderId).data ?? [])
     .filter((name) => name !== soldOut && fold(name).includes(fold(instead)))
     .slice(0, MOST_SUGGESTIONS);
   const ask = (): void => {

@@ -63,11 +63,12 @@ export function useOrderedDishes(id: string): ApiQuery<string[]> {
   );
 }
 
-/** The names of the dishes that the kitchen has on sale. */
-export function useDishesOnSale(): ApiQuery<string[]> {
+/** The names of the dishes that an order's kitchen has on sale. */
+export function useDishesOnSale(id: string): ApiQuery<string[]> {
+  const order = useApiQuery('GET /orders/:id', { params: { id } }).data;
   return useApiQuery(
     'GET /partner/menu',
-    {},
+    order?.audience === 'restaurant' ? { query: { restaurantId: order.restaurantId } } : null,
     {
       select: ({ items }) => [
         ...new Set(items.filter((dish) => dish.available && !dish.soldOutToday).map(({ name }) => name)),

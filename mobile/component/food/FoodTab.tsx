@@ -9,6 +9,7 @@ import { EmptyState, PagedList, SectionTitle, Skeleton, type EmptyProps } from '
 import { ListSheet } from '@/component/home/ListSheet';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { useGreeting } from '@/component/home/useGreeting';
+import { InvitationBanner } from '@/component/restaurants/InvitationBanner';
 import { goTo } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
 import { useCramped } from '@/utils/useCramped';
@@ -53,6 +54,7 @@ function Notices(): ReactNode {
     <>
       {!delivery.byHand && <LocationBanner onSearch={chooseAddress} />}
       <UnderWay />
+      <InvitationBanner />
       <AddressWarning delivery={delivery} />
     </>
   );

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useUnreadThreads } from '@/component/chat/queries';
 import { Banner, Button, LinkButton } from '@/component/common';
+import { InvitationBanner } from '@/component/restaurants/InvitationBanner';
+import { useInvitations } from '@/component/restaurants/queries';
 import { goTo, goToDesk } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
-import { useBoard, useOwnMenu, useOwnRestaurant, useResumeOrders, useUpdateRestaurant } from './queries';
+import { useBoard, useIsOwner, useOwnMenu, useOwnRestaurant, useResumeOrders, useUpdateRestaurant } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
 /** Each reason why the kitchen might miss an order or a message. They scroll, so that large text leaves the orders room. */
@@ -13,12 +15,15 @@ export function DeskBanners(): ReactNode {
   const { t } = useTranslation();
   const silent = useObservable(soundBlocked);
   const stale = useBoard().isRefetchError;
-  const { away, switchedOn } = useOwnRestaurant().data ?? {};
+  const { away, switchedOn, status } = useOwnRestaurant().data ?? {};
+  const barred = status === 'suspended' || status === 'closed';
+  const invited = Boolean(useInvitations().data?.items.length);
+  const isOwner = useIsOwner();
   const switchOn = useUpdateRestaurant();
   const resume = useResumeOrders();
   const unread = useUnreadThreads().filter(({ from }) => from === 'customer');
   const { height } = useWindowDimensions();
-  if (!silent && !stale && switchedOn !== false && !away && unread.length === 0) return null;
+  if (!silent && !stale && switchedOn !== false && !away && !barred && !invited && unread.length === 0) return null;
   return (
     <ScrollView style={{ maxHeight: height / 3 }} contentContainerClassName="gap-2">
       {silent && (
@@ -30,15 +35,26 @@ export function DeskBanners(): ReactNode {
         />
       )}
       {stale && <Banner tone="danger" icon="cloud-offline" title={t('partner.board.stale')} />}
-      {switchedOn === false && (
+      {barred && (
+        <Banner
+          tone="danger"
+          icon="eye-off"
+          title={t(`members.hidden.${status}`)}
+          body={t('members.hiddenBody')}
+          trailing={<LinkButton label={t('support.title')} onPress={() => goTo('Support')} />}
+        />
+      )}
+      {switchedOn === false && !barred && (
         <Banner
           icon="moon"
-          title={t('partner.off.title')}
+          title={t(status === 'new' ? 'members.hidden.new' : 'partner.off.title')}
           trailing={
-            <LinkButton
-              label={t('partner.off.switchOn')}
-              onPress={() => switchOn.mutate({ body: { switchedOn: true } })}
-            />
+            isOwner && (
+              <LinkButton
+                label={t('partner.off.switchOn')}
+                onPress={() => switchOn.mutate({ body: { switchedOn: true } })}
+              />
+            )
           }
         />
       )}
@@ -61,6 +77,7 @@ export function DeskBanners(): ReactNode {
           trailing={<LinkButton label={t('chat.read')} onPress={() => goTo('Chat', { id: job.id })} />}
         />
       ))}
+      <InvitationBanner />
     </ScrollView>
   );
 }
@@ -68,7 +85,8 @@ export function DeskBanners(): ReactNode {
 /** A new restaurant's first step. */
 export function EmptyMenuBanner(): ReactNode {
   const { t } = useTranslation();
-  if (useOwnMenu().data?.items.length !== 0) return null;
+  const isOwner = useIsOwner();
+  if (useOwnMenu().data?.items.length !== 0 || !isOwner) return null;
   return (
     <Banner
       icon="book"

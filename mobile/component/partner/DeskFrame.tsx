@@ -1,41 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DishPicture, IconButton, PINNED_TEXT_SCALE, Screen, Segmented, Text } from '@/component/common';
+import { IconButton, Screen, Segmented } from '@/component/common';
 import { goToDesk, openDrawer } from '@/services/navigation';
 import { useWide } from '@/utils/useWide';
 import { DeskBanners } from './DeskBanners';
+import { Nameplate } from './Nameplate';
 import { PauseButton } from './PauseButton';
-import { useOwnRestaurant } from './queries';
 import { trySound } from './ringing/state';
 import { WaitingBar } from './WaitingBar';
-import { openingWords } from './wording';
 
 const tabs = ['PartnerHome', 'PartnerMenu', 'PartnerHistory', 'PartnerSettings'] as const;
-
-function Nameplate(): ReactNode {
-  const { t } = useTranslation();
-  const restaurant = useOwnRestaurant().data;
-  const wide = useWide();
-  return (
-    <>
-      {wide && restaurant && <DishPicture picture={restaurant} size={44} />}
-      <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-          {restaurant?.name ?? t('partner.title')}
-        </Text>
-        {restaurant && (
-          <View className="flex-row items-center gap-1.5">
-            <View className={`h-2 w-2 rounded-full ${restaurant.open ? 'bg-success' : 'bg-danger'}`} />
-            <Text variant="small" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="shrink">
-              {openingWords(restaurant)}
-            </Text>
-          </View>
-        )}
-      </View>
-    </>
-  );
-}
 
 interface Props {
   tab: (typeof tabs)[number];

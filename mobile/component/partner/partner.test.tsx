@@ -16,7 +16,13 @@ const now = new Date().toISOString();
 const picture = { art: 'burrito', photoUrl: null } as const;
 const restaurant: OwnRestaurant = {
   ...{ ...picture, ...KADIKOY, id: uuid(10), name: 'Deneme Dürüm', category: 'kebab', area: '', coverArt: [] },
-  ...{ radiusKm: 3, preparationMinutes: 15, hours: [{ day: 0, from: 600, to: 120 }], hasLine: false },
+  ...{
+    radiusKm: 3,
+    preparationMinutes: 15,
+    hours: [{ day: 0, from: 600, to: 120 }],
+    hasLine: false,
+    status: 'listed' as const,
+  },
   ...{ open: true, opensAt: null, switchedOn: true, pausedUntil: null, away: false },
 };
 const dish = { ...picture, id: uuid(11), section: '', name: 'Tavuk Dürüm', description: '', priceKurus: 12_000 };
@@ -26,7 +32,15 @@ const menu: OwnMenu = {
 };
 const order: RestaurantOrder = {
   ...{ id: uuid(12), code: 'K7M4', version: 1, createdAt: now, endedAt: null, calls: [], answerBy: now },
-  ...{ kind: 'order', audience: 'restaurant', status: 'placed', note: '', noCutlery: true, delayMinutes: 0 },
+  ...{
+    kind: 'order',
+    audience: 'restaurant',
+    restaurantId: restaurant.id,
+    status: 'placed',
+    note: '',
+    noCutlery: true,
+    delayMinutes: 0,
+  },
   ...{ subtotalKurus: 12_000, deliveryFeeKurus: 1500, totalKurus: 13_500, needsAcknowledgement: false, refunds: [] },
   ...{ foodDueAt: null, readyAt: null, acceptedAt: null, endReason: null, courierMinutes: null },
   items: [
@@ -42,7 +56,13 @@ const order: RestaurantOrder = {
   ],
 };
 const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered: 0, salesKurus: 0, lost: 0 } });
-const answers = { 'GET /partner/restaurant': restaurant, 'GET /partner/menu': menu, 'GET /partner/board': boardOf() };
+const memberships = listOf({ ...restaurant, role: 'owner' as const });
+const answers = {
+  'GET /partner/restaurants': memberships,
+  'GET /partner/restaurant': restaurant,
+  'GET /partner/menu': menu,
+  'GET /partner/board': boardOf(),
+};
 
 test('the board keeps the screen awake, and rings until the order is accepted', async () => {
   const accepted = { ...order, status: 'accepted', version: 2, acceptedAt: now, foodDueAt: now } as const;
@@ -82,6 +102,7 @@ test('the food that is due first leads its lane, and a switched-off kitchen open
         readyAt: now,
         courierMinutes: 0,
       }),
+      'GET /partner/restaurants': memberships,
       'PATCH /partner/restaurant': restaurant,
     },
   });

@@ -1,9 +1,10 @@
 import type { ServerEventData } from '@moto/contract/events';
 import { t } from 'i18next';
 import { lazyPart, screen, type Feature } from '@/component/feature';
-import { goToDesk, isWatching } from '@/services/navigation';
+import { chooseBranch } from '@/services/branchChoice';
+import { goToDesk, isShowing, isWatching } from '@/services/navigation';
 import type { Notice } from '@/services/toast';
-import { partnerUpdates, useWaitingCount } from './queries';
+import { getBranch, partnerUpdates, useWaitingCount } from './queries';
 
 export type PartnerScreens = {
   PartnerHome: undefined;
@@ -13,14 +14,24 @@ export type PartnerScreens = {
   PartnerStatement: undefined;
   PartnerSettings: undefined;
   PartnerHours: undefined;
+  PartnerTeam: undefined;
   PartnerImport: undefined;
   PartnerNewDish: undefined;
   PartnerDish: { id: string };
 };
 
-function orderNotice({ audience, action, code }: ServerEventData<'order.status'>): Notice | null {
-  if (audience !== 'restaurant' || action !== 'request' || isWatching('PartnerHome')) return null;
-  return { title: t('partner.board.newOrder', { code }), open: () => goToDesk('PartnerHome') };
+function orderNotice({ audience, action, code, restaurantId }: ServerEventData<'order.status'>): Notice | null {
+  if (audience !== 'restaurant' || action !== 'request') return null;
+  const title = t('partner.board.newOrder', { code });
+  const branch = getBranch(restaurantId);
+  if (!branch || branch === getBranch())
+    return isWatching('PartnerHome') ? null : { title, open: () => goToDesk('PartnerHome') };
+  // A form that is open would be saved to the other branch, so only the board switches on a tap.
+  return {
+    title,
+    body: branch.name,
+    open: () => (isShowing('PartnerHome') ? chooseBranch(branch.id) : goToDesk('PartnerHome')),
+  };
 }
 
 export const partner: Feature<PartnerScreens> = {
@@ -32,7 +43,8 @@ export const partner: Feature<PartnerScreens> = {
     PartnerStatement: screen('kitchen/statement', () => import('./history/StatementScreen')),
     PartnerSettings: screen('kitchen/settings', () => import('./settings/SettingsScreen')),
     PartnerHours: screen('kitchen/hours', () => import('./settings/HoursScreen')),
-    PartnerImport: screen('kitchen/import', () => import('./importing/ImportScreen')),
+    PartnerTeam: screen('kitchen/team', () => import('./settings/TeamScreen')),
+    PartnerImport: screen('kitchen/import', () => import('./menu/ImportScreen')),
     PartnerNewDish: screen('kitchen/new-dish', () => import('./menu/DishScreen')),
     PartnerDish: screen('kitchen/dishes/:id', () => import('./menu/DishScreen')),
   },

@@ -3,8 +3,9 @@ import type { OwnRestaurant } from '@moto/contract/partner';
 import { t } from 'i18next';
 import { formatDateTime, formatMoney, formatTime } from '@/utils/format';
 
-export function openingWords({ open, switchedOn, away, pausedUntil, opensAt }: OwnRestaurant): string {
+export function openingWords({ open, status, switchedOn, away, pausedUntil, opensAt }: OwnRestaurant): string {
   if (open) return t('partner.state.open');
+  if (status !== 'listed') return t(`members.hidden.${status}`);
   if (!switchedOn) return t('partner.state.off');
   if (away) return t('partner.state.away');
   // A pause that ends outside the hours does not end in an opening.

@@ -1,5 +1,6 @@
 import * as drivers from './agent/drivers';
 import * as jobs from './agent/jobs';
+import * as restaurants from './agent/restaurants';
 import * as team from './agent/team';
 
 export const en = {
@@ -11,6 +12,8 @@ export const en = {
     StuckJobs: 'Stuck jobs',
     Applications: 'Applications',
     FindAccount: 'Find an account',
+    DeskRestaurants: 'Restaurants',
+    Categories: 'Categories',
     AddRestaurant: 'Add a restaurant',
     Agents: 'Agents',
     AgentRecord: 'Activity record',
@@ -92,18 +95,7 @@ export const en = {
     handBackEffect:
       'Do this only once you are sure that the caller is its owner. The present account is signed out, and the number opens the earlier one.',
   },
-  addRestaurant: {
-    intro: 'Its partner signs in with the number you enter, then adds the menu and hours.',
-    name: 'Restaurant name',
-    phone: 'Partner’s mobile number',
-    address: 'Address',
-    chooseAddress: 'Choose where it is',
-    radius: 'Delivery radius (km)',
-    category: 'Category',
-    submit: 'Add restaurant',
-    done: '{{name}} added',
-    doneBody: 'Its partner can sign in now.',
-  },
+  restaurants: restaurants.en,
   problems: {
     own_case: 'You are part of this, so another agent must handle it.',
     last_manager: 'The last manager can’t leave. Make another agent a manager first, and have them sign in.',
@@ -121,6 +113,8 @@ export const tr: typeof en = {
     StuckJobs: 'Takılan işler',
     Applications: 'Başvurular',
     FindAccount: 'Hesap bul',
+    DeskRestaurants: 'Restoranlar',
+    Categories: 'Kategoriler',
     AddRestaurant: 'Restoran ekle',
     Agents: 'Temsilciler',
     AgentRecord: 'İşlem geçmişi',
@@ -202,18 +196,7 @@ export const tr: typeof en = {
     handBackEffect:
       'Bunu yalnızca arayanın hesabın sahibi olduğundan eminseniz yapın. Şimdiki hesabın oturumu kapanır ve numara önceki hesabı açar.',
   },
-  addRestaurant: {
-    intro: 'İşletmeci, yazdığınız numarayla giriş yapar, ardından menüyü ve saatleri ekler.',
-    name: 'Restoran adı',
-    phone: 'İşletmecinin cep telefonu',
-    address: 'Adres',
-    chooseAddress: 'Yerini seçin',
-    radius: 'Teslimat yarıçapı (km)',
-    category: 'Kategori',
-    submit: 'Restoranı ekle',
-    done: '{{name}} eklendi',
-    doneBody: 'İşletmeci artık giriş yapabilir.',
-  },
+  restaurants: restaurants.tr,
   problems: {
     own_case: 'Bu konunun tarafı olduğunuz için başka bir temsilci ilgilenmeli.',
     last_manager: 'Son yönetici ayrılamaz. Önce başka bir temsilciyi yönetici yapın ve giriş yapmasını bekleyin.',

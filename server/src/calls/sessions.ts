@@ -1,12 +1,14 @@
 import type { CallSession } from '@moto/contract/calls';
 import type { Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
-import { and, eq, gt, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { hashesOf } from '../accounts/phones/directory';
 import type { JobListener } from '../jobs/services';
+import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
+import type { MemberRow } from '../restaurants/tables';
 import { callableUntil } from './options';
 import { callHolds, callSessions, type Hold, type Session } from './tables';
 
@@ -53,6 +55,23 @@ export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now(
     .update(callSessions)
     .set({ endsAt })
     .where(and(which, isLive(s.clock.now())));
+}
+
+/** Someone who leaves a restaurant can no longer reach its customers and couriers, nor be reached by them. */
+export function endCallsOfMember(tx: Platform, { restaurantId, userId }: MemberRow): Promise<void> {
+  const theirs = tx.db
+    .select({ id: callHolds.sessionId })
+    .from(callHolds)
+    .innerJoin(jobs, eq(jobs.id, callSessions.jobId))
+    .where(
+      and(
+        eq(callHolds.sessionId, callSessions.id),
+        eq(callHolds.userId, userId),
+        eq(callHolds.side, 'restaurant'),
+        eq(jobs.restaurantId, restaurantId),
+      ),
+    );
+  return endSessions(tx, exists(theirs));
 }
 
 export function sessionView(s: Platform, { id, proxyNumber, endsAt }: Session): CallSession {

@@ -1,9 +1,9 @@
-import type { AccountServices } from '../accounts/services';
 import type { DispatchServices } from '../dispatch/services';
 import { drivers } from '../drivers/tables';
 import type { GeoServices } from '../geo/geo';
 import { jobs } from '../jobs/tables';
 import type { Host } from '../platform/host';
+import type { TeamServices } from '../restaurants/team/team';
 import { registerAccountTools } from './account-routes';
 import { registerAgents } from './agent-routes';
 import { registerCases } from './case-routes';
@@ -13,9 +13,10 @@ import { driversFor } from './drivers';
 import { registerStuckJobs } from './job-routes';
 import { stuckJobsFor } from './jobs';
 import { registerLedger } from './ledger-routes';
+import { registerCategoryTools, registerRestaurantTools } from './restaurant-routes';
 import { registerTariffChanges } from './tariff-routes';
 
-export function registerDesk(host: Host, s: AccountServices & DispatchServices & GeoServices): void {
+export function registerDesk(host: Host, s: TeamServices & DispatchServices & GeoServices): void {
   host.api.route('GET /desk/counts', async ({ caller }) => ({
     escalations: await countCases(s, casesFor(caller.id, 'all')),
     applications: await s.db.$count(drivers, driversFor(caller.id, 'waiting')),
@@ -25,6 +26,8 @@ export function registerDesk(host: Host, s: AccountServices & DispatchServices &
   registerStuckJobs(host, s);
   registerDriverFiles(host, s);
   registerAccountTools(host, s);
+  registerRestaurantTools(host, s);
+  registerCategoryTools(host, s);
   registerAgents(host, s);
   registerTariffChanges(host, s);
   registerLedger(host, s);

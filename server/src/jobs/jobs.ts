@@ -97,11 +97,19 @@ export function coarsePlaceAt({ geo }: GeoServices, exact: Point): CoarsePlace {
 }
 
 export function announce(s: Platform, job: Job, action: JobAction): void {
-  const { id, code, status } = job;
+  const { id, code, status, restaurantId } = job;
   for (const audience of audienceOf[action]) {
     const version = job.versions[audience];
     const partyId = partyIdOf(job, audience);
-    const data = { id, code, version, status, action, audience } as ServerEventData<`${Job['kind']}.status`>;
+    const data = {
+      id,
+      code,
+      version,
+      status,
+      action,
+      audience,
+      restaurantId,
+    } as ServerEventData<`${Job['kind']}.status`>;
     if (partyId) publish(s, partyId, `${job.kind}.status`, data);
   }
 }

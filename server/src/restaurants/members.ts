@@ -68,7 +68,7 @@ export async function memberRestaurant(s: Platform, request: MemberRequest, need
 /** Also makes the account a partner. Someone who is a member already takes the new role. */
 export function addMember(
   s: Platform,
-  member: Pick<MemberRow, 'restaurantId' | 'userId' | 'role' | 'name'>,
+  member: Pick<MemberRow, 'restaurantId' | 'userId' | 'role' | 'name'> & { id?: string },
 ): Promise<void> {
   return transact(s, async (tx) => {
     await grantRole(tx, member.userId, 'partner');

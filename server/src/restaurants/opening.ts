@@ -1,3 +1,4 @@
+import type { RestaurantStatus } from '@moto/contract/partner';
 import { and, eq, gt, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Platform } from '../platform/platform';
 import { firstOpenMoment, minuteOfWeek } from './hours';
@@ -11,18 +12,19 @@ export function isAway(restaurant: RestaurantRow): boolean {
   return restaurant.unansweredInARow >= UNANSWERED_BEFORE_PAUSE;
 }
 
-/** Customers can find it, whether it is open or not. */
-export function isListed({ published, suspended, closed }: RestaurantRow): boolean {
-  return published && !suspended && !closed;
+export function statusOf({ published, suspended, closed }: RestaurantRow): RestaurantStatus {
+  if (closed) return 'closed';
+  if (suspended) return 'suspended';
+  return published ? 'listed' : 'new';
 }
 
-/** `isListed`, for a query. */
+/** The status `listed`, for a query. */
 export const listed = sql`${restaurants.published} and not ${restaurants.suspended} and not ${restaurants.closed}`;
 
 /** `now` itself while it is open. Null when opening is up to the partner. */
 export function opensAt(restaurant: RestaurantRow, now: Date): Date | null {
   const { switchedOn, pausedUntil, hours } = restaurant;
-  if (!switchedOn || !isListed(restaurant) || isAway(restaurant)) return null;
+  if (!switchedOn || statusOf(restaurant) !== 'listed' || isAway(restaurant)) return null;
   return firstOpenMoment(hours, pausedUntil && pausedUntil > now ? pausedUntil : now);
 }
 

@@ -3,6 +3,7 @@ import { restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contra
 import { LRUCache } from 'lru-cache';
 import { encodeJson, type EncodedJson } from '../platform/http/encoded-json';
 import type { Platform } from '../platform/platform';
+import { Problem } from '../platform/problem';
 import { isFavourite } from './favourites';
 import { menuRows } from './menu';
 import { restaurantById } from './restaurants';
@@ -66,6 +67,7 @@ export function createPageReader(s: Platform): ReadPage {
   return async (id, userId, to) => {
     const now = s.clock.now();
     const [row, favourite] = await Promise.all([restaurantById(s, id), isFavourite(s, userId, id)]);
+    if (!row.published) throw new Problem('not_found');
     return encodeJson(restaurantPage, { ...restaurantView(row, favourite, now, to), menu: await menuOf(row, now) });
   };
 }

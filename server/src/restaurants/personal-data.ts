@@ -1,11 +1,10 @@
 import { DAY } from '@moto/contract/policy';
-import { eq, lte, sql } from 'drizzle-orm';
-import { eraseNumber } from '../accounts/phones/directory';
+import { eq, lte } from 'drizzle-orm';
 import type { PersonalData } from '../platform/personal-data';
 import { isFavouriteOf } from './favourites';
-import { membershipsOf, membersOf, restaurantIdsOf } from './members';
+import { membershipsOf } from './members';
 import { menuRows } from './menu';
-import { announceChange } from './restaurants';
+import { lockRestaurant } from './restaurants';
 import {
   categories,
   favourites,
@@ -17,7 +16,8 @@ import {
   searchTrigrams,
   searchWords,
 } from './tables';
-import { membershipView, ownDishView, ownRestaurantView } from './views';
+import { isLastOwner, switchOffWithoutOwner } from './team/team';
+import { legalDetailsOf, membershipView, ownDishView, ownRestaurantView } from './views';
 
 export const restaurantsData: PersonalData = {
   tables: [
@@ -50,6 +50,7 @@ export const restaurantsData: PersonalData = {
         .filter(({ member }) => member.role === 'owner')
         .map(async ({ restaurant: row }) => ({
           ...ownRestaurantView(row, now),
+          legal: legalDetailsOf(s, row),
           menu: (await menuRows(s, row.id)).map((dish) => ownDishView(dish, now)),
           orders: [],
         })),
@@ -66,13 +67,9 @@ export const restaurantsData: PersonalData = {
   },
   async erase(tx, { userId, phoneHash }) {
     await tx.db.delete(invitations).where(eq(invitations.phoneHash, phoneHash));
-    const theirs = sql`${restaurants.id} = any(${restaurantIdsOf(userId)})`;
-    // The lock keeps two owners who leave at once from each counting on the other.
-    for (const { id } of await tx.db.select().from(restaurants).where(theirs).for('no key update')) {
-      if ((await membersOf(tx, id)).some((other) => other.role === 'owner' && other.userId !== userId)) continue;
-      await eraseNumber(tx, id);
-      await tx.db.update(restaurants).set({ switchedOn: false, hasLine: false }).where(eq(restaurants.id, id));
-      announceChange(tx, id);
+    for (const { member } of await membershipsOf(tx, userId)) {
+      await lockRestaurant(tx, member.restaurantId);
+      if (await isLastOwner(tx, member)) await switchOffWithoutOwner(tx, member.restaurantId);
     }
   },
   expire: {

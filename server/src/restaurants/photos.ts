@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { cleanPicture, deletePictures, readPicture, storePicture } from '../platform/pictures';
+import { eq, inArray } from 'drizzle-orm';
+import { cleanPicture, deletePictures, readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { menuItems, restaurants } from './tables';
@@ -10,14 +10,16 @@ export function cleanMenuPhoto(upload: Uint8Array): Promise<Buffer> {
   return cleanPicture(upload, LONGEST_SIDE);
 }
 
-/** Gives the new photo's id. A photo never changes under its id, so devices may keep it for good. */
-export async function replacePhoto(
-  tx: Platform,
-  oldId: string | null,
-  webp: Uint8Array | null,
-): Promise<string | null> {
-  if (oldId) await deletePictures(tx, [oldId]);
-  return webp && storePicture(tx, webp);
+/** Deletes the photos that these had, unless a dish still shows them: a copied menu shares its photos. */
+export async function deleteUnusedPhotos(tx: Platform, formerHolders: { photoId: string | null }[]): Promise<void> {
+  const ids = formerHolders.flatMap(({ photoId }) => photoId ?? []);
+  if (ids.length === 0) return;
+  const shown = await tx.db.select({ id: menuItems.photoId }).from(menuItems).where(inArray(menuItems.photoId, ids));
+  const inUse = new Set(shown.map(({ id }) => id));
+  await deletePictures(
+    tx,
+    ids.filter((id) => !inUse.has(id)),
+  );
 }
 
 /** Drivers' documents live in the same table, so only a picture that a menu shows is handed out. */

@@ -1,17 +1,21 @@
 import type { LineRules } from '../accounts/phones/parse';
-import type { AccountServices } from '../accounts/services';
 import type { Host } from '../platform/host';
+import { wholeList } from '../platform/paging';
+import { allCategories } from './categories';
 import { markFavourite, unmarkFavourite } from './favourites';
 import { listRestaurants } from './list';
 import { membershipsOf } from './members';
 import { createPageReader } from './page';
 import { registerPartner } from './partner/routes';
 import { readMenuPhoto } from './photos';
+import { registerTeams } from './team/routes';
+import type { TeamServices } from './team/team';
 
-export function registerRestaurants(host: Host, s: AccountServices & LineRules): void {
+export function registerRestaurants(host: Host, s: TeamServices & LineRules): void {
   const { api } = host;
   const readPage = createPageReader(s);
 
+  api.route('GET /categories', async () => wholeList(await allCategories(s)));
   api.route('GET /restaurants', ({ caller, query }) => listRestaurants(s, caller.id, query));
   api.route('GET /restaurants/:id', ({ caller, params, query: { lat, lng } }) => {
     const to = lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -33,4 +37,5 @@ export function registerRestaurants(host: Host, s: AccountServices & LineRules):
   host.sockets.groupsOf = async ({ id, role }) =>
     role === 'partner' ? (await membershipsOf(s, id)).map(({ restaurant }) => restaurant.id) : [];
   registerPartner(host, s);
+  registerTeams(host, s);
 }

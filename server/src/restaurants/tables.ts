@@ -1,6 +1,7 @@
 import { foodArt, type FoodArt } from '@moto/contract/art';
 import type { OpeningRange } from '@moto/contract/hours';
 import type { MemberRole } from '@moto/contract/members';
+import type { LegalDetails } from '@moto/contract/partner';
 import { policy } from '@moto/contract/policy';
 import type { Allergen, Category, OptionGroup } from '@moto/contract/restaurants';
 import { isNotNull } from 'drizzle-orm';
@@ -68,7 +69,7 @@ export const restaurants = pgTable(
     /** Why an agent last suspended or closed it. Only agents read it. */
     reason: bytes().$type<Sealed<string>>(),
     /** Sealed, since a sole trader's name, tax number and address are their own. */
-    legalDetails: bytes().$type<Sealed<{ legalName: string; taxNumber: string; address: string }>>(),
+    legalDetails: bytes().$type<Sealed<LegalDetails>>(),
     switchedOn: boolean().notNull().default(true),
     pausedUntil: moment(),
     unansweredInARow: integer().notNull().default(0),

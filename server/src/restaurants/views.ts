@@ -1,13 +1,14 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import type { OwnDish } from '@moto/contract/menu-editing';
-import type { Membership, OwnRestaurant } from '@moto/contract/partner';
+import type { LegalDetails, Membership, OwnRestaurant } from '@moto/contract/partner';
 import type { MenuItem, Restaurant } from '@moto/contract/restaurants';
 import { estimatedRideS } from '../geo/travel-time';
 import { isoOrNull } from '../platform/clock';
+import type { Platform } from '../platform/platform';
 import { closingMoment } from './hours';
 import type { MembershipRow } from './members';
-import { isAway, opensAt } from './opening';
+import { isAway, opensAt, statusOf } from './opening';
 import type { DishRow, RestaurantRow } from './tables';
 
 const ETA_STEP_MINUTES = 5;
@@ -58,7 +59,12 @@ export function ownRestaurantView(row: RestaurantRow, now: Date): OwnRestaurant 
     hasLine,
     pausedUntil: pausedUntil && pausedUntil > now ? pausedUntil.toISOString() : null,
     away: isAway(row),
+    status: statusOf(row),
   };
+}
+
+export function legalDetailsOf({ cipher }: Platform, { legalDetails }: RestaurantRow): LegalDetails {
+  return legalDetails ? cipher.open(legalDetails) : { legalName: '', taxNumber: '', address: '' };
 }
 
 export function membershipView({ member, restaurant }: MembershipRow): Membership {

@@ -45,7 +45,7 @@ export function changedFigures(changes: Partial<Tariff>): [Figure, string | numb
 }
 
 /** A percentage has two decimals, so it is read as a price is. */
-const typedPercent = z.string().transform((typed) => Number(parsePrice(typed.replace('%', ''))) / 100);
+export const typedPercent = z.string().transform((typed) => Number(parsePrice(typed.replace('%', ''))) / 100);
 
 const reader = (figure: Figure): z.ZodType<string | number, string> =>
   figure === 'serviceName'

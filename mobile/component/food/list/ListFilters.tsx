@@ -1,10 +1,10 @@
-import { categoryArt } from '@moto/contract/category-art';
 import { limits } from '@moto/contract/limits';
-import type { Category } from '@moto/contract/restaurants';
 import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SearchField } from '@/component/common';
 import { SetSheetRaised } from '@/component/home/ListSheet';
+import { useCategories } from '@/component/restaurants/queries';
+import { useCategoryName } from '@/component/restaurants/useCategoryName';
 import type { Filters, RestaurantList } from './useRestaurantList';
 
 type Props = Pick<RestaurantList, 'filters' | 'change'>;
@@ -12,6 +12,7 @@ type Props = Pick<RestaurantList, 'filters' | 'change'>;
 export const ListFilters = memo(function ListFilters({ filters, change }: Props): ReactNode {
   const { t } = useTranslation();
   const setSheetRaised = use(SetSheetRaised);
+  const categoryName = useCategoryName();
   const choosing = (shelf: Filters['shelf']): { selected: boolean; onPress: () => void } => ({
     selected: filters.shelf === shelf,
     onPress: () => change({ shelf: filters.shelf === shelf ? 'all' : shelf }),
@@ -28,13 +29,8 @@ export const ListFilters = memo(function ListFilters({ filters, change }: Props)
       <ChipRow>
         <Chip label={t('food.list.all')} {...choosing('all')} />
         <Chip art="heart" label={t('food.list.favourites')} {...choosing('favourites')} />
-        {(Object.keys(categoryArt) as Category[]).map((category) => (
-          <Chip
-            key={category}
-            art={categoryArt[category]}
-            label={t(`food.categories.${category}`)}
-            {...choosing(category)}
-          />
+        {useCategories().data?.items.map(({ id, art }) => (
+          <Chip key={id} art={art} label={categoryName(id)} {...choosing(id)} />
         ))}
       </ChipRow>
     </>

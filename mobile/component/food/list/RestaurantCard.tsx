@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Cover, Icon, StatusChip, Text } from '@/component/common';
+import { useCategoryName } from '@/component/restaurants/useCategoryName';
 import { goTo } from '@/services/navigation';
 import { useTariff } from '@/services/service';
 import { formatDateTime, formatDistance, formatMoney } from '@/utils/format';
@@ -30,6 +31,7 @@ export const RestaurantCard = memo(function RestaurantCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { id, name, category, coverArt, distanceM, matchedDishes, open, opensAt } = restaurant;
+  const categoryName = useCategoryName()(category);
   const closed = opensAt ? t('food.opensAt', { when: formatDateTime(opensAt) }) : t('food.closed');
   const when = open ? etaRange(restaurant) : closed;
   return (
@@ -53,7 +55,7 @@ export const RestaurantCard = memo(function RestaurantCard({
             {distanceM !== null && <Text variant="small">{formatDistance(distanceM)}</Text>}
           </View>
           <View className="flex-row flex-wrap items-center gap-x-1">
-            <Text variant="small">{t(`food.categories.${category}`)} ·</Text>
+            {categoryName ? <Text variant="small">{categoryName} ·</Text> : null}
             <Icon name="scooter" size={16} />
             <DeliveryTerms />
           </View>

@@ -1,4 +1,4 @@
-import type { Category, ListedRestaurant, restaurantSort } from '@moto/contract/restaurants';
+import type { ListedRestaurant, restaurantSort } from '@moto/contract/restaurants';
 import { useCallback, useState } from 'react';
 import type { z } from 'zod';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
@@ -10,7 +10,8 @@ export type Sort = z.infer<typeof restaurantSort>;
 
 export interface Filters {
   text: string;
-  shelf: 'all' | 'favourites' | Category;
+  /** `all`, `favourites` or a category's id. */
+  shelf: string;
   sort: Sort;
 }
 

@@ -7,8 +7,9 @@ import { refundedLinesText } from '@/component/payments/wording';
 import { goTo, type ScreenProps } from '@/services/navigation';
 import { formatDateTime, formatMoney } from '@/utils/format';
 import { EditorScreen } from '../EditorScreen';
+import { useIsOwner } from '../queries';
 import { PastOrder } from './PastOrder';
-import { useIsOwner, useOrderTakings, useRestaurantOrder } from './queries';
+import { useOrderTakings, useRestaurantOrder } from './queries';
 
 function Refund({ refund: { at, lines, restaurantKurus } }: { refund: RestaurantOrder['refunds'][number] }): ReactNode {
   const { t } = useTranslation();

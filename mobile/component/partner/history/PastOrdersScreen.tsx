@@ -8,9 +8,9 @@ import { goTo } from '@/services/navigation';
 import { useDebounced } from '@/utils/useDebounced';
 import { DayTotals } from '../board/DayTotals';
 import { DeskFrame } from '../DeskFrame';
-import { useBoard } from '../queries';
+import { useBoard, useIsOwner } from '../queries';
 import { PastOrder } from './PastOrder';
-import { useIsOwner, useRestaurantOrders } from './queries';
+import { useRestaurantOrders } from './queries';
 
 const statuses = ['delivered', 'cancelled', 'rejected'] as const;
 

@@ -9,10 +9,11 @@ import {
   type PagesOf,
   type QueryOf,
 } from '@/services/queries';
-import { useOwnRestaurant } from '../queries';
+import { useBranchRequest } from '../queries';
 
 export function useRestaurantOrders(query: FiltersOf<'GET /orders'>): PagesOf<'GET /orders'> {
-  return usePagedQuery('GET /orders', { query }, { keepPrevious: true });
+  const branch = useBranchRequest();
+  return usePagedQuery('GET /orders', branch && { query: { ...query, ...branch.query } }, { keepPrevious: true });
 }
 
 /** A link to an order that the user placed elsewhere gives the customer's view, which is not for these screens. */
@@ -25,16 +26,16 @@ export function useRestaurantOrder(id: string): ApiQuery<RestaurantOrder> {
   return useApiQuery('GET /orders/:id', { params: { id }, query: { as: 'restaurant' } }, { select: kitchenView });
 }
 
-export function useOrderTakings({ id, endedAt }: RestaurantOrder): QueryOf<'GET /partner/statement/orders/:id'> {
-  return useApiQuery('GET /partner/statement/orders/:id', endedAt ? { params: { id } } : null, {
-    refetchInterval: policy.jobs.refetchMs,
-  });
-}
-
-/** Staff see orders, and only owners their money. */
-export function useIsOwner(): boolean {
-  const restaurantId = useOwnRestaurant().data?.id;
-  return (
-    useApiQuery('GET /partner/restaurants', {}).data?.items.find(({ id }) => id === restaurantId)?.role === 'owner'
+export function useOrderTakings({
+  id,
+  restaurantId,
+  endedAt,
+}: RestaurantOrder): QueryOf<'GET /partner/statement/orders/:id'> {
+  return useApiQuery(
+    'GET /partner/statement/orders/:id',
+    endedAt ? { params: { id }, query: { restaurantId } } : null,
+    {
+      refetchInterval: policy.jobs.refetchMs,
+    },
   );
 }

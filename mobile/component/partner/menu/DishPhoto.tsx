@@ -1,10 +1,10 @@
-import { foodArt } from '@moto/contract/art';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, DishPicture, LinkButton, Sheet, Touchable } from '@/component/common';
+import { Button, DishPicture, LinkButton, Sheet } from '@/component/common';
+import { DrawingPicker } from '@/component/restaurants/DrawingPicker';
 import { pickPhoto } from '@/services/photos';
 import type { DishForm } from './dishForm';
 import type { PhotoChoice } from './useDishEditor';
@@ -47,23 +47,13 @@ export function DishPhoto({ control, savedUrl, photo, onChange }: Props): ReactN
       </View>
       {choosing && (
         <Sheet title={t('partner.photo.drawing')} onClose={() => setChoosing(false)}>
-          <View role="radiogroup" className="flex-row flex-wrap justify-center gap-1">
-            {foodArt.options.map((each, index) => (
-              <Touchable
-                key={each}
-                role="radio"
-                aria-checked={each === art}
-                aria-label={t('partner.photo.drawingNumber', { number: index + 1 })}
-                onPress={() => {
-                  setArt(each);
-                  setChoosing(false);
-                }}
-                className={`rounded-2xl border-2 p-0.5 active:opacity-60 ${each === art ? 'border-ink' : 'border-white'}`}
-              >
-                <DishPicture picture={{ art: each }} size={56} />
-              </Touchable>
-            ))}
-          </View>
+          <DrawingPicker
+            value={art}
+            onChange={(chosen) => {
+              setArt(chosen);
+              setChoosing(false);
+            }}
+          />
         </Sheet>
       )}
     </View>

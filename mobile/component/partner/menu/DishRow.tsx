@@ -7,7 +7,15 @@ import { goTo } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { useUpdateDish } from '../queries';
 
-export function DishRow({ dish, children }: { dish: OwnDish; children: ReactNode }): ReactNode {
+export function DishRow({
+  dish,
+  editable,
+  children,
+}: {
+  dish: OwnDish;
+  editable: boolean;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const count = dish.optionGroups.length;
   const remark = dish.soldOutToday ? t('partner.menu.soldOutToday') : count > 0 && t('partner.menu.choices', { count });
@@ -18,7 +26,7 @@ export function DishRow({ dish, children }: { dish: OwnDish; children: ReactNode
         subtitle={[formatMoney(dish.priceKurus), remark].filter(Boolean).join(' · ')}
         leading={<DishPicture picture={dish} size={52} faded={!dish.available || dish.soldOutToday} />}
         trailing={false}
-        onPress={() => goTo('PartnerDish', { id: dish.id })}
+        onPress={editable ? () => goTo('PartnerDish', { id: dish.id }) : undefined}
         className="grow basis-[170px]"
       />
       {children}

@@ -15,21 +15,24 @@ import {
 } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { dishesMatching } from '@/utils/dishSearch';
-import { useArrangeMenu } from '../queries';
+import { useArrangeMenu, useIsOwner, useOtherOwnedBranches } from '../queries';
 import { sectionWords } from '../wording';
+import { CopyMenuSheet } from './CopyMenuSheet';
 import { DishRow, MoveButtons, SoldOutButton } from './DishRow';
 import { ExportSheet } from './ExportSheet';
 import { RenameSheet } from './RenameSheet';
 import { RepriceSheet } from './RepriceSheet';
 import { sectionsOf } from './sections';
 
-type OpenSheet = 'export' | 'reprice' | { rename: string };
+type OpenSheet = 'export' | 'copy' | 'reprice' | { rename: string };
 
 export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [arranging, setArranging] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>();
+  const isOwner = useIsOwner();
+  const canCopy = useOtherOwnedBranches().length > 0;
   const reorder = useArrangeMenu();
   const dishes = useMemo(() => dishesMatching(menu.items, arranging ? '' : search), [menu.items, search, arranging]);
   const sections = useMemo(() => sectionsOf(dishes), [dishes]);
@@ -55,7 +58,7 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
     );
     return (
       <View className="pt-3">
-        <SectionTitle title={name} trailing={control} />
+        <SectionTitle title={name} trailing={isOwner && control} />
       </View>
     );
   }
@@ -67,7 +70,7 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
     return (
       <>
         {!above && heading(dish.section)}
-        <DishRow dish={dish}>
+        <DishRow dish={dish} editable={isOwner}>
           {arranging ? (
             <MoveButtons
               name={dish.name}
@@ -90,6 +93,7 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
       <Chip icon="trending-up" label={t('partner.reprice.chip')} onPress={() => setSheet('reprice')} />
       <Chip icon="swap-vertical" label={t('partner.menu.arrange')} onPress={() => setArranging(true)} />
       <Chip icon="download-outline" label={t('partner.menu.export')} onPress={() => setSheet('export')} />
+      {canCopy && <Chip icon="copy-outline" label={t('members.copy.title')} onPress={() => setSheet('copy')} />}
     </ChipRow>
   );
 
@@ -110,10 +114,11 @@ export function MenuList({ menu }: { menu: OwnMenu }): ReactNode {
         contentContainerClassName="grow px-5 pb-24"
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
-        ListHeaderComponent={arranging ? null : tools}
+        ListHeaderComponent={arranging || !isOwner ? null : tools}
         ListEmptyComponent={<EmptyState art="search" title={t('partner.menu.noMatch')} />}
       />
-      {!arranging && <FloatingPlus label={t('partner.menu.add')} onPress={() => goTo('PartnerNewDish')} />}
+      {isOwner && !arranging && <FloatingPlus label={t('partner.menu.add')} onPress={() => goTo('PartnerNewDish')} />}
+      {sheet === 'copy' && <CopyMenuSheet onClose={close} />}
       {sheet === 'export' && <ExportSheet onClose={close} />}
       {sheet === 'reprice' && <RepriceSheet menu={menu} onClose={close} />}
       {typeof sheet === 'object' && <RenameSheet section={sheet.rename} onClose={close} />}

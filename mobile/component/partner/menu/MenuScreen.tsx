@@ -1,11 +1,12 @@
 import { MINUTE } from '@moto/contract/policy';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, EmptyState, QueryView, Skeleton } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { DeskFrame } from '../DeskFrame';
-import { useOwnMenu } from '../queries';
+import { useIsOwner, useOtherOwnedBranches, useOwnMenu } from '../queries';
+import { CopyMenuSheet } from './CopyMenuSheet';
 import { MenuList } from './MenuList';
 
 /** No event tells of a sold-out dish that comes back in the morning. */
@@ -13,6 +14,9 @@ const polling = { refetchInterval: MINUTE };
 
 function EmptyMenu(): ReactNode {
   const { t } = useTranslation();
+  const [copying, setCopying] = useState(false);
+  const canCopy = useOtherOwnedBranches().length > 0;
+  if (!useIsOwner()) return <EmptyState art="clipboard" title={t('partner.menu.empty')} />;
   return (
     <ScrollView contentContainerClassName="grow justify-center px-5 pb-5">
       <View className="items-center gap-2.5">
@@ -28,7 +32,16 @@ function EmptyMenu(): ReactNode {
           onPress={() => goTo('PartnerNewDish')}
           className="min-w-[200px] max-w-full"
         />
+        {canCopy && (
+          <Button
+            variant="secondary"
+            label={t('members.copy.title')}
+            onPress={() => setCopying(true)}
+            className="min-w-[200px] max-w-full"
+          />
+        )}
       </View>
+      {copying && <CopyMenuSheet onClose={() => setCopying(false)} />}
     </ScrollView>
   );
 }

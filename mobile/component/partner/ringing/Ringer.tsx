@@ -1,9 +1,12 @@
-import { policy } from '@moto/contract/policy';
+import { MINUTE, policy } from '@moto/contract/policy';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
+import { t } from 'i18next';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
+import { goToDesk } from '@/services/navigation';
+import { showToast } from '@/services/toast';
 import { useObservable } from '@/utils/observable';
-import { useBoard, useOwnRestaurant, useWaitingCount } from '../queries';
+import { useBoard, useBranch, useMemberships, useOwnRestaurant, useWaitingCount } from '../queries';
 import { useBell } from './bell';
 import { tryingSound } from './state';
 
@@ -23,6 +26,20 @@ function useAwakeScreen(wanted: boolean): void {
   }, [wanted]);
 }
 
+/** Someone removed from the branch in use falls back to another, where no form of the first may stay open. */
+function useRemovalNotice(): void {
+  const memberships = useMemberships({ refetchInterval: MINUTE }).data?.items;
+  const branch = useBranch();
+  const last = useRef(branch);
+  useEffect(() => {
+    const before = last.current;
+    last.current = branch;
+    if (!before || !memberships || memberships.some(({ id }) => id === before.id)) return;
+    showToast({ title: t('members.removedFrom', { name: before.name }) });
+    goToDesk('PartnerHome');
+  }, [branch, memberships]);
+}
+
 /** Rings for what the board holds, not for events: an answer from another tablet stops it, and a lost event cannot. */
 export default function Ringer(): null {
   const board = useBoard(polling).data;
@@ -30,5 +47,6 @@ export default function Ringer(): null {
   const trying = useObservable(tryingSound);
   useBell(useWaitingCount() > 0 || trying);
   useAwakeScreen(Boolean(restaurant?.switchedOn) || Boolean(board?.orders.length));
+  useRemovalNotice();
   return null;
 }

@@ -1,15 +1,27 @@
-import type { OwnRestaurant } from '@moto/contract/partner';
+import type { LegalDetails, OwnRestaurant } from '@moto/contract/partner';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Card, Cover, Divider, LinkButton, ListRow, QueryView, SwitchRow } from '@/component/common';
+import {
+  Banner,
+  Button,
+  Card,
+  Cover,
+  Divider,
+  LinkButton,
+  ListRow,
+  QueryView,
+  SwitchRow,
+  Text,
+} from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { pickPhoto } from '@/services/photos';
 import { formatDistance } from '@/utils/format';
 import { DeskFrame } from '../DeskFrame';
 import { PreparationChips } from '../PreparationChips';
-import { useOwnRestaurant, useRemoveCoverPhoto, useSaveCoverPhoto, useUpdateRestaurant } from '../queries';
+import { useIsOwner, useOwnRestaurant, useRemoveCoverPhoto, useSaveCoverPhoto, useUpdateRestaurant } from '../queries';
 import { hoursSummary } from './hours';
+import { LeaveButton } from './LeaveButton';
 import { LineSheet } from './LineSheet';
 import { RadiusSheet } from './RadiusSheet';
 
@@ -35,6 +47,17 @@ function CoverPhoto({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
         />
         {restaurant.photoUrl && <LinkButton label={t('partner.photo.remove')} onPress={() => remove.mutate({})} />}
       </View>
+    </Card>
+  );
+}
+
+function Legal({ details }: { details: LegalDetails }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-1">
+      <Text variant="label">{t('members.legal.title')}</Text>
+      <Text>{Object.values(details).filter(Boolean).join('\n') || t('members.legal.missing')}</Text>
+      <Text variant="caption">{t('members.legal.change')}</Text>
     </Card>
   );
 }
@@ -77,6 +100,8 @@ function Settings({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
           subtitle={t(hasLine ? 'partner.line.set' : 'partner.line.unset')}
           onPress={() => setSheet('line')}
         />
+        <Divider />
+        <ListRow icon="people-outline" title={t('members.title')} onPress={() => goTo('PartnerTeam')} />
       </Card>
       <Card>
         <PreparationChips
@@ -86,6 +111,7 @@ function Settings({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
         />
       </Card>
       <CoverPhoto restaurant={restaurant} />
+      {restaurant.legal && <Legal details={restaurant.legal} />}
       {sheet === 'radius' && <RadiusSheet restaurant={restaurant} onClose={close} />}
       {sheet === 'line' && <LineSheet hasLine={hasLine} onClose={close} />}
     </>
@@ -93,11 +119,24 @@ function Settings({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
 }
 
 export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
   const restaurant = useOwnRestaurant();
+  const isOwner = useIsOwner();
   return (
     <DeskFrame tab="PartnerSettings">
       <ScrollView contentContainerClassName="grow gap-3 px-4 pb-5 pt-1">
-        <QueryView query={restaurant}>{(data) => <Settings restaurant={data} />}</QueryView>
+        <QueryView query={restaurant}>
+          {(data) => (
+            <>
+              {isOwner ? (
+                <Settings restaurant={data} />
+              ) : (
+                <Banner icon="person" title={t('members.roles.staff')} body={t('members.rights.staff')} />
+              )}
+              <LeaveButton name={data.name} />
+            </>
+          )}
+        </QueryView>
       </ScrollView>
     </DeskFrame>
   );

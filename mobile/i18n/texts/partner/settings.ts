@@ -37,11 +37,11 @@ export const en = {
   line: {
     title: 'Number for calls',
     set: 'Calls ring the restaurant’s own line',
-    unset: 'Calls ring the number you sign in with',
+    unset: 'Calls ring the first owner’s own number',
     body: 'Customers and couriers reach you through a {{app}} number. Yours is never shown to anyone, not even here.',
     number: 'Landline or mobile',
     notAllowed: 'Use a landline or a mobile number, not a service number.',
-    remove: 'Use my sign-in number again',
+    remove: 'Use the first owner’s number again',
   },
 };
 
@@ -84,10 +84,10 @@ export const tr: typeof en = {
   line: {
     title: 'Aramalar için numara',
     set: 'Aramalar restoranın hattına gelir',
-    unset: 'Aramalar giriş yaptığınız numaraya gelir',
+    unset: 'Aramalar ilk işletme sahibinin numarasına gelir',
     body: 'Müşteriler ve kuryeler size bir {{app}} numarası üzerinden ulaşır. Numaranız kimseye gösterilmez, bu ekranda da görünmez.',
     number: 'Sabit hat ya da cep telefonu',
     notAllowed: 'Servis numarası değil, sabit hat ya da cep numarası yazın.',
-    remove: 'Giriş numaramı kullan',
+    remove: 'İşletme sahibinin numarasını kullan',
   },
 };

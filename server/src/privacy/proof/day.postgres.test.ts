@@ -32,7 +32,8 @@ test(
         "courier's chatWithheld reached agent",
         "customer's pickup reached rider",
         "customer's destination reached rider",
-        "customer's kitchenNote reached partner",
+        ...['partner', 'staff', 'removedMember'].map((member) => `customer's kitchenNote reached ${member}`),
+        "partner's legal reached agent",
       ]),
     );
   },

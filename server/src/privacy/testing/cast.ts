@@ -1,6 +1,7 @@
 import { documentType } from '@moto/contract/driving';
 import { testCards } from '../../payments/sandbox/gateway';
 import { inDays } from '../../testing/applicants';
+import { join } from '../../testing/members';
 import { near, type TestServer } from '../../testing/server';
 import type { TestUser } from '../../testing/user';
 import { idsByTable } from './database';
@@ -8,7 +9,7 @@ import { markersOf, type Marker } from './markers';
 
 export type Cast = Awaited<ReturnType<typeof assembleCast>>;
 
-/** People of every role, with a marker in each personal field. The `other…` ones take no part in any job. */
+/** People of every role, with a marker in each personal field. The strangers have no part in any job. */
 export async function assembleCast(server: TestServer) {
   const markers: Marker[] = [];
 
@@ -83,6 +84,10 @@ export async function assembleCast(server: TestServer) {
     otherCustomer: await customer('otherCustomer', -417),
     otherDriver: await driver('otherDriver', '34 KNR 9104', 2519),
     otherPartner: await partner('otherPartner', 'Öteki Pide'),
+    /** Works for the partner, but at another branch. */
+    branchStaff: await partner('branchStaff', 'Deneme Dürüm Şube'),
+    /** Sees the order as one of the partner's staff, and is then removed. Still has a restaurant of their own. */
+    removedMember: await partner('removedMember', 'Ayrılanın Yeri'),
     otherAgent: await person('otherAgent', (fields) => server.agent(fields)),
   };
   const strangersIds = new Set([...(await idsByTable(server.s)).values()].flat());
@@ -96,7 +101,11 @@ export async function assembleCast(server: TestServer) {
     /** Nearest to the restaurant. Takes the order, and hands it back. */
     quitter: await driver('quitter', '34 KNR 9103', 647),
     partner: await partner('partner', 'Deneme Dürüm'),
+    staff: await customer('staff', -619),
   };
+  await join(strangers.branchStaff, parties.partner, 'owner');
+  const [founder] = (await strangers.branchStaff.call('GET /partner/members')).members;
+  await strangers.branchStaff.call('PATCH /partner/members/:id', { params: founder!, body: { role: 'staff' } });
   parties.customer.mark.known('secret', testCards.working.token);
 
   const people = { ...parties, ...strangers };

@@ -1,6 +1,7 @@
 import { MINUTE, policy } from '@moto/contract/policy';
 import { callUnanswered } from '../../calls/testing/calling';
 import { placeOrder, takeOffer } from '../../testing/journeys';
+import { join } from '../../testing/members';
 import { near, startServer, type TestOptions } from '../../testing/server';
 import { assembleCast, type Person } from './cast';
 import { watchEverything } from './watch';
@@ -51,7 +52,12 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
   }
 
   await server.anonymous.signIn('0534 000 00 03');
-  const { photoUrl } = await partner.call('PUT /partner/photo', { file: await partner.mark.photo('menuPhoto') });
+  const query = { restaurantId: partner.restaurant.id };
+  const legal = { legalName: partner.mark.word('legal'), address: partner.mark.word('legal') };
+  await agent.call('PATCH /desk/restaurants/:id', { params: partner.restaurant, body: legal });
+  await join(partner, cast.staff);
+  const removed = await join(partner, cast.removedMember);
+  const { photoUrl } = await partner.call('PUT /partner/photo', { query, file: await partner.mark.photo('menuPhoto') });
   await server.anonymous.call('GET /menu-photos/:id', { params: { id: photoUrl!.split('/').at(-1)! } });
 
   const { id: orderId } = await placeOrder(customer, partner, {
@@ -61,6 +67,8 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
   });
   const order = { params: { id: orderId } };
   await steps(
+    () => removed.call('GET /partner/board', { query }),
+    () => partner.call('DELETE /partner/members/:id', { query, params: { id: removed.memberId } }),
     () => partner.call('POST /orders/:id/accept', order),
     () => takeOffer(server, quitter),
     everyoneMoves,

@@ -15,6 +15,7 @@ export type Field =
   | 'kitchenNote'
   | 'typedContact'
   | 'caseText'
+  | 'legal'
   | 'casePhoto'
   | 'chatOnJob'
   | 'chatAfterJob'

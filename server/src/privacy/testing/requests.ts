@@ -23,6 +23,7 @@ const fieldSamples: Record<string, unknown> = {
   partnerPhone: '0534 000 00 02',
   from: `${spot.lat},${spot.lng}`,
   to: `${rideEnds.dropLat},${rideEnds.dropLng}`,
+  category: 'kebab',
   plate: '34 ABC 123',
   date: '2027-06-01',
   time: '14:30',
@@ -52,7 +53,7 @@ export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route,
 }
 
 /** Ids that are anyone's to use. */
-const publicIds = ['restaurantId'];
+const publicIds = ['body.restaurantId'];
 
 function sampleOf(schema: Schema, name = ''): unknown {
   if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
@@ -95,7 +96,7 @@ export function requestsTo(route: Route) {
   const slots = schemas.flatMap(({ part, schema }) =>
     (Object.entries(schema.properties ?? {}) as [string, Schema][]).flatMap(([name, field]) => {
       const isList = (field.items as Schema | undefined)?.format === 'uuid';
-      if (!(isList || field.format === 'uuid' || name === 'cursor') || publicIds.includes(name)) return [];
+      if (!(isList || field.format === 'uuid' || name === 'cursor') || publicIds.includes(`${part}.${name}`)) return [];
       const fill = (request: Request, id: string): Request => ({
         ...request,
         [part]: { ...request[part], [name]: isList ? [id] : id },

@@ -88,7 +88,14 @@ export async function sweep(town: Town, table: Route[], outsiders = [undefined, 
   async function sweepRoute(route: Route) {
     const { roles }: RouteSpec = routes[route];
     const { sample, slots } = requestsTo(route);
-    const requestOf = (caller: Caller) => sample(routeSamples(cast, caller)[route]);
+    const whichRestaurant = slots.find(({ name }) => name === 'restaurantId');
+    function requestOf(caller: Caller) {
+      const request = sample(routeSamples(cast, caller)[route]);
+      // The partner has two branches, so must name one.
+      return whichRestaurant && caller === cast.partner
+        ? whichRestaurant.fill(request, cast.partner.restaurant.id)
+        : request;
+    }
     const admitted = (caller: Caller) => roles === 'public' || roles.some((role) => role === roleOf.get(caller));
     const callers = [...outsiders, ...cast.parties];
 
@@ -104,16 +111,17 @@ export async function sweep(town: Town, table: Route[], outsiders = [undefined, 
 
     // On the desk's own routes, every case is an agent's business.
     const open = publicRoutes.includes(route) || (roles.length === 1 && roles[0] === 'agent');
-    for (const { fill } of slots) {
+    for (const { name, fill } of slots) {
+      const fitting = name === 'restaurantId' ? [cast.partner.restaurant.id] : ids;
       const meant = [];
       for (const party of cast.parties.filter(admitted)) {
-        const known = open ? ids : ids.filter((id) => watch.hasReached(party, id));
+        const known = open ? ids : fitting.filter((id) => watch.hasReached(party, id));
         meant.push(...(await askAsParty(party, route, (id) => fill(requestOf(party), id), known)));
       }
       if (open) continue;
       // Strangers try the kinds of id that worked for a party; every kind, where none did.
       const kinds = new Set(meant.length > 0 ? [...meant, 'users'] : tableOf.values());
-      const tried = ids.filter((id) => kinds.has(tableOf.get(id)));
+      const tried = fitting.filter((id) => kinds.has(tableOf.get(id)));
       for (const stranger of outsiders.filter(admitted))
         await askAsStranger(stranger, route, (id) => fill(requestOf(stranger), id), tried);
     }

@@ -71,6 +71,7 @@ export const whoMayKnow: Record<Field, Rule> = {
   pickup: theirDriver('ride', running),
   destination: theirDriver('ride', underWay),
   kitchenNote: any(owner, inTheirKitchen),
+  legal: any(owner, agents),
   caseText: any(owner, agents),
   casePhoto: any(owner, agentsOnRequest('GET /desk/cases/:id/photo')),
   chatOnJob: any(

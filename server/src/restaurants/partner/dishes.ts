@@ -15,10 +15,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/database';
 import { mapInSlices } from '../../platform/in-slices';
 import { businessDate, startOfBusinessDay } from '../../platform/local-time';
+import { storePicture } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
 import { changeMenu, menuRows, newDishRow, nextPosition, optionCount, writeDishes } from '../menu';
-import { replacePhoto } from '../photos';
+import { deleteUnusedPhotos } from '../photos';
 import { menuItems, type DishRow } from '../tables';
 
 /** The section as the menu already spells it, so that "ÇORBALAR" joins "Çorbalar". */
@@ -119,18 +120,21 @@ export function changeDish(
   });
 }
 
+/** A photo never changes under its id, so devices may keep it for good. */
 export function setDishPhoto(s: Platform, restaurantId: string, id: string, webp: Uint8Array | null): Promise<DishRow> {
   return changeMenu(s, restaurantId, async (tx) => {
     const before = orNotFound(await findDish(tx, restaurantId, id));
-    const dish = { ...before, photoId: await replacePhoto(tx, before.photoId, webp) };
+    const dish = { ...before, photoId: webp && (await storePicture(tx, webp)) };
     await writeDishes(tx, [dish]);
+    await deleteUnusedPhotos(tx, [before]);
     return dish;
   });
 }
 
 export function deleteDish(s: Platform, restaurantId: string, id: string): Promise<void> {
   return changeMenu(s, restaurantId, async (tx) => {
-    await replacePhoto(tx, orNotFound(await findDish(tx, restaurantId, id)).photoId, null);
+    const dish = orNotFound(await findDish(tx, restaurantId, id));
     await tx.db.delete(menuItems).where(eq(menuItems.id, id));
+    await deleteUnusedPhotos(tx, [dish]);
   });
 }

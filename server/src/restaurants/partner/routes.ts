@@ -7,14 +7,15 @@ import type { Host } from '../../platform/host';
 import type { Api, ApiRequest } from '../../platform/http/api';
 import { wholeList } from '../../platform/paging';
 import type { Platform } from '../../platform/platform';
-import { memberRestaurant, membershipsOf, type MemberRequest } from '../members';
+import { memberRestaurant, membershipFor, membershipsOf, type MemberRequest } from '../members';
 import { menuRows } from '../menu';
 import { cleanMenuPhoto } from '../photos';
 import { importMenu } from '../sheets/import';
 import { exportMenuInWorker } from '../sheets/in-worker';
 import type { DishRow, RestaurantRow } from '../tables';
-import { membershipView, ownDishView, ownRestaurantView } from '../views';
+import { legalDetailsOf, membershipView, ownDishView, ownRestaurantView } from '../views';
 import { renameSection, reorderMenu } from './arranging';
+import { copyMenu } from './copying';
 import { addDish, changeDish, deleteDish, findDish, setDishPhoto } from './dishes';
 import { findRepricing, reprice } from './repricing';
 import { changeSettings, pauseUntil, setCoverPhoto, setLine } from './settings';
@@ -37,9 +38,11 @@ function registerSettings(api: Api, s: AccountServices & LineRules): void {
   api.route('GET /partner/restaurants', async ({ caller }) =>
     wholeList((await membershipsOf(s, caller.id)).map(membershipView)),
   );
-  api.route('GET /partner/restaurant', async (request) =>
-    ownRestaurantView(await memberRestaurant(s, request, 'staff'), s.clock.now()),
-  );
+  api.route('GET /partner/restaurant', async (request) => {
+    const { member, restaurant } = await membershipFor(s, request, 'staff');
+    const legal = member.role === 'owner' ? legalDetailsOf(s, restaurant) : undefined;
+    return { ...ownRestaurantView(restaurant, s.clock.now()), legal };
+  });
   route('PATCH /partner/restaurant', (id, { body }) => changeSettings(s, id, body));
   route(
     'PUT /partner/pause',
@@ -103,6 +106,11 @@ function registerMenu(api: Api, s: Platform): void {
   api.route('POST /partner/menu/import', async (request) =>
     importMenu(s, await owned(request), request.file.bytes, request.query),
   );
+  api.route('POST /partner/menu/copy', async (request) => {
+    const to = await owned(request);
+    const from = await owned({ caller: request.caller, query: { restaurantId: request.body.fromRestaurantId } });
+    return copyMenu(s, from, to);
+  });
   api.route('GET /partner/menu/export', async (request) => {
     const file = await exportMenuInWorker(await menuRows(s, await owned(request)), request.query);
     request.reply.header('content-disposition', `attachment; filename="menu.${request.query.format}"`);

@@ -24,6 +24,7 @@ export async function importMenu(
   restaurantId: string,
   bytes: Buffer,
   choices: Choices,
+  withSaving?: (tx: Platform) => Promise<void>,
 ): Promise<ImportReport> {
   const file = await readMenuFileInWorker(bytes);
   if (choices.preview) return (await planFor(s, restaurantId, file)).report;
@@ -35,6 +36,7 @@ export async function importMenu(
     }
     const hidden = choices.hideOthers ? notInFile.map((dish) => ({ ...dish, available: false })) : [];
     await writeDishes(tx, [...writes, ...hidden]);
+    await withSaving?.(tx);
     return report;
   });
 }

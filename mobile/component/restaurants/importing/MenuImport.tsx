@@ -1,26 +1,27 @@
 import { limits } from '@moto/contract/limits';
+import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Art, Banner, Button, Field, LinkButton, Text } from '@/component/common';
+import { Art, Banner, Button, Field, Text } from '@/component/common';
 import { errorMessage } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
-import { showError, showToast } from '@/services/toast';
+import { showToast } from '@/services/toast';
 import { useCramped } from '@/utils/useCramped';
-import { EditorScreen } from '../EditorScreen';
-import { downloadMenu, usePreviewImport } from '../queries';
-import { ImportPreview } from './ImportPreview';
+import { ImportPreview, type ImportTarget } from './ImportPreview';
 import { textFile } from './textFile';
 
-export default function ImportScreen(): ReactNode {
+/** Takes a file or pasted cells, and shows what they would change before anything is saved. */
+export function MenuImport({ template, ...target }: ImportTarget & { template?: ReactNode }): ReactNode {
+  const { Frame, title, send } = target;
   const { t } = useTranslation();
   const cramped = useCramped();
   const [pasted, setPasted] = useState('');
-  const preview = usePreviewImport({ inlineError: true });
-  const look = (file: PickedFile): void => preview.mutate({ query: { preview: 'true' }, file });
+  const preview = useMutation({ mutationFn: (file: PickedFile) => send(file, { preview: 'true' }) });
+  const look = preview.mutate;
   const pastedName = t('partner.importing.pasted');
-  const reading = preview.isPending && (preview.variables.file?.name === pastedName ? 'cells' : 'file');
+  const reading = preview.isPending && (preview.variables.name === pastedName ? 'cells' : 'file');
 
   async function chooseFile(): Promise<void> {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0];
@@ -29,10 +30,10 @@ export default function ImportScreen(): ReactNode {
     else look({ uri: file.uri, name: file.name, mimeType: file.mimeType });
   }
 
-  if (preview.data && preview.variables.file)
-    return <ImportPreview file={preview.variables.file} report={preview.data} onChangeFile={preview.reset} />;
+  if (preview.data)
+    return <ImportPreview {...target} file={preview.variables} report={preview.data} onChangeFile={preview.reset} />;
   return (
-    <EditorScreen title={t('partner.importing.title')}>
+    <Frame title={title}>
       <View className="items-center gap-2 py-3">
         {!cramped && <Art name="clipboard" size={80} />}
         <Text color="body" className="text-center">
@@ -45,7 +46,7 @@ export default function ImportScreen(): ReactNode {
         busy={reading === 'file'}
         onPress={chooseFile}
       />
-      <LinkButton label={t('partner.importing.template')} onPress={() => downloadMenu('xlsx').catch(showError)} />
+      {template}
       {preview.error && <Banner tone="danger" icon="alert-circle" title={errorMessage(preview.error)} />}
       <Field
         multiline
@@ -63,6 +64,6 @@ export default function ImportScreen(): ReactNode {
         busy={reading === 'cells'}
         onPress={() => look(textFile(pastedName, pasted))}
       />
-    </EditorScreen>
+    </Frame>
   );
 }

@@ -1,16 +1,37 @@
 import type { ImportReport } from '@moto/contract/menu-editing';
-import { useState, type ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { Banner, Button, Card, ChoiceRow, ErrorLine, LinkButton, ListRow, SectionTitle } from '@/component/common';
+import {
+  Banner,
+  Button,
+  Card,
+  ChoiceRow,
+  ErrorLine,
+  LinkButton,
+  ListRow,
+  SectionTitle,
+  type Screen,
+} from '@/component/common';
 import type { PickedFile } from '@/services/files';
-import { goToDesk } from '@/services/navigation';
 import { showToast } from '@/services/toast';
-import { EditorScreen } from '../EditorScreen';
-import { useImportMenu } from '../queries';
 import { ChangeRow, CountTile, HiddenParts, ProblemRow } from './PreviewRows';
 
-interface Props {
+export type SendMenuFile = (
+  file: PickedFile,
+  choices: Partial<Record<'preview' | 'skipProblems' | 'hideOthers', string>>,
+) => Promise<ImportReport>;
+
+/** Whose menu it is: an owner and an agent send the file to different routes, from different screens. */
+export interface ImportTarget {
+  Frame: ComponentType<ComponentProps<typeof Screen>>;
+  title: string;
+  send: SendMenuFile;
+  onImported: () => void;
+}
+
+interface Props extends ImportTarget {
   file: PickedFile;
   report: ImportReport;
   onChangeFile: () => void;
@@ -20,6 +41,10 @@ export function ImportPreview({
   file,
   report: { items, problems, notInFile, ignoredColumns, hidden },
   onChangeFile,
+  Frame,
+  title,
+  send,
+  onImported,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [skipProblems, setSkipProblems] = useState(false);
@@ -27,11 +52,11 @@ export function ImportPreview({
   const added = items.filter(({ action }) => action === 'add');
   const changed = items.filter(({ action }) => action === 'change');
   const count = added.length + changed.length;
-  const save = useImportMenu({
-    inlineError: true,
+  const save = useMutation({
+    mutationFn: () => send(file, { skipProblems: String(skipProblems), hideOthers: String(hideOthers) }),
     onSuccess: () => {
       showToast({ title: t('partner.importing.done'), tone: 'success' });
-      goToDesk('PartnerMenu');
+      onImported();
     },
   });
 
@@ -90,14 +115,12 @@ export function ImportPreview({
         }
         disabled={(problems.length > 0 && !skipProblems) || (count === 0 && !hideOthers)}
         busy={save.isPending}
-        onPress={() =>
-          save.mutate({ file, query: { skipProblems: String(skipProblems), hideOthers: String(hideOthers) } })
-        }
+        onPress={() => save.mutate()}
       />
     </>
   );
   return (
-    <EditorScreen title={t('partner.importing.title')} onBack={onChangeFile} scroll={false} footer={footer}>
+    <Frame title={title} onBack={onChangeFile} scroll={false} footer={footer}>
       <FlatList
         data={[...problems, ...changed, ...added]}
         keyExtractor={({ sheet, row }) => `${sheet ?? ''} ${row}`}
@@ -111,6 +134,6 @@ export function ImportPreview({
         initialNumToRender={20}
         contentContainerClassName="px-5 pb-4 pt-2"
       />
-    </EditorScreen>
+    </Frame>
   );
 }
