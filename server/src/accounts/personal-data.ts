@@ -8,8 +8,9 @@ import { forgetOldCodes } from './codes';
 import { refuseIfLastManager } from './managers';
 import { eraseNumber } from './phones/directory';
 import { phoneNumbersDeclaration } from './phones/personal-data';
+import { forgetOldSanctions, keepSanctionsUnderNumber, restoreSanctions } from './sanctions';
 import { endSessions, forgetExpiredSessions } from './sessions';
-import { sessions, signInCodes, users } from './tables';
+import { sanctions, sessions, signInCodes, users } from './tables';
 
 /** Locks the account and erases its number. The lock also holds back any new row that names the user. */
 export async function beginErasure(tx: Platform, userId: string): Promise<AccountRef> {
@@ -21,6 +22,12 @@ export const accountsData: PersonalData = {
   tables: [
     { table: users, exported: 'account', erased: 'erase', aged: 'kept' },
     phoneNumbersDeclaration,
+    {
+      table: sanctions,
+      exported: { never: 'An agent’s reason could reveal who complained.' },
+      erased: 'erase',
+      aged: 'expire',
+    },
     { table: sessions, exported: { never: 'It holds only keyed hashes.' }, erased: 'erase', aged: 'expire' },
     {
       table: signInCodes,
@@ -34,7 +41,10 @@ export const accountsData: PersonalData = {
     return { account: { ...user, createdAt: user.createdAt.toISOString() } };
   },
   assertErasable: refuseIfLastManager,
-  async erase(tx, { userId }) {
+  restore: restoreSanctions,
+  async erase(tx, account) {
+    const { userId } = account;
+    await keepSanctionsUnderNumber(tx, account);
     await endSessions(tx, userId);
     await tx.db.delete(users).where(eq(users.id, userId));
   },
@@ -42,6 +52,7 @@ export const accountsData: PersonalData = {
     everyMs: HOUR,
     async run(s) {
       await forgetOldCodes(s);
+      await forgetOldSanctions(s);
       await forgetExpiredSessions(s);
     },
   },

@@ -1,7 +1,9 @@
 import { roles } from '@moto/contract/route';
+import type { SanctionKind } from '@moto/contract/sanctions';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { moment } from '../platform/database/columns';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { Sealed } from '../platform/cipher';
+import { bytes, moment } from '../platform/database/columns';
 
 export const users = pgTable(
   'users',
@@ -52,4 +54,20 @@ export const signInCodes = pgTable(
     createdAt: moment().notNull(),
   },
   (table) => [index().on(table.phoneHash, table.id), index().on(table.country, table.createdAt)],
+);
+
+/** What an agent has barred an account from, and why. Lifting a sanction deletes its row. */
+export const sanctions = pgTable(
+  'sanctions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    kind: text().$type<SanctionKind>().notNull(),
+    reason: bytes().$type<Sealed<string>>().notNull(),
+    imposedAt: moment().notNull(),
+    /** These two are set while the account is deleted, so that signing up again sheds nothing. */
+    phoneHash: text(),
+    accountDeletedAt: moment(),
+  },
+  (table) => [unique('one_sanction_of_a_kind').on(table.userId, table.kind), index().on(table.phoneHash)],
 );

@@ -18,6 +18,8 @@ export const tickets = pgTable(
     category: text().$type<TicketCategory>().notNull(),
     status: text().$type<TicketStatus>().notNull().default('open'),
     unread: boolean().notNull().default(false),
+    /** An agent opened it to write or call from, and has written nothing yet. No list shows it. */
+    draft: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     /** What the customer reported as missing or wrong in the order. */
     lines: jsonb().$type<ReportedLine[]>().notNull().default([]),

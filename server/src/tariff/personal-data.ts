@@ -1,4 +1,9 @@
 import type { PersonalData } from '../platform/personal-data';
-import { tariffVersions } from './tables';
+import { servicePause, tariffVersions } from './tables';
 
-export const tariffData: PersonalData = { tables: [{ table: tariffVersions, personal: false }] };
+export const tariffData: PersonalData = {
+  tables: [
+    { table: tariffVersions, personal: false },
+    { table: servicePause, personal: false },
+  ],
+};

@@ -7,19 +7,31 @@ import { pictures } from '../../platform/tables';
 import { drivers } from '../tables';
 
 /** One for each row of `drivers`. Agents know a driver by this id. */
-export const applications = pgTable('applications', {
-  id: uuid().primaryKey().defaultRandom(),
-  seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-  driverId: uuid()
-    .notNull()
-    .unique()
-    .references(() => drivers.userId, { onDelete: 'cascade' }),
-  submittedAt: moment(),
-  interviewAt: moment(),
-  interviewPlace: text().notNull().default(''),
-  testPassed: boolean(),
-  notes: bytes().$type<Sealed<string>>(),
-});
+export const applications = pgTable(
+  'applications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    driverId: uuid()
+      .notNull()
+      .unique()
+      .references(() => drivers.userId, { onDelete: 'cascade' }),
+    submittedAt: moment(),
+    interviewAt: moment(),
+    interviewPlace: text().notNull().default(''),
+    testPassed: boolean(),
+    notes: bytes().$type<Sealed<string>>(),
+    /** A new portrait, which customers do not see until an agent accepts it. */
+    pendingPortraitId: uuid(),
+    /** Why the last portrait was rejected, until another is sent. */
+    portraitNote: bytes().$type<Sealed<string>>(),
+  },
+  (table) => [
+    index('pending_portraits')
+      .on(table.driverId)
+      .where(sql`pending_portrait_id is not null`),
+  ],
+);
 export type ApplicationRow = typeof applications.$inferSelect;
 
 /** A replacement is a row of its own, so the document it replaces stays good until it is reviewed. */

@@ -1,0 +1,59 @@
+import { DAY } from '@moto/contract/policy';
+import type { Sanction, SanctionKind } from '@moto/contract/sanctions';
+import { withoutContactDetails } from '@moto/contract/text-filter';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { after } from '../platform/clock';
+import { rowsBy } from '../platform/database/look-up';
+import type { AccountRef } from '../platform/personal-data';
+import type { Platform } from '../platform/platform';
+import { sanctions } from './tables';
+
+const KEPT_AFTER_DELETION_MS = 730 * DAY;
+
+/** The kinds of sanction on the row of `users` that a query has in hand. */
+export const sanctionKinds = sql<
+  SanctionKind[]
+>`array(select sanctions.kind from sanctions where sanctions.user_id = users.id)`;
+
+const rowsOfUser = rowsBy(sanctions, 'userId', sanctions.kind);
+
+export async function sanctionsOf(s: Platform, userId: string): Promise<Sanction[]> {
+  const rows = await rowsOfUser(s, userId);
+  return rows.map(({ kind, reason, imposedAt }) => ({
+    kind,
+    reason: s.cipher.open(reason),
+    imposedAt: imposedAt.toISOString(),
+  }));
+}
+
+/** A sanction that is already in force keeps its first reason. */
+export async function imposeSanction(
+  tx: Platform,
+  userId: string,
+  kind: SanctionKind,
+  typedReason: string,
+): Promise<void> {
+  const reason = tx.cipher.seal(withoutContactDetails(typedReason, 'call_centre'));
+  await tx.db.insert(sanctions).values({ userId, kind, reason, imposedAt: tx.clock.now() }).onConflictDoNothing();
+}
+
+export async function liftSanction(tx: Platform, userId: string, kind: SanctionKind): Promise<void> {
+  await tx.db.delete(sanctions).where(and(eq(sanctions.userId, userId), eq(sanctions.kind, kind)));
+}
+
+export async function keepSanctionsUnderNumber(tx: Platform, { userId, phoneHash }: AccountRef): Promise<void> {
+  await tx.db
+    .update(sanctions)
+    .set({ phoneHash, accountDeletedAt: tx.clock.now() })
+    .where(eq(sanctions.userId, userId));
+}
+
+export async function restoreSanctions(tx: Platform, { userId, phoneHash }: AccountRef): Promise<void> {
+  const kept = await tx.db.delete(sanctions).where(eq(sanctions.phoneHash, phoneHash)).returning();
+  const restored = kept.map(({ kind, reason, imposedAt }) => ({ userId, kind, reason, imposedAt }));
+  if (restored.length > 0) await tx.db.insert(sanctions).values(restored).onConflictDoNothing();
+}
+
+export async function forgetOldSanctions(s: Platform): Promise<void> {
+  await s.db.delete(sanctions).where(lte(sanctions.accountDeletedAt, after(s.clock.now(), -KEPT_AFTER_DELETION_MS)));
+}
