@@ -20,7 +20,7 @@ const longMenu: NewMenuItem[] = [
     allergens: ['milk'],
     optionGroups: [choice('Porsiyon', 1, 1, { Tek: 0, Duble: 9000 }), choice('Ekstra', 0, 1, { Yoğurt: 1250, Sos: 0 })],
   },
-  { section: 'Kebaplar', name: 'Beyti', priceKurus: 20_000, available: false },
+  { section: 'Kebaplar', name: 'Beyti', priceKurus: 20_000 },
   ...Array.from({ length: 497 }, (_, n) => ({ section: 'Mezeler', name: `Meze ${n + 1}`, priceKurus: 4000 })),
   { section: 'İçecekler', name: 'Şalgam', priceKurus: 3000 },
 ];
@@ -28,6 +28,8 @@ const longMenu: NewMenuItem[] = [
 test('a lunch with options from a 500-dish menu, of which the kitchen removes a line', async ({ server, open }) => {
   const customer = await customerAtHome(server);
   const partner = await server.partner({ name: 'Işık Lokantası', menu: longMenu });
+  const beyti = partner.menu.find(({ name }) => name === 'Beyti')!;
+  await partner.call('PATCH /partner/menu/items/:id', { params: beyti, body: { soldOutToday: true } });
   await server.partner(near(0, 300));
   const page = await open(customer);
   const restaurants = page.getByTestId('restaurant');
