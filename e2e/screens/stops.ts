@@ -144,7 +144,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
           screen: 'OrderTracking',
           params: order.params,
           shows: 'at the door and can’t reach you',
-          opens: [/^Show order code/],
+          opens: [/^Show order code/, 'Edit door details'],
         },
         { screen: 'Chat', params: order.params, shows: message },
         { screen: 'CourierView', params: order.params, shows: door.note },
