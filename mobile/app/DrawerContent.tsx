@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApplication } from '@/component/application/queries';
-import { signOut } from '@/component/auth/queries';
+import { confirmLosingUnsentWork } from '@/component/auth/confirmSignOut';
 import {
   Avatar,
   BrandCard,
@@ -22,6 +22,7 @@ import type { DrawerEntry } from '@/component/feature';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
 import { goHome, goTo, goToDesk, isShowing, type ScreenName } from '@/services/navigation';
 import { useDemo } from '@/services/service';
+import { signOut } from '@/services/signOut';
 import { useMe } from '@/store/store';
 import { useDebounced } from '@/utils/useDebounced';
 import { useLargeText } from '@/utils/useLargeText';
@@ -127,7 +128,12 @@ function Menu({ close }: { close: () => void }): ReactNode {
       </View>
       <Divider className="my-2.5" />
       <View style={{ paddingBottom: Math.max(bottom, 12) }}>
-        <Row danger icon="log-out-outline" label={t('auth.signOut')} onPress={signOut} />
+        <Row
+          danger
+          icon="log-out-outline"
+          label={t('auth.signOut')}
+          onPress={async () => (await confirmLosingUnsentWork()) && signOut()}
+        />
       </View>
     </ScrollView>
   );

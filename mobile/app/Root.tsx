@@ -9,6 +9,7 @@ import { startCrashReports } from '@/services/crashReports';
 import { queryClient } from '@/services/queryClient';
 import { savedQueriesOf } from '@/services/savedQueries';
 import { useService, useServiceName } from '@/services/service';
+import { keepSendingSignOuts } from '@/services/signOut';
 import { useAppSelector } from '@/store/store';
 import { Boundary } from './Boundary';
 import { MainNavigator } from './MainNavigator';
@@ -43,6 +44,7 @@ function ServiceName(): ReactNode {
 /** Sign-in stands outside the navigators, so that a pasted link is still there when they start. */
 export function Root(): ReactNode {
   const { token, user } = useAppSelector((state) => state.session);
+  useEffect(() => keepSendingSignOuts(), []);
 
   return (
     <OfflineBanner>

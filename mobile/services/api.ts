@@ -19,6 +19,8 @@ export interface CallOptions {
   /** For a route that takes an upload. */
   file?: PickedFile;
   signal?: AbortSignal;
+  /** For a session other than the current one. */
+  token?: string;
 }
 
 export type Call<Key extends Route> = RequestOf<Key> & CallOptions;
@@ -59,7 +61,7 @@ async function multipart(file: PickedFile): Promise<AxiosRequestConfig> {
 
 async function request(route: Route, call: AnyCall = {}, config: AxiosRequestConfig = {}): Promise<unknown> {
   const { method, path } = addressOf(route, call.params);
-  const token = currentToken();
+  const token = call.token ?? currentToken();
   try {
     const response = await http.request<unknown>({
       method,

@@ -1,10 +1,12 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
-import { SECOND } from '@moto/contract/policy';
+import type { ReportedFix } from '@moto/contract/jobs';
+import { policy, SECOND } from '@moto/contract/policy';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { observable, useObservable } from '@/utils/observable';
 import { readJson } from './accountStorage';
+import { ageOf } from './clock';
 import { offerLocationSettings, watchReadings, type LocationFailure, type Reading } from './locationSource';
 import { tabSecrets } from './secrets';
 
@@ -12,10 +14,12 @@ const GIVE_UP_MS = 10 * SECOND;
 /** A fix that moved less is the same fix, so that GPS jitter redraws nothing. */
 const JITTER_M = 3;
 export const POOR_ACCURACY_M = 100;
+/** An older fix no longer says where the device is. */
+const CURRENT_FOR_MS = 30 * SECOND;
 const BY_HAND_KEY = 'position';
 
 export interface DeviceLocation {
-  status: 'locating' | 'found' | LocationFailure;
+  status: 'locating' | 'found' | 'denied' | 'not_found';
   fix: Reading | null;
   /** Set on the map in the demo. It stands in for the device's own fix. */
   byHand: boolean;
@@ -25,15 +29,31 @@ const locating: DeviceLocation = { status: 'locating', fix: null, byHand: false 
 export const deviceLocation = observable(locating);
 let stopWatching: (() => void) | undefined;
 let users = 0;
+let lastTakenAt = 0;
 
-function onReading(fix: Reading): void {
+function onReading(fix: Reading, takenAt: number): void {
+  lastTakenAt = takenAt;
   const last = deviceLocation.get().fix;
   const same = last && metresBetween(last, fix) < JITTER_M && Math.abs(last.accuracyM - fix.accuracyM) < JITTER_M;
   if (!same) deviceLocation.set({ status: 'found', fix, byHand: false });
 }
 
-function onFailure(status: LocationFailure): void {
-  if (status === 'denied' || deviceLocation.get().status === 'locating') deviceLocation.set({ ...locating, status });
+function onFailure(why: LocationFailure): void {
+  const before = deviceLocation.get().status;
+  const status = why === 'denied' ? why : 'not_found';
+  if (status !== before && (why !== 'not_found' || before === 'locating')) deviceLocation.set({ ...locating, status });
+}
+
+/** A driver's fix counts only if it is recent and precise. */
+export function isUsable({ ageMs, accuracyM }: ReportedFix): boolean {
+  return ageMs <= CURRENT_FOR_MS && accuracyM <= policy.jobs.usableAccuracyM;
+}
+
+/** Where a driver is now, if the device knows. */
+export function currentFix(): ReportedFix | undefined {
+  const { fix, byHand } = deviceLocation.get();
+  const latest = fix && { ...fix, ageMs: byHand ? 0 : ageOf(lastTakenAt) };
+  return latest && isUsable(latest) ? latest : undefined;
 }
 
 function stop(): void {
@@ -55,7 +75,9 @@ function watch(mayAsk = true): void {
 // Someone sent to the settings to switch location on comes back expecting it to work. Closing a system prompt
 // counts as coming back too, so asking again here would never end.
 focusManager.subscribe((focused) => {
-  if (focused && users > 0 && ['denied', 'not_found'].includes(deviceLocation.get().status)) watch(false);
+  const { status, fix } = deviceLocation.get();
+  const inTrouble = fix ? fix.accuracyM > POOR_ACCURACY_M : status !== 'locating';
+  if (focused && users > 0 && inTrouble) watch(false);
 });
 
 /** Asks the device again, and drops a position set by hand. */

@@ -23,6 +23,7 @@ jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-audio', () => require('./phone').audio);
+jest.mock('expo-battery', () => require('./phone').battery);
 jest.mock('expo-location', () => require('./phone').location);
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('react-native-maps', () => require('./phone').maps);

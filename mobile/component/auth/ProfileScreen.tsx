@@ -5,6 +5,7 @@ import { Avatar, Banner, Button, confirm, Screen } from '@/component/common';
 import { goBack } from '@/services/navigation';
 import { endSession } from '@/services/session';
 import { useMe } from '@/store/store';
+import { confirmLosingUnsentWork } from './confirmSignOut';
 import { NameForm } from './NameForm';
 import { useSignOut } from './queries';
 
@@ -20,7 +21,7 @@ export default function ProfileScreen(): ReactNode {
       confirmLabel: t('auth.signOut'),
       danger: true,
     });
-    if (sure) leaving.mutate({ body: { everywhere: true } });
+    if (sure && (await confirmLosingUnsentWork())) leaving.mutate({ body: { everywhere: true } });
   };
   return (
     <Screen

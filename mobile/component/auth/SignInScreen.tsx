@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, Banner, Footnote, LinkButton, NightGradient, Text } from '@/component/common';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
 import { expiredSession } from '@/services/session';
+import { signOut } from '@/services/signOut';
 import { useAppSelector } from '@/store/store';
 import { useObservable } from '@/utils/observable';
 import { useWide } from '@/utils/useWide';
@@ -12,7 +13,6 @@ import { CodeForm, justSent, type SentCode } from './CodeForm';
 import { Hero } from './Hero';
 import { NameForm } from './NameForm';
 import { PhoneForm } from './PhoneForm';
-import { signOut } from './queries';
 import { SampleAccounts } from './SampleAccounts';
 
 function Step({ title, body, children }: { title: string; body: string; children: ReactNode }): ReactNode {
@@ -44,7 +44,7 @@ function Steps(): ReactNode {
   if (signedIn) {
     const leave = (): void => {
       setSent(null);
-      signOut();
+      void signOut();
     };
     return (
       <Step title={t('auth.nameTitle')} body={t('auth.nameBody')}>

@@ -10,6 +10,7 @@ import { JobCancelled, JobFinished, JobGone } from './JobEndings';
 import { outbox, type Step } from './outbox';
 import { useDriverJob } from './queries';
 import { RunningJob } from './RunningJob';
+import { savedJobs } from './savedJobs';
 import { breakOf, currentStage } from './stages';
 
 function Job({ job, steps }: { job: DriverJob; steps: Step[] }): ReactNode {
@@ -17,7 +18,7 @@ function Job({ job, steps }: { job: DriverJob; steps: Step[] }): ReactNode {
   if (broke === 'handedBack') return <JobGone />;
   if (broke === 'cancelled') return <JobCancelled job={job} />;
   if (!stage) return <JobFinished job={job} unpaid={broke === 'unpaid'} />;
-  return stage === 'cash' ? <CashStage job={job} /> : <RunningJob job={job} stage={stage} />;
+  return stage === 'cash' ? <CashStage job={job} steps={steps} /> : <RunningJob job={job} stage={stage} />;
 }
 
 /** One screen for a delivery and a ride, from acceptance to the last word. */
@@ -25,10 +26,14 @@ export default function ActiveJobScreen({ route: { params } }: ScreenProps<'Acti
   const { t } = useTranslation();
   const { kind, id } = params;
   // Read beside the job, or a step would leave the outbox a frame before its answer shows.
-  const { steps } = useObservable(outbox);
+  const steps = useObservable(outbox);
   const query = useDriverJob(kind, id);
-  if (isRefusal(query.error) || query.data === null) return <JobGone />;
-  if (query.data) return <Job key={id} job={query.data} steps={steps} />;
+  const saved = useObservable(savedJobs)[id];
+  // A step that is still on its way can bring back a job that was lost to silence.
+  const gone = (isRefusal(query.error) || query.data === null) && !steps.some(({ jobId }) => jobId === id);
+  if (gone) return <JobGone />;
+  const job = query.data ?? saved;
+  if (job) return <Job key={id} job={job} steps={steps} />;
   return (
     <Screen title={t('driver.job.title')}>
       <QueryView query={query}>{() => null}</QueryView>

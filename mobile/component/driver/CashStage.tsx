@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactRow } from '@/component/calls/ContactRow';
-import { Button, Card, Screen, Text, useConfirm, ValueRow } from '@/component/common';
+import { Button, Card, EmptyState, Screen, Text, useConfirm, ValueRow } from '@/component/common';
 import { AmountCard } from './AmountCard';
-import { takeStep } from './outbox';
+import { takeStep, type Step } from './outbox';
 import { stepRoutes } from './queries';
 import { StepButton } from './StepButton';
 import { WaitingSteps } from './Warnings';
 import { changeDue } from './wording';
 
 /** The amount comes first, so that no small screen or large text hides it. */
-export function CashStage({ job }: { job: DriverJob }): ReactNode {
+export function CashStage({ job, steps }: { job: DriverJob; steps: Step[] }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm(job.id);
   const change = changeDue(job);
@@ -24,8 +24,16 @@ export function CashStage({ job }: { job: DriverJob }): ReactNode {
       cancelLabel: t('driver.nobody.keepWaiting'),
       danger: true,
     });
-    if (sure) await takeStep({ route: stepRoutes.reportUnpaid, jobId: job.id });
+    if (sure) await takeStep({ route: stepRoutes.reportUnpaid, jobId: job.id, amountKurus: job.cashToCollectKurus });
   };
+  // The fare may yet change, so the driver is not shown a sum to ask for.
+  if (steps.some(({ jobId, route, stalled }) => jobId === job.id && route === stepRoutes.completeRide && !stalled)) {
+    return (
+      <Screen title={`#${job.code}`}>
+        <EmptyState art="hourglass" title={t('driver.cash.measuring')} body={t('driver.cash.measuringBody')} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={`#${job.code}`}

@@ -10,8 +10,9 @@ import { useDemo } from '@/services/service';
 import { useCramped } from '@/utils/useCramped';
 import { OnlineSwitch } from './OnlineSwitch';
 import { useDriverHome } from './queries';
-import { Today } from './Today';
-import { PositionWarning, WaitingSteps } from './Warnings';
+import { useJobsInHand } from './savedJobs';
+import { OpenJob, Today } from './Today';
+import { BatteryWarning, PositionWarning, WaitingSteps } from './Warnings';
 
 function HomeMap({ online }: { online: boolean }): ReactNode {
   const { fix } = useDeviceLocation();
@@ -29,6 +30,7 @@ function HomeMap({ online }: { online: boolean }): ReactNode {
 export default function DriverHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const home = useDriverHome();
+  const jobs = useJobsInHand();
   const demo = useDemo();
   const cramped = useCramped();
   const onlineSwitch = home.data && <OnlineSwitch home={home.data} />;
@@ -47,6 +49,10 @@ export default function DriverHomeScreen(): ReactNode {
       <WaitingSteps />
       <PositionWarning />
       <LocationBanner />
+      <BatteryWarning />
+      {jobs.map((job) => (
+        <OpenJob key={job.id} job={job} />
+      ))}
       {demo && home.data?.online && !home.data.job && <Footnote text={t('driver.demo.hint')} />}
       <QueryView query={home} skeleton={<Skeleton rows={3} height={76} />}>
         {(data) => <Today home={data} />}

@@ -97,8 +97,14 @@ function RideCard({ ride, started }: { ride: DriverRide; started: boolean }): Re
   const { t } = useTranslation();
   return (
     <Card className="gap-3">
-      {!started && ride.pickup && (
-        <ListRow icon="person" iconTone="brand" label={t('rides.pickup')} title={ride.pickup.text} />
+      {!started && (
+        <ListRow
+          icon="person"
+          iconTone="brand"
+          label={t('rides.pickup')}
+          title={ride.pickup?.text ?? ride.pickupArea?.neighbourhood ?? ''}
+          subtitle={ride.pickup ? undefined : t('driver.later.signal')}
+        />
       )}
       {ride.drop ? (
         <ListRow icon="flag" iconTone="dark" label={t('rides.destination')} title={ride.drop.text} />

@@ -8,7 +8,7 @@ import { formatCountdown } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
 import { outbox, takeStep } from './outbox';
 import { stepRoutes } from './queries';
-import { stepsOf } from './stages';
+import { stepsOf, waitEndsAt } from './stages';
 
 const reports = { order: stepRoutes.reportUnreachable, ride: stepRoutes.cancelRide } as const;
 
@@ -18,7 +18,6 @@ function ReportNobody({ job, from }: { job: DriverJob; from: string }): ReactNod
   const confirm = useConfirm(job.id);
   const seconds = useSecondsLeft(from);
   const { id, kind } = job;
-  const sending = stepsOf(job, useObservable(outbox).steps).includes(reports[kind]);
   if (seconds > 0) {
     return <Footnote icon="time-outline" text={t('driver.nobody.wait', { time: formatCountdown(seconds) })} />;
   }
@@ -32,12 +31,17 @@ function ReportNobody({ job, from }: { job: DriverJob; from: string }): ReactNod
     });
     if (sure) await takeStep({ route: reports[kind], jobId: id });
   };
-  return <Button small variant="danger" label={t(`driver.nobody.${kind}.label`)} busy={sending} onPress={ask} />;
+  return <Button small variant="danger" label={t(`driver.nobody.${kind}.label`)} onPress={ask} />;
 }
 
 export function NobodyCame({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
-  if (!job.withAgent) return job.waitEndsAt ? <ReportNobody job={job} from={job.waitEndsAt} /> : null;
+  const steps = useObservable(outbox);
+  if (stepsOf(job, steps).includes(reports[job.kind])) {
+    return <Banner icon="headset" title={t('driver.nobody.unsent')} body={t('driver.job.withAgentBody')} />;
+  }
+  const from = waitEndsAt(job, steps);
+  if (!job.withAgent) return from ? <ReportNobody job={job} from={from} /> : null;
   return (
     <Banner icon="headset" title={t('driver.job.withAgent')} body={t('driver.job.withAgentBody')}>
       <CallSupportButton small tone="dark" className="shrink" />

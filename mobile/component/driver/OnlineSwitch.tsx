@@ -1,4 +1,5 @@
 import type { DriverHome } from '@moto/contract/driving';
+import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,8 +13,10 @@ import { showErrorUnless, useSetOnline } from './queries';
 function hintFor(
   { online, barredBy, job }: DriverHome,
   located: boolean,
-): 'barred' | 'unlocated' | 'off' | 'busy' | 'on' {
+  imprecise: boolean,
+): 'barred' | 'imprecise' | 'unlocated' | 'off' | 'busy' | 'on' {
   if (barredBy) return 'barred';
+  if (imprecise) return 'imprecise';
   if (!located) return 'unlocated';
   if (!online) return 'off';
   return job ? 'busy' : 'on';
@@ -30,9 +33,10 @@ export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
   const { online, barredBy } = home;
   // On duty or not, nothing can be offered without a signal.
   const connected = useOnline();
-  const located = !useUnheard(home.lastFixAt) && fix !== null;
+  const precise = fix !== null && fix.accuracyM <= policy.jobs.usableAccuracyM;
+  const located = !useUnheard(home.lastFixAt) && precise;
   const lit = online && connected && located;
-  const hint = connected ? hintFor(home, located) : 'unconnected';
+  const hint = connected ? hintFor(home, located, fix !== null && !precise) : 'unconnected';
   return (
     <Card bare tone="night" className="px-4 py-2.5">
       <SwitchRow
@@ -47,8 +51,8 @@ export function OnlineSwitch({ home }: { home: DriverHome }): ReactNode {
           )
         }
         value={online}
-        disabled={change.isPending || (!online && (barredBy !== null || !fix))}
-        onChange={(on) => change.mutate({ body: { online: on, lat: fix?.lat, lng: fix?.lng } })}
+        disabled={change.isPending || (!online && (barredBy !== null || !precise))}
+        onChange={(on) => change.mutate({ body: { online: on, ...fix } })}
       />
     </Card>
   );

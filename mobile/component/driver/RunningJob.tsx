@@ -17,7 +17,7 @@ import { NobodyCame } from './NobodyCame';
 import { SimulateRide } from './SimulateRide';
 import { isBeforeStart, isWaiting, targetOf, type JobAtStage } from './stages';
 import { StepButton } from './StepButton';
-import { PositionWarning, WaitingSteps } from './Warnings';
+import { ContestedWarning, PositionWarning, WaitingSteps } from './Warnings';
 
 function OtherActions({ job, stage }: JobAtStage): ReactNode {
   const other = stage === 'toRestaurant' ? 'customer' : 'restaurant';
@@ -54,6 +54,7 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
         </View>
       }
     >
+      <ContestedWarning job={job} />
       <PositionWarning />
       <LocationBanner />
       <JobHeading job={job} stage={stage} />

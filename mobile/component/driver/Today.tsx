@@ -13,9 +13,9 @@ import { outbox } from './outbox';
 import { currentStage } from './stages';
 
 /** The way back to the job. One that was finished in a dead zone needs none, though the server still has it running. */
-function OpenJob({ job }: { job: DriverJob }): ReactNode {
+export function OpenJob({ job }: { job: DriverJob }): ReactNode {
   const { t } = useTranslation();
-  const stage = currentStage(job, useObservable(outbox).steps);
+  const stage = currentStage(job, useObservable(outbox));
   if (!stage) return null;
   return (
     <Card tone="live" onPress={() => goToDesk('ActiveJob', { kind: job.kind, id: job.id })}>
@@ -29,13 +29,12 @@ function OpenJob({ job }: { job: DriverJob }): ReactNode {
   );
 }
 
-export function Today({ home: { today, ratingAvg, job, barredBy } }: { home: DriverHome }): ReactNode {
+export function Today({ home: { today, ratingAvg, barredBy } }: { home: DriverHome }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <EligibilityBanner barredBy={barredBy} />
       <CashCeilingBanner />
-      {job && <OpenJob job={job} />}
       <TodaysEarnings {...today} />
       <View className="flex-row flex-wrap gap-3">
         <StatTile

@@ -1,8 +1,13 @@
+import type { DriverJob } from '@moto/contract/driving';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/component/common';
+import { Linking } from 'react-native';
+import { CallSupportButton } from '@/component/calls/CallSupportButton';
+import { Banner, Button } from '@/component/common';
 import { formatTime } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
+import { isBatteryRestricted } from './background';
 import { outbox } from './outbox';
 import { useUnheard } from './positions';
 import { useDriverHome } from './queries';
@@ -24,8 +29,8 @@ export function PositionWarning(): ReactNode {
 
 export function WaitingSteps(): ReactNode {
   const { t } = useTranslation();
-  const { steps, stalled } = useObservable(outbox);
-  if (!stalled || steps.length === 0) return null;
+  const steps = useObservable(outbox);
+  if (!steps.some(({ stalled }) => stalled)) return null;
   return (
     <Banner
       tone="neutral"
@@ -33,5 +38,33 @@ export function WaitingSteps(): ReactNode {
       title={t('driver.waiting', { count: steps.length })}
       body={t('driver.waitingBody')}
     />
+  );
+}
+
+/** It asks again whenever the app returns to the front, so it goes once the setting has been changed. */
+export function BatteryWarning(): ReactNode {
+  const { t } = useTranslation();
+  const restricted = useQuery({ queryKey: ['battery'], queryFn: isBatteryRestricted, staleTime: 0 });
+  if (!restricted.data) return null;
+  return (
+    <Banner icon="battery-half" title={t('driver.battery.title')} body={t('driver.battery.body')}>
+      <Button
+        small
+        variant="dark"
+        label={t('driver.battery.open')}
+        onPress={() => Linking.openSettings()}
+        className="shrink"
+      />
+    </Banner>
+  );
+}
+
+export function ContestedWarning({ job }: { job: DriverJob }): ReactNode {
+  const { t } = useTranslation();
+  if (!job.contested) return null;
+  return (
+    <Banner tone="danger" icon="warning" title={t(`driver.contested.${job.kind}`)} body={t('driver.contested.body')}>
+      <CallSupportButton small tone="dark" className="shrink" />
+    </Banner>
   );
 }

@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
-import { presentNotice } from '@/services/notifications';
+import { http } from '@/services/api';
+import { cancelNotice, scheduleNotice } from '@/services/notifications';
 import { queryClient } from '@/services/queryClient';
 import { endSession, startSession } from '@/services/session';
+import { showError } from '@/services/toast';
 import { server } from '@/testing/network';
-import { startBackgroundPositions } from './background';
-import { outbox, takeStep } from './outbox';
+import { startBackgroundPositions, stopBackgroundPositions } from './background';
+import { outbox, sendSteps, takeStep } from './outbox';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -17,7 +20,11 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('@/services/notifications', () => ({ presentNotice: jest.fn(), forgetNotifications: jest.fn() }));
+jest.mock('@/services/notifications', () => ({
+  scheduleNotice: jest.fn(async () => {}),
+  cancelNotice: jest.fn(),
+  forgetNotifications: jest.fn(),
+}));
 jest.mock('@/services/toast', () => ({ showError: jest.fn() }));
 
 // Defined by the import alone, as a start in the background needs.
@@ -26,7 +33,7 @@ const words = { sharing: { title: 'On duty', body: 'Sharing' }, silent: { title:
 const jobId = '00000000-0000-4000-8000-000000000007';
 
 /** The system wakes the task with fixes at these latitudes, oldest first. */
-function wake(latitudes: number[], timestamp = 0) {
+function wake(latitudes: number[], timestamp = Date.now()) {
   return task({
     data: { locations: latitudes.map((latitude) => ({ coords: { latitude, longitude: 29 }, timestamp })) },
   });
@@ -69,27 +76,50 @@ test('it asks for a fix every five seconds, also while standing still', async ()
   );
 });
 
-test('the driver is told once when nothing has got through for a minute', async () => {
+test('a warning is scheduled a minute ahead, and only a fix that gets through postpones it', async () => {
+  const scheduled = jest.mocked(scheduleNotice).mockClear().mock;
   await startBackgroundPositions(words);
+  await wake([40]);
+  const [[name]] = scheduled.calls;
+  expect(scheduled.calls).toEqual(Array(2).fill([name, words.silent, 60_000]));
+
+  // With location off, Android hands over its last known fix.
+  await wake([40], Date.now() - 120_000);
+  expect(server.received).toHaveLength(1);
   server.answers['POST /driver/location'] = 'server_error';
-  for (const at of [0, 59_000]) await wake([40], at);
-  expect(presentNotice).not.toHaveBeenCalled();
-  for (const at of [60_000, 65_000]) await wake([40], at);
-  expect(jest.mocked(presentNotice).mock.calls).toEqual([[words.silent]]);
+  await wake([40]);
+  expect(scheduled.calls).toHaveLength(2);
+  await stopBackgroundPositions();
+  expect(cancelNotice).toHaveBeenCalledWith(name);
 });
 
-test('no fix overtakes a waiting step, and a refused step voids the later ones of its job', async () => {
+test('the task ends while its request still hangs, since Android rations the time that it takes', async () => {
+  let release = () => {};
+  const hanging = new Promise<void>((resolve) => (release = resolve));
+  const interceptor = http.interceptors.request.use((request) => hanging.then(() => request));
+  await wake([40]);
+  await wake([41]);
+  expect(server.received).toEqual([]);
+  http.interceptors.request.eject(interceptor);
+  release();
+  await waitFor(() => expect(server.received).toMatchObject([{ body: { lat: 40 } }]));
+});
+
+test('no fix overtakes a waiting step, a stuck job holds up no other, and a refusal is shown once', async () => {
   server.answers['POST /rides/:id/complete'] = 'server_error';
   await takeStep({ route: 'POST /rides/:id/complete', jobId });
   await takeStep({ route: 'POST /jobs/:id/cash-collected', jobId });
+  await takeStep({ route: 'POST /jobs/:id/hand-back', jobId: jobId.replace(/7$/, '8') });
+  await sendSteps();
   await wake([40]);
-  expect(routesAsked()).toEqual(['POST /rides/:id/complete']);
-  expect(outbox.get().steps).toHaveLength(2);
+  expect(routesAsked()).toEqual(['POST /rides/:id/complete', 'POST /jobs/:id/hand-back']);
+  expect(outbox.get()).toHaveLength(2);
 
   server.answers['POST /rides/:id/complete'] = 'wrong_step';
   await wake([40]);
-  expect(routesAsked()).toEqual(['POST /rides/:id/complete', 'POST /driver/location']);
-  expect(outbox.get().steps).toEqual([]);
+  expect(routesAsked().slice(2)).toEqual(['POST /jobs/:id/cash-collected', 'POST /driver/location']);
+  expect(showError).toHaveBeenCalledTimes(1);
+  expect(outbox.get()).toEqual([]);
 });
 
 test('after sign-out it sends nothing, and stops itself', async () => {

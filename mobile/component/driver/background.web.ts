@@ -4,3 +4,5 @@ import type * as Phone from './background';
 export const sendsFromBackground: typeof Phone.sendsFromBackground = () => false;
 export const startBackgroundPositions: typeof Phone.startBackgroundPositions = () => Promise.resolve();
 export const stopBackgroundPositions: typeof Phone.stopBackgroundPositions = () => Promise.resolve();
+export const notePositionSent: typeof Phone.notePositionSent = () => undefined;
+export const isBatteryRestricted: typeof Phone.isBatteryRestricted = () => Promise.resolve(false);

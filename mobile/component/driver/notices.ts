@@ -13,6 +13,7 @@ const worthTelling = [
   'edit_door',
   'cancel',
   'unassign',
+  'late_step',
   'ready',
   'undo_ready',
   'delay',

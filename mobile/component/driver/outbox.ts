@@ -1,98 +1,112 @@
-import type { Point } from '@moto/contract/common';
-import { accountStorage, readJson } from '@/services/accountStorage';
+import { snappedToGrid } from '@moto/contract/geometry';
+import type { TapBody } from '@moto/contract/jobs';
+import { policy } from '@moto/contract/policy';
 import { isRefusal } from '@/services/attempts';
-import { deviceLocation } from '@/services/location';
+import { ageOf } from '@/services/clock';
+import { ApiError } from '@/services/errors';
+import { currentFix } from '@/services/location';
 import { showError } from '@/services/toast';
-import { store } from '@/store/store';
-import { observable } from '@/utils/observable';
-import { postPosition, postStep, refreshAfterStep, stepRoutes, type StepRoute } from './queries';
+import { postStep, refreshAfterStep, stepRoutes, type StepRoute } from './queries';
+import { saveJobs } from './savedJobs';
+import { storedValue } from './storedValue';
+import { showTooFarFromPickup } from './wording';
 
-/** All that is stored of a job: no place, no door. */
+type Place = NonNullable<TapBody['fix']>;
+
 export interface Step {
   route: StepRoute;
   jobId: string;
+  /** The cash that the screen showed. */
+  amountKurus?: number;
+  /** By the device's clock. */
+  tappedAt?: number;
+  /** Only to the coarse grid, since the exact place may be a customer's door. */
+  area?: Place;
+  /** It has failed to get through, or stands behind a step that has. */
+  stalled?: boolean;
 }
 
-const KEY = 'steps';
-/** The server does not judge where these were tapped. */
-const placelessSteps: StepRoute[] = [stepRoutes.collectCash, stepRoutes.reportUnpaid, stepRoutes.handBack];
+/** Steps that were tapped and not yet answered, oldest first. */
+export const outbox = storedValue<Step[]>('steps', []);
 
-/** Steps that were tapped and not yet answered, oldest first. `stalled` once the first has failed to get through. */
-export const outbox = observable<{ steps: Step[]; stalled: boolean }>({ steps: [], stalled: false });
-
-/** Where each step was tapped. In memory alone, since that may be a customer's door. */
-const tappedAt = new WeakMap<Step, Point>();
+/** In memory alone. After a restart, a step is sent with its `area`. */
+const exactPlaces = new WeakMap<Place, Place>();
 /** Jobs that the driver gave up, whose going is no news to them. */
 export const handedBack = new Set<string>();
-let opened: { token: string; loading: Promise<void> } | undefined;
 let sending: Promise<void> | undefined;
 
-/** Reads the signed-in driver's steps from storage, once per session. */
-async function open(): Promise<string | undefined> {
-  const { token, user } = store.getState().session;
-  if (!token || !user) return undefined;
-  if (opened?.token !== token) {
-    const loading = readJson(accountStorage(user.id), KEY).then((saved) =>
-      outbox.set({ steps: Array.isArray(saved) ? (saved as Step[]) : [], stalled: false }),
-    );
-    opened = { token, loading };
-  }
-  await opened.loading;
-  return user.id;
+const isSameStep = (a: Step, b: Step): boolean => a.route === b.route && a.jobId === b.jobId;
+
+/** A fix that overtook a waiting "finish" would show the customer where the driver went next. */
+export function positionsMustWait(): boolean {
+  return outbox.get().length > 0;
 }
 
-function keep(userId: string, steps: Step[], stalled: boolean): Promise<void> {
-  outbox.set({ steps, stalled });
-  return accountStorage(userId).setItem(KEY, JSON.stringify(steps));
+function currentArea(): Place | undefined {
+  const fix = currentFix();
+  if (!fix) return undefined;
+  const area = { ...snappedToGrid(fix, policy.jobs.coarseGridM), accuracyM: policy.jobs.usableAccuracyM };
+  exactPlaces.set(area, { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM });
+  return area;
 }
 
-/** The server judges where a job ended by the last fix, which a dead zone leaves far behind. */
-async function sendPlaceOf(step: Step): Promise<void> {
-  const body = tappedAt.get(step);
-  if (!body) return;
-  await postPosition(body).catch((error: unknown) => {
-    if (!isRefusal(error)) throw error;
-  });
+function bodyOf({ route, tappedAt, area, amountKurus, stalled }: Step): TapBody {
+  // A fare shows only once the server has measured the trip, or has turned out to be out of reach.
+  const amountWasShown = route !== stepRoutes.completeRide || stalled;
+  return {
+    ageMs: tappedAt ? ageOf(tappedAt) : 0,
+    fix: area && (exactPlaces.get(area) ?? area),
+    amountKurus: amountWasShown ? amountKurus : undefined,
+  };
 }
 
+/** Each job's steps go in order, and one job that is stuck holds up no other. */
 async function sendInOrder(): Promise<void> {
+  await outbox.load();
+  const stuck = new Set<string>();
+  const refused = new Set<string>();
   for (;;) {
-    const userId = await open();
-    const [step] = outbox.get().steps;
-    if (!userId || !step) return;
-    let refused = false;
-    const handingBack = step.route === stepRoutes.handBack;
-    if (handingBack) handedBack.add(step.jobId);
+    const step = outbox.get().find(({ jobId }) => !stuck.has(jobId));
+    if (!step) return;
+    const { route, jobId } = step;
+    if (route === stepRoutes.handBack) handedBack.add(jobId);
     try {
-      await sendPlaceOf(step);
       // The server answers a repeat of a finished step with the job as it is, so a lost answer does no harm.
-      await postStep(step.route, step.jobId);
+      const job = await postStep(route, jobId, bodyOf(step));
+      if (job) await saveJobs([job]);
     } catch (error) {
-      if (!isRefusal(error)) return outbox.set({ ...outbox.get(), stalled: true });
-      refused = true;
-      // Whoever was handing it back has what they asked for.
-      if (!handingBack) showError(error);
+      if (!isRefusal(error)) {
+        stuck.add(jobId);
+        await outbox.update((steps) => steps.map((each) => (each.jobId === jobId ? { ...each, stalled: true } : each)));
+        continue;
+      }
+      // Whoever was handing it back has what they asked for, and one refusal explains those that follow it.
+      if (route !== stepRoutes.handBack && !refused.has(jobId)) showRefusal(error);
+      refused.add(jobId);
     }
-    // After a refusal the job was cancelled or taken away, so its later steps are void too.
-    const left = outbox.get().steps.filter((each) => (refused ? each.jobId !== step.jobId : each !== step));
-    await keep(userId, left, false);
-    refreshAfterStep(step.jobId, refused);
+    await outbox.update((steps) => steps.filter((each) => !isSameStep(each, step)));
+    refreshAfterStep(jobId, refused.has(jobId));
   }
 }
 
-/** Resolves when the outbox is empty, or its first step has failed again. */
+function showRefusal(error: unknown): void {
+  const distanceM = error instanceof ApiError ? error.details.distanceM : undefined;
+  if (distanceM) showTooFarFromPickup(distanceM);
+  else showError(error);
+}
+
+/** Resolves when every step has been answered, or has failed again. */
 export function sendSteps(): Promise<void> {
   sending ??= sendInOrder().finally(() => (sending = undefined));
   return sending;
 }
 
-/** Stores the step before sending it, so that neither a dead zone nor a restart loses it. */
-export async function takeStep(step: Step): Promise<void> {
-  const userId = await open();
-  const { steps, stalled } = outbox.get();
-  if (!userId || steps.some(({ route, jobId }) => route === step.route && jobId === step.jobId)) return;
-  const { fix } = deviceLocation.get();
-  if (fix && !placelessSteps.includes(step.route)) tappedAt.set(step, { lat: fix.lat, lng: fix.lng });
-  await keep(userId, [...steps, step], stalled);
-  await sendSteps();
+/** Resolves once the step is stored, so that neither a dead zone nor a restart loses it. It is sent after that. */
+export async function takeStep(tapped: Pick<Step, 'route' | 'jobId' | 'amountKurus'>): Promise<void> {
+  const step = { ...tapped, tappedAt: Date.now(), area: currentArea() };
+  await outbox.update((steps) => {
+    if (steps.some((each) => isSameStep(each, step))) return steps;
+    return [...steps, { ...step, stalled: steps.some(({ jobId, stalled }) => stalled && jobId === step.jobId) }];
+  });
+  void sendSteps();
 }

@@ -1,7 +1,6 @@
-import type { Point } from '@moto/contract/common';
 import type { DriverHome, DriverJob } from '@moto/contract/driving';
-import type { JobKind } from '@moto/contract/jobs';
-import { policy } from '@moto/contract/policy';
+import type { JobKind, ReportedFix, TapBody } from '@moto/contract/jobs';
+import { policy, SECOND } from '@moto/contract/policy';
 import type { ResponseOf } from '@moto/contract/routes';
 import { jobRoutes, storeJob } from '@/component/jobs/queries';
 import { api } from '@/services/api';
@@ -42,7 +41,7 @@ export async function answerOffer(id: string, answer: OfferAnswer): Promise<void
   storeHome(await api(`POST /driver/offers/:id/${answer}`, { params: { id } }));
 }
 
-export function postPosition(body: Point): Promise<ResponseOf<'POST /driver/location'>> {
+export function postPosition(body: ReportedFix): Promise<ResponseOf<'POST /driver/location'>> {
   return api('POST /driver/location', { body });
 }
 
@@ -85,13 +84,24 @@ export const stepRoutes = {
 
 export type StepRoute = (typeof stepRoutes)[keyof typeof stepRoutes];
 
-export async function postStep(route: StepRoute, jobId: string): Promise<void> {
-  const answer = (await api(route, { params: { id: jobId } })) as DriverJob | DriverHome;
-  if ('today' in answer) return setCached('GET /driver/me', {}, answer);
+/** Shorter than the client's own timeout, whose retry would send the step with an age that is out of date. */
+const STEP_PATIENCE_MS = 8 * SECOND;
+
+/** Gives the job as it is after the step, unless the step gave it up. */
+export async function postStep(route: StepRoute, jobId: string, body: TapBody): Promise<DriverJob | undefined> {
+  const impatience = new AbortController();
+  const timer = setTimeout(() => impatience.abort(), STEP_PATIENCE_MS);
+  const request = { params: { id: jobId }, body, signal: impatience.signal };
+  const answer = (await api(route, request).finally(() => clearTimeout(timer))) as DriverJob | DriverHome;
+  if ('today' in answer) {
+    setCached('GET /driver/me', {}, answer);
+    return undefined;
+  }
   storeJob(answer);
   // Driver home learns of the step at once, or it would lead back to a finished job until its next answer came.
   const home = getCached('GET /driver/me', {});
   if (home?.job?.id === jobId) setCached('GET /driver/me', {}, { ...home, job: answer });
+  return answer;
 }
 
 /** A refused step means that the job changed without the driver hearing of it. */

@@ -1,5 +1,9 @@
 import type { Point } from '@moto/contract/common';
 import type { DriverJob } from '@moto/contract/driving';
+import { metresBetween } from '@moto/contract/geometry';
+import { policy } from '@moto/contract/policy';
+import { toServerTime } from '@/services/clock';
+import { currentFix } from '@/services/location';
 import { wasFulfilled } from '@/utils/fulfilled';
 import type { Step } from './outbox';
 import { stepRoutes, type StepRoute } from './queries';
@@ -70,9 +74,27 @@ export function currentStage(job: DriverJob, waiting: Step[]): Stage | undefined
 export const isBeforeStart = (stage: Stage): boolean => ['toRestaurant', 'toPassenger', 'atPickup'].includes(stage);
 export const isWaiting = (stage: Stage): boolean => stage === 'atDoor' || stage === 'atPickup';
 
-/** Where to ride now. Until the server has heard of the pickup, the destination is known only as an area. */
+/** Where to ride now. With no signal, a customer's place may be known only as an area. */
 export function targetOf(job: DriverJob, stage: Stage): Point | null {
   if (stage === 'cash') return null;
   if (job.kind === 'order') return isBeforeStart(stage) ? job.restaurant : (job.door ?? job.dropArea);
-  return isBeforeStart(stage) ? job.pickup : (job.drop ?? job.dropArea);
+  return isBeforeStart(stage) ? (job.pickup ?? job.pickupArea) : (job.drop ?? job.dropArea);
+}
+
+/** How far the driver is from that target, if it is certain that they are more than `limitM` from it. */
+export function distanceBeyond(limitM: number, { job, stage }: JobAtStage): number | undefined {
+  const [fix, target] = [currentFix(), targetOf(job, stage)];
+  if (!fix || !target) return undefined;
+  const doubtM = fix.accuracyM + ('neighbourhood' in target ? policy.jobs.coarseGridM : 0);
+  const awayM = metresBetween(fix, target);
+  return awayM - doubtM > limitM ? awayM : undefined;
+}
+
+/** From when the driver may report that nobody came. With no signal, the wait counts from their own tap. */
+export function waitEndsAt(job: DriverJob, waiting: Step[]): string | undefined {
+  const arrival = job.kind === 'order' ? stepRoutes.arriveAtDoor : stepRoutes.arriveAtPickup;
+  const tappedAt = waiting.find(({ jobId, route }) => jobId === job.id && route === arrival)?.tappedAt;
+  return (
+    job.waitEndsAt ?? (tappedAt ? new Date(toServerTime(tappedAt) + policy.jobs.doorWaitMs).toISOString() : undefined)
+  );
 }

@@ -14,6 +14,7 @@ export const tr: typeof en = {
       busy: 'Yeni teklifler bu işten sonra gelir',
       barred: 'Şu an çevrim içi olamazsınız',
       unlocated: 'İş almak için konumunuz gerekli',
+      imprecise: 'İş almak için tam konum gerekli',
     },
     earnings: 'Bugünkü kazanç',
     rides_one: '{{count}} yolculuk',
@@ -53,6 +54,16 @@ export const tr: typeof en = {
   waiting_one: '{{count}} adım bağlantı bekliyor',
   waiting_other: '{{count}} adım bağlantı bekliyor',
   waitingBody: 'Devam edin, bağlantı gelince gönderilir.',
+  battery: {
+    title: 'Telefonunuz konum göndermeyi durdurabilir',
+    body: 'Bu uygulamanın ayarlarında Pil için Kısıtlanmamış’ı seçin.',
+    open: 'Ayarları aç',
+  },
+  contested: {
+    order: 'Bu sipariş başka bir kuryede olabilir',
+    ride: 'Bu yolcuyu başka bir sürücü almış olabilir',
+    body: 'İş sizden önce ondaydı ve bağlantısı kesildi. Çağrı merkezi durumu inceliyor.',
+  },
   offer: {
     title: 'İş teklifi',
     new: 'Yeni iş',
@@ -115,6 +126,8 @@ export const tr: typeof en = {
     edited: 'Kapı bilgileri değişti',
   },
   far: {
+    fromPickup: 'Biniş noktasına {{distance}} uzaktasınız',
+    fromPickupBody: 'Vardığınızda yeniden dokunun.',
     title: 'Varış noktasına {{distance}} uzaktasınız',
     body: 'Burada bitirirseniz çağrı merkezi işi inceler.',
     confirm: 'Burada bitir',
@@ -130,6 +143,7 @@ export const tr: typeof en = {
   nobody: {
     wait: 'Kimse yok mu? {{time}} sonra bildirebilirsiniz',
     keepWaiting: 'Beklemeye devam et',
+    unsent: 'Bağlantı gelince çağrı merkezine bildirilecek',
     order: {
       label: 'Müşteriye ulaşılamıyor',
       body: 'Çağrı merkezi müşteriye ulaşmayı dener ve siparişi ne yapacağınızı söyler.',
@@ -146,6 +160,8 @@ export const tr: typeof en = {
     change: '{{note}} verecek, para üstü {{change}}',
     paysWith: 'Müşterinin vereceği',
     changeDue: 'Para üstü',
+    measuring: 'Ücret hesaplanıyor',
+    measuringBody: 'Birkaç saniye sürer.',
     notPaid: 'Ödenmedi',
     notPaidTitle: 'Müşteri ödemedi mi?',
     notPaidBody: 'Gerisiyle çağrı merkezi ilgilenir, siz de yeni iş alabilirsiniz.',
@@ -170,6 +186,7 @@ export const tr: typeof en = {
     edit_door: '#{{code}} siparişinin kapı bilgileri değişti',
     cancel: '#{{code}} iptal edildi',
     unassign: '#{{code}} artık sizde değil',
+    late_step: '#{{code}} işine başka bir sürücü başlamış olabilir',
     ready: '#{{code}} hazır, alabilirsiniz',
     undo_ready: '#{{code}} henüz hazır değilmiş',
     delay: 'Restoran #{{code}} için ek süre istedi',

@@ -12,6 +12,7 @@ export const en = {
       busy: 'Offers resume after this job',
       barred: 'You can’t go online right now',
       unlocated: 'Jobs need your location',
+      imprecise: 'Jobs need your precise location',
     },
     earnings: 'Today’s earnings',
     rides_one: '{{count}} ride',
@@ -51,6 +52,16 @@ export const en = {
   waiting_one: '{{count}} step is waiting for a signal',
   waiting_other: '{{count}} steps are waiting for a signal',
   waitingBody: 'Carry on: nothing is lost.',
+  battery: {
+    title: 'Your phone may stop sending your position',
+    body: 'In this app’s settings, set Battery to Unrestricted.',
+    open: 'Open settings',
+  },
+  contested: {
+    order: 'Another courier may have this order',
+    ride: 'Another driver may have this passenger',
+    body: 'They had the job before you and lost their signal. The call centre is checking.',
+  },
   offer: {
     title: 'Job offer',
     new: 'New job',
@@ -113,6 +124,8 @@ export const en = {
     edited: 'Door details changed',
   },
   far: {
+    fromPickup: 'You’re {{distance}} from the pickup',
+    fromPickupBody: 'Tap again when you get there.',
     title: 'You’re {{distance}} from the destination',
     body: 'If you finish here, the call centre will check the job.',
     confirm: 'Finish here',
@@ -128,6 +141,7 @@ export const en = {
   nobody: {
     wait: 'Nobody there? You can report it in {{time}}',
     keepWaiting: 'Keep waiting',
+    unsent: 'The call centre is told once you have a signal',
     order: {
       label: 'Customer unreachable',
       body: 'The call centre will try to reach them, and tell you what to do with the order.',
@@ -144,6 +158,8 @@ export const en = {
     change: '{{change}} change from {{note}}',
     paysWith: 'Pays with',
     changeDue: 'Change',
+    measuring: 'Working out the fare',
+    measuringBody: 'It takes a few seconds.',
     notPaid: 'Not paid',
     notPaidTitle: 'The customer didn’t pay?',
     notPaidBody: 'The call centre takes it from here, and you are free for the next job.',
@@ -168,6 +184,7 @@ export const en = {
     edit_door: 'The customer corrected the door details of #{{code}}',
     cancel: '#{{code}} was cancelled',
     unassign: '#{{code}} is no longer your job',
+    late_step: 'Another driver may have started #{{code}}',
     ready: '#{{code}} is ready for pickup',
     undo_ready: '#{{code}} is not ready after all',
     delay: 'The restaurant needs longer for #{{code}}',
