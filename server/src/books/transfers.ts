@@ -1,14 +1,14 @@
 import type { Transfer } from '@moto/contract/ledger';
 import { MINUTE } from '@moto/contract/policy';
 import { and, eq, gt, gte, isNull, sum } from 'drizzle-orm';
-import { serviceAccount } from '../ledger/accounts';
+import { lockAccountKeys, serviceAccount } from '../ledger/accounts';
 import { post, postedBy, reversed } from '../ledger/post';
 import { ledgerEntries, ledgerPostings, type LedgerAccount } from '../ledger/tables';
 import { after } from '../platform/clock';
-import { advisoryLock } from '../platform/database/turns';
 import { businessDate } from '../platform/local-time';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
+import { accountById } from './balances';
 
 /** The same sum again this soon is taken for two managers recording one hand-in. */
 const REPEAT_WITHIN_MS = 5 * MINUTE;
@@ -32,15 +32,22 @@ async function postedLately(s: Platform, account: Account, line: Transfer['kind'
   return lately?.amountKurus ?? 0;
 }
 
-export async function recordTransfer(tx: Platform, id: string, account: Account, transfer: Transfer): Promise<void> {
+export async function recordTransfer(
+  tx: Platform,
+  id: string,
+  accountId: string,
+  transfer: Transfer,
+): Promise<Account> {
   const line = transfer.kind;
   const amountKurus = line === 'payout' ? transfer.amountKurus : -transfer.amountKurus;
-  await advisoryLock(tx, 'transfers');
+  await lockAccountKeys(tx);
+  const account = await accountById(tx, accountId);
   if ((await postedLately(tx, account, line)) === amountKurus) throw new Problem('transfer_repeated');
   await post(tx, { id }, [
     { account, line, amountKurus },
     { account: serviceAccount('till', id), line, amountKurus: -amountKurus },
   ]);
+  return account;
 }
 
 export async function transferExists(s: Platform, id: string): Promise<boolean> {
@@ -50,7 +57,7 @@ export async function transferExists(s: Platform, id: string): Promise<boolean> 
 
 /** Returns the restaurant's or driver's account, or nothing if the transfer was undone already. */
 export async function reverseTransfer(tx: Platform, id: string): Promise<Account | undefined> {
-  await advisoryLock(tx, 'transfers');
+  await lockAccountKeys(tx);
   if (!(await transferExists(tx, id))) throw new Problem('not_found');
   if ((await tx.db.$count(ledgerEntries, eq(ledgerEntries.reverses, id))) > 0) return undefined;
   const accounts = await post(tx, { reverses: id }, reversed(await postedBy(tx, 'id', id)));

@@ -37,9 +37,8 @@ export function registerLedger({ api }: Host, s: Platform): void {
   api.creates('POST /desk/ledger/accounts/:id/transfers', {
     create: ({ caller, params, body }, id) =>
       transact(s, async (tx) => {
-        const account = await accountById(tx, params.id);
+        const account = await recordTransfer(tx, id, params.id, body);
         await recordChange(tx, caller.id, `ledger.${body.kind}`, account.ownerId ?? account.id);
-        await recordTransfer(tx, id, account, body);
         return { id };
       }),
     replay: async (_request, id) => ((await transferExists(s, id)) ? { id } : undefined),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { advisoryLock } from '../platform/database/turns';
 import type { Platform } from '../platform/platform';
 import { ledgerAccounts, type LedgerAccount } from './tables';
 
@@ -19,6 +20,14 @@ export function accountOf(kind: OwnedKind, ownerId: string | null): AccountRef {
  */
 export function serviceAccount(kind: 'operator' | 'provider' | 'till', id: string): AccountRef {
   return { key: `${kind}:${id.slice(-1)}`, kind, ownerId: null };
+}
+
+/**
+ * Deleting a user changes the keys of their accounts, and a posting under an old key would bring their id back. A job's
+ * postings are kept apart from a deletion by the job's lock. Any other entry takes this one before it reads a key.
+ */
+export function lockAccountKeys(tx: Platform): Promise<void> {
+  return advisoryLock(tx, 'ledger account keys');
 }
 
 export async function findAccount(s: Platform, kind: OwnedKind, ownerId: string): Promise<LedgerAccount | undefined> {

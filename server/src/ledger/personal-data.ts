@@ -1,6 +1,8 @@
 import { inArray, sql } from 'drizzle-orm';
+import { onPersonalSide } from '../jobs/jobs';
+import { jobs } from '../jobs/tables';
 import type { PersonalData } from '../platform/personal-data';
-import { accountOf } from './accounts';
+import { accountOf, lockAccountKeys } from './accounts';
 import { ledgerAccounts, ledgerDays, ledgerEntries, ledgerPostings } from './tables';
 
 const accountsOfUser = (userId: string): ReturnType<typeof inArray> =>
@@ -23,6 +25,8 @@ export const ledgerData: PersonalData = {
     return { balances: accounts.map(({ kind, balanceKurus }) => ({ kind, balanceKurus: -balanceKurus })) };
   },
   async erase(tx, { userId }) {
+    await tx.db.select({ id: jobs.id }).from(jobs).where(onPersonalSide(userId)).for('no key update');
+    await lockAccountKeys(tx);
     await tx.db
       .update(ledgerAccounts)
       .set({ ownerId: null, key: sql`${ledgerAccounts.kind} || ':' || ${ledgerAccounts.id}` })
