@@ -115,10 +115,11 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await desk.getByRole('link', { name: 'Agents' }).click();
   await expect(desk.getByText('You', { exact: true })).toBeVisible();
   await expect(button(desk, 'Remove: Nehir')).toBeHidden();
+  await desk.getByLabel('Their first name').fill('Ece');
   await desk.getByLabel('Their mobile number').fill('0532 000 00 04');
   await button(desk, 'Add agent').click();
   await desk.getByRole('dialog').getByRole('button', { name: 'Add agent' }).click();
-  await button(desk, 'Remove: No name').click();
+  await button(desk, 'Remove: Ece').click();
   await button(desk, 'Remove').click();
   await expect(desk.getByText('Hasn’t signed in yet')).toBeHidden();
 });

@@ -41,7 +41,7 @@ test('a new person signs in, applies, passes the interview and the test, and is 
   for (const name of documents) {
     await inSheet(phone, name, 'Save', async () => {
       await choosePhoto(phone);
-      if (expiring.includes(name)) await phone.getByLabel('Valid until').fill('1/3/2099');
+      if (expiring.includes(name)) await phone.getByLabel('Valid until').fill(`1/3/${new Date().getFullYear() + 5}`);
       if (name !== 'Criminal record') return;
       await button(phone, 'Save').click();
       await expect(phone.getByText(/^We need your consent/)).toBeVisible();

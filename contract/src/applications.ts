@@ -12,6 +12,9 @@ export const expiringDocuments: readonly DocumentType[] = ['licence', 'identity'
 
 export const SCAN_KEPT_DAYS = 30;
 
+/** Turkish licences and identity cards last ten years, so a date much further off is a slip. */
+export const LONGEST_VALIDITY_YEARS = 20;
+
 export const driverDocument = z.object({
   id,
   type: documentType,
@@ -34,6 +37,8 @@ export const application = z.object({
   plate: z.string().nullable(),
   /** Changes when the portrait does. */
   portraitVersion: z.string().nullable(),
+  /** Set while a new portrait waits for an agent, and after one is rejected. `note` says why. */
+  portraitReview: z.object({ status: z.enum(['pending', 'rejected']), note: z.string() }).optional(),
   /** Oldest first. A type appears twice while a replacement waits beside the accepted one. */
   documents: z.array(driverDocument),
   /** What stands in the way of submitting. */
@@ -76,7 +81,7 @@ export const applicationRoutes = {
   },
   'POST /application/portrait': {
     ...asApplicant,
-    summary: 'Set the photo that customers see, before submitting',
+    summary: 'Set the photo that customers see. After submitting, it waits for an agent to accept it.',
     uploadBytes: limits.photoBytes,
     response: application,
   },
@@ -92,6 +97,7 @@ export const applicationProblems = {
   plate_invalid: 400,
   expiry_needed: 400,
   document_expired: 400,
+  expiry_too_far: 400,
   consent_needed: 400,
   application_incomplete: 409,
   application_moved_on: 409,

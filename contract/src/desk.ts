@@ -12,6 +12,7 @@ import { paymentStatus } from './payments';
 import { deskRefund, refundedLine, refundInput } from './refunds';
 import { rideStatus } from './rides';
 import { asManager, roles, type RouteTable } from './route';
+import { customerStanding, reasonInput, sanction, standingChange } from './sanctions';
 import { messageInput, ticketMessage, ticketSummary, trip } from './support';
 
 const name = z.string().nullable();
@@ -24,16 +25,20 @@ export const deskDriver = z.object({
   plate: z.string().nullable(),
   status: driverStatus,
   suspended: z.boolean(),
+  /** Null unless they are suspended, and for a suspension from before reasons were kept. */
+  suspension: sanction.nullable(),
   barredBy: driverBar.nullable(),
   ratingAvg: z.number().nullable(),
   hasPortrait: z.boolean(),
+  portraitVersion: application.shape.portraitVersion,
+  /** A new portrait counts as one. */
   pendingDocuments: z.int(),
   submittedAt: instant.nullable(),
 });
 export type DeskDriver = z.infer<typeof deskDriver>;
 
 export const deskApplication = deskDriver.extend({
-  ...application.pick({ documents: true, interview: true, testPassed: true, notes: true }).shape,
+  ...application.pick({ documents: true, interview: true, testPassed: true, notes: true, portraitReview: true }).shape,
   /** What stands in the way of approval. */
   missing: z.array(requirement),
 });
@@ -77,6 +82,7 @@ export type DeskJobSummary = z.infer<typeof deskJobSummary>;
 
 export const deskJob = deskJobSummary.extend({
   customerName: name,
+  customer: customerStanding.nullable(),
   restaurantName: name,
   /** The driver whom the newest open alert is about, and otherwise whoever has the job. */
   driver: deskDriver.nullable(),
@@ -116,7 +122,11 @@ export type CaseSummary = z.infer<typeof caseSummary>;
 
 export const deskCase = caseSummary.extend({
   /** Null once the account is deleted. `side` is theirs in the related trip. */
-  owner: z.object({ firstName: name, role: z.enum(roles), side: party.nullable(), cashBarred: z.boolean() }).nullable(),
+  owner: customerStanding.extend({ firstName: name, role: z.enum(roles), side: party.nullable() }).nullable(),
+  /** An agent opened it to write or call from. It becomes a case when they write in it. */
+  draft: z.boolean(),
+  /** It came without a job, so an agent may attach one, or correct the one attached. */
+  canAttach: z.boolean(),
   messages: z.array(ticketMessage.extend({ firstName: name })),
 });
 export type DeskCase = z.infer<typeof deskCase>;
@@ -127,7 +137,7 @@ export const foundAccount = z.object({
       firstName: name,
       role: z.enum(roles),
       createdAt: instant,
-      cashBarred: z.boolean(),
+      ...customerStanding.shape,
       driver: deskDriver.nullable(),
       trips: z.array(trip),
       tickets: z.array(ticketSummary),
@@ -135,6 +145,8 @@ export const foundAccount = z.object({
     .nullable(),
   /** The account that had this number before it sat idle. */
   former: z.object({ firstName: name, lastSeenAt: instant }).nullable(),
+  /** Those that take calls on this number, or that its account is a member of. */
+  restaurants: z.array(z.object({ id, name: z.string() })),
 });
 export type FoundAccount = z.infer<typeof foundAccount>;
 
@@ -156,6 +168,10 @@ export const documentReview = z.object({
 });
 export type DocumentReview = z.infer<typeof documentReview>;
 
+/** `version` is the `portraitVersion` that the agent looked at. */
+const portraitVerdict = documentReview.pick({ verdict: true, note: true }).extend({ version: text(40) });
+export type PortraitVerdict = z.infer<typeof portraitVerdict>;
+
 /** In the city's time. */
 export const interviewInput = z.object({
   date: calendarDate,
@@ -168,6 +184,9 @@ export const decisionInput = z.object({ decision: z.enum(['approved', 'rejected'
 export type DecisionInput = z.infer<typeof decisionInput>;
 
 export const phoneInput = z.object({ phone: typedPhone });
+
+/** `firstName` is given to an account that has none yet. */
+export const agentInput = phoneInput.extend({ firstName: text(40).min(1) });
 
 const search = paging.extend({ q: text(limits.searchLength).default('') });
 
@@ -198,7 +217,27 @@ export const deskRoutes = {
   'GET /desk/cases/:id': { ...onCase, summary: 'A ticket, with its rating and thread' },
   'POST /desk/cases/:id/reply': { ...onCase, summary: 'Answer a ticket', body: messageInput, creates: true },
   'GET /desk/cases/:id/photo': { ...photo, summary: "A complaint's photo. Looks are recorded." },
-  'POST /desk/cases/:id/close': { ...onCase, summary: 'Close a ticket' },
+  'POST /desk/cases/:id/close': {
+    ...onCase,
+    summary: 'Close a ticket. With `seenMessages`, it is refused if its owner has written after that many.',
+    body: z.object({ seenMessages: z.int().min(0).optional() }),
+  },
+  'GET /desk/cases/:id/trips': {
+    ...onCase,
+    summary: "The latest jobs of the ticket's owner. `q` is the start of a code.",
+    query: search.pick({ q: true }),
+    response: listOf(trip),
+  },
+  'POST /desk/cases/:id/attach': {
+    ...onCase,
+    summary: "Attach one of its owner's jobs to a ticket that came without one. `lostItem` files it as lost property.",
+    body: z.object({ jobId: id, lostItem: z.boolean().default(false) }),
+  },
+  'POST /desk/cases/:id/standing': {
+    ...onCase,
+    summary: "Bar cash for the ticket's owner or suspend them, or lift either",
+    body: standingChange,
+  },
   'POST /desk/cases/:id/allow-cash': { ...onCase, summary: "Let the ticket's owner pay cash again" },
 
   'GET /desk/jobs': {
@@ -211,8 +250,14 @@ export const deskRoutes = {
   'GET /desk/jobs/:id/door': { ...onJob, summary: "A job's exact ends. Each look is recorded.", response: doorDetails },
   'POST /desk/jobs/:id/contact': {
     ...onCase,
-    summary: 'A ticket with one side of a running job, to write or call from. Asking again gives the same ticket.',
+    summary:
+      "A draft ticket with one of a job's `contacts`, to write or call from. Asking again gives the same ticket.",
     body: z.object({ to: party }),
+  },
+  'POST /desk/jobs/:id/standing': {
+    ...onJob,
+    summary: "Bar cash for the job's customer or suspend them, or lift either",
+    body: standingChange,
   },
   'POST /desk/jobs/:id/remedy': {
     ...onJob,
@@ -230,7 +275,16 @@ export const deskRoutes = {
   'GET /desk/drivers/:id': { ...onDriver, summary: 'An application, with the state of its documents' },
   'GET /desk/drivers/:id/portrait': { ...photo, summary: "An applicant's portrait" },
   'GET /desk/documents/:id/photo': { ...photo, summary: 'A document. Each look is recorded.' },
-  'POST /desk/documents/:id/review': { ...onDriver, summary: 'Approve or reject a document', body: documentReview },
+  'POST /desk/documents/:id/review': {
+    ...onDriver,
+    summary: 'Approve a document, or reject it with a `note`',
+    body: documentReview,
+  },
+  'POST /desk/drivers/:id/portrait/review': {
+    ...onDriver,
+    summary: 'Approve the newest portrait, or reject it with a `note`',
+    body: portraitVerdict,
+  },
   'POST /desk/drivers/:id/interview': { ...onDriver, summary: 'Set or move the interview', body: interviewInput },
   'POST /desk/drivers/:id/interview-passed': { ...onDriver, summary: 'Move on to the riding test' },
   'POST /desk/drivers/:id/test': {
@@ -240,24 +294,33 @@ export const deskRoutes = {
   },
   'POST /desk/drivers/:id/decision': {
     ...onDriver,
-    summary: 'Approve or reject. A refused approval names what is `missing`.',
+    summary: 'Approve, or reject with `notes`. A refused approval names what is `missing`.',
     body: decisionInput,
   },
-  'POST /desk/drivers/:id/suspend': { ...onDriver, summary: 'Stop offers at once; a running job comes to the agents' },
+  'POST /desk/drivers/:id/suspend': {
+    ...onDriver,
+    summary: 'Stop offers at once; a running job comes to the agents',
+    body: reasonInput,
+  },
   'POST /desk/drivers/:id/lift': { ...onDriver, summary: 'Lift a suspension' },
 
   'POST /desk/accounts/find': {
     ...onNumber,
-    summary: "Find an account by a caller's number, which is never sent back",
+    summary: "Find an account or a restaurant by a caller's number, which is never sent back",
   },
   'POST /desk/accounts/hand-back': { ...onNumber, summary: 'Give a number back to the account that it had before' },
+  'POST /desk/accounts/standing': {
+    ...onNumber,
+    summary: 'Bar cash for this account or suspend it, or lift either',
+    body: phoneInput.extend(standingChange.shape),
+  },
   'POST /desk/accounts/allow-cash': { ...onNumber, summary: 'Let this account pay cash again' },
 
   'GET /desk/agents': { ...asAgent, summary: 'Every agent, by first name', response: listOf(deskAgent) },
   'POST /desk/agents': {
     ...asManager,
     summary: "Make this number's account an agent",
-    body: phoneInput,
+    body: agentInput.partial({ firstName: true }),
     response: nothing,
   },
   'PATCH /desk/agents/:id': {
@@ -292,6 +355,11 @@ export const deskProblems = {
   interview_in_past: 400,
   approval_incomplete: 409,
   last_manager: 409,
+  reason_needed: 400,
+  plate_taken: 409,
+  portrait_changed: 409,
+  unseen_message: 409,
+  case_has_job: 409,
 } as const;
 
 export const deskEvents = {

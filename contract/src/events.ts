@@ -27,6 +27,8 @@ export const serverEvents = {
   'driver.changed': nothing,
   /** Something in `GET /me` changed, such as the role. */
   'account.changed': nothing,
+  /** `GET /service/pause` changed. */
+  'pause.changed': nothing,
   pong: nothing,
   ...partnerEvents,
   ...applicationEvents,

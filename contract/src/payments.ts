@@ -64,6 +64,8 @@ export const paymentProblems = {
   cards_not_accepted: 409,
   too_many_cards: 409,
   cash_not_allowed: 409,
+  account_suspended: 409,
+  service_paused: 409,
   cash_order_too_large: 422,
   credit_changed: 409,
   refund_too_large: 422,

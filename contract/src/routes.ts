@@ -7,6 +7,7 @@ import { callRoutes } from './calls';
 import { chatRoutes } from './chat';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
+import { cityRoutes } from './desk-city';
 import { deskRestaurantRoutes } from './desk-restaurants';
 import { drivingRoutes } from './driving';
 import { feedbackRoutes } from './feedback';
@@ -42,6 +43,7 @@ export const routes = {
   ...rideRoutes,
   ...attemptRoutes,
   ...deskRoutes,
+  ...cityRoutes,
   ...deskRestaurantRoutes,
   ...privacyRoutes,
   ...demoRoutes,

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { instant } from './common';
 import { demoTown } from './demo';
-import type { RouteTable } from './route';
+import { signedIn, type RouteTable } from './route';
+
+export const pauseState = z.object({ pause: z.object({ message: z.string(), since: instant }).nullable() });
+export type PauseState = z.infer<typeof pauseState>;
 
 export const serviceRoutes = {
   'GET /health': {
@@ -13,6 +16,11 @@ export const serviceRoutes = {
     summary: "The server's time, for countdowns, and what the app needs before sign-in",
     roles: 'public',
     response: z.object({ now: instant, demo: demoTown.nullable(), sentryDsn: z.string().nullable() }),
+  },
+  'GET /service/pause': {
+    summary: 'Whether a manager has paused new orders and rides, and their message',
+    roles: signedIn,
+    response: pauseState,
   },
 } as const satisfies RouteTable;
 

@@ -51,7 +51,11 @@ export const ticketSummary = z.object({
 });
 export type TicketSummary = z.infer<typeof ticketSummary>;
 
-export const ticket = ticketSummary.extend({ messages: z.array(ticketMessage) });
+export const ticket = ticketSummary.extend({
+  messages: z.array(ticketMessage),
+  /** On a ticket about unpaid cash: its owner still cannot choose cash. */
+  cashOff: z.boolean().optional(),
+});
 export type Ticket = z.infer<typeof ticket>;
 
 export const messageInput = z.object({ text: text(limits.ticketMessageLength).min(1) });

@@ -110,7 +110,7 @@ test('from an empty database to a delivered order, a backup and a restore, as th
   for (const type of ['licence', 'registration', 'identity', 'insurance', 'criminal_record'] as const) {
     await courier.call('POST /application/documents', {
       file,
-      query: { type, expiresOn: '2099-01-01', consent: 'true' },
+      query: { type, expiresOn: `${new Date().getFullYear() + 5}-01-01`, consent: 'true' },
     });
   }
   await courier.call('POST /application/portrait', { file });

@@ -176,6 +176,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       user: day.agent,
       stops: [
         { screen: 'AgentHome', shows: 'Escalations' },
+        { screen: 'City', shows: 'Couriers busy', opens: ['Pause the service'] },
         { screen: 'Escalations', params: { id: ticket.id }, shows: question },
         {
           screen: 'StuckJobs',

@@ -15,6 +15,7 @@ import * as home from './texts/home';
 import * as jobs from './texts/jobs';
 import * as members from './texts/members';
 import * as partner from './texts/partner';
+import * as pause from './texts/pause';
 import * as payments from './texts/payments';
 import * as privacy from './texts/privacy';
 import * as refunds from './texts/refunds';
@@ -45,6 +46,7 @@ const features = {
   refunds,
   books,
   tariff,
+  pause,
   agent,
 };
 

@@ -33,6 +33,7 @@ export async function renderApp({ as = 'customer', at = '', location, answers }:
   server.answers = {
     'GET /service': { now: new Date().toISOString(), demo: null, sentryDsn: null },
     'GET /geo/map': { centre: KADIKOY, tiles: null, places: [] },
+    'GET /service/pause': { pause: null },
     'GET /tariff': defaultTariff,
     'GET /me': user,
     'GET /me/credit': { creditKurus: 0 },

@@ -106,7 +106,7 @@ export async function playEveryState(server: TestServer, agent: TestUser): Promi
   async function runningJobs() {
     const suspended = await ride('driver suspended', 'on_trip');
     const { driver } = await agent.call('GET /desk/jobs/:id', { params: suspended.params });
-    await agent.call('POST /desk/drivers/:id/suspend', { params: driver! });
+    await agent.call('POST /desk/drivers/:id/suspend', { params: driver!, body: { reason: 'Kırmızıda geçti' } });
 
     const unconfirmed = await ride('cash to confirm', 'on_trip', { cash: true });
     await unconfirmed.driver.moveTo(destination);

@@ -7,6 +7,7 @@ import { useGreeting } from '@/component/home/useGreeting';
 import { goToDesk } from '@/services/navigation';
 import { useMe } from '@/store/store';
 import { useNarrow } from '@/utils/useNarrow';
+import { PauseNotice } from './city/PauseControls';
 import { DeskScreen } from './DeskScreen';
 import { useDeskCounts } from './queries';
 import { queues, toolsFor } from './sections';
@@ -47,6 +48,7 @@ export default function AgentHomeScreen(): ReactNode {
       <Card tone="night">
         <OnDutySwitch dark />
       </Card>
+      <PauseNotice />
       <Queues />
       <View className="flex-row flex-wrap gap-3">
         {toolsFor(manager).map(({ screen, art }) => (

@@ -2,13 +2,13 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, Text, type EmptyProps } from '@/component/common';
+import { EmptyState, LinkButton, PagedList, Text, type EmptyProps } from '@/component/common';
 import { goBack, type ScreenProps } from '@/services/navigation';
 import type { PagedQuery } from '@/services/queries';
 import { useWide } from '@/utils/useWide';
 import { DeskScreen } from './DeskScreen';
 
-type QueueProps = ScreenProps<'Escalations' | 'StuckJobs' | 'Applications' | 'DeskRestaurants'>;
+type QueueProps = ScreenProps<'City' | 'Escalations' | 'StuckJobs' | 'Applications' | 'DeskRestaurants'>;
 
 export interface QueueCardProps<Item> {
   item: Item;
@@ -19,6 +19,8 @@ export interface QueueCardProps<Item> {
 interface Props<Item> {
   query: PagedQuery<Item>;
   filters?: ReactElement;
+  /** On a desktop, what stands beside the list while no item is open. */
+  overview?: ReactElement;
   empty: EmptyProps;
   /** The title over one item, on a phone. */
   itemTitle: string;
@@ -28,7 +30,7 @@ interface Props<Item> {
 
 /** A list and the item that is open: side by side on a desktop, one after the other on a phone. */
 export function QueueScreen<Item extends { id: string }>(props: Props<Item>): ReactNode {
-  const { query, filters, empty, itemTitle, ItemCard, Detail } = props;
+  const { query, filters, overview, empty, itemTitle, ItemCard, Detail } = props;
   const { t } = useTranslation();
   const wide = useWide();
   const navigation = useNavigation<QueueProps['navigation']>();
@@ -69,10 +71,16 @@ export function QueueScreen<Item extends { id: string }>(props: Props<Item>): Re
         )}
         {id ? (
           <View className="flex-1">
+            {wide && overview && (
+              <View className="items-start px-5 pt-2">
+                <LinkButton label={t('agent.city.backToMap')} onPress={() => navigation.setParams({ id: undefined })} />
+              </View>
+            )}
             <Detail key={id} id={id} />
           </View>
         ) : (
-          wide && Boolean(query.data?.length) && <EmptyState art="clipboard" title={t('agent.pickOne')} />
+          wide &&
+          (overview ?? (Boolean(query.data?.length) && <EmptyState art="clipboard" title={t('agent.pickOne')} />))
         )}
       </View>
     </DeskScreen>

@@ -20,6 +20,8 @@ export function useDeskCounts(): QueryOf<'GET /desk/counts'> {
 
 const deskRoutes = [
   'GET /desk/counts',
+  'GET /desk/city',
+  'GET /desk/city/jobs',
   'GET /desk/cases',
   'GET /desk/cases/:id',
   'GET /desk/jobs',
@@ -47,7 +49,12 @@ export function useCase(id: string): QueryOf<'GET /desk/cases/:id'> {
 
 export const useReplyToCase = defineMutation('POST /desk/cases/:id/reply', { refresh: refreshDesk });
 export const useCloseCase = defineMutation('POST /desk/cases/:id/close', { refresh: refreshDesk });
-export const useAllowCashForCase = defineMutation('POST /desk/cases/:id/allow-cash', { refresh: refreshDesk });
+export const useChangeOwnerStanding = defineMutation('POST /desk/cases/:id/standing', { refresh: refreshDesk });
+export const useAttachJob = defineMutation('POST /desk/cases/:id/attach', { refresh: refreshDesk });
+
+export function useAttachableTrips(id: string, q: string): QueryOf<'GET /desk/cases/:id/trips'> {
+  return useApiQuery('GET /desk/cases/:id/trips', { params: { id }, query: { q } }, { staleTime: 0 });
+}
 
 export function useDeskJobs(): PagesOf<'GET /desk/jobs'> {
   return usePagedQuery('GET /desk/jobs', {}, polling);
@@ -68,6 +75,7 @@ export function useJobMessages(id: string): QueryOf<'GET /desk/jobs/:id/messages
 }
 
 export const useApplyRemedy = defineMutation('POST /desk/jobs/:id/remedy', { refresh: refreshDesk });
+export const useChangeCustomerStanding = defineMutation('POST /desk/jobs/:id/standing', { refresh: refreshDesk });
 export const useContactParty = defineMutation('POST /desk/jobs/:id/contact');
 
 export function useDeskDrivers(query: FiltersOf<'GET /desk/drivers'>): PagesOf<'GET /desk/drivers'> {
@@ -79,6 +87,7 @@ export function useDeskDriver(id: string): QueryOf<'GET /desk/drivers/:id'> {
 }
 
 export const useReviewDocument = defineMutation('POST /desk/documents/:id/review', { refresh: refreshDesk });
+export const useReviewPortrait = defineMutation('POST /desk/drivers/:id/portrait/review', { refresh: refreshDesk });
 export const useScheduleInterview = defineMutation('POST /desk/drivers/:id/interview', { refresh: refreshDesk });
 export const usePassInterview = defineMutation('POST /desk/drivers/:id/interview-passed', { refresh: refreshDesk });
 export const useRecordRidingTest = defineMutation('POST /desk/drivers/:id/test', { refresh: refreshDesk });
@@ -88,7 +97,7 @@ export const useLiftSuspension = defineMutation('POST /desk/drivers/:id/lift', {
 
 export const useFindAccount = defineMutation('POST /desk/accounts/find');
 export const useRestoreAccount = defineMutation('POST /desk/accounts/hand-back');
-export const useAllowCashForAccount = defineMutation('POST /desk/accounts/allow-cash');
+export const useChangeAccountStanding = defineMutation('POST /desk/accounts/standing');
 
 export function useAgents(): QueryOf<'GET /desk/agents'> {
   return useApiQuery('GET /desk/agents', {});

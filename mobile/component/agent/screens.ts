@@ -8,6 +8,7 @@ type Queue = { id?: string } | undefined;
 
 export type AgentScreens = {
   AgentHome: undefined;
+  City: Queue;
   Escalations: Queue;
   StuckJobs: Queue;
   Applications: Queue;
@@ -28,6 +29,7 @@ export type AgentScreens = {
 export const agent: Feature<AgentScreens> = {
   screens: {
     AgentHome: screen('desk', () => import('./AgentHomeScreen')),
+    City: screen('desk/city', () => import('./city/CityScreen')),
     Escalations: screen('desk/escalations', () => import('./cases/EscalationsScreen')),
     StuckJobs: screen('desk/stuck', () => import('./jobs/StuckJobsScreen')),
     Applications: screen('desk/applications', () => import('./drivers/ApplicationsScreen')),

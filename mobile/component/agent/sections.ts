@@ -18,6 +18,7 @@ export const queues: (Section & { count: keyof DeskCounts })[] = [
   { screen: 'Applications', icon: 'document-text-outline', art: 'id-card', count: 'applications' },
 ];
 const tools: Section[] = [
+  { screen: 'City', icon: 'map-outline', art: 'scooter' },
   { screen: 'FindAccount', icon: 'search-outline', art: 'search' },
   { screen: 'DeskRestaurants', icon: 'restaurant-outline', art: 'cook' },
   { screen: 'Agents', icon: 'people-outline', art: 'phone' },

@@ -9,6 +9,9 @@ import { useWide } from '@/utils/useWide';
 interface Filters<Filter> {
   query: { filter: Filter | undefined; q: string };
   controls: ReactElement;
+  /** The two parts of `controls`, for a screen that puts something between them. */
+  searchField: ReactElement;
+  chips: ReactElement;
   /** What an empty list says while something is typed. */
   noMatch: EmptyProps | undefined;
 }
@@ -23,20 +26,24 @@ export function useQueueFilters<Filter extends string>(
   const [filter, setFilter] = useState(options[0]);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  const chips = (
+  const choices = (
     <View role="radiogroup" className="flex-row flex-wrap gap-x-1.5">
       {options.map((each) => (
         <Chip key={each} label={wordFor(each)} selected={each === filter} onPress={() => setFilter(each)} />
       ))}
     </View>
   );
+  const searchField = (
+    <SearchField label={searchLabel} maxLength={limits.searchLength} value={typed} onChangeText={setTyped} />
+  );
+  // A mouse cannot swipe, so on a desktop the chips wrap.
+  const chips = useWide() ? choices : <ChipRow>{choices}</ChipRow>;
   const controls = (
     <View className="gap-2">
-      <SearchField label={searchLabel} maxLength={limits.searchLength} value={typed} onChangeText={setTyped} />
-      {/* A mouse cannot swipe, so on a desktop the chips wrap. */}
-      {useWide() ? chips : <ChipRow>{chips}</ChipRow>}
+      {searchField}
+      {chips}
     </View>
   );
   const noMatch = { art: 'search', title: t('agent.noMatch'), body: t('agent.noMatchBody') } as const;
-  return { query: { filter, q }, controls, noMatch: q ? noMatch : undefined };
+  return { query: { filter, q }, controls, searchField, chips, noMatch: q ? noMatch : undefined };
 }

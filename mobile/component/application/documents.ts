@@ -1,5 +1,5 @@
 import type { Application, DriverDocument, Requirement } from '@moto/contract/applications';
-import type { DocumentType } from '@moto/contract/driving';
+import { documentType, type DocumentType } from '@moto/contract/driving';
 import { DAY } from '@moto/contract/policy';
 import { t } from 'i18next';
 import type { IconName, StatusTone } from '@/component/common';
@@ -30,24 +30,50 @@ function stateOf({ status, expired, expiresOn }: DriverDocument): keyof typeof c
   return status === 'ok' && expiresOn && Date.parse(expiresOn) - serverNow() < WARN_AHEAD_MS ? 'expiring' : status;
 }
 
-/** A replacement stands in for the document that it replaces. */
-export function latestDocuments({ documents }: Application): Map<DocumentType, DriverDocument> {
-  return new Map(documents.map((document) => [document.type, document]));
+/** The accepted document of a type stands for it while it is valid. A replacement beside it is its `renewal`. */
+export function documentsOfType(
+  { documents }: Application,
+  type: DocumentType,
+): Partial<Record<'current' | 'renewal', DriverDocument>> {
+  const all = documents.filter((each) => each.type === type);
+  const latest = all.at(-1);
+  const current = all.find(isValid) ?? latest;
+  return { current, renewal: latest === current ? undefined : latest };
 }
 
-/** Those that are rejected, expired or about to expire, with no replacement sent yet. */
-export function documentsToRenew(application: Application): DriverDocument[] {
-  return [...latestDocuments(application).values()].filter((each) => !['ok', 'pending'].includes(stateOf(each)));
+function isValid({ status, expired }: DriverDocument): boolean {
+  return status === 'ok' && !expired;
+}
+
+/**
+ * The types to send again, leaving out any whose replacement is being checked. While some are not valid it names only
+ * those, since they are why the driver cannot work. Otherwise it names those about to expire.
+ */
+export function documentsToRenew({ documents }: Application): DocumentType[] {
+  const has = (type: DocumentType, test: (document: DriverDocument) => boolean): boolean =>
+    documents.some((each) => each.type === type && test(each));
+  const invalid = documentType.options.filter((type) => !has(type, isValid));
+  const expiring = documentType.options.filter((type) => has(type, (each) => stateOf(each) === 'expiring'));
+  return (invalid.length > 0 ? invalid : expiring).filter((type) => !has(type, (each) => stateOf(each) === 'pending'));
 }
 
 /** "Renew: Traffic insurance". */
-export function renewalLine(due: DriverDocument[]): string {
-  return t('application.renew', { names: requirementNames(due.map(({ type }) => type)) });
+export function renewalLine(due: DocumentType[]): string {
+  return t('application.renew', { names: requirementNames(due) });
 }
 
-export function documentChip(document: DriverDocument): { label: string; tone: StatusTone; icon: IconName } {
-  const state = stateOf(document);
+interface StateChip {
+  label: string;
+  tone: StatusTone;
+  icon: IconName;
+}
+
+export function stateChip(state: keyof typeof chips): StateChip {
   return { ...chips[state], label: t(`application.state.${state}`) };
+}
+
+export function documentChip(document: DriverDocument): StateChip {
+  return stateChip(stateOf(document));
 }
 
 export function documentLine({ note, expiresOn, hasPhoto, type }: DriverDocument): string | undefined {

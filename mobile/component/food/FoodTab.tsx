@@ -8,6 +8,7 @@ import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import { EmptyState, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
 import { ListSheet } from '@/component/home/ListSheet';
 import { LocationBanner } from '@/component/home/LocationBanner';
+import { PauseBanner } from '@/component/home/PauseBanner';
 import { useGreeting } from '@/component/home/useGreeting';
 import { InvitationBanner } from '@/component/restaurants/InvitationBanner';
 import { goTo } from '@/services/navigation';
@@ -52,6 +53,7 @@ function Notices(): ReactNode {
   const delivery = useDeliveryAddress();
   return (
     <>
+      <PauseBanner />
       {!delivery.byHand && <LocationBanner onSearch={chooseAddress} />}
       <UnderWay />
       <InvitationBanner />

@@ -4,6 +4,7 @@ import { MapScreen } from '@/component/common';
 import { DeviceMarker, MapView } from '@/component/map';
 import { useDeviceLocation } from '@/services/location';
 import { LocationBanner } from './LocationBanner';
+import { PauseBanner } from './PauseBanner';
 import { useGreeting } from './useGreeting';
 
 interface Props {
@@ -25,6 +26,7 @@ export function HomeFrame({ onSearch, children }: Props): ReactNode {
     // The tab bar already keeps clear of the home bar.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <MapScreen left="menu" title={useGreeting()} map={map}>
+        <PauseBanner />
         <LocationBanner onSearch={onSearch} />
         {children}
       </MapScreen>

@@ -4,6 +4,7 @@ import type { JobKind } from '@moto/contract/jobs';
 import type { CustomerOrder, OrderView } from '@moto/contract/orders';
 import { policy, SECOND } from '@moto/contract/policy';
 import type { CustomerRide, RideView } from '@moto/contract/rides';
+import { refreshPause } from '@/component/home/queries';
 import { api } from '@/services/api';
 import { ApiError } from '@/services/errors';
 import { goTo } from '@/services/navigation';
@@ -125,5 +126,6 @@ function applyJobChange(kind: JobKind, job: JobVersion): void {
 
 export const jobsUpdates: EventUpdates = {
   'order.status': (order) => applyJobChange('order', order),
+  'pause.changed': refreshPause,
   'ride.status': (ride) => applyJobChange('ride', ride),
 };

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useUnreadThreads } from '@/component/chat/queries';
 import { Banner, Button, LinkButton } from '@/component/common';
+import { PauseBanner } from '@/component/home/PauseBanner';
+import { usePause } from '@/component/home/queries';
 import { InvitationBanner } from '@/component/restaurants/InvitationBanner';
 import { useInvitations } from '@/component/restaurants/queries';
 import { goTo, goToDesk } from '@/services/navigation';
@@ -18,12 +20,14 @@ export function DeskBanners(): ReactNode {
   const { away, switchedOn, status } = useOwnRestaurant().data ?? {};
   const barred = status === 'suspended' || status === 'closed';
   const invited = Boolean(useInvitations().data?.items.length);
+  const pause = usePause();
   const isOwner = useIsOwner();
   const switchOn = useUpdateRestaurant();
   const resume = useResumeOrders();
   const unread = useUnreadThreads().filter(({ from }) => from === 'customer');
   const { height } = useWindowDimensions();
-  if (!silent && !stale && switchedOn !== false && !away && !barred && !invited && unread.length === 0) return null;
+  if (!pause && !silent && !stale && switchedOn !== false && !away && !barred && !invited && unread.length === 0)
+    return null;
   return (
     <ScrollView style={{ maxHeight: height / 3 }} contentContainerClassName="gap-2">
       {silent && (
@@ -77,6 +81,7 @@ export function DeskBanners(): ReactNode {
           trailing={<LinkButton label={t('chat.read')} onPress={() => goTo('Chat', { id: job.id })} />}
         />
       ))}
+      <PauseBanner />
       <InvitationBanner />
     </ScrollView>
   );

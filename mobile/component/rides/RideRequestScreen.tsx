@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
+import { PauseBanner } from '@/component/home/PauseBanner';
 import { BookingNotice } from '@/component/jobs/BookingNotice';
 import { useOwnRide, useRunningRide } from '@/component/jobs/queries';
 import { useBooking, useLateBooking } from '@/component/jobs/useBooking';
@@ -118,6 +119,7 @@ export default function RideRequestScreen({ route, navigation }: ScreenProps<'Ri
       }
     >
       {underWay && <RunningRide />}
+      <PauseBanner />
       {!pickup && <LocationBanner onSearch={() => setPicking('pickup')} />}
       {!trip && <NoEstimate estimate={estimate} />}
       <Lockable locked={booking.locked}>

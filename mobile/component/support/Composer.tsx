@@ -1,15 +1,12 @@
 import { limits } from '@moto/contract/limits';
 import type { Reader } from '@moto/contract/text-filter';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { MessageField } from '@/component/chat/MessageField';
 import { Chip, ChipRow, ErrorLine } from '@/component/common';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import { useMe } from '@/store/store';
 import type { SendMessage } from './queries';
-
-/** Unsent words outlast a look at another ticket. */
-const drafts = new Map<string, string>();
+import { useDraft } from './useDraft';
 
 interface Props {
   ticketId: string;
@@ -23,12 +20,7 @@ interface Props {
 
 /** Give it the ticket's id as its `key`. */
 export function Composer({ ticketId, label, sendLabel, reader, openings, send }: Props): ReactNode {
-  const draftKey = `${useMe().id} ${ticketId}`;
-  const [text, setText] = useState(drafts.get(draftKey) ?? '');
-  const write = (typed: string): void => {
-    drafts.set(draftKey, typed);
-    setText(typed);
-  };
+  const [text, write] = useDraft(ticketId);
   const field = useRef<TextInput>(null);
   const startWith = (opening: string): void => {
     write(opening);

@@ -36,7 +36,9 @@ function Conversation({ ticket }: { ticket: Ticket }): ReactNode {
         reader="user"
         authorOf={({ from }) => t(`support.author.${from}`)}
       >
-        {why && <Banner icon="information-circle" title={why} />}
+        {why && (
+          <Banner icon="information-circle" title={why} body={ticket.cashOff ? t('support.cashOff') : undefined} />
+        )}
         <TicketReport ticket={ticket} />
       </Thread>
       <Composer

@@ -1,6 +1,8 @@
+import * as city from './agent/city';
 import * as drivers from './agent/drivers';
 import * as jobs from './agent/jobs';
 import * as restaurants from './agent/restaurants';
+import * as standing from './agent/standing';
 import * as team from './agent/team';
 
 export const en = {
@@ -8,6 +10,7 @@ export const en = {
   title: 'Call centre',
   section: {
     AgentHome: 'Home',
+    City: 'City now',
     Escalations: 'Escalations',
     StuckJobs: 'Stuck jobs',
     Applications: 'Applications',
@@ -78,14 +81,22 @@ export const en = {
     write: 'Write a reply',
     reply: 'Reply',
     close: 'Close case',
+    replyAndClose: 'Reply and close',
+    attach: 'Attach a job',
+    reattach: 'Change job',
+    noTrips: 'This account has no such ride or order',
+    aboutLostItem: 'It is about a lost item',
+    draft: 'No case is opened until you write. A call alone leaves none.',
   },
   jobs: jobs.en,
+  city: city.en,
+  standing: standing.en,
   drivers: drivers.en,
   find: {
-    intro: 'Type the number that the caller gives you. Each search is recorded.',
+    intro: 'Type the number that the caller gives you: their own, or a restaurant’s line. Each search is recorded.',
     phone: 'Caller’s number',
     submit: 'Find',
-    none: 'No account has this number',
+    none: 'No account or restaurant has this number',
     since: 'Since {{date}}',
     trips: 'Latest trips',
     former: 'An earlier account: {{name}}',
@@ -97,6 +108,11 @@ export const en = {
   },
   restaurants: restaurants.en,
   problems: {
+    reason_needed: 'Write the reason first.',
+    plate_taken: 'Another working driver has this plate. Find them by it under Drivers.',
+    portrait_changed: 'The portrait has changed. Look at the new one first.',
+    unseen_message: 'They have written again. Read it before you close the case.',
+    case_has_job: 'This case came with its job, which can’t be changed.',
     own_case: 'You are part of this, so another agent must handle it.',
     last_manager: 'The last manager can’t leave. Make another agent a manager first, and have them sign in.',
     interview_in_past: 'That time has passed. Choose a later one.',
@@ -109,6 +125,7 @@ export const tr: typeof en = {
   title: 'Çağrı merkezi',
   section: {
     AgentHome: 'Ana sayfa',
+    City: 'Şehirde şu an',
     Escalations: 'Şikâyetler',
     StuckJobs: 'Takılan işler',
     Applications: 'Başvurular',
@@ -179,14 +196,22 @@ export const tr: typeof en = {
     write: 'Yanıt yazın',
     reply: 'Yanıtla',
     close: 'Kaydı kapat',
+    replyAndClose: 'Yanıtla ve kapat',
+    attach: 'İş ekle',
+    reattach: 'İşi değiştir',
+    noTrips: 'Bu hesapta böyle bir yolculuk ya da sipariş yok',
+    aboutLostItem: 'Kayıp eşyayla ilgili',
+    draft: 'Siz yazana kadar kayıt açılmaz. Yalnızca aramak kayıt açmaz.',
   },
   jobs: jobs.tr,
+  city: city.tr,
+  standing: standing.tr,
   drivers: drivers.tr,
   find: {
-    intro: 'Arayanın söylediği numarayı yazın. Her sorgu kaydedilir.',
+    intro: 'Arayanın söylediği numarayı yazın: kendi numarası ya da bir restoranın hattı. Her sorgu kaydedilir.',
     phone: 'Arayanın numarası',
     submit: 'Bul',
-    none: 'Bu numaraya ait hesap yok',
+    none: 'Bu numaraya ait hesap ya da restoran yok',
     since: 'Üyelik: {{date}}',
     trips: 'Son yolculuk ve siparişler',
     former: 'Önceki hesap: {{name}}',
@@ -198,6 +223,11 @@ export const tr: typeof en = {
   },
   restaurants: restaurants.tr,
   problems: {
+    reason_needed: 'Önce gerekçeyi yazın.',
+    plate_taken: 'Bu plaka çalışan başka bir sürücüde kayıtlı. Onaylı listesinde plakayla arayın.',
+    portrait_changed: 'Fotoğraf değişti. Önce yenisine bakın.',
+    unseen_message: 'Yeni bir mesaj geldi. Kaydı kapatmadan önce okuyun.',
+    case_has_job: 'Bu kayıt işiyle birlikte açıldı; iş değiştirilemez.',
     own_case: 'Bu konunun tarafı olduğunuz için başka bir temsilci ilgilenmeli.',
     last_manager: 'Son yönetici ayrılamaz. Önce başka bir temsilciyi yönetici yapın ve giriş yapmasını bekleyin.',
     interview_in_past: 'Bu saat geçti. Daha ileri bir zaman seçin.',

@@ -43,8 +43,9 @@ export const en = {
     payment_failed: 'We couldn’t take the payment from your card.',
     not_delivered: 'You told us that your order didn’t come. We’re looking into it.',
     refund_delayed: 'The card provider hasn’t made your refund yet. We keep asking until it does.',
-    not_paid: 'This was reported as unpaid. Cash is off until it is settled.',
+    not_paid: 'This was reported as unpaid.',
   },
+  cashOff: 'Cash is off until it is settled.',
   problems: {},
 };
 
@@ -97,7 +98,8 @@ export const tr: typeof en = {
     payment_failed: 'Ödemeyi kartınızdan alamadık.',
     not_delivered: 'Siparişinizin ulaşmadığını bildirdiniz. Konuyu inceliyoruz.',
     refund_delayed: 'Kart sağlayıcısı iadenizi henüz yapmadı. Yapılana kadar denemeyi sürdürüyoruz.',
-    not_paid: 'Ödeme yapılmadığı bildirildi. Konu çözülene kadar nakit ödeme kapalı.',
+    not_paid: 'Ödeme yapılmadığı bildirildi.',
   },
+  cashOff: 'Konu çözülene kadar nakit ödeme kapalı.',
   problems: {},
 };

@@ -11,7 +11,14 @@ import { recordEntries } from './record-views';
 export function registerAgents({ api }: Host, s: AccountServices): void {
   api.route('GET /desk/agents', async ({ caller }) => wholeList(await agentList(s, caller.id)));
   api.route('POST /desk/agents', async ({ caller, body }) => {
-    await transact(s, async (tx) => recordChange(tx, caller.id, 'account.make_agent', await addAgent(tx, body.phone)));
+    await transact(s, async (tx) =>
+      recordChange(
+        tx,
+        caller.id,
+        'account.make_agent',
+        await addAgent(tx, body.phone, { firstName: body.firstName ?? '' }),
+      ),
+    );
     return {};
   });
   api.route('PATCH /desk/agents/:id', async ({ caller, params, body: { manager } }) => {

@@ -31,7 +31,7 @@ test('a second trouble stands beside the first, and is not marked as seen with i
   const { agent, look, queue, markSeen, reportNobodyHome } = await watchedOrder('picked_up');
   await reportNobodyHome();
   const shown = await look();
-  await agent.call('POST /desk/drivers/:id/suspend', { params: shown.driver! });
+  await agent.call('POST /desk/drivers/:id/suspend', { params: shown.driver!, body: { reason: 'Kırmızıda geçti' } });
   expect(await queue()).toMatchObject([
     { alerts: [{ reason: 'customer_unreachable' }, { reason: 'driver_suspended' }] },
   ]);
@@ -71,7 +71,10 @@ test("marking an alert as seen leaves the customer's warning, until the food is 
 
 test('the alert about a suspended courier ends when another takes the order', async () => {
   const { server, agent, look } = await watchedOrder('assigned');
-  await agent.call('POST /desk/drivers/:id/suspend', { params: (await look()).driver! });
+  await agent.call('POST /desk/drivers/:id/suspend', {
+    params: (await look()).driver!,
+    body: { reason: 'Kırmızıda geçti' },
+  });
   await takeOffer(server, await server.driver({ at: near(500), firstName: 'Tolga' }));
   expect(await look()).toMatchObject({ attention: null, driver: { firstName: 'Tolga' } });
 });

@@ -1,4 +1,3 @@
-import { plainDigits } from '@moto/contract/digits';
 import type { List } from '@moto/contract/common';
 import type { CaseFilter, CaseSummary, DeskCase } from '@moto/contract/desk';
 import { and, count, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
@@ -11,10 +10,13 @@ import { onlyRow } from '../platform/database/database';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { ticketMessages, tickets } from '../support/tables';
+import { ticketMessages, tickets, type TicketRow } from '../support/tables';
 import { threadOf, ticketReference, ticketSummaries } from '../support/views';
+import { canAttach } from './attaching';
+import { readCode } from './codes';
 import { caseOfOthers, partiesOf, requireOutsider } from './impartiality';
 import { queueOrder, queuePage } from './queue';
+import { standingOf } from './standing';
 import { agentActions } from './tables';
 
 const unclosed = ne(tickets.status, 'closed');
@@ -37,13 +39,18 @@ const waitingSince = sql<Date | null>`case when ${tickets.status} = 'open' then 
 
 /** A ticket's reference or its job's code, as someone reads it out. Nothing typed matches everything. */
 export function hasCode(typed: string): SQL | undefined {
-  const code = plainDigits(typed).toUpperCase().replace(/[\s#]/g, '');
+  const code = readCode(typed);
   return code ? or(sql`strpos(${ticketReference}, ${code}) > 0`, sql`starts_with(${jobs.code}, ${code})`) : undefined;
 }
 
 /** A search under `all` also finds closed cases, since a caller does not know that theirs is one. */
 export function casesFor(agentId: string, filter: CaseFilter, typed = ''): SQL | undefined {
-  return and(typed && filter === 'all' ? undefined : filters[filter], caseOfOthers(agentId), hasCode(typed));
+  return and(
+    typed && filter === 'all' ? undefined : filters[filter],
+    eq(tickets.draft, false),
+    caseOfOthers(agentId),
+    hasCode(typed),
+  );
 }
 
 export async function countCases(s: Platform, which: SQL | undefined): Promise<number> {
@@ -87,28 +94,34 @@ export async function caseQueue(s: Platform, which: SQL | undefined, page: Page)
   );
 }
 
-/** The people of a case that this agent may handle. */
+/** A case that this agent may handle, with its owner and its job. */
 export async function admitToCase(
   s: Platform,
   agentId: string,
   id: string,
-): Promise<{ owner: User | null; job: Job | null }> {
+): Promise<{ ticket: TicketRow; owner: User | null; job: Job | null }> {
   const [row] = await s.db
-    .select({ id: tickets.id, owner: users, job: jobs })
+    .select({ ticket: tickets, owner: users, job: jobs })
     .from(tickets)
     .leftJoin(users, eq(users.id, tickets.userId))
     .leftJoin(jobs, eq(jobs.id, tickets.jobId))
     .where(eq(tickets.id, id));
-  const { owner, job } = orNotFound(row);
+  const { ticket, owner, job } = orNotFound(row);
   requireOutsider(agentId, owner?.id, ...partiesOf(job));
-  return { owner, job };
+  return { ticket, owner, job };
 }
 
 export async function caseView(s: Platform, agentId: string, id: string): Promise<DeskCase> {
-  const { owner, job } = await admitToCase(s, agentId, id);
+  const { ticket, owner, job } = await admitToCase(s, agentId, id);
   return {
     ...onlyRow(await caseSummaries(s, [id])),
-    owner: owner && { ...owner, side: (job && (await sideOf(s, job, owner.id))) ?? null },
+    owner: owner && {
+      ...owner,
+      ...(await standingOf(s, owner)),
+      side: (job && (await sideOf(s, job, owner.id))) ?? null,
+    },
+    draft: ticket.draft,
+    canAttach: await canAttach(s, ticket),
     messages: await threadOf(s, id),
   };
 }

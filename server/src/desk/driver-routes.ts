@@ -1,8 +1,15 @@
 import type { DeskApplication } from '@moto/contract/desk';
 import type { AgentAction } from '@moto/contract/desk-record';
 import type { DispatchServices } from '../dispatch/services';
-import { findFile, lockFile, requireStatus, type DriverFile } from '../drivers/application/file';
-import { decide, passInterview, recordTest, reviewDocument, scheduleInterview } from '../drivers/application/review';
+import { findFile, lockFile, newestPortraitId, requireStatus, type DriverFile } from '../drivers/application/file';
+import {
+  decide,
+  passInterview,
+  recordTest,
+  reviewDocument,
+  reviewPortrait,
+  scheduleInterview,
+} from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
 import { publish } from '../platform/events';
 import type { Host } from '../platform/host';
@@ -44,7 +51,7 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   });
   api.route('GET /desk/drivers/:id/portrait', async ({ caller, params }) => {
     const file = await findFile(s, await admitToFile(s, caller.id, applications, params.id));
-    const portrait = await readPicture(s, orNotFound(file?.driver.portraitId));
+    const portrait = await readPicture(s, orNotFound(file && newestPortraitId(file)));
     await recordOpening(s, caller.id, 'driver.portrait', params.id);
     return portrait;
   });
@@ -57,6 +64,9 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
 
   api.route('POST /desk/documents/:id/review', ({ body, ...request }) =>
     act(request, `document.${body.verdict}`, (tx, file) => reviewDocument(tx, file, request.params.id, body)),
+  );
+  api.route('POST /desk/drivers/:id/portrait/review', ({ body, ...request }) =>
+    act(request, `driver.portrait_${body.verdict}`, (tx, file) => reviewPortrait(tx, file, body)),
   );
   api.route('POST /desk/drivers/:id/interview', ({ body, ...request }) =>
     act(request, 'driver.interview', (tx, file) => scheduleInterview(tx, file, body)),
@@ -73,10 +83,10 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   api.route('POST /desk/drivers/:id/suspend', (request) =>
     act(request, 'driver.suspend', (tx, file) => {
       requireStatus(file, 'approved');
-      return suspend(tx, file.driver.userId, request.caller.id);
+      return suspend(tx, file.driver.userId, request.caller.id, request.body.reason);
     }),
   );
   api.route('POST /desk/drivers/:id/lift', (request) =>
-    act(request, 'driver.lift', (tx, { driver }) => liftSuspension(tx, driver.userId)),
+    act(request, 'driver.lift', (tx, { driver }) => liftSuspension(tx, driver)),
   );
 }

@@ -1,8 +1,9 @@
 import type { List } from '@moto/contract/common';
 import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk';
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { sanctionsOf } from '../accounts/sanctions';
 import { users } from '../accounts/tables';
-import { applicationView, findFile, missingToApprove } from '../drivers/application/file';
+import { applicationView, findFile, missingToApprove, portraitVersionOf } from '../drivers/application/file';
 import { underReview } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
 import { barOnDriver } from '../drivers/eligibility';
@@ -20,7 +21,10 @@ const pendingDocuments = sql<number>`(
   where ${driverDocuments.driverId} = ${drivers.userId} and ${driverDocuments.status} = 'pending'
 )`;
 
-const hasPendingDocument = sql`${drivers.userId} in (select driver_id from ${driverDocuments} where status = 'pending')`;
+const hasPendingDocument = sql`${drivers.userId} in (
+  select driver_id from ${driverDocuments} where status = 'pending'
+  union all select driver_id from ${applications} where pending_portrait_id is not null
+)`;
 
 const approved = eq(drivers.status, 'approved');
 
@@ -64,10 +68,26 @@ async function driverSummaries(s: Platform, which: SQL): Promise<DeskDriver[]> {
     .innerJoin(drivers, eq(drivers.userId, applications.driverId))
     .innerJoin(users, eq(users.id, drivers.userId))
     .where(and(submitted, which));
-  return rows.map(({ application, driver: { plate, status, ratingAvg, portraitId }, user, ...worked }) => ({
-    ...{ id: application.id, firstName: user.firstName, suspended: user.suspended, plate, status, ratingAvg },
-    ...{ ...worked, hasPortrait: portraitId !== null, submittedAt: isoOrNull(application.submittedAt) },
-  }));
+  return Promise.all(
+    rows.map(async ({ application, driver, user, barredBy, pendingDocuments }) => {
+      const portraitVersion = portraitVersionOf({ driver, application });
+      const sanctions = user.suspended ? await sanctionsOf(s, user.id) : [];
+      return {
+        id: application.id,
+        firstName: user.firstName,
+        plate: driver.plate,
+        status: driver.status,
+        ratingAvg: driver.ratingAvg,
+        suspended: user.suspended,
+        suspension: sanctions.find(({ kind }) => kind === 'driving') ?? null,
+        barredBy,
+        pendingDocuments: pendingDocuments + (application.pendingPortraitId ? 1 : 0),
+        hasPortrait: portraitVersion !== null,
+        portraitVersion,
+        submittedAt: isoOrNull(application.submittedAt),
+      };
+    }),
+  );
 }
 
 /** With an interview or a test ahead and no document to review, nobody is waiting for an agent. */

@@ -11,10 +11,12 @@ import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { requireCauseToLook } from '../support/disputes';
 import { caseView } from './cases';
+import { ticketWith } from './contacts';
 import { partiesOf, requireOutsider } from './impartiality';
 import { jobQueue, jobView } from './jobs';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
-import { remedies, ticketWith } from './remedies';
+import { remedies } from './remedies';
+import { changeStanding } from './standing';
 
 export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
   async function admit({ caller, params }: AgentRequest): Promise<Job> {
@@ -48,6 +50,11 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
       return ticketWith(tx, await lockJob(tx, params.id), to);
     });
     return caseView(s, caller.id, ticketId);
+  });
+  api.route('POST /desk/jobs/:id/standing', async ({ caller, params, body }) => {
+    const job = await admit({ caller, params });
+    await transact(s, (tx) => changeStanding(tx, caller.id, orNotFound(job.customerId), body));
+    return jobView(s, job);
   });
   api.route('POST /desk/jobs/:id/remedy', async ({ caller, params, body, reply }) => {
     await admit({ caller, params });

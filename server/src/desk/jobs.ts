@@ -15,12 +15,14 @@ import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { loadRide } from '../rides/queries';
 import { tripOf } from '../support/views';
+import { contactsOf } from './contacts';
 import { driverSummary } from './drivers';
 import { jobOfOthers } from './impartiality';
 import { queueOrder, queuePage } from './queue';
-import { contactsOf, remediesOffered } from './remedies';
+import { remediesOffered } from './remedies';
+import { standingOf } from './standing';
 
-function summaryOf(job: Job, open: Alert[]): DeskJobSummary {
+export function summaryOf(job: Job, open: Alert[]): DeskJobSummary {
   return {
     ...tripOf(job),
     status: job.status,
@@ -81,6 +83,7 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
   const { money, ...particulars } = await particularsOf(s, job);
   const { payments, refunds } = money;
   const [open, events] = await Promise.all([openAlertsOf(s, job), eventsOfJob(s, job.id)]);
+  const customer = job.customerId === null ? null : await userById(s, job.customerId);
   return {
     ...summaryOf(job, open),
     ...particulars,
@@ -93,11 +96,12 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
     refundableKurus: refundableKurus(job, payments, refunds),
     payBackKurus: await creditToPayBack(s, job, refunds),
     timeline: timelineOf({ job, events }).map((event) => ({ ...event, at: event.at.toISOString() })),
-    customerName: job.customerId && (await userById(s, job.customerId)).firstName,
+    customerName: customer?.firstName ?? null,
+    customer: customer && (await standingOf(s, customer)),
     driver: await driverSummary(s, driverInQuestion(job, open)),
     paymentStatus: paymentStatusOf(payments),
     released: payments.every(isGivenBack),
-    contacts: contactsOf(job),
+    contacts: await contactsOf(s, job),
     remedies: await remediesOffered(s, money, particulars.meteredKurus, open),
   };
 }

@@ -1,12 +1,8 @@
 import { jobRemedy, type JobRemedy, type RemedyInput } from '@moto/contract/desk';
-import { party, type Party } from '@moto/contract/jobs';
-import { and, eq } from 'drizzle-orm';
 import { canReassign, reassignJob } from '../dispatch/hand-backs';
 import type { DispatchServices } from '../dispatch/services';
 import { markAlertsSeen } from '../jobs/alerts';
 import type { Author } from '../jobs/changes';
-import { contactOf, partyIdOf } from '../jobs/jobs';
-import { wrongStep } from '../jobs/steps';
 import type { Alert, Job } from '../jobs/tables';
 import { cancelOrder } from '../orders/cancellation';
 import { orderRefund } from '../orders/complaints';
@@ -19,8 +15,6 @@ import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
 import { approveFare, waiveFare } from '../rides/fare-review';
 import { cancelRide } from '../rides/steps';
-import { openCase } from '../support/cases';
-import { tickets } from '../support/tables';
 
 /** `refundId` is the same each time that one request is repeated. */
 type Remedy = (
@@ -82,18 +76,4 @@ export async function remediesOffered(
     seen: open.some((alert) => !alert.seenAt),
   };
   return jobRemedy.options.filter((remedy) => applies[remedy]);
-}
-
-/** Nobody once the job has ended: a ticket sent to its driver then would show that someone had complained. */
-export function contactsOf(job: Job): Party[] {
-  return job.endedAt ? [] : party.options.filter((side) => partyIdOf(job, side));
-}
-
-/** Messages and masked calls both go through a ticket. Returns its id. The caller holds the job's lock. */
-export async function ticketWith(tx: Platform, job: Job, side: Party): Promise<string> {
-  const userId = await contactOf(tx, job, side);
-  if (!userId || !contactsOf(job).includes(side)) throw wrongStep(job);
-  const theirs = and(eq(tickets.jobId, job.id), eq(tickets.userId, userId), eq(tickets.category, 'call_centre'));
-  const [earlier] = await tx.db.select().from(tickets).where(theirs);
-  return earlier?.id ?? openCase(tx, job, 'call_centre', userId);
 }

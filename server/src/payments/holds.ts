@@ -131,7 +131,11 @@ export async function withPayment<Services extends PaymentServices, Result>(
   charge: Charge,
   createJob: (tx: Services, payment: Payment) => Promise<Result>,
 ): Promise<Result> {
-  const { userId, kind } = charge.method;
+  const { userId, kind, sanctions, servicePaused } = charge.method;
+  if (servicePaused) throw new Problem('service_paused');
+  if (sanctions.includes('ordering')) throw new Problem('account_suspended');
+  if (kind === 'cash' && sanctions.includes('cash')) throw new Problem('cash_not_allowed');
+
   async function createPaidJob(tx: Services, payment: Payment): Promise<Result> {
     const result = await createJob(tx, payment);
     await spendCredit(tx, userId, payment);

@@ -1,7 +1,9 @@
 import { limits } from '@moto/contract/limits';
 import type { PaymentMethod } from '@moto/contract/payments';
+import type { SanctionKind } from '@moto/contract/sanctions';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
+import { sanctionKinds } from '../accounts/sanctions';
 import { users } from '../accounts/tables';
 import { balanceOf } from '../ledger/accounts';
 import { onlyRow } from '../platform/database/database';
@@ -9,14 +11,20 @@ import { lookUp } from '../platform/database/look-up';
 import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
+import { isServicePaused } from '../tariff/pause';
 import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { cardsToForget, paymentMethods, type Method } from './tables';
 
 export const FORGET_CARD = 'payments.forget-card';
 
-/** A method with all else that paying needs to know of its owner, so that a checkout asks once. */
-export type OwnedMethod = Method & { firstName: string | null; creditKurus: number };
+/** A method with all else that paying needs to know, so that a checkout asks once. */
+export type OwnedMethod = Method & {
+  firstName: string | null;
+  creditKurus: number;
+  sanctions: SanctionKind[];
+  servicePaused: boolean;
+};
 
 const rowsOf = lookUp(
   paymentMethods.userId,
@@ -26,6 +34,8 @@ const rowsOf = lookUp(
         ...getTableColumns(paymentMethods),
         firstName: users.firstName,
         creditKurus: sql`-${balanceOf('credit', users.id)}`.mapWith(Number),
+        sanctions: sanctionKinds,
+        servicePaused: isServicePaused,
       })
       .from(paymentMethods)
       .innerJoin(users, eq(users.id, paymentMethods.userId))

@@ -85,7 +85,7 @@ test('signing up again, however often, sheds no suspension and no block', async 
   const onFile = async () => ({
     params: { id: (await agent.call('GET /desk/drivers', { query: { filter: 'approved' } })).items[0]!.id },
   });
-  await agent.call('POST /desk/drivers/:id/suspend', await onFile());
+  await agent.call('POST /desk/drivers/:id/suspend', { ...(await onFile()), body: { reason: 'Kırmızıda geçti' } });
   await driver.call('DELETE /me');
   await (await server.signIn(driver.phone)).call('DELETE /me');
 

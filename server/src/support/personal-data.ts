@@ -6,6 +6,7 @@ import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { deleteOldPhotos, deletePhotos } from './photos';
 import { ticketMessages, tickets } from './tables';
+import { listedFor } from './tickets';
 import { threadOf, ticketsAfter, ticketSummaries } from './views';
 
 const isUnpaid = and(inArray(tickets.category, ['not_paid', 'payment_failed']), ne(tickets.status, 'closed'));
@@ -34,7 +35,7 @@ export const supportData: PersonalData = {
   ],
   async export(s, userId) {
     const summaries = await allPages(async (page) =>
-      pageOf(await ticketSummaries(s, and(eq(tickets.userId, userId), ticketsAfter(page)), page.limit + 1), page),
+      pageOf(await ticketSummaries(s, and(listedFor(userId), ticketsAfter(page)), page.limit + 1), page),
     );
     const threads = summaries.map(async (summary) => ({ ...summary, messages: await threadOf(s, summary.id) }));
     return { tickets: await Promise.all(threads) };

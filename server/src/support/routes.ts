@@ -1,12 +1,13 @@
 import type { Ticket } from '@moto/contract/support';
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { userById } from '../accounts/accounts';
 import type { Host } from '../platform/host';
 import { pageOf, wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { attachPhoto, ticketPhoto } from './photos';
 import { tickets } from './tables';
-import { messageExists, openTicket, ownTicket, writeAsOwner } from './tickets';
+import { listedFor, messageExists, openTicket, ownTicket, writeAsOwner } from './tickets';
 import { findTicket, latestTrips, ticketsAfter, ticketSummaries } from './views';
 
 /** A ticket that is answered and closed in one go stays among the active ones until the answer is read. */
@@ -14,15 +15,18 @@ const done = sql`(${tickets.status} = 'closed' and not ${tickets.unread})`;
 const inState = { active: not(done), closed: done };
 
 export function registerSupport({ api }: Host, s: Platform): void {
-  const view = async (userId: string, id: string): Promise<Ticket> =>
-    orNotFound(await findTicket(s, ownTicket(userId, id)));
+  async function view(userId: string, id: string): Promise<Ticket> {
+    const ticket = orNotFound(await findTicket(s, ownTicket(userId, id)));
+    if (ticket.category !== 'not_paid') return ticket;
+    return { ...ticket, cashOff: (await userById(s, userId)).cashBarred };
+  }
 
   api.route('GET /tickets', async ({ caller, query }) => {
-    const which = and(eq(tickets.userId, caller.id), query.state && inState[query.state], ticketsAfter(query));
+    const which = and(listedFor(caller.id), query.state && inState[query.state], ticketsAfter(query));
     return pageOf(await ticketSummaries(s, which, query.limit + 1), query);
   });
   api.route('GET /tickets/counts', async ({ caller }) => {
-    const count = (which: SQL): Promise<number> => s.db.$count(tickets, and(eq(tickets.userId, caller.id), which));
+    const count = (which: SQL): Promise<number> => s.db.$count(tickets, and(listedFor(caller.id), which));
     return {
       active: await count(inState.active),
       closed: await count(inState.closed),

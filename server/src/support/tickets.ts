@@ -11,6 +11,7 @@ import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { ticketMessages, tickets, type TicketRow } from './tables';
+import { threadOf } from './views';
 
 export const MESSAGES_PER_HOUR = 30;
 
@@ -35,12 +36,18 @@ async function append(tx: Platform, from: TicketMessage['from'], message: NewMes
   await changeTicket(tx, message.ticketId, {
     status: from === 'agent' ? 'answered' : 'open',
     unread: from === 'agent',
+    draft: false,
   });
   await tx.db.insert(ticketMessages).values({ ...message, from, text, at: tx.clock.now() });
 }
 
+/** A user's tickets, without those that an agent has opened and not yet written in. */
+export function listedFor(userId: string): ReturnType<typeof and> {
+  return and(eq(tickets.userId, userId), eq(tickets.draft, false));
+}
+
 export function ownTicket(userId: string, id: string): ReturnType<typeof and> {
-  return and(eq(tickets.id, id), eq(tickets.userId, userId));
+  return and(eq(tickets.id, id), listedFor(userId));
 }
 
 export function writeAsOwner(s: Platform, message: NewMessage): Promise<void> {
@@ -77,8 +84,12 @@ export function replyAsAgent(tx: Platform, message: NewMessage): Promise<void> {
   return append(tx, 'agent', message);
 }
 
-export function closeTicket(tx: Platform, id: string): Promise<void> {
-  return changeTicket(tx, id, { status: 'closed' });
+/** The update comes first: it locks the ticket, so no message can arrive between the check and the commit. */
+export async function closeTicket(tx: Platform, id: string, seenMessages: number | undefined): Promise<void> {
+  await changeTicket(tx, id, { status: 'closed' });
+  if (seenMessages === undefined) return;
+  const unseen = (await threadOf(tx, id)).slice(seenMessages);
+  if (unseen.some(({ from }) => from === 'user')) throw new Problem('unseen_message');
 }
 
 export async function messageExists(s: Platform, id: string): Promise<boolean> {

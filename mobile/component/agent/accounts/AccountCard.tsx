@@ -1,20 +1,22 @@
 import type { FoundAccount } from '@moto/contract/desk';
+import type { StandingChange } from '@moto/contract/sanctions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Banner, Card, LinkButton, ListRow, Text } from '@/component/common';
+import { Avatar, Card, ListRow, Text } from '@/component/common';
 import { TicketStatusChip } from '@/component/support/TicketParts';
 import { categoryIcons, ticketLine, tripName } from '@/component/support/wording';
 import { goTo } from '@/services/navigation';
 import { formatDate, formatDateTime } from '@/utils/format';
+import { SanctionButtons, StandingBanners } from './Standing';
 
 interface Props {
   account: NonNullable<FoundAccount['account']>;
-  onAllowCash: () => void;
+  onChangeStanding: (change: StandingChange) => Promise<unknown>;
 }
 
-export function AccountCard({ account, onAllowCash }: Props): ReactNode {
+export function AccountCard({ account, onChangeStanding }: Props): ReactNode {
   const { t } = useTranslation();
-  const { firstName, role, createdAt, cashBarred, driver, trips, tickets } = account;
+  const { firstName, role, createdAt, driver, trips, tickets } = account;
   return (
     <Card className="gap-2.5">
       <ListRow
@@ -23,13 +25,8 @@ export function AccountCard({ account, onAllowCash }: Props): ReactNode {
         title={firstName ?? t('agent.noName')}
         subtitle={t('agent.find.since', { date: formatDate(createdAt) })}
       />
-      {cashBarred && (
-        <Banner
-          icon="cash-outline"
-          title={t('agent.cashBarred')}
-          trailing={<LinkButton label={t('agent.allowCash')} onPress={onAllowCash} />}
-        />
-      )}
+      <StandingBanners standing={account} onChange={onChangeStanding} />
+      <SanctionButtons standing={account} onChange={onChangeStanding} />
       {driver && (
         <ListRow
           icon="id-card-outline"

@@ -1,11 +1,12 @@
 import { phoneInput, type FoundAccount } from '@moto/contract/desk';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, confirm, LinkButton } from '@/component/common';
+import { Banner, Button, Card, confirm, LinkButton, ListRow } from '@/component/common';
 import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
+import { goTo } from '@/services/navigation';
 import { formatDate } from '@/utils/format';
-import { useAllowCashForAccount, useFindAccount, useRestoreAccount } from '../queries';
+import { useChangeAccountStanding, useFindAccount, useRestoreAccount } from '../queries';
 import { AccountCard } from './AccountCard';
 import { phoneField, ToolScreen } from './ToolScreen';
 
@@ -16,14 +17,15 @@ export default function FindAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useSchemaForm(phoneInput, { phone: '' });
   const [found, setFound] = useState<Found>();
-  const onSuccess = (answer: FoundAccount, { body }: Pick<Found, 'body'>): void => setFound({ ...answer, body });
+  const onSuccess = (answer: FoundAccount, { body }: Pick<Found, 'body'>): void =>
+    setFound({ ...answer, body: { phone: body.phone } });
   const find = useFindAccount({
     inlineError: true,
     onSuccess,
     onError: () => setFound(undefined),
   });
   const handBack = useRestoreAccount({ onSuccess });
-  const allowCash = useAllowCashForAccount({ onSuccess });
+  const standing = useChangeAccountStanding({ inlineError: true, onSuccess });
   const search = handleSubmit((body) => find.mutate({ body }));
 
   async function askToHandBack({ body }: Found): Promise<void> {
@@ -50,10 +52,20 @@ export default function FindAccountScreen(): ReactNode {
           trailing={<LinkButton label={t('agent.find.handBack')} onPress={() => askToHandBack(found)} />}
         />
       )}
+      {found?.restaurants.map(({ id, name }) => (
+        <Card key={id} onPress={() => goTo('DeskRestaurants', { id })}>
+          <ListRow icon="restaurant-outline" label={t('agent.role.restaurant')} title={name} />
+        </Card>
+      ))}
       {found?.account && (
-        <AccountCard account={found.account} onAllowCash={() => allowCash.mutate({ body: found.body })} />
+        <AccountCard
+          account={found.account}
+          onChangeStanding={(change) => standing.mutateAsync({ body: { ...found.body, ...change } })}
+        />
       )}
-      {found?.account === null && <Banner tone="neutral" icon="help-circle" title={t('agent.find.none')} />}
+      {found?.account === null && found.restaurants.length === 0 && (
+        <Banner tone="neutral" icon="help-circle" title={t('agent.find.none')} />
+      )}
     </ToolScreen>
   );
 }

@@ -25,7 +25,10 @@ function OpenCase({ ticket }: { ticket: DeskCase }): ReactNode {
   const cramped = useCramped(PINNED_HEADING_FROM);
   const showsThread = beside || tab === 'thread';
   const { trip } = ticket;
-  const heading = <CaseHeading ticket={ticket} />;
+  // A message that arrives while the job's tab is in front has not been shown.
+  const [seenMessages, setSeenMessages] = useState(ticket.messages.length);
+  if (showsThread && seenMessages !== ticket.messages.length) setSeenMessages(ticket.messages.length);
+  const heading = <CaseHeading ticket={ticket} seenMessages={seenMessages} />;
   return (
     <View className={`flex-1 ${beside ? 'flex-row' : ''}`}>
       <View className={showsThread ? 'flex-1' : ''}>
@@ -33,7 +36,11 @@ function OpenCase({ ticket }: { ticket: DeskCase }): ReactNode {
         {trip && !beside && (
           <CountTabs
             tabs={[
-              { key: 'thread', label: t('agent.cases.thread') },
+              {
+                key: 'thread',
+                label: t('agent.cases.thread'),
+                count: ticket.messages.length - seenMessages || undefined,
+              },
               { key: 'job', label: tripName(trip) },
             ]}
             value={tab}

@@ -1,16 +1,18 @@
 import type { DeskCase } from '@moto/contract/desk';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallBackButton } from '@/component/calls/CallBackButton';
 import { Button, Text } from '@/component/common';
 import { TicketStatusChip } from '@/component/support/TicketParts';
 import { useWide } from '@/utils/useWide';
-import { useCloseCase } from '../queries';
+import { AttachJobSheet } from './AttachJobSheet';
+import { CloseCaseButton } from './CloseCaseButton';
 
-export function CaseHeading({ ticket: { id, category, status, reference, owner } }: { ticket: DeskCase }): ReactNode {
+export function CaseHeading({ ticket, seenMessages }: { ticket: DeskCase; seenMessages: number }): ReactNode {
   const { t } = useTranslation();
-  const close = useCloseCase();
+  const { id, category, status, reference, owner, draft, canAttach, trip } = ticket;
+  const [attaching, setAttaching] = useState(false);
   const who = owner && `${t(`agent.role.${owner.side ?? owner.role}`)} ${owner.firstName ?? ''}`;
   return (
     <View
@@ -21,23 +23,24 @@ export function CaseHeading({ ticket: { id, category, status, reference, owner }
           <Text role="heading" aria-level={2} variant="heading" className="shrink">
             {t(`support.category.${category}`)}
           </Text>
-          <TicketStatusChip status={status} />
+          {!draft && <TicketStatusChip status={status} />}
         </View>
         <Text variant="small">{`#${reference} · ${who ?? t('agent.deletedAccount')}`}</Text>
       </View>
       <View className="shrink flex-row flex-wrap gap-2">
         {owner && <CallBackButton ticketId={id} tone="secondary" />}
-        {status !== 'closed' && (
+        {canAttach && (
           <Button
             small
-            variant="dark"
-            icon="checkmark"
-            label={t('agent.cases.close')}
-            busy={close.isPending}
-            onPress={() => close.mutate({ params: { id } })}
+            variant="outline"
+            icon="link"
+            label={t(trip ? 'agent.cases.reattach' : 'agent.cases.attach')}
+            onPress={() => setAttaching(true)}
           />
         )}
+        {status !== 'closed' && <CloseCaseButton id={id} seenMessages={seenMessages} />}
       </View>
+      {attaching && <AttachJobSheet ticket={ticket} onClose={() => setAttaching(false)} />}
     </View>
   );
 }

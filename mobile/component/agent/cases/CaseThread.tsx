@@ -1,12 +1,14 @@
 import type { DeskCase } from '@moto/contract/desk';
+import type { StandingChange } from '@moto/contract/sanctions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Card, LinkButton, StatusChip, Text } from '@/component/common';
+import { Banner, Card, StatusChip, Text } from '@/component/common';
 import { Composer } from '@/component/support/Composer';
 import { Thread } from '@/component/support/Thread';
 import { useCramped } from '@/utils/useCramped';
-import { useAllowCashForCase, useReplyToCase } from '../queries';
+import { SanctionButtons, StandingBanners } from '../accounts/Standing';
+import { useChangeOwnerStanding, useReplyToCase } from '../queries';
 import { ComplaintCard } from './ComplaintCard';
 import { RatingStars } from './RatingStars';
 
@@ -31,7 +33,8 @@ export function CaseThread({ ticket, heading }: { ticket: DeskCase; heading: Rea
   const { id, rating, owner } = ticket;
   const cramped = useCramped();
   const reply = useReplyToCase({ inlineError: true });
-  const allowCash = useAllowCashForCase();
+  const standing = useChangeOwnerStanding({ inlineError: true });
+  const changeStanding = (body: StandingChange): Promise<unknown> => standing.mutateAsync({ params: { id }, body });
   return (
     <>
       <Thread
@@ -43,13 +46,10 @@ export function CaseThread({ ticket, heading }: { ticket: DeskCase; heading: Rea
         {heading}
         {ticket.trip && ticket.lines.length > 0 && <ComplaintCard ticket={ticket} jobId={ticket.trip.id} />}
         {rating && <RatingCard rating={rating} />}
-        {owner?.cashBarred && (
-          <Banner
-            icon="cash-outline"
-            title={t('agent.cashBarred')}
-            trailing={<LinkButton label={t('agent.allowCash')} onPress={() => allowCash.mutate({ params: { id } })} />}
-          />
-        )}
+        {ticket.draft && <Banner tone="neutral" icon="information-circle" title={t('agent.cases.draft')} />}
+        {owner && <StandingBanners standing={owner} onChange={changeStanding} />}
+        {/* With a job, these stand beside its customer. */}
+        {owner && !ticket.trip && <SanctionButtons standing={owner} onChange={changeStanding} />}
       </Thread>
       {owner && (
         <Composer

@@ -43,7 +43,7 @@ export function DecisionSheet({
         control={control}
         name="notes"
         label={t('agent.drivers.notes')}
-        hint={t('agent.drivers.applicantReads')}
+        hint={t('agent.drivers.notesHint')}
       />
       <ContactWarning text={typedNotes} />
     </Sheet>

@@ -12,18 +12,18 @@ const ENLARGED = { width: 1200, height: 1200 };
 export type PhotoState = 'loading' | 'shown' | 'failed';
 
 interface Props {
-  id: string;
+  path: string;
   label: string;
   state: PhotoState;
   onChange: (state: PhotoState) => void;
 }
 
 /** Never cached, so that each look reaches the server and is recorded. */
-export function DocumentPhoto({ id, label, state, onChange }: Props): ReactNode {
+export function DocumentPhoto({ path, label, state, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState(false);
   const height = useCramped() ? 200 : 320;
-  const source = useMemo(() => authorisedImage(`/desk/documents/${id}/photo`), [id]);
+  const source = useMemo(() => authorisedImage(path), [path]);
   const frame = useRef<ScrollView>(null);
   const showMiddle = (_width: number, whole: number): void =>
     frame.current?.scrollTo({ y: (whole - height) / 2, animated: false });

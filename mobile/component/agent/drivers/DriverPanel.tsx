@@ -1,31 +1,50 @@
 import type { DeskDriver } from '@moto/contract/desk';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, confirm, ListRow, NumberPlate } from '@/component/common';
 import { formatDateTime, formatNumber } from '@/utils/format';
 import { useNarrow } from '@/utils/useNarrow';
+import { sanctionLine } from '../accounts/Standing';
 import { Fact } from '../Fact';
 import { useLiftSuspension, useSuspendDriver } from '../queries';
+import { ReasonSheet } from '../ReasonSheet';
 
-function Suspension({ driver: { id, firstName, suspended } }: { driver: DeskDriver }): ReactNode {
+function SuspendButton({ driver: { id, firstName } }: { driver: DeskDriver }): ReactNode {
   const { t } = useTranslation();
-  const step = suspended ? 'lift' : 'suspend';
-  const change = { suspend: useSuspendDriver(), lift: useLiftSuspension() }[step];
-  const label = t(`agent.drivers.${step}.label`);
+  const [asking, setAsking] = useState(false);
+  const suspend = useSuspendDriver({ inlineError: true });
+  const label = t('agent.drivers.suspend.label');
+  return (
+    <>
+      <Button small variant="danger" icon="ban" label={label} onPress={() => setAsking(true)} className="mt-1.5" />
+      {asking && (
+        <ReasonSheet
+          title={t('agent.drivers.suspend.title', { name: firstName })}
+          effect={t('agent.drivers.suspend.body')}
+          confirmLabel={label}
+          onConfirm={(reason) => suspend.mutateAsync({ params: { id }, body: { reason } })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function LiftButton({ driver: { id, firstName } }: { driver: DeskDriver }): ReactNode {
+  const { t } = useTranslation();
+  const lift = useLiftSuspension();
+  const label = t('agent.drivers.lift.label');
   const ask = async (): Promise<void> => {
-    const question = {
-      title: t(`agent.drivers.${step}.title`, { name: firstName }),
-      body: t(`agent.drivers.${step}.body`),
-    };
-    if (await confirm({ ...question, confirmLabel: label, danger: !suspended })) change.mutate({ params: { id } });
+    const question = { title: t('agent.drivers.lift.title', { name: firstName }), body: t('agent.drivers.lift.body') };
+    if (await confirm({ ...question, confirmLabel: label })) lift.mutate({ params: { id } });
   };
   return (
     <Button
       small
-      variant={suspended ? 'secondary' : 'danger'}
-      icon={suspended ? 'checkmark' : 'ban'}
+      variant="secondary"
+      icon="checkmark"
       label={label}
-      busy={change.isPending}
+      busy={lift.isPending}
       onPress={ask}
       className="mt-1.5"
     />
@@ -34,10 +53,13 @@ function Suspension({ driver: { id, firstName, suspended } }: { driver: DeskDriv
 
 export function DriverPanel({ driver }: { driver: DeskDriver }): ReactNode {
   const { t } = useTranslation();
-  const { id, firstName, plate, status, suspended, barredBy, ratingAvg, hasPortrait, submittedAt } = driver;
+  const { id, firstName, plate, status, suspended, suspension, barredBy, ratingAvg, portraitVersion, submittedAt } =
+    driver;
   const approved = status === 'approved';
   const narrow = useNarrow();
-  const portrait = <Avatar name={firstName} photoUrl={hasPortrait ? `/desk/drivers/${id}/portrait` : null} />;
+  const portrait = (
+    <Avatar name={firstName} photoUrl={portraitVersion ? `/desk/drivers/${id}/portrait?v=${portraitVersion}` : null} />
+  );
   return (
     <Card className="gap-1.5">
       {/* It is under review, so it stays where the row would leave it out. */}
@@ -59,7 +81,8 @@ export function DriverPanel({ driver }: { driver: DeskDriver }): ReactNode {
       ) : (
         <Fact label={t('application.status.submitted')} value={submittedAt && formatDateTime(submittedAt)} />
       )}
-      {(approved || suspended) && <Suspension driver={driver} />}
+      <Fact label={t('agent.standing.reason')} value={suspension && sanctionLine(suspension)} />
+      {suspended ? <LiftButton driver={driver} /> : approved && <SuspendButton driver={driver} />}
     </Card>
   );
 }

@@ -53,7 +53,7 @@ export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, n
       }
     >
       {hasPhoto ? (
-        <DocumentPhoto id={id} label={title} state={photo} onChange={setPhoto} />
+        <DocumentPhoto path={`/desk/documents/${id}/photo`} label={title} state={photo} onChange={setPhoto} />
       ) : (
         <Banner tone="neutral" icon="eye-off-outline" title={t('agent.drivers.noPhoto')} />
       )}

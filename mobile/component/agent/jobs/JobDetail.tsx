@@ -6,6 +6,7 @@ import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
 import { useDeskJob } from '../queries';
 import { Contacts } from './Contacts';
+import { CustomerPanel } from './CustomerPanel';
 import { JobFacts } from './JobFacts';
 import { Remedies } from './Remedies';
 import { Timeline } from './Timeline';
@@ -29,6 +30,7 @@ export function JobDetail({ id }: { id: string }): ReactNode {
           <JobFacts job={job} />
           <Contacts job={job} />
           <Remedies job={job} />
+          <CustomerPanel job={job} />
           {job.driver && <DriverPanel driver={job.driver} />}
           <Timeline entries={job.timeline} />
         </>

@@ -59,7 +59,6 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
       <View className="gap-1.5 p-3.5">
         <JobHeading job={job} />
         <Fact label={t('agent.jobs.requested')} value={formatDateTime(job.createdAt)} />
-        <Fact label={t('agent.role.customer')} value={job.customerName} />
         <Fact label={t('agent.role.restaurant')} value={job.restaurantName} />
         <Fact label={t('agent.jobs.items')} value={job.items.map(({ qty, name }) => `${qty}× ${name}`).join('\n')} />
         <Fact label={t('agent.jobs.route')} value={routeLine(job)} />

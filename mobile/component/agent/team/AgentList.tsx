@@ -27,7 +27,8 @@ function AgentRow({ agent, removable }: { agent: DeskAgent; removable: boolean }
   const leaveTeam = useLeaveTeam();
   const removeAgent = useRemoveAgent();
   const remove = isMe ? leaveTeam : removeAgent;
-  const name = firstName ?? t('agent.noName');
+  const title = agentLabel(id, firstName ?? t('agent.team.unnamed'));
+  const name = firstName ?? title;
   const label = t('agent.team.remove');
   const ask = async (): Promise<void> => {
     const question = { title: t('agent.team.askRemove', { name }), body: t('agent.team.removeEffect') };
@@ -37,7 +38,7 @@ function AgentRow({ agent, removable }: { agent: DeskAgent; removable: boolean }
     <ListRow
       leading={<Avatar name={firstName} size={44} />}
       label={manager ? t('agent.team.manager') : undefined}
-      title={agentLabel(id, name)}
+      title={title}
       subtitle={
         isMe
           ? t('agent.team.you')

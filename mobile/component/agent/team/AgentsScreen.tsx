@@ -1,4 +1,4 @@
-import { phoneInput } from '@moto/contract/desk';
+import { agentInput } from '@moto/contract/desk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, Footnote, SectionTitle } from '@/component/common';
@@ -13,7 +13,7 @@ import { AgentList } from './AgentList';
 
 function AddAgent(): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset } = useSchemaForm(phoneInput, { phone: '' });
+  const { control, handleSubmit, reset } = useSchemaForm(agentInput, { firstName: '', phone: '' });
   const add = useAddAgent({
     inlineError: true,
     onSuccess: () => {
@@ -29,6 +29,7 @@ function AddAgent(): ReactNode {
   return (
     <>
       <SectionTitle title={t('agent.team.add')} />
+      <FormField control={control} name="firstName" autoComplete="off" label={t('agent.team.firstName')} />
       <FormField
         {...phoneField}
         control={control}

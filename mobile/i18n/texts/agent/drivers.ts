@@ -43,6 +43,7 @@ export const en = {
   decision: 'Decision',
   approvalNeeds: 'Approval still needs',
   notes: 'Notes',
+  notesHint: 'A rejection needs its reason here. The applicant reads this.',
   earlierNotes: 'Rejected before',
 };
 
@@ -69,7 +70,7 @@ export const tr: typeof en = {
   zoomOut: 'Tamamını göster',
   noPhoto: 'Fotoğraf saklanmıyor',
   photoFailed: 'Fotoğraf yüklenemedi',
-  reason: 'Ret gerekçesi (varsa)',
+  reason: 'Reddediyorsanız gerekçesi',
   applicantReads: 'Aday bunu görür.',
   approve: 'Onayla',
   reject: 'Reddet',
@@ -86,5 +87,6 @@ export const tr: typeof en = {
   decision: 'Karar',
   approvalNeeds: 'Onay için eksikler',
   notes: 'Notlar',
+  notesHint: 'Ret için gerekçeyi buraya yazın. Aday bunu görür.',
   earlierNotes: 'Önceki ret gerekçesi',
 };

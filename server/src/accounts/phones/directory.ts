@@ -25,6 +25,15 @@ export async function ownerOfNumber(s: Platform, number: string, use: Use): Prom
   return row?.ownerId;
 }
 
+/** Several branches may share a line. */
+export async function restaurantsWithLine(s: Platform, number: string): Promise<string[]> {
+  const rows = await s.db
+    .select({ ownerId: phoneNumbers.ownerId })
+    .from(phoneNumbers)
+    .where(and(eq(phoneNumbers.hash, phoneHash(s, number)), eq(phoneNumbers.use, 'line')));
+  return rows.map(({ ownerId }) => ownerId);
+}
+
 /** The keyed hashes of the numbers in use, by owner. */
 export async function hashesOf(s: Platform, ownerIds: readonly string[]): Promise<Map<string, string>> {
   const rows = await s.db

@@ -5,8 +5,15 @@ import { cleanPicture, deletePictures, storePicture } from '../../platform/pictu
 import { transact, type Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { drivers } from '../tables';
-import { anySentAfter, discardDocuments } from './documents';
-import { hasExpired, lockFile, missingToSubmit, requireStatus, updateApplication, updateDriver } from './file';
+import { anySentAfter, discardDocuments, replacePortrait } from './documents';
+import {
+  lockFile,
+  missingToSubmit,
+  requirePlausibleExpiry,
+  requireStatus,
+  updateApplication,
+  updateDriver,
+} from './file';
 import type { DriverFile } from './file';
 import { parsePlate } from './plate';
 import { applications, driverDocuments } from './tables';
@@ -36,7 +43,7 @@ export async function addDocument(
   const needsConsent = type === 'criminal_record';
   if (needsConsent && !input.consent) throw new Problem('consent_needed');
   if (expiringDocuments.includes(type) && !expiresOn) throw new Problem('expiry_needed');
-  if (hasExpired(s, expiresOn)) throw new Problem('document_expired');
+  requirePlausibleExpiry(s, expiresOn);
   const webp = await cleanPicture(upload, DOCUMENT_SIDE);
   await editFile(s, userId, async (tx, { driver, documents }) => {
     const ofType = documents.filter((row) => row.type === type);
@@ -52,7 +59,7 @@ export async function addDocument(
   });
 }
 
-/** Customers know their driver by plate and portrait, so neither changes once agents have them. */
+/** Customers know their driver by the plate, so only an agent changes it after submitting. */
 export function setPlate(s: Platform, userId: string, typed: string): Promise<void> {
   return editFile(s, userId, (tx, file) => {
     requireStatus(file, 'draft', 'rejected');
@@ -60,12 +67,16 @@ export function setPlate(s: Platform, userId: string, typed: string): Promise<vo
   });
 }
 
+/** After submitting, a new portrait waits for an agent, and customers go on seeing the accepted one. */
 export async function setPortrait(s: Platform, userId: string, upload: Uint8Array): Promise<void> {
   const webp = await cleanPicture(upload, PORTRAIT_SIDE);
   await editFile(s, userId, async (tx, file) => {
-    requireStatus(file, 'draft', 'rejected');
-    await updateDriver(tx, file, { portraitId: await storePicture(tx, webp) });
-    if (file.driver.portraitId) await deletePictures(tx, [file.driver.portraitId]);
+    const { driver, application } = file;
+    const needsReview = driver.status !== 'draft' && driver.status !== 'rejected';
+    const portraitId = await storePicture(tx, webp);
+    await updateApplication(tx, file, { pendingPortraitId: needsReview ? portraitId : null, portraitNote: null });
+    if (application.pendingPortraitId) await deletePictures(tx, [application.pendingPortraitId]);
+    await (needsReview ? refreshDesks(tx) : replacePortrait(tx, file, portraitId));
   });
 }
 

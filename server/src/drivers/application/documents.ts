@@ -5,6 +5,7 @@ import { after } from '../../platform/clock';
 import { deletePictures } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
 import { idempotencyKeys } from '../../platform/tables';
+import { updateDriver, type DriverFile } from './file';
 import { driverDocuments, type DocumentRow } from './tables';
 
 function deletePhotos(s: Platform, rows: DocumentRow[]): Promise<void> {
@@ -16,6 +17,12 @@ export async function discardDocuments(tx: Platform, rows: DocumentRow[]): Promi
   const ids = rows.map(({ id }) => id);
   await tx.db.delete(driverDocuments).where(inArray(driverDocuments.id, ids));
   await deletePhotos(tx, rows);
+}
+
+/** Changes the portrait that customers see, and deletes the old one. */
+export async function replacePortrait(tx: Platform, file: DriverFile, portraitId: string | null): Promise<void> {
+  await updateDriver(tx, file, { portraitId });
+  if (file.driver.portraitId) await deletePictures(tx, [file.driver.portraitId]);
 }
 
 /** Whether one of these was first sent after the upload `id`. An upload's key records when it was first sent. */

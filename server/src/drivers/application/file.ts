@@ -1,6 +1,13 @@
-import type { Application, DriverDocument, Requirement } from '@moto/contract/applications';
+import {
+  LONGEST_VALIDITY_YEARS,
+  type Application,
+  type DriverDocument,
+  type Requirement,
+} from '@moto/contract/applications';
 import { documentType, type DriverStatus } from '@moto/contract/driving';
+import { DAY } from '@moto/contract/policy';
 import { eq } from 'drizzle-orm';
+import { after } from '../../platform/clock';
 import { cityDate } from '../../platform/local-time';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
@@ -48,8 +55,33 @@ export async function updateApplication(
   await tx.db.update(applications).set(fields).where(eq(applications.id, file.application.id));
 }
 
-export function hasExpired(s: Platform, expiresOn: string | null): boolean {
+function hasExpired(s: Platform, expiresOn: string | null): boolean {
   return expiresOn !== null && expiresOn < cityDate(s.clock.now());
+}
+
+export function requirePlausibleExpiry(s: Platform, expiresOn: string | null): void {
+  if (hasExpired(s, expiresOn)) throw new Problem('document_expired');
+  const furthest = cityDate(after(s.clock.now(), LONGEST_VALIDITY_YEARS * 366 * DAY));
+  if (expiresOn !== null && expiresOn > furthest) throw new Problem('expiry_too_far');
+}
+
+type Portraits = Pick<DriverFile, 'driver' | 'application'>;
+
+/** The portrait that its owner and agents see. Customers see only `driver.portraitId`. */
+export function newestPortraitId({ driver, application }: Portraits): string | null {
+  return application.pendingPortraitId ?? driver.portraitId;
+}
+
+export function portraitVersionOf(file: Portraits): string | null {
+  return newestPortraitId(file)?.slice(0, 8) ?? null;
+}
+
+function portraitReviewOf(
+  s: Platform,
+  { pendingPortraitId, portraitNote }: ApplicationRow,
+): Application['portraitReview'] {
+  if (pendingPortraitId) return { status: 'pending', note: '' };
+  return portraitNote ? { status: 'rejected', note: s.cipher.open(portraitNote) } : undefined;
 }
 
 function typesWithout(s: Platform, { documents }: DriverFile, counts: (row: DocumentRow) => boolean): Requirement[] {
@@ -60,13 +92,14 @@ function typesWithout(s: Platform, { documents }: DriverFile, counts: (row: Docu
 export function missingToSubmit(s: Platform, file: DriverFile): Requirement[] {
   const missing = typesWithout(s, file, (row) => row.status === 'ok' || (row.status === 'pending' && !!row.pictureId));
   if (!file.driver.plate) missing.push('plate');
-  if (!file.driver.portraitId) missing.push('portrait');
+  if (!newestPortraitId(file)) missing.push('portrait');
   return missing;
 }
 
 export function missingToApprove(s: Platform, file: DriverFile): Requirement[] {
   if (file.driver.status === 'approved') return [];
   const missing = typesWithout(s, file, (row) => row.status === 'ok');
+  if (!file.driver.portraitId) missing.push('portrait');
   if (file.driver.status !== 'test') missing.push('interview');
   if (!file.application.testPassed) missing.push('test');
   return missing;
@@ -90,11 +123,12 @@ const notBegun: Application = {
 
 export function applicationView(s: Platform, file: DriverFile | undefined): Application {
   if (!file) return notBegun;
-  const { status, plate, portraitId } = file.driver;
+  const { status, plate } = file.driver;
   const { interviewAt, interviewPlace, testPassed, notes } = file.application;
   return {
     ...{ status, plate, testPassed },
-    portraitVersion: portraitId?.slice(0, 8) ?? null,
+    portraitVersion: portraitVersionOf(file),
+    portraitReview: portraitReviewOf(s, file.application),
     documents: file.documents.map((row) => documentView(s, row)),
     missing: missingToSubmit(s, file),
     interview: interviewAt && { at: interviewAt.toISOString(), place: interviewPlace },

@@ -1,19 +1,38 @@
 import { TZDate } from '@date-fns/tz';
-import type { DecisionInput, DocumentReview, InterviewInput } from '@moto/contract/desk';
+import type { DecisionInput, DocumentReview, InterviewInput, PortraitVerdict } from '@moto/contract/desk';
 import { policy } from '@moto/contract/policy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { grantRole } from '../../accounts/accounts';
+import { deletePictures } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
-import { discardDocuments } from './documents';
-import { hasExpired, missingToApprove, requireStatus, updateApplication, updateDriver, type DriverFile } from './file';
-import { parsePlate } from './plate';
+import { discardDocuments, replacePortrait } from './documents';
+import {
+  missingToApprove,
+  portraitVersionOf,
+  requirePlausibleExpiry,
+  requireStatus,
+  updateApplication,
+  updateDriver,
+  type DriverFile,
+} from './file';
+import { parsePlate, requireFreePlate } from './plate';
 import { driverDocuments } from './tables';
 
 // An agent's steps. Each is called with the file's lock held.
 
 export const underReview = ['submitted', 'interview', 'test'] as const;
+
+function requireReason(verdict: string, reason: string): void {
+  if (verdict === 'rejected' && !reason) throw new Problem('reason_needed');
+}
+
+async function correctPlate(tx: Platform, file: DriverFile, plate: string): Promise<void> {
+  const { driver } = file;
+  if (driver.status === 'approved' && plate !== driver.plate) await requireFreePlate(tx, driver.userId, plate);
+  await updateDriver(tx, file, { plate });
+}
 
 export async function reviewDocument(
   tx: Platform,
@@ -23,12 +42,13 @@ export async function reviewDocument(
 ): Promise<void> {
   requireStatus(file, ...underReview, 'approved');
   const document = orNotFound(file.documents.find((row) => row.id === id));
+  requireReason(review.verdict, review.note);
   const expiresOn = review.expiresOn ?? document.expiresOn;
   if (review.verdict === 'ok') {
-    if (hasExpired(tx, expiresOn)) throw new Problem('document_expired');
+    requirePlausibleExpiry(tx, expiresOn);
     const replaced = file.documents.filter((row) => row.type === document.type && row.seq < document.seq);
     await discardDocuments(tx, replaced);
-    if (review.plate) await updateDriver(tx, file, { plate: parsePlate(review.plate) });
+    if (review.plate) await correctPlate(tx, file, parsePlate(review.plate));
   }
   const note = review.verdict === 'rejected' ? tx.cipher.seal(withoutContactDetails(review.note)) : null;
   const decidedAt = document.decidedAt ?? (file.driver.status === 'approved' ? tx.clock.now() : null);
@@ -36,6 +56,23 @@ export async function reviewDocument(
     .update(driverDocuments)
     .set({ status: review.verdict, expiresOn, note, decidedAt })
     .where(eq(driverDocuments.id, id));
+}
+
+/** The verdict is on the newest portrait. Rejecting a replacement leaves the accepted one in place. */
+export async function reviewPortrait(
+  tx: Platform,
+  file: DriverFile,
+  { verdict, note, version }: PortraitVerdict,
+): Promise<void> {
+  requireStatus(file, ...underReview, 'approved');
+  requireReason(verdict, note);
+  if (version !== portraitVersionOf(file)) throw new Problem('portrait_changed');
+  const { pendingPortraitId } = file.application;
+  const portraitNote = verdict === 'rejected' ? tx.cipher.seal(withoutContactDetails(note)) : null;
+  await updateApplication(tx, file, { pendingPortraitId: null, portraitNote });
+  if (verdict === 'rejected')
+    await (pendingPortraitId ? deletePictures(tx, [pendingPortraitId]) : replacePortrait(tx, file, null));
+  else if (pendingPortraitId) await replacePortrait(tx, file, pendingPortraitId);
 }
 
 export async function scheduleInterview(tx: Platform, file: DriverFile, input: InterviewInput): Promise<void> {
@@ -60,9 +97,11 @@ export function recordTest(tx: Platform, file: DriverFile, testPassed: boolean):
 export async function decide(tx: Platform, file: DriverFile, { decision, notes }: DecisionInput): Promise<void> {
   if (file.driver.status === decision) return;
   requireStatus(file, ...underReview);
+  requireReason(decision, notes);
   if (decision === 'approved') {
     const missing = missingToApprove(tx, file);
     if (missing.length > 0) throw new Problem('approval_incomplete', { missing });
+    await requireFreePlate(tx, file.driver.userId, file.driver.plate);
     await grantRole(tx, file.driver.userId, 'driver');
   }
   await updateDriver(tx, file, { status: decision });

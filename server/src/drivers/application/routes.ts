@@ -4,7 +4,7 @@ import { readPicture } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
 import { orNotFound } from '../../platform/problem';
 import { addDocument, setPlate, setPortrait, submit } from './applying';
-import { applicationView, findFile } from './file';
+import { applicationView, findFile, newestPortraitId } from './file';
 
 export function registerApplications({ api }: Host, s: Platform): void {
   async function viewAfter(userId: string, change?: Promise<void>): Promise<Application> {
@@ -32,6 +32,6 @@ export function registerApplications({ api }: Host, s: Platform): void {
     return readPicture(s, orNotFound(document?.pictureId));
   });
   api.route('GET /application/portrait', async ({ caller }) =>
-    readPicture(s, orNotFound((await findFile(s, caller.id))?.driver.portraitId)),
+    readPicture(s, orNotFound(newestPortraitId(orNotFound(await findFile(s, caller.id))))),
   );
 }

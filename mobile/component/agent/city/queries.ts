@@ -1,0 +1,24 @@
+import { SECOND } from '@moto/contract/policy';
+import { refreshPause } from '@/component/home/queries';
+import {
+  defineMutation,
+  useApiQuery,
+  usePagedQuery,
+  type FiltersOf,
+  type PagesOf,
+  type QueryOf,
+} from '@/services/queries';
+
+/** Agents get no event for a job that is going well, so this screen asks more often than the queues. */
+const live = { refetchInterval: 5 * SECOND, staleTime: 0 };
+
+export function useCity(): QueryOf<'GET /desk/city'> {
+  return useApiQuery('GET /desk/city', {}, live);
+}
+
+export function useCityJobs(query: FiltersOf<'GET /desk/city/jobs'>): PagesOf<'GET /desk/city/jobs'> {
+  return usePagedQuery('GET /desk/city/jobs', { query }, { ...live, keepPrevious: true });
+}
+
+export const usePauseService = defineMutation('PUT /desk/pause', { refresh: refreshPause });
+export const useResumeService = defineMutation('DELETE /desk/pause', { refresh: refreshPause });
