@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote, IconButton, MapScreen, QueryView, Skeleton } from '@/component/common';
 import { LocationBanner } from '@/component/home/LocationBanner';
+import { PauseBanner } from '@/component/home/PauseBanner';
 import { useGreeting } from '@/component/home/useGreeting';
 import { MapView, Marker, MarkerDisc } from '@/component/map';
 import { useDeviceLocation } from '@/services/location';
@@ -48,6 +49,7 @@ export default function DriverHomeScreen(): ReactNode {
       {cramped && onlineSwitch}
       <WaitingSteps />
       <PositionWarning />
+      <PauseBanner />
       <LocationBanner />
       <BatteryWarning />
       {jobs.map((job) => (

@@ -65,6 +65,7 @@ test('agents list, search, rename, move, suspend and close, and only managers se
   expect((await list({ cursor: (await list({ limit: 1 })).nextCursor })).items).toMatchObject([params]);
 
   for (const flag of ['suspended', 'closed']) {
+    expect((await refusal(change({ [flag]: true }))).code).toBe('reason_needed');
     await change({ [flag]: true, reason: 'Zehirlenme şikâyeti' });
     expect(await partner.call('PATCH /partner/restaurant', { body: { switchedOn: true } })).toMatchObject({
       status: flag,

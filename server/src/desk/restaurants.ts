@@ -79,6 +79,8 @@ export async function changeRestaurant(
 ): Promise<void> {
   const { name, category, lat, lng, radiusKm, suspended, closed, commissionPercent } = { ...before, ...changes };
   const { legalName, taxNumber, address } = { ...legalDetailsOf(tx, before), ...changes };
+  const newlyBarred = (suspended && !before.suspended) || (closed && !before.closed);
+  if (newlyBarred && !changes.reason) throw new Problem('reason_needed');
   if (hasContactDetails(changes.name ?? '', 'public')) throw new Problem('name_has_contact_details');
   const fields: Partial<RestaurantRow> = {
     ...{ name, foldedName: searchable(name), category, lat, lng, radiusKm, suspended, closed, commissionPercent },

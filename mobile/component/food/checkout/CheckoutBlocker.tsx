@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
 import { Banner, Footnote, LinkButton } from '@/component/common';
+import { usePause } from '@/component/home/queries';
 import { PaymentPicker } from '@/component/payments/PaymentPicker';
 import { errorMessage, type ApiError } from '@/services/errors';
 import type { Checkout, Obstacle } from './useCheckout';
@@ -21,6 +22,7 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
   const { t } = useTranslation();
   const [picking, setPicking] = useState<'address' | 'payment'>();
   const { obstacle, restaurant, payment, placing } = checkout;
+  const pause = usePause();
   const reopened = placing.error?.code === 'restaurant_closed' && checkout.today?.open;
   const error = obstacle || reopened ? null : placing.error;
   const close = (): void => setPicking(undefined);
@@ -44,6 +46,7 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
           tone="danger"
           icon="alert-circle"
           title={errorMessage(error)}
+          body={error.code === 'service_paused' ? pause?.message : undefined}
           trailing={
             error.code === 'door_needed' ? (
               <LinkButton label={t('addresses.change')} onPress={pickAddress} className="shrink" />
