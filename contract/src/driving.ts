@@ -25,9 +25,11 @@ export const offer = z.object({
   /** Exact for a restaurant, coarse for a person. */
   pickup: coarsePlace,
   drop: coarsePlace,
-  /** Both are rounded, and measured between the points above. */
+  /** Both are rounded, and measured by road between the points above. The first includes any earlier stops. */
   toPickupM: z.int(),
   distanceM: z.int(),
+  /** Present if the driver has a run: how much longer this job makes it, and whether it starts only after the rest. */
+  run: z.object({ addedM: z.int(), followsLastStop: z.boolean() }).optional(),
   earningsKurus: z.int(),
   cashToCollectKurus: z.int(),
 });
@@ -36,17 +38,24 @@ export type Offer = z.infer<typeof offer>;
 export const driverJob = z.discriminatedUnion('kind', [driverOrder, driverRide]);
 export type DriverJob = z.infer<typeof driverJob>;
 
+const runStop = z.object({ jobId: id, kind: z.enum(['pickup', 'drop']) });
+export type RunStop = z.infer<typeof runStop>;
+
 export const driverHome = z.object({
   status: driverStatus,
   online: z.boolean(),
   barredBy: driverBar.nullable(),
+  /** Present if the driver was taken offline for letting three offers in a row lapse. */
+  missedOffers: z.boolean().optional(),
   /** Null shows as "New". */
   ratingAvg: z.number().nullable(),
   lastFixAt: instant.nullable(),
   today: z.object({ earningsKurus: z.int(), rides: z.int(), deliveries: z.int() }),
   offer: offer.nullable(),
-  /** The running job, or an ended one whose cash is not yet confirmed. */
+  /** An ended job whose cash is not yet confirmed, or else the job of the next stop. */
   job: driverJob.nullable(),
+  /** Present with more than one job: all of them, and the stops that are left, in order. */
+  run: z.object({ jobs: z.array(driverJob), stops: z.array(runStop) }).optional(),
 });
 export type DriverHome = z.infer<typeof driverHome>;
 

@@ -83,6 +83,10 @@ export const driverCard = z.object({
   plate: z.string().nullable(),
   photoUrl: z.string().nullable(),
   position: fix.nullable(),
+  /** Present while the position is withheld, because the driver is near another customer's door. */
+  resting: z.boolean().optional(),
+  /** Present while the driver has a stop for someone else to make on the way. */
+  stopBefore: z.boolean().optional(),
 });
 export type DriverCard = z.infer<typeof driverCard>;
 

@@ -141,6 +141,9 @@ export const checkout = z
   });
 export type Checkout = z.infer<typeof checkout>;
 
+/** `noCourier`: no driver is at work within reach of the restaurant. */
+const courierOutlook = z.object({ noCourier: z.boolean() });
+
 const step = { params: byId, response: orderView } as const;
 const kitchenStep = { ...step, roles: ['partner'] } as const;
 const courierStep = { ...step, roles: ['driver'], body: tap } as const;
@@ -187,7 +190,14 @@ export const orderRoutes = {
     response: z.object({
       orders: z.array(restaurantOrder),
       today: z.object({ delivered: z.int(), salesKurus: z.int(), lost: z.int() }),
+      ...courierOutlook.shape,
     }),
+  },
+  'GET /restaurants/:id/delivery': {
+    summary: 'Whether an order from this restaurant could find a courier now',
+    roles: signedIn,
+    params: byId,
+    response: courierOutlook,
   },
   'POST /orders/:id/accept': {
     ...kitchenStep,

@@ -13,7 +13,9 @@ export const policy = {
     preparingAfterMs: 30 * SECOND,
     preparationMinutes: 10,
     searchLeadMs: 10 * MINUTE,
-    searchGivesUpMs: 15 * MINUTE,
+    searchGivesUpMs: 30 * MINUTE,
+    /** How long a courier spends at a counter or a door. The food changes hands halfway through. */
+    visitMs: 3 * MINUTE,
     arrivingWithinM: 300,
     pinMoveM: 300,
     farAddressM: 500,
@@ -24,7 +26,7 @@ export const policy = {
     reviewAboveTimes: 2,
     waivedAfterMs: 7 * DAY,
   },
-  matching: { radiusM: 5000, seenWithinMs: 60 * SECOND, offerMs: 20 * SECOND, roundMs: 3 * MINUTE },
+  matching: { radiusM: 5000, seenWithinMs: 60 * SECOND, offerMs: 20 * SECOND, roundMs: 3 * MINUTE, lapsesInARow: 3 },
   jobs: {
     locationEveryMs: 5 * SECOND,
     silenceMs: 3 * MINUTE,
@@ -37,6 +39,9 @@ export const policy = {
     /** A driver's fix that is less accurate than this is no position at all. */
     usableAccuracyM: 200,
     coarseGridM: 250,
+    /** A customer's map does not follow their driver this near another customer's door, until this long after the stop. */
+    markerRestsWithinM: 400,
+    markerRestsForMs: 2 * MINUTE,
     handBacksPerDay: 3,
     refetchMs: 15 * SECOND,
   },

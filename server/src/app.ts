@@ -19,6 +19,7 @@ import { endShiftAtSignOut, registerDispatch } from './dispatch/routes';
 import type { BookingServices } from './dispatch/services';
 import { registerApplications } from './drivers/application/routes';
 import { batchedFixListener } from './drivers/fixes';
+import { followJobWithMarker } from './drivers/marker';
 import { registerDrivers } from './drivers/routes';
 import { hasBlocked } from './feedback/blocks';
 import { registerFeedback } from './feedback/routes';
@@ -85,7 +86,13 @@ function createServices(options: AppOptions): Services {
     hasBlocked,
     // Money first: dispatch frees a driver only when no cash is left to confirm.
     // The books come last, since they lock shared accounts.
-    jobListeners: [followJobWithMoney, followJobWithDispatch, followJobWithCalls, followJobWithBooks],
+    jobListeners: [
+      followJobWithMoney,
+      followJobWithDispatch,
+      followJobWithMarker,
+      followJobWithCalls,
+      followJobWithBooks,
+    ],
     jobKinds: { order: orderDispatch, ride: rideDispatch },
   };
 }

@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { storeNumber } from '../accounts/phones/directory';
 import { transact } from '../platform/platform';
-import { orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
+import { orderUpTo, rideUpTo, runOfThree, takeOffer } from '../testing/journeys';
 import { near, startServer } from '../testing/server';
 import { refusal, type TestUser } from '../testing/user';
 import { writeNumber } from './carrier-numbers';
@@ -188,4 +188,19 @@ test('only listed countries are dialled, and only up to the hourly ceiling', asy
   expect(await whoRings(server, customer.phone, proxyNumber)).toBe(driver.phone);
   await server.advance(HOUR);
   expect(await whoRings(server, driver.phone, proxyNumber)).toBe(customer.phone);
+});
+
+test('on a run of three each order has its own number, and one that is handed back takes only its own away', async () => {
+  const server = await startServer();
+  const { driver, orders } = await runOfThree(server);
+  const numbers: string[] = [];
+  for (const { id } of orders) numbers.push((await sessionOf(driver, id)).proxyNumber);
+  const ringing = (from: string) => Promise.all(numbers.map((number) => whoRings(server, from, number)));
+  const phones = orders.map(({ customer }) => customer.phone);
+  expect(await ringing(driver.phone)).toEqual(phones);
+  expect(await ringing(phones[1])).toEqual(['no-session', driver.phone, 'no-session']);
+  expect(await refusal(sessionOf(orders[0].customer, orders[1].id))).toMatchObject({ status: 404 });
+
+  await driver.call('POST /jobs/:id/hand-back', orders[1]);
+  expect(await ringing(driver.phone)).toEqual([phones[0], 'no-session', phones[2]]);
 });

@@ -1,6 +1,7 @@
 import type { List } from '@moto/contract/common';
 import type { DriverHome, DriverJob } from '@moto/contract/driving';
 import { jobKind } from '@moto/contract/jobs';
+import { policy } from '@moto/contract/policy';
 import { and, desc, eq, gte } from 'drizzle-orm';
 import { driverById } from '../drivers/presence';
 import { jobsOf } from '../jobs/jobs';
@@ -11,7 +12,8 @@ import { isoOrNull } from '../platform/clock';
 import { startOfCityDay } from '../platform/local-time';
 import { pageOf, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
-import { engagementBy } from './engagements';
+import { offerHeldBy } from './engagements';
+import { runOf } from './runs';
 import type { DispatchServices } from './services';
 
 /** Those of the jobs that are this driver's now, in the order of `ids`. */
@@ -56,18 +58,24 @@ async function earningsToday(s: Platform, driverId: string): Promise<DriverHome[
 }
 
 export async function driverHome(s: DispatchServices, driverId: string): Promise<DriverHome> {
-  const { status, online, barredBy, ratingAvg, lastSeenAt } = await driverById(s, driverId);
-  const engagement = await engagementBy(s, 'driverId', driverId);
-  const offer = engagement?.offer;
-  const [job] = engagement && !offer ? await driverJobs(s, driverId, [engagement.jobId]) : [];
+  const { status, online, barredBy, ratingAvg, lastSeenAt, lapsedOffers } = await driverById(s, driverId);
+  const offer = await offerHeldBy(s, driverId);
+  const { jobs: accepted, stops } = await runOf(s, driverId);
+  const cashToConfirm = accepted
+    .filter(({ endedAt }) => endedAt)
+    .map(({ id }) => id)
+    .sort();
+  const inTurn = await driverJobs(s, driverId, [...new Set([...cashToConfirm, ...stops.map(({ jobId }) => jobId)])]);
   return {
     status,
     online: online && !barredBy,
     barredBy,
+    ...(lapsedOffers >= policy.matching.lapsesInARow && { missedOffers: true }),
     ratingAvg,
     lastFixAt: isoOrNull(lastSeenAt),
     today: await earningsToday(s, driverId),
     offer: offer && s.clock.now() < new Date(offer.expiresAt) ? offer : null,
-    job: job ?? null,
+    job: inTurn[0] ?? null,
+    ...(inTurn.length > 1 && { run: { jobs: inTurn, stops } }),
   };
 }

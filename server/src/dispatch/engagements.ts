@@ -1,3 +1,4 @@
+import type { Offer } from '@moto/contract/driving';
 import { eq } from 'drizzle-orm';
 import { closeAlert } from '../jobs/alerts';
 import type { JobListener } from '../jobs/services';
@@ -6,9 +7,10 @@ import { rowsBy } from '../platform/database/look-up';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { engagements, searches, type Engagement } from './tables';
+import { wakeQueue } from './wake';
 
+const engagementsOfDriver = rowsBy(engagements, 'driverId');
 const byKey = {
-  driverId: rowsBy(engagements, 'driverId'),
   jobId: rowsBy(engagements, 'jobId'),
   offerId: rowsBy(engagements, 'offerId'),
 };
@@ -21,10 +23,16 @@ export async function engagementBy(
   return (await byKey[key](s, value))[0];
 }
 
+/** It may have expired a moment ago. */
+export async function offerHeldBy(s: Platform, driverId: string): Promise<Offer | undefined> {
+  return (await engagementsOfDriver(s, driverId)).find(({ offer }) => offer)?.offer ?? undefined;
+}
+
 /** Frees whoever the job engages. To a driver with an offer, every reason looks the same: it expired. */
 export async function disengage(tx: Platform, jobId: string): Promise<void> {
   const [ended] = await tx.db.delete(engagements).where(eq(engagements.jobId, jobId)).returning();
   if (ended?.offer) publish(tx, ended.driverId, 'offer.expired', { id: ended.offerId });
+  if (ended) await wakeQueue(tx, jobId);
 }
 
 /** For a job that has no driver. The caller holds its lock. */

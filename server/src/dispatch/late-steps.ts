@@ -7,8 +7,9 @@ import { lockJob } from '../jobs/jobs';
 import type { Job, JobEvent } from '../jobs/tables';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { engagementBy, stopSearch } from './engagements';
+import { stopSearch } from './engagements';
 import { withdrawOfferTo } from './offers';
+import { addToRun } from './runs';
 import type { DispatchServices } from './services';
 import { engagements } from './tables';
 import { isFresh, type Tap } from './taps';
@@ -31,7 +32,7 @@ async function returnIfUnclaimed(tx: DispatchServices, job: Job, driverId: strin
   )
     return;
   await withdrawOfferTo(tx, driverId);
-  if (await engagementBy(tx, 'driverId', driverId)) return;
+  if (!(await addToRun(tx, driverId, job, null))) return;
   await stopSearch(tx, job.id);
   await tx.db.insert(engagements).values({ driverId, jobId: job.id, offerId: randomUUID() });
   await tx.jobKinds[job.kind].assign(tx, job, driverId);

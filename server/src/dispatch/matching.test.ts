@@ -92,7 +92,7 @@ test('the search runs the whole three minutes, and nobody can accept after "no d
   expect((await refusal(latecomer.call('POST /driver/offers/:id/accept', { params }))).code).toBe('offer_expired');
 });
 
-test('a driver has one offer or job at a time, across rides and orders, and never their own', async () => {
+test('a driver has one offer at a time, shares no run with a passenger, and is never offered their own job', async () => {
   const server = await startServer();
   const driver = await server.driver({ at: near(500) });
   const socket = await driver.connect();
@@ -111,7 +111,7 @@ test('an acceptance racing a cancellation or the expiry leaves the ride and the 
   const server = await startServer();
   const [customer, driver] = [await server.customer(), await server.driver({ at: near(500) })];
   for (let round = 0; round < 8; round++) {
-    await driver.moveTo(near(500));
+    await driver.call('POST /driver/online', { body: { online: true, ...near(500) } });
     const { id, status } = await request(server, customer);
     const accepting = driver.send('POST /driver/offers/:id/accept', { params: { id: (await offerTo(driver))!.id } });
     const cancel = () => customer.call('POST /rides/:id/cancel', { params: { id } });

@@ -9,7 +9,7 @@ import type { PersonalData } from '../platform/personal-data';
 import { pastJobs } from './driver-home';
 import { withdrawOfferTo } from './offers';
 import type { DispatchServices } from './services';
-import { engagements, handBacks, searches } from './tables';
+import { engagements, handBacks, runs, searches } from './tables';
 
 export const dispatchData: PersonalData<DispatchServices> = {
   tables: [
@@ -22,6 +22,12 @@ export const dispatchData: PersonalData<DispatchServices> = {
     {
       table: engagements,
       exported: { never: 'It lasts only as long as an offer or a job.' },
+      erased: 'cascade',
+      aged: 'kept',
+    },
+    {
+      table: runs,
+      exported: { never: 'It holds only the order of the latest stops.' },
       erased: 'cascade',
       aged: 'kept',
     },

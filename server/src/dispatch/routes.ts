@@ -10,10 +10,12 @@ import { Problem } from '../platform/problem';
 import { answerForCash } from './cash';
 import { driverHome, driverJobs, pastJobs } from './driver-home';
 import { handBack } from './hand-backs';
+import type { OfferServices } from './offering';
 import { acceptOffer, declineOffer, withdrawOfferTo } from './offers';
+import { createQueue } from './queue';
 import { ADVANCE, advanceSearch } from './search';
-import type { DispatchServices } from './services';
 import { tapOf } from './taps';
+import { SERVE_QUEUE, wakeQueue } from './wake';
 import { watchAssignedJobs } from './watch';
 
 async function endShift(s: Platform, driverId: string): Promise<void> {
@@ -28,12 +30,13 @@ export const endShiftAtSignOut: SignOutListener = async (s, { id, role }, at) =>
   if (!lastSeenAt || lastSeenAt <= after(at, policy.matching.seenWithinMs)) await endShift(s, id);
 };
 
-export function registerDispatch({ api, sockets, due, health }: Host, s: DispatchServices): void {
+export function registerDispatch({ api, sockets, due, health }: Host, s: OfferServices): void {
   api.route('GET /driver/me', ({ caller }) => driverHome(s, caller.id));
   api.route('GET /driver/jobs', ({ caller, query }) => pastJobs(s, caller.id, query));
   api.route('POST /driver/online', async ({ caller, body: { online, lat, lng, accuracyM } }) => {
     if (online) {
       await goOnline(s, caller.id, lat === undefined || lng === undefined ? undefined : { lat, lng }, accuracyM);
+      await wakeQueue(s, caller.id);
     } else {
       await endShift(s, caller.id);
     }
@@ -70,6 +73,7 @@ export function registerDispatch({ api, sockets, due, health }: Host, s: Dispatc
     });
   }
 
+  due.on(SERVE_QUEUE, createQueue(s));
   due.on(ADVANCE, (jobId) => advanceSearch(s, jobId));
   due.every('dispatch.watch', 10 * SECOND, () => watchAssignedJobs(s, health.availableSince));
 }

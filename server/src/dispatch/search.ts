@@ -1,75 +1,79 @@
-import { randomUUID } from 'node:crypto';
-import type { Point } from '@moto/contract/common';
-import type { Offer } from '@moto/contract/driving';
-import { metresBetween } from '@moto/contract/geometry';
-import { policy, SECOND } from '@moto/contract/policy';
+import { policy } from '@moto/contract/policy';
 import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
+import { countLapsedOffer } from '../drivers/presence';
 import { lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
-import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { after } from '../platform/clock';
+import { rowsBy } from '../platform/database/look-up';
 import { schedule } from '../platform/due-work';
-import { publish } from '../platform/events';
-import { transact } from '../platform/platform';
-import { candidatesFor } from './candidates';
+import { transact, type Platform } from '../platform/platform';
 import { disengage, engagementBy } from './engagements';
 import type { DispatchServices } from './services';
-import { engagements, searches, type Search } from './tables';
+import { searches, type Search } from './tables';
+import { wakeQueue } from './wake';
+
+// A search is a job's place in the queue, with its deadlines. The queue makes the offers.
 
 export const ADVANCE = 'dispatch.advance';
 
-/** With nobody to ask, how soon to look for drivers who have come online or become free. */
-const LOOK_AGAIN_MS = 2 * SECOND;
+const searchesOfJob = rowsBy(searches, 'jobId');
 
-const roundedMetres = (a: Point, b: Point): number => Math.round(metresBetween(a, b) / 100) * 100;
+export async function searchOf(s: Platform, jobId: string): Promise<Search | undefined> {
+  return (await searchesOfJob(s, jobId))[0];
+}
 
-/** Does nothing if the job has a driver, has ended, or is searching already. The caller holds the job's lock. */
-export async function startSearch(tx: DispatchServices, job: Job, declined: string[] = []): Promise<void> {
+export function scheduleSearch(
+  tx: Platform,
+  { jobId, endsAt, roundEndsAt }: Search,
+  offerEndsAt = endsAt,
+): Promise<void> {
+  return schedule(tx, ADVANCE, jobId, min([offerEndsAt, roundEndsAt ?? endsAt, endsAt]));
+}
+
+/**
+ * Does nothing if the job has a driver, has ended, or is searching already. The caller holds the job's lock.
+ * A job that has lost its driver queues as of its booking, and not behind everything that came since.
+ */
+export async function startSearch(tx: DispatchServices, job: Job, formerDriverId?: string): Promise<void> {
   const kind = tx.jobKinds[job.kind];
   if (job.driverId || job.endedAt || (await kind.putsOffSearch?.(tx, job))) return;
   const now = tx.clock.now();
-  const endsAt = after(now, kind.searchMs);
-  await tx.db
+  const [search] = await tx.db
     .insert(searches)
-    .values({ jobId: job.id, endsAt, roundEndsAt: after(now, policy.matching.roundMs), declined, timedOut: [] })
-    .onConflictDoNothing();
-  await schedule(tx, ADVANCE, job.id);
-}
-
-async function offerToNext(tx: DispatchServices, job: Job, search: Search): Promise<Offer | undefined> {
-  for (const driver of await candidatesFor(tx, job, search)) {
-    // Distances are measured to the coarse points: exact ones, seen from a few places, would give the door away.
-    const offer: Offer = {
-      id: randomUUID(),
+    .values({
       jobId: job.id,
-      kind: job.kind,
-      expiresAt: min([after(tx.clock.now(), policy.matching.offerMs), search.endsAt]).toISOString(),
-      pickup: job.pickupArea,
-      drop: job.dropArea,
-      toPickupM: roundedMetres(driver, job.pickupArea),
-      distanceM: roundedMetres(job.pickupArea, job.dropArea),
-      earningsKurus: job.earningsKurus,
-      cashToCollectKurus: job.paysCash ? cashToCollect(job, await paymentsOfJob(tx, job.id)) : 0,
-      ...(await tx.jobKinds[job.kind].offerDetails(tx, job)),
-    };
-    const [engaged] = await tx.db
-      .insert(engagements)
-      .values({ driverId: driver.driverId, jobId: job.id, offerId: offer.id, offer })
-      .onConflictDoNothing()
-      .returning();
-    if (!engaged) continue;
-    publish(tx, driver.driverId, 'offer.new', offer);
-    return offer;
-  }
-  return undefined;
+      startedAt: formerDriverId ? job.createdAt : now,
+      endsAt: after(now, kind.searchMs),
+      roundEndsAt: after(now, policy.matching.roundMs),
+      declined: formerDriverId ? [formerDriverId] : [],
+      timedOut: [],
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (search) await scheduleSearch(tx, search);
+  await wakeQueue(tx, job.id);
 }
 
-/** Moves a search on by whatever is due: an offer's expiry, a round's end, the next offer, or giving up. */
+/** The driver is not asked again until this round ends. The caller holds the job's lock. */
+export async function passOver(tx: Platform, jobId: string, driverId: string): Promise<void> {
+  await disengage(tx, jobId);
+  const search = await searchOf(tx, jobId);
+  if (!search) return;
+  const changes = {
+    declined: [...search.declined, driverId],
+    timedOut: search.timedOut.filter((id) => id !== driverId),
+    roundEndsAt: search.roundEndsAt ?? after(tx.clock.now(), policy.matching.roundMs),
+  };
+  await tx.db.update(searches).set(changes).where(eq(searches.jobId, jobId));
+  await scheduleSearch(tx, { ...search, ...changes });
+}
+
+/** Deals with whatever is due: an offer's expiry, a round's end, or giving up. */
 export async function advanceSearch(s: DispatchServices, jobId: string): Promise<void> {
   await transact(s, async (tx) => {
     const job = await lockJob(tx, jobId);
-    const [search] = await tx.db.select().from(searches).where(eq(searches.jobId, jobId));
+    const search = await searchOf(tx, jobId);
     if (!search) return;
     const now = tx.clock.now();
     const kind = tx.jobKinds[job.kind];
@@ -78,23 +82,20 @@ export async function advanceSearch(s: DispatchServices, jobId: string): Promise
       return;
     }
 
-    const stored = { ...search };
     const asked = await engagementBy(tx, 'jobId', jobId);
-    const live = asked?.offer && now < new Date(asked.offer.expiresAt) ? asked.offer : undefined;
-    if (asked && !live) {
+    let offerEndsAt = asked?.offer ? new Date(asked.offer.expiresAt) : undefined;
+    if (asked && offerEndsAt && now >= offerEndsAt) {
+      offerEndsAt = undefined;
       await disengage(tx, jobId);
+      await countLapsedOffer(tx, asked.driverId);
       search.timedOut = [...search.timedOut.filter((id) => id !== asked.driverId), asked.driverId];
     }
-    if (now >= search.roundEndsAt) {
+    if (search.roundEndsAt && now >= search.roundEndsAt) {
       await kind.roundFoundNobody?.(tx, job);
-      Object.assign(search, { roundEndsAt: after(now, policy.matching.roundMs), declined: [] });
+      if (search.declined.length > 0) await wakeQueue(tx, jobId);
+      Object.assign(search, { roundEndsAt: null, declined: [] });
     }
-    if (search.timedOut !== stored.timedOut || search.declined !== stored.declined) {
-      await tx.db.update(searches).set(search).where(eq(searches.jobId, jobId));
-    }
-
-    const offer = live ?? (await offerToNext(tx, job, search));
-    const next = min([offer?.expiresAt ?? after(now, LOOK_AGAIN_MS), search.roundEndsAt, search.endsAt]);
-    await schedule(tx, ADVANCE, jobId, next);
+    await tx.db.update(searches).set(search).where(eq(searches.jobId, jobId));
+    await scheduleSearch(tx, search, offerEndsAt);
   });
 }

@@ -9,6 +9,7 @@ import { after } from '../platform/clock';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
+import { isHidden, othersAreas } from './marker';
 import { drivers } from './tables';
 
 /** Under load, a pause between batches makes them fewer and larger, and leaves the process time for requests. */
@@ -19,7 +20,7 @@ export interface JobFix {
   fix: Point & { at: Date; accuracyM: number };
 }
 
-/** Hears each fix from a driver who is on a job. */
+/** Hears each fix from a driver who is on a job, once for each job of their run. */
 export type FixListener = (fix: JobFix) => Promise<void>;
 
 interface DriverFix extends Point {
@@ -27,13 +28,25 @@ interface DriverFix extends Point {
   at: Date;
   accuracyM: number;
   /** Known once it has been relayed. */
-  job?: JobFix['job'] | undefined;
+  jobs: JobFix['job'][];
 }
 
 const runningJobsOf = prepared((db, $: Slots<{ driverIds: string[] }>) => {
   const { id, kind, status, customerId, driverId, startedAt, waitingSince, endedAt, dropArea, places } = jobs;
   return db
-    .select({ id, kind, status, customerId, driverId, startedAt, waitingSince, endedAt, dropArea, places })
+    .select({
+      id,
+      kind,
+      status,
+      customerId,
+      driverId,
+      startedAt,
+      waitingSince,
+      endedAt,
+      dropArea,
+      places,
+      hiddenAreas: othersAreas,
+    })
     .from(jobs)
     .where(and(sql`${driverId} = any(${$.driverIds}::uuid[])`, isNull(endedAt)));
 });
@@ -61,12 +74,15 @@ const storeFixes = prepared((db, $: Slots<{ json: string }>) =>
  */
 async function relay(s: Platform, fixes: DriverFix[]): Promise<void> {
   const running = await runningJobsOf(s, { driverIds: fixes.map(({ driverId }) => driverId) });
-  const jobOf = new Map(running.map((job) => [job.driverId, job]));
+  const jobsOf = new Map<string | null, JobFix['job'][]>();
+  for (const job of running) jobsOf.set(job.driverId, [...(jobsOf.get(job.driverId) ?? []), job]);
   for (const fix of fixes) {
     const { lat, lng, at, driverId } = fix;
-    const job = (fix.job = jobOf.get(driverId));
-    if (!job?.customerId || !customerSeesPosition(job)) continue;
-    publish(s, job.customerId, 'driver.location', { jobId: job.id, lat, lng, at: at.toISOString() });
+    fix.jobs = jobsOf.get(driverId) ?? [];
+    for (const job of fix.jobs) {
+      if (!job.customerId || !customerSeesPosition(job) || isHidden(fix, job.hiddenAreas)) continue;
+      publish(s, job.customerId, 'driver.location', { jobId: job.id, lat, lng, at: at.toISOString() });
+    }
   }
 }
 
@@ -75,7 +91,7 @@ async function store(s: Platform, fixes: DriverFix[]): Promise<void> {
   // In id order, so that two processes writing at once cannot deadlock.
   latest.sort((a, b) => (a.driverId < b.driverId ? -1 : 1));
   await storeFixes(s, {
-    json: JSON.stringify(latest.map(({ job, ...fix }) => ({ onJob: job !== undefined, ...fix }))),
+    json: JSON.stringify(latest.map(({ jobs: running, ...fix }) => ({ onJob: running.length > 0, ...fix }))),
   });
 }
 
@@ -96,9 +112,9 @@ export function createFixRecorder(
   const toStore = createBatcher<DriverFix>((fixes) => store(s, fixes), GATHER_MS.store);
   return async (driverId, { lat, lng, accuracyM, ageMs }) => {
     if (accuracyM > policy.jobs.usableAccuracyM || ageMs > policy.matching.seenWithinMs) return;
-    const fix: DriverFix = { driverId, lat, lng, accuracyM, at: after(s.clock.now(), -ageMs) };
+    const fix: DriverFix = { driverId, lat, lng, accuracyM, at: after(s.clock.now(), -ageMs), jobs: [] };
     await toRelay(fix);
-    const { job } = fix;
-    await Promise.all([toStore(fix), ...(job ? listeners.map((listener) => listener({ job, fix })) : [])]);
+    const heard = fix.jobs.flatMap((job) => listeners.map((listener) => listener({ job, fix })));
+    await Promise.all([toStore(fix), ...heard]);
   };
 }

@@ -7,7 +7,8 @@ import type { Platform } from '../platform/platform';
 import { discardDocuments, purgeCriminalRecordScans } from './application/documents';
 import { applicationView, findFile } from './application/file';
 import { applications, driverDocuments } from './application/tables';
-import { drivers } from './tables';
+import { forgetHiddenAreas } from './marker';
+import { drivers, hiddenAreas } from './tables';
 
 export const POSITIONS_KEPT_MS = DAY;
 
@@ -22,6 +23,7 @@ async function forgetLastPositions({ db, clock }: Platform): Promise<void> {
 export const driversData: PersonalData = {
   tables: [
     { table: drivers, exported: 'driving', erased: 'cascade', aged: 'expire' },
+    { table: hiddenAreas, exported: { never: 'No screen shows it.' }, erased: 'cascade', aged: 'expire' },
     { table: applications, exported: 'driving', erased: 'cascade', aged: 'kept' },
     { table: driverDocuments, exported: 'driving', erased: 'erase', aged: 'expire' },
   ],
@@ -47,6 +49,7 @@ export const driversData: PersonalData = {
     everyMs: HOUR,
     async run(s) {
       await forgetLastPositions(s);
+      await forgetHiddenAreas(s);
       await purgeCriminalRecordScans(s);
     },
   },

@@ -1,7 +1,7 @@
 import type { Point } from '@moto/contract/common';
 import type { DriverBar } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
-import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
@@ -28,12 +28,30 @@ export async function goOnline(s: Platform, userId: string, at: Point | undefine
   const fix = at && { lastLat: at.lat, lastLng: at.lng, lastSeenAt: s.clock.now() };
   await s.db
     .update(drivers)
-    .set({ online: true, ...fix })
+    .set({ online: true, lapsedOffers: 0, ...fix })
     .where(eq(drivers.userId, userId));
 }
 
 export async function goOffline(s: Platform, userId: string): Promise<void> {
   await s.db.update(drivers).set({ online: false }).where(eq(drivers.userId, userId));
+}
+
+/** A driver who ignores offers costs each job 20 seconds, so a few in a row take them offline. */
+export async function countLapsedOffer(tx: Platform, userId: string): Promise<void> {
+  const lapsedOffers = sql`${drivers.lapsedOffers} + 1`;
+  const [driver] = await tx.db
+    .update(drivers)
+    .set({ lapsedOffers, online: sql`${lapsedOffers} < ${policy.matching.lapsesInARow}` })
+    .where(and(eq(drivers.userId, userId), eq(drivers.online, true)))
+    .returning({ online: drivers.online });
+  if (driver?.online === false) publish(tx, userId, 'driver.changed', {});
+}
+
+export async function forgetLapsedOffers(tx: Platform, userId: string): Promise<void> {
+  await tx.db
+    .update(drivers)
+    .set({ lapsedOffers: 0 })
+    .where(and(eq(drivers.userId, userId), gt(drivers.lapsedOffers, 0)));
 }
 
 /** Matching never offers them anything; this makes their own switch say so. */

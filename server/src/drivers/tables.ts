@@ -1,7 +1,8 @@
 import type { DriverStatus } from '@moto/contract/driving';
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
+import { jobs } from '../jobs/tables';
 import { moment } from '../platform/database/columns';
 import { projected } from '../platform/database/nearness';
 import { pictures } from '../platform/tables';
@@ -21,6 +22,8 @@ export const drivers = pgTable(
     lastLat: doublePrecision(),
     lastLng: doublePrecision(),
     lastSeenAt: moment(),
+    /** How many offers in a row they have let lapse. */
+    lapsedOffers: smallint().notNull().default(0),
   },
   () => [
     index('online_drivers')
@@ -29,3 +32,21 @@ export const drivers = pgTable(
   ],
 );
 export type Driver = typeof drivers.$inferSelect;
+
+/** The grid cell of a door that a driver visits. Their other customers do not see their position near it. */
+export const hiddenAreas = pgTable(
+  'hidden_areas',
+  {
+    driverId: uuid()
+      .notNull()
+      .references(() => drivers.userId, { onDelete: 'cascade' }),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    /** Null while the driver has the job. */
+    until: moment(),
+  },
+  (table) => [index().on(table.driverId)],
+);

@@ -5,21 +5,24 @@ import { findJob } from '../jobs/jobs';
 import { readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
+import { isHidden } from './marker';
 import type { DriverOnJob } from './on-job';
 import { lastPosition } from './presence';
 import { drivers } from './tables';
 
 /** What a customer sees of their driver. */
-export function driverCard({ job, driver, driverName }: DriverOnJob, now: Date): DriverCard | null {
+export function driverCard({ job, driver, driverName, hiddenAreas }: DriverOnJob, now: Date): DriverCard | null {
   if (!driver) return null;
   const inContact = contactEndsAt(job, now) !== undefined;
   const position = customerSeesPosition(job) ? lastPosition(driver) : undefined;
+  const resting = position && isHidden(position, hiddenAreas);
   return {
     firstName: driverName ?? '',
     plate: inContact ? driver.plate : null,
     // The address is the job's, so it is no stable handle on the driver. Its query changes when the driver does.
     photoUrl: inContact && driver.portraitId ? `/jobs/${job.id}/portrait?v=${job.assignedAt?.getTime() ?? 0}` : null,
-    position: position ? { ...position, at: position.at.toISOString() } : null,
+    position: position && !resting ? { ...position, at: position.at.toISOString() } : null,
+    ...(resting && { resting }),
   };
 }
 

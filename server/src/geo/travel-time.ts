@@ -28,7 +28,15 @@ export function rideS(metres: number, departAt: Date): number {
   return inTraffic(metres / (FREE_FLOW_KMH / 3.6), departAt);
 }
 
+export function estimatedRoadM(from: Point, to: Point): number {
+  return metresBetween(from, to) * DETOUR;
+}
+
+export function secondsPerStraightKm(departAt: Date): number {
+  return rideS(1000 * DETOUR, departAt);
+}
+
 /** A quick estimate from the straight line, for lists where a route for each row would cost too much. */
 export function estimatedRideS(from: Point, to: Point, departAt: Date): number {
-  return rideS(metresBetween(from, to) * DETOUR, departAt);
+  return rideS(estimatedRoadM(from, to), departAt);
 }

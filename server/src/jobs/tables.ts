@@ -67,6 +67,8 @@ export const jobs = pgTable(
 
     createdAt: moment().notNull(),
     assignedAt: moment(),
+    /** When the food was ready, or is expected to be, given how late this kitchen has lately been. */
+    pickupDueAt: moment(),
     /** The food is picked up, or the trip has begun. From then on the job cannot be handed back. */
     startedAt: moment(),
     /** The driver is at the customer's door or pickup. */
@@ -86,7 +88,9 @@ export const jobs = pgTable(
       index().on(table.driverId, table.endedAt),
       index().on(table.restaurantId, table.endedAt),
       index('running_jobs_by_customer').on(table.customerId).where(running),
-      uniqueIndex('one_running_job_per_driver').on(table.driverId).where(running),
+      uniqueIndex('one_running_ride_per_driver')
+        .on(table.driverId)
+        .where(sql`ended_at is null and kind = 'ride'`),
       uniqueIndex('one_running_order_per_code').on(table.restaurantId, table.code).where(running),
     ];
   },

@@ -11,6 +11,7 @@ import { doorWithoutContactDetails, withoutContactDetails } from '@moto/contract
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
 import type { BookingServices } from '../dispatch/services';
+import { slowdownAt } from '../geo/road-speeds';
 import { estimatedRideS } from '../geo/travel-time';
 import { coarsePlaceAt, createJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
@@ -96,12 +97,13 @@ export async function placeOrder(
 ): Promise<CustomerOrder> {
   enforceNotesLimit(request);
   const now = s.clock.now();
-  const [tariff, restaurant, chosen, ownMethod, unfinishedBefore] = await Promise.all([
+  const [tariff, restaurant, chosen, ownMethod, unfinishedBefore, slowdown] = await Promise.all([
     currentTariff(s),
     restaurantById(s, request.restaurantId),
     request.addressId ? findAddress(s, customerId, request.addressId) : request.address,
     findMethod(s, customerId, request.paymentMethodId),
     countUnfinishedOrders(s, customerId),
+    slowdownAt(s, now),
   ]);
   enforceOrderLimit(unfinishedBefore + 1);
   if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
@@ -169,7 +171,9 @@ export async function placeOrder(
       payments: [payment],
       refunds: [],
       events: [],
+      visits: [],
+      slowdown,
     };
-    return customerView(tx, { ...row, driver: null, driverName: null });
+    return customerView(tx, { ...row, driver: null, driverName: null, hiddenAreas: null });
   });
 }

@@ -1,6 +1,7 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
+import { runOf } from '../dispatch/runs';
 import { alertIfFinishedFarAway, type Tap } from '../dispatch/taps';
 import type { JobFix } from '../drivers/fixes';
 import type { GeoServices } from '../geo/geo';
@@ -11,6 +12,7 @@ import type { Job } from '../jobs/tables';
 import { requireWaitIsOver } from '../jobs/waiting';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
+import { learnFromDelivery, learnFromKitchen } from './learning';
 import { routeIfAny } from './road-time';
 import { stepOrder } from './steps';
 
@@ -18,10 +20,13 @@ import { stepOrder } from './steps';
 const WALKING_M = 40;
 
 export function pickUp(s: JobServices, id: string, taker: Taker): Promise<Job> {
-  return stepOrder(s, id, 'pickup', taker, ({ tx, job, order }) => ({
-    job: { startedAt: timeOfStep(tx, job, taker) },
-    ...(order.askedIfLeft && { order: { askedIfLeft: false } }),
-  }));
+  return stepOrder(s, id, 'pickup', taker, async ({ tx, job, order }) => {
+    await learnFromKitchen(tx, job, order);
+    return {
+      job: { startedAt: timeOfStep(tx, job, taker) },
+      ...(order.askedIfLeft && { order: { askedIfLeft: false } }),
+    };
+  });
 }
 
 /** The wait for the customer begins here, and not where the order becomes `arriving`, which can be streets away. */
@@ -36,9 +41,11 @@ export function arriveAtDoor(s: JobServices, id: string, taker: Taker): Promise<
 }
 
 export function deliver(s: JobServices, id: string, tap: Tap): Promise<Job> {
-  return stepOrder(s, id, 'deliver', tap, async ({ tx, job }) =>
-    (await alertIfFinishedFarAway(tx, job, tap, 'drop')) ? { order: { deliveryCheck: 'asked' } } : {},
-  );
+  return stepOrder(s, id, 'deliver', tap, async ({ tx, job, order }) => {
+    if (await alertIfFinishedFarAway(tx, job, tap, 'drop')) return { order: { deliveryCheck: 'asked' } };
+    await learnFromDelivery(tx, job, order, timeOfStep(tx, job, tap));
+    return {};
+  });
 }
 
 export function reportUnreachable(s: JobServices, id: string, tap: Tap): Promise<Job> {
@@ -63,6 +70,8 @@ export async function noticeArrival(s: JobServices & GeoServices, { job, fix }: 
   if (job.kind !== 'order' || !job.startedAt || job.waitingSince || !job.driverId) return;
   // The coarse point rules most fixes out, which spares decrypting the door.
   if (metresBetween(fix, job.dropArea) > policy.orders.arrivingWithinM + policy.jobs.coarseGridM) return;
+  // A courier who passes this door on the way to another stop has not arrived.
+  if ((await runOf(s, job.driverId)).stops[0]?.jobId !== job.id) return;
   const { drop } = s.cipher.open(job.places);
   const atDoor = metresBetween(fix, drop) <= policy.jobs.atDoorWithinM;
   if (!(job.status === 'arriving' ? atDoor : await isNearByRoad(s, fix, drop))) return;

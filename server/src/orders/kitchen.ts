@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { OrderEndReason, OrderLine } from '@moto/contract/orders';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { subtotalOf } from '@moto/contract/pricing';
+import { max } from 'date-fns/max';
 import { stopSearch } from '../dispatch/engagements';
 import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
@@ -13,6 +14,7 @@ import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { menuItemsById } from '../restaurants/menu';
 import { noteOrderAnswered, noteOrderUnanswered } from '../restaurants/opening';
+import { restaurantById } from '../restaurants/restaurants';
 import type { OrderRow } from './queries';
 import { roadSeconds } from './road-time';
 import { stepOrder } from './steps';
@@ -45,7 +47,11 @@ export function accept(s: BookingServices, id: string, taker: Taker, preparation
     await noteOrderAnswered(tx, order.restaurantId);
     await schedule(tx, orderTasks.preparing, id, after(now, policy.orders.preparingAfterMs));
     await planCourierSearch(tx, job, foodDueAt);
-    return { order: { foodDueAt, roadS: await roadSeconds(tx, tx.cipher.open(job.places), foodDueAt) } };
+    const { overdueMinutes } = await restaurantById(tx, order.restaurantId);
+    return {
+      job: { pickupDueAt: after(foodDueAt, Math.max(0, overdueMinutes) * MINUTE) },
+      order: { foodDueAt, roadS: await roadSeconds(tx, tx.cipher.open(job.places), foodDueAt) },
+    };
   });
 }
 
@@ -69,7 +75,7 @@ export function markReady(s: BookingServices, id: string, taker: Taker): Promise
   return stepOrder(s, id, 'ready', taker, async ({ tx, order }) => {
     if (order.readyAt) return 'unchanged';
     await schedule(tx, orderTasks.findCourier, id);
-    return { order: { readyAt: tx.clock.now() } };
+    return { order: { readyAt: tx.clock.now() }, job: { pickupDueAt: tx.clock.now() } };
   });
 }
 
@@ -78,7 +84,7 @@ export function undoReady(s: BookingServices, id: string, taker: Taker): Promise
   return stepOrder(s, id, 'undo_ready', taker, async ({ tx, job, order }) => {
     if (!order.readyAt) return 'unchanged';
     await planCourierSearch(tx, job, orNotFound(order.foodDueAt));
-    return { order: { readyAt: null } };
+    return { order: { readyAt: null }, job: { pickupDueAt: order.foodDueAt } };
   });
 }
 
@@ -90,7 +96,7 @@ export function delay(s: BookingServices, id: string, taker: Taker, delayMinutes
     const from = new Date(Math.max(+orNotFound(order.foodDueAt), +tx.clock.now()));
     const foodDueAt = after(from, (delayMinutes - order.delayMinutes) * MINUTE);
     await planCourierSearch(tx, job, foodDueAt);
-    return { order: { delayMinutes, foodDueAt } };
+    return { order: { delayMinutes, foodDueAt }, job: { pickupDueAt: max([foodDueAt, job.pickupDueAt ?? 0]) } };
   });
 }
 

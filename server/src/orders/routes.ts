@@ -1,7 +1,9 @@
 import type { Party } from '@moto/contract/jobs';
 import type { OrderView } from '@moto/contract/orders';
+import { MINUTE } from '@moto/contract/policy';
 import type { Role } from '@moto/contract/route';
 import { and } from 'drizzle-orm';
+import { isCourierInReach } from '../dispatch/couriers';
 import { takeDriverStep } from '../dispatch/late-steps';
 import type { BookingServices } from '../dispatch/services';
 import { tapOf } from '../dispatch/taps';
@@ -15,6 +17,7 @@ import type { ApiRequest } from '../platform/http/api';
 import { pageOf } from '../platform/paging';
 import { orNotFound, Problem } from '../platform/problem';
 import { memberRestaurant } from '../restaurants/members';
+import { restaurantById } from '../restaurants/restaurants';
 import { ownTicket } from '../support/tickets';
 import { findTicket } from '../support/views';
 import { cancelOrder } from './cancellation';
@@ -33,6 +36,7 @@ import {
   soldOutItemIds,
   undoReady,
 } from './kitchen';
+import { updateCourierWaits } from './learning';
 import { editDoor, movePin } from './pin';
 import { findOrder, loadBoard, loadOrder, loadOrders, ordersMatching, totalsToday } from './queries';
 import { stepOrder } from './steps';
@@ -107,12 +111,22 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
     return courierView(s, row);
   });
   api.route('GET /partner/board', async (request) => {
-    const { id } = await memberRestaurant(s, request, 'staff');
+    const restaurant = await memberRestaurant(s, request, 'staff');
+    const { id } = restaurant;
     const views = (await loadBoard(s, id)).map(async (row) => ({
       ...restaurantView(s, row),
       soldOutItemIds: await soldOutItemIds(s, row),
     }));
-    return { orders: await Promise.all(views), today: await totalsToday(s, id) };
+    return {
+      orders: await Promise.all(views),
+      today: await totalsToday(s, id),
+      noCourier: !(await isCourierInReach(s, restaurant)),
+    };
+  });
+  api.route('GET /restaurants/:id/delivery', async ({ params }) => {
+    const restaurant = await restaurantById(s, params.id);
+    if (!restaurant.published) throw new Problem('not_found');
+    return { noCourier: !(await isCourierInReach(s, restaurant)) };
   });
 
   step('POST /orders/:id/accept', (id, by, { body }) => accept(s, id, by, body.preparationMinutes), 'restaurant');
@@ -134,4 +148,5 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
   due.on(orderTasks.unanswered, (id) => rejectUnanswered(s, id, health.availableSince));
   due.on(orderTasks.preparing, (id) => stepOrder(s, id, 'prepare', bySystem));
   due.on(orderTasks.findCourier, (id) => findCourier(s, id));
+  due.every('orders.courier-waits', MINUTE, () => updateCourierWaits(s));
 }

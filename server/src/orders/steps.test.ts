@@ -117,7 +117,7 @@ test('a sold-out line is removed: the customer pays less, never a higher fee, an
   expect(await server.s.db.select().from(sandboxHolds)).toMatchObject([{ amountKurus: 41_100, capturedKurus: 17_100 }]);
 });
 
-test('with no courier, the customer may cancel and an agent is told after one round; at 15 minutes it is cancelled', async () => {
+test('with no courier, the customer may cancel and an agent is told after one round; at 30 minutes it is cancelled', async () => {
   const server = await startServer();
   const { id, params, customer } = await orderUpTo(server, 'accepted', { driver: await server.driver() });
   await server.advance();
@@ -126,7 +126,7 @@ test('with no courier, the customer may cancel and an agent is told after one ro
   await server.advance(1);
   expect(await seenBy(customer, params)).toMatchObject({ canCancel: true, courierLate: true });
   expect(await alertsOn(server, id)).toEqual(['no_courier']);
-  await server.advance(12 * MINUTE - 1);
+  await server.advance(27 * MINUTE - 1);
   expect((await seenBy(customer, params)).status).toBe('preparing');
   await server.advance(1);
   expect(await seenBy(customer, params)).toMatchObject({

@@ -2,8 +2,7 @@ import { metresBetween } from '@moto/contract/geometry';
 import type { Party } from '@moto/contract/jobs';
 import type { CustomerOrder, DriverOrder, OrderStatus, OrderView, RestaurantOrder } from '@moto/contract/orders';
 import { MINUTE } from '@moto/contract/policy';
-import { driverJobBaseView, jobBaseView } from '../dispatch/views';
-import { driverCard } from '../drivers/views';
+import { driverJobBaseView, driverOnRun, jobBaseView } from '../dispatch/views';
 import { stepTimes } from '../jobs/events';
 import { concernsRestaurant, receiptPayment, refundViews } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
@@ -57,7 +56,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     wishes: order.wishes,
     steps: stepTimes(row, 'customer'),
     etaAt: isoOrNull(etaAt(row, now)),
-    driver: driverCard(row, now),
+    driver: driverOnRun(row, now),
     courierLate: order.courierLate && !job.endedAt,
     unreachable: job.unreachableAt !== null && !job.endedAt,
     complainUntil: isoOrNull(complaintDeadline(job, order, now)),

@@ -7,6 +7,7 @@ import { dispatchData } from '../dispatch/personal-data';
 import type { BookingServices } from '../dispatch/services';
 import { driversData } from '../drivers/personal-data';
 import { feedbackData } from '../feedback/personal-data';
+import { geoData } from '../geo/personal-data';
 import { jobsData } from '../jobs/personal-data';
 import { ledgerData } from '../ledger/personal-data';
 import { ordersData } from '../orders/personal-data';
@@ -25,6 +26,7 @@ export const personalData: Record<string, PersonalData<PrivacyServices>> = {
   platform: platformData,
   tariff: tariffData,
   accounts: accountsData,
+  geo: geoData,
   addresses: addressesData,
   restaurants: restaurantsData,
   jobs: jobsData,

@@ -1,9 +1,10 @@
 import type { List, Point } from '@moto/contract/common';
-import { METRES_PER_DEGREE, shifted } from '@moto/contract/geometry';
+import { METRES_PER_DEGREE } from '@moto/contract/geometry';
 import { MAX_RADIUS_KM, type ListedRestaurant } from '@moto/contract/restaurants';
 import type { ParsedRequestOf } from '@moto/contract/routes';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { estimatedRideS } from '../geo/travel-time';
+import { slowdownAt } from '../geo/road-speeds';
+import { secondsPerStraightKm } from '../geo/travel-time';
 import { nearestTo, projected, roughlyWithin } from '../platform/database/nearness';
 import { cursorId, pageOf } from '../platform/paging';
 import type { Platform } from '../platform/platform';
@@ -11,9 +12,10 @@ import { isFavouriteOf } from './favourites';
 import { listed, openAt } from './opening';
 import { correctTypos, search, searchWordsOf } from './search';
 import { restaurants } from './tables';
-import { restaurantView } from './views';
+import { restaurantView, type Destination } from './views';
 
-type Query = ParsedRequestOf<'GET /restaurants'>['query'];
+type Asked = ParsedRequestOf<'GET /restaurants'>['query'];
+type Query = Asked & Destination;
 
 const position = projected(restaurants);
 
@@ -25,8 +27,9 @@ function metresTo(to: Point): SQL {
 function sortKey(query: Query, now: Date): SQL {
   if (query.sort === 'name') return sql`${restaurants.foldedName}`;
   if (query.sort === 'nearest') return nearestTo(position, query);
-  const secondsPerKm = estimatedRideS(query, shifted(query, 1000, 0), now);
-  return sql`${restaurants.preparationMinutes} * 60 + ${metresTo(query)} / 1000 * ${secondsPerKm}`;
+  const secondsPerKm = secondsPerStraightKm(now) * query.slowdown;
+  const { preparationMinutes, overUsualMinutes, courierWaitMinutes } = restaurants;
+  return sql`(${preparationMinutes} + ${overUsualMinutes} + ${courierWaitMinutes}) * 60 + ${metresTo(query)} / 1000 * ${secondsPerKm}`;
 }
 
 /** One row more than a page, in the order asked for. */
@@ -95,7 +98,8 @@ async function findRestaurants(
   return [...open, ...closed].slice(0, query.limit);
 }
 
-export async function listRestaurants(s: Platform, userId: string, query: Query): Promise<List<ListedRestaurant>> {
+export async function listRestaurants(s: Platform, userId: string, asked: Asked): Promise<List<ListedRestaurant>> {
+  const query = { ...asked, slowdown: await slowdownAt(s, s.clock.now()) };
   const words = searchWordsOf(query.q ?? '');
   const asTyped = await findRestaurants(s, userId, query, words);
   const corrected = asTyped.length === 0 && words.length > 0 ? await correctTypos(s, words) : undefined;

@@ -1,6 +1,7 @@
 import type { Point } from '@moto/contract/common';
 import { restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
 import { LRUCache } from 'lru-cache';
+import { slowdownAt } from '../geo/road-speeds';
 import { encodeJson, type EncodedJson } from '../platform/http/encoded-json';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
@@ -68,6 +69,10 @@ export function createPageReader(s: Platform): ReadPage {
     const now = s.clock.now();
     const [row, favourite] = await Promise.all([restaurantById(s, id), isFavourite(s, userId, id)]);
     if (!row.published) throw new Problem('not_found');
-    return encodeJson(restaurantPage, { ...restaurantView(row, favourite, now, to), menu: await menuOf(row, now) });
+    const destination = to && { ...to, slowdown: await slowdownAt(s, now) };
+    return encodeJson(restaurantPage, {
+      ...restaurantView(row, favourite, now, destination),
+      menu: await menuOf(row, now),
+    });
   };
 }

@@ -58,6 +58,11 @@ export const restaurants = pgTable(
     /** Null while the tariff's rate applies. */
     commissionPercent: numeric({ precision: 5, scale: 2, mode: 'number' }),
     preparationMinutes: integer().notNull().default(policy.orders.preparationMinutes),
+    /** Running averages: how much longer than `preparationMinutes` its orders take, and than the time named on accepting. */
+    overUsualMinutes: doublePrecision().notNull().default(0),
+    overdueMinutes: doublePrecision().notNull().default(0),
+    /** What the want of couriers around it adds to an order at present. */
+    courierWaitMinutes: integer().notNull().default(0),
     hours: jsonb().$type<OpeningRange[]>().notNull(),
     /** `hours` again, as minutes of the week. */
     openMinutes: multirange().notNull(),

@@ -2,6 +2,7 @@ import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
 import type { OwnDish } from '@moto/contract/menu-editing';
 import type { LegalDetails, Membership, OwnRestaurant } from '@moto/contract/partner';
+import { policy, SECOND } from '@moto/contract/policy';
 import type { MenuItem, Restaurant } from '@moto/contract/restaurants';
 import { estimatedRideS } from '../geo/travel-time';
 import { isoOrNull } from '../platform/clock';
@@ -9,10 +10,11 @@ import type { Platform } from '../platform/platform';
 import { closingMoment } from './hours';
 import type { MembershipRow } from './members';
 import { isAway, opensAt, statusOf } from './opening';
+import { promisedMinutes } from './promise';
 import type { DishRow, RestaurantRow } from './tables';
 
-const ETA_STEP_MINUTES = 5;
-const ETA_SPREAD_MINUTES = 10;
+/** Where the food would go, and how many times longer than the map says a ride takes at this hour. */
+export type Destination = Point & { slowdown: number };
 
 function photoUrlOf({ photoId }: { photoId: string | null }): string | null {
   return photoId && `/menu-photos/${photoId}`;
@@ -27,13 +29,16 @@ export function restaurantSummary(
   return { name, art, lat, lng, radiusKm, area, photoUrl: photoUrlOf(row) };
 }
 
-function etaMinutes(row: RestaurantRow, to: Point, now: Date): Restaurant['etaMinutes'] {
-  const minutes = row.preparationMinutes + estimatedRideS(row, to, now) / 60;
-  const from = Math.ceil(minutes / ETA_STEP_MINUTES) * ETA_STEP_MINUTES;
-  return { from, to: from + ETA_SPREAD_MINUTES };
+function etaMinutes(row: RestaurantRow, to: Destination, now: Date): Restaurant['etaMinutes'] {
+  return promisedMinutes(row, estimatedRideS(row, to, now) * to.slowdown * SECOND + policy.orders.visitMs);
 }
 
-export function restaurantView(row: RestaurantRow, favourite: boolean, now: Date, to: Point | undefined): Restaurant {
+export function restaurantView(
+  row: RestaurantRow,
+  favourite: boolean,
+  now: Date,
+  to: Destination | undefined,
+): Restaurant {
   const opening = opensAt(row, now);
   return {
     id: row.id,

@@ -2,10 +2,11 @@ import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
 import type { RideStatus } from '@moto/contract/rides';
 import { eq } from 'drizzle-orm';
+import { runOf } from '../dispatch/runs';
 import { alertIfFinishedFarAway, isFresh, isFurtherThan, positionAt, type Tap } from '../dispatch/taps';
 import type { Author } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
-import { timeOfStep, transitionOf, type StepRule } from '../jobs/steps';
+import { timeOfStep, transitionOf, wrongStep, type StepRule } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { requireWaitIsOver } from '../jobs/waiting';
 import { Problem } from '../platform/problem';
@@ -36,6 +37,8 @@ export const stepRide = transitionOf('ride', rideRules);
 /** A tap that waited for a signal is not refused, since the whole trip may be waiting behind it. */
 export function arrive(s: JobServices, id: string, tap: Tap): Promise<Job> {
   return stepRide(s, id, 'arrive', tap, async (tx, job) => {
+    // A passenger never shares a run, so a ride that follows a delivery waits for it to end.
+    if ((await runOf(tx, tap.userId)).stops.some(({ jobId }) => jobId !== id)) throw wrongStep(job);
     const position = await positionAt(tx, tap);
     const { pickup } = tx.cipher.open(job.places);
     if (position && isFresh(tx, position) && isFurtherThan(policy.jobs.atPickupWithinM, position, pickup)) {

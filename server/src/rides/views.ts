@@ -1,7 +1,6 @@
 import { fareLinesOf } from '@moto/contract/fares';
 import type { CustomerRide, DriverRide, RideStatus } from '@moto/contract/rides';
-import { driverJobBaseView, jobBaseView } from '../dispatch/views';
-import { driverCard } from '../drivers/views';
+import { driverJobBaseView, driverOnRun, jobBaseView } from '../dispatch/views';
 import { stepTimes } from '../jobs/events';
 import { receiptPayment } from '../payments/views';
 import type { Platform } from '../platform/platform';
@@ -30,7 +29,7 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
     distanceM: ride.distanceM,
     durationS: ride.durationS,
     steps: stepTimes(row, 'customer'),
-    driver: driverCard(row, now),
+    driver: driverOnRun(row, now),
     canCancel: rideRules.cancel.from.customer.some((status) => status === job.status),
     endReason: ride.endReason,
   };

@@ -87,6 +87,19 @@ export async function orderUpTo(
   return { id, code, params, customer, partner, driver };
 }
 
+/** One courier accepts three orders from one kitchen, whose doors lie 900 m apart on a line. The second pays cash. */
+export async function runOfThree(server: TestServer, given: { partner?: Partner; driver?: Courier } = {}) {
+  const partner = given.partner ?? (await server.partner());
+  const driver = given.driver ?? (await server.driver({ at: near(1000) }));
+  const orders = [];
+  for (const [index, northM] of [-300, -1200, -2100].entries()) {
+    const address = { ...door, ...near(northM), flat: String(index + 1) };
+    const order = await orderUpTo(server, 'assigned', { partner, driver, cash: index === 1, checkout: { address } });
+    orders.push({ ...order, at: near(northM) });
+  }
+  return { partner, driver, orders };
+}
+
 export const destination = near(500, 3000);
 export const rideEnds = {
   pickupLat: spot.lat,

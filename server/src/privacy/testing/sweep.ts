@@ -12,6 +12,7 @@ const triedWhole = ['jobs', 'engagements', 'tickets', 'call_sessions', 'call_rec
 const publicRoutes: Route[] = [
   'GET /restaurants',
   'GET /restaurants/:id',
+  'GET /restaurants/:id/delivery',
   'PUT /favourites/:id',
   'GET /menu-photos/:id',
 ];
