@@ -10,7 +10,7 @@ import { eraseNumber } from './phones/directory';
 import { phoneNumbersDeclaration } from './phones/personal-data';
 import { forgetOldSanctions, keepSanctionsUnderNumber, restoreSanctions } from './sanctions';
 import { endSessions, forgetExpiredSessions } from './sessions';
-import { sanctions, sessions, signInCodes, users } from './tables';
+import { sanctions, sessions, signInCodes, smsNotices, users } from './tables';
 
 /** Locks the account and erases its number. The lock also holds back any new row that names the user. */
 export async function beginErasure(tx: Platform, userId: string): Promise<AccountRef> {
@@ -35,6 +35,7 @@ export const accountsData: PersonalData = {
       erased: { never: 'The limits on sending count its rows for a day.' },
       aged: 'expire',
     },
+    { table: smsNotices, personal: false },
   ],
   async export(s, userId) {
     const user = await userById(s, userId);

@@ -71,3 +71,10 @@ export const sanctions = pgTable(
   },
   (table) => [unique('one_sanction_of_a_kind').on(table.userId, table.kind), index().on(table.phoneHash)],
 );
+
+/** An SMS that is not a sign-in code. It is kept for a day, so that none goes twice and the ceiling counts it. */
+export const smsNotices = pgTable(
+  'sms_notices',
+  { key: text().primaryKey(), country: text().notNull(), createdAt: moment().notNull() },
+  (table) => [index().on(table.country, table.createdAt)],
+);

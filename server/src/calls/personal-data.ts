@@ -6,7 +6,16 @@ import type { Platform } from '../platform/platform';
 import { releaseAllRested } from './pool';
 import { callRules } from './rules';
 import { endSessions } from './sessions';
-import { agentShifts, callHolds, callPins, callRecords, callSessions, callTallies, wrongPins } from './tables';
+import {
+  agentShifts,
+  callHolds,
+  callPins,
+  callRecords,
+  callSessions,
+  callTallies,
+  kitchenRings,
+  wrongPins,
+} from './tables';
 
 /** Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
 async function forgetCallsOf(tx: Platform, { userId }: AccountRef): Promise<void> {
@@ -23,6 +32,7 @@ async function purgeCalls(s: Platform): Promise<void> {
   await s.db.delete(callPins).where(lt(callPins.expiresAt, ago(0)));
   await s.db.delete(wrongPins).where(lt(wrongPins.at, ago(callRules.pinLifeMs)));
   await s.db.delete(callTallies).where(lt(callTallies.hour, ago(HOUR)));
+  await s.db.delete(kitchenRings).where(lt(kitchenRings.at, ago(HOUR)));
 }
 
 const routing = { never: 'It only routes calls, and no screen shows it.' };
@@ -37,6 +47,7 @@ export const callsData: PersonalData = {
     { table: callRecords, exported: { never: 'No screen shows past calls.' }, erased: 'erase', aged: 'expire' },
     { table: agentShifts, exported: routing, erased: 'cascade', aged: 'kept' },
     { table: wrongPins, personal: false },
+    { table: kitchenRings, personal: false },
   ],
   erase: forgetCallsOf,
   expire: { everyMs: HOUR, run: purgeCalls },

@@ -80,12 +80,15 @@ export const callRecords = pgTable(
   'call_records',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Null, like the caller and their side, for a call to the call centre. */
+    /** Null, like the caller's side, for a call to the call centre. */
     sessionId: uuid().references(() => callSessions.id, { onDelete: 'cascade' }),
     fromSide: text().$type<CallSide>(),
     callerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     calleeId: uuid().references(() => users.id, { onDelete: 'set null' }),
     agentsRung: uuid().array().notNull().default([]),
+    /** Where a call to the call centre stands, and when the bridge last said so. */
+    stage: text().$type<'waiting' | 'ringing' | 'talking'>(),
+    stageAt: moment(),
     startedAt: moment().notNull(),
     /** Null until the bridge reports the end of the call. */
     outcome: text({ enum: callOutcomes }),
@@ -100,7 +103,24 @@ export const callRecords = pgTable(
     index('missed_calls')
       .on(table.calleeId)
       .where(sql`shows_as_missed`),
+    index('queued_calls')
+      .on(table.stageAt)
+      .where(sql`stage is not null and outcome is null`),
   ],
+);
+
+/** A call that told a restaurant of unanswered orders, with a row for each order. */
+export const kitchenRings = pgTable(
+  'kitchen_rings',
+  {
+    callId: uuid().notNull(),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    restaurantId: uuid().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.callId, table.jobId] }), index().on(table.restaurantId, table.at)],
 );
 
 /** Counters for the hourly ceilings. */
