@@ -2,7 +2,7 @@ import type { Point } from '@moto/contract/common';
 import { between, metresBetween } from '@moto/contract/geometry';
 
 /** A stride is this many times the track's jitter, so that noise adds little to its length. */
-const STRIDE_IN_JITTERS = 8;
+const STRIDE_IN_JITTERS = 6;
 const SHORTEST_STRIDE_M = 25;
 const LONGEST_STRIDE_M = 250;
 /** A fix that leaps this many ordinary steps away and comes straight back is false. */

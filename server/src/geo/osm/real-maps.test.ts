@@ -1,10 +1,13 @@
-import { metresBetween, pathMetres } from '@moto/contract/geometry';
+import type { Point } from '@moto/contract/common';
+import { metresBetween, pathMetres, shifted } from '@moto/contract/geometry';
+import { policy } from '@moto/contract/policy';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Geo } from '../geo';
 import { noisyTrack } from '../testing/noisy-track';
-import { seeded } from '../testing/random';
+import { seeded, type Random } from '../testing/random';
 import { istanbulFile, monacoFile, realMaps, recordedSearches, unmistakableStreets } from '../testing/real-maps';
 import { scratchFolder } from '../testing/scratch';
+import { cleanedStreetTrack } from '../testing/street-track';
 import { rankOf, shareWithin, typedSearches } from '../testing/typed-searches';
 
 const IMPORT_TIMEOUT_MS = 180_000;
@@ -47,6 +50,46 @@ describe.skipIf(!realMaps)('central Istanbul', () => {
     const track = noisyTrack(points, { kmh: 15, noiseM: 12 }, seeded(5));
     expect(pathMetres(track) / pathMetres(points)).toBeGreaterThan(1.3);
     expect((await geo.trackMetres(track)) / pathMetres(points)).toBeCloseTo(1, 1);
+  });
+
+  /** Quoted rides of 2 to 8 km around Kadıköy. A shorter one costs the minimum. */
+  async function* quotedRides(random: Random) {
+    const somewhere = () => shifted(moda, random.between(0, 3500), random.between(0, 2500));
+    for (;;) {
+      const [from, via, to] = [somewhere(), somewhere(), somewhere()];
+      const quote = await geo.route(from, to, night);
+      if (quote && quote.distanceM > 2000 && quote.distanceM < 8000) yield { from, via, to, quote };
+    }
+  }
+  const raisesFareAbove = policy.rides.refareAbovePercent / 100;
+
+  it('raises none of 1,000 fares for bursts of false fixes on the quoted route', { timeout: 400_000 }, async () => {
+    const random = seeded(18);
+    const ratios = [];
+    for await (const { quote } of quotedRides(random)) {
+      const measuredM = await geo.trackMetres(cleanedStreetTrack(quote.points, random));
+      if (ratios.push(measuredM / quote.distanceM) === 1000) break;
+    }
+    expect(Math.max(...ratios)).toBeLessThanOrEqual(raisesFareAbove);
+  });
+
+  it('still charges real detours of 30 to 35%', { timeout: 400_000 }, async () => {
+    const random = seeded(19);
+    const charged = [];
+    for await (const { from, via, to, quote } of quotedRides(random)) {
+      if (pathMetres([from, via, to]) > 1.4 * metresBetween(from, to)) continue;
+      const [out, on] = [await geo.route(from, via, night), await geo.route(via, to, night)];
+      if (!out || !on) continue;
+      const ridden = [...out.points.slice(0, -1), ...on.points.slice(1)];
+      const detour = pathMetres(ridden) / quote.distanceM;
+      if (detour < 1.3 || detour > 1.35) continue;
+      const isCharged = async (track: Point[]) => (await geo.trackMetres(track)) > raisesFareAbove * quote.distanceM;
+      const noisy = await isCharged(cleanedStreetTrack(ridden, random, { bursts: false }));
+      if (charged.push({ noisy, withBursts: await isCharged(cleanedStreetTrack(ridden, random)) }) === 50) break;
+    }
+    expect(charged.filter(({ noisy }) => noisy)).toHaveLength(50);
+    // What a burst hides is measured as a straight line, so the doubt goes to the passenger.
+    expect(charged.filter(({ withBursts }) => withBursts).length).toBeGreaterThanOrEqual(45);
   });
 });
 

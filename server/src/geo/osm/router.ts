@@ -10,7 +10,7 @@ import { ROAD_REACH_M } from './locator';
 /** Valhalla rides at the speed limit with no lights or queues. */
 const SLOWER_THAN_VALHALLA = 1.4;
 /** A match that is this far from the track's own length took wrong roads, or lost part of the trip. */
-const believableMatch = { least: 0.9, most: 1.15 };
+const believableMatch = { least: 0.95, most: 1.15 };
 /** Valhalla encodes its polylines with one more decimal than the format's default. */
 const SHAPE_DECIMALS = 6;
 
