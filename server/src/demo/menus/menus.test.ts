@@ -12,11 +12,11 @@ test('every sample restaurant reaches the spot, and several are open at half pas
   }
   const customer = await server.signIn();
   const open = async () => (await customer.call('GET /restaurants', { query: spot })).items;
-  expect(await open()).toHaveLength(12);
+  expect(await open()).toHaveLength(13);
 
   await server.advance(16.5 * HOUR);
   const atNight = await open();
-  expect(atNight).toHaveLength(4);
+  expect(atNight).toHaveLength(5);
   const { id } = atNight.find(({ name }) => name === sampleRestaurants[0]!.name)!;
   const { menu } = await customer.call('GET /restaurants/:id', { params: { id } });
   expect(menu[0]).toMatchObject({ priceKurus: 12_000, optionGroups: [] });

@@ -7,10 +7,10 @@ import type { Field } from '../testing/markers';
 import { markersIn } from '../testing/search';
 
 /**
- * An id that names nobody any more stays in the agents' record, and a restaurant keeps its photo. What was written to
- * the customer stays while a case about that job is open.
+ * An id that names nobody any more stays in the agents' record, and a restaurant keeps its photo and legal details.
+ * What was written to the customer stays while a case about that job is open.
  */
-const leftBehind: Field[] = ['id', 'menuPhoto', 'chatUnderCase', 'chatWithheld'];
+const leftBehind: Field[] = ['id', 'menuPhoto', 'legal', 'chatUnderCase', 'chatWithheld'];
 
 const heldBefore = {
   customer: [
@@ -30,6 +30,7 @@ const heldBefore = {
   courier: ['phone', 'name', 'plate', 'portrait', 'document', 'position', 'caseText'],
   rider: ['phone', 'name', 'plate', 'position', 'chatToCustomer'],
   partner: ['phone', 'name'],
+  staff: ['phone', 'name', 'door'],
   agent: ['phone', 'name'],
 } satisfies Record<string, Field[]>;
 
@@ -44,7 +45,10 @@ async function openHistories(cast: Cast, gone: Person, { orderId, rideId }: { or
   }
   if (gone !== courier) expect((await courier.call('GET /driver/jobs')).items).toMatchObject([order.params]);
   if (gone !== rider) expect((await rider.call('GET /driver/jobs')).items).toMatchObject([ride.params]);
-  if (gone !== partner) expect((await partner.call('GET /orders')).items).toMatchObject([{ items: [{ qty: 2 }] }]);
+  if (gone !== partner)
+    expect((await partner.call('GET /orders', { query: { restaurantId: partner.restaurant.id } })).items).toMatchObject(
+      [{ items: [{ qty: 2 }] }],
+    );
   if (gone !== agent) {
     const { items } = await agent.call('GET /desk/cases');
     expect(items.map(({ rating }) => rating?.stars)).toContain(1);

@@ -32,10 +32,12 @@ const fieldSamples: Record<string, unknown> = {
 
 export const asCsv = { query: { format: 'csv' } };
 
+const branchRoutes = (Object.keys(routes) as Route[]).filter((route) => / \/partner\/|^GET \/orders$/.test(route));
+
 /** What a route needs beyond that, to get past its first checks. */
 export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route, Request>> {
   const customer = caller === cast.otherCustomer ? cast.otherCustomer : cast.customer;
-  return {
+  const samples: Partial<Record<Route, Request>> = {
     'POST /orders': { body: checkoutBody(customer, cast.otherPartner, { addressId: customer.address.id }) },
     'POST /payment-methods': { body: { cardToken: testCards.working.token } },
     'POST /jobs/:id/messages': { body: { text: 'Deneme' } },
@@ -50,6 +52,12 @@ export function routeSamples(cast: Cast, caller?: Person): Partial<Record<Route,
     'POST /desk/accounts/find': { body: { phone: cast.customer.phone } },
     'POST /desk/accounts/allow-cash': { body: { phone: cast.courier.phone } },
   };
+  if (caller !== cast.partner) return samples;
+  // The partner has two branches, so must name one.
+  const restaurantId = cast.partner.restaurant.id;
+  for (const route of branchRoutes)
+    samples[route] = { ...samples[route], query: { ...samples[route]?.query, restaurantId } };
+  return samples;
 }
 
 /** Ids that are anyone's to use. */

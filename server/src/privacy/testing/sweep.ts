@@ -37,7 +37,12 @@ async function partiesIds({ server, cast }: Town) {
  * a role that is not listed must be refused, and to a stranger someone else's id must answer exactly like one that
  * does not exist, and change nothing. The outsiders are the public and one stranger of each role.
  */
-export async function sweep(town: Town, table: Route[], outsiders = [undefined, ...town.cast.strangers]) {
+export async function sweep(
+  town: Town,
+  table: Route[],
+  outsiders = [undefined, ...town.cast.strangers],
+  parties = town.cast.parties,
+) {
   const { server, cast, watch } = town;
   const tableOf = await partiesIds(town);
   const ids = [...tableOf.keys()];
@@ -89,16 +94,9 @@ export async function sweep(town: Town, table: Route[], outsiders = [undefined, 
   async function sweepRoute(route: Route) {
     const { roles }: RouteSpec = routes[route];
     const { sample, slots } = requestsTo(route);
-    const whichRestaurant = slots.find(({ name }) => name === 'restaurantId');
-    function requestOf(caller: Caller) {
-      const request = sample(routeSamples(cast, caller)[route]);
-      // The partner has two branches, so must name one.
-      return whichRestaurant && caller === cast.partner
-        ? whichRestaurant.fill(request, cast.partner.restaurant.id)
-        : request;
-    }
+    const requestOf = (caller: Caller) => sample(routeSamples(cast, caller)[route]);
     const admitted = (caller: Caller) => roles === 'public' || roles.some((role) => role === roleOf.get(caller));
-    const callers = [...outsiders, ...cast.parties];
+    const callers = [...outsiders, ...parties];
 
     const turnedAway = outsiders
       .filter((caller) => !admitted(caller))
@@ -115,7 +113,7 @@ export async function sweep(town: Town, table: Route[], outsiders = [undefined, 
     for (const { name, fill } of slots) {
       const fitting = name === 'restaurantId' ? [cast.partner.restaurant.id] : ids;
       const meant = [];
-      for (const party of cast.parties.filter(admitted)) {
+      for (const party of parties.filter(admitted)) {
         const known = open ? ids : fitting.filter((id) => watch.hasReached(party, id));
         meant.push(...(await askAsParty(party, route, (id) => fill(requestOf(party), id), known)));
       }

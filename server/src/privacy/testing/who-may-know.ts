@@ -34,6 +34,14 @@ const inTheirKitchen: Rule = ({ jobs, members, viewerId, ownerId }) =>
       userId === viewerId && jobs.some((job) => job.restaurantId === restaurantId && job.customerId === ownerId),
   );
 
+/** Both are members of the restaurant that has the job. Sharing another branch is not enough. */
+const colleagueOnTheJob: Rule = ({ jobs, members, viewerId, ownerId }) =>
+  jobs.some((job) =>
+    [viewerId, ownerId].every((id) =>
+      members.some(({ userId, restaurantId }) => userId === id && restaurantId === job.restaurantId),
+    ),
+  );
+
 const nobody: Rule = () => false;
 const owner: Rule = ({ viewerId, ownerId }) => viewerId === ownerId;
 const agents: Rule = ({ byAgent }) => byAgent;
@@ -88,7 +96,7 @@ export const whoMayKnow: Record<Field, Rule> = {
     inTheirKitchen({ ...sighting, jobs: sighting.jobs.filter((job) => inCallWindow(job, sighting.now)) }),
   ),
   chatToCustomer: any(owner, chatAgents, theCustomer),
-  chatUnderCase: any(owner, chatAgents, theCustomer),
+  chatUnderCase: any(owner, chatAgents, theCustomer, colleagueOnTheJob),
   chatWithheld: any(owner, chatAgents),
   plate: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
   portrait: any(owner, agents, onJob('customerId', 'driverId', inCallWindow)),
