@@ -135,7 +135,10 @@ test('with no signal a courier waits out the door, and is warned before signing 
   expect((await (await server.signIn(driver.phone)).call('GET /driver/me')).online).toBe(false);
 });
 
-test('a driver cannot arrive from afar, and a customer is asked about a far delivery', async ({ server, open }) => {
+test('a driver cannot arrive from afar, a cancelled cash ride is free and repeats as cash, and a far delivery is asked after', async ({
+  server,
+  open,
+}) => {
   const { id, customer, driver } = await rideUpTo(server, 'assigned', { cash: true });
   const phone = await open(driver, { at: near(3000) });
   await button(phone, 'I’m at the pickup').click();
@@ -144,7 +147,10 @@ test('a driver cannot arrive from afar, and a customer is asked about a far deli
 
   await customer.call('POST /payment-methods/:id/default', { params: { id: customer.cardId } });
   await customer.call('POST /rides/:id/cancel', { params: { id } });
-  const page = await open(customer, { path: `rides/${id}` });
+  const page = await open(customer, { path: `rides/${id}/receipt` });
+  await expect(shown(page, '₺0.00')).toBeVisible();
+  await expect(page.getByText(/₺[1-9]/).filter({ visible: true })).toHaveCount(0);
+  await page.goto(`rides/${id}`);
   await button(page, 'Request again').click();
   await button(page, 'Request').click();
   const newest = async () => (await customer.call('GET /rides')).items[0]!;

@@ -16,6 +16,7 @@ export const en = {
   confidentialBody: 'If you give {{stars}} stars or fewer, our call centre looks into what happened.',
   skip: 'Skip',
   delivery: {
+    marked: 'Marked as delivered',
     title: 'Did your food come?',
     body: 'It was marked as delivered far from your address.',
     came: 'Yes, I have it',
@@ -63,6 +64,7 @@ export const tr: typeof en = {
   confidentialBody: '{{stars}} ya da daha az yıldız verirseniz çağrı merkezimiz konuyu inceler.',
   skip: 'Atla',
   delivery: {
+    marked: 'Teslim edildi olarak işaretlendi',
     title: 'Siparişiniz ulaştı mı?',
     body: 'Adresinizden uzakta teslim edildi olarak işaretlendi.',
     came: 'Evet, aldım',

@@ -18,6 +18,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const { id, restaurant, endReason, endedAt } = order;
   const delivered = order.status === 'delivered';
+  const inDoubt = order.deliveryCheck === 'asked' || order.deliveryCheck === 'missing';
   const body = delivered
     ? t('food.tracking.deliveredAt', { name: restaurant.name, time: formatTime(endedAt ?? order.createdAt) })
     : t(`food.endReasons.${endReason ?? 'other'}`);
@@ -36,7 +37,11 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
   );
   return (
     <Screen left="close" title={`#${order.code}`} footer={footer}>
-      <SuccessView art={delivered ? 'party' : 'fork-and-knife-with-plate'} title={headline(order)} body={body}>
+      <SuccessView
+        art={delivered && !inDoubt ? 'party' : 'fork-and-knife-with-plate'}
+        title={inDoubt ? t('feedback.delivery.marked') : headline(order)}
+        body={inDoubt ? restaurant.name : body}
+      >
         <DeliveryQuestion orderId={id} />
         <PaymentOutcome job={order} />
         <ComplaintButton order={order} />
