@@ -1,5 +1,9 @@
 import { MINUTE } from '@moto/contract/policy';
 import type { Page } from '@playwright/test';
+import { recordAnswer } from '../server/src/calls/queue';
+import { recordEnd } from '../server/src/calls/records';
+import { routeToCentre } from '../server/src/calls/router/centre';
+import type { Dial } from '../server/src/calls/router/dialling';
 import { callUnanswered, sessionOf, whoRings } from '../server/src/calls/testing/calling';
 import { orderUpTo, takeOffer } from '../server/src/testing/journeys';
 import { near } from '../server/src/testing/server';
@@ -77,4 +81,23 @@ test('a kitchen’s missed call covers nothing and goes with its courier; after 
   await page.getByRole('tab', { name: 'History' }).click();
   await button(page, 'Call customer').click();
   await expect.poll(dialled).toEqual([`tel:${(await sessionOf(customer, id, 'restaurant')).proxyNumber}`]);
+});
+
+test('an agent finds a call-back ticket, and sees who is on the line until the call ends', async ({ server, open }) => {
+  const { id, code, customer } = await orderUpTo(server, 'picked_up');
+  const agent = await server.agent();
+  await routeToCentre(server.s, { from: customer.phone });
+  const page = await open(agent, { path: 'desk/escalations' });
+  await expect(page.getByText('Call-back', { exact: true })).toBeVisible();
+
+  await agent.call('PUT /calls/duty', { body: { onDuty: true } });
+  const { callId } = (await routeToCentre(server.s, { from: customer.phone })) as Dial;
+  await recordAnswer(server.s, callId);
+  const bar = page.getByRole('alert').filter({ hasText: 'On the line: Defne' });
+  await expect(bar).toContainText(`Customer · #${code}`);
+  await button(page, 'Open order').click();
+  await expect(page).toHaveURL(new RegExp(id));
+  await expect(bar).toBeVisible();
+  await recordEnd(server.s, callId, { outcome: 'connected', seconds: 5 });
+  await expect(bar).toBeHidden();
 });

@@ -40,11 +40,7 @@ describe.skipIf(cannotCall)('a blocked driver’s call', () => {
       await caller.hears(soundOf('no-session', 'en'), 0);
       caller.media.press(pin);
       await caller.gets('BYE');
-      // The test's prompts hold one level each, so only the ringing tone varies within a packet.
-      const hearsTone = caller.media.received.some(
-        (packet) => packet.length === 172 && new Set(packet.subarray(12)).size > 10,
-      );
-      expect(hearsTone).toBe(true);
+      expect(caller.media.heardTone()).toBe(true);
       return signalling(caller);
     },
   };

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, test } from 'vitest';
 import { callRecords } from '../server/src/calls/tables';
 import { startServer, type TestServer } from '../server/src/testing/server';
-import { startBridge, type Bridge } from './testing/bridge';
+import { startBridge, type Bridge, type BridgeOptions } from './testing/bridge';
 import { cannotCall, leaks, play, type FlowName } from './testing/flows';
 
 const recorded: Record<FlowName, string> = {
@@ -19,14 +19,21 @@ const recorded: Record<FlowName, string> = {
   'the callee picks up and puts down': 'unanswered',
 };
 
+const trunks: Record<string, BridgeOptions> = {
+  UDP: {},
+  TCP: { transport: 'tcp' },
+  TLS: { transport: 'tls' },
+  'TLS with SRTP, through a NAT': { transport: 'tls', srtp: true, nat: { forwardsPorts: true } },
+};
+
 describe.skipIf(cannotCall)('neither side receives the other’s number', () => {
   let server: TestServer;
   beforeAll(async () => void (server = await startServer()));
   afterAll(() => server.close());
 
-  describe.each(['udp', 'tcp', 'tls'] as const)('over %s', (transport) => {
+  describe.each(Object.entries(trunks))('over %s', (_name, trunk) => {
     let bridge: Bridge;
-    beforeAll(async () => void (bridge = await startBridge(server.s, { transport })));
+    beforeAll(async () => void (bridge = await startBridge(server.s, trunk)));
     afterAll(() => bridge.close());
 
     test.concurrent.for(Object.keys(recorded) as FlowName[])('when %s', async (flow, { expect }) => {

@@ -136,10 +136,12 @@ describe.skipIf(cannotCall)('who a call reaches', () => {
     await hasty.hangUp();
     await takeCall(caller, await three!, 'accept-centre');
     await hangUp(await three!, caller);
+    await expect.poll(async () => (await third.call('GET /calls/duty')).caller).toBeUndefined();
 
     [one, two, three] = rings();
     caller = bridge.carrier.dial('+905440003344', server.s.calls.centreNumber);
     for (const phone of [one, two, three]) (await phone!).respond(480);
+    await server.advance(2 * MINUTE);
     await caller.hears(soundOf('closed'), 0);
     await caller.gets('BYE');
   });

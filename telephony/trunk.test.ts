@@ -45,6 +45,24 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
     expect(leaks(caller, callee)).toEqual([]);
   });
 
+  test('dials bare ten digits, asserts the proxy in another form, and names the account in From', async ({
+    expect,
+  }) => {
+    const { carrier, customer, driver, proxy } = await open({
+      settings: {
+        MOTO_TRUNK_NUMBER_FORMAT: 'bare',
+        MOTO_TRUNK_CALLER_ID_FORMAT: 'digits',
+        MOTO_TRUNK_FROM_USER: 'moto.7',
+      },
+    });
+    const { caller, callee } = await ring(carrier, customer, proxy, driver);
+    callee.respond(486);
+    expect(await caller.outcome()).toBe(486);
+    expect([carrier.dialled, callee.callerId]).toEqual([[driver.phone.slice(3)], 'moto.7']);
+    expect(callee.invite.header('P-Asserted-Identity')).toContain(`sip:${proxy.slice(1)}@`);
+    expect(leaks(caller, callee)).toEqual([]);
+  });
+
   test('asks the next router when one is down or its answer is lost, and the call counts once', async ({ expect }) => {
     const secret = 's'.repeat(32);
     const spare = await startCallRouter(server.s, {
@@ -105,7 +123,8 @@ describe.skipIf(cannotCall).concurrent('the trunk', () => {
 
     let answer: [status: number, body: string] | undefined;
     let first: typeof answer;
-    const impostor = createServer((_, response) => {
+    const impostor = createServer(({ url }, response) => {
+      if (url === '/kitchen') return void response.end('none');
       const reply = first ?? answer;
       first = undefined;
       if (reply) response.writeHead(reply[0]).end(reply[1]);

@@ -12,6 +12,7 @@ interface Weakening {
   edits: BridgeOptions['edits'];
   flow: FlowName;
   leak: RegExp;
+  trunk?: BridgeOptions;
 }
 
 const weakenings: Weakening[] = [
@@ -54,6 +55,13 @@ const weakenings: Weakening[] = [
     flow: 'a voicemail reads the number aloud',
     leak: /(\+90\d{10}){5}/,
   },
+  {
+    change: 'connecting before the callee presses 1, under SRTP',
+    edits: { 'extensions.conf': [['U(accept^${ARG1})', '']] },
+    flow: 'a voicemail reads the number aloud',
+    leak: /(\+90\d{10}){5}/,
+    trunk: { transport: 'tls', srtp: true },
+  },
 ];
 
 /** The same flows and the same check as in privacy.test.ts, which is thereby shown to be able to fail. */
@@ -62,9 +70,9 @@ describe.skipIf(cannotCall)('a number leaks after', () => {
   beforeAll(async () => void (server = await startServer()));
   afterAll(() => server.close());
 
-  for (const { change, edits, flow, leak } of weakenings) {
+  for (const { change, edits, flow, leak, trunk } of weakenings) {
     test.concurrent(change, async ({ expect, onTestFinished }) => {
-      const bridge = await startBridge(server.s, { edits });
+      const bridge = await startBridge(server.s, { ...trunk, edits });
       onTestFinished(() => bridge.close());
       const { caller, callee } = await play(server, bridge.carrier, flow);
       expect(leaks(caller, callee)).toContainEqual(expect.stringMatching(leak));

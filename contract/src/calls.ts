@@ -24,7 +24,17 @@ export const missedCall = z.object({
 });
 export type MissedCall = z.infer<typeof missedCall>;
 
-const duty = z.object({ onDuty: z.boolean(), othersOnDuty: z.int() });
+const centreCaller = z.object({
+  /** Null for a number that is withheld or has no account. */
+  firstName: z.string().nullable(),
+  /** Their running order or ride, and their side of it. */
+  job: z.object({ id, kind: jobKind, code: z.string(), side: party.exclude(['restaurant']) }).nullable(),
+});
+export type CentreCaller = z.infer<typeof centreCaller>;
+
+/** `caller` is there while the agent is on a call that they have taken. */
+const duty = z.object({ onDuty: z.boolean(), othersOnDuty: z.int(), caller: centreCaller.optional() });
+export type Duty = z.infer<typeof duty>;
 
 export const callRoutes = {
   'POST /calls': {
@@ -59,7 +69,11 @@ export const callRoutes = {
     response: listOf(missedCall),
   },
   'DELETE /calls/missed/:id': { summary: 'Dismiss a missed call', roles: signedIn, params: byId, response: nothing },
-  'GET /calls/duty': { summary: "Whether the call centre's calls ring my phone", roles: ['agent'], response: duty },
+  'GET /calls/duty': {
+    summary: "Whether the call centre's calls ring my phone, and who is on the line",
+    roles: ['agent'],
+    response: duty,
+  },
   'PUT /calls/duty': {
     summary: 'Go on duty, for twelve hours at most, or off duty',
     roles: ['agent'],
@@ -79,4 +93,6 @@ export const callEvents = {
   'call.missed': missedCall.pick({ from: true, job: true }),
   /** The two have spoken since, so `GET /calls/missed` has changed. */
   'call.returned': nothing,
+  /** To an agent: the `caller` of `GET /calls/duty` has changed. */
+  'call.caller': nothing,
 } as const;

@@ -16,6 +16,7 @@ export const caseCause = z.enum([
   'not_delivered',
   'refund_delayed',
   'call_centre',
+  'call_back',
 ]);
 export type CaseCause = z.infer<typeof caseCause>;
 

@@ -3,7 +3,7 @@ import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navi
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Suspense, useEffect, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { MissedCallFrame } from '@/component/calls/MissedCallFrame';
+import { CallBarFrame } from '@/component/calls/CallBarFrame';
 import { colors } from '@/component/common';
 import { navigationRef } from '@/services/navigation';
 import { useServiceName } from '@/services/service';
@@ -57,14 +57,14 @@ export function MainNavigator({ token, role }: { token: string; role: Role }): R
       theme={theme}
       documentTitle={{ formatter: () => serviceName }}
     >
-      <MissedCallFrame>
+      <CallBarFrame>
         <Drawer.Navigator
           screenOptions={options}
           drawerContent={({ navigation }) => <DrawerContent close={() => navigation.closeDrawer()} />}
         >
           <Drawer.Screen name="Main" component={MainStack} />
         </Drawer.Navigator>
-      </MissedCallFrame>
+      </CallBarFrame>
       <LiveUpdates token={token} role={role} />
       {featuresOf(role).map(
         ({ AlwaysMounted }, index) =>

@@ -1,12 +1,13 @@
 import type { DemoTown } from '@moto/contract/demo';
 import type { Logger } from 'pino';
 import { registerAccounts } from './accounts/routes';
-import type { SignInServices } from './accounts/services';
+import type { NoticeServices, SignInServices } from './accounts/services';
 import { createAuthenticator } from './accounts/sessions';
 import { registerAddresses } from './addresses/routes';
 import { followJobWithBooks } from './books/job-postings';
 import { registerBooks } from './books/routes';
 import { endDutyAtSignOut } from './calls/duty';
+import { followOrderWithSms, registerOrderSms } from './calls/router/order-sms';
 import { registerCalls } from './calls/routes';
 import type { CallBackServices } from './calls/services';
 import { endCallsOfMember, followJobWithCalls } from './calls/sessions';
@@ -55,7 +56,10 @@ import { registerTariff } from './tariff/routes';
 import { TariffCache } from './tariff/tariff';
 
 export interface AppOptions
-  extends HttpSettings, Pick<SignInServices, 'countries' | 'codeSender' | 'codesPerCountryAndHour'> {
+  extends
+    HttpSettings,
+    Pick<NoticeServices, 'smsGateway'>,
+    Pick<SignInServices, 'countries' | 'codeSender' | 'codesPerCountryAndHour'> {
   store: Store;
   /** Encrypts what the database holds of people. It is never stored there. */
   key: string;
@@ -67,7 +71,7 @@ export interface AppOptions
   demo: DemoTown | null;
 }
 
-export type Services = SignInServices & TeamServices & BookingServices & CallBackServices;
+export type Services = SignInServices & NoticeServices & TeamServices & BookingServices & CallBackServices;
 
 export interface App extends Host {
   services: Services;
@@ -78,6 +82,7 @@ function createServices(options: AppOptions): Services {
   return {
     ...{ db: store.db, transaction: store.transaction, bus: store.bus, cipher: createCipher(key), clock, log },
     ...{ geo: withGuardedRouter(geo, log), gateway, calls, countries, codeSender, codesPerCountryAndHour },
+    smsGateway: options.smsGateway,
     tariffs: new TariffCache(store.bus),
     onAccountCreated: restoreStanding,
     signOutListeners: [endShiftAtSignOut, endDutyAtSignOut],
@@ -91,6 +96,7 @@ function createServices(options: AppOptions): Services {
       followJobWithDispatch,
       followJobWithMarker,
       followJobWithCalls,
+      followOrderWithSms,
       followJobWithBooks,
     ],
     jobKinds: { order: orderDispatch, ride: rideDispatch },
@@ -133,6 +139,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   registerSupport(host, s);
   registerPayments(host, s);
   registerCalls(host, s);
+  registerOrderSms(host, s);
   registerFeedback(host, s);
   registerChat(host, s);
   registerDispatch(host, s);

@@ -1,5 +1,7 @@
-import { randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { createSocket } from 'node:dgram';
+import type { LinkOptions } from './sip';
+import { srtpWith, type Srtp } from './srtp';
 
 const FRAME = 160;
 const PCMA = 8;
@@ -20,6 +22,7 @@ function sized(first: number, second: number, ...parts: Buffer[]) {
 
 /** A phone's audio. Its number is in every SDP line that takes text, in an extension of every packet, and in RTCP. */
 export class Media {
+  /** Decrypted, where the call has SRTP. */
   readonly received: Buffer[] = [];
   private readonly port = 24_000 + 2 * (opened++ % 4000);
   private readonly rtp = createSocket('udp4');
@@ -32,15 +35,20 @@ export class Media {
   private sequence = 0;
   framesSent = 0;
   private saying = Buffer.alloc(FRAME, 0xd5);
-  private bridgePort = 0;
+  private bridge = { host: '', port: 0 };
+  private readonly ours: Srtp | undefined;
+  private theirs: Srtp | undefined;
 
   constructor(
     private readonly number: string,
+    private readonly link: LinkOptions,
     onPacket: () => void,
   ) {
+    if (link.srtp) this.ours = srtpWith(randomBytes(30));
     for (const [offset, socket] of [this.rtp, this.rtcp].entries()) {
-      socket.bind(this.port + offset, '127.0.0.1').on('message', (packet) => {
-        this.received.push(packet);
+      socket.bind(this.port + offset, link.host).on('message', (packet) => {
+        const open = socket === this.rtp ? this.theirs?.openRtp : this.theirs?.openRtcp;
+        this.received.push(open?.(packet) ?? packet);
         onPacket();
       });
     }
@@ -48,16 +56,28 @@ export class Media {
 
   describe(direction = 'sendrecv') {
     const { number: n } = this;
-    const session = [`o=${n} ${n.slice(1)} ${++this.version} IN IP4 127.0.0.1`, `s=${n}`, `i=${n}`, `u=tel:${n}`];
-    const contact = [`e=${n}@example.com`, `p=${n}`, 'c=IN IP4 127.0.0.1', 't=0 0', `a=tool:${n}`];
-    const codecs = [`m=audio ${this.port} RTP/AVP ${PCMA} ${KEYS}`, `i=${n}`, `a=rtpmap:${KEYS} telephone-event/8000`];
+    const session = [
+      `o=${n} ${n.slice(1)} ${++this.version} IN IP4 ${this.link.host}`,
+      `s=${n}`,
+      `i=${n}`,
+      `u=tel:${n}`,
+    ];
+    const contact = [`e=${n}@example.com`, `p=${n}`, `c=IN IP4 ${this.link.host}`, 't=0 0', `a=tool:${n}`];
+    const [profile, keys] = this.ours ? ['RTP/SAVP', [this.ours.sdpLine]] : ['RTP/AVP', []];
+    const codecs = [
+      `m=audio ${this.port} ${profile} ${PCMA} ${KEYS}`,
+      `i=${n}`,
+      `a=rtpmap:${KEYS} telephone-event/8000`,
+    ];
     const notes = [`a=label:${n}`, `a=ssrc:${this.ssrc.readUInt32BE()} cname:${n}`, `a=extmap:1 urn:example:${n}`];
-    return ['v=0', ...session, ...contact, ...codecs, ...notes, `a=${direction}`, ''].join('\r\n');
+    return ['v=0', ...session, ...contact, ...codecs, ...keys, ...notes, `a=${direction}`, ''].join('\r\n');
   }
 
   /** Starts sending to the address in the bridge's SDP. */
   sendTo(sdp: string) {
-    this.bridgePort = Number(/^m=audio (\d+)/m.exec(sdp)![1]);
+    this.bridge = { host: /^c=IN IP4 (\S+)/m.exec(sdp)![1]!, port: Number(/^m=audio (\d+)/m.exec(sdp)![1]) };
+    if (this.ours)
+      this.theirs = srtpWith(Buffer.from(/AES_CM_128_HMAC_SHA1_80 inline:([\w+/]+)/.exec(sdp)![1]!, 'base64'));
     if (this.open) this.timer ??= setInterval(() => this.tick(), 20);
   }
 
@@ -86,6 +106,11 @@ export class Media {
     return this.received.slice(since).some((packet) => packet.subarray(-FRAME).equals(frame));
   }
 
+  /** The tests' voices and prompts hold one level each, so only a tone varies within a packet. */
+  heardTone() {
+    return this.received.some((packet) => packet.length === 12 + FRAME && new Set(packet.subarray(12)).size > 10);
+  }
+
   close() {
     if (!this.open) return;
     this.open = false;
@@ -98,13 +123,16 @@ export class Media {
     const next = this.queued.shift();
     if (next) next();
     else this.sendPacket(PCMA, this.framesSent, this.saying);
-    if (this.framesSent++ % 10 === 0) this.rtcp.send(this.report(), this.bridgePort + 1, '127.0.0.1');
+    if (this.framesSent++ % 10 > 0) return;
+    const report = this.report();
+    this.rtcp.send(this.ours?.sealRtcp(report) ?? report, this.bridge.port + 1, this.bridge.host);
   }
 
   private sendPacket(type: number, tick: number, payload: Buffer) {
     const header = [Buffer.from([0x90, type]), u32(this.sequence++).subarray(2), u32(tick * FRAME), this.ssrc];
     const extension = sized(0xbe, 0xde, Buffer.from([0x10 | (this.number.length - 1)]), Buffer.from(this.number));
-    this.rtp.send(Buffer.concat([...header, extension, payload]), this.bridgePort, '127.0.0.1');
+    const packet = Buffer.concat([...header, extension, payload]);
+    this.rtp.send(this.ours?.sealRtp(packet) ?? packet, this.bridge.port, this.bridge.host);
   }
 
   /** A receiver report, then CNAME, NAME and PHONE, then an application's own packet. */

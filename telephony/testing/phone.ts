@@ -33,7 +33,7 @@ export class Phone {
     private readonly link: LinkOptions,
     private readonly send: Send,
   ) {
-    this.media = new Media(number, () => this.changes.emit('change'));
+    this.media = new Media(number, link, () => this.changes.emit('change'));
     this.tag = `${number.slice(1)}-${randomUUID()}`;
   }
 
@@ -53,7 +53,7 @@ export class Phone {
 
   /** Returns the Call-ID. `shown` is the caller id, and `account` the user in the request's own address. */
   dial(dialled: string, { shown = this.number, account = dialled } = {}) {
-    const bridge = `127.0.0.1:${this.link.bridgePort}`;
+    const bridge = `${this.link.bridgeHost}:${this.link.bridgePort}`;
     this.dialog = {
       callId: `${this.tag}@carrier`,
       local: `"${this.number}" <sip:${shown}@127.0.0.1;user=phone>;tag=${this.tag}`,

@@ -15,7 +15,10 @@ function levelOf(sound: Sound) {
   return (((bits & 15) << 4) + 0x108) << (((bits >> 4) & 7) - 1);
 }
 
-function wavOf(samples: Buffer) {
+export const samplesOf = (sound: Sound, seconds: number) =>
+  Buffer.from(new Int16Array(8000 * seconds).fill(levelOf(sound)).buffer);
+
+export function wavOf(samples: Buffer) {
   const rate = 8000;
   const header = Buffer.from('RIFF....WAVEfmt ....................data....', 'latin1');
   const fields = {
@@ -36,8 +39,7 @@ export function recordPrompts(folder: string) {
   for (const language of languages) {
     mkdirSync(join(folder, language), { recursive: true });
     for (const prompt of promptNames) {
-      const samples = new Int16Array(4000).fill(levelOf(soundOf(prompt, language)));
-      writeFileSync(join(folder, language, `${prompt}.wav`), wavOf(Buffer.from(samples.buffer)));
+      writeFileSync(join(folder, language, `${prompt}.wav`), wavOf(samplesOf(soundOf(prompt, language), 0.5)));
     }
   }
   return folder;

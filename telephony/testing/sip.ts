@@ -52,17 +52,19 @@ export interface LinkOptions {
   transport: Transport;
   host: string;
   port: number;
+  bridgeHost: string;
   bridgePort: number;
+  srtp: boolean;
   certificate: { cert: Buffer; key: Buffer } | undefined;
 }
 
 /** Listens for the bridge, and gives a way to send to it. Loopback loses nothing, so nothing is sent twice. */
 export async function openLink(options: LinkOptions, receive: (message: SipMessage) => void) {
-  const { transport, host, port, bridgePort, certificate } = options;
+  const { transport, host, port, bridgeHost, bridgePort, certificate } = options;
   if (transport === 'udp') {
     const socket = createSocket({ type: 'udp4', recvBufferSize: 2 ** 22 });
     let open = true;
-    const send: Send = (message) => open && socket.send(message, bridgePort, '127.0.0.1');
+    const send: Send = (message) => open && socket.send(message, bridgePort, bridgeHost);
     socket.on('message', (bytes) => receive(new SipMessage(bytes.toString('latin1'), send)));
     await once(socket.bind(port, host), 'listening');
     const close = () => {
@@ -90,7 +92,7 @@ export async function openLink(options: LinkOptions, receive: (message: SipMessa
   }
   const server = transport === 'tls' ? tls.createServer({ ...certificate }, attach) : net.createServer(attach);
   await once(server.listen(port, host), 'listening');
-  const bridge = { host: '127.0.0.1', port: bridgePort };
+  const bridge = { host: bridgeHost, port: bridgePort };
   let toBridge: Send | undefined;
   return {
     send(message: string) {

@@ -2,7 +2,6 @@ import type { MissedCall } from '@moto/contract/calls';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallReply } from '@/component/chat/CallReply';
 import { Button, IconButton, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { formatTime } from '@/utils/format';
@@ -15,7 +14,7 @@ export function MissedCallBar({ missed, call }: { missed: MissedCall; call: Call
   const { id, job, from, at } = missed;
   const dismiss = (): void => dismissMissedCall(id);
   return (
-    <View role="alert" className="items-center bg-night-deep" style={{ marginTop: useSafeAreaInsets().top }}>
+    <View role="alert" className="items-center bg-night-deep">
       <View className="w-full max-w-[600px] px-4 pb-2.5 pt-1">
         <View className="flex-row items-center gap-2">
           <Text variant="smallStrong" color="white" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="flex-1">

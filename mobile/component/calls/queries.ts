@@ -1,4 +1,4 @@
-import type { MissedCall } from '@moto/contract/calls';
+import type { CentreCaller, MissedCall } from '@moto/contract/calls';
 import type { Party } from '@moto/contract/jobs';
 import { MINUTE, policy } from '@moto/contract/policy';
 import type { ResponseOf } from '@moto/contract/routes';
@@ -6,6 +6,7 @@ import { api } from '@/services/api';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
 import { getCached, refresh, setCached } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
+import { useAppSelector } from '@/store/store';
 
 export function connectJobCall(jobId: string, to: Party): Promise<ResponseOf<'POST /calls'>> {
   return api('POST /calls', { body: { jobId, to } });
@@ -46,7 +47,12 @@ function followJob({ id }: { id: string }): void {
 }
 
 export function useCallDuty(): QueryOf<'GET /calls/duty'> {
-  return useApiQuery('GET /calls/duty', {}, { refetchInterval: MINUTE });
+  const isAgent = useAppSelector((state) => state.session.user?.role === 'agent');
+  return useApiQuery('GET /calls/duty', isAgent ? {} : null, { refetchInterval: MINUTE });
+}
+
+export function useCentreCaller(): CentreCaller | undefined {
+  return useCallDuty().data?.caller;
 }
 
 export const useSetCallDuty = defineMutation('PUT /calls/duty', {
@@ -56,6 +62,7 @@ export const useSetCallDuty = defineMutation('PUT /calls/duty', {
 export const callsUpdates: EventUpdates = {
   'call.missed': refreshMissedCalls,
   'call.returned': refreshMissedCalls,
+  'call.caller': () => refresh('GET /calls/duty'),
   'order.status': followJob,
   'ride.status': followJob,
 };

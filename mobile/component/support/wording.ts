@@ -14,6 +14,7 @@ export const categoryIcons: Record<TicketCategory, IconName> = {
   low_rating: 'star-outline',
   not_delivered: 'fast-food-outline',
   payment_failed: 'card-outline',
+  call_back: 'call-outline',
   call_centre: 'headset-outline',
   refund_delayed: 'card-outline',
   not_paid: 'cash-outline',

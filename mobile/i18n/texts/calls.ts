@@ -34,6 +34,13 @@ export const en = {
     off: 'Calls go to the other agents on duty.',
     nobody: 'Nobody is taking calls right now.',
   },
+  caller: {
+    named: 'On the line: {{name}}',
+    unknown: 'On the line: an unknown caller',
+    noJob: 'No order or ride under way.',
+    askForNumber: 'To find their account, ask for its number.',
+    open: { order: 'Open order', ride: 'Open ride' },
+  },
   problems: {
     call_not_allowed: 'This call is no longer available. Support can still help.',
     too_many_calls: 'You have used all your calls to this number. Support can help.',
@@ -77,6 +84,13 @@ export const tr: typeof en = {
     on: 'Çağrılar telefonunuza gelir. Yanıtlamak için 1’e basın.',
     off: 'Çağrılar görevdeki diğer temsilcilere gider.',
     nobody: 'Şu anda çağrı alan kimse yok.',
+  },
+  caller: {
+    named: 'Arayan: {{name}}',
+    unknown: 'Arayan tanınmıyor',
+    noJob: 'Süren siparişi ya da yolculuğu yok.',
+    askForNumber: 'Hesabını bulmak için kayıtlı numarasını sorun.',
+    open: { order: 'Siparişi aç', ride: 'Yolculuğu aç' },
   },
   problems: {
     call_not_allowed: 'Bu arama artık yapılamıyor. Destek ekibi yardımcı olabilir.',

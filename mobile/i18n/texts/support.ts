@@ -35,9 +35,11 @@ export const en = {
     not_delivered: 'Order not received',
     not_paid: 'Cash not paid',
     refund_delayed: 'Refund delayed',
+    call_back: 'Call-back',
     call_centre: 'From the call centre',
   },
   opened: {
+    call_back: 'We couldn’t take your call. We’ll call you back.',
     call_centre: 'We wanted to reach you about this trip.',
     low_rating: 'We’re looking into your rating. The driver never sees it.',
     payment_failed: 'We couldn’t take the payment from your card.',
@@ -90,9 +92,11 @@ export const tr: typeof en = {
     not_delivered: 'Sipariş ulaşmadı',
     not_paid: 'Nakit ödenmedi',
     refund_delayed: 'İade gecikti',
+    call_back: 'Geri arama',
     call_centre: 'Çağrı merkezinden',
   },
   opened: {
+    call_back: 'Aramanızı yanıtlayamadık. Sizi geri arayacağız.',
     call_centre: 'Bu konuda size ulaşmak istedik.',
     low_rating: 'Puanınızı inceliyoruz. Sürücü bunu asla görmez.',
     payment_failed: 'Ödemeyi kartınızdan alamadık.',

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { plainDigits } from '@moto/contract/digits';
 import { limits } from '@moto/contract/limits';
-import { DAY, HOUR, MINUTE, policy } from '@moto/contract/policy';
+import { DAY, MINUTE, policy } from '@moto/contract/policy';
 import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
@@ -11,6 +11,7 @@ import { currentTariff } from '../tariff/tariff';
 import { lockNumber, phoneHash } from './phones/directory';
 import type { Phone } from './phones/parse';
 import type { SignInServices } from './services';
+import { smsSentInLastHour } from './sms-notices';
 import { signInCodes } from './tables';
 
 const codeHash = (s: Platform, number: string, code: string): string => s.cipher.hash('code', `${number} ${code}`);
@@ -22,7 +23,7 @@ async function enforceLimits(tx: SignInServices, { number, country }: Phone): Pr
   if (
     (await sentWithin(15 * MINUTE, thisNumber)) >= limits.codesPerQuarterHour ||
     (await sentWithin(DAY, thisNumber)) >= limits.codesPerDay ||
-    (await sentWithin(HOUR, eq(signInCodes.country, country))) >= tx.codesPerCountryAndHour
+    (await smsSentInLastHour(tx, country)) >= tx.codesPerCountryAndHour
   ) {
     throw new Problem('too_many_codes');
   }

@@ -10,6 +10,7 @@ import { eraseNumber } from './phones/directory';
 import { phoneNumbersDeclaration } from './phones/personal-data';
 import { forgetOldSanctions, keepSanctionsUnderNumber, restoreSanctions } from './sanctions';
 import { endSessions, forgetExpiredSessions } from './sessions';
+import { forgetOldNotices } from './sms-notices';
 import { sanctions, sessions, signInCodes, smsNotices, users } from './tables';
 
 /** Locks the account and erases its number. The lock also holds back any new row that names the user. */
@@ -53,6 +54,7 @@ export const accountsData: PersonalData = {
     everyMs: HOUR,
     async run(s) {
       await forgetOldCodes(s);
+      await forgetOldNotices(s);
       await forgetOldSanctions(s);
       await forgetExpiredSessions(s);
     },

@@ -3,9 +3,14 @@ import type { Platform } from '../platform/platform';
 import type { TariffServices } from '../tariff/tariff';
 import type { Countries } from './phones/parse';
 
+/** `unknown`: the gateway did not answer in time, and may have sent it. */
+type SmsOutcome = 'sent' | 'refused' | 'unknown';
+
+/** The carrier gives up on a message after `validMs`. */
+export type SmsGateway = (number: string, text: string, validMs: number) => Promise<SmsOutcome>;
+
 export interface CodeSender {
-  /** `unknown`: the gateway did not answer in time, and may have sent it. */
-  send(number: string, code: string, serviceName: string): Promise<'sent' | 'refused' | 'unknown'>;
+  send(number: string, code: string, serviceName: string): Promise<SmsOutcome>;
 }
 
 export interface AccountServices extends Platform {
@@ -23,4 +28,9 @@ export interface SignInServices extends AccountServices, TariffServices {
   /** `on-screen` is the demo's: the answer carries the code, and sending has no limits. */
   codeSender: CodeSender | 'on-screen';
   codesPerCountryAndHour: number;
+}
+
+export interface NoticeServices extends TariffServices, Pick<SignInServices, 'codesPerCountryAndHour'> {
+  /** The demo has none, and sends no notices. */
+  smsGateway?: SmsGateway | undefined;
 }

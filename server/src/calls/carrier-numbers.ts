@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString, parsePhoneNumberWithError, type CountryCode } from 'libphonenumber-js/max';
 
-/** +90532…, 90532… and 0532… */
-export const numberFormats = ['plus', 'digits', 'national'] as const;
+/** +90532…, 90532…, 0532… and 532… */
+export const numberFormats = ['plus', 'digits', 'national', 'bare'] as const;
 export type NumberFormat = (typeof numberFormats)[number];
 
 /** E.164 from any of the forms that carriers send, or undefined for what is no number. */
@@ -14,5 +14,7 @@ export function readNumber(sent: string, home: CountryCode): string | undefined 
 export function writeNumber(number: string, format: NumberFormat, home: CountryCode): string {
   if (format === 'plus') return number;
   if (format === 'digits') return number.slice(1);
-  return parsePhoneNumberWithError(number).format('IDD', { fromCountry: home }).replace(/\D/g, '');
+  const phone = parsePhoneNumberWithError(number);
+  if (format === 'bare' && phone.country === home) return phone.nationalNumber;
+  return phone.format('IDD', { fromCountry: home }).replace(/\D/g, '');
 }

@@ -1,18 +1,20 @@
-import { and, eq, gt, lte, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import type { Duty } from '@moto/contract/calls';
+import { and, eq, gt, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { SignOutListener } from '../accounts/services';
 import { users } from '../accounts/tables';
 import { after } from '../platform/clock';
-import { advisoryLock } from '../platform/database/turns';
 import type { Platform } from '../platform/platform';
+import { callerOf } from './queue';
 import { callRules } from './rules';
 import { agentShifts } from './tables';
 
 const onDuty = (s: Platform): SQL => gt(agentShifts.endsAt, s.clock.now());
 
-export async function dutyOf(s: Platform, agentId: string): Promise<{ onDuty: boolean; othersOnDuty: number }> {
+export async function dutyOf(s: Platform, agentId: string): Promise<Duty> {
   return {
     onDuty: (await s.db.$count(agentShifts, and(onDuty(s), eq(agentShifts.agentId, agentId)))) > 0,
     othersOnDuty: await s.db.$count(agentShifts, and(onDuty(s), ne(agentShifts.agentId, agentId))),
+    caller: await callerOf(s, agentId),
   };
 }
 
@@ -35,20 +37,20 @@ export const endDutyAtSignOut: SignOutListener = async (s, { id, role }, at) => 
     .where(and(eq(agentShifts.agentId, id), onDuty(s), begunByThen));
 };
 
-/** The agent on duty who was rung longest ago, and who now goes to the back of the queue. */
-export async function takeNextAgent(tx: Platform, except: string[]): Promise<string | undefined> {
-  await advisoryLock(tx, 'agents');
-  const [next] = await tx.db
+/** The agents on duty, starting with the one who was rung longest ago. */
+export async function agentsInTurn(s: Platform): Promise<string[]> {
+  const shifts = await s.db
     .select({ agentId: agentShifts.agentId })
     .from(agentShifts)
     .innerJoin(users, and(eq(users.id, agentShifts.agentId), eq(users.role, 'agent')))
-    .where(and(onDuty(tx), notInArray(agentShifts.agentId, except)))
-    .orderBy(agentShifts.turn)
-    .limit(1);
-  if (!next) return undefined;
-  await tx.db
+    .where(onDuty(s))
+    .orderBy(agentShifts.turn);
+  return shifts.map(({ agentId }) => agentId);
+}
+
+export async function sendToBack(s: Platform, agentId: string): Promise<void> {
+  await s.db
     .update(agentShifts)
     .set({ turn: sql`default` })
-    .where(eq(agentShifts.agentId, next.agentId));
-  return next.agentId;
+    .where(eq(agentShifts.agentId, agentId));
 }

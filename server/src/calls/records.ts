@@ -41,6 +41,7 @@ export async function isFromBlockedDriver(s: CallServices, call: CallEnds, { sid
 export function recordEnd(s: CallServices, id: string, ending: Ending): Promise<void> {
   return transact(s, async (tx) => {
     const [call] = await closeRecord(tx, { id, ...ending });
+    if (call?.stage === 'talking' && call.calleeId) publish(tx, call.calleeId, 'call.caller', {});
     if (!call?.sessionId || !call.fromSide || !call.calleeId) return;
 
     // Whatever this call's outcome, it takes the place of the session's earlier missed calls.

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@moto/contract/policy';
+import { DAY, HOUR, MINUTE, SECOND } from '@moto/contract/policy';
 
 /** The figures of calls that only the server needs. */
 export const callRules = {
@@ -8,6 +8,12 @@ export const callRules = {
   jobCallMs: 10 * MINUTE,
   centreCallMs: HOUR,
   centreCallsPerCallerAndHour: 10,
+  queueMs: 2 * MINUTE,
+  queueRoundMs: MINUTE,
+  /** The report of a call's end can be lost, so a call holds its place or its agent only this long without news. */
+  stageLastsMs: { waiting: 30 * SECOND, ringing: 3 * MINUTE, talking: 10 * MINUTE },
+  kitchenRing: { afterMs: 90 * SECOND, perOrder: 2, longestMs: MINUTE },
+  smsValidMs: { arriving: 5 * MINUTE, cancelled: HOUR },
   shiftMs: 12 * HOUR,
   pinLifeMs: 10 * MINUTE,
   wrongPinsToVoid: 10,

@@ -15,6 +15,8 @@ export interface RouterSettings {
   listen: Address;
   secret: string;
   numberFormat: NumberFormat;
+  /** Left out, it is the same as `numberFormat`. */
+  callerIdFormat?: NumberFormat | undefined;
 }
 
 /** Made-up numbers that no carrier routes. */
@@ -43,6 +45,7 @@ export const callVariables = {
   ),
   MOTO_ROUTER_LISTEN: listenAddress.prefault('127.0.0.1:8500'),
   MOTO_TRUNK_NUMBER_FORMAT: oneOf(numberFormats).default('plus'),
+  MOTO_TRUNK_CALLER_ID_FORMAT: oneOf(numberFormats).optional(),
 };
 
 export function centreInPool(values: { MOTO_CALL_POOL?: string[]; MOTO_CALL_CENTRE?: string }): string | false {
@@ -61,6 +64,7 @@ export function readCallSettings(env: Environment): CallSettings & { router: Rou
       listen: values.MOTO_ROUTER_LISTEN,
       secret: values.MOTO_ROUTER_SECRET,
       numberFormat: values.MOTO_TRUNK_NUMBER_FORMAT,
+      callerIdFormat: values.MOTO_TRUNK_CALLER_ID_FORMAT,
     },
   };
 }

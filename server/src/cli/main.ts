@@ -66,7 +66,8 @@ moto
 moto
   .command('doctor')
   .description('check the call bridge')
-  .action(async () => (await import('./doctor')).doctorCommand());
+  .option('--call <phone...>', 'then ring this phone through the trunk')
+  .action(async ({ call }: { call?: string[] }) => (await import('./doctor')).doctorCommand(call?.join(' ')));
 
 moto
   .command('gateway')

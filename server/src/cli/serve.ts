@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { createSmsSender } from '../accounts/sms';
+import { createSmsGateway, createSmsSender } from '../accounts/sms';
 import { buildApp } from '../app';
 import { startCallRouter } from '../calls/router/listener';
 import { readCallSettings } from '../calls/settings';
@@ -35,6 +35,7 @@ export async function serveCommand({ data }: { data: string }): Promise<void> {
     key: settings.MOTO_KEY,
     countries: settings.MOTO_COUNTRIES,
     codeSender: createSmsSender(settings.MOTO_SMS_URL, log),
+    smsGateway: createSmsGateway(settings.MOTO_SMS_URL, log),
     codesPerCountryAndHour: settings.MOTO_CODES_PER_HOUR,
     trustedProxies: settings.MOTO_TRUSTED_PROXIES,
     sentryDsn: settings.MOTO_SENTRY_DSN ?? null,

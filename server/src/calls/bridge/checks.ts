@@ -1,7 +1,6 @@
-import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
+import { askAsterisk } from './console';
 import { bridgeFiles } from './files';
 import { routerUrls, startCommand, type BridgeSettings } from './settings';
 
@@ -46,12 +45,7 @@ function modulesTrouble(listing: string, modulesConf: string): string | undefine
 }
 
 async function checkAsterisk(settings: BridgeSettings, folder: string, modulesConf: string): Promise<Finding[]> {
-  const configuration = join(folder, 'asterisk.conf');
-  const ask = (command: string): Promise<string> =>
-    promisify(execFile)('asterisk', ['-C', configuration, '-rx', command], { timeout: PATIENCE_MS }).then(
-      ({ stdout }) => stdout,
-      () => '',
-    );
+  const ask = (command: string): Promise<string> => askAsterisk(folder, command);
   const check = async (subject: string, command: string, well: RegExp, trouble: string): Promise<Finding> => ({
     subject,
     trouble: well.test(await ask(command)) ? undefined : trouble,
@@ -77,6 +71,12 @@ async function checkAsterisk(settings: BridgeSettings, folder: string, modulesCo
       'Its port is taken, or its TLS files cannot be read. See MOTO_SIP_LISTEN.',
     ),
     ...(await Promise.all(routerUrls(settings).map(reaches))),
+    await check(
+      'Asterisk watches for unanswered orders',
+      'core show channels concise',
+      /^Local\/s@idle/m,
+      'No restaurant will be rung about one. Restart Asterisk.',
+    ),
   ];
   if (settings.MOTO_TRUNK_KIND === 'address') return findings;
   const refused = 'The carrier has not accepted it. Check MOTO_TRUNK_HOST, the user name and the password.';

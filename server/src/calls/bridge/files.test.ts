@@ -67,6 +67,7 @@ test('one error names every mistake, and no secret', () => {
   expect(named(message)?.sort()).toEqual([...Object.keys(mistakes), ...lacking].sort());
   expect(message).not.toContain('hunter2');
   expect(complaint(() => readCallSettings({ ...env, MOTO_CALL_POOL: '0850 000 00' }))).toContain('"0850 000 00"');
+  expect(complaint(() => readBridgeSettings({ ...env, MOTO_TRUNK_MEDIA: 'SRTP' }))).toContain('TRANSPORT to tls');
   expect(complaint(() => bridgeFolder({}, '/etc/a,b'))).toContain('letters, digits');
 });
 

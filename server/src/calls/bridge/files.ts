@@ -12,11 +12,18 @@ const BLANK_FILES = ['acl.conf', 'cel.conf', 'features.conf', 'stasis.conf', 'ud
 
 type Values = Record<string, string | number | undefined>;
 
+/** Many NATs forget a silent UDP mapping after 30 seconds. A trunk by registration is often behind one unannounced. */
+function keepAliveSeconds(settings: BridgeSettings): number | undefined {
+  const mayBeBehindNat = Boolean(settings.MOTO_SIP_PUBLIC_ADDRESS) || settings.MOTO_TRUNK_KIND === 'registration';
+  return settings.MOTO_SIP_KEEP_ALIVE_SECONDS ?? (mayBeBehindNat ? 25 : undefined);
+}
+
 function trunkValues(settings: BridgeSettings): Values {
   const { MOTO_TRUNK_HOST: trunk, MOTO_TRUNK_TRANSPORT: transport, MOTO_TRUNK_USERNAME: username } = settings;
   const [trunkDomain = ''] = trunk.split(':');
   const listen = settings.MOTO_SIP_LISTEN ?? { host: '0.0.0.0', port: transport === 'tls' ? 5061 : 5060 };
   const overTls = (value: string | undefined): string | undefined => (transport === 'tls' ? value : undefined);
+  const encrypts = settings.MOTO_TRUNK_MEDIA === 'srtp';
   return {
     transport,
     trunkDomain,
@@ -24,6 +31,10 @@ function trunkValues(settings: BridgeSettings): Values {
     sources: (settings.MOTO_TRUNK_SOURCES ?? [trunkDomain]).join(','),
     listen: `${listen.host}:${listen.port}`,
     publicAddress: settings.MOTO_SIP_PUBLIC_ADDRESS,
+    keepAliveSeconds: keepAliveSeconds(settings),
+    mediaEncryption: encrypts ? 'sdes' : undefined,
+    srtpModule: encrypts ? 'res_srtp.so' : undefined,
+    fromUser: settings.MOTO_TRUNK_FROM_USER,
     credentials: username && 'credentials',
     username,
     password: settings.MOTO_TRUNK_PASSWORD,
@@ -67,6 +78,7 @@ export function bridgeFiles(settings: BridgeSettings, folder: string): Map<strin
   const pjsipParts = [
     ...(settings.MOTO_TRUNK_USERNAME ? ['pjsip-credentials.part'] : []),
     ...(settings.MOTO_TRUNK_KIND === 'registration' ? ['pjsip-registration.part'] : []),
+    ...(keepAliveSeconds(settings) ? ['pjsip-keep-alive.part'] : []),
   ];
   const configuration = readdirSync(templates)
     .filter((name) => name.endsWith('.conf'))

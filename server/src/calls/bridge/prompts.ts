@@ -4,7 +4,18 @@ import { packageFile } from '../../platform/package-files';
 import { SetupError } from '../../platform/setup-error';
 import type { BridgeSettings } from './settings';
 
-export const promptNames = ['no-session', 'wrong-pin', 'limit', 'closed', 'accept', 'accept-centre'] as const;
+export const promptNames = [
+  'no-session',
+  'wrong-pin',
+  'limit',
+  'closed',
+  'accept',
+  'accept-centre',
+  'queue',
+  'call-back',
+  'order-waiting',
+  'test-call',
+] as const;
 
 const promptFiles = (languages: readonly string[]): string[] =>
   languages.flatMap((language) => promptNames.map((name) => `${language}/${name}.wav`));

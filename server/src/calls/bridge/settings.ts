@@ -20,6 +20,7 @@ const routerUrl = z
   .string()
   .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/, 'must list addresses such as http://10.0.0.5:8500.')
   .transform((url) => url.replace(/\/+$/, ''));
+const sipUser = z.string().regex(/^[+\w][\w.+-]*$/, 'may hold only letters, digits and . _ - +.');
 
 const bridgeVariables = {
   ...callVariables,
@@ -30,16 +31,16 @@ const bridgeVariables = {
   MOTO_TRUNK_SOURCES: z.string().transform(listed).pipe(z.array(hostOrNetwork).min(1, 'lists no address.')).optional(),
   MOTO_TRUNK_TRANSPORT: oneOf(['udp', 'tcp', 'tls']).default('udp'),
   MOTO_TRUNK_KIND: oneOf(['address', 'registration']).default('address'),
-  MOTO_TRUNK_USERNAME: z
-    .string()
-    .regex(/^[+\w][\w.+-]*$/, 'may hold only letters, digits and . _ - +.')
-    .optional(),
+  MOTO_TRUNK_MEDIA: oneOf(['rtp', 'srtp']).default('rtp'),
+  MOTO_TRUNK_FROM_USER: sipUser.optional(),
+  MOTO_TRUNK_USERNAME: sipUser.optional(),
   MOTO_TRUNK_PASSWORD: z
     .string()
     .regex(/^\P{Cc}+$/u, 'must be one line of text.')
     .optional(),
   MOTO_SIP_LISTEN: listenAddress.optional(),
   MOTO_SIP_PUBLIC_ADDRESS: z.ipv4('must be an IPv4 address.').optional(),
+  MOTO_SIP_KEEP_ALIVE_SECONDS: wholeNumber(1, 3600).optional(),
   MOTO_SIP_TLS_CERT: existingPath.optional(),
   MOTO_SIP_TLS_KEY: existingPath.optional(),
   MOTO_SIP_TLS_CA: existingPath.optional(),
@@ -73,6 +74,9 @@ export function readBridgeSettings(env: Environment): BridgeSettings {
       centreInPool(values),
       ...(signsIn ? needed('signing in to the trunk', 'MOTO_TRUNK_USERNAME', 'MOTO_TRUNK_PASSWORD') : []),
       ...(values.MOTO_TRUNK_TRANSPORT === 'tls' ? needed('TLS', 'MOTO_SIP_TLS_CERT', 'MOTO_SIP_TLS_KEY') : []),
+      values.MOTO_TRUNK_MEDIA === 'srtp' &&
+        values.MOTO_TRUNK_TRANSPORT !== 'tls' &&
+        'MOTO_TRUNK_MEDIA is srtp, whose keys travel in SIP. Set MOTO_TRUNK_TRANSPORT to tls.',
       ...(values.MOTO_ROUTER_LISTEN?.host === '0.0.0.0' ? needed('a router on 0.0.0.0', 'MOTO_ROUTER_URL') : []),
     ];
   });

@@ -1,36 +1,18 @@
 import { DAY, HOUR, MINUTE } from '@moto/contract/policy';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { findJob } from '../../jobs/jobs';
 import { openCase } from '../../support/cases';
 import { rideUpTo } from '../../testing/journeys';
-import { startServer } from '../../testing/server';
 import { refusal, type TestUser } from '../../testing/user';
-import type { NumberFormat } from '../carrier-numbers';
 import { standInCalls } from '../settings';
 import { callHolds, callRecords, callSessions } from '../tables';
 import { sessionOf, whoRings } from '../testing/calling';
-import { startCallRouter } from './listener';
+import { field, secret, setDuty, startWithRouter } from '../testing/router';
 
-const secret = 's'.repeat(32);
 const { centreNumber } = standInCalls;
 
-async function start(numberFormat: NumberFormat = 'plus') {
-  const server = await startServer();
-  const listen = { host: '127.0.0.1', port: 0 };
-  const router = await startCallRouter(server.s, { router: { listen, secret, numberFormat } });
-  onTestFinished(() => router.close());
-  async function ask(path: string, form: Record<string, string>) {
-    const body = new URLSearchParams({ secret, ...form });
-    return (await fetch(`${router.url}/${path}`, { method: 'POST', body })).text();
-  }
-  return { server, ask };
-}
-
-const setDuty = (agent: TestUser, onDuty: boolean) => agent.call('PUT /calls/duty', { body: { onDuty } });
-const field = (answer: string, index: number) => answer.split(':')[index] ?? answer;
-
 test('the router needs its secret, reads every form of a number, and is not on the public API', async () => {
-  const { server, ask } = await start('digits');
+  const { server, ask } = await startWithRouter({ numberFormat: 'digits' });
   const { id, customer, driver } = await rideUpTo(server, 'assigned');
   const { proxyNumber } = await sessionOf(customer, id);
   const call = { from: customer.phone, dialled: proxyNumber, pin: '' };
@@ -56,7 +38,7 @@ test('the router needs its secret, reads every form of a number, and is not on t
 });
 
 test('a missed call is a notice until it is returned or dismissed; records go after 30 days', async () => {
-  const { server, ask } = await start();
+  const { server, ask } = await startWithRouter();
   const { id, code, customer, driver } = await rideUpTo(server, 'completed');
   const session = await sessionOf(customer, id);
   const socket = await customer.connect();
@@ -94,17 +76,19 @@ test('a missed call is a notice until it is returned or dismissed; records go af
 });
 
 test('agents on duty ring in turn, each once a call and never for their own', async () => {
-  const { server, ask } = await start();
+  const { server, ask } = await startWithRouter();
   const [first, second, idle] = [await server.agent(), await server.agent(), await server.agent()];
   async function ringsFor(from: string, most = Infinity) {
     const rung: string[] = [];
-    for (let call = ''; rung.length < most;) {
+    let call = '';
+    while (rung.length < most) {
       const answer = await ask('centre', { from, call });
-      if (answer === 'closed') break;
+      if (!answer.startsWith('dial')) break;
       expect(answer.split(':').slice(3)).toEqual([centreNumber, '3600']);
       call = field(answer, 1);
       rung.push(field(answer, 2));
     }
+    if (call) await ask('ended', { call, outcome: 'abandoned', seconds: '0' });
     return rung;
   }
   expect(await ringsFor('')).toEqual([]);
@@ -126,7 +110,7 @@ test('agents on duty ring in turn, each once a call and never for their own', as
 });
 
 test('a question that a slow router has already decided gets the same answer, and counts once', async () => {
-  const { server, ask } = await start();
+  const { server, ask } = await startWithRouter();
   const { id, customer } = await rideUpTo(server, 'assigned');
   const session = await sessionOf(customer, id);
   async function askTwice(path: string, form: Record<string, string>) {
@@ -152,7 +136,7 @@ test('a question that a slow router has already decided gets the same answer, an
 });
 
 test('an agent calls back from a ticket, masked, unless the case is their own', async () => {
-  const { server } = await start();
+  const { server } = await startWithRouter();
   const [agent, colleague] = [await server.agent(), await server.agent()];
   const { id, customer, driver } = await rideUpTo(server, 'completed');
   const job = (await findJob(server.s, id))!;

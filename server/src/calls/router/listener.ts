@@ -7,18 +7,22 @@ import { z } from 'zod';
 import { closePromptly } from '../../platform/http/prompt-close';
 import { SetupError } from '../../platform/setup-error';
 import { readNumber, writeNumber } from '../carrier-numbers';
+import { recordAnswer } from '../queue';
 import { recordEnd } from '../records';
 import type { CallServices } from '../services';
 import type { RouterSettings } from '../settings';
 import { callOutcomes } from '../tables';
-import { ringNextAgent } from './centre';
+import { routeToCentre, type Wait } from './centre';
 import type { Dial } from './dialling';
+import { nextKitchenRing } from './kitchen-ring';
 import { routeCall, type RingNobody } from './route-call';
 
 const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
 const withSecret = z.object({ secret: z.string() });
 const count = z.coerce.number().int().min(0);
-const callReport = z.object({ call: z.uuid(), outcome: z.enum(callOutcomes), seconds: count });
+const withKey = z.object({ key: z.string().optional() });
+const aboutCall = z.object({ call: z.uuid() });
+const callReport = aboutCall.extend({ outcome: z.enum(callOutcomes), seconds: count });
 
 /**
  * What the bridge asks about each call: forms in, one line of text out (see telephony/asterisk/extensions.conf).
@@ -30,15 +34,17 @@ export async function startCallRouter(
 ): Promise<{ url: string; close(): Promise<void> }> {
   const [home] = s.countries;
   const number = z.string().transform((sent) => readNumber(sent, home));
-  const question = z.object({ from: number, key: z.string().optional() });
+  const question = withKey.extend({ from: number });
   const routeQuestion = question.extend({ dialled: number, pin: z.string().optional() });
   const centreQuestion = question.extend({ call: z.uuid().or(z.literal('')), rung: count.optional() });
 
-  function answer(decision: Dial | RingNobody | string): string {
+  function answer(decision: Dial | RingNobody | Wait | string): string {
     if (typeof decision === 'string') return decision;
+    if ('waitingId' in decision) return `wait:${decision.waitingId}`;
     if (!('number' in decision)) return `ring:${decision.callId}`;
-    const numbers = [decision.number, decision.shown].map((each) => writeNumber(each, router.numberFormat, home));
-    return ['dial', decision.callId, ...numbers, decision.longestMs / SECOND].join(':');
+    const dialled = writeNumber(decision.number, router.numberFormat, home);
+    const shown = writeNumber(decision.shown, router.callerIdFormat ?? router.numberFormat, home);
+    return ['dial', decision.callId, dialled, shown, decision.longestMs / SECOND].join(':');
   }
 
   const http = fastify({ bodyLimit: 1024, forceCloseConnections: 'idle' });
@@ -60,7 +66,12 @@ export async function startCallRouter(
   });
   http.post('/centre', async ({ body }) => {
     const { call, ...asked } = centreQuestion.parse(body);
-    return answer(await ringNextAgent(s, { ...asked, callId: call }));
+    return answer(await routeToCentre(s, { ...asked, callId: call }));
+  });
+  http.post('/kitchen', async ({ body }) => answer(await nextKitchenRing(s, withKey.parse(body).key)));
+  http.post('/answered', async ({ body }) => {
+    await recordAnswer(s, aboutCall.parse(body).call);
+    return 'ok';
   });
   http.post('/ended', async ({ body }) => {
     const { call, ...ending } = callReport.parse(body);

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { GAP, type Bus } from '../bus';
 import { eventsOf, EVERYONE, sessionsOf, watchersOf } from '../events';
 import type { Platform } from '../platform';
+import { probeAnswersOf, probesOf } from '../presence';
 import { Problem } from '../problem';
 import { tokenOf, type Authenticate, type Caller } from './caller';
 import { publicPage } from './server';
@@ -158,11 +159,15 @@ export class Sockets {
       checked = checked.then(() => this.identify(token)).then(become, () => socket.close(RECONNECT));
     };
     const rechecking = setInterval(recheck, RECHECK_MS).unref();
+    const answerProbe = (): void => {
+      socket.once('pong', () => this.s.bus.publish(probeAnswersOf(caller.id), '')).ping();
+    };
     const subscriptions = [
       () => hearOwn([]),
       () => hearWatched([]),
       this.s.bus.subscribe(eventsOf(EVERYONE), send),
       this.s.bus.subscribe(sessionsOf(caller.id), recheck),
+      this.s.bus.subscribe(probesOf(caller.id), answerProbe),
       () => clearInterval(rechecking),
     ];
     socket.on('close', () => subscriptions.forEach((stop) => stop()));
