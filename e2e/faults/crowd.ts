@@ -80,12 +80,12 @@ export class Crowd {
 
   private async refund(id: string, borneBy: string) {
     const body = { remedy: 'refund', amountKurus: 1250, borneBy };
-    const [answer] = await this.tap(this.manager, 'POST /desk/jobs/:id/remedy', {
+    const answers = await this.tap(this.manager, 'POST /desk/jobs/:id/remedy', {
       params: { id },
       body,
       idempotencyKey: randomUUID(),
     });
-    if (answer.id) this.refunded.set(id, body.amountKurus);
+    if (answers.some((answer) => answer.id)) this.refunded.set(id, body.amountKurus);
   }
 
   /** Keeps changing the tariff, and takes cash from whichever driver has the largest balance. */
@@ -102,7 +102,8 @@ export class Crowd {
       });
       for (const params of items) {
         const body = { kind: 'hand_in', amountKurus: upTo(20_000) };
-        const [{ id }] = await tap('POST /desk/ledger/accounts/:id/transfers', { params, body });
+        const answers = await tap('POST /desk/ledger/accounts/:id/transfers', { params, body });
+        const id = answers.find((answer) => answer.id)?.id;
         if (id) this.handIns.set(id, [`driver ${driverWithPlate(params.detail).id}`, body.amountKurus]);
       }
       await sleep(5 * PACE_MS);

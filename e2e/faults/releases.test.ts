@@ -135,7 +135,7 @@ test.each(releases)(
       body: { remedy: 'refund', amountKurus: 1250, borneBy: 'restaurant' },
     });
     expect(await unsettled()).toEqual([
-      { kind: 'operator', owedKurus: 1250, heldKurus: 0 },
+      { kind: 'credit', owedKurus: 1250, heldKurus: 0 },
       { kind: 'restaurant', owedKurus: 0, heldKurus: 1250 },
     ]);
   },

@@ -165,7 +165,7 @@ test('a provider that hangs holds up no offer, and one that is down is named as 
   gateway.refund = () => answered;
   const cancelled = async () =>
     customer.call('POST /orders/:id/cancel', { params: { id: (await placeOrder(customer, partner)).id } });
-  await Promise.all(Array.from({ length: AT_ONCE }, cancelled));
+  for (let order = 0; order < AT_ONCE; order++) await cancelled();
   server.app.due.start();
   const { id, driver } = await rideUpTo(server, 'searching', { customer, cash: true });
   await expect

@@ -1,6 +1,8 @@
 import { defaultTariff } from '@moto/contract/default-tariff';
 import { DAY, HOUR } from '@moto/contract/policy';
-import { expect, test } from 'vitest';
+import Fastify from 'fastify';
+import { expect, onTestFinished, test } from 'vitest';
+import { createSmsSender } from '../accounts/sms';
 import { destination, orderUpTo, placeOrder, rideEnds, rideUpTo } from '../testing/journeys';
 import { spot, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
@@ -90,4 +92,17 @@ test('a courier is paid by the road kilometre where the tariff says so', async (
   const { params, driver, partner } = await orderUpTo(server, 'assigned');
   const { distanceM } = (await server.s.geo.route(partner.restaurant, spot, server.s.clock.now()))!;
   expect(await driver.call('GET /orders/:id', { params })).toMatchObject({ earningsKurus: 2000 + distanceM });
+});
+
+test("a sign-in text carries the service's name, in plain ASCII", async () => {
+  const { server, change } = await start();
+  const texts: string[] = [];
+  const smsGateway = Fastify().get<{ Querystring: { text: string } }>('/', ({ query }) =>
+    String(texts.push(query.text)),
+  );
+  onTestFinished(() => smsGateway.close());
+  server.s.codeSender = createSmsSender(await smsGateway.listen({ port: 0, host: '127.0.0.1' }), server.s.log);
+  await change({ serviceName: 'Hızır Çarşı' });
+  await server.anonymous.call('POST /auth/otp', { body: { phone: '5320000001' } });
+  expect(texts).toEqual([expect.stringMatching(/^\d{6} Hizir Carsi kodunuz/)]);
 });

@@ -17,6 +17,9 @@ const publicRoutes: Route[] = [
   'GET /menu-photos/:id',
 ];
 
+/** No more than one user's uploads may queue. */
+const AT_ONCE = 20;
+
 type Caller = Person | undefined;
 const nameOf = (caller: Caller) => caller?.name ?? 'the public';
 
@@ -81,7 +84,10 @@ export async function sweep(
     const rows = async () => (absent.changed ? (await dump(server.s)).split('\n') : []);
     const theirRows = async () => (await rows()).filter((row) => tried.some((id) => row.includes(id))).sort();
     const before = await theirRows();
-    const answers = await Promise.all(tried.map((id) => ask(caller, route, withId(id))));
+    const answers = [];
+    for (let at = 0; at < tried.length; at += AT_ONCE) {
+      answers.push(...(await Promise.all(tried.slice(at, at + AT_ONCE).map((id) => ask(caller, route, withId(id))))));
+    }
     for (const [at, { status, text }] of answers.entries()) {
       const what = `that an id of ${tableOf.get(tried[at]!)} exists (${status}, not ${absent.status})`;
       if (status !== absent.status || text !== absent.text) watch.report(`${route} tells ${nameOf(caller)} ${what}`);
