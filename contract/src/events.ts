@@ -4,7 +4,7 @@ import { callEvents } from './calls';
 import { chatEvents } from './chat';
 import { byId, id, nothing } from './common';
 import { deskEvents } from './desk';
-import { offer } from './driving';
+import { driverHome, offer } from './driving';
 import { fix, party, reportedFix } from './jobs';
 import { limits } from './limits';
 import { orderStatus } from './orders';
@@ -24,7 +24,7 @@ export const serverEvents = {
   'offer.new': offer,
   'offer.expired': byId,
   /** Something in `GET /driver/me` changed that the driver did not do themselves. */
-  'driver.changed': nothing,
+  'driver.changed': driverHome.pick({ missedOffers: true }),
   /** Something in `GET /me` changed, such as the role. */
   'account.changed': nothing,
   /** `GET /service/pause` changed. */

@@ -36,6 +36,7 @@ export async function renderApp({ as = 'customer', at = '', location, answers }:
     'GET /service/pause': { pause: null },
     'GET /tariff': defaultTariff,
     'GET /me': user,
+    'GET /restaurants/:id/delivery': { noCourier: false },
     'GET /me/credit': { creditKurus: 0 },
     'GET /addresses': listOf(),
     'GET /restaurants': listOf(),

@@ -8,20 +8,32 @@ import { goToDesk } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { TodaysEarnings } from './AmountCard';
 import { PaidAfterAll } from './PaidAfterAll';
-import { useDriverHome } from './queries';
+import { jobsOf, useDriverHome } from './queries';
+import { openActiveJob, useStopsLeft } from './run';
 import { WaitingSteps } from './Warnings';
 
 const goToDriverHome = (): void => goToDesk('DriverHome');
 
 function Ending({ job, children }: { job?: DriverJob; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const next = useStopsLeft().find((stop) => stop.job.id !== job?.id)?.job;
   return (
     <Screen
       title={job && `#${job.code}`}
       left="close"
       onBack={goToDriverHome}
       right={job && <ContactRow job={job} to="customer" variant="icon" />}
-      footer={<Button label={t('driver.end.back')} onPress={goToDriverHome} />}
+      footer={
+        next ? (
+          <Button
+            label={t('driver.run.next', { code: next.code })}
+            iconAfter="arrow-forward"
+            onPress={() => openActiveJob(next)}
+          />
+        ) : (
+          <Button label={t('driver.end.back')} onPress={goToDriverHome} />
+        )
+      }
     >
       {children}
       <WaitingSteps />
@@ -32,7 +44,7 @@ function Ending({ job, children }: { job?: DriverJob; children: ReactNode }): Re
 export function JobFinished({ job, unpaid }: { job: DriverJob; unpaid: boolean }): ReactNode {
   const { t } = useTranslation();
   const home = useDriverHome().data;
-  const counted = home && home.job?.id !== job.id;
+  const counted = home && jobsOf(home).every(({ id }) => id !== job.id);
   return (
     <Ending job={job}>
       {unpaid ? (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { areaName } from '@/component/addresses/wording';
 import {
+  Banner,
   Countdown,
   DishPicture,
   Divider,
@@ -67,7 +68,21 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         </View>
         <Countdown deadline={offer.expiresAt} totalMs={policy.matching.offerMs} />
       </View>
-      {!mapless && <CoarseTripMap trip={offer} className="h-[190px] overflow-hidden rounded-2xl" />}
+      {offer.run && (
+        <Banner
+          icon="add-circle"
+          title={t(`driver.run.${offer.run.followsLastStop ? 'follows' : 'joins'}`, {
+            distance: formatDistance(offer.run.addedM),
+            amount: formatMoney(offer.earningsKurus),
+          })}
+        />
+      )}
+      {!mapless && (
+        <CoarseTripMap
+          trip={offer}
+          className={`overflow-hidden rounded-2xl ${offer.run ? 'h-[130px]' : 'h-[190px]'}`}
+        />
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
           <Text variant="label" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>

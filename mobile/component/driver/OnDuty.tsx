@@ -1,8 +1,8 @@
-import type { DriverHome, DriverJob } from '@moto/contract/driving';
+import type { DriverHome } from '@moto/contract/driving';
 import { policy } from '@moto/contract/policy';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goToDesk, navigationRef } from '@/services/navigation';
+import { isWatching, navigationRef } from '@/services/navigation';
 import { useOnline } from '@/services/network';
 import { unsentWork } from '@/services/signOut';
 import { useObservable } from '@/utils/observable';
@@ -10,31 +10,43 @@ import { stopBackgroundPositions } from './background';
 import { JobOffer } from './JobOffer';
 import { outbox, sendSteps } from './outbox';
 import { PositionSharing } from './PositionSharing';
-import { useDriverHome } from './queries';
-import { savedJobs, saveJobs, useJobsInHand } from './savedJobs';
+import { jobsOf, useDriverHome } from './queries';
+import { openActiveJob, useStopsLeft } from './run';
+import { savedJobs, savedStops, saveJobs, useJobsInHand } from './savedJobs';
 import { stepLabels } from './wording';
 
-/** A newly accepted job opens over anything. One found at start-up leaves a link to another screen alone. */
-function useOpenJob(loaded: boolean, job: DriverJob | undefined): void {
-  const [kind, id] = [job?.kind, job?.id];
-  const starting = useRef(true);
+/**
+ * The job of the next stop opens over anything, after each acceptance and each pickup. One found at start-up leaves a
+ * link to another screen alone, and a job that has just ended stays in front until the driver has read how.
+ */
+function useOpenJob(loaded: boolean): void {
+  const stops = useStopsLeft();
+  const [firstInHand] = useJobsInHand();
+  const { kind, id } = stops[0]?.job ?? firstInHand ?? {};
+  const idsLeft = stops.map(({ job }) => job.id).join();
+  const previous = useRef<{ id: string | undefined }>(undefined);
   useEffect(() => {
     if (!loaded) return;
     const front = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
-    const linked = starting.current && !['Desk', 'DriverHome'].includes(front ?? 'Desk');
-    starting.current = false;
-    if (kind && id && !linked) goToDesk('ActiveJob', { kind, id });
-  }, [loaded, kind, id]);
+    const linked = !previous.current && !['Desk', 'DriverHome'].includes(front ?? 'Desk');
+    const lastId = previous.current?.id;
+    previous.current = { id };
+    if (!kind || !id || linked) return;
+    const onRunningJob = idsLeft.split(',').some((each) => each && isWatching('ActiveJob', each));
+    const onEnding = lastId && isWatching('ActiveJob') && !onRunningJob;
+    if (id === lastId ? onRunningJob && !isWatching('ActiveJob', id) : !onEnding) openActiveJob({ kind, id });
+  }, [loaded, kind, id, idsLeft]);
 }
 
 /** A job that the server no longer lists stays on the device until its steps have been sent. */
 function useSavingJobs(home: DriverHome | undefined): void {
-  const [loaded, job] = [home !== undefined, home?.job];
+  const [loaded, job, run] = [home !== undefined, home?.job ?? null, home?.run];
   const allSent = useObservable(outbox).length === 0;
   useEffect(() => {
     const hasSteps = (id: string): boolean => outbox.get().some(({ jobId }) => jobId === id);
-    void (loaded ? outbox.load().then(() => saveJobs(job ? [job] : [], hasSteps)) : savedJobs.load());
-  }, [loaded, job, allSent]);
+    void (loaded ? outbox.load().then(() => saveJobs(jobsOf({ job, run }), hasSteps)) : savedJobs.load());
+    void (loaded ? savedStops.update(() => run?.stops ?? []) : savedStops.load());
+  }, [loaded, job, run, allSent]);
 }
 
 function useSignOutWarning(): void {
@@ -54,7 +66,7 @@ export default function OnDuty(): ReactNode {
   const jobs = useJobsInHand();
   const sharing = jobs.some(({ endedAt }) => !endedAt) || home?.online;
   const connected = useOnline();
-  useOpenJob(isFetched, jobs[0]);
+  useOpenJob(isFetched);
   useSavingJobs(home);
   useSignOutWarning();
 

@@ -11,14 +11,14 @@ import { useUnheard } from './positions';
 import { showErrorUnless, useSetOnline } from './queries';
 
 function hintFor(
-  { online, barredBy, job }: DriverHome,
+  { online, barredBy, missedOffers, job }: DriverHome,
   located: boolean,
   imprecise: boolean,
-): 'barred' | 'imprecise' | 'unlocated' | 'off' | 'busy' | 'on' {
+): 'barred' | 'imprecise' | 'unlocated' | 'missed' | 'off' | 'busy' | 'on' {
   if (barredBy) return 'barred';
   if (imprecise) return 'imprecise';
   if (!located) return 'unlocated';
-  if (!online) return 'off';
+  if (!online) return missedOffers ? 'missed' : 'off';
   return job ? 'busy' : 'on';
 }
 

@@ -14,6 +14,7 @@ import { JobHeading } from './JobHeading';
 import { JobMap } from './JobMap';
 import { JobPlace } from './JobPlace';
 import { NobodyCame } from './NobodyCame';
+import { RunNotice, RunStops } from './RunStops';
 import { SimulateRide } from './SimulateRide';
 import { isBeforeStart, isWaiting, targetOf, type JobAtStage } from './stages';
 import { StepButton } from './StepButton';
@@ -58,11 +59,13 @@ export function RunningJob({ job, stage }: JobAtStage): ReactNode {
       <PositionWarning />
       <LocationBanner />
       <JobHeading job={job} stage={stage} />
+      <RunNotice job={job} stage={stage} />
       {isWaiting(stage) && <NobodyCame job={job} />}
       <JobPlace job={job} stage={stage} />
       <CashLine job={job} />
       <WaitingSteps />
       <OtherActions job={job} stage={stage} />
+      <RunStops shown={job} />
       {demo && <Footnote text={t('driver.demo.simulateHint')} />}
     </MapScreen>
   );

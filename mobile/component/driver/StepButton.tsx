@@ -4,12 +4,38 @@ import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/component/common';
 import { formatDistance } from '@/utils/format';
 import { takeStep } from './outbox';
+import { bagForThisDoor, hasOtherJobs, openActiveJob, otherBagsAboard, useStopsLeft } from './run';
 import { distanceBeyond, stepOfStage, type JobAtStage } from './stages';
 import { showTooFarFromPickup } from './wording';
 
 export function StepButton({ job, stage, className }: JobAtStage & { className?: string }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm(stage);
+  const stops = useStopsLeft();
+  const { code } = job;
+  const isRightBag = async (): Promise<boolean> => {
+    const others = otherBagsAboard(stops, job);
+    if (others.length === 0 || (stage !== 'toDoor' && stage !== 'atDoor')) return true;
+    const meant = bagForThisDoor(others, { job, stage });
+    if (meant) {
+      const carriesOn = await confirm({
+        title: t('driver.run.otherDoor', { code: meant.code }),
+        body: t('driver.run.otherDoorBody', { code }),
+        confirmLabel: t('driver.run.carryOn', { code }),
+        cancelLabel: t('driver.run.openOther', { code: meant.code }),
+        danger: true,
+      });
+      if (!carriesOn) openActiveJob(meant);
+      return carriesOn;
+    }
+    if (stage === 'toDoor') return true;
+    return confirm({
+      title: t('driver.run.checkBag', { code }),
+      body: t('driver.run.checkBagBody', { others: others.map((other) => `#${other.code}`).join(', ') }),
+      confirmLabel: t('driver.run.rightBag', { code }),
+      cancelLabel: t('driver.run.lookAgain'),
+    });
+  };
   const mayTakeItHere = async (): Promise<boolean> => {
     if (stage === 'toPassenger') {
       const toPickupM = distanceBeyond(policy.jobs.atPickupWithinM, { job, stage });
@@ -28,7 +54,10 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
   };
   const take = async (): Promise<void> => {
     const amountKurus = job.cashToCollectKurus || undefined;
-    if (await mayTakeItHere()) await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus });
+    if ((await isRightBag()) && (await mayTakeItHere()))
+      await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus });
   };
-  return <Button label={t(`driver.step.${stage}`)} iconAfter="arrow-forward" onPress={take} className={className} />;
+  const label =
+    stage === 'toRestaurant' && hasOtherJobs(stops, job) ? t('driver.run.have', { code }) : t(`driver.step.${stage}`);
+  return <Button label={label} iconAfter="arrow-forward" onPress={take} className={className} />;
 }

@@ -36,6 +36,14 @@ export const driverNotices: NoticeRules = {
     AppState.currentState === 'background'
       ? { title: t('driver.offer.new'), body: `${t(`driver.kind.${kind}`)} · ${formatMoney(earningsKurus)}` }
       : null,
+  'driver.changed': ({ missedOffers }) =>
+    missedOffers
+      ? {
+          title: t('driver.missedOffers.title'),
+          body: t('driver.missedOffers.body'),
+          open: () => goToDesk('DriverHome'),
+        }
+      : null,
   'order.status': (change) => jobNotice('order', change),
   'ride.status': (change) => jobNotice('ride', change),
 };

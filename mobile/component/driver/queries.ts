@@ -20,6 +20,11 @@ export function useDriverHome({ poll = false } = {}): ApiQuery<DriverHome> {
   );
 }
 
+/** The job of the next stop comes first. */
+export function jobsOf(home: Pick<DriverHome, 'job' | 'run'> | undefined): DriverJob[] {
+  return home?.run?.jobs ?? (home?.job ? [home.job] : []);
+}
+
 export const refreshHome = (): Promise<void> => refresh('GET /driver/me');
 
 function storeHome(home: DriverHome): void {
@@ -51,13 +56,13 @@ export function usePastJobs(): PagesOf<'GET /driver/jobs'> {
 
 /** `data` is null when the user is not this job's driver. */
 export function useDriverJob(kind: JobKind, id: string): ApiQuery<DriverJob | null> {
-  const accepted = useDriverHome().data?.job;
+  const accepted = jobsOf(useDriverHome().data).find((job) => job.id === id);
   return useApiQuery(
     // A mistyped link then finds no such job.
     kind === 'ride' ? jobRoutes.ride : jobRoutes.order,
     { params: { id } },
     {
-      initialData: accepted?.id === id ? accepted : undefined,
+      initialData: accepted,
       initialDataUpdatedAt: 0,
       refetchInterval: policy.jobs.refetchMs,
       // The door leaves memory with the screen.
@@ -100,7 +105,9 @@ export async function postStep(route: StepRoute, jobId: string, body: TapBody): 
   storeJob(answer);
   // Driver home learns of the step at once, or it would lead back to a finished job until its next answer came.
   const home = getCached('GET /driver/me', {});
-  if (home?.job?.id === jobId) setCached('GET /driver/me', {}, { ...home, job: answer });
+  const updated = (job: DriverJob): DriverJob => (job.id === jobId ? answer : job);
+  const run = home?.run && { ...home.run, jobs: home.run.jobs.map(updated) };
+  if (home?.job) setCached('GET /driver/me', {}, { ...home, job: updated(home.job), run });
   return answer;
 }
 

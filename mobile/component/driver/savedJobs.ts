@@ -1,11 +1,13 @@
-import type { DriverJob } from '@moto/contract/driving';
+import type { DriverJob, RunStop } from '@moto/contract/driving';
 import type { CoarsePlace } from '@moto/contract/jobs';
 import { useObservable } from '@/utils/observable';
-import { useDriverHome } from './queries';
+import { jobsOf, useDriverHome } from './queries';
 import { storedValue } from './storedValue';
 
 /** The driver's running jobs by id, so that a restart with no signal can carry on with them. */
 export const savedJobs = storedValue<Record<string, DriverJob>>('jobs', {});
+/** The order of their stops, when there are several jobs. */
+export const savedStops = storedValue<RunStop[]>('stops', []);
 
 const withoutStreet = (area: CoarsePlace | null): CoarsePlace | null => area && { ...area, street: '' };
 
@@ -46,6 +48,5 @@ export function saveJobs(jobs: DriverJob[], keeps: (id: string) => boolean = () 
 export function useJobsInHand(): DriverJob[] {
   const home = useDriverHome().data;
   const saved = useObservable(savedJobs);
-  if (!home) return Object.values(saved);
-  return home.job ? [home.job] : [];
+  return home ? jobsOf(home) : Object.values(saved);
 }

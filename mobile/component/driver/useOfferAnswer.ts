@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { send, useSocketEvent } from '@/services/socket';
 import { showToast } from '@/services/toast';
-import { answerOffer, showErrorUnless, type OfferAnswer } from './queries';
+import { answerOffer, jobsOf, showErrorUnless, type OfferAnswer } from './queries';
 
 /** A socket that died in a tunnel still takes frames, and an offer cannot wait for the heartbeat to notice. */
 const SOCKET_PATIENCE_MS = 2 * SECOND;
@@ -19,7 +19,7 @@ export function useOfferAnswer({ id, jobId }: Offer): [OfferAnswer | null, (answ
       void answerOffer(id, answer).catch((error: unknown) => {
         if (answer === 'decline') return;
         setAnswer(null);
-        void showErrorUnless(({ job }) => job?.id === jobId, error);
+        void showErrorUnless((home) => jobsOf(home).some((job) => job.id === jobId), error);
       });
     const timer = setTimeout(overHttp, send(`offer.${answer}`, { id }) ? SOCKET_PATIENCE_MS : 0);
     return () => clearTimeout(timer);

@@ -56,6 +56,15 @@ export function useRestaurant(id: string): QueryOf<'GET /restaurants/:id'> {
   );
 }
 
+export function useNoCourier(restaurantId: string): boolean {
+  const outlook = useApiQuery(
+    'GET /restaurants/:id/delivery',
+    { params: { id: restaurantId } },
+    { refetchInterval: policy.jobs.refetchMs },
+  );
+  return outlook.data?.noCourier ?? false;
+}
+
 export function fetchRestaurant(id: string): Promise<ResponseOf<'GET /restaurants/:id'>> {
   return api('GET /restaurants/:id', { params: { id }, query: {} });
 }

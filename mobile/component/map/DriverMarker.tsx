@@ -7,12 +7,26 @@ import type { FollowedDriver } from './followDriver';
 import { Marker, MarkerDisc } from './Marker';
 import { ALMOST_THERE_S, useDriverProgress } from './useFollowedDriver';
 
+interface Props {
+  driver: FollowedDriver;
+  name?: string;
+  /** The driver has another stop to make or leave, so a route, a time or the position's age would mislead. */
+  onDetour?: boolean;
+}
+
 /** The gliding marker with its route. Its label reads "Emre · 6 min", or how old a stale position is. */
-export function DriverMarker({ driver, name }: { driver: FollowedDriver; name?: string }): ReactNode {
+export function DriverMarker({ driver, name, onDetour }: Props): ReactNode {
   const { t } = useTranslation();
   const { marker, ahead, behind } = useObservable(driver.drawing);
   const { etaS, staleS } = useDriverProgress(driver);
   if (!marker) return null;
+  if (onDetour) {
+    return (
+      <Marker at={marker} layer={2} label={name} name={name}>
+        <MarkerDisc icon="scooter" tone={staleS ? 'mist' : 'brand'} />
+      </Marker>
+    );
+  }
   const age = staleS && (staleS < 60 ? t('common.seconds', { seconds: staleS }) : formatDuration(staleS));
   const label = age
     ? t('common.lastSeen', { time: age })

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { colors, Footnote, IconButton, MapScreen, Text } from '@/component/common';
 import { ActivityIndicator } from '@/component/common/loaders';
 import { DriverCard } from '@/component/jobs/DriverCard';
+import { EarlierStop, isOnDetour } from '@/component/jobs/EarlierStop';
 import { useDriverProgress, useFollowedDriver, type FollowedDriver } from '@/component/map';
 import { methodName } from '@/component/payments/wording';
 import { goTo } from '@/services/navigation';
@@ -20,7 +21,7 @@ function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver
   const { etaS, staleS } = useDriverProgress(driver);
   const { fontScale } = useWindowDimensions();
   const { status } = ride;
-  const moving = status === 'assigned' || status === 'on_trip';
+  const moving = (status === 'assigned' || status === 'on_trip') && !isOnDetour(ride.driver);
   const eta = moving && etaS !== null && staleS === null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
   const handedBack = status === 'searching' && ride.steps.some((step) => step.status === 'assigned');
   const waiting =
@@ -62,6 +63,7 @@ export function LiveRide({ ride }: { ride: CustomerRide }): ReactNode {
       footer={<RideActions ride={ride} />}
     >
       <Headline ride={ride} driver={driver} />
+      <EarlierStop driver={ride.driver} />
       {ride.driver && <DriverCard driver={ride.driver} label={t('rides.yourDriver')} />}
       {onTrip ? <EndRow name="destination" end={destination} /> : <EndRows pickup={pickup} destination={destination} />}
       <FareCard trip={ride} caption={methodName(ride.payment)} />

@@ -1,5 +1,6 @@
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
+import { isOnDetour } from '@/component/jobs/EarlierStop';
 import { AreaCircle, DriverMarker, MapView, type FollowedDriver } from '@/component/map';
 import { useObservable } from '@/utils/observable';
 import { EndMarker } from './EndRows';
@@ -15,7 +16,7 @@ export function RideMap({ ride, driver }: { ride: CustomerRide; driver: Followed
       {ride.status === 'searching' && <AreaCircle centre={pickup} radiusM={180} />}
       {ride.status !== 'on_trip' && <EndMarker name="pickup" at={pickup} />}
       <EndMarker name="destination" at={destination} />
-      {ride.driver && <DriverMarker driver={driver} />}
+      {ride.driver && <DriverMarker driver={driver} onDetour={isOnDetour(ride.driver)} />}
     </MapView>
   );
 }

@@ -1,4 +1,12 @@
 export const en = {
+  stopBefore: 'There is a stop before yours',
+  mapResting: 'The map will catch up shortly',
+  whyMapRests: 'The map pauses near other customers’ doors. Yours is kept from them too.',
+  noCourier: {
+    title: 'No courier is nearby right now',
+    customer: 'You can still order, but it may be late. If none is found, it is cancelled and you pay nothing.',
+    kitchen: 'Food that you cook now may have to wait for one.',
+  },
   checking: {
     order: 'Checking whether your order went through',
     ride: 'Checking whether your request went through',
@@ -14,6 +22,14 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  stopBefore: 'Sizden önce bir durak var',
+  mapResting: 'Harita birazdan güncellenecek',
+  whyMapRests: 'Harita, başka müşterilerin kapısı yakınında durur. Sizin kapınız da onlara gösterilmez.',
+  noCourier: {
+    title: 'Şu an yakında kurye yok',
+    customer: 'Yine de sipariş verebilirsiniz ama gecikebilir. Kurye bulunamazsa iptal edilir ve ücret alınmaz.',
+    kitchen: 'Şimdi hazırlayacağınız yemek kurye beklemek zorunda kalabilir.',
+  },
   checking: {
     order: 'Siparişiniz ulaştı mı, kontrol ediyoruz',
     ride: 'Çağrınız ulaştı mı, kontrol ediyoruz',

@@ -54,7 +54,7 @@ test('three lapsed offers in a row take a driver offline and tell them; an answe
   await driver.call('POST /driver/offers/:id/decline', { params: (await ignore(2)).offer! });
   expect((await ignore(2)).online).toBe(true);
   expect(await ignore(1)).toMatchObject({ online: false, missedOffers: true, offer: null });
-  expect(await socket.heard('driver.changed')).toHaveLength(1);
+  expect(await socket.heard('driver.changed')).toEqual([{ missedOffers: true }]);
   expect(await driver.call('POST /driver/online', { body: { online: true } })).not.toHaveProperty('missedOffers');
 });
 

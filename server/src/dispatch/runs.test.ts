@@ -105,7 +105,7 @@ test('a suspension hands back what is not fetched, and puts every order before a
   const server = await startServer();
   const [{ driver, orders }, agent] = [await runOfThree(server), await server.agent()];
   await driver.call('POST /orders/:id/pickup', orders[1]);
-  await transact(server.s, (tx) => suspend(tx, driver.id, agent.id));
+  await transact(server.s, (tx) => suspend(tx, driver.id, agent.id, 'Unsafe riding'));
   expect(await stopsOf(driver, orders)).toBeUndefined();
   expect((await driver.call('GET /driver/me')).job?.id).toBe(orders[1].id);
   for (const { id } of orders) expect(await alertsOn(server, id)).toEqual(['driver_suspended']);

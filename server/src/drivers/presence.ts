@@ -44,7 +44,7 @@ export async function countLapsedOffer(tx: Platform, userId: string): Promise<vo
     .set({ lapsedOffers, online: sql`${lapsedOffers} < ${policy.matching.lapsesInARow}` })
     .where(and(eq(drivers.userId, userId), eq(drivers.online, true)))
     .returning({ online: drivers.online });
-  if (driver?.online === false) publish(tx, userId, 'driver.changed', {});
+  if (driver?.online === false) publish(tx, userId, 'driver.changed', { missedOffers: true });
 }
 
 export async function forgetLapsedOffers(tx: Platform, userId: string): Promise<void> {

@@ -3,12 +3,13 @@ import type { RestaurantPage } from '@moto/contract/restaurants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Card, DishPicture, StatusChip, Stepper, Text, Touchable } from '@/component/common';
+import { Banner, Card, DishPicture, StatusChip, Stepper, Text, Touchable } from '@/component/common';
 import { lineChanged, lineKey, type ShownLine } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { DishSheet } from '../menu/DishSheet';
+import { useNoCourier } from '../queries';
 import { etaRange, lineDetails } from '../wording';
 
 function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefined }): ReactNode {
@@ -55,6 +56,14 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
   );
 }
 
+function NoCourierWarning({ restaurantId }: { restaurantId: string }): ReactNode {
+  const { t } = useTranslation();
+  const noCourier = useNoCourier(restaurantId);
+  return (
+    noCourier && <Banner icon="alert-circle" title={t('jobs.noCourier.title')} body={t('jobs.noCourier.customer')} />
+  );
+}
+
 /** The basket's dishes. Tapping one opens its options again. */
 export function BasketLines({ today }: { today: RestaurantPage | undefined }): ReactNode {
   const { restaurant, lines } = useAppSelector((state) => state.basket);
@@ -67,6 +76,7 @@ export function BasketLines({ today }: { today: RestaurantPage | undefined }): R
         </Text>
         {eta && <StatusChip icon="time-outline" label={eta} />}
       </View>
+      {today?.open && <NoCourierWarning restaurantId={today.id} />}
       {lines.map((line) => (
         <Line key={lineKey(line)} line={line} today={today} />
       ))}

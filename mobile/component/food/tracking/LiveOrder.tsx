@@ -7,6 +7,7 @@ import { CallButton } from '@/component/calls/CallButton';
 import { ChatButton } from '@/component/chat/ChatButton';
 import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
 import { DriverCard } from '@/component/jobs/DriverCard';
+import { EarlierStop } from '@/component/jobs/EarlierStop';
 import { toPayOf } from '@/component/jobs/ownJobs';
 import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
@@ -71,6 +72,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         <OrderCode code={order.code} />
       </View>
       {!onTheRoad && <OrderWarnings order={order} />}
+      {!cramped && <EarlierStop driver={driver} />}
       <Steps order={order} />
       {!cramped && courierCard}
       <View className={`-mx-3 flex-row items-start justify-evenly gap-x-1 gap-y-3 ${narrow ? 'flex-wrap' : ''}`}>
@@ -81,6 +83,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
         <ActionDisc icon="help-buoy" label={t('food.help')} onPress={() => goTo('NewTicket', { jobId: id })} />
       </View>
       {order.calls.length > 0 && <Footnote icon="shield-checkmark" text={t('calls.hidden')} />}
+      {cramped && <EarlierStop driver={driver} />}
       {cramped && courierCard}
       <DoorRow order={order} onEdit={editDoor} />
       {editingDoor && <EditDoorSheet order={order} onClose={() => setEditingDoor(false)} />}

@@ -2,6 +2,7 @@ import type { Point } from '@moto/contract/common';
 import type { CustomerOrder } from '@moto/contract/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOnDetour } from '@/component/jobs/EarlierStop';
 import {
   DriverMarker,
   MapView,
@@ -29,15 +30,16 @@ export function OrderMap({ order, courier }: { order: CustomerOrder; courier: Fo
   const { fix, way } = useObservable(courier.progress);
   const fixes = useLastTwo(fix ?? driver?.position);
   const planned = usePlannedRoute(restaurant, address);
-  const left = driver?.position ? [...fixes, ...way] : [restaurant, ...(planned ?? [])];
+  const followed = fixes.length > 0 && Boolean(driver?.position ?? driver?.resting);
+  const left = followed ? [...fixes, ...way] : [restaurant, ...(planned ?? [])];
   return (
     <MapView camera={{ fit: [...left, address] }}>
       <RestaurantMarker restaurant={restaurant} />
       <Marker at={address} layer={1} name={t('food.tracking.yourDoor')}>
         <MarkerDisc icon="home" />
       </Marker>
-      {driver?.position ? (
-        <DriverMarker driver={courier} name={driver.firstName} />
+      {followed ? (
+        <DriverMarker driver={courier} name={driver?.firstName} onDetour={isOnDetour(driver)} />
       ) : (
         planned && <RouteLine dotted points={planned} />
       )}

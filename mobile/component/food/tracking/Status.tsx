@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/component/common';
+import { isOnDetour } from '@/component/jobs/EarlierStop';
 import { ALMOST_THERE_S, useDriverProgress, type FollowedDriver } from '@/component/map';
 import { serverNow, useNow } from '@/services/clock';
 import { formatDuration, formatTime } from '@/utils/format';
@@ -15,12 +16,12 @@ interface Props {
   courier: FollowedDriver;
 }
 
-/** On the road it follows the courier's live position; before that, and when the position is stale, the server's estimate. */
+/** On the last leg it follows the courier's live position; before that, and when the position is stale, the server's estimate. */
 function useEta({ order, courier }: Props): string {
   const { t } = useTranslation();
   const now = useNow(5 * SECOND);
   const { etaS, staleS } = useDriverProgress(courier);
-  const liveS = order.driver?.position && staleS === null ? etaS : null;
+  const liveS = order.driver?.position && !isOnDetour(order.driver) && staleS === null ? etaS : null;
   const leftS = liveS ?? (Date.parse(order.etaAt ?? '') - now) / SECOND;
   if (order.unreachable) return t('food.tracking.atDoor');
   if (isFindingCourier(order, serverNow())) return t('food.tracking.findingCourier');

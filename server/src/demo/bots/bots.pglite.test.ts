@@ -1,6 +1,7 @@
 import { metresBetween } from '@moto/contract/geometry';
-import { eq, gt } from 'drizzle-orm';
+import { eq, gt, inArray } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
+import { users } from '../../accounts/tables';
 import { drivers } from '../../drivers/tables';
 import { restaurants } from '../../restaurants/tables';
 import { door, rideEnds } from '../../testing/journeys';
@@ -61,6 +62,23 @@ test('simulated people carry a cash order through every step, ride up to the doo
   const answers = async () =>
     (await socket.heard('chat.message')).map(({ message }) => `${message.from} ${message.reply}`);
   await expect.poll(async () => (await answers()).sort(), patiently).toEqual(['driver thanks', 'restaurant checking']);
+});
+
+test('a lone simulated courier takes two orders as one run', async () => {
+  const town = await startTown({ speed: 10 });
+  const { db } = town.server.s;
+  const lone = await town.server.signIn(cast.drivers[0]!.phone);
+  const others = (await db.select().from(drivers)).map(({ userId }) => userId).filter((id) => id !== lone.id);
+  await db.update(users).set({ suspended: true }).where(inArray(users.id, others));
+  const orders = [await orderAWrap(town), await orderAWrap(town)];
+  await town.wake();
+
+  const views = () => Promise.all(orders.map(({ view }) => view()));
+  const bothOnTheWay = { driver: expect.any(Object), endedAt: null };
+  await expect
+    .poll(async () => (await views()).filter((view: any) => view.driver), patiently)
+    .toMatchObject([bothOnTheWay, bothOnTheWay]);
+  await expect.poll(views, patiently).toMatchObject([{ paymentStatus: 'paid' }, { paymentStatus: 'paid' }]);
 });
 
 test('after a restart in mid-trip, the driver finishes the ride at the estimated fare', async () => {
