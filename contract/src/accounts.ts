@@ -1,11 +1,18 @@
 import { z } from 'zod';
-import { id, nothing, text } from './common';
+import { id, instant, listOf, nothing, text } from './common';
 import { ageMs } from './jobs';
+import { signInVersions } from './legal';
 import { roles, signedIn, type RouteTable } from './route';
 
 /** As typed: the server normalises it, and names the cause when it cannot. */
 export const typedPhone = text(60).min(1);
-const firstName = text(40).min(1);
+
+/** The two joiners stay, since Persian and Indic names need them. */
+const invisible = /(?![\u200c-\u200d])[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+const firstName = text(40)
+  .overwrite((typed) => typed.replace(invisible, '').replace(/\s+/g, ' ').trim())
+  .regex(/\p{L}/u, 'A name needs at least one letter');
+const typedCode = text(20).min(1);
 
 export const me = z.object({
   id,
@@ -13,8 +20,25 @@ export const me = z.object({
   /** An agent who also runs the team, the tariff and the books. */
   manager: z.boolean(),
   firstName: z.string().nullable(),
+  /** Present while an agent's move of this account to another number waits. */
+  numberMovesAt: instant.optional(),
 });
 export type Me = z.infer<typeof me>;
+
+const deviceKind = z.enum(['android', 'ios', 'windows', 'mac', 'linux', 'unknown']);
+export type DeviceKind = z.infer<typeof deviceKind>;
+
+const device = z.object({
+  kind: deviceKind,
+  current: z.boolean(),
+  signedInAt: instant.nullable(),
+  /** Right to within a day. */
+  lastUsedAt: instant,
+});
+export type Device = z.infer<typeof device>;
+
+export const numberChange = z.object({ phone: typedPhone, code: typedCode, newPhone: typedPhone, newCode: typedCode });
+export type NumberChange = z.infer<typeof numberChange>;
 
 export const accountRoutes = {
   'POST /auth/otp': {
@@ -26,7 +50,7 @@ export const accountRoutes = {
   'POST /auth/verify': {
     summary: 'Trade a code for a session token',
     roles: 'public',
-    body: z.object({ phone: typedPhone, code: text(20).min(1) }),
+    body: z.object({ phone: typedPhone, code: typedCode, legalShown: signInVersions.optional() }),
     response: z.object({ token: z.string(), user: me }),
   },
   'POST /auth/sign-out': {
@@ -37,6 +61,19 @@ export const accountRoutes = {
   },
   'GET /me': { summary: 'Who I am', roles: signedIn, response: me },
   'PATCH /me': { summary: 'Set my first name', roles: signedIn, body: z.object({ firstName }), response: me },
+  'GET /me/devices': { summary: 'My sign-ins, this one first', roles: signedIn, response: listOf(device) },
+  'DELETE /me/devices': { summary: 'End all my sign-ins but this one', roles: signedIn, response: nothing },
+  'POST /me/number': {
+    summary: 'Change my number, with a code from `POST /auth/otp` for each',
+    roles: signedIn,
+    body: numberChange,
+    response: me,
+  },
+  'DELETE /me/number-move': {
+    summary: "Stop an agent's move of my account to another number",
+    roles: signedIn,
+    response: me,
+  },
 } as const satisfies RouteTable;
 
 export const accountProblems = {
@@ -50,5 +87,9 @@ export const accountProblems = {
   too_many_codes: 429,
   code_not_sent: 502,
   name_has_contact_details: 400,
+  name_locked: 409,
   role_taken: 409,
+  number_not_yours: 409,
+  number_taken: 409,
+  number_change_waits: 409,
 } as const;

@@ -28,6 +28,8 @@ export const agentAction = z.enum([
   ...(['account.bar_cash', 'account.suspend', 'account.lift'] as const),
   ...(['case.attach', 'job.offer', 'service.pause', 'service.resume'] as const),
   ...(['account.find', 'account.hand_back', 'account.allow_cash'] as const),
+  ...(['legal.privacy', 'legal.terms', 'legal.precontract'] as const),
+  ...(['account.move', 'account.stop_move', 'job.unseal'] as const),
   ...(['account.make_manager', 'account.remove_manager'] as const),
   ...(['account.make_agent', 'account.remove_agent'] as const),
   ...(['restaurant.add', 'restaurant.open', 'restaurant.edit', 'restaurant.commission', 'restaurant.import'] as const),
@@ -50,5 +52,7 @@ export const recordEntry = z.object({
   applicationId: id.nullable(),
   /** Of the applicant, account or restaurant. */
   name: z.string().nullable(),
+  /** Why a manager opened a seal. */
+  sealReason: z.string().nullable(),
 });
 export type RecordEntry = z.infer<typeof recordEntry>;

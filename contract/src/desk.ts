@@ -136,6 +136,7 @@ export const foundAccount = z.object({
     .object({
       firstName: name,
       role: z.enum(roles),
+      numberMovesAt: instant.nullable(),
       createdAt: instant,
       ...customerStanding.shape,
       driver: deskDriver.nullable(),

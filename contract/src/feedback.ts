@@ -66,6 +66,12 @@ export const feedbackRoutes = {
     response: jobFeedback,
   },
   'GET /blocks': { summary: 'The drivers that I am not matched with', roles: signedIn, response: listOf(block) },
+  'PUT /blocks/:id': {
+    summary: 'Block the driver of a completed job of mine, at any time. They are told nothing.',
+    roles: signedIn,
+    params: byId,
+    response: nothing,
+  },
   'DELETE /blocks/:id': { summary: 'Lift a block of mine', roles: signedIn, params: byId, response: nothing },
 } as const satisfies RouteTable;
 

@@ -5,6 +5,7 @@ import { basketLine, pricedLine, totals } from './basket';
 import { byId, id, instant, kurus, lat, listOf, lng, note, point, text } from './common';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter, tap } from './jobs';
 import { businessDay } from './ledger';
+import { legalVersion } from './legal';
 import { limits } from './limits';
 import { whichRestaurant } from './members';
 import { orderSteps } from './order-steps';
@@ -134,6 +135,8 @@ export const checkout = z
     creditKurus: kurus.optional(),
     note: note.default(''),
     wishes: wishes.prefault({}),
+    /** The pre-contract information that they were shown. Without it, the version in force is meant. */
+    precontractVersion: legalVersion.optional(),
   })
   .refine((body) => (body.addressId === undefined) !== (body.address === undefined), {
     path: ['address'],

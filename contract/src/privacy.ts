@@ -1,19 +1,20 @@
 import { z } from 'zod';
-import { me } from './accounts';
+import { me, typedPhone } from './accounts';
 import { address } from './addresses';
 import { application } from './applications';
 import { chatMessage } from './chat';
-import { id, instant, nothing } from './common';
+import { byId, id, instant, listOf, note, nothing } from './common';
 import { driverJob } from './driving';
 import { block, rating } from './feedback';
-import { driverCard } from './jobs';
+import { driverCard, jobKind } from './jobs';
 import { accountKind } from './ledger';
+import { legalKind, legalVersion } from './legal';
 import { ownDish } from './menu-editing';
 import { customerOrder, restaurantOrder } from './orders';
 import { membership, ownRestaurant } from './partner';
 import { paymentMethod } from './payments';
 import { customerRide } from './rides';
-import { signedIn, type RouteTable } from './route';
+import { asManager, signedIn, type RouteTable } from './route';
 import { ticket } from './support';
 
 /** A file is kept for good, so it holds no more of a driver than a history does once the call window has closed. */
@@ -21,10 +22,47 @@ const driverByName = { driver: driverCard.pick({ firstName: true }).nullable() }
 
 const ownedRestaurant = ownRestaurant.extend({ menu: z.array(ownDish), orders: z.array(restaurantOrder) });
 
+/** An agent's look at the door or the chat of a job that the user booked. It names no agent. */
+const look = z.object({
+  id: z.string(),
+  at: instant,
+  what: z.enum(['door', 'chat']),
+  /** `trouble` covers alerts and other people's cases alike. Looks from before 0.4.0 have no recorded cause. */
+  why: z.enum(['running', 'own_case', 'trouble', 'unrecorded']),
+  job: z.object({ kind: jobKind, code: z.string() }),
+});
+export type Look = z.infer<typeof look>;
+
+/** What is particular to deleting this account. Nothing in it depends on other people's cases or feedback. */
+const deletionEffects = z.object({
+  /** A driver must hand this in first. */
+  cashToSettleKurus: z.int(),
+  /** Credit and unpaid earnings, which can no longer be claimed afterwards. */
+  forfeitedKurus: z.int(),
+  sealsIdentity: z.boolean(),
+  keepsSafetyReport: z.boolean(),
+  /** The restaurants that lose their last owner, and so stop taking orders. */
+  restaurantsSwitchedOff: z.array(z.string()),
+});
+export type DeletionEffects = z.infer<typeof deletionEffects>;
+
+const sealedDriver = z.object({
+  firstName: z.string().nullable(),
+  plate: z.string().nullable(),
+  identityDocumentUrl: z.string().nullable(),
+  keptUntil: instant,
+});
+export type SealedDriver = z.infer<typeof sealedDriver>;
+
+export const sealRequest = z.object({ reason: note.min(1) });
+export const numberMove = z.object({ phone: typedPhone, newPhone: typedPhone });
+
 /** What a user gave and what their own screens show, in the views of those screens. */
 export const myData = z.object({
   exportedAt: instant,
   account: me.extend({ createdAt: instant }),
+  looks: z.array(look),
+  legalTextsShown: z.array(z.object({ kind: legalKind, version: legalVersion, shownAt: instant })),
   addresses: z.array(address),
   /** What the service owes the user, as credit or as a driver. Negative when the user owes. */
   balances: z.array(z.object({ kind: accountKind, balanceKurus: z.int() })),
@@ -55,10 +93,49 @@ export type MyData = z.infer<typeof myData>;
 export const privacyRoutes = {
   'GET /me/export': { summary: 'All my data', roles: signedIn, response: myData, heavy: true },
   'DELETE /me': {
-    summary: 'Erase my account. It waits for a running job, and never for a case.',
+    summary: 'Erase my account. It waits for a running job and a driver’s cash, and never for a case.',
     roles: signedIn,
+    response: nothing,
+  },
+  'GET /me/deletion': { summary: 'What deleting my account would do', roles: signedIn, response: deletionEffects },
+  'GET /me/looks': {
+    summary: "Agents' looks at the doors and chats of my orders and rides, newest first",
+    roles: signedIn,
+    response: listOf(look),
+  },
+  'GET /desk/jobs/:id/seal': {
+    ...asManager,
+    summary: 'Whether a driver of this job has left their identity under seal',
+    params: byId,
+    response: z.object({ sealed: z.boolean() }),
+  },
+  'POST /desk/jobs/:id/seal': {
+    ...asManager,
+    summary: 'Open that seal. The reason goes on the record.',
+    params: byId,
+    body: sealRequest,
+    response: listOf(sealedDriver),
+  },
+  'POST /desk/accounts/move': {
+    summary: "Move an account whose number is lost to a new one, after a day's wait",
+    roles: ['agent'],
+    body: numberMove,
+    response: nothing,
+  },
+  'POST /desk/accounts/stop-move': {
+    summary: 'Stop a move that is waiting',
+    roles: ['agent'],
+    body: numberMove.pick({ phone: true }),
     response: nothing,
   },
 } as const satisfies RouteTable;
 
-export const privacyProblems = { job_still_running: 409 } as const;
+export const privacyProblems = {
+  job_still_running: 409,
+  restaurant_has_orders: 409,
+  card_being_charged: 409,
+  cash_not_confirmed: 409,
+  cash_not_settled: 409,
+  new_number_not_ready: 409,
+  legal_text_changed: 409,
+} as const;

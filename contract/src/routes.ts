@@ -13,6 +13,7 @@ import { drivingRoutes } from './driving';
 import { feedbackRoutes } from './feedback';
 import { geoRoutes } from './geo';
 import { ledgerRoutes } from './ledger';
+import { legalRoutes } from './legal';
 import { orderRoutes } from './orders';
 import { partnerRoutes } from './partner';
 import { paymentRoutes } from './payments';
@@ -46,6 +47,7 @@ export const routes = {
   ...cityRoutes,
   ...deskRestaurantRoutes,
   ...privacyRoutes,
+  ...legalRoutes,
   ...demoRoutes,
 };
 

@@ -1,4 +1,5 @@
 import type { ProblemCode } from '@moto/contract/problems';
+import * as account from './texts/account';
 import * as addresses from './texts/addresses';
 import * as agent from './texts/agent';
 import * as application from './texts/application';
@@ -13,6 +14,7 @@ import * as food from './texts/food';
 import * as history from './texts/history';
 import * as home from './texts/home';
 import * as jobs from './texts/jobs';
+import * as legal from './texts/legal';
 import * as members from './texts/members';
 import * as partner from './texts/partner';
 import * as pause from './texts/pause';
@@ -42,6 +44,8 @@ const features = {
   chat,
   feedback,
   privacy,
+  account,
+  legal,
   support,
   refunds,
   books,

@@ -34,7 +34,7 @@ import { registerOrders } from './orders/routes';
 import type { CardGateway } from './payments/gateway';
 import { followJobWithMoney } from './payments/outcomes';
 import { registerPayments } from './payments/routes';
-import { createCipher } from './platform/cipher';
+import { Cipher } from './platform/cipher';
 import type { Clock } from './platform/clock';
 import type { Store } from './platform/database/database';
 import { DueWorker } from './platform/due-worker';
@@ -43,9 +43,11 @@ import type { Host } from './platform/host';
 import { Api } from './platform/http/api';
 import { createHttpServer, type HttpSettings } from './platform/http/server';
 import { Sockets } from './platform/http/sockets';
-import { checkInstallation } from './platform/installation';
+import { checkInstallation, watchForRotation } from './platform/installation';
 import { restoreStanding } from './privacy/erase';
+import { recordShowing } from './privacy/legal/texts';
 import { registerPrivacy } from './privacy/routes';
+import { sealPlainData } from './privacy/seal-plain-data';
 import { registerRestaurants } from './restaurants/routes';
 import type { TeamServices } from './restaurants/team/team';
 import { rideDispatch } from './rides/dispatching';
@@ -63,6 +65,8 @@ export interface AppOptions
   store: Store;
   /** Encrypts what the database holds of people. It is never stored there. */
   key: string;
+  /** The key that `moto key rotate` moves the database to. */
+  newKey?: string | undefined;
   clock: Clock;
   log: Logger;
   geo: Geo;
@@ -80,11 +84,19 @@ export interface App extends Host {
 function createServices(options: AppOptions): Services {
   const { store, key, clock, log, geo, gateway, calls, countries, codeSender, codesPerCountryAndHour } = options;
   return {
-    ...{ db: store.db, transaction: store.transaction, bus: store.bus, cipher: createCipher(key), clock, log },
+    ...{
+      db: store.db,
+      transaction: store.transaction,
+      bus: store.bus,
+      cipher: new Cipher(key, options.newKey),
+      clock,
+      log,
+    },
     ...{ geo: withGuardedRouter(geo, log), gateway, calls, countries, codeSender, codesPerCountryAndHour },
     smsGateway: options.smsGateway,
     tariffs: new TariffCache(store.bus),
     onAccountCreated: restoreStanding,
+    onLegalShown: recordShowing,
     signOutListeners: [endShiftAtSignOut, endDutyAtSignOut],
     onMemberRemoved: endCallsOfMember,
     onCallBack: recordCallBack,
@@ -107,6 +119,7 @@ function createServices(options: AppOptions): Services {
 export async function buildApp(options: AppOptions): Promise<App> {
   const s = createServices(options);
   await checkInstallation(s, options.demo !== null);
+  await sealPlainData(s);
 
   const http = await createHttpServer(s.log, options);
   const authenticate = createAuthenticator(s);
@@ -157,5 +170,10 @@ export async function buildApp(options: AppOptions): Promise<App> {
     done();
   });
   http.addHook('onClose', () => host.due.stop());
+  const stopWatching = watchForRotation(s);
+  http.addHook('onClose', (_http, done) => {
+    stopWatching();
+    done();
+  });
   return { ...host, services: s };
 }

@@ -9,6 +9,7 @@ import { useMe } from '@/store/store';
 import { useNarrow } from '@/utils/useNarrow';
 import { PauseNotice } from './city/PauseControls';
 import { DeskScreen } from './DeskScreen';
+import { LegalNotice } from './privacy/LegalNotice';
 import { useDeskCounts } from './queries';
 import { queues, toolsFor } from './sections';
 
@@ -50,6 +51,7 @@ export default function AgentHomeScreen(): ReactNode {
       </Card>
       <PauseNotice />
       <Queues />
+      {manager && <LegalNotice />}
       <View className="flex-row flex-wrap gap-3">
         {toolsFor(manager).map(({ screen, art }) => (
           <Card key={screen} onPress={() => goToDesk(screen)} className="grow basis-2/5 items-center gap-1.5">

@@ -24,6 +24,7 @@ export type AgentScreens = {
   Balances: undefined;
   LedgerAccount: { id: string };
   Tariff: undefined;
+  LegalTexts: undefined;
 };
 
 export const agent: Feature<AgentScreens> = {
@@ -43,6 +44,7 @@ export const agent: Feature<AgentScreens> = {
     Books: screen('desk/books', () => import('./money/BooksScreen')),
     Balances: screen('desk/balances', () => import('./money/BalancesScreen')),
     LedgerAccount: screen('desk/balances/:id', () => import('./money/AccountScreen')),
+    LegalTexts: screen('desk/legal', () => import('./privacy/LegalTextsScreen')),
     Tariff: screen('desk/tariff', () => import('./money/TariffScreen')),
     AgentRecord: screen('desk/record', () => import('./team/RecordScreen')),
   },

@@ -29,6 +29,7 @@ const managerTools: Section[] = [
   { screen: 'Balances', icon: 'wallet-outline', art: 'cash' },
   { screen: 'Tariff', icon: 'pricetags-outline', art: 'clipboard' },
   { screen: 'Categories', icon: 'grid-outline', art: 'pizza' },
+  { screen: 'LegalTexts', icon: 'document-text-outline', art: 'clipboard' },
 ];
 
 export function toolsFor(manager: boolean): Section[] {

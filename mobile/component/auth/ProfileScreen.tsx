@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Banner, Button, confirm, Screen } from '@/component/common';
-import { goBack } from '@/services/navigation';
+import { Avatar, Banner, Button, Card, confirm, ListRow, Screen } from '@/component/common';
+import { goBack, goTo } from '@/services/navigation';
 import { endSession } from '@/services/session';
 import { useMe } from '@/store/store';
 import { confirmLosingUnsentWork } from './confirmSignOut';
@@ -31,12 +31,27 @@ export default function ProfileScreen(): ReactNode {
       <View className="items-center py-4">
         <Avatar name={firstName} size={96} />
       </View>
-      <NameForm firstName={firstName ?? ''} submitLabel={t('common.save')} onSaved={goBack} />
+      {role === 'driver' ? (
+        <Card>
+          <ListRow
+            icon="lock-closed"
+            label={t('auth.firstName')}
+            title={firstName ?? ''}
+            subtitle={t('problems.name_locked')}
+          />
+        </Card>
+      ) : (
+        <NameForm firstName={firstName ?? ''} submitLabel={t('common.save')} onSaved={goBack} />
+      )}
       <Banner
         icon="shield-checkmark"
         title={t(role === 'driver' ? 'auth.nameShownToCustomers' : 'auth.nameBody')}
         className="mt-2"
       />
+      <Card bare className="gap-1 px-3.5 py-2">
+        <ListRow icon="call-outline" title={t('account.number.title')} onPress={() => goTo('ChangeNumber')} />
+        <ListRow icon="phone-portrait-outline" title={t('account.devices.title')} onPress={() => goTo('Devices')} />
+      </Card>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, Banner, Footnote, LinkButton, NightGradient, Text } from '@/component/common';
+import { LegalLinks } from '@/component/privacy/LegalLinks';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
 import { expiredSession } from '@/services/session';
 import { signOut } from '@/services/signOut';
@@ -98,6 +99,7 @@ export default function SignInScreen(): ReactNode {
             <Steps />
             <View className="mt-1">
               <Footnote dark icon="shield-checkmark" text={t('auth.promise')} />
+              <LegalLinks dark />
               <LinkButton
                 color="night-text"
                 className="self-center"

@@ -17,6 +17,13 @@ export const refreshProfile = (): Promise<void> => refresh('GET /me');
 export const useSendCode = defineMutation('POST /auth/otp');
 export const useVerifyCode = defineMutation('POST /auth/verify');
 export const useSaveName = defineMutation('PATCH /me', { store: (me) => setCached('GET /me', {}, me) });
+export const useChangeNumber = defineMutation('POST /me/number', { refresh: refreshProfile });
+export const useStopNumberMove = defineMutation('DELETE /me/number-move', { refresh: refreshProfile });
+
+export function useDevices(): QueryOf<'GET /me/devices'> {
+  return useApiQuery('GET /me/devices', {}, { staleTime: 0 });
+}
+export const useEndOtherSessions = defineMutation('DELETE /me/devices', { refresh: () => refresh('GET /me/devices') });
 export const useSignOut = defineMutation('POST /auth/sign-out');
 
 /** Only the demo has any. */

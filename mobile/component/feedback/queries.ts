@@ -31,6 +31,7 @@ export const useSendRating = defineMutation('POST /ratings', {
       refresh('GET /blocks'),
     ]),
 });
+export const useBlockDriver = defineMutation('PUT /blocks/:id', { refresh: () => refresh('GET /blocks') });
 export const useLiftBlock = defineMutation('DELETE /blocks/:id', { refresh: () => refresh('GET /blocks') });
 
 /** Only a job that ended well can be rated. */

@@ -18,7 +18,7 @@ interface FeedbackForm {
 
 export function useFeedbackForm(jobId: string, onSent: () => void): FeedbackForm {
   const [draft, setDraft] = useState<RatingInput>({ jobId, comment: '', blockDriver: false });
-  const leaveFreely = useDiscardGuard(draft.comment.trim() !== '');
+  const leaveFreely = useDiscardGuard(draft.blockDriver || draft.comment.trim() !== '');
   const sending = useSendRating({
     inlineError: true,
     onSuccess: ({ escalated }) => {

@@ -12,12 +12,14 @@ import { PlaceOrder } from './checkout/PlaceOrder';
 import { useCheckout } from './checkout/useCheckout';
 import { ClosedBanner } from './ClosedBanner';
 import { KitchenNote } from './KitchenNote';
+import { BasketPrecontract, PrecontractLink } from './Precontract';
 import { Totals } from './Totals';
 
 function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const note = useAppSelector((state) => state.basket.note);
+  const lines = useAppSelector((state) => state.basket.lines);
   const checkout = useCheckout(restaurant);
   const { today, totals, tariff } = checkout;
   const empty = async (): Promise<void> => {
@@ -51,6 +53,9 @@ function FilledBasket({ restaurant, onAddItems }: { restaurant: BasketRestaurant
         />
         <Footnote text={t('payments.charges')} />
       </Lockable>
+      <PrecontractLink>
+        <BasketPrecontract restaurantId={restaurant.id} lines={lines} amounts={totals} />
+      </PrecontractLink>
     </Screen>
   );
 }

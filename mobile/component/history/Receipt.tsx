@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Banner, Card, Footnote, LinkButton } from '@/component/common';
+import { BlockButton } from '@/component/feedback/BlockButton';
 import { DeliveryQuestion } from '@/component/feedback/DeliveryQuestion';
 import { RateButton } from '@/component/feedback/RateButton';
+import { OrderPrecontract, PrecontractLink } from '@/component/food/Precontract';
 import { DriverCard } from '@/component/jobs/DriverCard';
 import type { OwnJob } from '@/component/jobs/ownJobs';
 import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
@@ -11,6 +13,7 @@ import { Refunds } from '@/component/payments/Refunds';
 import { ComplaintButton } from '@/component/support/ComplaintButton';
 import { goTo } from '@/services/navigation';
 import { useServiceName } from '@/services/service';
+import { wasFulfilled } from '@/utils/fulfilled';
 import { JobSummary } from './JobSummary';
 
 interface Props {
@@ -41,6 +44,12 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
       <ContactRow job={job} to="driver" tone="outline" />
       <ContactRow job={job} to="restaurant" tone="outline" />
       {job.endedAt && <RateButton jobId={job.id} kind={job.kind} variant="outline" />}
+      {wasFulfilled(job.status) && <BlockButton jobId={job.id} />}
+      {job.kind === 'order' && (
+        <PrecontractLink>
+          <OrderPrecontract order={job} />
+        </PrecontractLink>
+      )}
       <LinkButton
         icon="help-buoy-outline"
         label={t('history.help')}

@@ -1,29 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, confirm, ErrorLine } from '@/component/common';
-import { endSession } from '@/services/session';
-import { showToast } from '@/services/toast';
-import { downloadMyData, useDeleteAccount } from './queries';
+import { Button, ErrorLine } from '@/component/common';
+import { DeletionSheet } from './DeletionSheet';
+import { downloadMyData } from './queries';
 
 export function DataButtons(): ReactNode {
   const { t } = useTranslation();
   const exporting = useMutation({ mutationFn: () => downloadMyData(t('privacy.exportFile')) });
-  const erasing = useDeleteAccount({
-    inlineError: true,
-    onSuccess: async () => {
-      await endSession();
-      showToast({ title: t('privacy.erase.done'), tone: 'success' });
-    },
-  });
-  const erase = async (): Promise<void> => {
-    const question = { title: t('privacy.erase.title'), body: t('privacy.erase.body'), art: 'warning' } as const;
-    if (await confirm({ ...question, confirmLabel: t('privacy.erase.confirm'), danger: true })) erasing.mutate({});
-  };
+  const [asking, setAsking] = useState(false);
   return (
     <View className="gap-2.5">
-      <ErrorLine error={erasing.error ?? exporting.error} />
+      <ErrorLine error={exporting.error} />
       <Button
         variant="secondary"
         icon="download-outline"
@@ -31,13 +20,8 @@ export function DataButtons(): ReactNode {
         busy={exporting.isPending}
         onPress={() => exporting.mutate()}
       />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('privacy.erase.action')}
-        busy={erasing.isPending}
-        onPress={erase}
-      />
+      <Button variant="danger" icon="trash-outline" label={t('privacy.erase.action')} onPress={() => setAsking(true)} />
+      {asking && <DeletionSheet onClose={() => setAsking(false)} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Card, ListRow, Screen } from '@/component/common';
 import { goTo } from '@/services/navigation';
 import { useMe } from '@/store/store';
 import { DataButtons } from './DataButtons';
+import { LegalLinks } from './LegalLinks';
 import { PrivacyNote } from './PrivacyNote';
 import { ViewerCard } from './ViewerCard';
 
@@ -19,10 +20,12 @@ export default function PrivacyScreen(): ReactNode {
       <ViewerCard viewer="driver" />
       <ViewerCard viewer="restaurant" />
       <ViewerCard viewer="callCentre" />
-      <Card bare className="px-3.5 py-2">
+      <Card bare className="gap-1 px-3.5 py-2">
+        <ListRow icon="eye-outline" title={t('privacy.looks.title')} onPress={() => goTo('Looks')} />
         <ListRow icon="ban-outline" title={t('feedback.blocks.title')} onPress={() => goTo('Blocks')} />
       </Card>
       <DataButtons />
+      <LegalLinks />
     </Screen>
   );
 }

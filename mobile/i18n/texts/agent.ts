@@ -23,6 +23,7 @@ export const en = {
     Books: 'Books',
     Balances: 'Balances',
     Tariff: 'Tariff',
+    LegalTexts: 'Legal texts',
   },
   holds: {
     escalations: 'Low ratings and tickets',
@@ -138,6 +139,7 @@ export const tr: typeof en = {
     Books: 'Gelir gider',
     Balances: 'Bakiyeler',
     Tariff: 'Tarife',
+    LegalTexts: 'Yasal metinler',
   },
   holds: {
     escalations: 'Düşük puanlar ve talepler',

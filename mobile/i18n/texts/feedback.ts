@@ -28,6 +28,9 @@ export const en = {
   escalated: 'Our call centre will look into it. You can follow it in Support.',
   closed: 'Nothing to rate here',
   blocks: {
+    add: 'Block',
+    addBody: 'We won’t offer them your rides or orders. They are never told.',
+    added: 'You won’t be matched with this driver again',
     title: 'Blocked drivers',
     untold: 'They are never told',
     untoldBody: 'We just don’t offer them your rides or orders.',
@@ -76,6 +79,9 @@ export const tr: typeof en = {
   escalated: 'Çağrı merkezimiz konuyu inceleyecek. Destek’ten takip edebilirsiniz.',
   closed: 'Değerlendirilecek bir şey yok',
   blocks: {
+    add: 'Engelle',
+    addBody: 'Yolculuk ve siparişleriniz bu sürücüye sunulmaz. Bundan haberi olmaz.',
+    added: 'Bu sürücüyle bir daha eşleşmeyeceksiniz',
     title: 'Engellenen sürücüler',
     untold: 'Bundan haberleri olmaz',
     untoldBody: 'Yolculuk ve siparişleriniz artık bu sürücülere sunulmaz.',

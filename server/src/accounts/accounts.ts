@@ -1,3 +1,4 @@
+import type { Me } from '@moto/contract/accounts';
 import { policy } from '@moto/contract/policy';
 import type { Role } from '@moto/contract/route';
 import { hasContactDetails } from '@moto/contract/text-filter';
@@ -8,7 +9,7 @@ import { recheckSockets, publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { refuseIfLastManager } from './managers';
-import { lockNumber, ownerOfNumber, phoneHash, storeNumber } from './phones/directory';
+import { lockNumber, ownerOfNumber, phoneHash, retireNumber, storeNumber } from './phones/directory';
 import type { AccountServices } from './services';
 import { endSessions } from './sessions';
 import { users, type User } from './tables';
@@ -24,24 +25,31 @@ export async function lockUser(tx: Platform, id: string): Promise<User> {
   return orNotFound(user, 'not_signed_in');
 }
 
-async function retire(tx: Platform, userId: string, number: string): Promise<void> {
+/** The account gives up its number, and an agent can hand it back. */
+export async function retire(tx: Platform, userId: string): Promise<void> {
   await refuseIfLastManager(tx, userId);
   await tx.db.update(users).set({ hasSignedIn: false }).where(eq(users.id, userId));
-  await storeNumber(tx, userId, number, 'retired');
+  await retireNumber(tx, userId);
   await endSessions(tx, userId);
 }
 
-/** The account of an E.164 number, made if there is none. Carriers recycle numbers, so a long-idle one starts empty. */
+/** The account that holds a locked number. Carriers recycle numbers, so one that has long been idle loses it here. */
+export async function holderOf(tx: Platform, number: string): Promise<User | undefined> {
+  const ownerId = await ownerOfNumber(tx, number, 'account');
+  if (!ownerId) return undefined;
+  const owner = await userById(tx, ownerId);
+  if (tx.clock.now() < after(owner.lastSeenAt, policy.accounts.recycledAfterMs)) return owner;
+  await retire(tx, ownerId);
+  return undefined;
+}
+
+/** The account of an E.164 number, made if there is none. */
 export async function accountFor(s: AccountServices, number: string): Promise<User> {
   return transact(s, async (tx) => {
     await lockNumber(tx, number);
     const now = tx.clock.now();
-    const ownerId = await ownerOfNumber(tx, number, 'account');
-    if (ownerId) {
-      const owner = await userById(tx, ownerId);
-      if (now < after(owner.lastSeenAt, policy.accounts.recycledAfterMs)) return owner;
-      await retire(tx, ownerId, number);
-    }
+    const holder = await holderOf(tx, number);
+    if (holder) return holder;
     const user = onlyRow(await tx.db.insert(users).values({ createdAt: now, lastSeenAt: now }).returning());
     await storeNumber(tx, user.id, number, 'account');
     await tx.onAccountCreated(tx, user.id, phoneHash(tx, number));
@@ -55,7 +63,7 @@ export async function handBackAccount(s: Platform, number: string): Promise<stri
     await lockNumber(tx, number);
     const formerId = orNotFound(await ownerOfNumber(tx, number, 'retired'));
     const currentId = await ownerOfNumber(tx, number, 'account');
-    if (currentId) await retire(tx, currentId, number);
+    if (currentId) await retire(tx, currentId);
     await storeNumber(tx, formerId, number, 'account');
     await tx.db.update(users).set({ lastSeenAt: tx.clock.now() }).where(eq(users.id, formerId));
     return formerId;
@@ -64,8 +72,18 @@ export async function handBackAccount(s: Platform, number: string): Promise<stri
 
 export async function rename(s: Platform, userId: string, firstName: string): Promise<User> {
   if (hasContactDetails(firstName)) throw new Problem('name_has_contact_details');
-  const [user] = await s.db.update(users).set({ firstName }).where(eq(users.id, userId)).returning();
-  return orNotFound(user, 'not_signed_in');
+  return transact(s, async (tx) => {
+    const user = await lockUser(tx, userId);
+    // Customers know a driver by the name that was checked against their documents.
+    if (user.role === 'driver' && (tx.cipher.openOrNull(user.sealedName) ?? firstName) !== firstName)
+      throw new Problem('name_locked');
+    const sealedName = tx.cipher.seal(firstName);
+    return onlyRow(await tx.db.update(users).set({ sealedName }).where(eq(users.id, userId)).returning());
+  });
+}
+
+export function meView(s: Platform, { id, role, manager, sealedName, numberMovesAt }: User): Me {
+  return { id, role, manager, firstName: s.cipher.openOrNull(sealedName), numberMovesAt: numberMovesAt?.toISOString() };
 }
 
 export async function setSanctions(

@@ -2,11 +2,12 @@ import { randomInt } from 'node:crypto';
 import { plainDigits } from '@moto/contract/digits';
 import { limits } from '@moto/contract/limits';
 import { DAY, MINUTE, policy } from '@moto/contract/policy';
-import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, type SQL } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
+import { hasHash } from '../platform/stored-hash';
 import { currentTariff } from '../tariff/tariff';
 import { lockNumber, phoneHash } from './phones/directory';
 import type { Phone } from './phones/parse';
@@ -14,12 +15,13 @@ import type { SignInServices } from './services';
 import { smsSentInLastHour } from './sms-notices';
 import { signInCodes } from './tables';
 
-const codeHash = (s: Platform, number: string, code: string): string => s.cipher.hash('code', `${number} ${code}`);
+/** It leaves the number out, since a key that was rotated away could still test guesses at it. */
+const codeHash = (s: Platform, sentAt: Date, code: string): string => s.cipher.hash('code', `${+sentAt} ${code}`);
 
 async function enforceLimits(tx: SignInServices, { number, country }: Phone): Promise<void> {
   const sentWithin = (ms: number, to: SQL): Promise<number> =>
     tx.db.$count(signInCodes, and(to, gt(signInCodes.createdAt, after(tx.clock.now(), -ms))));
-  const thisNumber = eq(signInCodes.phoneHash, phoneHash(tx, number));
+  const thisNumber = hasHash(tx, signInCodes.phoneHash, phoneHash(tx, number));
   if (
     (await sentWithin(15 * MINUTE, thisNumber)) >= limits.codesPerQuarterHour ||
     (await sentWithin(DAY, thisNumber)) >= limits.codesPerDay ||
@@ -35,12 +37,13 @@ export async function sendCode(s: SignInServices, phone: Phone): Promise<{ demoC
   const stored = await transact(s, async (tx) => {
     await lockNumber(tx, phone.number);
     if (tx.codeSender !== 'on-screen') await enforceLimits(tx, phone);
+    const createdAt = tx.clock.now();
     const row = {
       phoneHash: phoneHash(tx, phone.number),
       country: phone.country,
-      codeHash: codeHash(tx, phone.number, code),
+      codeHash: codeHash(tx, createdAt, code),
       triesLeft: limits.codeTries,
-      createdAt: tx.clock.now(),
+      createdAt,
     };
     return onlyRow(await tx.db.insert(signInCodes).values(row).returning());
   });
@@ -54,26 +57,42 @@ export async function sendCode(s: SignInServices, phone: Phone): Promise<{ demoC
   throw new Problem('code_not_sent');
 }
 
-/** Spends one try of the number's latest code, or the code itself when it is right. */
-export async function redeemCode(s: Platform, { number }: Phone, typed: string): Promise<void> {
+interface CodeClaim {
+  phone: Phone;
+  typed: string;
+  /** The request's field, which a refusal names. */
+  path?: string;
+}
+
+/** Spends the numbers' latest codes if all are right, and otherwise one try of the first that is wrong. */
+export async function redeemCodes(s: Platform, ...claims: CodeClaim[]): Promise<void> {
   // The refusal is thrown after the commit, or it would roll back the try that it counts.
   const refusal = await transact(s, async (tx) => {
-    const [latest] = await tx.db
-      .select()
-      .from(signInCodes)
-      .where(eq(signInCodes.phoneHash, phoneHash(tx, number)))
-      .orderBy(desc(signInCodes.id))
-      .limit(1)
-      .for('update');
-    if (!latest?.triesLeft || after(latest.createdAt, policy.accounts.codeLifeMs) <= tx.clock.now()) {
-      return 'code_expired';
+    const rightIds = [];
+    for (const { phone, typed, path } of claims) {
+      const details = path ? { fields: [{ path, message: 'This code was refused' }] } : {};
+      const [latest] = await tx.db
+        .select()
+        .from(signInCodes)
+        .where(hasHash(tx, signInCodes.phoneHash, phoneHash(tx, phone.number)))
+        .orderBy(desc(signInCodes.id))
+        .limit(1)
+        .for('update');
+      if (!latest?.triesLeft || after(latest.createdAt, policy.accounts.codeLifeMs) <= tx.clock.now())
+        return new Problem('code_expired', details);
+      if (latest.codeHash !== codeHash(tx, latest.createdAt, plainDigits(typed).replace(/\D/g, ''))) {
+        await tx.db
+          .update(signInCodes)
+          .set({ triesLeft: latest.triesLeft - 1 })
+          .where(eq(signInCodes.id, latest.id));
+        return new Problem('code_wrong', details);
+      }
+      rightIds.push(latest.id);
     }
-    const right = latest.codeHash === codeHash(tx, number, plainDigits(typed).replace(/\D/g, ''));
-    const triesLeft = right ? 0 : latest.triesLeft - 1;
-    await tx.db.update(signInCodes).set({ triesLeft }).where(eq(signInCodes.id, latest.id));
-    return right ? undefined : 'code_wrong';
+    await tx.db.update(signInCodes).set({ triesLeft: 0 }).where(inArray(signInCodes.id, rightIds));
+    return undefined;
   });
-  if (refusal) throw new Problem(refusal);
+  if (refusal) throw refusal;
 }
 
 export async function forgetOldCodes(s: Platform): Promise<void> {

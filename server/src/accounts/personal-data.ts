@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { AccountRef, PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { userById } from './accounts';
+import { meView, userById } from './accounts';
 import { forgetOldCodes } from './codes';
 import { refuseIfLastManager } from './managers';
 import { eraseNumber } from './phones/directory';
@@ -29,7 +29,12 @@ export const accountsData: PersonalData = {
       erased: 'erase',
       aged: 'expire',
     },
-    { table: sessions, exported: { never: 'It holds only keyed hashes.' }, erased: 'erase', aged: 'expire' },
+    {
+      table: sessions,
+      exported: { never: 'It holds only keyed hashes, times and kinds of device.' },
+      erased: 'erase',
+      aged: 'expire',
+    },
     {
       table: signInCodes,
       exported: { never: 'It holds only keyed hashes.' },
@@ -40,7 +45,7 @@ export const accountsData: PersonalData = {
   ],
   async export(s, userId) {
     const user = await userById(s, userId);
-    return { account: { ...user, createdAt: user.createdAt.toISOString() } };
+    return { account: { ...meView(s, user), createdAt: user.createdAt.toISOString() } };
   },
   assertErasable: refuseIfLastManager,
   restore: restoreSanctions,

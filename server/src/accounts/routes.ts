@@ -1,8 +1,10 @@
 import { MINUTE } from '@moto/contract/policy';
 import { after } from '../platform/clock';
 import type { Host } from '../platform/host';
-import { accountFor, rename, userById } from './accounts';
-import { redeemCode, sendCode } from './codes';
+import { wholeList } from '../platform/paging';
+import { accountFor, meView, rename, userById } from './accounts';
+import { redeemCodes, sendCode } from './codes';
+import { deviceKindOf, devicesOf, endOtherSessions } from './devices';
 import { parseMobile } from './phones/parse';
 import type { SignInServices } from './services';
 import { endSessions, startSession } from './sessions';
@@ -16,11 +18,13 @@ export function registerAccounts({ api }: Host, s: SignInServices): void {
   api.route('POST /auth/otp', ({ body }) => sendCode(s, parseMobile(body.phone, s.countries)), limited);
   api.route(
     'POST /auth/verify',
-    async ({ body }) => {
+    async ({ body, reply }) => {
       const phone = parseMobile(body.phone, s.countries);
-      await redeemCode(s, phone, body.code);
+      await redeemCodes(s, { phone, typed: body.code });
       const user = await accountFor(s, phone.number);
-      return { token: await startSession(s, user.id), user };
+      if (body.legalShown) await s.onLegalShown(s, user.id, body.legalShown);
+      const device = deviceKindOf(reply.request.headers['user-agent']);
+      return { token: await startSession(s, user.id, device), user: meView(s, user) };
     },
     limited,
   );
@@ -30,6 +34,11 @@ export function registerAccounts({ api }: Host, s: SignInServices): void {
     await endSessions(s, caller.id, body.everywhere ? undefined : caller.sessionHash);
     return {};
   });
-  api.route('GET /me', ({ caller }) => userById(s, caller.id));
-  api.route('PATCH /me', ({ caller, body }) => rename(s, caller.id, body.firstName));
+  api.route('GET /me', async ({ caller }) => meView(s, await userById(s, caller.id)));
+  api.route('PATCH /me', async ({ caller, body }) => meView(s, await rename(s, caller.id, body.firstName)));
+  api.route('GET /me/devices', async ({ caller }) => wholeList(await devicesOf(s, caller)));
+  api.route('DELETE /me/devices', async ({ caller }) => {
+    await endOtherSessions(s, caller);
+    return {};
+  });
 }

@@ -1,14 +1,12 @@
-import { DAY } from '@moto/contract/policy';
 import type { Sanction, SanctionKind } from '@moto/contract/sanctions';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import { rowsBy } from '../platform/database/look-up';
-import type { AccountRef } from '../platform/personal-data';
+import { KEPT_AFTER_LEAVING_MS, type AccountRef } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
+import { hasHash } from '../platform/stored-hash';
 import { sanctions } from './tables';
-
-const KEPT_AFTER_DELETION_MS = 730 * DAY;
 
 /** The kinds of sanction on the row of `users` that a query has in hand. */
 export const sanctionKinds = sql<
@@ -49,11 +47,14 @@ export async function keepSanctionsUnderNumber(tx: Platform, { userId, phoneHash
 }
 
 export async function restoreSanctions(tx: Platform, { userId, phoneHash }: AccountRef): Promise<void> {
-  const kept = await tx.db.delete(sanctions).where(eq(sanctions.phoneHash, phoneHash)).returning();
+  const kept = await tx.db
+    .delete(sanctions)
+    .where(hasHash(tx, sanctions.phoneHash, phoneHash))
+    .returning();
   const restored = kept.map(({ kind, reason, imposedAt }) => ({ userId, kind, reason, imposedAt }));
   if (restored.length > 0) await tx.db.insert(sanctions).values(restored).onConflictDoNothing();
 }
 
 export async function forgetOldSanctions(s: Platform): Promise<void> {
-  await s.db.delete(sanctions).where(lte(sanctions.accountDeletedAt, after(s.clock.now(), -KEPT_AFTER_DELETION_MS)));
+  await s.db.delete(sanctions).where(lte(sanctions.accountDeletedAt, after(s.clock.now(), -KEPT_AFTER_LEAVING_MS)));
 }

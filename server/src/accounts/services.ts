@@ -1,3 +1,4 @@
+import type { SignInVersions } from '@moto/contract/legal';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
 import type { TariffServices } from '../tariff/tariff';
@@ -24,6 +25,8 @@ export interface AccountServices extends Platform {
 export type SignOutListener = (s: Platform, user: Caller, at: Date) => Promise<void>;
 
 export interface SignInServices extends AccountServices, TariffServices {
+  /** Records the versions of the legal texts that Sign-in showed. */
+  onLegalShown: (s: Platform, userId: string, versions: SignInVersions) => Promise<void>;
   signOutListeners: readonly SignOutListener[];
   /** `on-screen` is the demo's: the answer carries the code, and sending has no limits. */
   codeSender: CodeSender | 'on-screen';

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { DeviceKind } from '@moto/contract/accounts';
 import { DAY, policy } from '@moto/contract/policy';
 import { and, eq, lt } from 'drizzle-orm';
 import { after } from '../platform/clock';
@@ -15,10 +16,11 @@ async function markSeen(s: Platform, userId: string): Promise<void> {
 }
 
 /** Returns the token. It is base64url, so it is also a valid WebSocket subprotocol. */
-export async function startSession(s: Platform, userId: string): Promise<string> {
+export async function startSession(s: Platform, userId: string, device?: DeviceKind): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const tokenHash = s.cipher.hash('session', token);
-  await s.db.insert(sessions).values({ tokenHash, userId, expiresAt: expiryFrom(s.clock.now()) });
+  const createdAt = s.clock.now();
+  await s.db.insert(sessions).values({ tokenHash, userId, device, createdAt, expiresAt: expiryFrom(createdAt) });
   await markSeen(s, userId);
   return token;
 }

@@ -1,3 +1,4 @@
+import type { DeviceKind } from '@moto/contract/accounts';
 import { roles } from '@moto/contract/route';
 import type { SanctionKind } from '@moto/contract/sanctions';
 import { sql } from 'drizzle-orm';
@@ -9,7 +10,9 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey().defaultRandom(),
-    firstName: text(),
+    /** Releases before 0.4.0 wrote it, and the start moves it into `sealedName`. */
+    plainName: text('first_name'),
+    sealedName: bytes().$type<Sealed<string>>(),
     role: text({ enum: roles }).notNull().default('customer'),
     /** Only an agent can be one. */
     manager: boolean().notNull().default(false),
@@ -21,8 +24,14 @@ export const users = pgTable(
     cashBarred: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     lastSeenAt: moment().notNull(),
+    /** When this account takes over the number of `numberMovesFromId`, at an agent's request. */
+    numberMovesAt: moment(),
+    numberMovesFromId: uuid(),
   },
   (table) => [
+    index('users_with_plain_name')
+      .on(table.id)
+      .where(sql`first_name is not null`),
     index('agents')
       .on(table.id)
       .where(sql`role = 'agent'`),
@@ -38,6 +47,9 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: moment().notNull(),
+    device: text().$type<DeviceKind>().notNull().default('unknown'),
+    /** Null for a sign-in from before 0.4.0. */
+    createdAt: moment(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -3,6 +3,7 @@ import { fold } from '@moto/contract/folding';
 import type { LedgerAccountView, StatementFile } from '@moto/contract/ledger';
 import type { ParsedRequestOf, ResponseOf } from '@moto/contract/routes';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { users, type User } from '../accounts/tables';
 import { ledgerAccounts } from '../ledger/tables';
 import type { AccountRef } from '../ledger/accounts';
 import type { Platform } from '../platform/platform';
@@ -15,18 +16,30 @@ const { id, key, kind, ownerId, balanceKurus } = ledgerAccounts;
 const ofRestaurant = (column: SQL): SQL => sql`(select ${column} from restaurants where id = ledger_accounts.owner_id)`;
 const plate = sql`(select plate from drivers where user_id = ledger_accounts.owner_id)`;
 
-/** For a row of `ledger_accounts`. A customer's credit is never named. */
-export const ownerName = sql<string | null>`case ledger_accounts.kind
-  when 'restaurant' then ${ofRestaurant(sql`name`)}
-  when 'driver' then (select first_name from users where id = ledger_accounts.owner_id)
-end`;
+/** Select these for a row of `ledger_accounts`, and give them to `ownerName`. A customer's credit is never named. */
+export const ownerFields = {
+  restaurantName: sql<string | null>`${ofRestaurant(sql`name`)}`,
+  driverName:
+    sql`(select sealed_name from users where id = ledger_accounts.owner_id and ledger_accounts.kind = 'driver')`.mapWith(
+      users.sealedName,
+    ),
+};
+
+export interface Owner {
+  restaurantName: string | null;
+  driverName: User['sealedName'];
+}
+
+export function ownerName(s: Platform, { restaurantName, driverName }: Owner): string | null {
+  return restaurantName ?? s.cipher.openOrNull(driverName);
+}
 
 const accountFields = {
   id,
   key,
   ownerId,
   kind: sql<LedgerAccountView['kind']>`${kind}`,
-  name: ownerName,
+  ...ownerFields,
   detail: sql<string | null>`coalesce(${plate}, ${ofRestaurant(sql`neighbourhood`)})`,
   balanceKurus: sql`-${balanceKurus}`.mapWith(Number),
 };
@@ -36,20 +49,22 @@ export async function accountById(s: Platform, accountId: string): Promise<Ledge
     .select(accountFields)
     .from(ledgerAccounts)
     .where(and(eq(id, accountId), inArray(kind, ['restaurant', 'driver'])));
-  return orNotFound(account);
+  const found = orNotFound(account);
+  return { ...found, name: ownerName(s, found) };
 }
 
-function largestFirst(
+async function largestFirst(
   s: Platform,
   ofKind: LedgerAccountView['kind'],
   limit = Number.MAX_SAFE_INTEGER,
 ): Promise<LedgerAccountView[]> {
-  return s.db
+  const rows = await s.db
     .select(accountFields)
     .from(ledgerAccounts)
     .where(eq(kind, ofKind))
     .orderBy(desc(sql`abs(${balanceKurus})`), id)
     .limit(limit);
+  return rows.map((row) => ({ ...row, name: ownerName(s, row) }));
 }
 
 /** The cursor is an offset, since balances move while someone reads the list. */

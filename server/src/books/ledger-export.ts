@@ -6,12 +6,12 @@ import { jobs } from '../jobs/tables';
 import { ledgerAccounts, ledgerDays, ledgerEntries, ledgerPostings } from '../ledger/tables';
 import type { Platform } from '../platform/platform';
 import type { Row } from '../platform/spreadsheet';
-import { ownerName } from './balances';
+import { ownerFields, ownerName, type Owner } from './balances';
 import { BATCH_SIZE, tableFile, type FileBody } from './files';
 import type { Period } from './statements';
 
 interface Amount {
-  account: { id: string; kind: AccountKind; name: string | null };
+  account: { id: string; kind: AccountKind } & Owner;
   amountKurus: number;
 }
 
@@ -23,15 +23,15 @@ interface ExportedPosting extends Amount {
   line: LedgerLine;
 }
 
-const account = { id: ledgerAccounts.id, kind: ledgerAccounts.kind, name: ownerName };
+const account = { id: ledgerAccounts.id, kind: ledgerAccounts.kind, ...ownerFields };
 
 /**
  * All customers' credit shows as one account, since a label for each would link one customer's jobs. Only the letters
  * and digits of a name are kept, so that no name can break a journal's syntax.
  */
-function labelOf({ id, kind, name }: Amount['account']): string {
+function labelOf(s: Platform, { id, kind, ...owner }: Amount['account']): string {
   if (kind !== 'restaurant' && kind !== 'driver') return kind;
-  return `${kind}:${[...(name?.match(/[\p{L}\p{N}]+/gu) ?? []), id.slice(0, 8)].join(' ')}`;
+  return `${kind}:${[...(ownerName(s, owner)?.match(/[\p{L}\p{N}]+/gu) ?? []), id.slice(0, 8)].join(' ')}`;
 }
 
 /** Each batch holds whole entries, oldest first. */
@@ -63,13 +63,13 @@ async function* rowsIn(s: Platform, period: Period): AsyncGenerator<Row[]> {
   for await (const batch of postingsIn(s, period)) {
     yield batch.map((posting) => {
       const { entry, at, day, jobCode, amountKurus, line } = posting;
-      return [entry, at.toISOString(), labelOf(posting.account), jobCode ?? '', amountKurus, line, day];
+      return [entry, at.toISOString(), labelOf(s, posting.account), jobCode ?? '', amountKurus, line, day];
     });
   }
 }
 
-const journalLine = (posting: Amount): string =>
-  `    ${labelOf(posting.account)}  ${writePrice(posting.amountKurus, '.')} TRY`;
+const journalLine = (s: Platform, posting: Amount): string =>
+  `    ${labelOf(s, posting.account)}  ${writePrice(posting.amountKurus, '.')} TRY`;
 
 /** It opens with the balances from before the period, so that hledger's closing balances are ours. */
 async function* journalOf(s: Platform, period: Period): AsyncGenerator<string> {
@@ -78,12 +78,18 @@ async function* journalOf(s: Platform, period: Period): AsyncGenerator<string> {
     .from(ledgerAccounts)
     .innerJoin(ledgerDays, and(eq(ledgerDays.accountId, ledgerAccounts.id), lt(ledgerDays.day, period.from)))
     .groupBy(ledgerAccounts.id);
-  yield ['commodity 1000.00 TRY', '', `${period.from} Opening balances`, ...opening.map(journalLine), ''].join('\n');
+  yield [
+    'commodity 1000.00 TRY',
+    '',
+    `${period.from} Opening balances`,
+    ...opening.map((amount) => journalLine(s, amount)),
+    '',
+  ].join('\n');
   for await (const batch of postingsIn(s, period)) {
     const lines = batch.map((posting, index) => {
       const { entry, day, jobCode, line } = posting;
       const heading = entry === batch[index - 1]?.entry ? '' : `\n${day} (${entry}) ${jobCode ?? line}\n`;
-      return `${heading}${journalLine(posting)}  ; line:${line}\n`;
+      return `${heading}${journalLine(s, posting)}  ; line:${line}\n`;
     });
     yield lines.join('');
   }

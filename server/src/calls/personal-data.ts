@@ -18,9 +18,13 @@ import {
 } from './tables';
 
 /** Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
-async function forgetCallsOf(tx: Platform, { userId }: AccountRef): Promise<void> {
+export async function endCallSessionsOf(tx: Platform, userId: string): Promise<void> {
   const theirs = tx.db.select({ id: callHolds.sessionId }).from(callHolds).where(eq(callHolds.userId, userId));
   await endSessions(tx, inArray(callSessions.id, theirs));
+}
+
+async function forgetCallsOf(tx: Platform, { userId }: AccountRef): Promise<void> {
+  await endCallSessionsOf(tx, userId);
   await tx.db.delete(callRecords).where(or(eq(callRecords.callerId, userId), eq(callRecords.calleeId, userId)));
 }
 

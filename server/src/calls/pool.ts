@@ -70,14 +70,15 @@ async function freeNumber(tx: CallServices, hashes: string[]): Promise<string> {
 }
 
 function stillServes(s: CallServices, { holds, proxyNumber }: HeldSession, phones: Phone[]): boolean {
-  const key = (list: Phone[]): string => String(list.map((each) => each.ownerId + each.phoneHash).sort());
+  const key = (list: Phone[]): string =>
+    String(list.map((each) => each.ownerId + s.cipher.unmask(each.phoneHash)).sort());
   return key(holds) === key(phones) && s.calls.pool.includes(proxyNumber);
 }
 
 /** The live session of two ends, made on a number that none of their phones holds if there is none. */
 export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End]): Promise<Session> {
   const phones = await phonesOf(tx, ends);
-  const hashes = phones.map(({ phoneHash }) => phoneHash);
+  const hashes = phones.map(({ phoneHash }) => tx.cipher.unmask(phoneHash));
   await advisoryLock(tx, ...hashes.map((hash) => `calls of ${hash}`));
 
   const sides: Session['sides'] = [ends[0].side, ends[1].side];
@@ -91,7 +92,10 @@ export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End
   if (existing && stillServes(tx, existing, phones)) return existing;
   if (existing) await endSessions(tx, eq(callSessions.id, existing.id));
 
-  const proxyNumber = await freeNumber(tx, hashes);
+  const proxyNumber = await freeNumber(
+    tx,
+    hashes.flatMap((hash) => tx.cipher.masksOf(hash)),
+  );
   const session = onlyRow(
     await tx.db
       .insert(callSessions)

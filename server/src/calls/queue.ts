@@ -56,8 +56,11 @@ export async function callerOf(s: Platform, agentId: string): Promise<CentreCall
   const [call] = await s.db.select().from(callRecords).where(talkingTo(s, agentId));
   if (!call) return undefined;
   if (!call.callerId) return { firstName: null, job: null };
-  const { firstName } = await userById(s, call.callerId);
+  const { sealedName } = await userById(s, call.callerId);
   const job = await runningJobOf(s, call.callerId);
   const side = job && !personalSideOf(job, agentId) && personalSideOf(job, call.callerId);
-  return { firstName, job: job && side ? { id: job.id, kind: job.kind, code: job.code, side } : null };
+  return {
+    firstName: s.cipher.openOrNull(sealedName),
+    job: job && side ? { id: job.id, kind: job.kind, code: job.code, side } : null,
+  };
 }

@@ -47,7 +47,7 @@ export const liveSessions = {
 export async function stillHasItsPhones(s: Platform, { holds }: HeldSession): Promise<boolean> {
   const owners = holds.map(({ ownerId }) => ownerId);
   const current = await hashesOf(s, owners);
-  return holds.every(({ ownerId, phoneHash }) => current.get(ownerId) === phoneHash);
+  return holds.every(({ ownerId, phoneHash }) => s.cipher.masksOf(phoneHash).includes(current.get(ownerId) ?? ''));
 }
 
 export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now()): Promise<void> {

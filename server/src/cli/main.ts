@@ -46,6 +46,13 @@ moto
   .action(async (phone: string[]) => (await import('./agent-add')).agentAddCommand(phone.join(' ')));
 
 moto
+  .command('key')
+  .description('the key that encrypts personal data')
+  .command('rotate')
+  .description('move the database from MOTO_KEY to MOTO_NEW_KEY while the service runs')
+  .action(async () => (await import('./key-rotate')).keyRotateCommand());
+
+moto
   .command('map')
   .description("the city's map")
   .command('import <file>')

@@ -10,6 +10,7 @@ import { openPostgres } from '../platform/database/postgres';
 import { readEnvironment } from '../platform/environment';
 import { createMetricsServer } from '../platform/http/metrics';
 import { createLog } from '../platform/log';
+import { withKeyLabel } from '../platform/rotation/rotate';
 import { SetupError } from '../platform/setup-error';
 import { listen, serveBuiltApp, stopOnSignal } from './lifecycle';
 import { checkAll, serviceVariables } from './settings';
@@ -28,11 +29,15 @@ export async function serveCommand({ data }: { data: string }): Promise<void> {
     gateway: () => (process.env.MOTO_CARD_GATEWAY ? loadGateway(process.env.MOTO_CARD_GATEWAY) : undefined),
   });
   const log = createLog(settings.LOG_LEVEL);
-  const store = await openPostgres(settings.DATABASE_URL, log);
+  const store = await openPostgres(
+    withKeyLabel(settings.DATABASE_URL, settings.MOTO_NEW_KEY ?? settings.MOTO_KEY),
+    log,
+  );
   const app = await buildApp({
     ...{ store, log, geo, gateway, calls },
     clock: store.clock,
     key: settings.MOTO_KEY,
+    newKey: settings.MOTO_NEW_KEY,
     countries: settings.MOTO_COUNTRIES,
     codeSender: createSmsSender(settings.MOTO_SMS_URL, log),
     smsGateway: createSmsGateway(settings.MOTO_SMS_URL, log),

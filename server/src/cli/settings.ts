@@ -22,6 +22,7 @@ export const logLevel = oneOf(['silent', 'error', 'warn', 'info']);
 export const databaseVariables = {
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://USER:PASSWORD@HOST/NAME'),
   MOTO_KEY: required('Make one with `openssl rand -hex 32`.').min(32, 'must be at least 32 characters long.'),
+  MOTO_NEW_KEY: z.string().min(32, 'must be at least 32 characters long.').optional(),
   MOTO_COUNTRIES: z
     .string()
     .toUpperCase()

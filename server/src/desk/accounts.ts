@@ -5,6 +5,7 @@ import { setManager } from '../accounts/managers';
 import { restaurantsWithLine } from '../accounts/phones/directory';
 import { parseMobile } from '../accounts/phones/parse';
 import type { AccountServices } from '../accounts/services';
+import { isoOrNull } from '../platform/clock';
 import { transact, type Platform } from '../platform/platform';
 import { restaurantIdsOf } from '../restaurants/members';
 import { restaurants } from '../restaurants/tables';
@@ -23,7 +24,7 @@ export async function addAgent(
 ): Promise<string> {
   const { number } = parseMobile(typedPhone, s.countries);
   return transact(s, async (tx) => {
-    const { id, firstName: ownName } = await accountFor(tx, number);
+    const { id, sealedName: ownName } = await accountFor(tx, number);
     if (firstName && !ownName) await rename(tx, id, firstName);
     await grantRole(tx, id, 'agent');
     if (manager) await setManager(tx, id, true);
@@ -49,10 +50,11 @@ export async function restaurantsOnNumber(
 export async function accountView(s: Platform, id: string): Promise<FoundAccount['account']> {
   const user = await userById(s, id);
   return {
-    firstName: user.firstName,
+    firstName: s.cipher.openOrNull(user.sealedName),
     role: user.role,
     createdAt: user.createdAt.toISOString(),
     ...(await standingOf(s, user)),
+    numberMovesAt: isoOrNull(user.numberMovesAt),
     driver: await driverSummary(s, id),
     trips: await latestTrips(s, id),
     tickets: await ticketSummaries(s, listedFor(id), LATEST_TICKETS),
@@ -60,6 +62,6 @@ export async function accountView(s: Platform, id: string): Promise<FoundAccount
 }
 
 export async function formerAccountView(s: Platform, id: string): Promise<FoundAccount['former']> {
-  const { firstName, lastSeenAt } = await userById(s, id);
-  return { firstName, lastSeenAt: lastSeenAt.toISOString() };
+  const { sealedName, lastSeenAt } = await userById(s, id);
+  return { firstName: s.cipher.openOrNull(sealedName), lastSeenAt: lastSeenAt.toISOString() };
 }

@@ -17,15 +17,18 @@ export async function agentList(s: Platform, viewerId: string): Promise<DeskAgen
     .select({ id: handleOf(users.id), user: users })
     .from(users)
     .where(isAgent)
-    .orderBy(users.firstName, users.createdAt);
-  return rows.map(({ id, user }) => ({
+    .orderBy(users.createdAt);
+  const agents = rows.map(({ id, user }) => ({
     id,
-    firstName: user.firstName,
+    firstName: s.cipher.openOrNull(user.sealedName),
     isMe: user.id === viewerId,
     manager: user.manager,
     hasSignedIn: user.hasSignedIn,
     lastSeenAt: user.lastSeenAt.toISOString(),
   }));
+  return agents.sort(
+    (a, b) => Number(!a.firstName) - Number(!b.firstName) || (a.firstName ?? '').localeCompare(b.firstName ?? '', 'tr'),
+  );
 }
 
 export async function agentIdByHandle(s: Platform, handle: string): Promise<string> {

@@ -117,6 +117,7 @@ export async function caseView(s: Platform, agentId: string, id: string): Promis
     ...onlyRow(await caseSummaries(s, [id])),
     owner: owner && {
       ...owner,
+      firstName: s.cipher.openOrNull(owner.sealedName),
       ...(await standingOf(s, owner)),
       side: (job && (await sideOf(s, job, owner.id))) ?? null,
     },

@@ -16,7 +16,7 @@ import type { Host } from '../platform/host';
 import { readPicture } from '../platform/pictures';
 import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { admitToFile, driverQueue, driversFor, fileView } from './drivers';
+import { admitToFile, driverQueue, driversFor, fileView, searchDrivers } from './drivers';
 import { record, recordChange, recordOpening, type AgentRequest } from './record';
 import { liftSuspension, suspend } from './suspension';
 
@@ -40,8 +40,8 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
     return fileView(s, userId);
   }
 
-  api.route('GET /desk/drivers', ({ caller, query }) =>
-    driverQueue(s, driversFor(caller.id, query.filter, query.q), query),
+  api.route('GET /desk/drivers', async ({ caller, query }) =>
+    driverQueue(s, await searchDrivers(s, driversFor(caller.id, query.filter), query.q), query),
   );
 
   api.route('GET /desk/drivers/:id', async ({ caller, params }) => {

@@ -1,5 +1,6 @@
 import type { List } from '@moto/contract/common';
 import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk';
+import { fold } from '@moto/contract/folding';
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { sanctionsOf } from '../accounts/sanctions';
 import { users } from '../accounts/tables';
@@ -38,21 +39,27 @@ const filters: Record<DriverFilter, SQL | undefined> = {
 /** A draft is its writer's own: agents see nothing of it. */
 const submitted = ne(drivers.status, 'draft');
 
-const PLAIN = { c: 'Çç', g: 'Ğğ', i: 'İIı', o: 'Öö', s: 'Şş', u: 'Üü', '': ' ' };
-
-/** Blind to case, spaces and Turkish letters, whatever the database's locale. `translate` would depend on its encoding. */
-function folded(text: unknown): SQL {
-  let plain = sql`${text}`;
-  for (const [to, letters] of Object.entries(PLAIN))
-    for (const letter of letters) plain = sql`replace(${plain}, ${letter}, ${to})`;
-  return sql`lower(${plain})`;
+export function driversFor(agentId: string, filter: DriverFilter): SQL | undefined {
+  return and(filters[filter], ne(drivers.userId, agentId));
 }
 
-export function driversFor(agentId: string, filter: DriverFilter, typed = ''): SQL | undefined {
-  const matches = [users.firstName, drivers.plate].map(
-    (column) => sql`strpos(${folded(column)}, ${folded(typed)}) > 0`,
-  );
-  return and(filters[filter], ne(drivers.userId, agentId), typed ? or(...matches) : undefined);
+/** Narrows a list of drivers by name or plate. Names are sealed, so a city's few thousand are searched here. */
+export async function searchDrivers(s: Platform, among: SQL | undefined, typed = ''): Promise<SQL | undefined> {
+  const searchable = (text: string | null): string => fold(text ?? '').replaceAll(' ', '');
+  if (!typed) return among;
+  const wanted = searchable(typed);
+  const rows = await s.db
+    .select({ id: drivers.userId, plate: drivers.plate, name: users.sealedName })
+    .from(drivers)
+    .innerJoin(users, eq(users.id, drivers.userId))
+    .where(among);
+  const ids = rows
+    .filter(
+      ({ plate, name }) =>
+        wanted && [plate, s.cipher.openOrNull(name)].some((text) => searchable(text).includes(wanted)),
+    )
+    .map(({ id }) => id);
+  return sql`${drivers.userId} = any(${sql.param(ids)})`;
 }
 
 async function driverSummaries(s: Platform, which: SQL): Promise<DeskDriver[]> {
@@ -74,7 +81,7 @@ async function driverSummaries(s: Platform, which: SQL): Promise<DeskDriver[]> {
       const sanctions = user.suspended ? await sanctionsOf(s, user.id) : [];
       return {
         id: application.id,
-        firstName: user.firstName,
+        firstName: s.cipher.openOrNull(user.sealedName),
         plate: driver.plate,
         status: driver.status,
         ratingAvg: driver.ratingAvg,

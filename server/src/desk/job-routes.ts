@@ -9,12 +9,11 @@ import { createOnce, scopeKey } from '../platform/http/idempotency';
 import { wholeList } from '../platform/paging';
 import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
-import { requireCauseToLook } from '../support/disputes';
 import { caseView } from './cases';
 import { ticketWith } from './contacts';
 import { partiesOf, requireOutsider } from './impartiality';
 import { jobQueue, jobView } from './jobs';
-import { record, recordChange, recordOpening, type AgentRequest } from './record';
+import { record, recordChange, recordLook, recordOpening, type AgentRequest } from './record';
 import { remedies } from './remedies';
 import { changeStanding } from './standing';
 
@@ -33,14 +32,13 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
   });
   api.route('GET /desk/jobs/:id/door', async (request) => {
     const job = await admit(request);
-    await record(s, request.caller.id, 'job.door', job.id);
+    await recordLook(s, request.caller.id, 'job.door', job);
     const { pickup, drop } = s.cipher.open(job.places);
     return { pickup: pickup.text, drop };
   });
   api.route('GET /desk/jobs/:id/messages', async (request) => {
     const job = await admit(request);
-    await requireCauseToLook(s, job);
-    await record(s, request.caller.id, 'job.chat', job.id);
+    await recordLook(s, request.caller.id, 'job.chat', job);
     return wholeList(await deskMessages(s, job));
   });
   api.route('POST /desk/jobs/:id/contact', async ({ caller, params, body: { to } }) => {

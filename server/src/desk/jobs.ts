@@ -96,7 +96,7 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
     refundableKurus: refundableKurus(job, payments, refunds),
     payBackKurus: await creditToPayBack(s, job, refunds),
     timeline: timelineOf({ job, events }).map((event) => ({ ...event, at: event.at.toISOString() })),
-    customerName: customer?.firstName ?? null,
+    customerName: s.cipher.openOrNull(customer?.sealedName ?? null),
     customer: customer && (await standingOf(s, customer)),
     driver: await driverSummary(s, driverInQuestion(job, open)),
     paymentStatus: paymentStatusOf(payments),

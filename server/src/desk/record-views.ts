@@ -29,12 +29,14 @@ export async function recordEntries(s: Platform, viewerId: string, wanted: Wante
         action,
         at,
         agent: handleOf(agentId),
-        agentName: agents.firstName,
+        agentName: agents.sealedName,
         applicationId: applications.id,
         job: jobs,
       },
       ticket: { id: tickets.id, reference: ticketReference },
-      name: sql<string | null>`coalesce(${users.firstName}, ${restaurants.name})`,
+      userName: users.sealedName,
+      restaurantName: restaurants.name,
+      sealReason: agentActions.sealReason,
     })
     .from(agentActions)
     .leftJoin(agents, eq(agents.id, agentId))
@@ -56,8 +58,11 @@ export async function recordEntries(s: Platform, viewerId: string, wanted: Wante
     )
     .orderBy(desc(id))
     .limit(limit + 1);
-  return rows.map(({ job, ticket, ...row }) => ({
+  return rows.map(({ job, ticket, userName, restaurantName, ...row }) => ({
     ...{ ...row, id: String(row.id), at: row.at.toISOString() },
+    agentName: s.cipher.openOrNull(row.agentName),
+    name: s.cipher.openOrNull(userName) ?? restaurantName,
+    sealReason: s.cipher.openOrNull(row.sealReason),
     ticket: ticket?.id ? ticket : null,
     trip: job && tripOf(job),
   }));

@@ -2,9 +2,11 @@ import type { AgentAction } from '@moto/contract/desk-record';
 import { HOUR } from '@moto/contract/policy';
 import { and, eq, gt } from 'drizzle-orm';
 import { refreshDesks } from '../accounts/agents';
+import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
+import { requireCauseToLook } from '../support/disputes';
 import { agentActions } from './tables';
 
 /** An agent's request about one thing. */
@@ -20,6 +22,17 @@ export async function record(
   subjectId: string | null,
 ): Promise<void> {
   await s.db.insert(agentActions).values({ agentId, action, subjectId, at: s.clock.now() });
+}
+
+/** Refuses a look that has no cause. The job's customer can read what this records. */
+export async function recordLook(
+  s: Platform,
+  agentId: string,
+  action: 'job.door' | 'job.chat',
+  job: Job,
+): Promise<void> {
+  const cause = await requireCauseToLook(s, job);
+  await s.db.insert(agentActions).values({ agentId, action, subjectId: job.id, cause, at: s.clock.now() });
 }
 
 /** For the calls feature, which cannot import the desk. */

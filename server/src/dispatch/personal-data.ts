@@ -1,5 +1,5 @@
 import { DAY } from '@moto/contract/policy';
-import { and, eq, exists, gt } from 'drizzle-orm';
+import { and, eq, exists, gt, or } from 'drizzle-orm';
 import { onPersonalSide } from '../jobs/jobs';
 import { assertNoJob } from '../jobs/personal-data';
 import { jobs } from '../jobs/tables';
@@ -35,12 +35,17 @@ export const dispatchData: PersonalData<DispatchServices> = {
   ],
   export: async (s, userId, { driving }) =>
     driving ? { driving: { ...driving, pastJobs: await allPages((page) => pastJobs(s, userId, page)) } } : {},
-  /** Leaving just before the driver says "not paid" would shed the debt. */
+  /** Leaving just before the driver says "not paid" would shed the debt. A customer waits for a day at most. */
   assertErasable(tx, userId) {
     const cashToConfirm = tx.db.select().from(engagements).where(eq(engagements.jobId, jobs.id));
     return assertNoJob(
       tx,
-      and(onPersonalSide(userId), exists(cashToConfirm), gt(jobs.endedAt, after(tx.clock.now(), -DAY))),
+      and(
+        onPersonalSide(userId),
+        exists(cashToConfirm),
+        or(eq(jobs.driverId, userId), gt(jobs.endedAt, after(tx.clock.now(), -DAY))),
+      ),
+      'cash_not_confirmed',
     );
   },
   erase: (tx, { userId }) => withdrawOfferTo(tx, userId),

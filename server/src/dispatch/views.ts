@@ -7,6 +7,7 @@ import { waitEndsAt } from '../jobs/waiting';
 import { earnedKurus, isUnpaid, payableKurus } from '../payments/amounts';
 import { cashToCollect, paidAfterAllUntil } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
+import type { Platform } from '../platform/platform';
 import type { JobRow } from './job-rows';
 import type { Stop } from './planning/timetable';
 
@@ -17,8 +18,8 @@ export function jobBaseView(job: JobWithCalls, side: Party, now: Date): z.infer<
 }
 
 /** The driver as their customer sees them. It says that there is a stop on the way, but not where or how many. */
-export function driverOnRun(row: JobRow, now: Date): DriverCard | null {
-  const card = driverCard(row, now);
+export function driverOnRun(s: Platform, row: JobRow, now: Date): DriverCard | null {
+  const card = driverCard(s, row, now);
   const { job, visits } = row;
   const earlier = visits.slice(
     0,

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { users, type User } from '../accounts/tables';
 import { jobs, type Job } from '../jobs/tables';
 import { othersAreas, type HiddenArea } from './marker';
 import { drivers, type Driver } from './tables';
@@ -8,11 +8,11 @@ import { drivers, type Driver } from './tables';
 export interface DriverOnJob {
   job: Job;
   driver: Driver | null;
-  driverName: string | null;
+  driverName: User['sealedName'];
   hiddenAreas: HiddenArea[] | null;
 }
 
-export const jobColumns = { job: jobs, driver: drivers, driverName: users.firstName, hiddenAreas: othersAreas };
+export const jobColumns = { job: jobs, driver: drivers, driverName: users.sealedName, hiddenAreas: othersAreas };
 
 /** Completes a select of `jobColumns` from `jobs`. Its rows are `DriverOnJob`, which Drizzle's types cannot follow. */
 export function withDriver(select: PgSelect): PgSelect {

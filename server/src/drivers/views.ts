@@ -11,13 +11,17 @@ import { lastPosition } from './presence';
 import { drivers } from './tables';
 
 /** What a customer sees of their driver. */
-export function driverCard({ job, driver, driverName, hiddenAreas }: DriverOnJob, now: Date): DriverCard | null {
+export function driverCard(
+  s: Platform,
+  { job, driver, driverName, hiddenAreas }: DriverOnJob,
+  now: Date,
+): DriverCard | null {
   if (!driver) return null;
   const inContact = contactEndsAt(job, now) !== undefined;
   const position = customerSeesPosition(job) ? lastPosition(driver) : undefined;
   const resting = position && isHidden(position, hiddenAreas);
   return {
-    firstName: driverName ?? '',
+    firstName: s.cipher.openOrNull(driverName) ?? '',
     plate: inContact ? driver.plate : null,
     // The address is the job's, so it is no stable handle on the driver. Its query changes when the driver does.
     photoUrl: inContact && driver.portraitId ? `/jobs/${job.id}/portrait?v=${job.assignedAt?.getTime() ?? 0}` : null,

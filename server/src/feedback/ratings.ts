@@ -11,8 +11,9 @@ import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { openCase } from '../support/cases';
+import { addBlock } from './blocks';
 import { driverOf, inFeedbackWindow } from './departed';
-import { driverBlocks, ratings } from './tables';
+import { ratings } from './tables';
 
 /** With `jobId`, at most that one. */
 export function jobsToRate(s: Platform, customerId: string, jobId?: string): Promise<{ id: string }[]> {
@@ -41,7 +42,7 @@ export async function feedbackOn(s: Platform, customerId: string, jobId: string)
   const row = orNotFound(rows[0]) as DriverOnJob;
   const { job } = row;
   const state = await stateOf(s, customerId, job);
-  return { state, code: job.code, endedAt: isoOrNull(job.endedAt), driver: driverCard(row, s.clock.now()) };
+  return { state, code: job.code, endedAt: isoOrNull(job.endedAt), driver: driverCard(s, row, s.clock.now()) };
 }
 
 /** The ratings that a customer gave, newest first. */
@@ -71,14 +72,10 @@ export function rate(s: Platform, customerId: string, id: string, input: RatingI
 
     const escalated = stars !== undefined && stars <= policy.feedback.escalatesAtStars;
     const ticketId = escalated ? await openCase(tx, job, 'low_rating') : null;
-    const { driverId, driverPhoneHash } = await driverOf(tx, job);
+    const { driverId } = await driverOf(tx, job);
     const about = { jobId, customerId, driverId, createdAt: tx.clock.now() };
     await tx.db.insert(ratings).values({ ...about, id, stars, comment, blockDriver, escalated, ticketId });
-    if (blockDriver)
-      await tx.db
-        .insert(driverBlocks)
-        .values({ ...about, driverPhoneHash })
-        .onConflictDoNothing();
+    if (blockDriver) await addBlock(tx, customerId, job);
     return onlyRow(await ratingsBy(tx, customerId, eq(ratings.id, id)));
   });
 }

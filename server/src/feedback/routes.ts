@@ -4,7 +4,7 @@ import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { publishAverages } from './averages';
-import { blocksBy, liftBlock } from './blocks';
+import { blockDriverOf, blocksBy, liftBlock } from './blocks';
 import { feedbackOn, jobsToRate, rate, ratingsBy } from './ratings';
 import { ratings } from './tables';
 
@@ -16,6 +16,10 @@ export function registerFeedback({ api, due }: Host, s: Platform): void {
   api.route('GET /ratings/due', async ({ caller }) => wholeList(await jobsToRate(s, caller.id)));
   api.route('GET /jobs/:id/feedback', ({ caller, params }) => feedbackOn(s, caller.id, params.id));
   api.route('GET /blocks', async ({ caller }) => wholeList(await blocksBy(s, caller.id)));
+  api.route('PUT /blocks/:id', async ({ caller, params }) => {
+    await blockDriverOf(s, caller.id, params.id);
+    return {};
+  });
   api.route('DELETE /blocks/:id', async ({ caller, params }) => {
     await liftBlock(s, caller.id, params.id);
     return {};

@@ -49,6 +49,8 @@ export const driverBlocks = pgTable(
     driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** While the driver has no account: the keyed hash of their number, so that signing up again sheds no block. */
     driverPhoneHash: text(),
+    /** A block that is kept under a hash ends two years after this. */
+    driverLeftAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [

@@ -1,3 +1,4 @@
+import type { ProblemCode } from '@moto/contract/problems';
 import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
@@ -12,8 +13,8 @@ export function jobIdsWhere(s: Platform, which: SQL | undefined): SQLWrapper {
 }
 
 /** Refuses an account's deletion while any of these jobs exists. */
-export async function assertNoJob(s: Platform, which: SQL | undefined): Promise<void> {
-  if ((await s.db.$count(jobs, which)) > 0) throw new Problem('job_still_running');
+export async function assertNoJob(s: Platform, which: SQL | undefined, reason: ProblemCode): Promise<void> {
+  if ((await s.db.$count(jobs, which)) > 0) throw new Problem(reason);
 }
 
 /** The neighbourhood stays, since the driver's history shows it. */
@@ -44,11 +45,11 @@ export const jobsData: PersonalData = {
     { table: alerts, exported: { never: 'Only agents see an alert.' }, erased: 'erase', aged: 'kept' },
   ],
   async assertErasable(tx, userId) {
-    await assertNoJob(tx, and(onPersonalSide(userId), isNull(jobs.endedAt)));
+    await assertNoJob(tx, and(onPersonalSide(userId), isNull(jobs.endedAt)), 'job_still_running');
     // A restaurant's last member waits for its orders, since nobody else could finish them.
     for (const { restaurant } of await membershipsOf(tx, userId)) {
       if ((await membersOf(tx, restaurant.id)).length > 1) continue;
-      await assertNoJob(tx, and(eq(jobs.restaurantId, restaurant.id), isNull(jobs.endedAt)));
+      await assertNoJob(tx, and(eq(jobs.restaurantId, restaurant.id), isNull(jobs.endedAt)), 'restaurant_has_orders');
     }
   },
   /** Leaves each job as a receipt that is tied to nobody. It raises no version, so the other sides are told nothing. */

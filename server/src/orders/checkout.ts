@@ -31,6 +31,7 @@ import { restaurantById } from '../restaurants/restaurants';
 import { currentTariff } from '../tariff/tariff';
 import { answerBy } from './kitchen';
 import { countUnfinishedOrders, enforceNotesLimit, enforceOrderLimit, lockedUnfinishedOrderCount } from './limits';
+import { sealNotes } from './notes';
 import { requireDoor } from './pin';
 import { courierPayKurus } from './road-time';
 import { orders } from './tables';
@@ -79,7 +80,9 @@ const insertOrder = prepared((db, $: Slots<typeof orders.$inferInsert & { custom
         'subtotalKurus',
         'deliveryFeeKurus',
         'commissionPercent',
-        'note',
+        'notes',
+        'seller',
+        'precontractVersion',
         'wishes',
         'roadS',
       ),
@@ -153,11 +156,12 @@ export async function placeOrder(
       restaurantId: restaurant.id,
       addressId: request.addressId,
       customerId,
-      items,
+      ...sealNotes(tx, withoutContactDetails(request.note), items),
       subtotalKurus: basket.subtotalKurus,
       deliveryFeeKurus: basket.deliveryFeeKurus,
       commissionPercent: restaurant.commissionPercent ?? tariff.commissionPercent,
-      note: withoutContactDetails(request.note),
+      seller: restaurant.legalDetails,
+      precontractVersion: request.precontractVersion,
       wishes,
       roadS: Math.round(estimatedRideS(restaurant, drop, now)),
     });

@@ -1,5 +1,5 @@
 import type { Party } from '@moto/contract/jobs';
-import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { jobsOf } from '../jobs/jobs';
 import { jobIdsWhere } from '../jobs/personal-data';
 import { jobs } from '../jobs/tables';
@@ -9,11 +9,6 @@ import type { Platform } from '../platform/platform';
 import { loadOrders, type OrderRow } from './queries';
 import { orders } from './tables';
 import { customerView, restaurantView } from './views';
-
-/** Every element of a JSON array, changed by an expression over `entry`. */
-function mapJsonArray(array: SQLWrapper, changed: SQL): SQL {
-  return sql`(select jsonb_agg(${changed} order by n) from jsonb_array_elements(${array}) with ordinality as t(entry, n))`;
-}
 
 function allOrders<View extends { id: string }>(
   s: Platform,
@@ -44,7 +39,7 @@ export const ordersData: PersonalData = {
   async erase(tx, { userId }) {
     await tx.db
       .update(orders)
-      .set({ addressId: null, note: '', items: mapJsonArray(orders.items, sql`entry || '{"note": ""}'`) })
+      .set({ addressId: null, notes: null })
       .where(inArray(orders.id, jobIdsWhere(tx, eq(jobs.customerId, userId))));
   },
 };

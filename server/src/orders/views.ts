@@ -12,6 +12,7 @@ import { customerMayCancel } from './cancellation';
 import { complaintDeadline } from './complaints';
 import { courierAwayMs, etaAt } from './eta';
 import { answerBy } from './kitchen';
+import { openNotes } from './notes';
 import { pinOrigin } from './pin';
 import type { OrderRow } from './queries';
 import { orderRules } from './steps';
@@ -24,17 +25,16 @@ function progress({ job, order }: OrderRow): Progress {
   return { kind: 'order', status, foodDueAt: isoOrNull(order.foodDueAt), readyAt: isoOrNull(order.readyAt) };
 }
 
-function contents(row: OrderRow, side: Party, now: Date): Contents {
-  const { items, subtotalKurus, deliveryFeeKurus, note, delayMinutes, endReason } = row.order;
+function contents(s: Platform, row: OrderRow, side: Party, now: Date): Contents {
+  const { subtotalKurus, deliveryFeeKurus, delayMinutes, endReason } = row.order;
   return {
-    items,
+    ...openNotes(s, row.order),
     ...jobBaseView(row.job, side, now),
     ...progress(row),
     restaurantId: row.order.restaurantId,
     subtotalKurus,
     deliveryFeeKurus,
     totalKurus: row.job.amountKurus,
-    note,
     answerBy: answerBy(row.job).toISOString(),
     delayMinutes,
     endReason,
@@ -48,7 +48,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
   const pinMoves = orderRules.move_pin.from.customer.some((status) => status === job.status);
   return {
     audience: 'customer',
-    ...contents(row, 'customer', now),
+    ...contents(s, row, 'customer', now),
     ...receiptPayment(row),
     restaurant: restaurantSummary(row.restaurant),
     addressId: order.addressId,
@@ -56,7 +56,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     wishes: order.wishes,
     steps: stepTimes(row, 'customer'),
     etaAt: isoOrNull(etaAt(row, now)),
-    driver: driverOnRun(row, now),
+    driver: driverOnRun(s, row, now),
     courierLate: order.courierLate && !job.endedAt,
     unreachable: job.unreachableAt !== null && !job.endedAt,
     complainUntil: isoOrNull(complaintDeadline(job, order, now)),
@@ -72,7 +72,7 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
   const awayMs = courierAwayMs(row, now);
   return {
     audience: 'restaurant',
-    ...contents(row, 'restaurant', now),
+    ...contents(s, row, 'restaurant', now),
     noCutlery: row.order.wishes.noCutlery,
     acceptedAt: stepTimes(row, 'restaurant').find(({ status }) => status === 'accepted')?.at ?? null,
     courierMinutes: awayMs === undefined ? null : Math.ceil(awayMs / MINUTE),

@@ -108,7 +108,7 @@ async function placeHold(s: PaymentServices, attempt: Attempt, charge: Charge): 
     const earlier = attempt.isNew ? undefined : await gateway.lookUp(reference);
     if (earlier ?? attempt.challenge) return earlier ?? 'pending';
     const callbackUrl = visit ? `${visit.origin}${RETURN_PATH}/${reference}` : null;
-    const sale = { buyer: buyerOf(method, visit), kind, neighbourhood, callbackUrl };
+    const sale = { buyer: buyerOf(s, method, visit), kind, neighbourhood, callbackUrl };
     return gateway.authorize(amountKurus, s.cipher.open(orNotFound(method.cardToken)), reference, sale);
   });
   if (answer === 'declined') {

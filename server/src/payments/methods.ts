@@ -4,7 +4,7 @@ import type { SanctionKind } from '@moto/contract/sanctions';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { sanctionKinds } from '../accounts/sanctions';
-import { users } from '../accounts/tables';
+import { users, type User } from '../accounts/tables';
 import { balanceOf } from '../ledger/accounts';
 import { onlyRow } from '../platform/database/database';
 import { lookUp } from '../platform/database/look-up';
@@ -20,7 +20,7 @@ export const FORGET_CARD = 'payments.forget-card';
 
 /** A method with all else that paying needs to know, so that a checkout asks once. */
 export type OwnedMethod = Method & {
-  firstName: string | null;
+  sealedName: User['sealedName'];
   creditKurus: number;
   sanctions: SanctionKind[];
   servicePaused: boolean;
@@ -32,7 +32,7 @@ const rowsOf = lookUp(
     db
       .select({
         ...getTableColumns(paymentMethods),
-        firstName: users.firstName,
+        sealedName: users.sealedName,
         creditKurus: sql`-${balanceOf('credit', users.id)}`.mapWith(Number),
         sanctions: sanctionKinds,
         servicePaused: isServicePaused,

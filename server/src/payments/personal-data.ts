@@ -37,7 +37,7 @@ export const paymentsData: PersonalData<PaymentServices> = {
       .select()
       .from(payments)
       .where(and(eq(payments.jobId, jobs.id), eq(payments.state, 'capturing')));
-    return assertNoJob(tx, and(eq(jobs.customerId, userId), exists(cardToCharge)));
+    return assertNoJob(tx, and(eq(jobs.customerId, userId), exists(cardToCharge)), 'card_being_charged');
   },
   /** An attempt that is still open keeps its card's last digits until it is released, and `expire` takes them then. */
   async erase(tx, { userId }) {

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { SECOND } from '@moto/contract/policy';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
+import type { User } from '../accounts/tables';
 import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
@@ -22,8 +23,12 @@ export function visitOf({ request }: FastifyReply): Visit {
   return { ip: request.ip, origin: `${request.protocol}://${request.host}` };
 }
 
-export function buyerOf(user: { userId: string; firstName: string | null }, visit?: Visit): Buyer {
-  return { id: hash('sha256', user.userId).slice(0, 32), firstName: user.firstName ?? '', ip: visit?.ip ?? null };
+export function buyerOf(s: Platform, user: { userId: string } & Pick<User, 'sealedName'>, visit?: Visit): Buyer {
+  return {
+    id: hash('sha256', user.userId).slice(0, 32),
+    firstName: s.cipher.openOrNull(user.sealedName) ?? '',
+    ip: visit?.ip ?? null,
+  };
 }
 
 /** PayTR takes only letters and digits. */

@@ -18,8 +18,8 @@ export function registerPayments({ api, due, http }: Host, s: PaymentServices): 
   }));
   api.route('GET /me/credit', async ({ caller }) => ({ creditKurus: await creditOf(s, caller.id) }));
   api.route('POST /payment-methods/card-form', async ({ caller, body, reply }) => {
-    const { firstName } = await userById(s, caller.id);
-    const buyer = buyerOf({ userId: caller.id, firstName }, visitOf(reply));
+    const { sealedName } = await userById(s, caller.id);
+    const buyer = buyerOf(s, { userId: caller.id, sealedName }, visitOf(reply));
     return { url: await askProvider(s, (gateway) => gateway.cardFormUrl(body.returnUrl, body.language, buyer)) };
   });
   api.creates('POST /payment-methods', {

@@ -31,7 +31,7 @@ async function authorizeTopUp(s: PaymentServices, gateway: CardGateway, payment:
   const { customerId, kind, dropArea } = orNotFound(await findJob(s, payment.jobId));
   const card = customerId ? await findMethod(s, customerId, payment.methodId) : undefined;
   if (!card?.cardToken) return 'declined';
-  const sale = { buyer: buyerOf(card), kind, neighbourhood: dropArea.neighbourhood, callbackUrl: null };
+  const sale = { buyer: buyerOf(s, card), kind, neighbourhood: dropArea.neighbourhood, callbackUrl: null };
   const answer = await gateway.authorize(payment.amountKurus, s.cipher.open(card.cardToken), payment.reference, sale);
   if (answer === 'declined' || !('id' in answer)) return 'declined';
   return { id: answer.id, capturedKurus: 0, refundedKurus: 0, released: false };

@@ -1,9 +1,12 @@
-import { HOUR } from '@moto/contract/policy';
+import { DAY, HOUR } from '@moto/contract/policy';
 import type { MyData } from '@moto/contract/privacy';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { forgetOldKeys } from './http/idempotency';
 import type { Platform } from './platform';
 import { dueWork, idempotencyKeys, installation, pictures } from './tables';
+
+/** What outlives an account, under its number's hash or a seal, ends this long after the account's last use. */
+export const KEPT_AFTER_LEAVING_MS = 730 * DAY;
 
 /** The reason why a table is left out of the export, or outlives an account. */
 interface Exemption {
@@ -40,7 +43,7 @@ export interface PersonalData<Services extends Platform = Platform> {
   assertErasable?: (tx: Services, userId: string) => Promise<void>;
   /** Runs before the features that this one imports, so their rows still name the user. */
   erase?: (tx: Services, account: AccountRef) => Promise<void>;
-  /** Gives a new account what `erase` kept under its number's hash. */
+  /** Gives a new account, or one that has just changed its number, what `erase` kept under its number's hash. */
   restore?: (tx: Platform, account: AccountRef) => Promise<void>;
   expire?: { everyMs: number; run: (s: Services) => Promise<void> };
 }

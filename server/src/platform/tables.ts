@@ -5,6 +5,10 @@ import { bytes, moment } from './database/columns';
 export const installation = pgTable('installation', {
   only: boolean().primaryKey().default(true),
   keyCheck: text().notNull(),
+  /** Set while the data is being moved to another key. */
+  nextKeyCheck: text(),
+  /** The first key's hashing key. It is stored by the first rotation, since what was hashed cannot be hashed again. */
+  sealedHashingKey: bytes(),
   demo: boolean().notNull(),
 });
 

@@ -1,6 +1,7 @@
 import { DAY } from '@moto/contract/policy';
-import { eq, lte } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
 import type { PersonalData } from '../platform/personal-data';
+import { hasHash } from '../platform/stored-hash';
 import { isFavouriteOf } from './favourites';
 import { membershipsOf } from './members';
 import { menuRows } from './menu';
@@ -66,7 +67,7 @@ export const restaurantsData: PersonalData = {
     };
   },
   async erase(tx, { userId, phoneHash }) {
-    await tx.db.delete(invitations).where(eq(invitations.phoneHash, phoneHash));
+    await tx.db.delete(invitations).where(hasHash(tx, invitations.phoneHash, phoneHash));
     for (const { member } of await membershipsOf(tx, userId)) {
       await lockRestaurant(tx, member.restaurantId);
       if (await isLastOwner(tx, member)) await switchOffWithoutOwner(tx, member.restaurantId);

@@ -29,7 +29,7 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
     distanceM: ride.distanceM,
     durationS: ride.durationS,
     steps: stepTimes(row, 'customer'),
-    driver: driverOnRun(row, now),
+    driver: driverOnRun(s, row, now),
     canCancel: rideRules.cancel.from.customer.some((status) => status === job.status),
     endReason: ride.endReason,
   };

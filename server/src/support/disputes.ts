@@ -14,8 +14,15 @@ export function isUndisputed({ db }: Platform): SQL | undefined {
   return and(not(hasOpenAlert), notExists(openCase));
 }
 
-/** An agent may look into a job only while it runs, or has an open case or alert. */
-export async function requireCauseToLook(s: Platform, job: Job): Promise<void> {
-  if (job.endedAt && (await s.db.$count(jobs, and(eq(jobs.id, job.id), isUndisputed(s)))) > 0)
-    throw new Problem('no_cause_to_look');
+/** An agent may look into a job only while it runs, or has an open case or alert. Returns which of them holds. */
+export async function requireCauseToLook(s: Platform, job: Job): Promise<'running' | 'own_case' | 'trouble'> {
+  if (!job.endedAt) return 'running';
+  const cases = await s.db
+    .select({ userId: tickets.userId })
+    .from(tickets)
+    // A case that an agent opened is no cause, or any agent could make their own.
+    .where(and(eq(tickets.jobId, job.id), ne(tickets.status, 'closed'), ne(tickets.category, 'call_centre')));
+  if (cases.some(({ userId }) => userId === job.customerId)) return 'own_case';
+  if (cases.length > 0 || (await s.db.$count(jobs, and(eq(jobs.id, job.id), hasOpenAlert))) > 0) return 'trouble';
+  throw new Problem('no_cause_to_look');
 }

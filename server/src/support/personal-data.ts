@@ -1,15 +1,30 @@
 import { DAY } from '@moto/contract/policy';
 import { ticketTopic } from '@moto/contract/support';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { allPages, pageOf } from '../platform/paging';
 import type { PersonalData } from '../platform/personal-data';
-import type { Platform } from '../platform/platform';
+import { transact, type Platform } from '../platform/platform';
 import { deleteOldPhotos, deletePhotos } from './photos';
 import { ticketMessages, tickets } from './tables';
 import { listedFor } from './tickets';
 import { threadOf, ticketsAfter, ticketSummaries } from './views';
 
 const isUnpaid = and(inArray(tickets.category, ['not_paid', 'payment_failed']), ne(tickets.status, 'closed'));
+
+const isOpenSafetyReport = sql`(${tickets.category} = 'safety' and ${tickets.status} <> 'closed')`;
+
+export async function hasOpenSafetyReport(s: Platform, userId: string): Promise<boolean> {
+  return (await s.db.$count(tickets, and(eq(tickets.userId, userId), isOpenSafetyReport))) > 0;
+}
+
+/** A safety report outlives its author's account only until it is closed. */
+function deleteOrphanedReports(s: Platform): Promise<void> {
+  const orphaned = sql`${tickets.userId} is null and ${tickets.category} = 'safety' and ${tickets.status} = 'closed'`;
+  return transact(s, async (tx) => {
+    await deletePhotos(tx, orphaned);
+    await tx.db.delete(tickets).where(orphaned);
+  });
+}
 
 /** The open cases about money that a user has not paid. */
 export async function unpaidCaseIds(s: Platform, userId: string): Promise<string[]> {
@@ -42,11 +57,17 @@ export const supportData: PersonalData = {
   },
   /** A case that the service opened stays, without its words, so that an agent can still act on the job. */
   async erase(tx, { userId }) {
-    const theirs = eq(tickets.userId, userId);
+    const theirs = sql`${eq(tickets.userId, userId)} and not ${isOpenSafetyReport}`;
     const ticketIds = tx.db.select({ id: tickets.id }).from(tickets).where(theirs);
     await deletePhotos(tx, theirs);
     await tx.db.delete(ticketMessages).where(inArray(ticketMessages.ticketId, ticketIds));
     await tx.db.delete(tickets).where(and(theirs, inArray(tickets.category, ticketTopic.options)));
   },
-  expire: { everyMs: DAY, run: deleteOldPhotos },
+  expire: {
+    everyMs: DAY,
+    async run(s) {
+      await deleteOldPhotos(s);
+      await deleteOrphanedReports(s);
+    },
+  },
 };

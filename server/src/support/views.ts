@@ -69,7 +69,7 @@ const messagesOf = lookUp(
   ticketMessages.ticketId,
   (db, hasKey) =>
     db
-      .select({ message: ticketMessages, firstName: users.firstName })
+      .select({ message: ticketMessages, name: users.sealedName })
       .from(ticketMessages)
       .leftJoin(users, eq(users.id, ticketMessages.authorId))
       .where(hasKey)
@@ -80,7 +80,7 @@ const messagesOf = lookUp(
 /** The authors' names are for agents: the owner's view drops them. */
 export async function threadOf(s: Platform, id: string): Promise<(TicketMessage & { firstName: string | null })[]> {
   const rows = await messagesOf(s, id.toLowerCase());
-  return rows.map(({ message, firstName }) => ({ ...messageView(s, message), firstName }));
+  return rows.map(({ message, name }) => ({ ...messageView(s, message), firstName: s.cipher.openOrNull(name) }));
 }
 
 export async function findTicket(s: Platform, which: SQL | undefined): Promise<Ticket | undefined> {

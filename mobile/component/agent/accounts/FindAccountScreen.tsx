@@ -6,6 +6,7 @@ import { FormField, useSchemaForm } from '@/component/common/forms';
 import { errorMessage } from '@/services/errors';
 import { goTo } from '@/services/navigation';
 import { formatDate } from '@/utils/format';
+import { NumberMove } from '../privacy/NumberMove';
 import { useChangeAccountStanding, useFindAccount, useRestoreAccount } from '../queries';
 import { AccountCard } from './AccountCard';
 import { phoneField, ToolScreen } from './ToolScreen';
@@ -61,6 +62,13 @@ export default function FindAccountScreen(): ReactNode {
         <AccountCard
           account={found.account}
           onChangeStanding={(change) => standing.mutateAsync({ body: { ...found.body, ...change } })}
+        />
+      )}
+      {found?.account && (
+        <NumberMove
+          phone={found.body.phone}
+          movesAt={found.account.numberMovesAt}
+          onChanged={() => find.mutate({ body: found.body })}
         />
       )}
       {found?.account === null && found.restaurants.length === 0 && (

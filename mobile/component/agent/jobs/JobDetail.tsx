@@ -4,6 +4,7 @@ import { Banner } from '@/component/common';
 import { formatTime } from '@/utils/format';
 import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
+import { DriverSeal } from '../privacy/DriverSeal';
 import { useDeskJob } from '../queries';
 import { Contacts } from './Contacts';
 import { CustomerPanel } from './CustomerPanel';
@@ -32,6 +33,7 @@ export function JobDetail({ id }: { id: string }): ReactNode {
           <Remedies job={job} />
           <CustomerPanel job={job} />
           {job.driver && <DriverPanel driver={job.driver} />}
+          <DriverSeal key={job.id} jobId={job.id} />
           <Timeline entries={job.timeline} />
         </>
       )}

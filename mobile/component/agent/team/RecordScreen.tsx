@@ -15,6 +15,7 @@ const EVERYONE = 'everyone';
 /** The looks at what is most private stand out. */
 const marked: Partial<Record<RecordEntry['action'], IconName>> = {
   'job.door': 'eye',
+  'job.unseal': 'eye',
   'document.look': 'eye',
   'account.find': 'search',
 };
@@ -35,7 +36,9 @@ function Entry({ entry }: { entry: RecordEntry }): ReactNode {
         iconTone={marked[action] ? 'brand' : 'mist'}
         label={`${agentLabel(agent, agentName)} · ${formatDateTime(at)}`}
         title={t(`agent.record.did.${action}`)}
-        subtitle={[ticket && `#${ticket.reference}`, trip && tripName(trip), name].filter(Boolean).join(' · ')}
+        subtitle={[ticket && `#${ticket.reference}`, trip && tripName(trip), name, entry.sealReason]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={openerOf(entry)}
       />
     </Card>

@@ -9,6 +9,7 @@ import { useCheckoutAddress } from '@/component/addresses/useDeliveryAddress';
 import { useCreditKurus } from '@/component/payments/queries';
 import type { Booking } from '@/component/jobs/useBooking';
 import { usePaymentChoice, type PaymentChoice } from '@/component/payments/usePaymentChoice';
+import { useLegalVersions } from '@/component/privacy/queries';
 import { useOnline } from '@/services/network';
 import { useTariff } from '@/services/service';
 import { checkoutChanged, linesRepriced, type BasketRestaurant } from '@/store/basket';
@@ -68,6 +69,7 @@ export function useCheckout(kept: BasketRestaurant): Checkout {
     totalKurus: totals.totalKurus,
     creditKurus,
     note: basket.note,
+    precontractVersion: useLegalVersions()?.precontract,
     wishes,
   };
   const placing = usePlaceOrder(

@@ -29,6 +29,11 @@ export const en = {
     empty: 'Nothing is recorded yet',
     emptyBody: 'Every agent’s looks and actions are listed here.',
     did: {
+      legal: {
+        privacy: 'Published the privacy notice',
+        terms: 'Published the terms of use',
+        precontract: 'Published the pre-contract information',
+      },
       case: {
         open: 'Opened a case',
         reply: 'Replied',
@@ -39,6 +44,7 @@ export const en = {
         allow_cash: 'Allowed cash',
       },
       job: {
+        unseal: 'Opened a departed driver’s seal',
         open: 'Opened a job',
         door: 'Looked at door details',
         chat: 'Read the messages',
@@ -72,6 +78,8 @@ export const en = {
         lift: 'Lifted a suspension',
       },
       account: {
+        move: 'Began moving an account to a new number',
+        stop_move: 'Stopped an account’s move',
         find: 'Searched for a number',
         hand_back: 'Handed an account back',
         allow_cash: 'Allowed cash',
@@ -142,6 +150,11 @@ export const tr: typeof en = {
     empty: 'Henüz işlem yok',
     emptyBody: 'Temsilcilerin tüm işlem ve görüntülemeleri burada listelenir.',
     did: {
+      legal: {
+        privacy: 'Aydınlatma metnini yayımladı',
+        terms: 'Kullanım koşullarını yayımladı',
+        precontract: 'Ön bilgilendirme formunu yayımladı',
+      },
       case: {
         open: 'Kaydı görüntüledi',
         reply: 'Yanıt yazdı',
@@ -152,6 +165,7 @@ export const tr: typeof en = {
         allow_cash: 'Nakit ödemeyi açtı',
       },
       job: {
+        unseal: 'Ayrılan sürücünün mühürlü kimliğini açtı',
         open: 'İşi görüntüledi',
         door: 'Açık adrese baktı',
         chat: 'Mesajları okudu',
@@ -185,6 +199,8 @@ export const tr: typeof en = {
         lift: 'Askıyı kaldırdı',
       },
       account: {
+        move: 'Hesabı yeni numaraya taşımayı başlattı',
+        stop_move: 'Hesap taşımayı durdurdu',
         find: 'Numara sorguladı',
         hand_back: 'Hesabı eski sahibine verdi',
         allow_cash: 'Nakit ödemeyi açtı',

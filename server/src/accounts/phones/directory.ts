@@ -1,17 +1,20 @@
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import { onlyRow } from '../../platform/database/database';
 import { advisoryLock } from '../../platform/database/turns';
 import type { Platform } from '../../platform/platform';
+import { hasHash } from '../../platform/stored-hash';
 import { phoneNumbers } from './tables';
 
 type Use = (typeof phoneNumbers.$inferSelect)['use'];
 
+/** In the form to store. Look it up with `hasHash`. */
 export function phoneHash(s: Platform, number: string): string {
-  return s.cipher.hash('phone', number);
+  return s.cipher.mask(s.cipher.hash('phone', number));
 }
 
 /** Until the transaction ends, other work on this number waits. */
 export async function lockNumber(tx: Platform, number: string): Promise<void> {
-  await advisoryLock(tx, phoneHash(tx, number));
+  await advisoryLock(tx, tx.cipher.hash('phone', number));
 }
 
 /** Who holds an E.164 number; the latest, where there are several. */
@@ -19,7 +22,7 @@ export async function ownerOfNumber(s: Platform, number: string, use: Use): Prom
   const [row] = await s.db
     .select({ ownerId: phoneNumbers.ownerId })
     .from(phoneNumbers)
-    .where(and(eq(phoneNumbers.hash, phoneHash(s, number)), eq(phoneNumbers.use, use)))
+    .where(and(hasHash(s, phoneNumbers.hash, phoneHash(s, number)), eq(phoneNumbers.use, use)))
     .orderBy(desc(phoneNumbers.changedAt))
     .limit(1);
   return row?.ownerId;
@@ -30,7 +33,7 @@ export async function restaurantsWithLine(s: Platform, number: string): Promise<
   const rows = await s.db
     .select({ ownerId: phoneNumbers.ownerId })
     .from(phoneNumbers)
-    .where(and(eq(phoneNumbers.hash, phoneHash(s, number)), eq(phoneNumbers.use, 'line')));
+    .where(and(hasHash(s, phoneNumbers.hash, phoneHash(s, number)), eq(phoneNumbers.use, 'line')));
   return rows.map(({ ownerId }) => ownerId);
 }
 
@@ -40,7 +43,7 @@ export async function hashesOf(s: Platform, ownerIds: readonly string[]): Promis
     .select({ ownerId: phoneNumbers.ownerId, hash: phoneNumbers.hash })
     .from(phoneNumbers)
     .where(and(inArray(phoneNumbers.ownerId, ownerIds), ne(phoneNumbers.use, 'retired')));
-  return new Map(rows.map(({ ownerId, hash }) => [ownerId, hash]));
+  return new Map(rows.map(({ ownerId, hash }) => [ownerId, s.cipher.mask(hash)]));
 }
 
 export async function storeNumber(s: Platform, ownerId: string, number: string, use: Use): Promise<void> {
@@ -49,6 +52,22 @@ export async function storeNumber(s: Platform, ownerId: string, number: string, 
     .insert(phoneNumbers)
     .values({ ownerId, ...row })
     .onConflictDoUpdate({ target: phoneNumbers.ownerId, set: row });
+}
+
+export async function retireNumber(s: Platform, ownerId: string): Promise<void> {
+  await s.db
+    .update(phoneNumbers)
+    .set({ use: 'retired', changedAt: s.clock.now() })
+    .where(eq(phoneNumbers.ownerId, ownerId));
+}
+
+/** Gives an account the number that another has just retired, without reading it. */
+export async function takeOverNumber(tx: Platform, ownerId: string, fromId: string): Promise<void> {
+  const { hash, sealed } = onlyRow(await tx.db.select().from(phoneNumbers).where(eq(phoneNumbers.ownerId, fromId)));
+  await tx.db
+    .update(phoneNumbers)
+    .set({ use: 'account', hash, sealed, changedAt: tx.clock.now() })
+    .where(eq(phoneNumbers.ownerId, ownerId));
 }
 
 /** Erases the number. Returns its keyed hash, under which a suspension or a debt can outlive the account. */

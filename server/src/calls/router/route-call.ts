@@ -1,5 +1,5 @@
 import type { CallSide } from '@moto/contract/calls';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { phoneHash } from '../../accounts/phones/directory';
 import { pick, prepared, type Slots } from '../../platform/database/prepared';
 import { advisoryLock } from '../../platform/database/turns';
@@ -10,7 +10,7 @@ import { isFromBlockedDriver } from '../records';
 import { callRules } from '../rules';
 import type { CallServices } from '../services';
 import { liveSessions, stillHasItsPhones } from '../sessions';
-import { callHolds, callRecords, type Hold, type Seat } from '../tables';
+import { callHolds, callRecords, type Seat } from '../tables';
 import { callIdFor, diallableNumber, mayDial, type Dial } from './dialling';
 
 export interface IncomingCall {
@@ -27,11 +27,11 @@ export type RingNobody = Pick<Dial, 'callId'>;
 /** The last three play their message and then the menu, which takes a PIN or leads to the call centre. */
 export type Decision = Dial | RingNobody | 'centre' | 'not-ours' | 'no-session' | 'wrong-pin' | 'limit';
 
-const holdOf = prepared((db, $: Slots<Pick<Hold, 'phoneHash' | 'proxyNumber'>>) =>
+const holdOf = prepared((db, $: Slots<{ hashes: string[]; proxyNumber: string }>) =>
   db
     .select()
     .from(callHolds)
-    .where(and(eq(callHolds.phoneHash, $.phoneHash), eq(callHolds.proxyNumber, $.proxyNumber))),
+    .where(and(sql`${callHolds.phoneHash} = any(${$.hashes})`, eq(callHolds.proxyNumber, $.proxyNumber))),
 );
 
 interface NewRecord {
@@ -99,6 +99,6 @@ export async function routeCall(s: CallServices, { from, dialled, pin, key }: In
   if (!dialled || !s.calls.pool.includes(dialled)) return 'not-ours';
   const callId = callIdFor(s, key, from, dialled, pin);
   if (pin) return connectByPin(s, callId, dialled, pin);
-  const [seat] = from ? await holdOf(s, { phoneHash: phoneHash(s, from), proxyNumber: dialled }) : [];
+  const [seat] = from ? await holdOf(s, { hashes: s.cipher.masksOf(phoneHash(s, from)), proxyNumber: dialled }) : [];
   return seat ? connect(s, callId, seat) : 'no-session';
 }

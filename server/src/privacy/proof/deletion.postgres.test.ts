@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { refusal } from '../../testing/user';
+import { driverSeals } from '../tables';
+import { handInCash } from '../testing/cash';
 import type { Cast, Person } from '../testing/cast';
 import { checkpoint, openedDump } from '../testing/database';
 import { openTown, playDay } from '../testing/day';
@@ -34,6 +36,8 @@ const heldBefore = {
   agent: ['phone', 'name'],
 } satisfies Record<string, Field[]>;
 
+const underSeal: Record<string, Field[]> = { courier: ['document', 'name', 'plate'], rider: ['name', 'plate'] };
+
 async function openHistories(cast: Cast, gone: Person, { orderId, rideId }: { orderId: string; rideId: string }) {
   const { customer, courier, rider, partner, agent } = cast;
   const [order, ride] = [{ params: { id: orderId } }, { params: { id: rideId } }];
@@ -58,7 +62,7 @@ async function openHistories(cast: Cast, gone: Person, { orderId, rideId }: { or
   for (const person of cast.parties) if (person !== gone) await person.call('GET /me/export');
 }
 
-test('whoever deletes their account leaves no marker, even for the holder of the key, and every history opens', async () => {
+test('whoever deletes their account leaves no marker outside a driver’s seal, even for the holder of the key, and every history opens', async () => {
   const town = await openTown();
   const { server, cast, watch } = town;
   const day = await playDay(town);
@@ -66,6 +70,7 @@ test('whoever deletes their account leaves no marker, even for the holder of the
   await cast.otherCustomer.call('DELETE /payment-methods/:id', { params: { id: cast.otherCustomer.cardId } });
   // A ride's track stays for as long as an agent has the job.
   await cast.agent.call('POST /desk/jobs/:id/remedy', { params: { id: day.rideId }, body: { remedy: 'seen' } });
+  await handInCash(server, cast.agent, cast.rider);
   const putBack = await checkpoint(server.s);
 
   for (const name of Object.keys(heldBefore) as (keyof typeof heldBefore)[]) {
@@ -76,6 +81,8 @@ test('whoever deletes their account leaves no marker, even for the holder of the
     await cast[name].call('DELETE /me');
     // A card's token stays for the moment that it takes to have the provider forget it.
     await town.server.advance();
+    expect([...new Set(await fieldsHeld())].sort(), name).toEqual(underSeal[name] ?? []);
+    await server.s.db.delete(driverSeals);
     expect(await fieldsHeld(), name).toEqual([]);
     expect((await refusal(cast[name].call('GET /me'))).status).toBe(401);
     await openHistories(cast, cast[name], day);

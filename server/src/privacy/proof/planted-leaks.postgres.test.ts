@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { users } from '../../accounts/tables';
 import type { App } from '../../app';
 import { chatMessages } from '../../chat/tables';
 import { jobs } from '../../jobs/tables';
+import { orders } from '../../orders/tables';
 import { eventsOf } from '../../platform/events';
 import { publicPage } from '../../platform/http/server';
 import { startServer } from '../../testing/server';
@@ -69,11 +71,16 @@ test('a logged body is caught', async () => {
   expect(await town.watch.findings()).toContain("customer's phone is readable in the log");
 });
 
-test('a door stored in the clear is caught', async () => {
+test('a door, a name or a kitchen note stored in the clear is caught', async () => {
   const town = await openTown();
   await playDay(town);
   await town.server.s.db.update(jobs).set({ code: town.cast.customer.address.building });
-  expect(await town.watch.findings()).toEqual(["customer's door is readable in a database dump"]);
+  const { mark } = town.cast.customer;
+  await town.server.s.db.update(users).set({ plainName: mark.word('name') });
+  await town.server.s.db.update(orders).set({ plainNote: mark.word('kitchenNote') });
+  expect((await town.watch.findings()).sort()).toEqual(
+    ['door', 'kitchenNote', 'name'].map((field) => `customer's ${field} is readable in a database dump`),
+  );
 });
 
 test('a route that forgets whose the id is gets caught, though its answer holds no marker', async () => {

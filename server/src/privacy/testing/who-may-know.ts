@@ -79,7 +79,9 @@ export const whoMayKnow: Record<Field, Rule> = {
   pickup: theirDriver('ride', running),
   destination: theirDriver('ride', underWay),
   kitchenNote: any(owner, inTheirKitchen),
-  legal: any(owner, agents),
+  legal: any(owner, agents, ({ channel }) =>
+    ['GET /restaurants/:id/seller', 'GET /orders/:id/precontract'].includes(channel),
+  ),
   caseText: any(owner, agents),
   casePhoto: any(owner, agentsOnRequest('GET /desk/cases/:id/photo')),
   chatOnJob: any(
@@ -111,4 +113,4 @@ export const whoMayKnow: Record<Field, Rule> = {
 export const mayBeLogged: Field[] = ['id'];
 
 /** What someone with a copy of the database, but not the key, can read. */
-export const readableInADump: Field[] = ['id', 'ownId', 'name', 'plate', 'position', 'kitchenNote'];
+export const readableInADump: Field[] = ['id', 'ownId', 'plate', 'position'];

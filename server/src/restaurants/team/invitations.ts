@@ -11,6 +11,7 @@ import { after } from '../../platform/clock';
 import { publish } from '../../platform/events';
 import { transact, type Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
+import { hasHash } from '../../platform/stored-hash';
 import { addMember, membershipsOf, membersOf } from '../members';
 import { announceChange, lockRestaurant, updateRestaurant } from '../restaurants';
 import { invitations, restaurants } from '../tables';
@@ -29,9 +30,15 @@ export async function invite(tx: AccountServices, { phone, ...fields }: NewInvit
   if (hasContactDetails(fields.name)) throw new Problem('name_has_contact_details');
   // A new id, so that nobody accepts other terms than those that they were shown.
   const row = { ...fields, id: randomUUID(), expiresAt: after(tx.clock.now(), INVITATION_LIFE_MS) };
+  const hash = phoneHash(tx, number);
+  // While the key is being rotated, an earlier invitation may be under the hash's other form.
+  await tx.db
+    .update(invitations)
+    .set({ phoneHash: hash })
+    .where(and(eq(invitations.restaurantId, fields.restaurantId), hasHash(tx, invitations.phoneHash, hash)));
   await tx.db
     .insert(invitations)
-    .values({ ...row, phoneHash: phoneHash(tx, number) })
+    .values({ ...row, phoneHash: hash })
     .onConflictDoUpdate({
       target: [invitations.restaurantId, invitations.phoneHash],
       set: row,
@@ -48,7 +55,7 @@ export async function invite(tx: AccountServices, { phone, ...fields }: NewInvit
 
 async function openTo(s: Platform, userId: string): Promise<SQL | undefined> {
   const hash = orNotFound((await hashesOf(s, [userId])).get(userId), 'not_signed_in');
-  return and(eq(invitations.phoneHash, hash), gt(invitations.expiresAt, s.clock.now()));
+  return and(hasHash(s, invitations.phoneHash, hash), gt(invitations.expiresAt, s.clock.now()));
 }
 
 export async function invitationsFor(s: Platform, userId: string): Promise<ReceivedInvitation[]> {
