@@ -72,6 +72,10 @@ function Row({ icon, label, onPress, active, danger, useCount = noCount }: RowPr
   );
 }
 
+async function leave(): Promise<void> {
+  if (await confirmLosingUnsentWork()) await signOut();
+}
+
 function Menu({ close }: { close: () => void }): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -128,12 +132,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
       </View>
       <Divider className="my-2.5" />
       <View style={{ paddingBottom: Math.max(bottom, 12) }}>
-        <Row
-          danger
-          icon="log-out-outline"
-          label={t('auth.signOut')}
-          onPress={async () => (await confirmLosingUnsentWork()) && signOut()}
-        />
+        <Row danger icon="log-out-outline" label={t('auth.signOut')} onPress={() => void leave()} />
       </View>
     </ScrollView>
   );

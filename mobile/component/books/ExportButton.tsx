@@ -28,7 +28,7 @@ export function ExportButton<Format extends 'xlsx' | 'csv' | 'journal'>({
             <Button
               key={format}
               variant={index === 0 ? 'primary' : 'secondary'}
-              label={t(`books.format.${format as 'xlsx' | 'csv' | 'journal'}`)}
+              label={t(`books.format.${format}`)}
               busy={saving.isPending && saving.variables === format}
               onPress={() => saving.mutate(format)}
             />

@@ -75,6 +75,8 @@ export const restaurantsData: PersonalData = {
   },
   expire: {
     everyMs: DAY,
-    run: async (s) => void (await s.db.delete(invitations).where(lte(invitations.expiresAt, s.clock.now()))),
+    async run(s) {
+      await s.db.delete(invitations).where(lte(invitations.expiresAt, s.clock.now()));
+    },
   },
 };
