@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { id, listOf, note, paging, point, text } from './common';
+import { byId, id, listOf, note, nothing, paging, point, text } from './common';
 import { deskJobSummary } from './desk';
+import { asAgent } from './desk-common';
+import { deskDriver } from './desk-drivers';
 import { limits } from './limits';
 import { asManager, type RouteTable } from './route';
 import { pauseState } from './service';
@@ -32,9 +34,13 @@ export type City = z.infer<typeof city>;
 const cityJob = deskJobSummary.extend({ restaurantName: z.string().nullable(), waiting: z.boolean() });
 export type CityJob = z.infer<typeof cityJob>;
 
-export const cityFilter = z.enum(['newest', 'oldest', 'waiting']);
+/** `distanceM` runs straight from the courier's square of the coarse grid to the pickup. */
+const candidate = deskDriver
+  .pick({ id: true, firstName: true, plate: true })
+  .extend({ distanceM: z.int(), busy: z.boolean() });
+export type Candidate = z.infer<typeof candidate>;
 
-const asAgent = { roles: ['agent'] } as const;
+export const cityFilter = z.enum(['newest', 'oldest', 'waiting']);
 
 export const cityRoutes = {
   'GET /desk/city': {
@@ -48,6 +54,19 @@ export const cityRoutes = {
     query: paging.extend({ q: text(limits.searchLength).default(''), filter: cityFilter.default('newest') }),
     response: listOf(cityJob),
   },
+  'GET /desk/jobs/:id/couriers': {
+    ...asAgent,
+    summary: 'The nearest couriers who could take a waiting job now',
+    params: byId,
+    response: listOf(candidate),
+  },
+  'POST /desk/jobs/:id/offer': {
+    ...asAgent,
+    summary: 'Offer a waiting job to one of them, in place of any other offer. They may decline.',
+    params: byId,
+    body: z.object({ courierId: id }),
+    response: nothing,
+  },
   'PUT /desk/pause': {
     ...asManager,
     summary: 'Refuse new orders and rides, with a message for everyone. Jobs under way go on.',
@@ -56,3 +75,5 @@ export const cityRoutes = {
   },
   'DELETE /desk/pause': { ...asManager, summary: 'Take orders and rides again', response: pauseState },
 } as const satisfies RouteTable;
+
+export const cityProblems = { courier_unavailable: 409 } as const;

@@ -1,48 +1,21 @@
 import { z } from 'zod';
 import { typedPhone } from './accounts';
 import { door } from './addresses';
-import { application, calendarDate, requirement, typedPlate } from './applications';
-import { byId, id, instant, listOf, note, nothing, paging, text } from './common';
+import { byId, id, instant, listOf, nothing, text } from './common';
+import { asAgent, photo, queueSearch, search } from './desk-common';
+import { deskDriver } from './desk-drivers';
 import { deskAgent, recordEntry } from './desk-record';
-import { driverBar, driverStatus } from './driving';
 import { actor, alertReason, coarsePlace, party } from './jobs';
-import { limits } from './limits';
 import { orderStatus } from './orders';
 import { paymentStatus } from './payments';
 import { deskRefund, refundedLine, refundInput } from './refunds';
 import { rideStatus } from './rides';
 import { asManager, roles, type RouteTable } from './route';
-import { customerStanding, reasonInput, sanction, standingChange } from './sanctions';
+import { customerStanding, standingChange } from './sanctions';
 import { messageInput, ticketMessage, ticketSummary, trip } from './support';
 
 const name = z.string().nullable();
 const jobStatus = z.enum([...orderStatus.options, ...rideStatus.options]);
-
-/** `id` is the application's: no view carries another user's id. */
-export const deskDriver = z.object({
-  id,
-  firstName: name,
-  plate: z.string().nullable(),
-  status: driverStatus,
-  suspended: z.boolean(),
-  /** Null unless they are suspended, and for a suspension from before reasons were kept. */
-  suspension: sanction.nullable(),
-  barredBy: driverBar.nullable(),
-  ratingAvg: z.number().nullable(),
-  hasPortrait: z.boolean(),
-  portraitVersion: application.shape.portraitVersion,
-  /** A new portrait counts as one. */
-  pendingDocuments: z.int(),
-  submittedAt: instant.nullable(),
-});
-export type DeskDriver = z.infer<typeof deskDriver>;
-
-export const deskApplication = deskDriver.extend({
-  ...application.pick({ documents: true, interview: true, testPassed: true, notes: true, portraitReview: true }).shape,
-  /** What stands in the way of approval. */
-  missing: z.array(requirement),
-});
-export type DeskApplication = z.infer<typeof deskApplication>;
 
 export const jobRemedy = z.enum([
   'reassign',
@@ -108,6 +81,8 @@ export const deskJob = deskJobSummary.extend({
   remedies: z.array(jobRemedy),
   /** Whom an agent can contact about it now. */
   contacts: z.array(party),
+  /** A courier is being looked for, so an agent can offer it to one. */
+  waiting: z.boolean(),
 });
 export type DeskJob = z.infer<typeof deskJob>;
 
@@ -154,56 +129,17 @@ export type FoundAccount = z.infer<typeof foundAccount>;
 export const caseFilter = z.enum(['all', 'ratings', 'tickets', 'closed']);
 export type CaseFilter = z.infer<typeof caseFilter>;
 
-export const driverFilter = z.enum(['waiting', 'approved', 'suspended', 'rejected']);
-export type DriverFilter = z.infer<typeof driverFilter>;
-
 export const deskCounts = z.object({ escalations: z.int(), applications: z.int(), jobs: z.int() });
 export type DeskCounts = z.infer<typeof deskCounts>;
-
-export const documentReview = z.object({
-  verdict: z.enum(['ok', 'rejected']),
-  note: note.default(''),
-  /** Corrections, read from the document itself. */
-  expiresOn: calendarDate.optional(),
-  plate: typedPlate.optional(),
-});
-export type DocumentReview = z.infer<typeof documentReview>;
-
-/** `version` is the `portraitVersion` that the agent looked at. */
-const portraitVerdict = documentReview.pick({ verdict: true, note: true }).extend({ version: text(40) });
-export type PortraitVerdict = z.infer<typeof portraitVerdict>;
-
-/** In the city's time. */
-export const interviewInput = z.object({
-  date: calendarDate,
-  time: z.iso.time({ precision: -1 }),
-  place: text(200).default(''),
-});
-export type InterviewInput = z.infer<typeof interviewInput>;
-
-export const decisionInput = z.object({ decision: z.enum(['approved', 'rejected']), notes: note.default('') });
-export type DecisionInput = z.infer<typeof decisionInput>;
 
 export const phoneInput = z.object({ phone: typedPhone });
 
 /** `firstName` is given to an account that has none yet. */
 export const agentInput = phoneInput.extend({ firstName: text(40).min(1) });
 
-const search = paging.extend({ q: text(limits.searchLength).default('') });
-
-const queuePaging = paging.extend({
-  cursor: z
-    .string()
-    .regex(/^\d{1,16}_\d{1,16}$/)
-    .optional(),
-});
-const queueSearch = search.extend(queuePaging.shape);
-const asAgent = { roles: ['agent'] } as const;
 const onCase = { ...asAgent, params: byId, response: deskCase } as const;
 const onJob = { ...asAgent, params: byId, response: deskJob } as const;
-const onDriver = { ...asAgent, params: byId, response: deskApplication } as const;
 const onNumber = { ...asAgent, body: phoneInput, response: foundAccount } as const;
-const photo = { ...asAgent, params: byId, response: 'image/webp' } as const;
 
 export const deskRoutes = {
   'GET /desk/counts': { ...asAgent, summary: 'How much waits in each queue', response: deskCounts },
@@ -243,8 +179,9 @@ export const deskRoutes = {
 
   'GET /desk/jobs': {
     ...asAgent,
-    summary: 'The jobs that need an agent: running ones first, the oldest leading',
-    query: queuePaging,
+    summary:
+      'The jobs that need an agent: running ones first, the oldest leading. With `q`, any job that has that code.',
+    query: queueSearch,
     response: listOf(deskJobSummary),
   },
   'GET /desk/jobs/:id': { ...onJob, summary: 'A job, with its timeline' },
@@ -265,45 +202,6 @@ export const deskRoutes = {
     summary: 'Reassign, cancel or refund a job, correct its cash, approve or waive its extra fare, or mark it as seen',
     body: remedyInput,
   },
-
-  'GET /desk/drivers': {
-    ...asAgent,
-    summary:
-      'Applications that wait (replaced documents too), longest waiting first, or decided ones. `q` is a first name or a plate.',
-    query: queueSearch.extend({ filter: driverFilter.default('waiting') }),
-    response: listOf(deskDriver),
-  },
-  'GET /desk/drivers/:id': { ...onDriver, summary: 'An application, with the state of its documents' },
-  'GET /desk/drivers/:id/portrait': { ...photo, summary: "An applicant's portrait" },
-  'GET /desk/documents/:id/photo': { ...photo, summary: 'A document. Each look is recorded.' },
-  'POST /desk/documents/:id/review': {
-    ...onDriver,
-    summary: 'Approve a document, or reject it with a `note`',
-    body: documentReview,
-  },
-  'POST /desk/drivers/:id/portrait/review': {
-    ...onDriver,
-    summary: 'Approve the newest portrait, or reject it with a `note`',
-    body: portraitVerdict,
-  },
-  'POST /desk/drivers/:id/interview': { ...onDriver, summary: 'Set or move the interview', body: interviewInput },
-  'POST /desk/drivers/:id/interview-passed': { ...onDriver, summary: 'Move on to the riding test' },
-  'POST /desk/drivers/:id/test': {
-    ...onDriver,
-    summary: 'Record the riding test, which may be taken again',
-    body: z.object({ passed: z.boolean() }),
-  },
-  'POST /desk/drivers/:id/decision': {
-    ...onDriver,
-    summary: 'Approve, or reject with `notes`. A refused approval names what is `missing`.',
-    body: decisionInput,
-  },
-  'POST /desk/drivers/:id/suspend': {
-    ...onDriver,
-    summary: 'Stop offers at once; a running job comes to the agents',
-    body: reasonInput,
-  },
-  'POST /desk/drivers/:id/lift': { ...onDriver, summary: 'Lift a suspension' },
 
   'POST /desk/accounts/find': {
     ...onNumber,

@@ -6,6 +6,7 @@ import { pricedBasket } from './basket';
 import { callProblems } from './calls';
 import { chatProblems } from './chat';
 import { deskProblems } from './desk';
+import { cityProblems } from './desk-city';
 import { drivingProblems } from './driving';
 import { feedbackProblems } from './feedback';
 import { geoProblems } from './geo';
@@ -40,6 +41,7 @@ export const problemStatuses = {
   ...orderProblems,
   ...rideProblems,
   ...deskProblems,
+  ...cityProblems,
   ...privacyProblems,
 };
 export type ProblemCode = keyof typeof problemStatuses;

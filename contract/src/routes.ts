@@ -8,6 +8,7 @@ import { chatRoutes } from './chat';
 import { demoRoutes } from './demo';
 import { deskRoutes } from './desk';
 import { cityRoutes } from './desk-city';
+import { deskDriverRoutes } from './desk-drivers';
 import { deskRestaurantRoutes } from './desk-restaurants';
 import { drivingRoutes } from './driving';
 import { feedbackRoutes } from './feedback';
@@ -44,6 +45,7 @@ export const routes = {
   ...rideRoutes,
   ...attemptRoutes,
   ...deskRoutes,
+  ...deskDriverRoutes,
   ...cityRoutes,
   ...deskRestaurantRoutes,
   ...privacyRoutes,

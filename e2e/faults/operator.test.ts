@@ -143,6 +143,15 @@ test('from an empty database to a delivered order, a backup and a restore, as th
   const receipt = { status: 'delivered', paymentStatus: 'paid', address: { text: address.text } };
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject(receipt);
 
+  for (const [kind, transfer] of [
+    ['driver', { kind: 'hand_in', amountKurus: 14_000 }],
+    ['restaurant', { kind: 'payout', amountKurus: 14_000 }],
+  ] as const) {
+    const [account] = (await agent.call('GET /desk/ledger/accounts', { query: { kind } })).items;
+    await agent.call('POST /desk/ledger/accounts/:id/transfers', { params: account, body: transfer });
+    expect((await agent.call('GET /desk/ledger/accounts/:id', { params: account })).balanceKurus).toBe(0);
+  }
+
   const metrics = await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
   expect(metrics).toContain('moto_request_seconds_count{method="POST",route="/orders",status="201"} 1');
   expect(await service.stop()).toBe(0);

@@ -54,7 +54,7 @@ export function SideBar(): ReactNode {
   return (
     <View role="navigation" className="w-[220px]" style={{ paddingTop: top, paddingBottom: bottom }}>
       <NightGradient />
-      <ScrollView contentContainerClassName="grow gap-1 px-3 py-5">
+      <ScrollView contentContainerClassName="px-3 pt-5">
         <View className="flex-row flex-wrap items-baseline gap-x-2 px-4 pb-4">
           <Text variant="title" color="brand" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {serviceName}
@@ -71,25 +71,24 @@ export function SideBar(): ReactNode {
         {toolsFor(manager).map(({ screen, icon }) => (
           <SideRow key={screen} screen={screen} icon={icon} />
         ))}
-        <View className="grow" />
-        <Touchable
-          role="button"
-          aria-label={t('common.menu')}
-          onPress={openDrawer}
-          className="flex-row items-center gap-3 px-2 active:opacity-60"
-        >
-          <Avatar name={firstName} size={44} />
-          <View className="flex-1">
-            <Text variant="smallStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-              {firstName}
-            </Text>
-            <Text variant="caption" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-              {t(manager ? 'agent.team.manager' : 'agent.role.agent')}
-            </Text>
-          </View>
-          <Icon name="menu" color="white" />
-        </Touchable>
       </ScrollView>
+      <Touchable
+        role="button"
+        aria-label={t('common.menu')}
+        onPress={openDrawer}
+        className="flex-row items-center gap-3 px-5 pb-5 pt-2 active:opacity-60"
+      >
+        <Avatar name={firstName} size={44} />
+        <View className="flex-1">
+          <Text variant="smallStrong" color="white" numberOfLines={1} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {firstName}
+          </Text>
+          <Text variant="caption" color="night-text" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {t(manager ? 'agent.team.manager' : 'agent.role.agent')}
+          </Text>
+        </View>
+        <Icon name="menu" color="white" />
+      </Touchable>
     </View>
   );
 }

@@ -111,6 +111,7 @@ export const en = {
   problems: {
     reason_needed: 'Write the reason first.',
     plate_taken: 'Another working driver has this plate. Find them by it under Drivers.',
+    courier_unavailable: 'That courier can’t take it now. Choose another.',
     portrait_changed: 'The portrait has changed. Look at the new one first.',
     unseen_message: 'They have written again. Read it before you close the case.',
     case_has_job: 'This case came with its job, which can’t be changed.',
@@ -227,6 +228,7 @@ export const tr: typeof en = {
   problems: {
     reason_needed: 'Önce gerekçeyi yazın.',
     plate_taken: 'Bu plaka çalışan başka bir sürücüde kayıtlı. Onaylı listesinde plakayla arayın.',
+    courier_unavailable: 'Bu kurye şu anda alamıyor. Başka birini seçin.',
     portrait_changed: 'Fotoğraf değişti. Önce yenisine bakın.',
     unseen_message: 'Yeni bir mesaj geldi. Kaydı kapatmadan önce okuyun.',
     case_has_job: 'Bu kayıt işiyle birlikte açıldı; iş değiştirilemez.',

@@ -89,3 +89,12 @@ test('customers see a new portrait only once an agent accepts it, and never a re
   expect((await customer.call('GET /rides/:id', { params: ride })).driver.photoUrl).toBeNull();
   expect(await server.s.db.$count(pictures)).toBe(0);
 });
+
+test('a portrait that waits for review is exported, and erased with the account', async () => {
+  const server = await startServer();
+  const driver = await server.driver();
+  await driver.call('POST /application/portrait', { file: await documentFile() });
+  expect((await driver.call('GET /me/export')).driving?.photos).toHaveLength(2);
+  await driver.call('DELETE /me');
+  expect(await server.s.db.$count(pictures)).toBe(0);
+});

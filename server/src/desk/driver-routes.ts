@@ -1,4 +1,4 @@
-import type { DeskApplication } from '@moto/contract/desk';
+import type { DeskApplication } from '@moto/contract/desk-drivers';
 import type { AgentAction } from '@moto/contract/desk-record';
 import type { DispatchServices } from '../dispatch/services';
 import { findFile, lockFile, newestPortraitId, requireStatus, type DriverFile } from '../drivers/application/file';

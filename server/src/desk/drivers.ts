@@ -1,5 +1,5 @@
 import type { List } from '@moto/contract/common';
-import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk';
+import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk-drivers';
 import { fold } from '@moto/contract/folding';
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { sanctionsOf } from '../accounts/sanctions';

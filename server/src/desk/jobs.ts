@@ -1,8 +1,9 @@
 import type { List } from '@moto/contract/common';
 import type { DeskJob, DeskJobSummary } from '@moto/contract/desk';
 import { unrefundedLines } from '@moto/contract/pricing';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
+import { searchOf } from '../dispatch/search';
 import { hasUnseenAlert, openAlertsOf } from '../jobs/alerts';
 import { eventsOfJob, timelineOf } from '../jobs/events';
 import { jobs, type Alert, type Job } from '../jobs/tables';
@@ -15,6 +16,7 @@ import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { loadRide } from '../rides/queries';
 import { tripOf } from '../support/views';
+import { readCode } from './codes';
 import { contactsOf } from './contacts';
 import { driverSummary } from './drivers';
 import { jobOfOthers } from './impartiality';
@@ -41,7 +43,12 @@ export function stuckJobsFor(agentId: string): SQL | undefined {
   return and(hasUnseenAlert, jobOfOthers(agentId));
 }
 
-export async function jobQueue(s: Platform, agentId: string, page: Page): Promise<List<DeskJobSummary>> {
+export async function jobQueue(
+  s: Platform,
+  agentId: string,
+  page: Page & { q: string },
+): Promise<List<DeskJobSummary>> {
+  const wanted = page.q ? and(eq(jobs.code, readCode(page.q)), jobOfOthers(agentId)) : stuckJobsFor(agentId);
   const { fields, afterCursor, order } = queueOrder(
     jobs,
     sql`case when ${jobs.endedAt} is null then ${jobs.createdAt} end`,
@@ -50,7 +57,7 @@ export async function jobQueue(s: Platform, agentId: string, page: Page): Promis
   const places = await s.db
     .select({ ...fields, job: jobs })
     .from(jobs)
-    .where(and(stuckJobsFor(agentId), afterCursor))
+    .where(and(wanted, afterCursor))
     .orderBy(order)
     .limit(page.limit + 1);
   const items = await Promise.all(places.map(async ({ job }) => summaryOf(job, await openAlertsOf(s, job))));
@@ -101,6 +108,7 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
     driver: await driverSummary(s, driverInQuestion(job, open)),
     paymentStatus: paymentStatusOf(payments),
     released: payments.every(isGivenBack),
+    waiting: (await searchOf(s, job.id)) !== undefined,
     contacts: await contactsOf(s, job),
     remedies: await remediesOffered(s, money, particulars.meteredKurus, open),
   };

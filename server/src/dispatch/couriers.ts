@@ -34,17 +34,28 @@ async function underCashCeiling(s: TariffServices): Promise<SQL> {
   return lte(balanceOf('driver', sql`drivers.user_id`), (await currentTariff(s)).driverCashCeilingKurus);
 }
 
-export async function mayTake(s: TariffServices, driverId: string, job: Job): Promise<boolean> {
+async function allowedOn(s: TariffServices, job: Job): Promise<SQL | undefined> {
   const customerId = orNotFound(job.customerId);
-  const allowed = and(
-    eq(drivers.userId, driverId),
+  return and(
     sql`${drivers.online}`,
     ne(drivers.userId, customerId),
     isNull(barOnDriver(s.clock.now())),
-    noRowIn(driverBlocks, and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, driverId))),
+    noRowIn(driverBlocks, and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, drivers.userId))),
     job.paysCash ? await underCashCeiling(s) : undefined,
   );
-  return (await s.db.$count(drivers, allowed)) > 0;
+}
+
+export async function mayTake(s: TariffServices, driverId: string, job: Job): Promise<boolean> {
+  return (await s.db.$count(drivers, and(eq(drivers.userId, driverId), await allowedOn(s, job)))) > 0;
+}
+
+/** Every driver of whom `mayTake` is true. */
+export async function driverIdsAllowedOn(s: TariffServices, job: Job): Promise<string[]> {
+  const rows = await s.db
+    .select({ id: drivers.userId })
+    .from(drivers)
+    .where(await allowedOn(s, job));
+  return rows.map(({ id }) => id);
 }
 
 /** Whether any driver is at work within reach of a place, however busy. It takes no account of who is asking. */

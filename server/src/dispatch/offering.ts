@@ -13,7 +13,7 @@ import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { after } from '../platform/clock';
 import { publish } from '../platform/events';
 import { transact } from '../platform/platform';
-import { availableCouriers, mayTake } from './couriers';
+import { availableCouriers, driverIdsAllowedOn, mayTake } from './couriers';
 import { disengage, engagementBy } from './engagements';
 import { currentPace } from './pace';
 import { planOfferTo, type Courier, type PlannedOffer } from './planning/plan';
@@ -118,4 +118,12 @@ export async function offerToDriver(tx: OfferServices, job: Job, driverId: strin
   if (!planned) return false;
   await disengage(tx, job.id);
   return makeOffer(tx, planned, await measureOffer(tx, job, courier, planned));
+}
+
+/** The couriers whom `offerToDriver` would accept for this job. */
+export async function couriersAbleToTake(s: DispatchServices, job: Job): Promise<Courier[]> {
+  if (!(await searchOf(s, job.id))) return [];
+  const couriers = await availableCouriers(s, await driverIdsAllowedOn(s, job));
+  const [waiting, pace] = [plannedJob(s, job), await currentPace(s)];
+  return couriers.filter((courier) => planOfferTo(courier, waiting, +s.clock.now(), pace));
 }

@@ -5,7 +5,7 @@ import type { PersonalData } from '../platform/personal-data';
 import { deletePictures, readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
 import { discardDocuments, purgeCriminalRecordScans } from './application/documents';
-import { applicationView, findFile } from './application/file';
+import { applicationView, findFile, type DriverFile } from './application/file';
 import { applications, driverDocuments } from './application/tables';
 import { forgetHiddenAreas } from './marker';
 import { drivers, hiddenAreas } from './tables';
@@ -20,6 +20,10 @@ async function forgetLastPositions({ db, clock }: Platform): Promise<void> {
     .where(and(isNotNull(drivers.lastLat), lte(drivers.lastSeenAt, after(clock.now(), -POSITIONS_KEPT_MS))));
 }
 
+function portraitIdsOf({ driver, application }: DriverFile): string[] {
+  return [driver.portraitId, application.pendingPortraitId].filter((id) => id !== null);
+}
+
 export const driversData: PersonalData = {
   tables: [
     { table: drivers, exported: 'driving', erased: 'cascade', aged: 'expire' },
@@ -31,7 +35,8 @@ export const driversData: PersonalData = {
     const file = await findFile(s, userId);
     if (!file) return { driving: null };
     const photos = [];
-    for (const { id, pictureId } of [{ id: 'portrait', pictureId: file.driver.portraitId }, ...file.documents]) {
+    const portraits = portraitIdsOf(file).map((pictureId) => ({ id: 'portrait', pictureId }));
+    for (const { id, pictureId } of [...portraits, ...file.documents]) {
       const webp = pictureId && (await readPicture(s, pictureId));
       if (webp) photos.push({ of: id, dataUrl: `data:image/webp;base64,${webp.toString('base64')}` });
     }
@@ -43,7 +48,7 @@ export const driversData: PersonalData = {
     const file = await findFile(tx, userId);
     if (!file) return;
     await discardDocuments(tx, file.documents);
-    if (file.driver.portraitId) await deletePictures(tx, [file.driver.portraitId]);
+    await deletePictures(tx, portraitIdsOf(file));
   },
   expire: {
     everyMs: HOUR,

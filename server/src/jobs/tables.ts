@@ -87,6 +87,8 @@ export const jobs = pgTable(
       index().on(table.restaurantId, table.seq),
       index().on(table.driverId, table.endedAt),
       index().on(table.restaurantId, table.endedAt),
+      index().on(table.code, table.seq),
+      index('running_jobs').on(table.seq).where(running),
       index('running_jobs_by_customer').on(table.customerId).where(running),
       uniqueIndex('one_running_ride_per_driver')
         .on(table.driverId)

@@ -1,4 +1,4 @@
-import type { DeskDriver } from '@moto/contract/desk';
+import type { DeskDriver } from '@moto/contract/desk-drivers';
 import type { DriverStatus } from '@moto/contract/driving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

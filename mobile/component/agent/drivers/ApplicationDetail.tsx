@@ -1,4 +1,4 @@
-import type { DeskApplication } from '@moto/contract/desk';
+import type { DeskApplication } from '@moto/contract/desk-drivers';
 import { documentType } from '@moto/contract/driving';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

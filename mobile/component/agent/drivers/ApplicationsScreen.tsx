@@ -1,4 +1,4 @@
-import { driverFilter } from '@moto/contract/desk';
+import { driverFilter } from '@moto/contract/desk-drivers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskDrivers } from '../queries';

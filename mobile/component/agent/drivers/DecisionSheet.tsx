@@ -1,4 +1,4 @@
-import { decisionInput, type DeskApplication } from '@moto/contract/desk';
+import { decisionInput, type DeskApplication } from '@moto/contract/desk-drivers';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

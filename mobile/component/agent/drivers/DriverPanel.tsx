@@ -1,4 +1,4 @@
-import type { DeskDriver } from '@moto/contract/desk';
+import type { DeskDriver } from '@moto/contract/desk-drivers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, confirm, ListRow, NumberPlate } from '@/component/common';

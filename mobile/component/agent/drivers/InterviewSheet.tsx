@@ -1,4 +1,4 @@
-import { interviewInput, type DeskApplication } from '@moto/contract/desk';
+import { interviewInput, type DeskApplication } from '@moto/contract/desk-drivers';
 import { policy } from '@moto/contract/policy';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { documentReview, type DeskApplication } from '@moto/contract/desk';
+import { documentReview, type DeskApplication } from '@moto/contract/desk-drivers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/component/common';

@@ -1,5 +1,5 @@
 import type { DriverDocument } from '@moto/contract/applications';
-import { documentReview, type DeskApplication, type DocumentReview } from '@moto/contract/desk';
+import { documentReview, type DeskApplication, type DocumentReview } from '@moto/contract/desk-drivers';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/component/common';
 import { formatTime } from '@/utils/format';
+import { OfferButton } from '../city/OfferButton';
 import { DetailPane } from '../DetailPane';
 import { DriverPanel } from '../drivers/DriverPanel';
 import { DriverSeal } from '../privacy/DriverSeal';
@@ -29,6 +30,7 @@ export function JobDetail({ id }: { id: string }): ReactNode {
             />
           ))}
           <JobFacts job={job} />
+          {job.waiting && <OfferButton jobId={job.id} />}
           <Contacts job={job} />
           <Remedies job={job} />
           <CustomerPanel job={job} />

@@ -1,6 +1,6 @@
 export const en = {
   search: 'Job code',
-  filter: { newest: 'Newest', oldest: 'Longest running', waiting: 'No courier' },
+  filter: { newest: 'Newest', oldest: 'Oldest', waiting: 'No courier' },
   empty: 'No jobs here now',
   emptyBody: 'Orders and rides show as they come in. Type a code to find an earlier one.',
   count: { running: 'Running jobs', waiting: 'Need a courier', free: 'Couriers free', busy: 'Couriers busy' },
@@ -9,6 +9,9 @@ export const en = {
   stale: 'Not up to date. Trying again.',
   backToMap: 'Back to the map',
   needsCourier: 'Waiting for a courier',
+  offer: 'Offer to a courier',
+  offered: 'Offered. The courier can still decline.',
+  noCandidates: 'No other courier can take it now',
   notAnswering: 'Not answering',
   ordersWaiting_one: 'One order is waiting',
   ordersWaiting_other: '{{count}} orders are waiting',
@@ -25,7 +28,7 @@ export const en = {
 
 export const tr: typeof en = {
   search: 'İş kodu',
-  filter: { newest: 'En yeni', oldest: 'En uzun süren', waiting: 'Kuryesiz' },
+  filter: { newest: 'En yeni', oldest: 'En eski', waiting: 'Kuryesiz' },
   empty: 'Şu anda burada iş yok',
   emptyBody: 'Sipariş ve yolculuklar geldikçe görünür. Eski bir işi bulmak için kodunu yazın.',
   count: { running: 'Süren iş', waiting: 'Kurye bekleyen', free: 'Boşta kurye', busy: 'Meşgul kurye' },
@@ -34,6 +37,9 @@ export const tr: typeof en = {
   stale: 'Güncel değil. Yeniden deneniyor.',
   backToMap: 'Haritaya dön',
   needsCourier: 'Kurye bekliyor',
+  offer: 'Bir kuryeye öner',
+  offered: 'Teklif gönderildi. Kurye reddedebilir.',
+  noCandidates: 'Şu anda alabilecek başka kurye yok',
   notAnswering: 'Yanıt vermeyenler',
   ordersWaiting_one: 'Bir sipariş bekliyor',
   ordersWaiting_other: '{{count}} sipariş bekliyor',

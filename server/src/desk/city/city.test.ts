@@ -2,7 +2,7 @@ import { metresBetween, snappedToGrid } from '@moto/contract/geometry';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { payments } from '../../payments/tables';
-import { orderUpTo, placeOrder, rideUpTo } from '../../testing/journeys';
+import { offerTo, orderUpTo, placeOrder, rideUpTo } from '../../testing/journeys';
 import { near, startServer } from '../../testing/server';
 import { refusal } from '../../testing/user';
 import { addAgent } from '../accounts';
@@ -25,9 +25,12 @@ test("the running jobs are listed either way round, and any job is found by its 
   expect(await list({ q: `# ${delivered.code.toLowerCase()}`, filter: 'waiting' })).toContain(delivered.id);
   expect(await list({ q: placed.code.slice(0, 3) })).toContain(placed.id);
   expect(await list({ q: 'A1A1' })).toEqual([]);
+  const byCode = { query: { q: delivered.code.toLowerCase() } };
+  expect((await agent.call('GET /desk/jobs', byCode)).items).toMatchObject([{ id: delivered.id }]);
 
   await addAgent(server.s, delivered.customer.phone);
   expect(await list({}, delivered.customer)).toEqual([ride.id, carried.id]);
+  expect((await delivered.customer.call('GET /desk/jobs', byCode)).items).toEqual([]);
 });
 
 test('couriers are counted on the coarse grid, and a free one who has gone silent is left out', async () => {
@@ -87,4 +90,39 @@ test('a pause refuses new orders and rides before any payment, and lets the runn
 
   expect(await manager.call('DELETE /desk/pause')).toEqual({ pause: null });
   await placeOrder(customer, partner);
+});
+
+test('a waiting job goes to the courier whom an agent chooses, but never to one who is blocked or suspended', async () => {
+  const server = await startServer();
+  const agent = await server.agent({ manager: false });
+  const { id: rated, customer, driver: blocked } = await rideUpTo(server, 'completed');
+  await customer.call('POST /ratings', { body: { jobId: rated, stars: 1, blockDriver: true } });
+  const nearest = await server.driver({ at: near(300), firstName: 'Yakın' });
+  const far = await server.driver({ at: near(7000), firstName: 'Uzak' });
+  await server.driver({ at: near(100), firstName: 'Askıda' });
+  const files = (await agent.call('GET /desk/drivers', { query: { filter: 'approved' } })).items;
+  const fileOf = (name: string) => files.find(({ firstName }) => firstName === name)!;
+  await agent.call('POST /desk/drivers/:id/suspend', { params: fileOf('Askıda'), body: { reason: 'Kask yok' } });
+  const { params } = await rideUpTo(server, 'searching', { customer, driver: nearest });
+  await server.advance();
+  expect(await offerTo(nearest)).not.toBeNull();
+
+  expect((await agent.call('GET /desk/jobs/:id/couriers', { params })).items).toMatchObject([
+    { id: fileOf('Uzak').id, busy: false },
+  ]);
+  const offer = (name: string) =>
+    agent.call('POST /desk/jobs/:id/offer', { params, body: { courierId: fileOf(name).id } });
+  for (const name of ['Emre', 'Askıda']) expect((await refusal(offer(name))).code).toBe('courier_unavailable');
+  await offer('Uzak');
+  const chosen = await offerTo(far);
+  await offer('Uzak');
+  await server.advance();
+  expect(await Promise.all([far, nearest, blocked].map(offerTo))).toEqual([chosen, null, null]);
+
+  await far.call('POST /driver/offers/:id/accept', { params: chosen! });
+  expect(await agent.call('GET /desk/jobs/:id', { params })).toMatchObject({
+    waiting: false,
+    driver: { firstName: 'Uzak' },
+  });
+  expect((await refusal(offer('Yakın'))).code).toBe('wrong_step');
 });

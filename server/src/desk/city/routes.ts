@@ -1,13 +1,18 @@
-import type { DispatchServices } from '../../dispatch/services';
+import type { OfferServices } from '../../dispatch/offering';
+import { findJob } from '../../jobs/jobs';
 import type { Host } from '../../platform/host';
+import { wholeList } from '../../platform/paging';
 import { transact } from '../../platform/platform';
+import { orNotFound } from '../../platform/problem';
 import { pauseService, pauseState, resumeService } from '../../tariff/pause';
+import { partiesOf, requireOutsider } from '../impartiality';
 import { record } from '../record';
 import { couriersNow } from './couriers';
 import { cityJobs, countJobs } from './jobs';
+import { candidatesFor, offerJob } from './offers';
 import { restaurantsNotAnswering } from './restaurants';
 
-export function registerCity({ api }: Host, s: DispatchServices): void {
+export function registerCity({ api }: Host, s: OfferServices): void {
   api.route('GET /desk/city', async ({ caller }) => {
     const [jobs, couriers, notAnswering] = await Promise.all([
       countJobs(s),
@@ -17,6 +22,16 @@ export function registerCity({ api }: Host, s: DispatchServices): void {
     return { jobs, couriers, notAnswering };
   });
   api.route('GET /desk/city/jobs', ({ caller, query }) => cityJobs(s, caller.id, query));
+
+  api.route('GET /desk/jobs/:id/couriers', async ({ caller, params }) => {
+    const job = orNotFound(await findJob(s, params.id));
+    requireOutsider(caller.id, ...partiesOf(job));
+    return wholeList(await candidatesFor(s, job));
+  });
+  api.route('POST /desk/jobs/:id/offer', async ({ caller, params, body }) => {
+    await offerJob(s, caller.id, params.id, body.courierId);
+    return {};
+  });
 
   api.route('PUT /desk/pause', ({ caller, body }) =>
     transact(s, async (tx) => {

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import type { DecisionInput, DocumentReview, InterviewInput, PortraitVerdict } from '@moto/contract/desk';
+import type { DecisionInput, DocumentReview, InterviewInput, PortraitVerdict } from '@moto/contract/desk-drivers';
 import { policy } from '@moto/contract/policy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';

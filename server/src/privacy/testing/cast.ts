@@ -88,7 +88,8 @@ export async function assembleCast(server: TestServer) {
     branchStaff: await partner('branchStaff', 'Deneme Dürüm Şube'),
     /** Sees the order as one of the partner's staff, and is then removed. Still has a restaurant of their own. */
     removedMember: await partner('removedMember', 'Ayrılanın Yeri'),
-    otherAgent: await person('otherAgent', (fields) => server.agent(fields)),
+    /** Not a manager. */
+    otherAgent: await person('otherAgent', (fields) => server.agent({ ...fields, manager: false })),
   };
   const strangersIds = new Set([...(await idsByTable(server.s)).values()].flat());
   const firstCustomer = await customer('customer', -211);
