@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@moto/contract/policy';
+import { HOUR, MINUTE } from '@moto/contract/policy';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
@@ -35,7 +35,7 @@ async function twoDays() {
   return { server, manager, partner, customer, driver, first, codes, accountOfKind };
 }
 
-test('statements, the board and History count days from 05:00, with each deduction on its own line', async () => {
+test('statements, the board, Driver home and History count days from 05:00, with each deduction on its own line', async () => {
   const { server, manager, partner, customer, driver, codes } = await twoDays();
   expect(await partner.call('GET /partner/statement', { query: tuesday })).toEqual({
     ...tuesday,
@@ -53,6 +53,7 @@ test('statements, the board and History count days from 05:00, with each deducti
     closingKurus: 63_000,
   });
   expect((await partner.call('GET /partner/board')).today).toMatchObject({ delivered: 1, salesKurus: 24_000 });
+  expect((await driver.call('GET /driver/me')).today).toMatchObject({ deliveries: 1, earningsKurus: 1500 });
   const drivers = await driver.call('GET /driver/statement', { query: week });
   expect([amounts(drivers), drivers.balanceKurus]).toEqual([{ courier_pay: 4500, cash: -25_500 }, -21_000]);
 
@@ -90,8 +91,10 @@ test('a week is settled by a hand-in and a payout; a repeat adds nothing, and a 
   for (let taps = 0; taps < 2; taps++)
     await manager.call('POST /desk/ledger/transfers/:id/reverse', { params: mistake });
   await record(restaurant, 'payout', 63_000);
-  await Promise.all([1, 2].map(() => record(courier, 'hand_in', 21_000, 'one tap')));
-  expect((await refusal(record(courier, 'hand_in', 21_000))).code).toBe('transfer_repeated');
+  await manager.call('POST /desk/ledger/transfers/:id/reverse', { params: await record(courier, 'hand_in', 500) });
+  for (const kurus of [500, 10_000]) await record(courier, 'hand_in', kurus);
+  await Promise.all([1, 2].map(() => record(courier, 'hand_in', 10_500, 'one tap')));
+  expect((await refusal(record(courier, 'hand_in', 10_000))).code).toBe('transfer_repeated');
 
   const { items } = await partner.call('GET /partner/statement/entries');
   expect(items.map(({ reversible }) => reversible)).toEqual([true, false, false, false]);

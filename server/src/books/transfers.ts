@@ -1,6 +1,6 @@
 import type { Transfer } from '@moto/contract/ledger';
 import { MINUTE } from '@moto/contract/policy';
-import { and, eq, gt, gte, isNull, sum } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, sum } from 'drizzle-orm';
 import { lockAccountKeys, serviceAccount } from '../ledger/accounts';
 import { post, postedBy, reversed } from '../ledger/post';
 import { ledgerEntries, ledgerPostings, type LedgerAccount } from '../ledger/tables';
@@ -15,7 +15,8 @@ const REPEAT_WITHIN_MS = 5 * MINUTE;
 
 type Account = Omit<LedgerAccount, 'balanceKurus'>;
 
-async function postedLately(s: Platform, account: Account, line: Transfer['kind']): Promise<number> {
+/** One that has been undone does not count, since its reversal cancels it in the sum. */
+async function postedLately(s: Platform, account: Account, line: Transfer['kind'], kurus: number): Promise<boolean> {
   const since = after(s.clock.now(), -REPEAT_WITHIN_MS);
   const [lately] = await s.db
     .select({ amountKurus: sum(ledgerPostings.amountKurus).mapWith(Number) })
@@ -26,10 +27,11 @@ async function postedLately(s: Platform, account: Account, line: Transfer['kind'
         eq(ledgerPostings.accountId, account.id),
         gte(ledgerPostings.day, businessDate(since)),
         eq(ledgerPostings.line, line),
+        inArray(ledgerPostings.amountKurus, [kurus, -kurus]),
         gt(ledgerEntries.at, since),
       ),
     );
-  return lately?.amountKurus ?? 0;
+  return lately?.amountKurus === kurus;
 }
 
 export async function recordTransfer(
@@ -42,7 +44,7 @@ export async function recordTransfer(
   const amountKurus = line === 'payout' ? transfer.amountKurus : -transfer.amountKurus;
   await lockAccountKeys(tx);
   const account = await accountById(tx, accountId);
-  if ((await postedLately(tx, account, line)) === amountKurus) throw new Problem('transfer_repeated');
+  if (await postedLately(tx, account, line, amountKurus)) throw new Problem('transfer_repeated');
   await post(tx, { id }, [
     { account, line, amountKurus },
     { account: serviceAccount('till', id), line, amountKurus: -amountKurus },

@@ -9,7 +9,7 @@ import { jobs } from '../jobs/tables';
 import { earnedKurus } from '../payments/amounts';
 import { payments } from '../payments/tables';
 import { isoOrNull } from '../platform/clock';
-import { startOfCityDay } from '../platform/local-time';
+import { businessDate, startOfBusinessDay } from '../platform/local-time';
 import { pageOf, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { offerHeldBy } from './engagements';
@@ -48,7 +48,7 @@ async function earningsToday(s: Platform, driverId: string): Promise<DriverHome[
     })
     .from(jobs)
     .innerJoin(payments, and(eq(payments.jobId, jobs.id), eq(payments.part, 0)))
-    .where(and(eq(jobs.driverId, driverId), gte(endedAt, startOfCityDay(s.clock.now()))));
+    .where(and(eq(jobs.driverId, driverId), gte(endedAt, startOfBusinessDay(businessDate(s.clock.now())))));
   const done = today.filter(({ job }) => job.completed);
   return {
     earningsKurus: today.reduce((total, { job, payment }) => total + earnedKurus(job, [payment]), 0),
