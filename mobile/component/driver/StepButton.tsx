@@ -53,9 +53,8 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
     });
   };
   const take = async (): Promise<void> => {
-    const amountKurus = job.cashToCollectKurus || undefined;
     if ((await isRightBag()) && (await mayTakeItHere()))
-      await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus });
+      await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus: job.cashToCollectKurus });
   };
   const label =
     stage === 'toRestaurant' && hasOtherJobs(stops, job) ? t('driver.run.have', { code }) : t(`driver.step.${stage}`);

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { sandboxHolds } from '../payments/sandbox/tables';
 import { after } from '../platform/clock';
 import { alertsOn } from '../testing/alerts';
-import { destination, offerTo, orderUpTo, rideUpTo, takeOffer } from '../testing/journeys';
+import { expectBooksToBalance } from '../testing/books';
+import { offerTo, orderUpTo, rideUpTo, runOfThree, takeOffer } from '../testing/journeys';
 import { near, spot, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
 
@@ -108,6 +109,41 @@ test('a ride that starts and finishes in a dead zone is finished and charged onc
   expect(await customer.call('GET /rides/:id', { params })).toMatchObject({ status: 'completed', fareKurus, endedAt });
   expect(await server.s.db.select().from(sandboxHolds)).toMatchObject([{ capturedKurus: fareKurus }]);
   expect(await alertsOn(server, id)).toEqual([]);
+});
+
+test('a run that is fetched and delivered in a dead zone is finished and paid once', async () => {
+  const server = await startServer();
+  const { driver, partner, orders } = await runOfThree(server);
+  await driver.moveTo(kitchen);
+  await driver.call('POST /orders/:id/pickup', orders[0]);
+  for (let minutes = 0; minutes < 10; minutes++) await server.advance(MINUTE);
+  const asked = (await partner.call('GET /partner/board')).orders.filter(({ askedIfLeft }) => askedIfLeft);
+  expect(asked.map(({ id }) => id).sort()).toEqual([orders[1].id, orders[2].id].sort());
+
+  for (let tries = 0; tries < 2; tries++) {
+    for (const [index, { params, at }] of orders.entries()) {
+      await driver.call('POST /orders/:id/pickup', { params, body: { ageMs: 9 * MINUTE, fix: kitchen } });
+      await driver.call('POST /orders/:id/deliver', { params, body: { ageMs: (6 - 2 * index) * MINUTE, fix: at } });
+    }
+    await driver.call('POST /jobs/:id/cash-collected', { ...orders[1], body: { amountKurus: 25_500 } });
+    await server.advance();
+  }
+  expect(await driver.call('GET /driver/me')).toMatchObject({ job: null, today: { earningsKurus: 4500 } });
+  for (const { id } of orders) expect(await alertsOn(server, id)).toEqual([]);
+  await expectBooksToBalance(server.s);
+});
+
+test('a ride that followed a delivery counts, though its steps leave the dead zone first', async () => {
+  const server = await startServer();
+  const { driver, params } = await orderUpTo(server, 'picked_up');
+  await driver.moveTo(spot);
+  const ride = await rideUpTo(server, 'assigned', { driver });
+  for (let minutes = 0; minutes < 10; minutes++) await server.advance(MINUTE);
+  await driver.call('POST /rides/:id/arrive', { ...ride, body: { ageMs: 8 * MINUTE } });
+  await driver.call('POST /rides/:id/start', { ...ride, body: { ageMs: 8 * MINUTE } });
+  await driver.call('POST /rides/:id/complete', { ...ride, body: { ageMs: 2 * MINUTE } });
+  await driver.call('POST /orders/:id/deliver', { params, body: { ageMs: 9 * MINUTE } });
+  expect(await driver.call('GET /driver/me')).toMatchObject({ job: null, today: { rides: 1, deliveries: 1 } });
 });
 
 test('the five minutes start at the door or on the tap, and not 280 m away', async () => {

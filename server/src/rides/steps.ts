@@ -38,7 +38,8 @@ export const stepRide = transitionOf('ride', rideRules);
 export function arrive(s: JobServices, id: string, tap: Tap): Promise<Job> {
   return stepRide(s, id, 'arrive', tap, async (tx, job) => {
     // A passenger never shares a run, so a ride that follows a delivery waits for it to end.
-    if ((await runOf(tx, tap.userId)).stops.some(({ jobId }) => jobId !== id)) throw wrongStep(job);
+    const foodAboard = (await runOf(tx, tap.userId)).stops.some(({ jobId }) => jobId !== id);
+    if (foodAboard && isFresh(tx, tap)) throw wrongStep(job);
     const position = await positionAt(tx, tap);
     const { pickup } = tx.cipher.open(job.places);
     if (position && isFresh(tx, position) && isFurtherThan(policy.jobs.atPickupWithinM, position, pickup)) {
