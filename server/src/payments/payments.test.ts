@@ -166,8 +166,9 @@ test('a provider that hangs holds up no offer, and one that is down is named as 
   const cancelled = async () =>
     customer.call('POST /orders/:id/cancel', { params: { id: (await placeOrder(customer, partner)).id } });
   for (let order = 0; order < AT_ONCE; order++) await cancelled();
+  const driver = await server.driver({ at: spot });
   server.app.due.start();
-  const { id, driver } = await rideUpTo(server, 'searching', { customer, cash: true });
+  const { id } = await rideUpTo(server, 'searching', { customer, driver, cash: true });
   await expect
     .poll(() => offerTo(driver))
     .toMatchObject({ jobId: id })
