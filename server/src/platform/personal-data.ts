@@ -50,12 +50,17 @@ export interface PersonalData<Services extends Platform = Platform> {
 
 export const platformData: PersonalData = {
   tables: [
-    { table: installation, personal: false },
+    {
+      table: installation,
+      exported: { never: 'Its only sealed value is a key.' },
+      erased: { never: 'It names nobody.' },
+      aged: 'kept',
+    },
     { table: dueWork, personal: false },
     {
       table: idempotencyKeys,
       exported: { never: 'It holds only keyed hashes and ids.' },
-      erased: { never: 'Its rows cannot be found by user, and last a day.' },
+      erased: { never: 'Its rows cannot be found by user, and last 90 days.' },
       aged: 'expire',
     },
     {

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { refusal } from '../../testing/user';
 import { driverSeals } from '../tables';
-import { handInCash } from '../testing/cash';
 import type { Cast, Person } from '../testing/cast';
 import { checkpoint, openedDump } from '../testing/database';
 import { openTown, playDay } from '../testing/day';
@@ -67,10 +66,10 @@ test('whoever deletes their account leaves no marker outside a driver’s seal, 
   const { server, cast, watch } = town;
   const day = await playDay(town);
   // The sandbox gives everyone the same test card.
-  await cast.otherCustomer.call('DELETE /payment-methods/:id', { params: { id: cast.otherCustomer.cardId } });
+  for (const other of [cast.otherCustomer, cast.staff])
+    await other.call('DELETE /payment-methods/:id', { params: { id: other.cardId } });
   // A ride's track stays for as long as an agent has the job.
   await cast.agent.call('POST /desk/jobs/:id/remedy', { params: { id: day.rideId }, body: { remedy: 'seen' } });
-  await handInCash(server, cast.agent, cast.rider);
   const putBack = await checkpoint(server.s);
 
   for (const name of Object.keys(heldBefore) as (keyof typeof heldBefore)[]) {

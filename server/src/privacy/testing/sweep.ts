@@ -13,6 +13,7 @@ const publicRoutes: Route[] = [
   'GET /restaurants',
   'GET /restaurants/:id',
   'GET /restaurants/:id/delivery',
+  'GET /restaurants/:id/seller',
   'PUT /favourites/:id',
   'GET /menu-photos/:id',
 ];
