@@ -18,6 +18,8 @@ export const drivers = pgTable(
     portraitId: uuid().references(() => pictures.id, { onDelete: 'set null' }),
     /** The published average, which lags the ratings so that no single one can be told. */
     ratingAvg: doublePrecision(),
+    /** They carry one of the operator's card terminals. */
+    hasTerminal: boolean().notNull().default(false),
     online: boolean().notNull().default(false),
     lastLat: doublePrecision(),
     lastLng: doublePrecision(),

@@ -60,12 +60,20 @@ export const jobs = pgTable(
 
     /** What the customer pays. */
     amountKurus: integer().notNull(),
+    /** It is part of the amount, and not of the earnings, which the driver sees before they may know of it. */
+    tipKurus: integer().notNull().default(0),
     earningsKurus: integer().notNull(),
+    /** The driver collects the money. */
     paysCash: boolean().notNull(),
+    /** The customer chose to pay the driver by card. The payment's own kind says how they did pay. */
+    needsTerminal: boolean().notNull().default(false),
     /** The cash that the driver was shown and took, where that is not what was due. */
     cashTakenKurus: integer(),
 
     createdAt: moment().notNull(),
+    /** For an order for later: the start of its slot, and when the kitchen gets it. */
+    deliverAt: moment(),
+    kitchenAt: moment(),
     assignedAt: moment(),
     /** When the food was ready, or is expected to be, given how late this kitchen has lately been. */
     pickupDueAt: moment(),

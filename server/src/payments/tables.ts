@@ -28,13 +28,16 @@ export const paymentMethods = pgTable(
     uniqueIndex('one_cash_method')
       .on(table.userId)
       .where(sql`kind = 'cash'`),
+    uniqueIndex('one_terminal_method')
+      .on(table.userId)
+      .where(sql`kind = 'terminal'`),
   ],
 );
 export type Method = typeof paymentMethods.$inferSelect;
 
 /**
  * A card goes attempted → declined | held → capturing → captured, or from any of those → releasing → released.
- * The two `-ing` states are promises that due work keeps. Cash goes due → collected ⇄ unpaid, or void.
+ * The two `-ing` states are promises that due work keeps. At the door, it goes due → collected ⇄ unpaid, or void.
  */
 export type PaymentState =
   | 'attempted'
