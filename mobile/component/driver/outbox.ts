@@ -5,10 +5,10 @@ import { isRefusal } from '@/services/attempts';
 import { ageOf } from '@/services/clock';
 import { ApiError } from '@/services/errors';
 import { currentFix } from '@/services/location';
+import { storedValue } from '@/services/storedValue';
 import { showError } from '@/services/toast';
 import { postStep, refreshAfterStep, stepRoutes, type StepRoute } from './queries';
 import { saveJobs } from './savedJobs';
-import { storedValue } from './storedValue';
 import { showTooFarFromPickup } from './wording';
 
 type Place = NonNullable<TapBody['fix']>;

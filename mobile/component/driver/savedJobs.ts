@@ -1,8 +1,8 @@
 import type { DriverJob, RunStop } from '@moto/contract/driving';
 import type { CoarsePlace } from '@moto/contract/jobs';
+import { storedValue } from '@/services/storedValue';
 import { useObservable } from '@/utils/observable';
 import { jobsOf, useDriverHome } from './queries';
-import { storedValue } from './storedValue';
 
 /** The driver's running jobs by id, so that a restart with no signal can carry on with them. */
 export const savedJobs = storedValue<Record<string, DriverJob>>('jobs', {});

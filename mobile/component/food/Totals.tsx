@@ -1,18 +1,20 @@
-import type { Totals as Amounts } from '@moto/contract/basket';
+import type { Totals as BasketTotals } from '@moto/contract/basket';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ValueRow } from '@/component/common';
-import { TotalRows } from '@/component/payments/TotalRows';
-import { formatMoney } from '@/utils/format';
+import { AmountRows } from '@/component/payments/AmountRows';
+import { amountLine, totalLines, type AmountLine } from '@/component/payments/bill';
 
-export function Totals({ amounts }: { amounts: Amounts & { creditKurus: number } }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="gap-1.5">
-      <ValueRow label={t('food.subtotal')} value={formatMoney(amounts.subtotalKurus)} />
-      <ValueRow label={t('food.deliveryFee')} value={formatMoney(amounts.deliveryFeeKurus)} />
-      <TotalRows priceKurus={amounts.totalKurus} creditKurus={amounts.creditKurus} />
-    </View>
-  );
+type Amounts = BasketTotals & { creditKurus: number };
+
+/** An order's sums, for Checkout, the receipt and its PDF alike. */
+export function orderAmounts(amounts: Amounts): AmountLine[] {
+  return [
+    amountLine(t('food.subtotal'), amounts.subtotalKurus),
+    amountLine(t('food.deliveryFee'), amounts.deliveryFeeKurus),
+    ...totalLines(amounts.totalKurus, amounts.creditKurus),
+  ];
+}
+
+export function Totals({ amounts }: { amounts: Amounts }): ReactNode {
+  return <AmountRows lines={orderAmounts(amounts)} />;
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen, Text, ValueRow } from '@/component/common';
 import { useOwnRide } from '@/component/jobs/queries';
-import { TotalRows } from '@/component/payments/TotalRows';
+import { AmountRows } from '@/component/payments/AmountRows';
+import { totalLines } from '@/component/payments/bill';
 import { EndRows } from '@/component/rides/EndRows';
 import { endsOf } from '@/component/rides/ends';
 import type { ScreenProps } from '@/services/navigation';
@@ -18,7 +19,7 @@ function Fare({ ride }: { ride: CustomerRide }): ReactNode {
       {ride.fareLines.map(({ name, amountKurus }) => (
         <ValueRow key={name} label={t(`history.fare.${name}`, trip)} value={formatMoney(amountKurus)} />
       ))}
-      <TotalRows priceKurus={ride.fareKurus} creditKurus={ride.creditKurus} />
+      <AmountRows lines={totalLines(ride.fareKurus, ride.creditKurus)} />
       {ride.fareKurus > ride.estimateKurus && (
         <Text variant="small">{t('history.fare.longer', { estimate: formatMoney(ride.estimateKurus) })}</Text>
       )}
