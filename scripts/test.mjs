@@ -33,7 +33,8 @@ const parts = {
   privacy: {
     needs: ['chromium', 'postgresql'],
     built: true,
-    command: 'vitest run privacy feedback text-filter && playwright test privacy feedback',
+    command:
+      'vitest run privacy feedback text-filter && npm test --silent -w mobile -- secrets && playwright test privacy feedback',
   },
 };
 

@@ -9,7 +9,7 @@ export const typedPhone = text(60).min(1);
 
 /** The two joiners stay, since Persian and Indic names need them. */
 const invisible = /(?![\u200c-\u200d])[\p{Default_Ignorable_Code_Point}\u2800]/gu;
-const firstName = text(40)
+export const firstName = text(40)
   .overwrite((typed) => typed.replace(invisible, '').replace(/\s+/g, ' ').trim())
   .regex(/\p{L}/u, 'A name needs at least one letter');
 const typedCode = text(20).min(1);
@@ -91,5 +91,6 @@ export const accountProblems = {
   role_taken: 409,
   number_not_yours: 409,
   number_taken: 409,
+  number_unchanged: 400,
   number_change_waits: 409,
 } as const;

@@ -29,7 +29,7 @@ export const agentAction = z.enum([
   ...(['case.attach', 'job.offer', 'service.pause', 'service.resume'] as const),
   ...(['account.find', 'account.hand_back', 'account.allow_cash'] as const),
   ...(['legal.privacy', 'legal.terms', 'legal.precontract'] as const),
-  ...(['account.move', 'account.stop_move', 'job.unseal'] as const),
+  ...(['account.move', 'account.stop_move', 'job.unseal', 'job.suspend_departed'] as const),
   ...(['account.make_manager', 'account.remove_manager'] as const),
   ...(['account.make_agent', 'account.remove_agent'] as const),
   ...(['restaurant.add', 'restaurant.open', 'restaurant.edit', 'restaurant.commission', 'restaurant.import'] as const),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedPhone } from './accounts';
+import { firstName, typedPhone } from './accounts';
 import { door } from './addresses';
 import { byId, id, instant, listOf, nothing, text } from './common';
 import { asAgent, photo, queueSearch, search } from './desk-common';
@@ -135,7 +135,7 @@ export type DeskCounts = z.infer<typeof deskCounts>;
 export const phoneInput = z.object({ phone: typedPhone });
 
 /** `firstName` is given to an account that has none yet. */
-export const agentInput = phoneInput.extend({ firstName: text(40).min(1) });
+export const agentInput = phoneInput.extend({ firstName });
 
 const onCase = { ...asAgent, params: byId, response: deskCase } as const;
 const onJob = { ...asAgent, params: byId, response: deskJob } as const;

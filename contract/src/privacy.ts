@@ -3,7 +3,7 @@ import { me, typedPhone } from './accounts';
 import { address } from './addresses';
 import { application } from './applications';
 import { chatMessage } from './chat';
-import { byId, id, instant, listOf, note, nothing } from './common';
+import { byId, id, instant, listOf, nothing } from './common';
 import { driverJob } from './driving';
 import { block, rating } from './feedback';
 import { driverCard, jobKind } from './jobs';
@@ -15,6 +15,7 @@ import { membership, ownRestaurant } from './partner';
 import { paymentMethod } from './payments';
 import { customerRide } from './rides';
 import { asManager, signedIn, type RouteTable } from './route';
+import { reasonInput } from './sanctions';
 import { ticket } from './support';
 
 /** A file is kept for good, so it holds no more of a driver than a history does once the call window has closed. */
@@ -46,6 +47,14 @@ const deletionEffects = z.object({
 });
 export type DeletionEffects = z.infer<typeof deletionEffects>;
 
+const departure = z.object({
+  /** A driver of the job has deleted their account, and their identity is under seal. */
+  sealed: z.boolean(),
+  /** Null when the job had left that driver, so that their number is not tied to it. */
+  suspended: z.boolean().nullable(),
+});
+export type Departure = z.infer<typeof departure>;
+
 const sealedDriver = z.object({
   firstName: z.string().nullable(),
   plate: z.string().nullable(),
@@ -54,7 +63,6 @@ const sealedDriver = z.object({
 });
 export type SealedDriver = z.infer<typeof sealedDriver>;
 
-export const sealRequest = z.object({ reason: note.min(1) });
 export const numberMove = z.object({ phone: typedPhone, newPhone: typedPhone });
 
 /** What a user gave and what their own screens show, in the views of those screens. */
@@ -104,16 +112,23 @@ export const privacyRoutes = {
     response: listOf(look),
   },
   'GET /desk/jobs/:id/seal': {
-    ...asManager,
-    summary: 'Whether a driver of this job has left their identity under seal',
+    summary: 'Whether a driver of this job has deleted their account',
+    roles: ['agent'],
     params: byId,
-    response: z.object({ sealed: z.boolean() }),
+    response: departure,
+  },
+  'POST /desk/jobs/:id/suspend-departed': {
+    summary: 'Suspend that driver, whether or not their number has signed up again',
+    roles: ['agent'],
+    params: byId,
+    body: reasonInput,
+    response: departure,
   },
   'POST /desk/jobs/:id/seal': {
     ...asManager,
-    summary: 'Open that seal. The reason goes on the record.',
+    summary: 'Open their seal. The reason goes on the record.',
     params: byId,
-    body: sealRequest,
+    body: reasonInput,
     response: listOf(sealedDriver),
   },
   'POST /desk/accounts/move': {

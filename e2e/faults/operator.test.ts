@@ -167,5 +167,7 @@ test('from an empty database to a delivered order, a backup and a restore, as th
   expect(withoutTheKey).toMatchObject({ status: 1, output: expect.stringContaining('encrypted with another key') });
   const again = await startMoto(['serve'], { cwd, env: restored });
   expect(await new Client(again.url, customer.token).call('GET /orders/:id', { params })).toMatchObject(receipt);
+  const rotation = runMoto(['key', 'rotate'], { env: { ...restored, MOTO_NEW_KEY: 'n'.repeat(32) } });
+  expect(rotation).toMatchObject({ status: 1, output: expect.stringContaining('lacks this MOTO_NEW_KEY') });
   await again.stop();
 });

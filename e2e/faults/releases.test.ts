@@ -11,6 +11,7 @@ import { ledgerEntries } from '../../server/src/ledger/tables';
 import { openPostgres } from '../../server/src/platform/database/postgres';
 import { createLog } from '../../server/src/platform/log';
 import { transact } from '../../server/src/platform/platform';
+import { dump as dumpOf } from '../../server/src/privacy/testing/database';
 import { destination, takeOffer } from '../../server/src/testing/journeys';
 import { postgresBin } from '../../server/src/testing/postgres-cluster';
 import { spot, startServer, type TestServer } from '../../server/src/testing/server';
@@ -46,6 +47,15 @@ test.each(releases)('the database in $name opens whole, and its running orders c
     { status: 'delivered', paymentStatus: 'paid' },
     { status: 'delivered', paymentStatus: 'paid' },
   ]);
+});
+
+test.each(releases)('the names and kitchen notes in $name are encrypted at the first start', async (release) => {
+  const withNotes = `update public.orders set note = 'Glutensiz', items = jsonb_set(items, '{0,note}', '"Susamsiz"');`;
+  const server = await startOn(release.dump + withNotes);
+  expect(release.dump).toContain('Defne');
+  expect((await dumpOf(server.s)).match(/\b(Defne|Emre|Nehir|Glutensiz|Susamsiz)\b/g)).toBeNull();
+  const [order] = (await (await server.signIn(phones.customer)).call('GET /orders')).items;
+  expect(order).toMatchObject({ note: 'Glutensiz', items: [{ note: 'Susamsiz' }] });
 });
 
 /** These fields are not stored: each release works them out by its own rules. */

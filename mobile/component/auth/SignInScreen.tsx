@@ -99,13 +99,9 @@ export default function SignInScreen(): ReactNode {
             <Steps />
             <View className="mt-1">
               <Footnote dark icon="shield-checkmark" text={t('auth.promise')} />
-              <LegalLinks dark />
-              <LinkButton
-                color="night-text"
-                className="self-center"
-                label={languageNames[other]}
-                onPress={() => chooseLanguage(other)}
-              />
+              <LegalLinks dark>
+                <LinkButton color="night-text" label={languageNames[other]} onPress={() => chooseLanguage(other)} />
+              </LegalLinks>
             </View>
           </View>
         </ScrollView>

@@ -47,6 +47,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     const action = { label: t('common.goHome'), onPress: goToStart };
     return <EmptyState art="search" title={t('problems.not_found')} action={action} />;
   }
+  if (code === 'no_cause_to_look') return <EmptyState art="lock" title={errorMessage(error)} />;
   const offline = code === 'network';
   return (
     <EmptyState

@@ -7,8 +7,8 @@ import { useLegalVersions } from './queries';
 
 const kinds = ['privacy', 'terms'] as const;
 
-/** They open sheets, since Sign-in has no navigator. */
-export function LegalLinks({ dark }: { dark?: boolean }): ReactNode {
+/** They open sheets, since Sign-in has no navigator. `children` are more links for the same row. */
+export function LegalLinks({ dark, children }: { dark?: boolean; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const versions = useLegalVersions();
   const [open, setOpen] = useState<(typeof kinds)[number]>();
@@ -22,6 +22,7 @@ export function LegalLinks({ dark }: { dark?: boolean }): ReactNode {
           onPress={() => setOpen(kind)}
         />
       ))}
+      {children}
       {open && (
         <Sheet tall title={t(`legal.kinds.${open}`)} onClose={() => setOpen(undefined)}>
           <LegalWording kind={open} version={versions?.[open]} />

@@ -45,19 +45,29 @@ export const en = {
     title: 'Sealed identity',
     left: 'The driver deleted their account',
     leftBody: 'Their name, plate and identity card are under seal.',
-    open: 'Open the seal',
-    reason: 'Why do you need it?',
-    confirm: 'Open, on the record',
+    open: {
+      title: 'Open the seal',
+      effect: 'Your name and your reason go into the Activity record.',
+      confirm: 'Open, on the record',
+    },
+    suspend: {
+      title: 'Suspend driver',
+      effect:
+        'They can’t drive with any new account on the same number until an agent lifts this. They are told of no trip.',
+      confirm: 'Suspend',
+    },
     plate: 'Plate',
     keptUntil: 'Kept until',
     document: 'Identity card',
   },
   problems: {
-    name_locked: 'An approved driver’s name matches their documents, so it can’t be changed.',
+    name_locked: 'An approved driver’s name matches their documents. Only Support can correct it.',
     number_not_yours: 'The current number that you typed isn’t this account’s.',
     number_taken: 'The new number has an account already. Sign in with it and delete that account first.',
+    number_unchanged: 'The new number is the same as the current one.',
     number_change_waits: 'You can change your number once your order or ride has ended.',
-    new_number_not_ready: 'The new number must have signed in, and have no orders, rides or working role.',
+    new_number_not_ready:
+      'The new number must have signed in today, and have no orders, rides, application or working role.',
   },
 };
 
@@ -108,19 +118,28 @@ export const tr: typeof en = {
     title: 'Mühürlü kimlik',
     left: 'Sürücü hesabını sildi',
     leftBody: 'Adı, plakası ve kimlik kartı mühür altında.',
-    open: 'Mührü aç',
-    reason: 'Neden gerekiyor?',
-    confirm: 'Kayda geçir ve aç',
+    open: {
+      title: 'Mührü aç',
+      effect: 'Adınız ve gerekçeniz işlem kaydına geçer.',
+      confirm: 'Kayda geçir ve aç',
+    },
+    suspend: {
+      title: 'Sürücüyü askıya al',
+      effect:
+        'Bir temsilci askıyı kaldırana kadar aynı numarayla açılan hesapta sürücülük yapamaz. Hangi yolculuk olduğu söylenmez.',
+      confirm: 'Askıya al',
+    },
     plate: 'Plaka',
     keptUntil: 'Saklama sonu',
     document: 'Kimlik kartı',
   },
   problems: {
-    name_locked: 'Onaylı sürücünün adı belgeleriyle eşleştiği için değiştirilemez.',
+    name_locked: 'Onaylı sürücünün adı belgeleriyle eşleşir. Yalnızca Destek düzeltebilir.',
     number_not_yours: 'Yazdığınız şimdiki numara bu hesaba ait değil.',
     number_taken: 'Yeni numaranın zaten bir hesabı var. Önce o numarayla giriş yapıp o hesabı silin.',
+    number_unchanged: 'Yeni numara şimdiki numarayla aynı.',
     number_change_waits: 'Numaranızı sipariş ya da yolculuk bittikten sonra değiştirebilirsiniz.',
     new_number_not_ready:
-      'Yeni numarayla giriş yapılmış olmalı ve o hesapta sipariş, yolculuk ya da görev bulunmamalı.',
+      'Yeni numarayla bugün giriş yapılmış olmalı ve o hesapta sipariş, yolculuk, başvuru ya da görev bulunmamalı.',
   },
 };

@@ -70,15 +70,19 @@ export async function handBackAccount(s: Platform, number: string): Promise<stri
   });
 }
 
-export async function rename(s: Platform, userId: string, firstName: string): Promise<User> {
+export async function storeName(s: Platform, userId: string, firstName: string): Promise<User> {
   if (hasContactDetails(firstName)) throw new Problem('name_has_contact_details');
+  const sealedName = s.cipher.seal(firstName);
+  return onlyRow(await s.db.update(users).set({ sealedName }).where(eq(users.id, userId)).returning());
+}
+
+export function rename(s: Platform, userId: string, firstName: string): Promise<User> {
   return transact(s, async (tx) => {
     const user = await lockUser(tx, userId);
     // Customers know a driver by the name that was checked against their documents.
     if (user.role === 'driver' && (tx.cipher.openOrNull(user.sealedName) ?? firstName) !== firstName)
       throw new Problem('name_locked');
-    const sealedName = tx.cipher.seal(firstName);
-    return onlyRow(await tx.db.update(users).set({ sealedName }).where(eq(users.id, userId)).returning());
+    return storeName(tx, userId, firstName);
   });
 }
 

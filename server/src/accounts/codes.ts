@@ -64,6 +64,30 @@ interface CodeClaim {
   path?: string;
 }
 
+type CodeRow = typeof signInCodes.$inferSelect;
+
+/** The number's latest code, unless that is too old. */
+async function lockFreshCode(tx: Platform, phone: Phone): Promise<CodeRow | undefined> {
+  const [latest] = await tx.db
+    .select()
+    .from(signInCodes)
+    .where(hasHash(tx, signInCodes.phoneHash, phoneHash(tx, phone.number)))
+    .orderBy(desc(signInCodes.id))
+    .limit(1)
+    .for('update');
+  return latest && after(latest.createdAt, policy.accounts.codeLifeMs) > tx.clock.now() ? latest : undefined;
+}
+
+function matches(s: Platform, sent: CodeRow, typed: string): boolean {
+  return sent.codeHash === codeHash(s, sent.createdAt, plainDigits(typed).replace(/\D/g, ''));
+}
+
+/** Tells a repeated request from a new one. It counts no try, so it must never let anyone in. */
+export async function isSpentCode(s: Platform, { phone, typed }: CodeClaim): Promise<boolean> {
+  const latest = await lockFreshCode(s, phone);
+  return latest?.triesLeft === 0 && matches(s, latest, typed);
+}
+
 /** Spends the numbers' latest codes if all are right, and otherwise one try of the first that is wrong. */
 export async function redeemCodes(s: Platform, ...claims: CodeClaim[]): Promise<void> {
   // The refusal is thrown after the commit, or it would roll back the try that it counts.
@@ -71,16 +95,9 @@ export async function redeemCodes(s: Platform, ...claims: CodeClaim[]): Promise<
     const rightIds = [];
     for (const { phone, typed, path } of claims) {
       const details = path ? { fields: [{ path, message: 'This code was refused' }] } : {};
-      const [latest] = await tx.db
-        .select()
-        .from(signInCodes)
-        .where(hasHash(tx, signInCodes.phoneHash, phoneHash(tx, phone.number)))
-        .orderBy(desc(signInCodes.id))
-        .limit(1)
-        .for('update');
-      if (!latest?.triesLeft || after(latest.createdAt, policy.accounts.codeLifeMs) <= tx.clock.now())
-        return new Problem('code_expired', details);
-      if (latest.codeHash !== codeHash(tx, latest.createdAt, plainDigits(typed).replace(/\D/g, ''))) {
+      const latest = await lockFreshCode(tx, phone);
+      if (!latest?.triesLeft) return new Problem('code_expired', details);
+      if (!matches(tx, latest, typed)) {
         await tx.db
           .update(signInCodes)
           .set({ triesLeft: latest.triesLeft - 1 })

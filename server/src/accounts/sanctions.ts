@@ -1,11 +1,13 @@
 import type { Sanction, SanctionKind } from '@moto/contract/sanctions';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, lte, sql } from 'drizzle-orm';
+import type { Sealed } from '../platform/cipher';
 import { after } from '../platform/clock';
 import { rowsBy } from '../platform/database/look-up';
 import { KEPT_AFTER_LEAVING_MS, type AccountRef } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
 import { hasHash } from '../platform/stored-hash';
+import { userById } from './accounts';
 import { sanctions } from './tables';
 
 /** The kinds of sanction on the row of `users` that a query has in hand. */
@@ -24,6 +26,10 @@ export async function sanctionsOf(s: Platform, userId: string): Promise<Sanction
   }));
 }
 
+function sealReason(s: Platform, typed: string): Sealed<string> {
+  return s.cipher.seal(withoutContactDetails(typed, 'call_centre'));
+}
+
 /** A sanction that is already in force keeps its first reason. */
 export async function imposeSanction(
   tx: Platform,
@@ -31,8 +37,21 @@ export async function imposeSanction(
   kind: SanctionKind,
   typedReason: string,
 ): Promise<void> {
-  const reason = tx.cipher.seal(withoutContactDetails(typedReason, 'call_centre'));
+  const reason = sealReason(tx, typedReason);
   await tx.db.insert(sanctions).values({ userId, kind, reason, imposedAt: tx.clock.now() }).onConflictDoNothing();
+}
+
+/** For someone who deleted their account at `leftAt`. It comes into force if their number signs up again. */
+export async function imposeSanctionOnNumber(
+  tx: Platform,
+  { phoneHash, leftAt }: { phoneHash: string; leftAt: Date },
+  kind: SanctionKind,
+  typedReason: string,
+): Promise<void> {
+  const reason = sealReason(tx, typedReason);
+  await tx.db
+    .insert(sanctions)
+    .values({ phoneHash, accountDeletedAt: leftAt, kind, reason, imposedAt: tx.clock.now() });
 }
 
 export async function liftSanction(tx: Platform, userId: string, kind: SanctionKind): Promise<void> {
@@ -40,10 +59,8 @@ export async function liftSanction(tx: Platform, userId: string, kind: SanctionK
 }
 
 export async function keepSanctionsUnderNumber(tx: Platform, { userId, phoneHash }: AccountRef): Promise<void> {
-  await tx.db
-    .update(sanctions)
-    .set({ phoneHash, accountDeletedAt: tx.clock.now() })
-    .where(eq(sanctions.userId, userId));
+  const { lastSeenAt } = await userById(tx, userId);
+  await tx.db.update(sanctions).set({ phoneHash, accountDeletedAt: lastSeenAt }).where(eq(sanctions.userId, userId));
 }
 
 export async function restoreSanctions(tx: Platform, { userId, phoneHash }: AccountRef): Promise<void> {

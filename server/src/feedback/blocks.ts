@@ -34,7 +34,7 @@ export async function addBlock(tx: Platform, customerId: string, job: Job): Prom
   const createdAt = tx.clock.now();
   await tx.db
     .insert(driverBlocks)
-    .values({ jobId: job.id, customerId, ...driver, driverLeftAt: driver.driverId ? null : createdAt, createdAt })
+    .values({ jobId: job.id, customerId, ...driver, driverLeftAt: driver.driverId ? null : job.endedAt, createdAt })
     .onConflictDoNothing();
 }
 

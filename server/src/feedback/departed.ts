@@ -1,5 +1,4 @@
-import { policy } from '@moto/contract/policy';
-import { and, eq, gte, inArray, isNull, lte, notExists, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, notExists, notInArray, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
 import { jobs, type Job } from '../jobs/tables';
 import { after } from '../platform/clock';
@@ -8,9 +7,7 @@ import type { Platform } from '../platform/platform';
 import { hasHash } from '../platform/stored-hash';
 import { departedDrivers, driverBlocks } from './tables';
 
-export function inFeedbackWindow(s: Platform): SQL | undefined {
-  return and(eq(jobs.completed, true), gte(jobs.endedAt, after(s.clock.now(), -policy.feedback.windowMs)));
-}
+const isRemembered = (s: Platform): SQL => gt(jobs.endedAt, after(s.clock.now(), -KEPT_AFTER_LEAVING_MS));
 
 /** Call it before a driver's account goes. */
 export async function noteDeparture(tx: Platform, driverId: string, phoneHash: string): Promise<void> {
@@ -19,11 +16,10 @@ export async function noteDeparture(tx: Platform, driverId: string, phoneHash: s
     .update(driverBlocks)
     .set({ driverPhoneHash: phoneHash, driverLeftAt: lastSeenAt })
     .where(eq(driverBlocks.driverId, driverId));
-  const recent = await tx.db
-    .select({ jobId: jobs.id })
-    .from(jobs)
-    .where(and(eq(jobs.driverId, driverId), inFeedbackWindow(tx)));
-  if (recent.length > 0) await tx.db.insert(departedDrivers).values(recent.map((job) => ({ ...job, phoneHash })));
+  // The jobs of an earlier account of theirs follow a changed number.
+  await tx.db.update(departedDrivers).set({ phoneHash }).where(eq(departedDrivers.driverId, driverId));
+  const theirs = and(eq(jobs.driverId, driverId), isRemembered(tx));
+  await tx.db.insert(departedDrivers).select(sql`select id, ${phoneHash}::text, null from ${jobs} where ${theirs}`);
 }
 
 export async function noteReturn(tx: Platform, driverId: string, phoneHash: string): Promise<void> {
@@ -56,11 +52,11 @@ export async function driverOf(s: Platform, job: Job): Promise<{ driverId: strin
 }
 
 export async function forgetDepartures(s: Platform): Promise<void> {
-  const stillOpen = s.db
+  const remembered = s.db
     .select()
     .from(jobs)
-    .where(and(eq(jobs.id, departedDrivers.jobId), inFeedbackWindow(s)));
-  await s.db.delete(departedDrivers).where(notExists(stillOpen));
+    .where(and(eq(jobs.id, departedDrivers.jobId), isRemembered(s)));
+  await s.db.delete(departedDrivers).where(notExists(remembered));
   const leftLongAgo = lte(driverBlocks.driverLeftAt, after(s.clock.now(), -KEPT_AFTER_LEAVING_MS));
   await s.db.delete(driverBlocks).where(and(isNull(driverBlocks.driverId), leftLongAgo));
 }

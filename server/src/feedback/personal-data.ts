@@ -9,11 +9,11 @@ import { departedDrivers, driverBlocks, ratings } from './tables';
 export const feedbackData: PersonalData = {
   tables: [
     { table: ratings, exported: 'ratingsGiven', erased: 'erase', aged: 'kept' },
-    { table: driverBlocks, exported: 'blocks', erased: 'cascade', aged: 'kept' },
+    { table: driverBlocks, exported: 'blocks', erased: 'cascade', aged: 'expire' },
     {
       table: departedDrivers,
       exported: { never: 'A driver learns nothing of feedback.' },
-      erased: { never: 'It exists so that leaving escapes no block.' },
+      erased: { never: 'It exists so that leaving escapes no block or suspension.' },
       aged: 'expire',
     },
   ],

@@ -1,18 +1,18 @@
 import type { JobFeedback, Rating, RatingInput } from '@moto/contract/feedback';
 import { policy } from '@moto/contract/policy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
-import { and, desc, eq, notExists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, notExists, type SQL } from 'drizzle-orm';
 import { jobColumns, withDriver, type DriverOnJob } from '../drivers/on-job';
 import { driverCard } from '../drivers/views';
 import { lockJob } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
-import { isoOrNull } from '../platform/clock';
+import { after, isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { openCase } from '../support/cases';
 import { addBlock } from './blocks';
-import { driverOf, inFeedbackWindow } from './departed';
+import { driverOf } from './departed';
 import { ratings } from './tables';
 
 /** With `jobId`, at most that one. */
@@ -24,7 +24,8 @@ export function jobsToRate(s: Platform, customerId: string, jobId?: string): Pro
       and(
         eq(jobs.customerId, customerId),
         jobId ? eq(jobs.id, jobId) : undefined,
-        inFeedbackWindow(s),
+        eq(jobs.completed, true),
+        gte(jobs.endedAt, after(s.clock.now(), -policy.feedback.windowMs)),
         notExists(s.db.select().from(ratings).where(eq(ratings.jobId, jobs.id))),
       ),
     )

@@ -60,7 +60,7 @@ export const driverBlocks = pgTable(
   ],
 );
 
-/** Who drove a job that can still be rated, once they have deleted their account, so that leaving escapes no block. */
+/** Who drove a job of the last two years and then deleted their account, so that leaving escapes no block or suspension. */
 export const departedDrivers = pgTable(
   'departed_drivers',
   {

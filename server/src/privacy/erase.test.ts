@@ -121,7 +121,7 @@ test.each(['before', 'after'])(
     await rideUpTo(server, 'searching', { customer, driver: again });
     await server.advance();
     expect(await offerTo(again)).toBeNull();
-    await server.advance(8 * DAY);
+    await server.advance(730 * DAY);
     expect(await server.s.db.$count(departedDrivers)).toBe(0);
   },
 );

@@ -4,12 +4,15 @@ import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { beginErasure } from '../accounts/personal-data';
 import type { AccountServices } from '../accounts/services';
 import { users } from '../accounts/tables';
+import { findAccount } from '../ledger/accounts';
 import { debtsOf } from '../ledger/personal-data';
 import { after } from '../platform/clock';
 import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
-import { membershipsOf, membersOf } from '../restaurants/members';
+import { membershipsOf } from '../restaurants/members';
+import type { RestaurantRow } from '../restaurants/tables';
+import { isLastOwner } from '../restaurants/team/team';
 import { hasOpenSafetyReport, unpaidCaseIds } from '../support/personal-data';
 import { personalData, type PrivacyServices } from './features';
 import { hasDriven } from './seals';
@@ -28,19 +31,21 @@ export function eraseAccount(s: PrivacyServices, userId: string): Promise<void> 
   });
 }
 
+async function restaurantsOwnedAlone(s: Platform, userId: string): Promise<RestaurantRow[]> {
+  const owned = [];
+  for (const { member, restaurant } of await membershipsOf(s, userId))
+    if (await isLastOwner(s, member)) owned.push(restaurant);
+  return owned;
+}
+
 export async function deletionEffects(s: Platform, userId: string): Promise<DeletionEffects> {
   const { heldKurus, owedKurus } = await debtsOf(s, userId);
-  const restaurantsSwitchedOff = [];
-  for (const { restaurant } of await membershipsOf(s, userId)) {
-    const owners = (await membersOf(s, restaurant.id)).filter(({ role }) => role === 'owner');
-    if (owners.every((owner) => owner.userId === userId)) restaurantsSwitchedOff.push(restaurant.name);
-  }
   return {
     cashToSettleKurus: heldKurus,
     forfeitedKurus: owedKurus,
     sealsIdentity: await hasDriven(s, userId),
     keepsSafetyReport: await hasOpenSafetyReport(s, userId),
-    restaurantsSwitchedOff,
+    restaurantsSwitchedOff: (await restaurantsOwnedAlone(s, userId)).map(({ name }) => name),
   };
 }
 
@@ -52,6 +57,14 @@ export async function scheduleIdleErasures(s: Platform): Promise<void> {
     await schedule(s, ERASE_IDLE, id);
 }
 
+/** Either way, and also through a restaurant that has nobody else to pay or be paid. */
+async function isMoneyOwed(tx: Platform, userId: string): Promise<boolean> {
+  for (const { id } of await restaurantsOwnedAlone(tx, userId))
+    if ((await findAccount(tx, 'restaurant', id))?.balanceKurus) return true;
+  const { heldKurus, owedKurus } = await debtsOf(tx, userId);
+  return heldKurus + owedKurus > 0 || (await unpaidCaseIds(tx, userId)).length > 0;
+}
+
 export async function eraseIfIdle(s: PrivacyServices, userId: string): Promise<void> {
   try {
     await transact(s, async (tx) => {
@@ -60,9 +73,7 @@ export async function eraseIfIdle(s: PrivacyServices, userId: string): Promise<v
         .from(users)
         .where(and(eq(users.id, userId), isIdle(tx)))
         .for('update');
-      if (!idle) return;
-      const { heldKurus, owedKurus } = await debtsOf(tx, userId);
-      if (heldKurus + owedKurus === 0 && (await unpaidCaseIds(tx, userId)).length === 0) await eraseAccount(tx, userId);
+      if (idle && !(await isMoneyOwed(tx, userId))) await eraseAccount(tx, userId);
     });
   } catch (error) {
     // What refuses a deletion refuses this too, and tomorrow's sweep asks again.

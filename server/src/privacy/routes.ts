@@ -3,16 +3,18 @@ import type { SignInServices } from '../accounts/services';
 import { partiesOf, requireOutsider } from '../desk/impartiality';
 import type { AgentRequest } from '../desk/record';
 import { findJob } from '../jobs/jobs';
+import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
 import { orNotFound } from '../platform/problem';
+import { departureOf, suspendDeparted } from './departed-drivers';
 import { deletionEffects, ERASE_IDLE, eraseAccount, eraseIfIdle, scheduleIdleErasures } from './erase';
 import { exportData } from './export';
 import { personalData, type PrivacyServices } from './features';
 import { registerLegal } from './legal/routes';
 import { looksAt } from './looks';
 import { registerNumberChanges } from './numbers/routes';
-import { hasSeal, openSeals } from './seals';
+import { openSeals } from './seals';
 
 export function registerPrivacy(host: Host, s: PrivacyServices & SignInServices): void {
   const { api, due } = host;
@@ -27,13 +29,19 @@ export function registerPrivacy(host: Host, s: PrivacyServices & SignInServices)
     return {};
   });
 
-  async function admit({ caller, params }: AgentRequest): Promise<string> {
-    requireOutsider(caller.id, ...partiesOf(orNotFound(await findJob(s, params.id))));
-    return params.id;
+  async function admit({ caller, params }: AgentRequest): Promise<Job> {
+    const job = orNotFound(await findJob(s, params.id));
+    requireOutsider(caller.id, ...partiesOf(job));
+    return job;
   }
-  api.route('GET /desk/jobs/:id/seal', async (request) => ({ sealed: await hasSeal(s, await admit(request)) }));
+  api.route('GET /desk/jobs/:id/seal', async (request) => departureOf(s, await admit(request)));
+  api.route('POST /desk/jobs/:id/suspend-departed', async (request) => {
+    const job = await admit(request);
+    await suspendDeparted(s, request.caller.id, job, request.body.reason);
+    return departureOf(s, job);
+  });
   api.route('POST /desk/jobs/:id/seal', async (request) =>
-    wholeList(await openSeals(s, request.caller.id, await admit(request), request.body.reason)),
+    wholeList(await openSeals(s, request.caller.id, (await admit(request)).id, request.body.reason)),
   );
 
   due.every('privacy.find-idle-accounts', DAY, () => scheduleIdleErasures(s));

@@ -1,3 +1,5 @@
+import { firstName } from '@moto/contract/accounts';
+import { REMOVED, withoutContactDetails } from '@moto/contract/text-filter';
 import { eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { sealNotes } from '../orders/notes';
@@ -6,12 +8,16 @@ import { transact, type Platform } from '../platform/platform';
 
 const BATCH = 1000;
 
+/** Earlier releases let a name be invisible or hold a handle. With nothing left of it, the app asks for a new one. */
+function sealedCleanName(s: Platform, stored: string): string | undefined {
+  const { data: name } = firstName.safeParse(withoutContactDetails(stored).replaceAll(REMOVED, ''));
+  return name && s.cipher.seal(name).toString('hex');
+}
+
 /** Each of these two seals one batch, and returns its size. */
 async function sealNames(tx: Platform): Promise<number> {
   const rows = await tx.db.select().from(users).where(isNotNull(users.plainName)).limit(BATCH).for('no key update');
-  const json = JSON.stringify(
-    rows.map(({ id, plainName }) => ({ id, name: tx.cipher.seal(plainName).toString('hex') })),
-  );
+  const json = JSON.stringify(rows.map(({ id, plainName }) => ({ id, name: sealedCleanName(tx, plainName ?? '') })));
   await tx.db
     .update(users)
     .set({ plainName: null, sealedName: sql`decode(sealed.name, 'hex')` })

@@ -1,6 +1,6 @@
 import type { SealedDriver } from '@moto/contract/privacy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, max, sql, type SQL } from 'drizzle-orm';
 import type { User } from '../accounts/tables';
 import { agentActions } from '../desk/tables';
 import { findFile } from '../drivers/application/file';
@@ -37,8 +37,14 @@ export async function sealIdentity(tx: Platform, user: User): Promise<void> {
   await tx.db.insert(sealedJobs).select(sql`select id, ${id}::uuid from ${drivenBy(user.id)}`);
 }
 
-export async function hasSeal(s: Platform, jobId: string): Promise<boolean> {
-  return (await s.db.$count(sealedJobs, eq(sealedJobs.jobId, jobId))) > 0;
+/** When the last of a job's sealed drivers left, or null if it has none. */
+export async function sealedAt(s: Platform, jobId: string): Promise<Date | null> {
+  const rows = await s.db
+    .select({ leftAt: max(driverSeals.leftAt) })
+    .from(sealedJobs)
+    .innerJoin(driverSeals, eq(driverSeals.id, sealedJobs.sealId))
+    .where(eq(sealedJobs.jobId, jobId));
+  return onlyRow(rows).leftAt;
 }
 
 export async function openSeals(s: Platform, agentId: string, jobId: string, reason: string): Promise<SealedDriver[]> {

@@ -1,5 +1,6 @@
 import { DAY } from '@moto/contract/policy';
 import { lte } from 'drizzle-orm';
+import { hasAccount } from '../accounts/phones/directory';
 import type { PersonalData } from '../platform/personal-data';
 import { hasHash } from '../platform/stored-hash';
 import { isFavouriteOf } from './favourites';
@@ -67,7 +68,9 @@ export const restaurantsData: PersonalData = {
     };
   },
   async erase(tx, { userId, phoneHash }) {
-    await tx.db.delete(invitations).where(hasHash(tx, invitations.phoneHash, phoneHash));
+    // The number may have passed to another account, whose invitations these then are.
+    if (!(await hasAccount(tx, phoneHash)))
+      await tx.db.delete(invitations).where(hasHash(tx, invitations.phoneHash, phoneHash));
     for (const { member } of await membershipsOf(tx, userId)) {
       await lockRestaurant(tx, member.restaurantId);
       if (await isLastOwner(tx, member)) await switchOffWithoutOwner(tx, member.restaurantId);

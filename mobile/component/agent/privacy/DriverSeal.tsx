@@ -1,27 +1,19 @@
-import { sealRequest } from '@moto/contract/privacy';
+import type { SealedDriver } from '@moto/contract/privacy';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ErrorLine, Footnote, ListRow, Sheet } from '@/component/common';
-import { FormField, useSchemaForm } from '@/component/common/forms';
+import { Button, Card, Footnote, ListRow, Sheet } from '@/component/common';
+import { useMe } from '@/store/store';
 import { formatDate } from '@/utils/format';
 import { Fact } from '../Fact';
-import { useHasSeal, useOpenSeal } from './queries';
+import { ReasonSheet } from '../ReasonSheet';
+import { useDeparture, useOpenSeal, useSuspendDeparted } from './queries';
 
-function SealSheet({ jobId, onClose }: { jobId: string; onClose: () => void }): ReactNode {
+function IdentitySheet({ drivers, onClose }: { drivers: SealedDriver[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(sealRequest, { reason: '' });
-  const opening = useOpenSeal({ inlineError: true });
-  const open = handleSubmit((body) => opening.mutate({ params: { id: jobId }, body }));
   return (
-    <Sheet
-      title={t('account.seal.title')}
-      onClose={onClose}
-      footer={!opening.data && <Button label={t('account.seal.confirm')} busy={opening.isPending} onPress={open} />}
-    >
-      {!opening.data && <FormField multiline control={control} name="reason" label={t('account.seal.reason')} />}
-      <ErrorLine error={opening.error} />
-      {opening.data?.items.map(({ firstName, plate, identityDocumentUrl, keptUntil }, index) => (
+    <Sheet title={t('account.seal.title')} onClose={onClose}>
+      {drivers.map(({ firstName, plate, identityDocumentUrl, keptUntil }, index) => (
         <Card key={index} className="gap-1.5">
           <Fact label={t('auth.firstName')} value={firstName} />
           <Fact label={t('account.seal.plate')} value={plate} />
@@ -42,15 +34,40 @@ function SealSheet({ jobId, onClose }: { jobId: string; onClose: () => void }): 
   );
 }
 
+/** What is left to do about a job's driver who has deleted their account. */
 export function DriverSeal({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  if (!useHasSeal(jobId)) return null;
+  const { manager } = useMe();
+  const departure = useDeparture(jobId);
+  const [asking, setAsking] = useState<'open' | 'suspend'>();
+  const actions = { open: useOpenSeal({ inlineError: true }), suspend: useSuspendDeparted({ inlineError: true }) };
+  if (!departure?.sealed) return null;
   return (
     <Card className="gap-2.5">
       <ListRow icon="lock-closed" title={t('account.seal.left')} subtitle={t('account.seal.leftBody')} />
-      <Button small variant="outline" label={t('account.seal.open')} onPress={() => setOpen(true)} />
-      {open && <SealSheet jobId={jobId} onClose={() => setOpen(false)} />}
+      {departure.suspended && <Fact label={t('agent.drivers.standing')} value={t('agent.drivers.bar.suspended')} />}
+      {manager && (
+        <Button small variant="outline" label={t('account.seal.open.title')} onPress={() => setAsking('open')} />
+      )}
+      {departure.suspended === false && (
+        <Button
+          small
+          variant="danger"
+          icon="ban"
+          label={t('account.seal.suspend.title')}
+          onPress={() => setAsking('suspend')}
+        />
+      )}
+      {asking && (
+        <ReasonSheet
+          title={t(`account.seal.${asking}.title`)}
+          effect={t(`account.seal.${asking}.effect`)}
+          confirmLabel={t(`account.seal.${asking}.confirm`)}
+          onConfirm={(reason) => actions[asking].mutateAsync({ params: { id: jobId }, body: { reason } })}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+      {!asking && actions.open.data && <IdentitySheet drivers={actions.open.data.items} onClose={actions.open.reset} />}
     </Card>
   );
 }

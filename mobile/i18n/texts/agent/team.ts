@@ -44,6 +44,7 @@ export const en = {
         allow_cash: 'Allowed cash',
       },
       job: {
+        suspend_departed: 'Suspended a departed driver',
         unseal: 'Opened a departed driver’s seal',
         open: 'Opened a job',
         door: 'Looked at door details',
@@ -165,6 +166,7 @@ export const tr: typeof en = {
         allow_cash: 'Nakit ödemeyi açtı',
       },
       job: {
+        suspend_departed: 'Ayrılan sürücüyü askıya aldı',
         unseal: 'Ayrılan sürücünün mühürlü kimliğini açtı',
         open: 'İşi görüntüledi',
         door: 'Açık adrese baktı',

@@ -28,6 +28,12 @@ export async function ownerOfNumber(s: Platform, number: string, use: Use): Prom
   return row?.ownerId;
 }
 
+export async function hasAccount(s: Platform, hash: string): Promise<boolean> {
+  return (
+    (await s.db.$count(phoneNumbers, and(hasHash(s, phoneNumbers.hash, hash), eq(phoneNumbers.use, 'account')))) > 0
+  );
+}
+
 /** Several branches may share a line. */
 export async function restaurantsWithLine(s: Platform, number: string): Promise<string[]> {
   const rows = await s.db

@@ -66,8 +66,9 @@ async function giveUp(tx: CallServices, { id, callerId }: Place): Promise<Centre
 
 /** The next step of a call to the call centre. Callers get agents in the order that they rang. */
 export function routeToCentre(s: CallServices, { from, callId, key, rung }: CentreQuestion): Promise<CentreDecision> {
-  const id = callId || callIdFor(s, key, from);
   return transact(s, async (tx) => {
+    const callerId = from ? await ownerOfNumber(tx, from, 'account') : undefined;
+    const id = callId || callIdFor(tx, key, callerId);
     await advisoryLock(tx, 'call queue');
     const [earlier] = await tx.db.select().from(callRecords).where(eq(callRecords.id, id));
     // A router whose answer came too late may have chosen an agent already.
@@ -81,7 +82,7 @@ export function routeToCentre(s: CallServices, { from, callId, key, rung }: Cent
     }
     const place: Place = earlier ?? {
       id,
-      callerId: from ? ((await ownerOfNumber(tx, from, 'account')) ?? null) : null,
+      callerId: callerId ?? null,
       agentsRung: [],
       startedAt: tx.clock.now(),
     };

@@ -20,7 +20,7 @@ export interface Dial {
 
 /**
  * The id of the call that a question opens. The bridge repeats a question's `key` when it passes over a slow router,
- * so both routers arrive at the same call.
+ * so both routers arrive at the same call. Pass no caller's number: a key that was rotated away could test guesses at it.
  */
 export function callIdFor(s: Platform, key: string | undefined, ...question: (string | undefined)[]): string {
   if (!key) return randomUUID();

@@ -97,8 +97,7 @@ function connectByPin(s: CallServices, callId: string, proxyNumber: string, pin:
 export async function routeCall(s: CallServices, { from, dialled, pin, key }: IncomingCall): Promise<Decision> {
   if (dialled === s.calls.centreNumber) return 'centre';
   if (!dialled || !s.calls.pool.includes(dialled)) return 'not-ours';
-  const callId = callIdFor(s, key, from, dialled, pin);
-  if (pin) return connectByPin(s, callId, dialled, pin);
+  if (pin) return connectByPin(s, callIdFor(s, key, dialled, pin), dialled, pin);
   const [seat] = from ? await holdOf(s, { hashes: s.cipher.masksOf(phoneHash(s, from)), proxyNumber: dialled }) : [];
-  return seat ? connect(s, callId, seat) : 'no-session';
+  return seat ? connect(s, callIdFor(s, key, dialled, seat.ownerId), seat) : 'no-session';
 }

@@ -53,7 +53,8 @@ export async function createOnce<View>(
 ): Promise<View> {
   const claim = {
     key: storedKey(s, scopedKey),
-    requestHash: s.cipher.hash('request', JSON.stringify(request)),
+    // The header is not stored, so with it inside, a key that was rotated away cannot test guesses at a body.
+    requestHash: s.cipher.hash('request', JSON.stringify([scopedKey, request])),
     resultId: randomUUID(),
     createdAt: s.clock.now(),
   };

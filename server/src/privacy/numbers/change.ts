@@ -1,7 +1,7 @@
 import type { NumberChange } from '@moto/contract/accounts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { holderOf, lockUser } from '../../accounts/accounts';
-import { redeemCodes } from '../../accounts/codes';
+import { isSpentCode, redeemCodes } from '../../accounts/codes';
 import { lockNumber, ownerOfNumber, phoneHash, storeNumber } from '../../accounts/phones/directory';
 import { parseMobile } from '../../accounts/phones/parse';
 import type { AccountServices } from '../../accounts/services';
@@ -35,12 +35,12 @@ export async function afterNumberChange(tx: Platform, userId: string, newHash: s
 export async function changeNumber(s: AccountServices, userId: string, request: NumberChange): Promise<void> {
   const current = parseMobile(request.phone, s.countries);
   const next = parseMobile(request.newPhone, s.countries);
+  if (current.number === next.number) throw new Problem('number_unchanged');
+  const newClaim = { phone: next, typed: request.newCode, path: 'newCode' };
+  // The first answer was lost, and this is the app's retry.
+  if ((await isSpentCode(s, newClaim)) && (await ownerOfNumber(s, next.number, 'account')) === userId) return;
   if (await isOnJob(s, userId)) throw new Problem('number_change_waits');
-  await redeemCodes(
-    s,
-    { phone: current, typed: request.code, path: 'code' },
-    { phone: next, typed: request.newCode, path: 'newCode' },
-  );
+  await redeemCodes(s, { phone: current, typed: request.code, path: 'code' }, newClaim);
   await transact(s, async (tx) => {
     for (const number of [current.number, next.number].sort()) await lockNumber(tx, number);
     await lockUser(tx, userId);

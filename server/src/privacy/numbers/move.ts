@@ -10,6 +10,7 @@ import { sendNotice } from '../../accounts/sms-notices';
 import { users } from '../../accounts/tables';
 import { requireOutsider } from '../../desk/impartiality';
 import { recordChange } from '../../desk/record';
+import { findFile } from '../../drivers/application/file';
 import { jobs } from '../../jobs/tables';
 import { after } from '../../platform/clock';
 import { advisoryLock } from '../../platform/database/turns';
@@ -32,16 +33,26 @@ const RETRY_MS = 10 * MINUTE;
 /** An account with a role or a history is somebody's real one, so a mistyped number cannot hand it another's. */
 async function isStandIn(tx: Platform, userId: string): Promise<boolean> {
   const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
-  return user?.role === 'customer' && user.hasSignedIn && (await tx.db.$count(jobs, eq(jobs.customerId, userId))) === 0;
+  const hasApplied = ((await findFile(tx, userId))?.driver.status ?? 'draft') !== 'draft';
+  if (user?.role !== 'customer' || !user.hasSignedIn || hasApplied) return false;
+  return (await tx.db.$count(jobs, eq(jobs.customerId, userId))) === 0;
 }
 
-export function requestMove(s: Platform, agent: Caller, lostNumber: string, newNumber: string): Promise<void> {
+/** The caller has just used the app, which a stranger who once signed up and never ordered has not. */
+async function wasSeenToday(s: Platform, userId: string): Promise<boolean> {
+  return after((await userById(s, userId)).lastSeenAt, DAY) > s.clock.now();
+}
+
+/** Gives false when that move was already waiting, and then leaves its time alone. */
+export function requestMove(s: Platform, agent: Caller, lostNumber: string, newNumber: string): Promise<boolean> {
   return transact(s, async (tx) => {
     const userId = orNotFound(await ownerOfNumber(tx, lostNumber, 'account'));
     const standInId = await ownerOfNumber(tx, newNumber, 'account');
     requireOutsider(agent.id, userId, standInId);
-    if ((await userById(tx, userId)).role === 'agent' && !agent.manager) throw new Problem('forbidden');
-    if (!standInId || standInId === userId || !(await isStandIn(tx, standInId)))
+    const user = await userById(tx, userId);
+    if (user.role === 'agent' && !agent.manager) throw new Problem('forbidden');
+    if (user.numberMovesFromId === standInId) return false;
+    if (!standInId || standInId === userId || !(await isStandIn(tx, standInId)) || !(await wasSeenToday(tx, standInId)))
       throw new Problem('new_number_not_ready');
 
     const numberMovesAt = after(tx.clock.now(), WAIT_MS);
@@ -49,6 +60,7 @@ export function requestMove(s: Platform, agent: Caller, lostNumber: string, newN
     await schedule(tx, MOVE_NUMBER, userId, numberMovesAt);
     await recordChange(tx, agent.id, 'account.move', userId);
     publish(tx, userId, 'account.changed', {});
+    return true;
   });
 }
 

@@ -18,8 +18,8 @@ export function registerNumberChanges({ api, due }: Host, s: PrivacyServices & S
     return meView(s, await userById(s, caller.id));
   });
   api.route('POST /desk/accounts/move', async ({ caller, body }) => {
-    await requestMove(s, caller, numberOf(body.phone), numberOf(body.newPhone));
-    await warnOldNumber(s, parseMobile(body.phone, s.countries));
+    const lost = parseMobile(body.phone, s.countries);
+    if (await requestMove(s, caller, lost.number, numberOf(body.newPhone))) await warnOldNumber(s, lost);
     return {};
   });
   api.route('POST /desk/accounts/stop-move', async ({ caller, body }) => {

@@ -3,8 +3,10 @@ import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { phoneHash } from '../../accounts/phones/directory';
 import { users } from '../../accounts/tables';
+import { hasBlocked } from '../../feedback/blocks';
 import { uploadDocument } from '../../testing/applicants';
 import { orderUpTo, rideUpTo } from '../../testing/journeys';
+import { join } from '../../testing/members';
 import { driverSeals } from '../tables';
 import { handInCash } from '../testing/cash';
 import { dump } from '../testing/database';
@@ -56,6 +58,34 @@ proof(
 );
 
 proof(
+  'a driver who has left can be suspended and blocked, before or after signing up again',
+  async (server) => {
+    const agent = await server.agent({ manager: false });
+    for (const backEarly of [false, true]) {
+      const { params, customer, driver } = await rideUpTo(server, 'completed');
+      const request = { params, body: { reason: 'Kasksız sürdü' } };
+      expect(await outcome(agent.send('POST /desk/jobs/:id/suspend-departed', request))).toBe('not_found');
+      await driver.call('DELETE /me');
+      await server.advance(30 * DAY);
+      const early = backEarly ? await server.driver({ phone: driver.phone }) : undefined;
+      expect(await agent.call('GET /desk/jobs/:id/seal', { params })).toEqual({ sealed: true, suspended: false });
+      expect(await agent.call('POST /desk/jobs/:id/suspend-departed', request)).toMatchObject({ suspended: true });
+      await customer.call('PUT /blocks/:id', { params });
+
+      const again = early ?? (await server.driver({ phone: driver.phone }));
+      expect((await again.call('GET /driver/me')).barredBy).toBe('suspended');
+      expect(await hasBlocked(server.s, customer.id, again.id)).toBe(true);
+      const { account } = await agent.call('POST /desk/accounts/find', { body: { phone: driver.phone } });
+      expect(account?.driver?.suspension).toMatchObject(request.body);
+    }
+  },
+  {
+    'a suspension that does not wait for the number': afterRoute('PUT /blocks/:id', 'delete from standings'),
+    'a driver who is forgotten too soon': beforeRoute('PUT /blocks/:id', 'delete from departed_drivers'),
+  },
+);
+
+proof(
   'a safety report outlives its author until it is closed',
   async (server) => {
     const agent = await server.agent();
@@ -85,7 +115,10 @@ proof(
   async (server) => {
     const [partner, agent] = [await server.partner(), await server.agent()];
     expect((await partner.call('GET /me/deletion')).restaurantsSwitchedOff).toEqual([partner.restaurant.name]);
+    const cook = await server.signIn();
+    await join(partner, cook);
     await partner.call('DELETE /me');
+    expect((await cook.call('GET /me/deletion')).restaurantsSwitchedOff).toEqual([]);
     expect(await outcome(agent.send('GET /desk/restaurants/:id', { params: { id: partner.restaurant.id } }))).toBe(
       'ok',
     );
@@ -101,7 +134,7 @@ proof(
     await owing.driver.call('POST /rides/:id/complete', { params: owing.params });
     await owing.driver.call('POST /jobs/:id/not-paid', { params: owing.params });
     await owing.driver.call('POST /driver/online', { body: { online: false } });
-    const owed = await orderUpTo(server, 'delivered');
+    const [owed, settledPartner] = [await orderUpTo(server, 'delivered'), await server.partner()];
     await server.advance();
     const exist = (...people: { id: string }[]) =>
       Promise.all(people.map(({ id }) => server.s.db.$count(users, eq(users.id, id))));
@@ -110,8 +143,12 @@ proof(
     expect(await exist(owed.customer)).toEqual([1]);
     // By now the carrier has given the number to someone else.
     const newcomer = await server.signIn(owed.customer.phone);
+    const invitation = { phone: newcomer.phone, name: 'Aşçı', role: 'staff' } as const;
+    await (await server.partner()).call('POST /partner/invitations', { body: invitation });
     await server.advance(DAY);
-    expect(await exist(owed.customer, owed.partner, owed.driver, owing.customer)).toEqual([0, 0, 1, 1]);
+    expect(await exist(owed.customer, settledPartner)).toEqual([0, 0]);
+    expect(await exist(owed.partner, owed.driver, owing.customer)).toEqual([1, 1, 1]);
+    expect((await newcomer.call('GET /me/invitations')).items).toHaveLength(1);
     expect((await server.signIn(newcomer.phone)).id).toBe(newcomer.id);
   },
   {
@@ -140,7 +177,7 @@ proof(
         .filter((row) => row.includes(hash))
         .map((row) => row.split(' ')[0]);
     await server.advance(729 * DAY);
-    expect(await holders()).toEqual(['driver_blocks', 'sanctions', 'standings']);
+    expect(await holders()).toEqual(['departed_drivers', 'driver_blocks', 'sanctions', 'standings']);
     await server.advance(DAY);
     expect(await holders()).toEqual([]);
   },

@@ -170,16 +170,18 @@ test('no code looks a number’s hash up in only one of its forms', () => {
   ).toEqual([]);
 });
 
-test('names and notes that an earlier release stored in the clear are sealed at the start', async () => {
+test('names and notes that an earlier release stored in the clear are cleaned and sealed at the start', async () => {
   const server = await startServer();
-  const { customer, params } = await orderUpTo(server, 'placed');
-  await server.s.db.execute(sql`update users set first_name = 'Zeynep', sealed_name = null`);
+  const { customer, partner, params } = await orderUpTo(server, 'placed');
+  await server.s.db.update(users).set({ plainName: 'Zeynep @zeynep.34', sealedName: null });
+  await server.s.db.update(users).set({ plainName: '\u200b' }).where(eq(users.id, partner.id));
   await server.s.db.execute(
     sql`update orders set note = 'Glutensiz', items = jsonb_set(items, '{0,note}', '"Susamsiz"')`,
   );
   await startServer({ keepData: true });
   expect(await dump(server.s)).not.toMatch(/Zeynep|Glutensiz|Susamsiz/);
   expect((await customer.call('GET /me')).firstName).toBe('Zeynep');
+  expect((await partner.call('GET /me')).firstName).toBeNull();
   expect(await customer.call('GET /orders/:id', { params })).toMatchObject({
     note: 'Glutensiz',
     items: [{ note: 'Susamsiz' }],
