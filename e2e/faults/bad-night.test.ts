@@ -19,9 +19,10 @@ import { postgresBin, startPostgres } from '../../server/src/testing/postgres-cl
 import { startServer } from '../../server/src/testing/server';
 import { createDatabase } from '../../server/src/testing/store';
 import { startMoto } from '../support/moto';
+import { baseSettings, KEY } from '../support/service-settings';
 import { Crowd } from './crowd';
 import { startProvider } from './provider';
-import { baseSettings, folderWithMap, KEY } from './town';
+import { folderWithMap } from './town';
 
 const night =
   process.env.FAULTS === 'long'

@@ -13,9 +13,10 @@ import { postgresBin } from '../../server/src/testing/postgres-cluster';
 import { createDatabase } from '../../server/src/testing/store';
 import { refusal } from '../../server/src/testing/user';
 import { runMoto, scratchFolder, startMoto } from '../support/moto';
+import { baseSettings } from '../support/service-settings';
 import { startKannel } from './kannel';
 import { startProvider } from './provider';
-import { baseSettings, folderWithMap } from './town';
+import { folderWithMap } from './town';
 
 test('with nothing set, moto serve names every mistake at once, and each is on the operator’s page', () => {
   const cwd = scratchFolder();

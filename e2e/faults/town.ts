@@ -10,8 +10,7 @@ import { startServer, type Customer } from '../../server/src/testing/server';
 import { createDatabase } from '../../server/src/testing/store';
 import type { TestUser } from '../../server/src/testing/user';
 import { runMoto, scratchFolder, startMoto } from '../support/moto';
-
-export const KEY = 'a key for the fault tests, 32 or more';
+import { baseSettings, KEY } from '../support/service-settings';
 
 /** A data folder in which `moto map import` has imported the made-up town. */
 export function folderWithMap() {
@@ -22,17 +21,6 @@ export function folderWithMap() {
   expect(imported, imported.output).toMatchObject({ status: 0 });
   return folder;
 }
-
-/** What `moto serve` needs beside a database and an SMS gateway. Every listener takes a free loopback port. */
-export const baseSettings = {
-  MOTO_KEY: KEY,
-  MOTO_PORT: '0',
-  MOTO_CALL_POOL: '+908500000001,+908500000002',
-  MOTO_CALL_CENTRE: '+908500000000',
-  MOTO_ROUTER_SECRET: 's'.repeat(32),
-  MOTO_ROUTER_LISTEN: '127.0.0.1:0',
-  LOG_LEVEL: 'warn',
-};
 
 /** The same person, calling another process. */
 export function through<User extends TestUser>({ url }: { url: string }, user: User): User {

@@ -11,6 +11,8 @@ interface Options {
   bin?: string;
   cwd?: string;
   nodeFlags?: string[];
+  /** A benchmark's request log would fill the memory, so it is read and dropped. */
+  dropsLog?: boolean;
 }
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'moto-'));
@@ -48,6 +50,8 @@ export async function startMoto(args: string[], options: Options = {}) {
     child.stderr.on('data', read);
     void exited.then(() => reject(new Error(`moto ${args[0]} ended:\n${output}`)));
   });
+  if (options.dropsLog) child.stdout.removeAllListeners('data');
+
   return {
     url,
     pid: child.pid!,
