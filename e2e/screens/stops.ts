@@ -84,6 +84,8 @@ async function aBusyDay(server: TestServer) {
   await driver.call('POST /jobs/:id/messages', { params, body: { reply: 'im_downstairs' } });
   for (const to of ['driver', 'restaurant'] as const)
     await customer.call('POST /jobs/:id/messages', { params, body: { text: message, to } });
+  await agent.call('GET /desk/jobs/:id/door', { params });
+  await server.signIn(customer.phone);
   const ride = await rideUpTo(server, 'assigned', { customer });
   // A silent driver loses the ride, and a slow machine would get to its screen too late.
   const riding = setInterval(() => void ride.driver.moveTo(near(1000)).catch(() => undefined), 20 * SECOND);
@@ -151,11 +153,17 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'OrderTracking', params: pastOrder.params, shows: pastOrder.code },
         { screen: 'Feedback', params: { kind: 'order', jobId: pastOrder.id }, shows: pastOrder.code },
         { screen: 'OrderReceipt', params: pastOrder.params, shows: dish, act: watchDialling, opens: ['Call courier'] },
-        { screen: 'OrderReceipt', params: money.faultyOrder.params, shows: 'added to your credit' },
+        {
+          screen: 'OrderReceipt',
+          params: money.faultyOrder.params,
+          shows: 'added to your credit',
+          opens: ['Pre-contract information'],
+        },
         { screen: 'Complaint', params: pastOrder.params, shows: dish, act: tickFirstLine },
         { screen: 'Ticket', params: money.complaint, shows: 'added to your credit' },
         { screen: 'History', shows: pastOrder.code },
-        { screen: 'Privacy', shows: 'The call centre', opens: ['Delete my account'] },
+        { screen: 'Privacy', shows: 'The call centre', opens: ['Delete my account', 'Privacy notice'] },
+        { screen: 'Looks', shows: 'An agent saw your address' },
         { screen: 'Blocks', shows: 'Emre', opens: ['Unblock'] },
         { screen: 'Addresses', shows: day.address.label, opens: ['Delete'] },
         { screen: 'AddressForm', params: { id: day.address.id }, shows: 'Save address' },
@@ -168,6 +176,8 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'NewTicket', shows: 'Lost item' },
         { screen: 'Ticket', params: { id: ticket.id }, shows: question },
         { screen: 'Profile', shows: 'First name', opens: ['Sign out on all devices'] },
+        { screen: 'Devices', shows: 'This device', opens: ['Sign out the others'] },
+        { screen: 'ChangeNumber', shows: 'Lost your old number?' },
         { screen: 'Invitations', shows: 'Staff work the Orders board' },
         { screen: 'DemoPosition', shows: 'Moda Caddesi' },
       ],
@@ -191,6 +201,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'Balances', shows: restaurantName },
         { screen: 'LedgerAccount', params: money.account, shows: pastOrder.code, opens: ['Record a hand-in'] },
         { screen: 'Tariff', shows: 'Earlier changes' },
+        { screen: 'LegalTexts', shows: 'An outline that needs a lawyer', opens: ['Terms of use'] },
         { screen: 'FindAccount', shows: 'Caller’s number' },
         { screen: 'DeskRestaurants', shows: restaurantName },
         {

@@ -4,7 +4,8 @@ import { expect } from 'vitest';
 import { userById } from '../../accounts/accounts';
 import { users } from '../../accounts/tables';
 import { sessionOf, whoRings } from '../../calls/testing/calling';
-import { offerTo, rideUpTo } from '../../testing/journeys';
+import { orders } from '../../orders/tables';
+import { offerTo, orderUpTo, rideUpTo } from '../../testing/journeys';
 import { near, type TestServer } from '../../testing/server';
 import { afterRoute, beforeRoute, outcome, proof } from '../testing/planted';
 
@@ -30,7 +31,9 @@ proof(
     expect(await change(await codesFor(server, customer.phone))).toBe('number_not_yours');
     const codes = await codesFor(server, driver.phone);
     for (const field of ['code', 'newCode']) expect(await change({ ...codes, [field]: '1' })).toBe('code_wrong');
-    expect(await change(codes)).toBe('ok');
+    expect(await change({ ...codes, newPhone: driver.phone.replace('+90', '0') })).toBe('number_unchanged');
+    expect([await change(codes), await change(codes)]).toEqual(['ok', 'ok']);
+    expect(await change({ ...codes, newCode: '1' })).toBe('code_expired');
 
     expect((await server.signIn(newPhone)).id).toBe(driver.id);
     expect((await server.signIn(driver.phone)).id).not.toBe(driver.id);
@@ -60,9 +63,12 @@ proof(
     expect((await customer.call('GET /me')).numberMovesAt).toBeDefined();
     await customer.call('DELETE /me/number-move');
     await server.advance(DAY);
+    expect(await move()).toBe('new_number_not_ready');
+    await server.signIn(newPhone);
     await move();
     await server.advance(DAY - MINUTE);
     expect((await server.signIn(newPhone)).id).toBe(standIn.id);
+    expect(await move(), 'a repeat leaves the wait as it is').toBe('ok');
 
     await server.advance(MINUTE);
     for (const user of [customer, standIn]) expect(await outcome(user.send('GET /me'))).toBe('not_signed_in');
@@ -103,7 +109,7 @@ proof(
 );
 
 proof(
-  'a name is visible and holds no handle, and an approved driver keeps theirs',
+  'a name is visible and holds no handle, and only an agent changes an approved driver’s',
   async (server) => {
     const [customer, driver] = [await server.customer(), await server.driver()];
     const rename = (user: typeof driver | typeof customer, firstName: string) =>
@@ -118,6 +124,24 @@ proof(
     expect([await rename(driver, 'Emre'), await rename(driver, 'Başka')]).toEqual(['ok', 'name_locked']);
   },
   { 'a driver whose name is not locked': beforeRoute('PATCH /me', 'update users set sealed_name = null') },
+);
+
+proof(
+  'handles and links go from notes and chat',
+  async (server) => {
+    const typed = 'insta @emre.moto34 ya da t.me/emre34';
+    const { params, customer, driver, partner } = await orderUpTo(server, 'picked_up', { checkout: { note: typed } });
+    await driver.call('POST /jobs/:id/messages', { params, body: { text: typed } });
+    const arrived = 'insta ••• ya da •••';
+    expect(await partner.call('GET /orders/:id', { params })).toMatchObject({ note: arrived });
+    expect((await customer.call('GET /jobs/:id/messages', { params })).items).toMatchObject([{ text: arrived }]);
+  },
+  {
+    'a note that is stored as typed': ({ http, services: { db, cipher } }) =>
+      void http.addHook('preHandler', async () => {
+        await db.update(orders).set({ notes: cipher.seal({ order: 'insta @emre.moto34', lines: [] }) });
+      }),
+  },
 );
 
 proof(
