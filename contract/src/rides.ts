@@ -55,6 +55,8 @@ export const customerRide = jobBase.extend({
   fareLines: z.array(fareLine),
   steps: z.array(z.object({ status: rideStatus, at: instant })),
   driver: driverCard.nullable(),
+  /** When the assigned driver should be at the pickup, any earlier stop included. It is in whole minutes. */
+  pickupEtaAt: instant.optional(),
   canCancel: z.boolean(),
   endReason: rideEndReason.nullable(),
 });

@@ -13,14 +13,6 @@ test('a short rush on the real server agrees with its replay, and every trip in 
   const played = await playOnServer();
   const replayed = replay(played.day, { plan: planOffers, givesUpMs: policy.orders.searchGivesUpMs });
   const [real, expected] = [checkedDeliveries(played), checkedDeliveries(replayed)];
-  console.log(
-    real.length,
-    expected.length,
-    meanMinutes(real),
-    meanMinutes(expected),
-    real.filter(({ shared }) => shared).length,
-    expected.filter(({ shared }) => shared).length,
-  );
   expect(real).toHaveLength(expected.length);
   expect(Math.abs(meanMinutes(real) - meanMinutes(expected))).toBeLessThan(2);
   expect(real.filter(({ shared }) => shared).length).toBeGreaterThan(10);

@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '@moto/contract/policy';
 import type { CustomerRide } from '@moto/contract/rides';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { DriverCard } from '@/component/jobs/DriverCard';
 import { EarlierStop, isOnDetour } from '@/component/jobs/EarlierStop';
 import { useDriverProgress, useFollowedDriver, type FollowedDriver } from '@/component/map';
 import { methodName } from '@/component/payments/wording';
+import { useNow } from '@/services/clock';
 import { goTo } from '@/services/navigation';
 import { formatDuration } from '@/utils/format';
 import { EndRow, EndRows } from './EndRows';
@@ -16,13 +18,21 @@ import { FareCard } from './Fare';
 import { RideActions } from './RideActions';
 import { RideMap } from './RideMap';
 
+/** While the driver has another stop to make or leave, their marker gives no time, so the server's counts. */
+function useEtaS(ride: CustomerRide, driver: FollowedDriver): number | null {
+  const { etaS, staleS } = useDriverProgress(driver);
+  const now = useNow(5 * SECOND);
+  if (!isOnDetour(ride.driver)) return staleS === null ? etaS : null;
+  return ride.pickupEtaAt ? Math.max(MINUTE, Date.parse(ride.pickupEtaAt) - now) / SECOND : null;
+}
+
 function Headline({ ride, driver }: { ride: CustomerRide; driver: FollowedDriver }): ReactNode {
   const { t } = useTranslation();
-  const { etaS, staleS } = useDriverProgress(driver);
+  const etaS = useEtaS(ride, driver);
   const { fontScale } = useWindowDimensions();
   const { status } = ride;
-  const moving = (status === 'assigned' || status === 'on_trip') && !isOnDetour(ride.driver);
-  const eta = moving && etaS !== null && staleS === null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
+  const moving = status === 'assigned' || status === 'on_trip';
+  const eta = moving && etaS !== null && t(`rides.eta.${status}`, { time: formatDuration(etaS) });
   const handedBack = status === 'searching' && ride.steps.some((step) => step.status === 'assigned');
   const waiting =
     (status === 'searching' || status === 'arrived') && t(`rides.hint.${handedBack ? 'handedBack' : status}`);

@@ -1,4 +1,5 @@
 export const en = {
+  expectedAround: 'With the wait, probably around {{time}}',
   stopBefore: 'There is a stop before yours',
   mapResting: 'The map will catch up shortly',
   whyMapRests: 'The map pauses near other customers’ doors. Yours is kept from them too.',
@@ -22,6 +23,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  expectedAround: 'Bekleme dahil tahmini varış: {{time}}',
   stopBefore: 'Sizden önce bir durak var',
   mapResting: 'Harita birazdan güncellenecek',
   whyMapRests: 'Harita, başka müşterilerin kapısı yakınında durur. Sizin kapınız da onlara gösterilmez.',

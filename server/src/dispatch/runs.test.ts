@@ -73,6 +73,9 @@ test('a ride is offered as the last delivery ends, and cannot begin with food ab
   await server.advance(2 * SECOND);
   expect(await offerTo(driver)).toMatchObject({ run: { followsLastStop: true } });
   await takeOffer(server, driver);
+  const passengers: any = await ride.customer.call('GET /rides/:id', ride);
+  expect(passengers.driver.stopBefore).toBe(true);
+  expect(Date.parse(passengers.pickupEtaAt) - +server.s.clock.now()).toBeGreaterThanOrEqual(3 * MINUTE);
   expect((await refusal(driver.call('POST /rides/:id/arrive', ride))).code).toBe('wrong_step');
   await driver.call('POST /orders/:id/deliver', { params });
   expect((await driver.call('POST /rides/:id/arrive', ride)).status).toBe('arrived');

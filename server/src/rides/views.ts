@@ -1,11 +1,17 @@
 import { fareLinesOf } from '@moto/contract/fares';
 import type { CustomerRide, DriverRide, RideStatus } from '@moto/contract/rides';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { driverJobBaseView, driverOnRun, jobBaseView } from '../dispatch/views';
 import { stepTimes } from '../jobs/events';
 import { receiptPayment } from '../payments/views';
 import type { Platform } from '../platform/platform';
 import { ratesOf, type RideRow } from './queries';
 import { rideRules } from './steps';
+
+function pickupEtaAt({ job, visits }: RideRow): string | undefined {
+  const pickup = job.status === 'assigned' ? visits.find(({ stop }) => stop.jobId === job.id) : undefined;
+  return pickup && roundToNearestMinutes(pickup.arrivesAt, { roundingMethod: 'ceil' }).toISOString();
+}
 
 export function passengerView(s: Platform, row: RideRow): CustomerRide {
   const { job, ride } = row;
@@ -30,6 +36,7 @@ export function passengerView(s: Platform, row: RideRow): CustomerRide {
     durationS: ride.durationS,
     steps: stepTimes(row, 'customer'),
     driver: driverOnRun(s, row, now),
+    pickupEtaAt: pickupEtaAt(row),
     canCancel: rideRules.cancel.from.customer.some((status) => status === job.status),
     endReason: ride.endReason,
   };

@@ -47,6 +47,9 @@ export function Status({ order, courier }: Props): ReactNode {
       <Text role="heading" aria-level={2} variant={cramped ? 'heading' : 'title'}>
         {large}
       </Text>
+      {order.etaAt && isFindingCourier(order, serverNow()) && (
+        <Text variant="small">{t('jobs.expectedAround', { time: formatTime(order.etaAt) })}</Text>
+      )}
     </View>
   );
 }
