@@ -4,7 +4,10 @@ import { users } from '../accounts/tables';
 import { jobs } from '../jobs/tables';
 import type { Sealed } from '../platform/cipher';
 import { bytes, moment } from '../platform/database/columns';
+import { restaurants } from '../restaurants/tables';
 import { tickets } from '../support/tables';
+
+export const foodMarkIsUnpublished = sql`restaurant_id is not null and not food_published`;
 
 /** The stars outlive their author's account: taking them out would move the average, and so show what they were. */
 export const ratings = pgTable(
@@ -17,7 +20,7 @@ export const ratings = pgTable(
       .references(() => jobs.id),
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     driverId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    /** Null for a block alone. */
+    /** The driver's. Null for a block or a mark for the food alone. */
     stars: integer(),
     comment: bytes().$type<Sealed<string>>().notNull(),
     blockDriver: boolean().notNull(),
@@ -25,12 +28,18 @@ export const ratings = pgTable(
     ticketId: uuid().references(() => tickets.id, { onDelete: 'set null' }),
     /** It counts in the driver's published average. */
     published: boolean().notNull().default(false),
+    foodStars: integer(),
+    /** The restaurant toward whose average `foodStars` counts. Null if one of its own members gave them. */
+    restaurantId: uuid().references(() => restaurants.id),
+    foodPublished: boolean().notNull().default(false),
     createdAt: moment().notNull(),
   },
   (table) => [
     index().on(table.customerId),
     index().on(table.driverId),
     index().on(table.ticketId),
+    index().on(table.restaurantId),
+    index('unpublished_food_marks').on(table.restaurantId).where(foodMarkIsUnpublished),
     index('unpublished_ratings')
       .on(table.driverId)
       .where(sql`stars is not null and not published`),

@@ -54,11 +54,16 @@ export const orders = pgTable(
     /** The courier fell silent near the restaurant, and the kitchen has not yet said whether the food has left. */
     askedIfLeft: boolean().notNull().default(false),
     deliveryCheck: text().$type<DeliveryCheck>(),
+    /** The courier's picture of where it was left. */
+    doorPhotoId: uuid(),
     endReason: text().$type<OrderEndReason>(),
     needsAcknowledgement: boolean().notNull().default(false),
   },
   (table) => [
     index('orders_with_plain_notes').on(table.id).where(hasPlainNotes),
+    index('orders_with_door_photo')
+      .on(table.id)
+      .where(sql`door_photo_id is not null`),
     index('orders_ringing')
       .on(table.restaurantId)
       .where(sql`needs_acknowledgement`),

@@ -13,6 +13,7 @@ import {
   invitations,
   members,
   menuItems,
+  popularDishes,
   repricings,
   restaurants,
   searchTrigrams,
@@ -41,6 +42,7 @@ export const restaurantsData: PersonalData = {
     { table: searchWords, personal: false },
     { table: menuItems, personal: false },
     { table: searchTrigrams, personal: false },
+    { table: popularDishes, personal: false },
     { table: repricings, personal: false },
   ],
   async export(s, userId) {

@@ -63,6 +63,8 @@ export const restaurants = pgTable(
     overdueMinutes: doublePrecision().notNull().default(0),
     /** What the want of couriers around it adds to an order at present. */
     courierWaitMinutes: integer().notNull().default(0),
+    /** Its food's average as last published. */
+    ratingAvg: doublePrecision(),
     hours: jsonb().$type<OpeningRange[]>().notNull(),
     /** `hours` again, as minutes of the week. */
     openMinutes: multirange().notNull(),
@@ -161,6 +163,14 @@ export const menuItems = pgTable(
   (table) => [index().on(table.restaurantId), index().on(table.photoId).where(isNotNull(table.photoId))],
 );
 export type DishRow = Omit<typeof menuItems.$inferSelect, 'foldedName' | 'foldedSection'>;
+
+/** Each restaurant's most ordered dishes as last published, the first in front. Some may have left the menu since. */
+export const popularDishes = pgTable('popular_dishes', {
+  restaurantId: uuid()
+    .primaryKey()
+    .references(() => restaurants.id),
+  menuItemIds: uuid().array().notNull(),
+});
 
 /** Every run of three letters in a restaurant's name and dishes, so that a search for something rare skips the rest. */
 export const searchTrigrams = pgTable(
