@@ -108,7 +108,7 @@ test('an agent is told of a stuck order, looks at its door and cancels it, then 
   await desk.getByRole('link', { name: 'Find an account' }).click();
   await desk.getByLabel('Caller’s number').fill('+90 532 000 00 03');
   await button(desk, 'Find').click();
-  await expect(desk.getByText('Restaurant', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(button(desk, 'Restaurant Yeni Fırın')).toBeVisible();
 
   await desk.getByRole('link', { name: 'Activity record' }).click();
   await expect(button(desk, new RegExp(`^Nehir.*Looked at door details Order #${code}`))).toHaveCount(2);

@@ -1,9 +1,9 @@
-import type { RestaurantOrder } from '@moto/contract/orders';
-import type { OwnMenu, OwnRestaurant } from '@moto/contract/partner';
+import type { OwnMenu } from '@moto/contract/partner';
 import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { boardOf, placed as order, restaurant } from '@/testing/kitchen';
 import { server } from '@/testing/network';
-import { KADIKOY, speaker } from '@/testing/phone';
+import { speaker } from '@/testing/phone';
 import { listOf, renderApp, tap, uuid } from '@/testing/renderApp';
 import { readWeek } from './settings/hours';
 
@@ -14,48 +14,11 @@ jest.mock('expo-keep-awake', () => ({
 
 const now = new Date().toISOString();
 const picture = { art: 'burrito', photoUrl: null } as const;
-const restaurant: OwnRestaurant = {
-  ...{ ...picture, ...KADIKOY, id: uuid(10), name: 'Deneme Dürüm', category: 'kebab', area: '', coverArt: [] },
-  ...{
-    radiusKm: 3,
-    preparationMinutes: 15,
-    hours: [{ day: 0, from: 600, to: 120 }],
-    hasLine: false,
-    status: 'listed' as const,
-  },
-  ...{ open: true, opensAt: null, switchedOn: true, pausedUntil: null, away: false },
-};
 const dish = { ...picture, id: uuid(11), section: '', name: 'Tavuk Dürüm', description: '', priceKurus: 12_000 };
 const menu: OwnMenu = {
   ...listOf({ ...dish, available: true, soldOutToday: false, allergens: [], optionGroups: [] }),
   version: 1,
 };
-const order: RestaurantOrder = {
-  ...{ id: uuid(12), code: 'K7M4', version: 1, createdAt: now, endedAt: null, calls: [], answerBy: now },
-  ...{
-    kind: 'order',
-    audience: 'restaurant',
-    restaurantId: restaurant.id,
-    status: 'placed',
-    note: '',
-    noCutlery: true,
-    delayMinutes: 0,
-  },
-  ...{ subtotalKurus: 12_000, deliveryFeeKurus: 1500, totalKurus: 13_500, needsAcknowledgement: false, refunds: [] },
-  ...{ foodDueAt: null, readyAt: null, acceptedAt: null, endReason: null, courierMinutes: null },
-  items: [
-    {
-      menuItemId: dish.id,
-      nameSnapshot: dish.name,
-      unitPriceKurus: 12_000,
-      qty: 1,
-      options: [],
-      note: '',
-      removed: false,
-    },
-  ],
-};
-const boardOf = (...orders: RestaurantOrder[]) => ({ orders, today: { delivered: 0, salesKurus: 0, lost: 0 } });
 const memberships = listOf({ ...restaurant, role: 'owner' as const });
 const answers = {
   'GET /partner/restaurants': memberships,
