@@ -132,6 +132,17 @@ test.each([
   expect(server.logLines.join()).toContain('the router did not answer');
 });
 
+test.runIf(existsSync('/dev/full'))(
+  'a service whose log cannot be written takes orders, and stops when told',
+  async () => {
+    const { serve, order } = await openTown();
+    const moto = await serve({ LOG_LEVEL: 'info' }, ['--import', join(import.meta.dirname, 'full-log.mjs')]);
+    for (let n = 0; n < 3; n++) expect(await order(moto)).toMatchObject({ status: 'placed' });
+    expect(await moto.stop()).toBe(0);
+    expect(moto.output()).not.toContain('statusCode');
+  },
+);
+
 test('a demo that was killed while writing its key makes a whole one, and never replaces a key that is in use', async () => {
   const data = scratchFolder();
   onTestFinished(() => rmSync(data, { recursive: true }));

@@ -1,5 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
+
+const UNWRITTEN_BYTES = 16_000_000;
 
 /** An error's message can quote what a user sent (a query's parameters, a URL), so only its kind and place are kept. */
 function describeError(error: unknown): object {
@@ -20,10 +22,17 @@ function describeError(error: unknown): object {
 /** For the fields in which Fastify and its plugins log a request's address. */
 const leftOut = (): undefined => undefined;
 
+/** A log that cannot be written, as on a full disk, loses lines and does not stop the service. */
+function standardOutput(): DestinationStream {
+  const stream = destination({ sync: false, maxLength: UNWRITTEN_BYTES });
+  // Pino flushes when the process exits, and would retry a failing write for ever.
+  return stream.on('error', () => (stream.flushSync = () => undefined));
+}
+
 /** Logs hold user ids, and never numbers, tokens, coordinates, search text or bodies. */
-export function createLog(level: string, destination?: DestinationStream): Logger {
+export function createLog(level: string, stream: DestinationStream = standardOutput()): Logger {
   return pino(
     { level, base: null, serializers: { err: describeError, req: leftOut, res: leftOut, path: leftOut } },
-    destination,
+    stream,
   );
 }
