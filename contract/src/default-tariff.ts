@@ -20,4 +20,5 @@ export const defaultTariff: Tariff = {
   firstCashOrderKurus: 150_000,
   largestCashOrderKurus: 500_000,
   driverCashCeilingKurus: 1_000_000,
+  cardAtDoor: false,
 };

@@ -40,7 +40,7 @@ const candidate = deskDriver
   .extend({ distanceM: z.int(), busy: z.boolean() });
 export type Candidate = z.infer<typeof candidate>;
 
-export const cityFilter = z.enum(['newest', 'oldest', 'waiting']);
+export const cityFilter = z.enum(['newest', 'oldest', 'waiting', 'later']);
 
 export const cityRoutes = {
   'GET /desk/city': {

@@ -17,6 +17,7 @@ export const deskDriver = z.object({
   suspension: sanction.nullable(),
   barredBy: driverBar.nullable(),
   ratingAvg: z.number().nullable(),
+  hasTerminal: z.boolean(),
   hasPortrait: z.boolean(),
   portraitVersion: application.shape.portraitVersion,
   /** A new portrait counts as one. */
@@ -93,6 +94,11 @@ export const deskDriverRoutes = {
     ...onDriver,
     summary: 'Approve, or reject with `notes`. A refused approval names what is `missing`.',
     body: decisionInput,
+  },
+  'POST /desk/drivers/:id/terminal': {
+    ...onDriver,
+    summary: "Record that the driver carries one of the operator's card terminals, or has given it back",
+    body: deskDriver.pick({ hasTerminal: true }),
   },
   'POST /desk/drivers/:id/suspend': {
     ...onDriver,

@@ -7,7 +7,7 @@ import { deskDriver } from './desk-drivers';
 import { deskAgent, recordEntry } from './desk-record';
 import { actor, alertReason, coarsePlace, party } from './jobs';
 import { orderStatus } from './orders';
-import { paymentStatus } from './payments';
+import { paymentKind, paymentStatus } from './payments';
 import { deskRefund, refundedLine, refundInput } from './refunds';
 import { rideStatus } from './rides';
 import { asManager, roles, type RouteTable } from './route';
@@ -23,6 +23,7 @@ export const jobRemedy = z.enum([
   'refund',
   'pay_back',
   'cash_paid',
+  'terminal_paid',
   'cash_not_paid',
   'approve_fare',
   'waive_fare',
@@ -48,6 +49,8 @@ export const deskJobSummary = trip.extend({
   alerts: z.array(z.object({ id: z.int(), reason: alertReason, openedAt: instant, seenAt: instant.nullable() })),
   /** The newest of them that no agent has seen. */
   attention: alertReason.nullable(),
+  /** Present on an order for later. */
+  deliverAt: instant.optional(),
   pickup: coarsePlace,
   drop: coarsePlace,
 });
@@ -63,7 +66,11 @@ export const deskJob = deskJobSummary.extend({
   amountKurus: z.int(),
   /** The whole fare, while part of it waits for a decision. */
   meteredKurus: z.int().nullable(),
+  /** It is part of `amountKurus`. */
+  tipKurus: z.int(),
+  /** The driver collects the money, in cash or on a terminal. */
   paysCash: z.boolean(),
+  paymentKind,
   /** The cash that the driver took, where that is not what was due. */
   cashTakenKurus: z.int().nullable(),
   creditKurus: z.int(),

@@ -32,6 +32,7 @@ export const offer = z.object({
   run: z.object({ addedM: z.int(), followsLastStop: z.boolean() }).optional(),
   earningsKurus: z.int(),
   cashToCollectKurus: z.int(),
+  needsTerminal: driverOrder.shape.needsTerminal,
 });
 export type Offer = z.infer<typeof offer>;
 
@@ -107,6 +108,13 @@ export const drivingRoutes = {
   'POST /jobs/:id/cash-collected': {
     ...asDriver,
     summary: 'I have the cash',
+    params: byId,
+    body: tap,
+    response: driverJob,
+  },
+  'POST /jobs/:id/card-collected': {
+    ...asDriver,
+    summary: 'The customer has paid on my terminal. If they paid cash after all, send `cash-collected`.',
     params: byId,
     body: tap,
     response: driverJob,

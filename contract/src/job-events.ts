@@ -14,6 +14,7 @@ export const audienceOf = {
   cancel: everyone,
   late_step: ['driver'],
 
+  place: everyone,
   accept: everyone,
   reject: everyone,
   prepare: everyone,
@@ -36,6 +37,7 @@ export const audienceOf = {
   food_came: ['customer'],
   food_missing: ['customer'],
   acknowledge: ['restaurant'],
+  drop_tip: customerAndDriver,
 
   give_up: customerAndDriver,
   arrive: customerAndDriver,
@@ -46,6 +48,7 @@ export const audienceOf = {
   keep_estimate: customerAndDriver,
 
   cash_collected: customerAndDriver,
+  card_collected: customerAndDriver,
   cash_differs: [],
   not_paid: customerAndDriver,
   // A driver who heard of these could tell which trip a customer complained of.

@@ -98,6 +98,8 @@ export const driverJobBase = jobBase.extend({
   earningsKurus: z.int(),
   /** 0 means "collect nothing". */
   cashToCollectKurus: z.int(),
+  /** Present if the customer chose to pay that by card, on the driver's terminal. */
+  needsTerminal: z.boolean().optional(),
   /** The driver has reported that the customer did not pay. */
   unpaid: z.boolean(),
   /** Set while the driver can still record that cash as collected. */

@@ -3,6 +3,7 @@ import { door, doorDetails, doorInput } from './addresses';
 import { picture } from './art';
 import { basketLine, pricedLine, totals } from './basket';
 import { byId, id, instant, kurus, lat, listOf, lng, note, point, text } from './common';
+import { queryPoint } from './geo';
 import { coarsePlace, driverCard, driverJobBase, jobBase, jobFilter, tap } from './jobs';
 import { businessDay } from './ledger';
 import { legalVersion } from './legal';
@@ -15,11 +16,20 @@ import { complaint, restaurantRefund } from './refunds';
 import { signedIn, type RouteTable } from './route';
 import { ticket } from './support';
 
-export const orderStatus = z.enum([...orderSteps, 'rejected', 'cancelled']);
+/** An order for later is `scheduled` until the kitchen gets it. */
+export const orderStatus = z.enum(['scheduled', ...orderSteps, 'rejected', 'cancelled']);
 export type OrderStatus = z.infer<typeof orderStatus>;
 
 export const kitchenReason = z.enum(['too_busy', 'sold_out', 'closing', 'other']);
-export const orderEndReason = z.enum([...kitchenReason.options, 'unanswered', 'customer', 'no_courier', 'agent']);
+export const orderEndReason = z.enum([
+  ...kitchenReason.options,
+  'unanswered',
+  'customer',
+  'no_courier',
+  'agent',
+  'restaurant_closed',
+  'service_stopped',
+]);
 export type OrderEndReason = z.infer<typeof orderEndReason>;
 
 const deliveryCheck = z.enum(['asked', 'came', 'missing']);
@@ -46,8 +56,16 @@ const orderProgress = {
   readyAt: instant.nullable(),
 };
 
+const slot = z.object({
+  /** The start of the quarter of an hour in which the food should come. */
+  deliverAt: instant,
+  /** When the kitchen gets the order. */
+  kitchenAt: instant,
+});
+
 const orderContents = jobBase.extend(orderProgress).extend({
   ...totals.shape,
+  ...slot.partial().shape,
   items: z.array(orderLine),
   /** For the kitchen. */
   note: z.string(),
@@ -60,6 +78,8 @@ const orderContents = jobBase.extend(orderProgress).extend({
 export const customerOrder = orderContents.extend({
   ...receiptPayment.shape,
   audience: z.literal('customer'),
+  /** It is part of `totalKurus` here, and not in the restaurant's view. */
+  tipKurus: z.int(),
   restaurantId: id,
   restaurant: picture.extend({ name: z.string(), lat, lng, radiusKm: z.number() }),
   addressId: id.nullable(),
@@ -114,8 +134,10 @@ export const driverOrder = driverJobBase.extend(orderProgress).extend({
   pinMovedM: z.int(),
   /** The customer has corrected the door's details since pickup. */
   doorEdited: z.boolean(),
-  /** The note to bring change for, until the cash is answered for. */
+  /** The note to bring change for, from pickup until the cash is answered for. */
   payingWithKurus: z.int().nullable(),
+  /** Present from pickup, when it also joins the earnings and what there is to collect. */
+  tipKurus: z.int().optional(),
 });
 export type DriverOrder = z.infer<typeof driverOrder>;
 
@@ -129,8 +151,12 @@ export const checkout = z
     address: doorInput.optional(),
     paymentMethodId: id,
     items: z.array(basketLine).min(1).max(limits.basketLines),
-    /** The total that the customer was shown, before credit. */
+    /** The total that the customer was shown, with the tip and before credit. */
     totalKurus: kurus,
+    /** For the courier: at most the price of the food. */
+    tipKurus: kurus.optional(),
+    /** For later: one of `GET /restaurants/:id/slots`. */
+    deliverAt: z.iso.datetime({ offset: true }).optional(),
     /** The credit that they were shown. With less left, the order is refused. */
     creditKurus: kurus.optional(),
     note: note.default(''),
@@ -192,6 +218,8 @@ export const orderRoutes = {
     query: whichRestaurant,
     response: z.object({
       orders: z.array(restaurantOrder),
+      /** The orders for later that the kitchen will get next, soonest first. */
+      coming: z.array(restaurantOrder),
       today: z.object({ delivered: z.int(), salesKurus: z.int(), lost: z.int() }),
       ...courierOutlook.shape,
     }),
@@ -201,6 +229,13 @@ export const orderRoutes = {
     roles: signedIn,
     params: byId,
     response: courierOutlook,
+  },
+  'GET /restaurants/:id/slots': {
+    summary: 'The times in the next two days for which this restaurant takes orders to a point',
+    roles: signedIn,
+    params: byId,
+    query: queryPoint,
+    response: listOf(slot),
   },
   'POST /orders/:id/accept': {
     ...kitchenStep,
@@ -277,4 +312,9 @@ export const orderProblems = {
   leave_at_door_needs_card: 422,
   banknote_too_small: 422,
   pin_too_far: 422,
+  tip_too_large: 422,
+  slot_passed: 422,
+  slot_too_far: 422,
+  slot_not_a_quarter: 422,
+  slot_outside_hours: 422,
 } as const;

@@ -3,7 +3,8 @@ import { byId, id, instant, listOf, nothing, text } from './common';
 import { customerRefund } from './refunds';
 import { signedIn, type RouteTable } from './route';
 
-export const paymentKind = z.enum(['cash', 'card']);
+/** `terminal` is a card at the door. Like cash, it is `cash_due` until the driver confirms it. */
+export const paymentKind = z.enum(['cash', 'card', 'terminal']);
 export type PaymentKind = z.infer<typeof paymentKind>;
 
 export const paymentStatus = z.enum(['pending', 'paid', 'failed', 'cash_due']);
@@ -62,6 +63,8 @@ export const paymentProblems = {
   card_challenge: 402,
   card_unknown: 422,
   cards_not_accepted: 409,
+  terminal_not_accepted: 409,
+  no_terminal_nearby: 409,
   too_many_cards: 409,
   cash_not_allowed: 409,
   account_suspended: 409,

@@ -101,6 +101,8 @@ export const restaurantRoutes = {
       category: category.optional(),
       sort: restaurantSort.default('nearest'),
       favourites: z.stringbool().optional(),
+      /** In place of the open ones, those that are closed now and take orders for later. */
+      later: z.stringbool().optional(),
     }),
     response: listOf(listedRestaurant),
   },

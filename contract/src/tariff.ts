@@ -32,6 +32,8 @@ export const tariff = z.object({
   largestCashOrderKurus: kurus,
   /** A driver who owes more is offered no cash jobs. */
   driverCashCeilingKurus: kurus,
+  /** Customers may pay by card on a driver's terminal. */
+  cardAtDoor: z.boolean(),
 });
 export type Tariff = z.infer<typeof tariff>;
 

@@ -18,6 +18,9 @@ export interface Basket {
   lines: ShownLine[];
   note: string;
   wishes: Wishes;
+  /** Null for as soon as possible. */
+  deliverAt: string | null;
+  tipKurus: number;
   paymentMethodId: string | null;
   attempt: Attempt | null;
 }
@@ -27,6 +30,8 @@ const empty: Basket = {
   lines: [],
   note: '',
   wishes: { dontRing: false, leaveAtDoor: false, noCutlery: false, payingWithKurus: null },
+  deliverAt: null,
+  tipKurus: 0,
   paymentMethodId: null,
   attempt: null,
 };
@@ -69,7 +74,9 @@ export const basketSlice = createSlice({
     },
     checkoutChanged: (
       basket,
-      { payload }: PayloadAction<Partial<Pick<Basket, 'note' | 'paymentMethodId' | 'attempt'>>>,
+      {
+        payload,
+      }: PayloadAction<Partial<Pick<Basket, 'note' | 'deliverAt' | 'tipKurus' | 'paymentMethodId' | 'attempt'>>>,
     ) => {
       Object.assign(basket, payload);
     },

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, policy, SECOND } from '@moto/contract/policy';
+import { slotRules } from '@moto/contract/slots';
 import { t } from 'i18next';
 import { currentLanguage, type Language } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
@@ -63,15 +64,25 @@ export function formatDate(moment: Moment): string {
   return dates().format(new Date(moment));
 }
 
-/** Today 19:42, Yesterday 08:10, 3 Jan 2027 19:42. */
-export function formatDateTime(moment: Moment): string {
+/** Today, Yesterday, 3 Jan 2027. */
+export function formatDay(moment: Moment): string {
   const date = formatDate(moment);
   const near = {
     [formatDate(serverNow() - DAY)]: t('common.yesterday'),
     [formatDate(serverNow())]: t('common.today'),
     [formatDate(serverNow() + DAY)]: t('common.tomorrow'),
   };
-  return `${near[date] ?? date} ${formatTime(moment)}`;
+  return near[date] ?? date;
+}
+
+/** Today 19:42, 3 Jan 2027 19:42. */
+export function formatDateTime(moment: Moment): string {
+  return `${formatDay(moment)} ${formatTime(moment)}`;
+}
+
+/** Tomorrow 19:30–19:45. */
+export function formatSlot(deliverAt: string): string {
+  return `${formatDateTime(deliverAt)}–${formatTime(Date.parse(deliverAt) + slotRules.slotMs)}`;
 }
 
 /** Just now, 4 min ago, 3 h ago, then the date. */

@@ -93,6 +93,7 @@ export const usePassInterview = defineMutation('POST /desk/drivers/:id/interview
 export const useRecordRidingTest = defineMutation('POST /desk/drivers/:id/test', { refresh: refreshDesk });
 export const useDecideApplication = defineMutation('POST /desk/drivers/:id/decision', { refresh: refreshDesk });
 export const useSuspendDriver = defineMutation('POST /desk/drivers/:id/suspend', { refresh: refreshDesk });
+export const useSetTerminal = defineMutation('POST /desk/drivers/:id/terminal', { refresh: refreshDesk });
 export const useLiftSuspension = defineMutation('POST /desk/drivers/:id/lift', { refresh: refreshDesk });
 
 export const useFindAccount = defineMutation('POST /desk/accounts/find');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { Button, Card, EmptyState, Screen, Text, useConfirm, ValueRow } from '@/component/common';
+import { formatMoney } from '@/utils/format';
 import { AmountCard } from './AmountCard';
 import { takeStep, type Step } from './outbox';
 import { stepRoutes } from './queries';
@@ -26,6 +27,12 @@ export function CashStage({ job, steps }: { job: DriverJob; steps: Step[] }): Re
     });
     if (sure) await takeStep({ route: stepRoutes.reportUnpaid, jobId: job.id, amountKurus: job.cashToCollectKurus });
   };
+  const cashInstead = t('driver.terminal.cashInstead');
+  const takeCashInstead = async (): Promise<void> => {
+    const title = t('driver.terminal.askCash', { amount: formatMoney(job.cashToCollectKurus) });
+    if (await confirm({ title, body: t('driver.terminal.cashEffect'), confirmLabel: t('driver.step.cash') }))
+      await takeStep({ route: stepRoutes.collectCash, jobId: job.id, amountKurus: job.cashToCollectKurus });
+  };
   // The fare may yet change, so the driver is not shown a sum to ask for.
   if (steps.some(({ jobId, route, stalled }) => jobId === job.id && route === stepRoutes.completeRide && !stalled)) {
     return (
@@ -46,7 +53,11 @@ export function CashStage({ job, steps }: { job: DriverJob; steps: Step[] }): Re
       }
     >
       <View className="grow justify-center gap-3">
-        <AmountCard art="cash" label={t('driver.job.cash')} kurus={job.cashToCollectKurus} />
+        <AmountCard
+          art={job.needsTerminal ? 'card' : 'cash'}
+          label={t(job.needsTerminal ? 'driver.terminal.due' : 'driver.job.cash')}
+          kurus={job.cashToCollectKurus}
+        />
         {change && (
           <Card className="gap-1">
             <ValueRow label={t('driver.cash.paysWith')} value={change.note} />
@@ -54,8 +65,11 @@ export function CashStage({ job, steps }: { job: DriverJob; steps: Step[] }): Re
           </Card>
         )}
         <Text color="body" className="text-center">
-          {t('driver.cash.body')}
+          {t(job.needsTerminal ? 'driver.terminal.body' : 'driver.cash.body')}
         </Text>
+        {job.needsTerminal && (
+          <Button small variant="outline" icon="cash-outline" label={cashInstead} onPress={takeCashInstead} />
+        )}
         <WaitingSteps />
       </View>
     </Screen>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { CallSupportButton } from '@/component/calls/CallSupportButton';
-import { Button, EmptyState, Screen, SuccessView } from '@/component/common';
+import { Button, EmptyState, Screen, StatusChip, SuccessView } from '@/component/common';
 import { goToDesk } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { TodaysEarnings } from './AmountCard';
@@ -54,6 +54,14 @@ export function JobFinished({ job, unpaid }: { job: DriverJob; unpaid: boolean }
           title={t(`driver.end.${job.kind}`)}
           body={t('driver.end.earned', { amount: formatMoney(job.earningsKurus) })}
         >
+          {job.kind === 'order' && job.tipKurus ? (
+            <StatusChip
+              tone="success"
+              icon="heart"
+              label={t('driver.tip.included', { amount: formatMoney(job.tipKurus) })}
+              className="self-center"
+            />
+          ) : null}
           {counted && <TodaysEarnings {...home.today} />}
         </SuccessView>
       )}

@@ -19,7 +19,7 @@ import {
 import { CoarseTripMap, pickupIcons } from '@/component/map';
 import { formatDistance, formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { rideArt } from './wording';
+import { collectionWords, rideArt } from './wording';
 
 /** On a shorter screen the map gives way, so that both addresses show without scrolling. */
 const HEIGHT_WITH_MAP = 720;
@@ -92,8 +92,8 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
         </View>
         <StatusChip
           tone={cash ? 'brand' : 'neutral'}
-          icon={cash ? 'cash-outline' : 'card-outline'}
-          label={cash ? t('driver.offer.cash', { amount: formatMoney(cash) }) : t('driver.job.paidByCard')}
+          icon={cash && !offer.needsTerminal ? 'cash-outline' : 'card-outline'}
+          label={collectionWords(offer)}
           className="shrink"
         />
       </View>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Card, LinkButton, ListRow, Text } from '@/component/common';
 import { pickupIcons } from '@/component/map';
-import { formatMoney } from '@/utils/format';
 import { hasOtherJobs, openActiveJob, otherBagsAboard, useStopsLeft, type StopLeft } from './run';
+import { collectionWords } from './wording';
 import type { JobAtStage } from './stages';
 
 function placeName({ job, kind }: StopLeft): string {
@@ -21,8 +21,6 @@ export function RunStops({ shown }: { shown: DriverJob }): ReactNode {
   const stops = useStopsLeft();
   if (!hasOtherJobs(stops, shown)) return null;
   const current = stops.find(({ job }) => job.id === shown.id);
-  const payment = ({ cashToCollectKurus: cash }: DriverJob): string =>
-    cash ? t('driver.offer.cash', { amount: formatMoney(cash) }) : t('driver.job.paidByCard');
   return (
     <View className="gap-2">
       <Text role="heading" aria-level={2} variant="strong">
@@ -35,7 +33,7 @@ export function RunStops({ shown }: { shown: DriverJob }): ReactNode {
             iconTone={stop.kind === 'pickup' ? 'brand' : 'dark'}
             label={t(`driver.run.stop.${stop.kind}`, { number: index + 1, code: stop.job.code })}
             title={placeName(stop)}
-            subtitle={stop.kind === 'drop' ? payment(stop.job) : undefined}
+            subtitle={stop.kind === 'drop' ? collectionWords(stop.job) : undefined}
             onPress={stop.job.id === shown.id ? undefined : () => openActiveJob(stop.job)}
           />
         </Card>

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/component/common';
 import { formatDistance } from '@/utils/format';
 import { takeStep } from './outbox';
+import { stepRoutes } from './queries';
 import { bagForThisDoor, hasOtherJobs, openActiveJob, otherBagsAboard, useStopsLeft } from './run';
 import { distanceBeyond, stepOfStage, type JobAtStage } from './stages';
-import { showTooFarFromPickup } from './wording';
+import { showTooFarFromPickup, stepLabels } from './wording';
 
 export function StepButton({ job, stage, className }: JobAtStage & { className?: string }): ReactNode {
   const { t } = useTranslation();
@@ -52,11 +53,12 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
       cancelLabel: t('driver.far.keep'),
     });
   };
+  const route = stage === 'cash' && job.needsTerminal ? stepRoutes.collectCard : stepOfStage[stage];
   const take = async (): Promise<void> => {
     if ((await isRightBag()) && (await mayTakeItHere()))
-      await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus: job.cashToCollectKurus });
+      await takeStep({ route, jobId: job.id, amountKurus: job.cashToCollectKurus });
   };
   const label =
-    stage === 'toRestaurant' && hasOtherJobs(stops, job) ? t('driver.run.have', { code }) : t(`driver.step.${stage}`);
+    stage === 'toRestaurant' && hasOtherJobs(stops, job) ? t('driver.run.have', { code }) : t(stepLabels[route]);
   return <Button label={label} iconAfter="arrow-forward" onPress={take} className={className} />;
 }

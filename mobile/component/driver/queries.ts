@@ -83,6 +83,7 @@ export const stepRoutes = {
   completeRide: 'POST /rides/:id/complete',
   cancelRide: 'POST /rides/:id/cancel',
   collectCash: 'POST /jobs/:id/cash-collected',
+  collectCard: 'POST /jobs/:id/card-collected',
   reportUnpaid: 'POST /jobs/:id/not-paid',
   handBack: 'POST /jobs/:id/hand-back',
 } as const;
@@ -118,10 +119,12 @@ export function refreshAfterStep(jobId: string, refused: boolean): void {
   void refresh('GET /driver/jobs');
 }
 
-export const useRecordPaidAfterAll = defineMutation('POST /jobs/:id/cash-collected', {
+const afterLatePayment = {
   store: storeJob,
-  refresh: () => Promise.all([refreshHome(), refresh('GET /driver/jobs')]),
-});
+  refresh: (): Promise<unknown> => Promise.all([refreshHome(), refresh('GET /driver/jobs')]),
+};
+export const useRecordPaidAfterAll = defineMutation(stepRoutes.collectCash, afterLatePayment);
+export const useRecordCardAfterAll = defineMutation(stepRoutes.collectCard, afterLatePayment);
 
 function applyJobChange(job: JobVersion & { status: string }): void {
   if (['delivered', 'completed', 'cancelled'].includes(job.status)) void refresh('GET /driver/statement');

@@ -14,10 +14,10 @@ const withoutStreet = (area: CoarsePlace | null): CoarsePlace | null => area && 
 /** Field by field, so that nothing new reaches the device unnoticed. A customer's door never does. */
 function storablePart(job: DriverJob): DriverJob {
   const { id, code, audience, version, createdAt, endedAt, neighbourhood } = job;
-  const { earningsKurus, cashToCollectKurus, unpaid, paidAfterAll, waitEndsAt, withAgent } = job;
+  const { earningsKurus, cashToCollectKurus, needsTerminal, unpaid, paidAfterAll, waitEndsAt, withAgent } = job;
   const shared = {
     ...{ id, code, audience, version, createdAt, endedAt, neighbourhood },
-    ...{ earningsKurus, cashToCollectKurus, unpaid, paidAfterAll, waitEndsAt, withAgent },
+    ...{ earningsKurus, cashToCollectKurus, needsTerminal, unpaid, paidAfterAll, waitEndsAt, withAgent },
     dropArea: withoutStreet(job.dropArea),
     calls: [],
   };
@@ -31,9 +31,9 @@ function storablePart(job: DriverJob): DriverJob {
       drop: null,
     };
   }
-  const { kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus } = job;
+  const { kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus, tipKurus } = job;
   const noDoor = { door: null, pinMovedM: 0, doorEdited: false };
-  return { ...shared, ...noDoor, kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus };
+  return { ...shared, ...noDoor, kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus, tipKurus };
 }
 
 /** Saves these jobs. Of the others, only those that `keeps` names stay. */

@@ -62,8 +62,8 @@ export function breakOf(job: DriverJob, waiting: Step[]): 'handedBack' | 'cancel
 
 /** Where the driver stands, counting those steps too. Undefined once nothing is left to do. */
 export function currentStage(job: DriverJob, waiting: Step[]): Stage | undefined {
-  if (breakOf(job, waiting)) return undefined;
   const tapped = stepsOf(job, waiting);
+  if (breakOf(job, waiting) || tapped.includes(stepRoutes.collectCard)) return undefined;
   const stages = stagesOf(job);
   const pastTapped = stages.map((stage, index) => (tapped.includes(stepOfStage[stage]) ? index + 1 : 0));
   // An order is arriving from streets away. The courier is at the door once the wait has begun.

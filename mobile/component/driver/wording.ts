@@ -17,9 +17,17 @@ export const stepLabels = {
   [stepRoutes.completeRide]: 'driver.step.onTrip',
   [stepRoutes.cancelRide]: 'driver.nobody.ride.label',
   [stepRoutes.collectCash]: 'driver.step.cash',
+  [stepRoutes.collectCard]: 'driver.terminal.paid',
   [stepRoutes.reportUnpaid]: 'driver.cash.notPaid',
   [stepRoutes.handBack]: 'driver.handBack.label',
 } as const;
+
+/** "Collect ₺255.00", "₺255.00 on your terminal" or "Paid by card". */
+export function collectionWords(job: Pick<DriverJob, 'cashToCollectKurus' | 'needsTerminal'>): string {
+  if (job.cashToCollectKurus === 0) return t('driver.job.paidByCard');
+  const amount = formatMoney(job.cashToCollectKurus);
+  return t(job.needsTerminal ? 'driver.terminal.collect' : 'driver.offer.cash', { amount });
+}
 
 /** Where the customer has said which note they will pay with. */
 export function changeDue(job: DriverJob): { note: string; change: string } | undefined {

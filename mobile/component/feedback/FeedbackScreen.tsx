@@ -33,6 +33,8 @@ function CashDue({ jobId, kind }: { jobId: string; kind: JobKind }): ReactNode {
   const job = useOwnJob(kind, jobId).data;
   if (job?.paymentStatus !== 'cash_due') return null;
   const amount = formatMoney(toPayOf(job));
+  if (job.payment.kind === 'terminal')
+    return <Banner icon="card-outline" title={t('payments.payOnTerminal', { amount })} />;
   const title = kind === 'order' ? t('feedback.payCourier', { amount }) : t('rides.payCash', { fare: amount });
   return <Banner icon="cash-outline" title={title} />;
 }

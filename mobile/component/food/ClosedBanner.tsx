@@ -18,6 +18,8 @@ function ClosingSoon({ closesAt }: { closesAt: string }): ReactNode {
 export function ClosedBanner({ restaurant: { open, opensAt, closesAt } }: { restaurant: Restaurant }): ReactNode {
   const { t } = useTranslation();
   if (open) return closesAt ? <ClosingSoon closesAt={closesAt} /> : null;
-  const body = opensAt ? t('food.opensAt', { when: formatDateTime(opensAt) }) : t('food.opensUnknown');
+  const body = opensAt
+    ? `${t('food.opensAt', { when: formatDateTime(opensAt) })}\n${t('food.later.possible')}`
+    : t('food.opensUnknown');
   return <Banner tone="danger" icon="moon" title={t('food.closed')} body={body} />;
 }

@@ -73,10 +73,13 @@ function CourierSight({ view }: Props): ReactNode {
           />
           <ListRow
             icon="cash-outline"
-            label={t('privacy.courier.cash')}
+            label={t(view.needsTerminal ? 'payments.terminal' : 'privacy.courier.cash')}
             title={view.cashToCollectKurus ? formatMoney(view.cashToCollectKurus) : t('privacy.courier.noCash')}
             subtitle={banknote ? t('privacy.courier.banknote', { amount: formatMoney(banknote) }) : undefined}
           />
+          {view.tipKurus ? (
+            <ListRow icon="heart-outline" label={t('food.tip.title')} title={formatMoney(view.tipKurus)} />
+          ) : null}
         </View>
       </Card>
       <Card tone="grey">

@@ -32,6 +32,14 @@ function useEmptyList({ filters, narrowed, change }: RestaurantList): EmptyProps
   if (filters.shelf === 'favourites' && !filters.text) {
     return { art: 'heart', title: t('food.list.noFavourites'), body: t('food.list.noFavouritesBody'), action: showAll };
   }
+  if (filters.shelf === 'later' && !filters.text) {
+    return {
+      art: 'stopwatch',
+      title: t('food.later.noneClosed'),
+      body: t('food.later.noneClosedBody'),
+      action: showAll,
+    };
+  }
   const title = t('food.list.empty');
   const search = filters.text.trim();
   if (search) {
@@ -82,13 +90,14 @@ export default function FoodTab(): ReactNode {
   const greeting = useGreeting();
   const cramped = useCramped();
   const placed = useObservable(ordersPlaced);
+  const shelfTitle = list.filters.shelf === 'later' ? 'food.later.shelfTitle' : 'food.list.open';
   const header = (
     <View className="-mb-2 gap-2">
       <Notices />
       <ListFilters filters={list.filters} change={list.change} />
       {!list.narrowed && <OrderAgain />}
       <SectionTitle
-        title={t(list.filters.text.trim() ? 'food.list.results' : 'food.list.open')}
+        title={t(list.filters.text.trim() ? 'food.list.results' : shelfTitle)}
         trailing={<SortButton {...list} />}
       />
     </View>

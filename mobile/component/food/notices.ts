@@ -4,6 +4,7 @@ import { goTo, isWatching } from '@/services/navigation';
 import type { Notice } from '@/services/toast';
 
 const newsworthy = [
+  'place',
   'accept',
   'reject',
   'delay',

@@ -95,6 +95,7 @@ const placed: CustomerOrder = {
   ],
   subtotalKurus: 12_500,
   deliveryFeeKurus: 1500,
+  tipKurus: 0,
   totalKurus: 14_000,
   wishes: { dontRing: false, leaveAtDoor: false, noCutlery: false, payingWithKurus: null },
   paymentMethodId: card.id,

@@ -1,3 +1,4 @@
+import type { Point } from '@moto/contract/common';
 import type { CustomerOrder } from '@moto/contract/orders';
 import { MINUTE, policy, SECOND } from '@moto/contract/policy';
 import type { Restaurant } from '@moto/contract/restaurants';
@@ -63,6 +64,14 @@ export function useNoCourier(restaurantId: string): boolean {
     { refetchInterval: policy.jobs.refetchMs },
   );
   return outlook.data?.noCourier ?? false;
+}
+
+export function useSlots(id: string, { lat, lng }: Point): QueryOf<'GET /restaurants/:id/slots'> {
+  return useApiQuery(
+    'GET /restaurants/:id/slots',
+    { params: { id }, query: { lat, lng } },
+    { staleTime: 0, refetchInterval: MINUTE },
+  );
 }
 
 export function fetchRestaurant(id: string): Promise<ResponseOf<'GET /restaurants/:id'>> {

@@ -20,9 +20,9 @@ export type PartnerScreens = {
   PartnerDish: { id: string };
 };
 
-function orderNotice({ audience, action, code, restaurantId }: ServerEventData<'order.status'>): Notice | null {
-  if (audience !== 'restaurant' || action !== 'request') return null;
-  const title = t('partner.board.newOrder', { code });
+function orderNotice({ audience, action, status, code, restaurantId }: ServerEventData<'order.status'>): Notice | null {
+  if (audience !== 'restaurant' || (action !== 'request' && action !== 'place')) return null;
+  const title = t(status === 'scheduled' ? 'partner.board.coming.notice' : 'partner.board.newOrder', { code });
   const branch = getBranch(restaurantId);
   if (!branch || branch === getBranch())
     return isWatching('PartnerHome') ? null : { title, open: () => goToDesk('PartnerHome') };

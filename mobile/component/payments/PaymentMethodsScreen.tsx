@@ -21,7 +21,7 @@ import { formatMoney } from '@/utils/format';
 import { useNarrow } from '@/utils/useNarrow';
 import { useCreditKurus, useDeleteCard, usePaymentMethods, useSetDefaultMethod } from './queries';
 import { useAddCard } from './useAddCard';
-import { methodName } from './wording';
+import { methodArt, methodName } from './wording';
 
 function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactNode {
   return (
     <Card tone={method.isDefault ? 'live' : 'quiet'} testID="payment-method">
       <ListRow
-        leading={<Art name={method.kind} size={44} />}
+        leading={<Art name={methodArt[method.kind]} size={44} />}
         title={name}
         subtitle={t(`payments.hint.${method.kind}`)}
         trailing={
@@ -94,7 +94,9 @@ export default function PaymentMethodsScreen(): ReactNode {
             {items.map((method) => (
               <MethodCard key={method.id} method={method} />
             ))}
-            {!cardsAccepted && <Banner tone="neutral" icon="card-outline" title={t('problems.cards_not_accepted')} />}
+            {!cardsAccepted && items.length === 1 && (
+              <Banner tone="neutral" icon="card-outline" title={t('problems.cards_not_accepted')} />
+            )}
           </>
         )}
       </QueryView>

@@ -37,8 +37,7 @@ function outcome(job: OwnJob): string {
   const { endedAt, paymentStatus, payment } = job;
   if (toPayOf(job) === 0) return t('payments.credit.paidAll');
   if (paymentStatus === 'failed') return t('payments.outcome.failed');
-  if (payment.kind === 'cash')
-    return t(paymentStatus === 'paid' ? 'payments.outcome.cashPaid' : 'payments.outcome.cashDue');
+  if (payment.kind !== 'card') return t(`payments.outcome.${payment.kind}${paymentStatus === 'paid' ? 'Paid' : 'Due'}`);
   if (paymentStatus === 'paid') return t('payments.outcome.charged');
   return t(endedAt ? 'payments.outcome.charging' : 'payments.outcome.held');
 }

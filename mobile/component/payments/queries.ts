@@ -54,7 +54,7 @@ const followCredit = ({ audience, action }: { audience: string; action: string }
   audience === 'customer' && movesCredit.includes(action) && refreshCredit();
 
 export const paymentsUpdates: EventUpdates = {
-  'tariff.changed': refreshPrices,
+  'tariff.changed': () => Promise.all([refreshPrices(), refreshPaymentMethods()]),
   'order.status': followCredit,
   'ride.status': followCredit,
 };

@@ -33,12 +33,12 @@ function Ending({ ride, next, children }: { ride: CustomerRide; next: ReactNode;
 function CompletedRide({ ride }: { ride: CustomerRide }): ReactNode {
   const { t } = useTranslation();
   const cashDue = ride.paymentStatus === 'cash_due';
+  const fare = formatMoney(toPayOf(ride));
+  const pleasePay =
+    ride.payment.kind === 'terminal' ? t('payments.payOnTerminal', { amount: fare }) : t('rides.payCash', { fare });
   return (
     <Ending ride={ride} next={<RateButton jobId={ride.id} kind="ride" />}>
-      <SuccessView
-        title={t('rides.status.completed')}
-        body={cashDue ? t('rides.payCash', { fare: formatMoney(toPayOf(ride)) }) : ride.dropText}
-      >
+      <SuccessView title={t('rides.status.completed')} body={cashDue ? pleasePay : ride.dropText}>
         <FareCard trip={ride} caption={methodName(ride.payment)} />
         {ride.fareKurus !== ride.estimateKurus && (
           <Banner

@@ -175,6 +175,17 @@ export const tr: typeof en = {
     carryOn: '#{{code}} ile devam et',
   },
   missedOffers: { title: 'Çevrim dışı oldunuz', body: 'Üst üste üç teklif yanıtsız kaldı.' },
+  tip: { given: 'Size {{amount}} bahşiş var', included: '{{amount}} bahşişiniz dahil' },
+  terminal: {
+    collect: 'POS ile {{amount}}',
+    due: 'POS ile çekilecek',
+    body: 'POS onay verince işaretleyin. Kart reddedilirse başka bir kart ya da nakit isteyin.',
+    paid: 'Kart onaylandı',
+    askPaid: 'POS, {{amount}} için onay verdi mi?',
+    cashInstead: 'Nakit ödedi',
+    askCash: '{{amount}} nakit sizde mi?',
+    cashEffect: 'Hesabınıza, tahsil ettiğiniz nakit olarak işlenir.',
+  },
   cash: {
     body: 'Parayı aldıktan sonra onaylayın.',
     change: '{{note}} verecek, para üstü {{change}}',

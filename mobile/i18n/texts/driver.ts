@@ -173,6 +173,17 @@ export const en = {
     carryOn: 'Carry on with #{{code}}',
   },
   missedOffers: { title: 'You are now offline', body: 'Three offers in a row went unanswered.' },
+  tip: { given: 'A {{amount}} tip for you', included: 'Includes your {{amount}} tip' },
+  terminal: {
+    collect: '{{amount}} on your terminal',
+    due: 'Charge on your terminal',
+    body: 'Confirm once the terminal has approved it. If the card is refused, ask for another, or for cash.',
+    paid: 'Card approved',
+    askPaid: 'Did the terminal approve {{amount}}?',
+    cashInstead: 'Paid in cash instead',
+    askCash: 'Do you have {{amount}} in cash?',
+    cashEffect: 'It goes on your statement as cash that you collected.',
+  },
   cash: {
     body: 'Confirm once it is in your hand.',
     change: '{{change}} change from {{note}}',

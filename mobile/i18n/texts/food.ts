@@ -97,7 +97,6 @@ export const en = {
     accept: 'Update my basket',
   },
   reorder: { label: 'Order again', named: 'Order again from {{name}}', goOn: 'Continue', seeMenu: 'See the menu' },
-  problems: {},
 };
 
 export const tr: typeof en = {
@@ -202,5 +201,4 @@ export const tr: typeof en = {
     goOn: 'Devam et',
     seeMenu: 'Menüye bak',
   },
-  problems: {},
 };

@@ -91,7 +91,8 @@ export const en = {
     card_being_charged: 'Your card is still being charged for an order or a ride. Try again shortly.',
     cash_not_confirmed: 'The cash for an order or a ride has not been confirmed yet.',
     cash_not_settled: 'Hand in the cash that you hold before you delete your account.',
-    job_still_running: 'An order or a ride is still under way. You can delete your account once it has ended.',
+    job_still_running:
+      'An order or a ride is still under way, or planned for later. You can delete your account once it has ended or you have cancelled it.',
   },
 };
 
@@ -188,6 +189,7 @@ export const tr: typeof en = {
     card_being_charged: 'Bir sipariş ya da yolculuğun ücreti kartınızdan henüz çekilmedi. Birazdan yeniden deneyin.',
     cash_not_confirmed: 'Bir sipariş ya da yolculuğun nakit ödemesi henüz onaylanmadı.',
     cash_not_settled: 'Hesabınızı silmeden önce üzerinizdeki nakdi teslim edin.',
-    job_still_running: 'Devam eden bir sipariş ya da yolculuk var. Bittiğinde hesabınızı silebilirsiniz.',
+    job_still_running:
+      'Devam eden ya da planlı bir sipariş veya yolculuk var. Bittiğinde ya da iptal ettiğinizde hesabınızı silebilirsiniz.',
   },
 };

@@ -6,7 +6,7 @@ import { accountOf, serviceAccount, type AccountRef } from '../ledger/accounts';
 import { post, postedBy, reversed } from '../ledger/post';
 import { orderById } from '../orders/steps';
 import type { Order } from '../orders/tables';
-import { creditUsed, earnedKurus, totalOf } from '../payments/amounts';
+import { creditUsed, earnedKurus, earnedTipKurus, totalOf } from '../payments/amounts';
 import { paymentsOfJob, refundsOfJob } from '../payments/views';
 import type { Payment, Refund } from '../payments/tables';
 
@@ -46,7 +46,8 @@ function restaurantParts(job: Job, order: Order, payments: Payment[], refunds: R
 /** Refunds are left out on purpose: a driver's statement must tell them nothing of complaints. */
 function driverParts(job: Job, payments: Payment[]): Part[] {
   const earned = earnedKurus(job, payments);
-  if (job.kind === 'order') return owed('driver', 'courier_pay', earned);
+  const tip = earnedTipKurus(job, payments);
+  if (job.kind === 'order') return [...owed('driver', 'courier_pay', earned - tip), ...owed('driver', 'tips', tip)];
   if (!job.completed) return [];
   return [
     ...owed('driver', 'fares', job.amountKurus),
@@ -70,7 +71,8 @@ function customerParts(job: Job, payments: Payment[], refunds: Refund[]): Part[]
   return [
     ['operator', `${job.kind}_sales`, -job.amountKurus],
     ['provider', 'card_payment', card],
-    ['driver', 'cash', cash],
+    // A terminal pays into the operator's bank, so its driver holds nothing.
+    payments[0]?.kind === 'terminal' ? ['till', 'terminal_payment', cash] : ['driver', 'cash', cash],
     ['credit', 'credit_spent', credit],
     ['operator', payments.some(({ failed }) => failed) ? 'unpaid' : 'pending', job.amountKurus - card - cash - credit],
 

@@ -16,7 +16,7 @@ const headingsIn = {
 
 const transferLines = ledgerLine.extract(['hand_in', 'payout', 'settled_before']).options;
 const restaurantLines: LedgerLine[] = ['food', 'cancelled_food', 'commission', 'refund', 'commission_returned'];
-const driverLines: LedgerLine[] = ['courier_pay', 'fares', 'fare_share', 'unpaid', 'cash'];
+const driverLines: LedgerLine[] = ['courier_pay', 'tips', 'fares', 'fare_share', 'unpaid', 'cash'];
 
 /** A row for each entry, with each kind of earning and deduction in a column of its own, and a running balance. */
 export async function exportStatement(

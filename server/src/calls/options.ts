@@ -13,6 +13,8 @@ export interface JobWithCalls extends Job {
 
 /** The latest that any two sides of a job may be in touch. It moves ahead while the job runs. */
 function callWindowEnd(job: Job, now: Date): Date | undefined {
+  // Until the kitchen gets an order, a call could ring its owner at night, and would hold a proxy number for days.
+  if (job.status === 'scheduled') return undefined;
   const endsAt = after(job.endedAt ?? now, policy.calls.afterCompletionMs);
   return (!job.endedAt || job.completed) && endsAt > now ? endsAt : undefined;
 }

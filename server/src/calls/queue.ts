@@ -1,7 +1,7 @@
 import type { CentreCaller } from '@moto/contract/calls';
-import { and, desc, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/accounts';
-import { onPersonalSide, personalSideOf } from '../jobs/jobs';
+import { isUnderWay, onPersonalSide, personalSideOf } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { publish } from '../platform/events';
@@ -30,7 +30,7 @@ export async function queuedCalls(s: Platform): Promise<QueuedCall[]> {
 
 /** The latest running order or ride in which a user is the customer or the driver. */
 export async function runningJobOf(s: Platform, userId: string): Promise<Job | undefined> {
-  const running = and(onPersonalSide(userId), isNull(jobs.endedAt));
+  const running = and(onPersonalSide(userId), isUnderWay);
   const [job] = await s.db.select().from(jobs).where(running).orderBy(desc(jobs.seq)).limit(1);
   return job;
 }

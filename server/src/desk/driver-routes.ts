@@ -1,5 +1,6 @@
 import type { DeskApplication } from '@moto/contract/desk-drivers';
 import type { AgentAction } from '@moto/contract/desk-record';
+import { eq } from 'drizzle-orm';
 import type { DispatchServices } from '../dispatch/services';
 import { findFile, lockFile, newestPortraitId, requireStatus, type DriverFile } from '../drivers/application/file';
 import {
@@ -11,6 +12,7 @@ import {
   scheduleInterview,
 } from '../drivers/application/review';
 import { applications, driverDocuments } from '../drivers/application/tables';
+import { drivers } from '../drivers/tables';
 import { publish } from '../platform/events';
 import type { Host } from '../platform/host';
 import { readPicture } from '../platform/pictures';
@@ -33,7 +35,8 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
       await work(tx, file);
       // A document can be replaced, so the record names its application.
       await recordChange(tx, caller.id, action, file.application.id);
-      const onStanding = action === 'driver.suspend' || action === 'driver.lift';
+      const onStanding =
+        action === 'driver.suspend' || action === 'driver.lift' || action.startsWith('driver.terminal');
       if (!onStanding) publish(tx, userId, 'application.changed', {});
       publish(tx, userId, 'driver.changed', {});
     });
@@ -79,6 +82,12 @@ export function registerDriverFiles({ api }: Host, s: DispatchServices): void {
   );
   api.route('POST /desk/drivers/:id/decision', ({ body, ...request }) =>
     act(request, `driver.${body.decision}`, (tx, file) => decide(tx, file, body)),
+  );
+  api.route('POST /desk/drivers/:id/terminal', ({ body: { hasTerminal }, ...request }) =>
+    act(request, `driver.terminal_${hasTerminal ? 'given' : 'returned'}`, async (tx, file) => {
+      requireStatus(file, 'approved');
+      await tx.db.update(drivers).set({ hasTerminal }).where(eq(drivers.userId, file.driver.userId));
+    }),
   );
   api.route('POST /desk/drivers/:id/suspend', (request) =>
     act(request, 'driver.suspend', (tx, file) => {

@@ -89,6 +89,7 @@ async function driverSummaries(s: Platform, which: SQL): Promise<DeskDriver[]> {
         suspension: sanctions.find(({ kind }) => kind === 'driving') ?? null,
         barredBy,
         pendingDocuments: pendingDocuments + (application.pendingPortraitId ? 1 : 0),
+        hasTerminal: driver.hasTerminal,
         hasPortrait: portraitVersion !== null,
         portraitVersion,
         submittedAt: isoOrNull(application.submittedAt),

@@ -12,6 +12,7 @@ import { creditUsed, isGivenBack, refundableKurus, totalOf } from '../payments/a
 import { creditToPayBack } from '../payments/refunds';
 import { paymentStatusOf, refundViews, type JobMoney } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
+import { onlyRow } from '../platform/database/database';
 import type { Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { loadRide } from '../rides/queries';
@@ -28,6 +29,7 @@ export function summaryOf(job: Job, open: Alert[]): DeskJobSummary {
   return {
     ...tripOf(job),
     status: job.status,
+    deliverAt: job.deliverAt?.toISOString(),
     pickup: job.pickupArea,
     drop: job.dropArea,
     alerts: open.map((alert) => ({
@@ -51,7 +53,7 @@ export async function jobQueue(
   const wanted = page.q ? and(eq(jobs.code, readCode(page.q)), jobOfOthers(agentId)) : stuckJobsFor(agentId);
   const { fields, afterCursor, order } = queueOrder(
     jobs,
-    sql`case when ${jobs.endedAt} is null then ${jobs.createdAt} end`,
+    sql`case when ${jobs.endedAt} is null then coalesce(${jobs.kitchenAt}, ${jobs.createdAt}) end`,
     page,
   );
   const places = await s.db
@@ -95,7 +97,9 @@ export async function jobView(s: Platform, job: Job): Promise<DeskJob> {
     ...summaryOf(job, open),
     ...particulars,
     amountKurus: job.amountKurus,
+    tipKurus: job.tipKurus,
     paysCash: job.paysCash,
+    paymentKind: onlyRow(payments).kind,
     cashTakenKurus: job.cashTakenKurus,
     creditKurus: creditUsed(job, payments),
     refunds: refundViews(money),

@@ -2,8 +2,9 @@ import type { List } from '@moto/contract/common';
 import type { DeskRestaurant, DeskRestaurantSummary, RestaurantChanges } from '@moto/contract/desk-restaurants';
 import type { ParsedRequestOf } from '@moto/contract/routes';
 import { hasContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
-import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { GeoServices } from '../geo/geo';
+import { isUnderWay } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
 import { cursorId, pageOf } from '../platform/paging';
 import type { Platform } from '../platform/platform';
@@ -56,7 +57,7 @@ export async function deskRestaurants(s: Platform, query: Query): Promise<List<D
 }
 
 function countRunningOrders(s: Platform, id: string): Promise<number> {
-  return s.db.$count(jobs, and(eq(jobs.restaurantId, id), isNull(jobs.endedAt)));
+  return s.db.$count(jobs, and(eq(jobs.restaurantId, id), isUnderWay));
 }
 
 export async function deskRestaurantView(s: Platform, id: string): Promise<DeskRestaurant> {

@@ -2,7 +2,7 @@ import { openAlert } from '../jobs/alerts';
 import { changeJob } from '../jobs/changes';
 import { lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
-import { reportCash } from '../payments/cash';
+import { reportCash, type Collection } from '../payments/cash';
 import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { transact } from '../platform/platform';
 import type { DispatchServices } from './services';
@@ -28,9 +28,9 @@ async function recordAmountShown(
   await openAlert(tx, job, 'cash_differs');
 }
 
-export function answerForCash(s: DispatchServices, jobId: string, tap: Tap, paid: boolean): Promise<void> {
+export function answerForCash(s: DispatchServices, jobId: string, tap: Tap, collection: Collection): Promise<void> {
   return transact(s, async (tx) => {
-    await recordAmountShown(tx, await lockJob(tx, jobId), tap, paid);
-    await reportCash(tx, jobId, tap.userId, paid);
+    await recordAmountShown(tx, await lockJob(tx, jobId), tap, collection !== 'unpaid');
+    await reportCash(tx, jobId, tap.userId, collection);
   });
 }

@@ -10,7 +10,7 @@ import { balanceOf } from '../ledger/accounts';
 import { after } from '../platform/clock';
 import { nearestTo, projected, roughlyWithin } from '../platform/database/nearness';
 import type { Platform } from '../platform/platform';
-import { orNotFound } from '../platform/problem';
+import { orNotFound, Problem } from '../platform/problem';
 import { currentTariff, type TariffServices } from '../tariff/tariff';
 import type { Courier, WaitingJob } from './planning/plan';
 import { isOpenToOffers, runOf } from './runs';
@@ -20,6 +20,8 @@ import { engagements } from './tables';
 const FEW_JOBS = 12;
 
 export const driverPosition = projected({ lat: drivers.lastLat, lng: drivers.lastLng });
+
+const carriesTerminal = sql`${drivers.hasTerminal}`;
 
 /** A look-up for each driver. Written as `not exists`, it may become a join, which examines every driver in reach. */
 function noRowIn(table: PgTable, where: SQL | undefined): SQL {
@@ -34,6 +36,14 @@ async function underCashCeiling(s: TariffServices): Promise<SQL> {
   return lte(balanceOf('driver', sql`drivers.user_id`), (await currentTariff(s)).driverCashCeilingKurus);
 }
 
+async function canCollect(
+  s: TariffServices,
+  job: Pick<WaitingJob, 'paysCash' | 'needsTerminal'>,
+): Promise<SQL | undefined> {
+  if (job.needsTerminal) return carriesTerminal;
+  return job.paysCash ? underCashCeiling(s) : undefined;
+}
+
 async function allowedOn(s: TariffServices, job: Job): Promise<SQL | undefined> {
   const customerId = orNotFound(job.customerId);
   return and(
@@ -41,7 +51,7 @@ async function allowedOn(s: TariffServices, job: Job): Promise<SQL | undefined> 
     ne(drivers.userId, customerId),
     isNull(barOnDriver(s.clock.now())),
     noRowIn(driverBlocks, and(eq(driverBlocks.customerId, customerId), eq(driverBlocks.driverId, drivers.userId))),
-    job.paysCash ? await underCashCeiling(s) : undefined,
+    await canCollect(s, job),
   );
 }
 
@@ -59,9 +69,15 @@ export async function driverIdsAllowedOn(s: TariffServices, job: Job): Promise<s
 }
 
 /** Whether any driver is at work within reach of a place, however busy. It takes no account of who is asking. */
-export async function isCourierInReach(s: Platform, place: Point): Promise<boolean> {
-  const inReach = and(onDuty(s.clock.now()), roughlyWithin(driverPosition, place, policy.matching.radiusM));
+export async function isCourierInReach(s: Platform, place: Point, which?: SQL): Promise<boolean> {
+  const inReach = and(onDuty(s.clock.now()), roughlyWithin(driverPosition, place, policy.matching.radiusM), which);
   return (await s.db.select({ id: drivers.userId }).from(drivers).where(inReach).limit(1)).length > 0;
+}
+
+/** With `kitchen`, a terminal must be in reach of it now, or food would be cooked that nobody can take. */
+export async function requireTerminal(s: TariffServices, kitchen: Point | undefined): Promise<void> {
+  if (!(await currentTariff(s)).cardAtDoor) throw new Problem('terminal_not_accepted');
+  if (kitchen && !(await isCourierInReach(s, kitchen, carriesTerminal))) throw new Problem('no_terminal_nearby');
 }
 
 /** The drivers who could be made an offer now, with their runs: all of them, or those among `ids`. */
@@ -73,6 +89,7 @@ export async function availableCouriers(s: TariffServices, ids?: string[]): Prom
       id: drivers.userId,
       position: { lat: sql<number>`last_lat`, lng: sql<number>`last_lng` },
       takesCash: sql<boolean>`${await underCashCeiling(s)}`,
+      hasTerminal: drivers.hasTerminal,
     })
     .from(drivers)
     .where(and(onDuty(now), ids && inArray(drivers.userId, ids), noOffer, isNull(barOnDriver(now))));
@@ -99,7 +116,7 @@ async function nearestIdleIds(s: TariffServices, job: WaitingJob, count: number)
         noRowIn(engagements, eq(engagements.driverId, drivers.userId)),
         notInArray(drivers.userId, [...job.excluded, ...job.lapsed]),
         isNull(barOnDriver(now)),
-        job.paysCash ? await underCashCeiling(s) : undefined,
+        await canCollect(s, job),
       ),
     )
     .orderBy(sql`away`)

@@ -40,10 +40,10 @@ export async function pastJobs(s: DispatchServices, driverId: string, page: Page
 }
 
 async function earningsToday(s: Platform, driverId: string): Promise<DriverHome['today']> {
-  const { kind, endedAt, completed, unreachableAt, amountKurus, earningsKurus } = jobs;
+  const { kind, startedAt, endedAt, completed, unreachableAt, amountKurus, earningsKurus, tipKurus } = jobs;
   const today = await s.db
     .select({
-      job: { kind, endedAt, completed, unreachableAt, amountKurus, earningsKurus },
+      job: { kind, startedAt, endedAt, completed, unreachableAt, amountKurus, earningsKurus, tipKurus },
       payment: { state: payments.state, creditKurus: payments.creditKurus },
     })
     .from(jobs)

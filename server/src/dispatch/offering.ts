@@ -86,6 +86,7 @@ export function makeOffer(s: DispatchServices, planned: PlannedOffer, distances:
       ...distances,
       earningsKurus: job.earningsKurus,
       cashToCollectKurus: job.paysCash ? cashToCollect(job, await paymentsOfJob(tx, job.id)) : 0,
+      needsTerminal: job.needsTerminal || undefined,
       ...(await tx.jobKinds[job.kind].offerDetails(tx, job)),
     };
     const [engaged] = await tx.db

@@ -63,12 +63,13 @@ export function registerDispatch({ api, sockets, due, health }: Host, s: OfferSe
   );
 
   const cashAnswers = [
-    ['POST /jobs/:id/cash-collected', true],
-    ['POST /jobs/:id/not-paid', false],
+    ['POST /jobs/:id/cash-collected', 'cash'],
+    ['POST /jobs/:id/card-collected', 'terminal'],
+    ['POST /jobs/:id/not-paid', 'unpaid'],
   ] as const;
-  for (const [route, paid] of cashAnswers) {
+  for (const [route, collection] of cashAnswers) {
     api.route(route, async ({ caller, params, body }) => {
-      await answerForCash(s, params.id, tapOf(s, caller.id, body), paid);
+      await answerForCash(s, params.id, tapOf(s, caller.id, body), collection);
       return onlyRow(await driverJobs(s, caller.id, [params.id]));
     });
   }

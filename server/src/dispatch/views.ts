@@ -40,6 +40,7 @@ export function driverJobBaseView({ job, payments, events }: JobRow, now: Date):
     neighbourhood: job.dropArea.neighbourhood,
     earningsKurus: earnedKurus(job, payments),
     cashToCollectKurus: cashToCollect(job, payments),
+    needsTerminal: job.needsTerminal || undefined,
     unpaid: payments.some(isUnpaid),
     paidAfterAll: until && { until: until.toISOString(), cashKurus: payableKurus(job, payments) },
     waitEndsAt: isoOrNull(waitEndsAt(job)),

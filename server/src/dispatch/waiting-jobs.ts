@@ -13,8 +13,8 @@ import { engagements, searches } from './tables';
 
 export type QueuedJob = WaitingJob & Pick<Job, 'pickupArea' | 'dropArea'>;
 
-const { id, kind, places, pickupArea, dropArea, pickupDueAt, paysCash } = jobs;
-const plannedColumns = { id, kind, places, pickupArea, dropArea, pickupDueAt, paysCash };
+const { id, kind, places, pickupArea, dropArea, pickupDueAt, paysCash, needsTerminal } = jobs;
+const plannedColumns = { id, kind, places, pickupArea, dropArea, pickupDueAt, paysCash, needsTerminal };
 
 export function plannedJob(s: Platform, job: Pick<Job, keyof typeof plannedColumns>): PlannedJob {
   // A restaurant's place is exact already. The nearest driver to a passenger is the nearest to their true position.

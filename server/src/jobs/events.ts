@@ -23,7 +23,7 @@ export async function hasTakenStep(s: Platform, job: Job, userId: string, action
 
 /** The request has no stored event, since the job's own row records it. */
 export function timelineOf({ job, events }: JobWithEvents): Pick<JobEvent, 'action' | 'status' | 'by' | 'at'>[] {
-  const status = job.kind === 'order' ? 'placed' : 'searching';
+  const status = job.kind === 'ride' ? 'searching' : job.deliverAt ? 'scheduled' : 'placed';
   return [{ action: 'request', status, by: 'customer', at: job.createdAt }, ...events];
 }
 

@@ -5,7 +5,7 @@ import { snappedToGrid } from '@moto/contract/geometry';
 import { audienceOf, type JobAction } from '@moto/contract/job-events';
 import { type CoarsePlace, type Party } from '@moto/contract/jobs';
 import { policy } from '@moto/contract/policy';
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { GeoServices } from '../geo/geo';
 import { rowsBy } from '../platform/database/look-up';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
@@ -26,6 +26,19 @@ function newCode(): string {
   const pick = (from: string): string => from.charAt(randomInt(from.length));
   return [CODE_LETTERS, CODE_DIGITS, CODE_LETTERS, CODE_DIGITS].map(pick).join('');
 }
+
+/** When the work on a job began. For an order for later, that is when the kitchen gets it. */
+export function placedAt(job: Job): Date {
+  return job.kitchenAt ?? job.createdAt;
+}
+
+/** The jobs whose `placedAt` is no later than that. */
+export function placedBy(moment: Date): SQL {
+  return sql`coalesce(${lte(jobs.kitchenAt, moment)}, ${lte(jobs.createdAt, moment)})`;
+}
+
+export const isScheduled = sql`(${jobs.endedAt} is null and ${jobs.status} = 'scheduled')`;
+export const isUnderWay = sql`(${jobs.endedAt} is null and ${jobs.status} <> 'scheduled')`;
 
 /** The id of the user on that side, or of the restaurant. */
 export function partyIdOf(job: Job, side: Party): string | null {
@@ -126,20 +139,23 @@ const givenAtCreation = [
   'earningsKurus',
   'paysCash',
 ] as const;
-type NewJob = Pick<Job, (typeof givenAtCreation)[number]> & { customerId: string; restaurantId?: string | null };
+const unlessGiven = { restaurantId: null, tipKurus: 0, needsTerminal: false, deliverAt: null, kitchenAt: null };
+const optionalAtCreation = Object.keys(unlessGiven) as (keyof typeof unlessGiven)[];
+type NewJob = Pick<Job, (typeof givenAtCreation)[number]> &
+  Partial<Pick<Job, keyof typeof unlessGiven>> & { customerId: string };
 
 /** Gives no row when the restaurant has a running order with that code. */
 const insertJob = prepared((db, $: Slots<NewJob & Pick<Job, 'code' | 'createdAt'>>) =>
   db
     .insert(jobs)
-    .values({ ...pick($, ...givenAtCreation, 'restaurantId', 'code', 'createdAt'), version: 1 })
+    .values({ ...pick($, ...givenAtCreation, ...optionalAtCreation, 'code', 'createdAt'), version: 1 })
     .onConflictDoNothing({ target: [jobs.restaurantId, jobs.code], where: sql`ended_at is null` })
     .returning(),
 );
 
 export async function createJob(tx: Platform, fields: NewJob): Promise<Job> {
   const createdAt = tx.clock.now();
-  const [job] = await insertJob(tx, { restaurantId: null, ...fields, code: newCode(), createdAt });
+  const [job] = await insertJob(tx, { ...unlessGiven, ...fields, code: newCode(), createdAt });
   if (!job) return createJob(tx, fields);
   announce(tx, job, 'request');
   return job;

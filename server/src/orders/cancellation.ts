@@ -10,7 +10,8 @@ import type { Order } from './tables';
 /** While it is new, and until pickup once it has stopped being the order that they placed. */
 export function customerMayCancel(job: Job, order: Order): boolean {
   if (job.endedAt || job.startedAt) return false;
-  return job.status === 'placed' || order.courierLate || order.items.some((line) => line.removed);
+  const isNew = job.status === 'scheduled' || job.status === 'placed';
+  return isNew || order.courierLate || order.items.some((line) => line.removed);
 }
 
 /** `kitchenReason` counts only when it is the restaurant that cancels. */
@@ -28,6 +29,6 @@ export function cancelOrder(
     if (asKitchen) return { order: { endReason: kitchenReason } };
     if (by === 'customer' && !customerMayCancel(job, order)) throw wrongStep(job);
     const endReason = by === 'customer' || by === 'agent' ? by : 'no_courier';
-    return { order: { endReason, needsAcknowledgement: !job.startedAt } };
+    return { order: { endReason, needsAcknowledgement: job.status !== 'scheduled' && !job.startedAt } };
   });
 }

@@ -10,6 +10,7 @@ import type { Tariff } from '@moto/contract/tariff';
 import { doorWithoutContactDetails, withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { findAddress } from '../addresses/addresses';
+import { requireTerminal } from '../dispatch/couriers';
 import type { BookingServices } from '../dispatch/services';
 import { slowdownAt } from '../geo/road-speeds';
 import { estimatedRideS } from '../geo/travel-time';
@@ -18,7 +19,7 @@ import { jobs } from '../jobs/tables';
 import { enforceCashCeiling } from '../payments/cash';
 import { creditToward } from '../payments/credit';
 import { withPayment, type Charge } from '../payments/holds';
-import { findMethod } from '../payments/methods';
+import { collectionOf, findMethod } from '../payments/methods';
 import type { Visit } from '../payments/provider';
 import { onlyRow } from '../platform/database/database';
 import { pick, prepared, type Slots } from '../platform/database/prepared';
@@ -34,6 +35,7 @@ import { countUnfinishedOrders, enforceNotesLimit, enforceOrderLimit, lockedUnfi
 import { sealNotes } from './notes';
 import { requireDoor } from './pin';
 import { courierPayKurus } from './road-time';
+import { requireSlot } from './slots';
 import { orders } from './tables';
 import { orderTasks } from './tasks';
 import { customerView } from './views';
@@ -43,8 +45,12 @@ function doorForCourier({ text, lat, lng, note, building, floor, flat }: Door): 
   return { lat, lng, ...doorWithoutContactDetails({ text, building, floor, flat, note }) };
 }
 
-function priceAsShown(menu: MenuItem[], { items, totalKurus }: Checkout, tariff: Tariff): PricedBasket {
-  const basket = priceBasket(menu, items, tariff);
+function priceAsShown(menu: MenuItem[], { items, totalKurus, tipKurus = 0 }: Checkout, tariff: Tariff): PricedBasket {
+  const untipped = priceBasket(menu, items, tariff);
+  const basket = { ...untipped, totalKurus: untipped.totalKurus + tipKurus };
+  if (basket.dropped.length === 0 && tipKurus > basket.subtotalKurus) {
+    throw new Problem('tip_too_large', { limitKurus: basket.subtotalKurus });
+  }
   if (basket.dropped.length > 0 || basket.totalKurus !== totalKurus) throw new Problem('basket_changed', { basket });
   if (basket.subtotalKurus < tariff.minimumOrderKurus) throw new Problem('below_minimum');
   return basket;
@@ -109,10 +115,11 @@ export async function placeOrder(
     slowdownAt(s, now),
   ]);
   enforceOrderLimit(unfinishedBefore + 1);
-  if (!isOpen(restaurant, now)) throw new Problem('restaurant_closed');
+  if (!request.deliverAt && !isOpen(restaurant, now)) throw new Problem('restaurant_closed');
   const door = orNotFound(chosen);
   if (!deliversTo(restaurant, door)) throw new Problem('outside_radius');
   requireDoor(s.geo, door);
+  const slot = request.deliverAt ? await requireSlot(s, restaurant, door, new Date(request.deliverAt)) : undefined;
   const dropArea = coarsePlaceAt(s, door);
   const dishIds = request.items.map((line) => line.menuItemId);
   const menu = await menuItemsById(s, restaurant, dishIds);
@@ -121,7 +128,8 @@ export async function placeOrder(
   const priceKurus = basket.totalKurus;
   const creditKurus = creditToward(priceKurus, method.creditKurus, request.creditKurus);
   const wishes = wishesFor(method.kind, request.wishes, priceKurus - creditKurus);
-  if (method.kind === 'cash') await enforceCashCeiling(s, tariff, customerId, priceKurus - creditKurus);
+  if (method.kind === 'terminal') await requireTerminal(s, slot ? undefined : restaurant);
+  if (method.kind !== 'card') await enforceCashCeiling(s, tariff, customerId, priceKurus - creditKurus);
   const earningsKurus = await courierPayKurus(s, tariff, restaurant, door);
 
   const charge: Charge = {
@@ -136,12 +144,13 @@ export async function placeOrder(
   const drop = doorForCourier(door);
   const items = basket.items.map((line) => ({ ...line, note: withoutContactDetails(line.note), removed: false }));
   return withPayment(s, charge, async (tx, payment) => {
-    if (method.kind === 'cash') await enforceCashLimit(tx, customerId);
+    if (method.kind !== 'card') await enforceCashLimit(tx, customerId);
     const { lat, lng, name, street, neighbourhood } = restaurant;
     const job = await createJob(tx, {
       id,
       kind: 'order',
-      status: 'placed',
+      status: slot ? 'scheduled' : 'placed',
+      ...slot,
       customerId,
       restaurantId: restaurant.id,
       places: tx.cipher.seal({ pickup: { lat, lng, text: name }, drop }),
@@ -149,7 +158,8 @@ export async function placeOrder(
       dropArea,
       amountKurus: basket.totalKurus,
       earningsKurus,
-      paysCash: method.kind === 'cash',
+      tipKurus: request.tipKurus ?? 0,
+      ...collectionOf(method),
     });
     const inserted = await insertOrder(tx, {
       id,
@@ -167,7 +177,8 @@ export async function placeOrder(
     });
     const { unfinishedOrders, ...order } = onlyRow(inserted);
     enforceOrderLimit(unfinishedOrders);
-    await schedule(tx, orderTasks.unanswered, id, answerBy(job));
+    if (slot) await schedule(tx, orderTasks.toKitchen, id, slot.kitchenAt);
+    else await schedule(tx, orderTasks.unanswered, id, answerBy(job));
     const row = {
       job: { ...job, outOfCalls: [] },
       order,

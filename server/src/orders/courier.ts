@@ -6,6 +6,7 @@ import { alertIfFinishedFarAway, type Tap } from '../dispatch/taps';
 import type { JobFix } from '../drivers/fixes';
 import type { GeoServices } from '../geo/geo';
 import { openAlert } from '../jobs/alerts';
+import { bySystem } from '../jobs/changes';
 import type { JobServices } from '../jobs/services';
 import { timeOfStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
@@ -46,6 +47,13 @@ export function deliver(s: JobServices, id: string, tap: Tap): Promise<Job> {
     await learnFromDelivery(tx, job, order, timeOfStep(tx, job, tap));
     return {};
   });
+}
+
+/** A courier with no signal since the pickup never heard of the tip, and asked for the total without it. */
+export function dropUnseenTip(s: JobServices, { id }: Job, shortKurus: number): Promise<Job> {
+  return stepOrder(s, id, 'drop_tip', bySystem, ({ job }) =>
+    shortKurus === job.tipKurus ? { job: { amountKurus: job.amountKurus - shortKurus, tipKurus: 0 } } : 'unchanged',
+  );
 }
 
 export function reportUnreachable(s: JobServices, id: string, tap: Tap): Promise<Job> {

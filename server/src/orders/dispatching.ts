@@ -9,6 +9,7 @@ import { schedule } from '../platform/due-work';
 import { transact } from '../platform/platform';
 import { restaurantSummary } from '../restaurants/views';
 import { cancelOrder } from './cancellation';
+import { dropUnseenTip } from './courier';
 import { searchStartsAt } from './kitchen';
 import { findOrder, loadOrder } from './queries';
 import { orderById, stepOrder } from './steps';
@@ -45,6 +46,7 @@ export const orderDispatch: Dispatchable = {
     return job;
   },
   silenceAtPickupChanged: askIfFoodLeft,
+  acceptLessCash: dropUnseenTip,
   async giveUp(tx, { id }) {
     const job = await cancelOrder(tx, id, bySystem);
     await openAlert(tx, job, 'cancelled_no_courier');

@@ -2,6 +2,7 @@ import { metresBetween } from '@moto/contract/geometry';
 import { MINUTE, policy, SECOND } from '@moto/contract/policy';
 import { deliveredAt } from '../dispatch/planning/timetable';
 import { lastPosition } from '../drivers/presence';
+import { placedAt } from '../jobs/jobs';
 import type { OrderRow } from './queries';
 
 const AT_THE_RESTAURANT_M = 60;
@@ -25,7 +26,7 @@ export function courierAwayMs({ job, driver, restaurant, visits }: OrderRow, now
 function pickupAt(row: OrderRow, now: Date): number {
   const { job, restaurant } = row;
   const usualMs = (restaurant.preparationMinutes + restaurant.overUsualMinutes) * MINUTE;
-  const foodAt = job.pickupDueAt?.getTime() ?? +job.createdAt + usualMs;
+  const foodAt = job.pickupDueAt?.getTime() ?? +placedAt(job) + usualMs;
   // However long the food has waited, a courier who is not yet found must still come.
   const unassignedAt = Math.max(foodAt + restaurant.courierWaitMinutes * MINUTE, +now + policy.orders.visitMs);
   return job.startedAt?.getTime() ?? plannedPickupAt(row) ?? unassignedAt;
@@ -38,6 +39,7 @@ function pickupAt(row: OrderRow, now: Date): number {
 export function etaAt(row: OrderRow, now: Date): Date | null {
   const { job, order, visits, slowdown } = row;
   if (job.endedAt) return null;
+  if (job.status === 'scheduled') return job.deliverAt;
   const straightAt = pickupAt(row, now) + HALF_VISIT_MS + order.roadS * slowdown * SECOND;
   const onRunAt = (deliveredAt(visits, job.id) ?? 0) - HALF_VISIT_MS;
   return new Date(Math.ceil(Math.max(straightAt, onRunAt) / MINUTE) * MINUTE);

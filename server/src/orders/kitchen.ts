@@ -6,6 +6,7 @@ import { max } from 'date-fns/max';
 import { stopSearch } from '../dispatch/engagements';
 import type { BookingServices } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
+import { placedAt } from '../jobs/jobs';
 import { wrongStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
@@ -24,7 +25,7 @@ import { orderTasks } from './tasks';
 const ON_TIME_MS = 2 * MINUTE;
 
 export function answerBy(job: Job): Date {
-  return after(job.createdAt, policy.orders.answerWithinMs);
+  return after(placedAt(job), policy.orders.answerWithinMs);
 }
 
 export function searchStartsAt(foodDueAt: Date): Date {
@@ -65,7 +66,7 @@ export function reject(s: BookingServices, id: string, taker: Taker, endReason: 
 /** It counts against the kitchen only if the service was there to be answered for the whole of the wait. */
 export function rejectUnanswered(s: BookingServices, id: string, availableSince: Date): Promise<Job> {
   return stepOrder(s, id, 'reject', bySystem, async ({ tx, job, order }) => {
-    const couldAnswer = availableSince <= job.createdAt && tx.clock.now() < after(answerBy(job), ON_TIME_MS);
+    const couldAnswer = availableSince <= placedAt(job) && tx.clock.now() < after(answerBy(job), ON_TIME_MS);
     if (couldAnswer) await noteOrderUnanswered(tx, order.restaurantId);
     return { order: { endReason: 'unanswered' } };
   });
@@ -118,7 +119,7 @@ export function removeLine(
   taker: Taker,
   { index, keepQty }: { index: number; keepQty: number },
 ): Promise<Job> {
-  return stepOrder(s, id, 'remove_line', taker, ({ order }) => {
+  return stepOrder(s, id, 'remove_line', taker, ({ job, order }) => {
     const { removed, qty } = orNotFound(order.items[index]);
     if (removed || qty <= keepQty) return 'unchanged';
     const items = withLowerQuantity(order.items, index, keepQty);
@@ -126,7 +127,8 @@ export function removeLine(
     if (left.length === 0) throw new Problem('last_line');
     // The fee stays as it was sold, even if the subtotal no longer earns free delivery.
     const subtotalKurus = subtotalOf(left);
-    return { order: { items, subtotalKurus }, job: { amountKurus: subtotalKurus + order.deliveryFeeKurus } };
+    const amountKurus = subtotalKurus + order.deliveryFeeKurus + job.tipKurus;
+    return { order: { items, subtotalKurus }, job: { amountKurus } };
   });
 }
 

@@ -2,6 +2,7 @@ import { MINUTE, policy, SECOND } from '@moto/contract/policy';
 import { and, eq, gt, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import { courierWaitMinutes, RECENT_MS } from '../dispatch/planning/courier-wait';
 import { recordTrip } from '../geo/road-speeds';
+import { placedAt } from '../jobs/jobs';
 import { jobs, type Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { mapInSlices } from '../platform/in-slices';
@@ -21,7 +22,7 @@ export async function learnFromKitchen(tx: Platform, job: Job, order: Order): Pr
   await tx.db
     .update(restaurants)
     .set({
-      overUsualMinutes: averageWith(overUsualMinutes, (+readyAt - +job.createdAt) / MINUTE - preparationMinutes),
+      overUsualMinutes: averageWith(overUsualMinutes, (+readyAt - +placedAt(job)) / MINUTE - preparationMinutes),
       overdueMinutes: averageWith(overdueMinutes, (+readyAt - +foodDueAt) / MINUTE + delayMinutes),
     })
     .where(eq(restaurants.id, restaurantId));

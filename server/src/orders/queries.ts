@@ -2,6 +2,7 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import { and, count, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { jobRows, type JobRow } from '../dispatch/job-rows';
 import { jobColumns } from '../drivers/on-job';
+import { isScheduled, isUnderWay, placedAt } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
 import { businessDate, startOfBusinessDay } from '../platform/local-time';
@@ -9,6 +10,8 @@ import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { restaurants, type RestaurantRow } from '../restaurants/tables';
 import { orders, type Order } from './tables';
+
+const COMING_ON_BOARD = 100;
 
 /** All that any view of an order is made from. */
 export interface OrderRow extends JobRow {
@@ -47,17 +50,31 @@ export function ordersMatching(
   );
 }
 
+function inKitchenOrder(newestFirst: OrderRow[]): OrderRow[] {
+  return newestFirst.toReversed().sort((a, b) => +placedAt(a.job) - +placedAt(b.job));
+}
+
 /** Oldest first: the orders still in the kitchen, and the cancellations that it has not acknowledged. */
 export async function loadBoard(s: Platform, restaurantId: string): Promise<OrderRow[]> {
   const cooking = s.db
     .select({ id: jobs.id })
     .from(jobs)
-    .where(and(eq(jobs.restaurantId, restaurantId), isNull(jobs.endedAt), isNull(jobs.startedAt)));
+    .where(and(eq(jobs.restaurantId, restaurantId), isUnderWay, isNull(jobs.startedAt)));
   const ringing = s.db
     .select({ id: orders.id })
     .from(orders)
     .where(and(eq(orders.restaurantId, restaurantId), sql`${orders.needsAcknowledgement}`));
-  return (await loadOrders(s, inArray(jobs.id, cooking.unionAll(ringing)))).reverse();
+  return inKitchenOrder(await loadOrders(s, inArray(jobs.id, cooking.unionAll(ringing))));
+}
+
+export async function loadComing(s: Platform, restaurantId: string): Promise<OrderRow[]> {
+  const soonest = s.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.restaurantId, restaurantId), isScheduled))
+    .orderBy(jobs.kitchenAt, jobs.seq)
+    .limit(COMING_ON_BOARD);
+  return inKitchenOrder(await loadOrders(s, inArray(jobs.id, soonest)));
 }
 
 export async function totalsToday(

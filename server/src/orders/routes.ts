@@ -14,7 +14,7 @@ import type { Job } from '../jobs/tables';
 import { visitOf } from '../payments/provider';
 import type { Host } from '../platform/host';
 import type { ApiRequest } from '../platform/http/api';
-import { pageOf } from '../platform/paging';
+import { pageOf, wholeList } from '../platform/paging';
 import { orNotFound, Problem } from '../platform/problem';
 import { memberRestaurant } from '../restaurants/members';
 import { restaurantById } from '../restaurants/restaurants';
@@ -38,7 +38,9 @@ import {
 } from './kitchen';
 import { updateCourierWaits } from './learning';
 import { editDoor, movePin } from './pin';
-import { findOrder, loadBoard, loadOrder, loadOrders, ordersMatching, totalsToday } from './queries';
+import { findOrder, loadBoard, loadComing, loadOrder, loadOrders, ordersMatching, totalsToday } from './queries';
+import { cancelIfHopeless, findHopelessOrders, sendToKitchen } from './scheduled';
+import { openSlots } from './slots';
 import { stepOrder } from './steps';
 import { orderTasks } from './tasks';
 import { courierView, customerView, orderViews, restaurantView } from './views';
@@ -119,6 +121,7 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
     }));
     return {
       orders: await Promise.all(views),
+      coming: (await loadComing(s, id)).map((row) => restaurantView(s, row)),
       today: await totalsToday(s, id),
       noCourier: !(await isCourierInReach(s, restaurant)),
     };
@@ -127,6 +130,14 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
     const restaurant = await restaurantById(s, params.id);
     if (!restaurant.published) throw new Problem('not_found');
     return { noCourier: !(await isCourierInReach(s, restaurant)) };
+  });
+  api.route('GET /restaurants/:id/slots', async ({ params, query }) => {
+    const restaurant = await restaurantById(s, params.id);
+    if (!restaurant.published) throw new Problem('not_found');
+    const slots = await openSlots(s, restaurant, query);
+    return wholeList(
+      slots.map((slot) => ({ deliverAt: slot.deliverAt.toISOString(), kitchenAt: slot.kitchenAt.toISOString() })),
+    );
   });
 
   step('POST /orders/:id/accept', (id, by, { body }) => accept(s, id, by, body.preparationMinutes), 'restaurant');
@@ -145,6 +156,9 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
   step('POST /orders/:id/move-pin', (id, by, { body }) => movePin(s, id, by, body));
   step('POST /orders/:id/edit-door', (id, by, { body }) => editDoor(s, id, by, body));
 
+  due.on(orderTasks.toKitchen, (id) => sendToKitchen(s, id));
+  due.on(orderTasks.hopeless, (id) => cancelIfHopeless(s, id));
+  due.every('orders.find-hopeless', MINUTE, () => findHopelessOrders(s));
   due.on(orderTasks.unanswered, (id) => rejectUnanswered(s, id, health.availableSince));
   due.on(orderTasks.preparing, (id) => stepOrder(s, id, 'prepare', bySystem));
   due.on(orderTasks.findCourier, (id) => findCourier(s, id));

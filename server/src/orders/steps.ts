@@ -11,11 +11,12 @@ import type { Platform } from '../platform/platform';
 import { orders, type Order } from './tables';
 
 const inKitchen = ['accepted', 'preparing'] as const;
-const beforePickup = ['placed', ...inKitchen] as const;
+const beforePickup = ['scheduled', 'placed', ...inKitchen] as const;
 const onTheRoad = ['picked_up', 'arriving'] as const;
 
 /** Every way in which an order can change. */
 export const orderRules = {
+  place: { from: { system: ['scheduled'] }, to: 'placed' },
   accept: { from: { restaurant: ['placed'] }, to: 'accepted' },
   reject: { from: { restaurant: ['placed'], system: ['placed'] }, to: 'rejected', ends: 'abandoned' },
   prepare: { from: { system: ['accepted'] }, to: 'preparing' },
@@ -37,13 +38,14 @@ export const orderRules = {
   at_door: { from: { driver: ['arriving'] } },
   unreachable: { from: { driver: ['arriving'] } },
   deliver: { from: { driver: onTheRoad }, to: 'delivered', ends: 'completed' },
+  drop_tip: { from: { system: ['delivered'] } },
   food_came: { from: { customer: ['delivered'] } },
   food_missing: { from: { customer: ['delivered'] } },
   cancel: {
     from: {
       customer: beforePickup,
       restaurant: beforePickup,
-      system: inKitchen,
+      system: ['scheduled', ...inKitchen],
       agent: [...beforePickup, ...onTheRoad],
     },
     to: 'cancelled',

@@ -4,6 +4,7 @@ import type { CustomerOrder, DriverOrder, OrderStatus, OrderView, RestaurantOrde
 import { MINUTE } from '@moto/contract/policy';
 import { driverJobBaseView, driverOnRun, jobBaseView } from '../dispatch/views';
 import { stepTimes } from '../jobs/events';
+import { earnedTipKurus } from '../payments/amounts';
 import { concernsRestaurant, receiptPayment, refundViews } from '../payments/views';
 import { isoOrNull } from '../platform/clock';
 import type { Platform } from '../platform/platform';
@@ -34,7 +35,9 @@ function contents(s: Platform, row: OrderRow, side: Party, now: Date): Contents 
     restaurantId: row.order.restaurantId,
     subtotalKurus,
     deliveryFeeKurus,
-    totalKurus: row.job.amountKurus,
+    totalKurus: side === 'customer' ? row.job.amountKurus : subtotalKurus + deliveryFeeKurus,
+    deliverAt: row.job.deliverAt?.toISOString(),
+    kitchenAt: row.job.kitchenAt?.toISOString(),
     answerBy: answerBy(row.job).toISOString(),
     delayMinutes,
     endReason,
@@ -50,6 +53,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     audience: 'customer',
     ...contents(s, row, 'customer', now),
     ...receiptPayment(row),
+    tipKurus: job.tipKurus,
     restaurant: restaurantSummary(row.restaurant),
     addressId: order.addressId,
     address: places.drop,
@@ -96,7 +100,9 @@ export function courierView(s: Platform, row: OrderRow): DriverOrder {
     door: places ? { ...places.drop, ...order.wishes } : null,
     pinMovedM: places?.dropAtPickup ? Math.round(metresBetween(places.dropAtPickup, places.drop)) : 0,
     doorEdited: places?.editedSincePickup ?? false,
-    payingWithKurus: base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
+    // The banknote covers the tip too, so before pickup it would hint at one.
+    payingWithKurus: job.startedAt && base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
+    tipKurus: earnedTipKurus(job, row.payments) || undefined,
   };
 }
 

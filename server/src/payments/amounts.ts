@@ -2,7 +2,8 @@ import type { Job } from '../jobs/tables';
 import type { Payment, Refund } from './tables';
 
 type Priced = Pick<Job, 'amountKurus'>;
-type Worked = Priced & Pick<Job, 'kind' | 'endedAt' | 'completed' | 'unreachableAt' | 'earningsKurus'>;
+type Worked = Priced &
+  Pick<Job, 'kind' | 'startedAt' | 'endedAt' | 'completed' | 'unreachableAt' | 'earningsKurus' | 'tipKurus'>;
 type Paying = Pick<Payment, 'state' | 'creditKurus'>;
 
 export function totalOf<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
@@ -39,6 +40,12 @@ export function refundableKurus(job: Job, payments: Payment[], refunds: Refund[]
   return Math.max(0, creditUsed(job, payments) + totalOf(taken, 'captureKurus') - totalOf(refunds, 'amountKurus'));
 }
 
+/** A tip counts from pickup. It is the customer's money, so it goes with a cancellation, or with cash that was not paid. */
+export function earnedTipKurus(job: Worked, payments: Paying[]): number {
+  if (!job.startedAt || (job.endedAt && !job.completed)) return 0;
+  return Math.max(0, job.tipKurus - (payments.some(isUnpaid) ? payableKurus(job, payments) : 0));
+}
+
 /**
  * A courier is paid for the trip, also when nobody came or the customer did not pay. A ride's driver earns from its
  * fare, and so loses the cash that was not paid.
@@ -46,5 +53,5 @@ export function refundableKurus(job: Job, payments: Payment[], refunds: Refund[]
 export function earnedKurus(job: Worked, payments: Paying[]): number {
   if (job.endedAt && !job.completed) return job.kind === 'order' && job.unreachableAt ? job.earningsKurus : 0;
   const lostKurus = job.kind === 'ride' && payments.some(isUnpaid) ? payableKurus(job, payments) : 0;
-  return Math.max(0, job.earningsKurus - lostKurus);
+  return Math.max(0, job.earningsKurus - lostKurus) + earnedTipKurus(job, payments);
 }

@@ -14,10 +14,21 @@ import { payableKurus } from './amounts';
 import { payments, type Payment, type Refund } from './tables';
 import { paidAfterAllUntil, paymentsOfJob, refundsOfJob } from './views';
 
+/** What happened at the door. */
+export type Collection = 'cash' | 'terminal' | 'unpaid';
+
+const actions = { cash: 'cash_collected', terminal: 'card_collected', unpaid: 'not_paid' } as const;
+
+/** Only a job that was sold for a terminal is sure to have a driver with one. */
+const isPossible = (job: Job, collection: Collection): boolean =>
+  job.completed && (collection !== 'terminal' || job.needsTerminal);
+
 /** Cash that has been refunded cannot turn out to be unpaid: the customer would keep credit for money they never gave. */
-export function agentMayRecordCash(job: Job, [cash]: Payment[], refunds: Refund[], paid: boolean): boolean {
-  if (!job.completed || !cash) return false;
-  if (cash.state === 'collected') return !paid && cash.captureKurus > 0 && refunds.length === 0;
+export function agentMayRecordCash(job: Job, [cash]: Payment[], refunds: Refund[], collection: Collection): boolean {
+  if (!isPossible(job, collection) || !cash) return false;
+  const paid = collection !== 'unpaid';
+  if (cash.state === 'collected')
+    return cash.captureKurus > 0 && (paid ? collection !== cash.kind : refunds.length === 0);
   return cash.state === 'due' || (cash.state === 'unpaid' && paid);
 }
 
@@ -35,19 +46,20 @@ async function hasPaymentIn(s: Platform, customerId: string, states: Payment['st
   return found !== undefined;
 }
 
-/** Records whether a completed job's cash was paid. Saying the same again changes nothing. The caller holds its lock. */
-export async function recordCash(tx: JobServices, job: Job, author: Author, paid: boolean): Promise<Job> {
+/** Records how a completed job was paid, if it was. Saying the same again changes nothing. The caller holds its lock. */
+export async function recordCash(tx: JobServices, job: Job, author: Author, collection: Collection): Promise<Job> {
   const all = await paymentsOfJob(tx, job.id);
   const cash = onlyRow(all);
-  if (cash.state === (paid ? 'collected' : 'unpaid')) return job;
+  const paid = collection !== 'unpaid';
+  if (paid ? cash.state === 'collected' && cash.kind === collection : cash.state === 'unpaid') return job;
   const allowed =
     author.by === 'agent'
-      ? agentMayRecordCash(job, all, await refundsOfJob(tx, job.id), paid)
-      : job.completed && (cash.state === 'due' || paidAfterAllUntil(all, tx.clock.now()) !== null);
+      ? agentMayRecordCash(job, all, await refundsOfJob(tx, job.id), collection)
+      : isPossible(job, collection) && (cash.state === 'due' || paidAfterAllUntil(all, tx.clock.now()) !== null);
   if (!allowed) throw wrongStep(job);
 
   const outcome: Partial<Payment> = paid
-    ? { state: 'collected', failed: false, captureKurus: payableKurus(job, all), unpaidAt: null }
+    ? { state: 'collected', kind: collection, failed: false, captureKurus: payableKurus(job, all), unpaidAt: null }
     : { state: 'unpaid', failed: true, captureKurus: 0, unpaidAt: tx.clock.now() };
   await tx.db.update(payments).set(outcome).where(eq(payments.reference, cash.reference));
   if (!paid) {
@@ -58,14 +70,19 @@ export async function recordCash(tx: JobServices, job: Job, author: Author, paid
     const owesForAnother = job.customerId !== null && (await hasPaymentIn(tx, job.customerId, ['unpaid']));
     if (!owesForAnother) await setCashBar(tx, job.customerId, false);
   }
-  return changeJob(tx, job, { action: paid ? 'cash_collected' : 'not_paid', author });
+  return changeJob(tx, job, { action: actions[collection], author });
 }
 
 /** The driver's word on the cash of their job. */
-export async function reportCash(tx: JobServices, jobId: string, driverId: string, paid: boolean): Promise<void> {
+export async function reportCash(
+  tx: JobServices,
+  jobId: string,
+  driverId: string,
+  collection: Collection,
+): Promise<void> {
   const job = await lockJob(tx, jobId);
   if (job.driverId !== driverId) throw new Problem('not_found');
-  await recordCash(tx, job, { by: 'driver', userId: driverId }, paid);
+  await recordCash(tx, job, { by: 'driver', userId: driverId }, collection);
 }
 
 /** Most orders are under both ceilings, and cost no query. */

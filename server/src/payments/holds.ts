@@ -76,7 +76,7 @@ async function recordPayment(s: Platform, { jobId, method, priceKurus, creditKur
       methodId,
       kind,
       last4,
-      state: kind === 'cash' ? 'due' : 'attempted',
+      state: kind === 'card' ? 'attempted' : 'due',
       amountKurus: priceKurus - creditKurus,
       creditKurus,
       createdAt,
@@ -134,7 +134,8 @@ export async function withPayment<Services extends PaymentServices, Result>(
   const { userId, kind, sanctions, servicePaused } = charge.method;
   if (servicePaused) throw new Problem('service_paused');
   if (sanctions.includes('ordering')) throw new Problem('account_suspended');
-  if (kind === 'cash' && sanctions.includes('cash')) throw new Problem('cash_not_allowed');
+  // Nothing secures a card at the door, so whatever limits cash limits it too.
+  if (kind !== 'card' && sanctions.includes('cash')) throw new Problem('cash_not_allowed');
 
   async function createPaidJob(tx: Services, payment: Payment): Promise<Result> {
     const result = await createJob(tx, payment);
@@ -142,7 +143,7 @@ export async function withPayment<Services extends PaymentServices, Result>(
     return result;
   }
 
-  if (kind === 'cash') {
+  if (kind !== 'card') {
     return transact(s, async (tx) => {
       if ((await lockUser(tx, userId)).cashBarred) throw new Problem('cash_not_allowed');
       return createPaidJob(tx, await recordPayment(tx, charge));

@@ -1,10 +1,11 @@
 import { limits } from '@moto/contract/limits';
-import type { PaymentMethod } from '@moto/contract/payments';
+import type { PaymentKind, PaymentMethod } from '@moto/contract/payments';
 import type { SanctionKind } from '@moto/contract/sanctions';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
 import { sanctionKinds } from '../accounts/sanctions';
 import { users, type User } from '../accounts/tables';
+import type { Job } from '../jobs/tables';
 import { balanceOf } from '../ledger/accounts';
 import { onlyRow } from '../platform/database/database';
 import { lookUp } from '../platform/database/look-up';
@@ -12,6 +13,7 @@ import { schedule } from '../platform/due-work';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { isServicePaused } from '../tariff/pause';
+import { currentTariff, type TariffServices } from '../tariff/tariff';
 import { askProvider } from './provider';
 import type { PaymentServices } from './services';
 import { cardsToForget, paymentMethods, type Method } from './tables';
@@ -44,16 +46,23 @@ const rowsOf = lookUp(
   (row) => row.userId,
 );
 
-/** Cash first, then the cards in the order they were added. */
-export async function methodsOf(s: PaymentServices, userId: string): Promise<PaymentMethod[]> {
-  const rows = await rowsOf(s, userId);
-  const cash = rows.find((row) => row.kind === 'cash');
-  if (!cash) {
-    await s.db.insert(paymentMethods).values({ userId, kind: 'cash' }).onConflictDoNothing();
+/** Cash first, then the cards in the order they were added, then the card at the door. */
+export async function methodsOf(s: PaymentServices & TariffServices, userId: string): Promise<PaymentMethod[]> {
+  const [rows, { cardAtDoor }] = await Promise.all([rowsOf(s, userId), currentTariff(s)]);
+  const ofKind = (kind: PaymentKind): OwnedMethod[] => rows.filter((row) => row.kind === kind);
+  const [cash] = ofKind('cash');
+  if (!cash || (cardAtDoor && ofKind('terminal').length === 0)) {
+    const kind = cash ? 'terminal' : 'cash';
+    await s.db.insert(paymentMethods).values({ userId, kind }).onConflictDoNothing();
     return methodsOf(s, userId);
   }
-  const cards = s.gateway ? rows.filter((row) => row.kind === 'card') : [];
-  return [{ ...cash, isDefault: !cards.some((card) => card.isDefault) }, ...cards];
+  const others = [...(s.gateway ? ofKind('card') : []), ...(cardAtDoor ? ofKind('terminal') : [])];
+  return [{ ...cash, isDefault: !others.some((other) => other.isDefault) }, ...others];
+}
+
+/** What a job records of the method that it is sold with. */
+export function collectionOf({ kind }: Method): Pick<Job, 'paysCash' | 'needsTerminal'> {
+  return { paysCash: kind !== 'card', needsTerminal: kind === 'terminal' };
 }
 
 export async function findMethod(s: Platform, userId: string, id: string): Promise<OwnedMethod | undefined> {

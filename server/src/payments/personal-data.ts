@@ -4,6 +4,7 @@ import { assertNoJob, jobIdsWhere } from '../jobs/personal-data';
 import { jobs } from '../jobs/tables';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
+import type { TariffServices } from '../tariff/tariff';
 import { forgetCardLater, methodsOf } from './methods';
 import { sandboxHolds } from './sandbox/tables';
 import type { PaymentServices } from './services';
@@ -18,7 +19,7 @@ async function forgetUnusedCards({ db }: Platform): Promise<void> {
     .where(and(isNotNull(payments.last4), inArray(payments.state, ['declined', 'released']), notExists(itsJob)));
 }
 
-export const paymentsData: PersonalData<PaymentServices> = {
+export const paymentsData: PersonalData<PaymentServices & TariffServices> = {
   tables: [
     { table: paymentMethods, exported: 'paymentMethods', erased: 'cascade', aged: 'kept' },
     { table: payments, exported: 'orders', erased: 'erase', aged: 'expire' },

@@ -2,6 +2,7 @@ import { SECOND } from '@moto/contract/policy';
 import { userById } from '../accounts/accounts';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
+import type { TariffServices } from '../tariff/tariff';
 import { serveChallenges } from './challenge-routes';
 import { creditOf } from './credit';
 import { releaseOrphanedHolds } from './holds';
@@ -11,7 +12,7 @@ import type { PaymentServices } from './services';
 import { settle } from './settlement';
 import { SETTLE } from './tables';
 
-export function registerPayments({ api, due, http }: Host, s: PaymentServices): void {
+export function registerPayments({ api, due, http }: Host, s: PaymentServices & TariffServices): void {
   api.route('GET /payment-methods', async ({ caller }) => ({
     ...wholeList(await methodsOf(s, caller.id)),
     cardsAccepted: s.gateway !== undefined,

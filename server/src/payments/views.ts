@@ -52,8 +52,10 @@ export function receiptPayment(money: JobMoney): ReceiptPayment {
   };
 }
 
+/** As the driver may know it: until pickup, it is what it would be with no tip. */
 export function cashToCollect(job: Job, ofJob: Payment[]): number {
-  return paymentStatusOf(ofJob) === 'cash_due' ? payableKurus(job, ofJob) : 0;
+  if (paymentStatusOf(ofJob) !== 'cash_due') return 0;
+  return Math.max(0, payableKurus(job, ofJob) - (job.startedAt ? 0 : job.tipKurus));
 }
 
 /** Until when the driver may still say that cash which was reported as not paid has been paid after all. */

@@ -9,7 +9,7 @@ import { nearestTo, projected, roughlyWithin } from '../platform/database/nearne
 import { cursorId, pageOf } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { isFavouriteOf } from './favourites';
-import { listed, openAt } from './opening';
+import { listed, openAt, opensAfter } from './opening';
 import { correctTypos, search, searchWordsOf } from './search';
 import { restaurants } from './tables';
 import { restaurantView, type Destination } from './views';
@@ -83,10 +83,10 @@ async function findRestaurants(
     s,
     userId,
     query,
-    and(wanted, openAt(now), matching?.finds, afterCursor),
+    and(wanted, query.later ? opensAfter(now) : openAt(now), matching?.finds, afterCursor),
     matching?.dishes,
   );
-  if (!matching || open.length >= query.limit) return open;
+  if (!matching || query.later || open.length >= query.limit) return open;
 
   // Someone who types a closed restaurant's name wants to know when it opens. Those fill up the last page.
   const closed = await firstRestaurants(

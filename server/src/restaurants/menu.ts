@@ -53,7 +53,7 @@ const orderedDishes = new LRUCache<string, DishRow>({
 });
 
 /** Those of the given items that are on this restaurant's menu, at least as new as the restaurant's row. */
-export async function menuItemsById(s: Platform, restaurant: RestaurantRow, ids: string[]): Promise<MenuItem[]> {
+export function dishesById(s: Platform, restaurant: RestaurantRow, ids: string[]): Promise<DishRow[]> {
   async function find(id: string): Promise<DishRow[]> {
     const key = `${restaurant.id} ${restaurant.menuVersion} ${id}`;
     const dish = orderedDishes.get(key) ?? (await selectDish(s, id))[0];
@@ -61,7 +61,11 @@ export async function menuItemsById(s: Platform, restaurant: RestaurantRow, ids:
     orderedDishes.set(key, dish);
     return [dish];
   }
-  return (await readInBatches(ids, find)).map((row) => menuItemView(row, s.clock.now()));
+  return readInBatches(ids, find);
+}
+
+export async function menuItemsById(s: Platform, restaurant: RestaurantRow, ids: string[]): Promise<MenuItem[]> {
+  return (await dishesById(s, restaurant, ids)).map((row) => menuItemView(row, s.clock.now()));
 }
 
 /** Each section's first illustration comes before any section's second, so that the cover shows the menu's range. */

@@ -32,12 +32,21 @@ export function isOpen(restaurant: RestaurantRow, now: Date): boolean {
   return opensAt(restaurant, now) === now;
 }
 
+const followsItsHours = and(
+  eq(restaurants.switchedOn, true),
+  listed,
+  lt(restaurants.unansweredInARow, UNANSWERED_BEFORE_PAUSE),
+);
+
+/** Closed now, with an `opensAt`. */
+export function opensAfter(now: Date): SQL | undefined {
+  return and(followsItsHours, sql`not isempty(${restaurants.openMinutes}) and not ${openAt(now)}`);
+}
+
 /** `isOpen`, for a query. */
 export function openAt(now: Date): SQL | undefined {
   return and(
-    eq(restaurants.switchedOn, true),
-    listed,
-    lt(restaurants.unansweredInARow, UNANSWERED_BEFORE_PAUSE),
+    followsItsHours,
     or(isNull(restaurants.pausedUntil), lte(restaurants.pausedUntil, now)),
     sql`${restaurants.openMinutes} @> ${minuteOfWeek(now)}::int`,
   );

@@ -29,7 +29,7 @@ export function restaurantSummary(
   return { name, art, lat, lng, radiusKm, area, photoUrl: photoUrlOf(row) };
 }
 
-function etaMinutes(row: RestaurantRow, to: Destination, now: Date): Restaurant['etaMinutes'] {
+export function etaMinutes(row: RestaurantRow, to: Destination, now: Date): NonNullable<Restaurant['etaMinutes']> {
   return promisedMinutes(row, estimatedRideS(row, to, now) * to.slowdown * SECOND + policy.orders.visitMs);
 }
 

@@ -7,13 +7,14 @@ import type { FareRates } from '@moto/contract/tariff';
 import { fieldsWithoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
 import { lockUser } from '../accounts/accounts';
+import { requireTerminal } from '../dispatch/couriers';
 import { startSearch } from '../dispatch/search';
 import type { BookingServices } from '../dispatch/services';
 import { coarsePlaceAt, createJob } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
 import { creditToward } from '../payments/credit';
 import { withPayment, type Charge } from '../payments/holds';
-import { findMethod } from '../payments/methods';
+import { collectionOf, findMethod } from '../payments/methods';
 import type { Visit } from '../payments/provider';
 import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
@@ -66,6 +67,7 @@ export async function requestRide(
   if (fareKurus > (request.fareKurus ?? fareKurus)) throw new Problem('fare_changed');
   const method = orNotFound(await findMethod(s, customerId, request.paymentMethodId));
   const { pickup, drop } = namedEnds(s, request);
+  if (method.kind === 'terminal') await requireTerminal(s, undefined);
   // Once before the card is touched, and again under the lock for two requests at once.
   await refuseSecondRide(s, customerId);
 
@@ -93,7 +95,7 @@ export async function requestRide(
       dropArea,
       amountKurus: fareKurus,
       earningsKurus: driverShareKurus(fareKurus, rates),
-      paysCash: method.kind === 'cash',
+      ...collectionOf(method),
     });
     await tx.db.insert(rides).values({ id, estimateKurus: fareKurus, distanceM, durationS, rates });
     await startSearch(tx, job);

@@ -1,12 +1,12 @@
 import type { DeskDriver } from '@moto/contract/desk-drivers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, confirm, ListRow, NumberPlate } from '@/component/common';
+import { Avatar, Button, Card, confirm, ListRow, NumberPlate, SwitchRow } from '@/component/common';
 import { formatDateTime, formatNumber } from '@/utils/format';
 import { useNarrow } from '@/utils/useNarrow';
 import { sanctionLine } from '../accounts/Standing';
 import { Fact } from '../Fact';
-import { useLiftSuspension, useSuspendDriver } from '../queries';
+import { useLiftSuspension, useSetTerminal, useSuspendDriver } from '../queries';
 import { ReasonSheet } from '../ReasonSheet';
 
 function SuspendButton({ driver: { id, firstName } }: { driver: DeskDriver }): ReactNode {
@@ -51,6 +51,20 @@ function LiftButton({ driver: { id, firstName } }: { driver: DeskDriver }): Reac
   );
 }
 
+function TerminalSwitch({ driver: { id, hasTerminal } }: { driver: DeskDriver }): ReactNode {
+  const { t } = useTranslation();
+  const change = useSetTerminal();
+  return (
+    <SwitchRow
+      icon="calculator-outline"
+      label={t('agent.drivers.terminal')}
+      value={hasTerminal}
+      disabled={change.isPending}
+      onChange={(to) => change.mutate({ params: { id }, body: { hasTerminal: to } })}
+    />
+  );
+}
+
 export function DriverPanel({ driver }: { driver: DeskDriver }): ReactNode {
   const { t } = useTranslation();
   const { id, firstName, plate, status, suspended, suspension, barredBy, ratingAvg, portraitVersion, submittedAt } =
@@ -77,6 +91,7 @@ export function DriverPanel({ driver }: { driver: DeskDriver }): ReactNode {
             value={ratingAvg === null ? t('agent.drivers.new') : formatNumber(ratingAvg, 1)}
           />
           <Fact label={t('agent.drivers.standing')} value={t(`agent.drivers.bar.${barredBy ?? 'none'}`)} />
+          <TerminalSwitch driver={driver} />
         </>
       ) : (
         <Fact label={t('application.status.submitted')} value={submittedAt && formatDateTime(submittedAt)} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/component/common';
 import { CardFoot } from '@/component/support/TicketParts';
+import { formatSlot } from '@/utils/format';
 import type { QueueCardProps } from '../QueueScreen';
 import { JobHeading, routeLine } from './JobFacts';
 
@@ -17,6 +18,7 @@ export function JobCard({ item, selected, onPress }: QueueCardProps<DeskJobSumma
           {item.restaurantName}
         </Text>
       ) : null}
+      {item.deliverAt ? <Text variant="label">{t('food.later.for', { slot: formatSlot(item.deliverAt) })}</Text> : null}
       {item.waiting && <Text variant="label">{t('agent.city.needsCourier')}</Text>}
       {item.alerts.map(({ id, reason, seenAt }) => (
         <Text key={id} variant="smallStrong" color={seenAt ? 'body' : 'danger'}>

@@ -8,7 +8,7 @@ import { Button, Card, StatusChip, Text } from '@/component/common';
 import { CoarseTripMap } from '@/component/map';
 import { refundedLinesText } from '@/component/payments/wording';
 import { tripName } from '@/component/support/wording';
-import { formatDateTime, formatMoney } from '@/utils/format';
+import { formatDateTime, formatMoney, formatSlot } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { Fact } from '../Fact';
 import { DoorSheet } from './DoorSheet';
@@ -51,7 +51,7 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
   const { t } = useTranslation();
   const [showsDoor, setShowsDoor] = useState(false);
   const [showsMessages, setShowsMessages] = useState(false);
-  const method = t(job.paysCash ? 'agent.jobs.cash' : 'agent.jobs.card');
+  const method = t(`agent.jobs.${job.paymentKind}`);
   const paid = job.released && job.paymentStatus !== 'failed' ? 'released' : job.paymentStatus;
   return (
     <Card bare>
@@ -59,6 +59,7 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
       <View className="gap-1.5 p-3.5">
         <JobHeading job={job} />
         <Fact label={t('agent.jobs.requested')} value={formatDateTime(job.createdAt)} />
+        <Fact label={t('food.later.when')} value={job.deliverAt ? formatSlot(job.deliverAt) : null} />
         <Fact label={t('agent.role.restaurant')} value={job.restaurantName} />
         <Fact label={t('agent.jobs.items')} value={job.items.map(({ qty, name }) => `${qty}× ${name}`).join('\n')} />
         <Fact label={t('agent.jobs.route')} value={routeLine(job)} />
@@ -67,6 +68,7 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
           label={t('agent.jobs.metered')}
           value={job.meteredKurus === null ? null : formatMoney(job.meteredKurus)}
         />
+        <Fact label={t('food.tip.title')} value={job.tipKurus > 0 ? formatMoney(job.tipKurus) : null} />
         <Fact label={t('payments.credit.title')} value={job.creditKurus > 0 ? formatMoney(-job.creditKurus) : null} />
         <Fact
           label={t('agent.jobs.cashTaken')}

@@ -15,6 +15,7 @@ const variants: Record<JobRemedy, ButtonProps['variant']> = {
   refund: 'outline',
   pay_back: 'outline',
   cash_paid: 'primary',
+  terminal_paid: 'primary',
   cash_not_paid: 'danger',
   seen: 'secondary',
 };

@@ -44,7 +44,9 @@ function TariffForm({ current }: { current: Tariff }): ReactNode {
   const [typed, setTyped] = useState<TypedTariff>({});
   const [later, setLater] = useState(false);
   const [tried, setTried] = useState(false);
-  const { changes, startsAt, errors } = readTariff(current, typed, later);
+  const [cardAtDoor = current.cardAtDoor, setCardAtDoor] = useState<boolean>();
+  const { changes: edited, startsAt, errors } = readTariff(current, typed, later);
+  const changes = { ...edited, ...(cardAtDoor !== current.cardAtDoor && { cardAtDoor }) };
   const changed = changedFigures(changes);
   const isValid = Object.keys(errors).length === 0;
   useDiscardGuard(changed.length > 0);
@@ -52,6 +54,7 @@ function TariffForm({ current }: { current: Tariff }): ReactNode {
     inlineError: true,
     onSuccess: () => {
       setTyped({});
+      setCardAtDoor(undefined);
       setLater(false);
       setTried(false);
       showToast({ title: t('tariff.saved'), tone: 'success' });
@@ -106,6 +109,13 @@ function TariffForm({ current }: { current: Tariff }): ReactNode {
           </View>
         </View>
       ))}
+      <SwitchRow
+        icon="calculator-outline"
+        label={t('tariff.figure.cardAtDoor')}
+        hint={t('tariff.about.cardAtDoor')}
+        value={cardAtDoor}
+        onChange={setCardAtDoor}
+      />
       <SwitchRow icon="calendar-outline" label={t('tariff.later')} value={later} onChange={setLater} />
       {later && (
         <View className="flex-row flex-wrap gap-3">

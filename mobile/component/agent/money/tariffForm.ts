@@ -7,7 +7,8 @@ import { readTime, writeTime } from '@/utils/clockTime';
 import { formatMoney, formatNumber } from '@/utils/format';
 import { priceAsTyped, typedPrice } from '@/utils/typedPrice';
 
-export type Figure = keyof Tariff;
+type Figure = Exclude<keyof Tariff, 'cardAtDoor'>;
+type Setting = Tariff[keyof Tariff];
 /** The fields that the manager has typed in. All others follow the tariff in force, so a stale form changes none of them. */
 export type TypedTariff = Partial<Record<Figure | 'date' | 'time', string>>;
 
@@ -23,14 +24,15 @@ const figures: Figure[] = figureGroups.flatMap(([, members]) => members);
 /** Turkey keeps one offset all year. */
 const CITY_OFFSET = '+03:00';
 
-export const unitOf = (figure: Figure): '₺' | '%' | undefined =>
+export const unitOf = (figure: keyof Tariff): '₺' | '%' | undefined =>
   figure === 'serviceName' ? undefined : figure.endsWith('Percent') ? '%' : '₺';
 
 export function asTyped(figure: Figure, value: string | number): string {
   return typeof value === 'string' ? value : priceAsTyped(unitOf(figure) === '%' ? value * 100 : value);
 }
 
-export function formatFigure(figure: Figure, value: string | number): string {
+export function formatFigure(figure: keyof Tariff, value: Setting): string {
+  if (typeof value === 'boolean') return t(value ? 'tariff.on' : 'tariff.off');
   if (typeof value === 'string') return value;
   return unitOf(figure) === '%'
     ? t('tariff.percent', { value: formatNumber(value, value % 1 ? 2 : 0) })
@@ -38,8 +40,8 @@ export function formatFigure(figure: Figure, value: string | number): string {
 }
 
 /** In the form's order. */
-export function changedFigures(changes: Partial<Tariff>): [Figure, string | number][] {
-  return figures.flatMap((figure): [Figure, string | number][] =>
+export function changedFigures(changes: Partial<Tariff>): [keyof Tariff, Setting][] {
+  return [...figures, 'cardAtDoor' as const].flatMap((figure): [keyof Tariff, Setting][] =>
     changes[figure] === undefined ? [] : [[figure, changes[figure]]],
   );
 }

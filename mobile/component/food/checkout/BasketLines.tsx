@@ -66,8 +66,9 @@ function NoCourierWarning({ restaurantId }: { restaurantId: string }): ReactNode
 
 /** The basket's dishes. Tapping one opens its options again. */
 export function BasketLines({ today }: { today: RestaurantPage | undefined }): ReactNode {
-  const { restaurant, lines } = useAppSelector((state) => state.basket);
-  const eta = today?.open && etaRange(today);
+  const { restaurant, lines, deliverAt } = useAppSelector((state) => state.basket);
+  const forNow = today?.open && !deliverAt;
+  const eta = forNow && etaRange(today);
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -76,7 +77,7 @@ export function BasketLines({ today }: { today: RestaurantPage | undefined }): R
         </Text>
         {eta && <StatusChip icon="time-outline" label={eta} />}
       </View>
-      {today?.open && <NoCourierWarning restaurantId={today.id} />}
+      {forNow && <NoCourierWarning restaurantId={today.id} />}
       {lines.map((line) => (
         <Line key={lineKey(line)} line={line} today={today} />
       ))}

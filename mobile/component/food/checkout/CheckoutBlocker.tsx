@@ -5,6 +5,9 @@ import { Banner, Footnote, LinkButton } from '@/component/common';
 import { usePause } from '@/component/home/queries';
 import { PaymentPicker } from '@/component/payments/PaymentPicker';
 import { errorMessage, type ApiError } from '@/services/errors';
+import { checkoutChanged } from '@/store/basket';
+import { useAppDispatch } from '@/store/store';
+import { SlotPicker } from './SlotPicker';
 import type { Checkout, Obstacle } from './useCheckout';
 
 const mendedByAnotherMethod: ApiError['code'][] = [
@@ -15,12 +18,15 @@ const mendedByAnotherMethod: ApiError['code'][] = [
   'cards_not_accepted',
   'cash_not_allowed',
   'too_many_cash_orders',
+  'no_terminal_nearby',
 ];
+const mendedByAnotherTime: ApiError['code'][] = ['slot_passed', 'slot_outside_hours', 'slot_too_far'];
 
 /** Why the order cannot go, or did not. What would mend it may be scrolled out of sight, so it is offered here. */
 export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; onAddItems: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [picking, setPicking] = useState<'address' | 'payment'>();
+  const [picking, setPicking] = useState<'address' | 'payment' | 'time'>();
+  const dispatch = useAppDispatch();
   const { obstacle, restaurant, payment, placing } = checkout;
   const pause = usePause();
   const reopened = placing.error?.code === 'restaurant_closed' && checkout.today?.open;
@@ -28,7 +34,10 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
   const close = (): void => setPicking(undefined);
   const pickAddress = (): void => setPicking('address');
   const pickPayment = (): void => setPicking('payment');
+  const pickTime = (): void => setPicking('time');
   const remedies: Partial<Record<Obstacle, () => void>> = {
+    opensLater: pickTime,
+    tip: () => dispatch(checkoutChanged({ tipKurus: 0 })),
     minimum: onAddItems,
     tooFar: pickAddress,
     address: pickAddress,
@@ -50,6 +59,8 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
           trailing={
             error.code === 'door_needed' ? (
               <LinkButton label={t('addresses.change')} onPress={pickAddress} className="shrink" />
+            ) : mendedByAnotherTime.includes(error.code) ? (
+              <LinkButton label={t('food.later.another')} onPress={pickTime} className="shrink" />
             ) : (
               mendedByAnotherMethod.includes(error.code) && (
                 <LinkButton label={t('payments.another')} onPress={pickPayment} className="shrink" />
@@ -59,6 +70,7 @@ export function CheckoutBlocker({ checkout, onAddItems }: { checkout: Checkout; 
         />
       )}
       {picking === 'address' && <DeliveryPicker restaurant={restaurant} onClose={close} />}
+      {picking === 'time' && <SlotPicker checkout={checkout} onClose={close} />}
       {picking === 'payment' && <PaymentPicker choice={payment} onClose={close} />}
     </>
   );

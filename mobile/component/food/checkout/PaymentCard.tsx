@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Chip, IconDisc, Text } from '@/component/common';
+import { Card, Chip, Divider, IconDisc, Text } from '@/component/common';
 import { PaymentChip } from '@/component/payments/PaymentChip';
 import { wishesChanged } from '@/store/basket';
 import { useAppDispatch } from '@/store/store';
 import { formatNumber } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { sumsToPayWith } from './cash';
+import { TipChoice } from './TipChoice';
 import type { Checkout } from './useCheckout';
 
 export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkout: Checkout }): ReactNode {
@@ -46,6 +47,8 @@ export function PaymentCard({ checkout: { payment, totals, wishes } }: { checkou
           ))}
         </View>
       )}
+      <Divider className="my-1" />
+      <TipChoice totals={totals} />
     </Card>
   );
 }

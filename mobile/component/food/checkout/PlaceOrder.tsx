@@ -42,7 +42,7 @@ export function PlaceOrder({ checkout, onAddItems }: { checkout: Checkout; onAdd
       </ScrollView>
       {changed && <Button small variant="dark" label={t('food.changes.accept')} onPress={checkout.acceptChanges} />}
       <Button
-        label={t('food.checkout.place')}
+        label={t(checkout.deliverAt ? 'food.later.place' : 'food.checkout.place')}
         amount={formatMoney(totals.toPayKurus)}
         busy={placing.locked}
         disabled={changed || obstacle !== undefined}

@@ -1,4 +1,5 @@
 import type { Totals } from '@moto/contract/basket';
+import type { Point } from '@moto/contract/common';
 import { defaultTariff } from '@moto/contract/default-tariff';
 import type { Wishes } from '@moto/contract/orders';
 import { totalsOf } from '@moto/contract/pricing';
@@ -20,7 +21,16 @@ import { wishesThatApply } from './cash';
 import { usePlaceOrder } from './usePlaceOrder';
 
 export type Obstacle =
-  'offline' | 'closed' | 'minimum' | 'tooFar' | 'addressDeleted' | 'address' | 'loading' | 'payment';
+  | 'offline'
+  | 'closed'
+  | 'opensLater'
+  | 'minimum'
+  | 'tip'
+  | 'tooFar'
+  | 'addressDeleted'
+  | 'address'
+  | 'loading'
+  | 'payment';
 
 export interface Checkout {
   /** With today's radius, once that is known. */
@@ -28,7 +38,10 @@ export interface Checkout {
   /** The restaurant as it is now. Undefined while it loads, and offline after a restart. */
   today: RestaurantPage | undefined;
   tariff: Tariff;
-  totals: Totals & { creditKurus: number; toPayKurus: number };
+  door: Point | undefined;
+  /** Null for as soon as possible. */
+  deliverAt: string | null;
+  totals: Totals & { tipKurus: number; creditKurus: number; toPayKurus: number };
   /** The fee that was showing before the tariff changed it. The customer accepts that like any other change. */
   earlierFeeKurus: number | undefined;
   wishes: Wishes;
@@ -48,7 +61,7 @@ export function useCheckout(kept: BasketRestaurant): Checkout {
   const basket = useAppSelector((state) => state.basket);
   const { data: today } = useRestaurant(kept.id);
   const restaurant = today ?? kept;
-  const { forOrder, outOfReach, deleted, saved } = useCheckoutAddress(restaurant);
+  const { address, forOrder, outOfReach, deleted, saved } = useCheckoutAddress(restaurant);
   const payment = usePaymentChoice([
     basket.paymentMethodId,
     (paymentMethodId) => dispatch(checkoutChanged({ paymentMethodId })),
@@ -58,15 +71,19 @@ export function useCheckout(kept: BasketRestaurant): Checkout {
   const loadedTariff = useTariff();
   const tariff = loadedTariff ?? defaultTariff;
   const price = totalsOf(basket.lines, tariff);
-  const creditKurus = Math.min(useCreditKurus(), price.totalKurus);
-  const totals = { ...price, creditKurus, toPayKurus: price.totalKurus - creditKurus };
+  const { deliverAt, tipKurus } = basket;
+  const totalKurus = price.totalKurus + tipKurus;
+  const creditKurus = Math.min(useCreditKurus(), totalKurus);
+  const totals = { ...price, tipKurus, totalKurus, creditKurus, toPayKurus: totalKurus - creditKurus };
   const [acceptedTariff, acceptTariff] = useState(loadedTariff);
   if (loadedTariff && !acceptedTariff) acceptTariff(loadedTariff);
   const acceptedFeeKurus = totalsOf(basket.lines, acceptedTariff ?? tariff).deliveryFeeKurus;
   const wishes = wishesThatApply(basket.wishes, method?.kind, totals.toPayKurus);
   const contents = {
     items: basket.lines.map(asRequested),
-    totalKurus: totals.totalKurus,
+    totalKurus,
+    ...(tipKurus > 0 && { tipKurus }),
+    ...(deliverAt && { deliverAt }),
     creditKurus,
     note: basket.note,
     precontractVersion: useLegalVersions()?.precontract,
@@ -81,8 +98,10 @@ export function useCheckout(kept: BasketRestaurant): Checkout {
   const repriced = current && reprice(current.menu, basket.lines);
   const obstacles: [Obstacle, boolean][] = [
     ['offline', !online],
-    ['closed', current?.open === false],
+    ['closed', current?.open === false && !current.opensAt],
+    ['opensLater', current?.open === false && !deliverAt],
     ['minimum', totals.subtotalKurus < tariff.minimumOrderKurus],
+    ['tip', tipKurus > totals.subtotalKurus],
     ['tooFar', outOfReach],
     ['loading', !loadedTariff || (!forOrder && saved.isPending) || payment.methods.isPending],
     ['addressDeleted', deleted],
@@ -93,6 +112,8 @@ export function useCheckout(kept: BasketRestaurant): Checkout {
     restaurant,
     today,
     tariff,
+    door: address ?? undefined,
+    deliverAt,
     totals,
     earlierFeeKurus: acceptedFeeKurus === price.deliveryFeeKurus ? undefined : acceptedFeeKurus,
     wishes,

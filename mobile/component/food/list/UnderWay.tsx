@@ -7,7 +7,7 @@ import { Art, Card, ChipRow, Icon, ProgressRing, Text } from '@/component/common
 import { openJob, useOwnOrders, useRunningRide } from '@/component/jobs/queries';
 import { RunningRide } from '@/component/rides/RunningRide';
 import { serverNow } from '@/services/clock';
-import { formatTime } from '@/utils/format';
+import { formatSlot, formatTime } from '@/utils/format';
 import { useLargeText } from '@/utils/useLargeText';
 import { headline, isFindingCourier, stepIndex } from '../tracking/progress';
 import { useSlideWidth } from './useSlideWidth';
@@ -17,6 +17,7 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
   const largeText = useLargeText();
   const { restaurant, etaAt } = order;
   const promised = etaAt && order.status !== 'placed' && !order.unreachable;
+  const slot = order.status === 'scheduled' && order.deliverAt && formatSlot(order.deliverAt);
   const eta = isFindingCourier(order, serverNow())
     ? t('food.tracking.findingCourier')
     : promised && t('food.tracking.around', { time: formatTime(etaAt) });
@@ -35,7 +36,7 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
       <View className="flex-1">
         <Text variant="strong">{headline(order)}</Text>
         <Text variant="small" numberOfLines={1}>
-          {[eta, restaurant.name].filter(Boolean).join(' · ')}
+          {[slot || eta, restaurant.name].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} />
@@ -43,9 +44,12 @@ function OrderBanner({ order, className }: { order: CustomerOrder; className: st
   );
 }
 
+const waitsUntil = ({ status, deliverAt }: CustomerOrder): number =>
+  status === 'scheduled' && deliverAt ? Date.parse(deliverAt) : 0;
+
 /** A banner for each order and ride under way. Several stand side by side, to leave room for the list. */
 export function UnderWay(): ReactNode {
-  const orders = useOwnOrders('running');
+  const orders = [...useOwnOrders('running')].sort((a, b) => waitsUntil(a) - waitsUntil(b));
   const ride = useRunningRide();
   const [slideWidth, largeText] = [useSlideWidth(), useLargeText()];
   const count = orders.length + (ride ? 1 : 0);

@@ -10,7 +10,7 @@ export type Sort = z.infer<typeof restaurantSort>;
 
 export interface Filters {
   text: string;
-  /** `all`, `favourites` or a category's id. */
+  /** `all`, `favourites`, `later` or a category's id. */
   shelf: string;
   sort: Sort;
 }
@@ -33,7 +33,8 @@ export function useRestaurantList(): RestaurantList {
   const change = useCallback((changes: Partial<Filters>) => setFilters((was) => ({ ...was, ...changes })), []);
   const { shelf, sort } = filters;
   const q = useDebounced(filters.text.trim());
-  const onShelf = shelf === 'favourites' ? { favourites: 'true' } : shelf !== 'all' && { category: shelf };
+  const onShelf =
+    shelf === 'favourites' || shelf === 'later' ? { [shelf]: 'true' } : shelf !== 'all' && { category: shelf };
   const restaurants = useRestaurants(spot && { ...spot, sort, ...(q && { q }), ...onShelf });
   return {
     filters,

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallButton } from '@/component/calls/CallButton';
 import { ChatButton } from '@/component/chat/ChatButton';
-import { ActionDisc, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
+import { ActionDisc, Banner, Footnote, IconButton, LinkButton, MapScreen, StepBar } from '@/component/common';
 import { DriverCard } from '@/component/jobs/DriverCard';
 import { EarlierStop } from '@/component/jobs/EarlierStop';
 import { toPayOf } from '@/component/jobs/ownJobs';
 import { useFollowedDriver } from '@/component/map';
 import { goTo } from '@/services/navigation';
-import { formatMoney, formatTime } from '@/utils/format';
+import { formatDateTime, formatMoney, formatTime } from '@/utils/format';
 import { useNarrow } from '@/utils/useNarrow';
 import { useCramped } from '@/utils/useCramped';
 import { CancelOrder } from './CancelOrder';
@@ -28,6 +28,10 @@ const stepIcons = ['receipt', 'checkmark', 'flame', 'scooter', 'location'] as co
 
 function Steps({ order }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
+  if (order.status === 'scheduled' && order.kitchenAt) {
+    const title = t('food.later.toKitchen', { when: formatDateTime(order.kitchenAt) });
+    return <Banner icon="calendar-outline" title={title} body={t('food.later.untilThen')} />;
+  }
   const steps = orderSteps.map((step) => {
     const at = order.steps.find(({ status }) => status === step)?.at;
     return [t(`food.steps.${step}`), ...(at ? [formatTime(at)] : [])].join('\n');
@@ -47,8 +51,8 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
   const cramped = useCramped();
   const onTheRoad = order.status === 'picked_up' || order.status === 'arriving';
   const courierLabel =
-    onTheRoad && order.payment.kind === 'cash'
-      ? t('food.tracking.collects', { total: formatMoney(toPayOf(order)) })
+    onTheRoad && order.payment.kind !== 'card'
+      ? t(`food.tracking.collects.${order.payment.kind}`, { total: formatMoney(toPayOf(order)) })
       : t('food.tracking.yourCourier');
   const courierCard = driver && <DriverCard driver={driver} label={courierLabel} />;
   const receipt = (

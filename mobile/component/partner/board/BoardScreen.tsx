@@ -7,6 +7,7 @@ import { EmptyMenuBanner } from '../DeskBanners';
 import { DeskFrame } from '../DeskFrame';
 import { useBoard } from '../queries';
 import { BoardLanes } from './BoardLanes';
+import { ComingOrders } from './ComingOrders';
 import { OrderSheet } from './OrderSheet';
 
 export default function BoardScreen(): ReactNode {
@@ -27,6 +28,7 @@ export default function BoardScreen(): ReactNode {
             className="mb-2"
           />
         )}
+        {board.data && <ComingOrders orders={board.data.coming} />}
         <QueryView query={board} skeleton={<Skeleton rows={2} height={180} />}>
           {(data) => <BoardLanes board={data} onMore={({ id }) => setOpenId(id)} />}
         </QueryView>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconButton, StatusChip, Text } from '@/component/common';
 import { optionsByGroup } from '@/component/food/wording';
+import { formatSlot } from '@/utils/format';
 import { orderSummary } from '../wording';
 
 /** How often a card's minutes are redrawn. */
@@ -73,6 +74,13 @@ export function OrderContents({ order }: { order: RestaurantOrder }): ReactNode 
   const { t } = useTranslation();
   return (
     <>
+      {order.deliverAt ? (
+        <StatusChip
+          icon="calendar-outline"
+          label={t('food.later.for', { slot: formatSlot(order.deliverAt) })}
+          className="self-start"
+        />
+      ) : null}
       {order.items.map((line, index) => (
         <Line key={index} line={line} />
       ))}

@@ -1,6 +1,6 @@
 export const en = {
   search: 'Job code',
-  filter: { newest: 'Newest', oldest: 'Oldest', waiting: 'No courier' },
+  filter: { newest: 'Newest', oldest: 'Oldest', waiting: 'No courier', later: 'For later' },
   empty: 'No jobs here now',
   emptyBody: 'Orders and rides show as they come in. Type a code to find an earlier one.',
   count: { running: 'Running jobs', waiting: 'Need a courier', free: 'Couriers free', busy: 'Couriers busy' },
@@ -28,7 +28,7 @@ export const en = {
 
 export const tr: typeof en = {
   search: 'İş kodu',
-  filter: { newest: 'En yeni', oldest: 'En eski', waiting: 'Kuryesiz' },
+  filter: { newest: 'En yeni', oldest: 'En eski', waiting: 'Kuryesiz', later: 'Planlı' },
   empty: 'Şu anda burada iş yok',
   emptyBody: 'Sipariş ve yolculuklar geldikçe görünür. Eski bir işi bulmak için kodunu yazın.',
   count: { running: 'Süren iş', waiting: 'Kurye bekleyen', free: 'Boşta kurye', busy: 'Meşgul kurye' },

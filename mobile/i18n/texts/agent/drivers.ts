@@ -10,6 +10,7 @@ export const en = {
   average: 'Average rating',
   new: 'New',
   standing: 'Standing',
+  terminal: 'Carries a card terminal',
   bar: {
     none: 'May drive',
     not_approved: 'Not approved',
@@ -59,6 +60,7 @@ export const tr: typeof en = {
   average: 'Ortalama puan',
   new: 'Yeni',
   standing: 'Durum',
+  terminal: 'POS cihazı taşıyor',
   bar: { none: 'Çalışabilir', not_approved: 'Onaylı değil', suspended: 'Askıda', documents: 'Geçersiz belgesi var' },
   suspend: {
     label: 'Sürücüyü askıya al',

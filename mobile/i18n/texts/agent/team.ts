@@ -58,6 +58,7 @@ export const en = {
         refund: 'Gave a refund',
         pay_back: 'Recorded credit as paid back',
         cash_paid: 'Recorded cash as paid',
+        terminal_paid: 'Recorded a payment on a terminal',
         cash_not_paid: 'Recorded cash as not paid',
         approve_fare: 'Approved a fare',
         waive_fare: 'Waived an extra fare',
@@ -77,6 +78,8 @@ export const en = {
         rejected: 'Rejected an application',
         suspend: 'Suspended a driver',
         lift: 'Lifted a suspension',
+        terminal_given: 'Gave out a card terminal',
+        terminal_returned: 'Took back a card terminal',
       },
       account: {
         move: 'Began moving an account to a new number',
@@ -180,6 +183,7 @@ export const tr: typeof en = {
         refund: 'İade yaptı',
         pay_back: 'Bakiyeyi geri ödendi olarak kaydetti',
         cash_paid: 'Nakdi ödendi olarak kaydetti',
+        terminal_paid: 'POS ile ödendi olarak kaydetti',
         cash_not_paid: 'Nakdi ödenmedi olarak kaydetti',
         approve_fare: 'Ücreti onayladı',
         waive_fare: 'Ek ücretten vazgeçti',
@@ -199,6 +203,8 @@ export const tr: typeof en = {
         rejected: 'Başvuruyu reddetti',
         suspend: 'Sürücüyü askıya aldı',
         lift: 'Askıyı kaldırdı',
+        terminal_given: 'POS cihazı verdi',
+        terminal_returned: 'POS cihazını geri aldı',
       },
       account: {
         move: 'Hesabı yeni numaraya taşımayı başlattı',

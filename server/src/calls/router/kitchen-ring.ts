@@ -1,5 +1,6 @@
-import { and, eq, gt, isNull, lt, lte, notExists } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, notExists } from 'drizzle-orm';
 import type { Phone } from '../../accounts/phones/parse';
+import { placedBy } from '../../jobs/jobs';
 import { jobs } from '../../jobs/tables';
 import { after } from '../../platform/clock';
 import { advisoryLock } from '../../platform/database/turns';
@@ -21,7 +22,7 @@ function ordersToRingAbout({ db, clock }: Platform): Promise<{ jobId: string; re
     .from(kitchenRings)
     .where(and(ofRestaurant, gt(kitchenRings.at, cutoff)));
   const rings = db.$count(kitchenRings, and(ofRestaurant, eq(kitchenRings.jobId, jobs.id)));
-  const overdue = and(isNull(jobs.endedAt), eq(jobs.status, 'placed'), lte(jobs.createdAt, cutoff));
+  const overdue = and(isNull(jobs.endedAt), eq(jobs.status, 'placed'), placedBy(cutoff));
   return db
     .select({ jobId: jobs.id, restaurantId: jobs.restaurantId })
     .from(jobs)

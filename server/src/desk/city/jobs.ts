@@ -4,6 +4,7 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { searches } from '../../dispatch/tables';
 import { openAlertsOf } from '../../jobs/alerts';
+import { isScheduled, isUnderWay } from '../../jobs/jobs';
 import { jobs } from '../../jobs/tables';
 import { olderThanCursor } from '../../platform/older-than';
 import { cursorId, pageOf, type Page } from '../../platform/paging';
@@ -18,13 +19,14 @@ type Query = ParsedRequestOf<'GET /desk/city/jobs'>['query'];
 const running = isNull(jobs.endedAt);
 
 export async function countJobs(s: Platform): Promise<City['jobs']> {
-  return { running: await s.db.$count(jobs, running), waiting: await s.db.$count(searches) };
+  return { running: await s.db.$count(jobs, isUnderWay), waiting: await s.db.$count(searches) };
 }
 
 /** A whole code finds a job of any age. The start of one finds the running jobs, so that they show while it is typed. */
 function wanted(code: string, filter: Query['filter']): SQL | undefined {
   if (code) return or(eq(jobs.code, code), and(running, sql`starts_with(${jobs.code}, ${code})`));
-  return and(running, filter === 'waiting' ? isNotNull(searches.jobId) : undefined);
+  if (filter === 'later') return isScheduled;
+  return and(isUnderWay, filter === 'waiting' ? isNotNull(searches.jobId) : undefined);
 }
 
 function newerThanCursor(page: Page): SQL | undefined {

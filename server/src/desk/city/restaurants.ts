@@ -1,6 +1,7 @@
 import type { SilentRestaurant } from '@moto/contract/desk-city';
 import { SECOND } from '@moto/contract/policy';
-import { and, eq, gt, isNull, lte, notInArray, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, notInArray, sql } from 'drizzle-orm';
+import { placedBy } from '../../jobs/jobs';
 import { jobs } from '../../jobs/tables';
 import { after } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
@@ -18,7 +19,7 @@ export async function restaurantsNotAnswering(s: Platform, agentId: string): Pro
   const unanswered = and(
     isNull(jobs.endedAt),
     eq(jobs.status, 'placed'),
-    lte(jobs.createdAt, after(s.clock.now(), -SLOW_AFTER_MS)),
+    placedBy(after(s.clock.now(), -SLOW_AFTER_MS)),
   );
   const slow = await s.db
     .select({

@@ -7,6 +7,7 @@ import { timetable, type Pace, type Start, type Stop } from './timetable';
 export interface WaitingJob extends PlannedJob {
   waitingSince: number;
   paysCash: boolean;
+  needsTerminal?: boolean;
   /** Never asked: the customer, the drivers they have blocked, and those who declined in this round. */
   excluded: readonly string[];
   /** Drivers who let its offer lapse, longest ago first. They are asked again after the others. */
@@ -19,6 +20,7 @@ export interface Courier {
   position: Point;
   /** False while they owe more cash than the tariff allows. */
   takesCash: boolean;
+  hasTerminal?: boolean;
   /** Where and when the leg to the first stop began. */
   start: Start;
   /** What is left to do, in order. An idle courier has no stops. */
@@ -38,7 +40,7 @@ export interface PlannedOffer extends Fit {
   courierId: string;
 }
 
-type Candidate = Run & Pick<Courier, 'id' | 'takesCash'>;
+type Candidate = Run & Pick<Courier, 'id' | 'takesCash' | 'hasTerminal'>;
 
 const WASTE_AT_FIRST_MS = 7 * MINUTE;
 const WASTE_PER_WAITED_MS = 0.6;
@@ -56,9 +58,13 @@ function allowedWasteMs(job: WaitingJob, couriersInReach: number, now: number): 
     : WASTE_AT_FIRST_MS + WASTE_PER_WAITED_MS * waitedMs;
 }
 
-function candidateOf({ id, takesCash, position, start, stops }: Courier, now: number, pace: Pace): Candidate {
+function candidateOf(
+  { id, takesCash, hasTerminal, position, start, stops }: Courier,
+  now: number,
+  pace: Pace,
+): Candidate {
   const here = { at: position, time: Math.max(now, start.time) };
-  return { id, takesCash, here, start, visits: timetable(start, stops, pace) };
+  return { id, takesCash, hasTerminal, here, start, visits: timetable(start, stops, pace) };
 }
 
 /** The offer to the first of the candidates whose run the job fits with. */
@@ -92,7 +98,7 @@ export function planOfferTo(courier: Courier, job: PlannedJob, now: number, pace
 function offerFor(job: WaitingJob, unasked: Iterable<Candidate>, city: City): PlannedOffer | undefined {
   const nearestFirst = Array.from(unasked, (run) => ({ run, awayM: metresBetween(run.here.at, job.pickup) }))
     .filter(({ run, awayM }) => awayM <= policy.matching.radiusM && !job.excluded.includes(run.id))
-    .filter(({ run }) => run.takesCash || !job.paysCash)
+    .filter(({ run }) => (job.needsTerminal ? run.hasTerminal : run.takesCash || !job.paysCash))
     .sort((a, b) => a.awayM - b.awayM)
     .map(({ run }) => run);
   const fresh = nearestFirst.filter(({ id }) => !job.lapsed.includes(id));

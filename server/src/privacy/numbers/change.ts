@@ -1,5 +1,5 @@
 import type { NumberChange } from '@moto/contract/accounts';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { holderOf, lockUser } from '../../accounts/accounts';
 import { isSpentCode, redeemCodes } from '../../accounts/codes';
 import { lockNumber, ownerOfNumber, phoneHash, storeNumber } from '../../accounts/phones/directory';
@@ -7,7 +7,7 @@ import { parseMobile } from '../../accounts/phones/parse';
 import type { AccountServices } from '../../accounts/services';
 import { users } from '../../accounts/tables';
 import { endCallSessionsOf } from '../../calls/personal-data';
-import { onPersonalSide } from '../../jobs/jobs';
+import { isUnderWay, onPersonalSide } from '../../jobs/jobs';
 import { jobs } from '../../jobs/tables';
 import { publish } from '../../platform/events';
 import { transact, type Platform } from '../../platform/platform';
@@ -16,7 +16,7 @@ import { restoreStanding } from '../erase';
 
 /** A number does not change under a running job, whose other side may need to call it. */
 export async function isOnJob(s: Platform, userId: string): Promise<boolean> {
-  return (await s.db.$count(jobs, and(onPersonalSide(userId), isNull(jobs.endedAt)))) > 0;
+  return (await s.db.$count(jobs, and(onPersonalSide(userId), isUnderWay))) > 0;
 }
 
 export async function clearNumberMove(s: Platform, userId: string): Promise<void> {
