@@ -57,8 +57,7 @@ test('through a shift of dead zones and restarts, each job finishes once, for th
       if (street.hasSignal() && chance(0.6)) {
         await street.cutSignal();
         happened.cuts++;
-        // A ride whose driver vanishes on the way to it ends after six minutes, and its passenger is told so.
-        cutMinutesLeft = isRide && index === 0 ? 5 : LONGEST_CUT_MINUTES;
+        cutMinutesLeft = LONGEST_CUT_MINUTES;
       }
       if (chance(0.4)) {
         await phone.reload();

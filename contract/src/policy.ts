@@ -30,6 +30,8 @@ export const policy = {
   jobs: {
     locationEveryMs: 5 * SECOND,
     silenceMs: 3 * MINUTE,
+    /** A job that was taken from a silent driver looks for another at least this long, since they may be doing it. */
+    searchAfterSilenceMs: 9 * MINUTE,
     doorWaitMs: 5 * MINUTE,
     paidAfterAllMs: 30 * MINUTE,
     overdueMs: 90 * MINUTE,

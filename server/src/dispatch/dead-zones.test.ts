@@ -96,20 +96,39 @@ test('a ride that was made while it was being cancelled comes to an agent', asyn
   expect(await alertsOn(server, id)).toEqual(['late_step']);
 });
 
-test('a ride that starts and finishes in a dead zone is finished and charged once', async () => {
+test('a ride whose driver stays silent ends after twelve minutes, and one that is handed back after three', async () => {
   const server = await startServer();
-  const { id, params, fareKurus, customer, driver } = await rideUpTo(server, 'arrived');
-  for (let minutes = 0; minutes < 10; minutes++) await server.advance(MINUTE);
-  for (let tries = 0; tries < 2; tries++) {
-    await driver.call('POST /rides/:id/start', { params, body: { ageMs: 9 * MINUTE } });
-    await driver.call('POST /rides/:id/complete', { params, body: { ageMs: 2 * MINUTE } });
-    await server.advance();
-  }
-  const endedAt = after(server.s.clock.now(), -2 * MINUTE).toISOString();
-  expect(await customer.call('GET /rides/:id', { params })).toMatchObject({ status: 'completed', fareKurus, endedAt });
-  expect(await server.s.db.select().from(sandboxHolds)).toMatchObject([{ capturedKurus: fareKurus }]);
-  expect(await alertsOn(server, id)).toEqual([]);
+  const rides = [await rideUpTo(server, 'assigned'), await rideUpTo(server, 'assigned')];
+  await rides[1].driver.call('POST /jobs/:id/hand-back', rides[1]);
+  const startedAt = server.s.clock.now();
+  for (let minutes = 0; minutes < 12; minutes++) await server.advance(MINUTE);
+  expect(await Promise.all(rides.map((ride) => ride.customer.call('GET /rides/:id', ride)))).toMatchObject(
+    [12, 3].map((minutes) => ({ status: 'no_driver', endedAt: after(startedAt, minutes * MINUTE).toISOString() })),
+  );
 });
+
+test.each(['assigned', 'arrived'] as const)(
+  'a ride in a dead zone since it was %s is finished and charged once',
+  async (stage) => {
+    const server = await startServer();
+    const { id, params, fareKurus, customer, driver } = await rideUpTo(server, stage);
+    for (let minutes = 0; minutes < 10; minutes++) await server.advance(MINUTE);
+    for (let tries = 0; tries < 2; tries++) {
+      await driver.call('POST /rides/:id/arrive', { params, body: { ageMs: 9 * MINUTE } });
+      await driver.call('POST /rides/:id/start', { params, body: { ageMs: 9 * MINUTE } });
+      await driver.call('POST /rides/:id/complete', { params, body: { ageMs: 2 * MINUTE } });
+      await server.advance();
+    }
+    const endedAt = after(server.s.clock.now(), -2 * MINUTE).toISOString();
+    expect(await customer.call('GET /rides/:id', { params })).toMatchObject({
+      status: 'completed',
+      fareKurus,
+      endedAt,
+    });
+    expect(await server.s.db.select().from(sandboxHolds)).toMatchObject([{ capturedKurus: fareKurus }]);
+    expect(await alertsOn(server, id)).toEqual([]);
+  },
+);
 
 test('a run that is fetched and delivered in a dead zone is finished and paid once', async () => {
   const server = await startServer();

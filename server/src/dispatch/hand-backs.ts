@@ -21,7 +21,7 @@ export function canReassign(job: Job): job is Job & { driverId: string } {
 export async function reassignJob(tx: DispatchServices, job: Job, author: Author): Promise<Job> {
   if (!canReassign(job)) throw wrongStep(job);
   const released = await tx.jobKinds[job.kind].unassign(tx, job, author);
-  await startSearch(tx, released, job.driverId);
+  await startSearch(tx, released, job.driverId, author.by === 'system' ? policy.jobs.searchAfterSilenceMs : 0);
   return released;
 }
 

@@ -35,7 +35,7 @@ export function scheduleSearch(
  * Does nothing if the job has a driver, has ended, or is searching already. The caller holds the job's lock.
  * A job that has lost its driver queues as of its booking, and not behind everything that came since.
  */
-export async function startSearch(tx: DispatchServices, job: Job, formerDriverId?: string): Promise<void> {
+export async function startSearch(tx: DispatchServices, job: Job, formerDriverId?: string, leastMs = 0): Promise<void> {
   const kind = tx.jobKinds[job.kind];
   if (job.driverId || job.endedAt || (await kind.putsOffSearch?.(tx, job))) return;
   const now = tx.clock.now();
@@ -44,7 +44,7 @@ export async function startSearch(tx: DispatchServices, job: Job, formerDriverId
     .values({
       jobId: job.id,
       startedAt: formerDriverId ? job.createdAt : now,
-      endsAt: after(now, kind.searchMs),
+      endsAt: after(now, Math.max(kind.searchMs, leastMs)),
       roundEndsAt: after(now, policy.matching.roundMs),
       declined: formerDriverId ? [formerDriverId] : [],
       timedOut: [],
