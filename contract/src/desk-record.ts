@@ -15,7 +15,7 @@ export type DeskAgent = z.infer<typeof deskAgent>;
 
 export const agentAction = z.enum([
   ...(['case.open', 'case.reply', 'case.call_back', 'case.close', 'case.allow_cash', 'case.photo'] as const),
-  ...(['job.open', 'job.door', 'job.chat'] as const),
+  ...(['job.open', 'job.door', 'job.door_photo', 'job.chat'] as const),
   ...(['job.contact_customer', 'job.contact_driver', 'job.contact_restaurant'] as const),
   ...(['job.reassign', 'job.cancel', 'job.refund', 'job.approve_fare', 'job.waive_fare', 'job.seen'] as const),
   ...(['job.pay_back', 'job.cash_paid', 'job.terminal_paid', 'job.cash_not_paid'] as const),

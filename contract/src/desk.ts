@@ -5,6 +5,7 @@ import { byId, id, instant, listOf, nothing, text } from './common';
 import { asAgent, photo, queueSearch, search } from './desk-common';
 import { deskDriver } from './desk-drivers';
 import { deskAgent, recordEntry } from './desk-record';
+import { rating } from './feedback';
 import { actor, alertReason, coarsePlace, party } from './jobs';
 import { orderStatus } from './orders';
 import { paymentKind, paymentStatus } from './payments';
@@ -60,6 +61,7 @@ export const deskJob = deskJobSummary.extend({
   customerName: name,
   customer: customerStanding.nullable(),
   restaurantName: name,
+  hasDoorPhoto: z.boolean(),
   /** The driver whom the newest open alert is about, and otherwise whoever has the job. */
   driver: deskDriver.nullable(),
   items: z.array(z.object({ name: z.string(), qty: z.int() })),
@@ -98,7 +100,7 @@ const doorDetails = z.object({ pickup: z.string(), drop: door });
 export const caseSummary = ticketSummary.extend({
   /** When the first thing that is still unanswered was said. Null unless the case is open. */
   waitingSince: instant.nullable(),
-  rating: z.object({ stars: z.int().nullable(), comment: z.string(), blockDriver: z.boolean() }).nullable(),
+  rating: rating.pick({ stars: true, foodStars: true, comment: true, blockDriver: true }).nullable(),
 });
 export type CaseSummary = z.infer<typeof caseSummary>;
 

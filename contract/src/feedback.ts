@@ -3,14 +3,19 @@ import { byId, id, instant, listOf, note, nothing } from './common';
 import { driverCard, jobKind } from './jobs';
 import { signedIn, type RouteTable } from './route';
 
+const stars = z.int().min(1).max(5);
+
 export const ratingInput = z
   .object({
     jobId: id,
-    stars: z.int().min(1).max(5).optional(),
+    /** For the driver. */
+    stars: stars.optional(),
+    /** For an order's food. It never counts for or against the courier. */
+    foodStars: stars.optional(),
     comment: note.default(''),
     blockDriver: z.boolean().default(false),
   })
-  .refine((body) => body.stars !== undefined || body.blockDriver, {
+  .refine((body) => body.stars !== undefined || body.foodStars !== undefined || body.blockDriver, {
     path: ['stars'],
     error: 'Give stars, or block the driver',
   });
@@ -22,6 +27,7 @@ export const rating = z.object({
   jobId: id,
   jobType: jobKind,
   stars: z.int().nullable(),
+  foodStars: z.int().nullable(),
   comment: z.string(),
   blockDriver: z.boolean(),
   escalated: z.boolean(),
@@ -52,7 +58,7 @@ export type Block = z.infer<typeof block>;
 
 export const feedbackRoutes = {
   'POST /ratings': {
-    summary: 'Rate a completed job of mine, once, within seven days. Its driver is told nothing.',
+    summary: 'Rate a completed job of mine, once, within seven days. Its driver and its restaurant are told nothing.',
     roles: signedIn,
     body: ratingInput,
     response: rating,
@@ -75,4 +81,4 @@ export const feedbackRoutes = {
   'DELETE /blocks/:id': { summary: 'Lift a block of mine', roles: signedIn, params: byId, response: nothing },
 } as const satisfies RouteTable;
 
-export const feedbackProblems = { already_rated: 409, feedback_closed: 409 } as const;
+export const feedbackProblems = { already_rated: 409, feedback_closed: 409, no_food_to_rate: 422 } as const;

@@ -34,6 +34,7 @@ export const audienceOf = {
   at_door: customerAndDriver,
   unreachable: customerAndDriver,
   deliver: everyone,
+  door_photo: ['customer'],
   food_came: ['customer'],
   food_missing: ['customer'],
   acknowledge: ['restaurant'],

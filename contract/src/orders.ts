@@ -95,6 +95,8 @@ export const customerOrder = orderContents.extend({
   unreachable: z.boolean(),
   /** Present if it was marked as delivered far from the door: the customer is asked whether the food came. */
   deliveryCheck: deliveryCheck.optional(),
+  /** Present while `GET /orders/:id/door-photo` shows where the courier left it. */
+  doorPhotoUntil: instant.optional(),
   canCancel: z.boolean(),
   /** Set while missing or wrong lines can be reported. */
   complainUntil: instant.nullable(),
@@ -130,6 +132,8 @@ export const driverOrder = driverJobBase.extend(orderProgress).extend({
   dropArea: coarsePlace.nullable(),
   /** From pickup until the job ends. */
   door: door.extend(wishes.omit({ noCutlery: true }).shape).nullable(),
+  /** Present until the job ends, if it is to be left at the door. The courier may lose their signal before pickup. */
+  wantsDoorPhoto: z.boolean().optional(),
   /** How far `door` is from where it was at pickup. */
   pinMovedM: z.int(),
   /** The customer has corrected the door's details since pickup. */

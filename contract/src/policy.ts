@@ -47,6 +47,8 @@ export const policy = {
     handBacksPerDay: 3,
     refetchMs: 15 * SECOND,
   },
+  /** Both times count from delivery. */
+  doorPhotos: { longestSide: 1280, sendWithinMs: DAY, keptMs: 7 * DAY },
   calls: { afterCompletionMs: 30 * MINUTE },
   feedback: { windowMs: 7 * DAY, escalatesAtStars: 2 },
 } as const;

@@ -23,11 +23,11 @@ const driverByName = { driver: driverCard.pick({ firstName: true }).nullable() }
 
 const ownedRestaurant = ownRestaurant.extend({ menu: z.array(ownDish), orders: z.array(restaurantOrder) });
 
-/** An agent's look at the door or the chat of a job that the user booked. It names no agent. */
+/** An agent's look at the door, its photo or the chat of a job that the user booked. It names no agent. */
 const look = z.object({
   id: z.string(),
   at: instant,
-  what: z.enum(['door', 'chat']),
+  what: z.enum(['door', 'door_photo', 'chat']),
   /** `trouble` covers alerts and other people's cases alike. Looks from before 0.4.0 have no recorded cause. */
   why: z.enum(['running', 'own_case', 'trouble', 'unrecorded']),
   job: z.object({ kind: jobKind, code: z.string() }),
@@ -78,6 +78,7 @@ export const myData = z.object({
   favouriteRestaurants: z.array(z.string()),
   orders: z.array(customerOrder.extend(driverByName)),
   rides: z.array(customerRide.extend(driverByName)),
+  doorPhotos: z.array(z.object({ orderId: id, dataUrl: z.string() })),
   ratingsGiven: z.array(rating),
   blocks: z.array(block),
   tickets: z.array(ticket),

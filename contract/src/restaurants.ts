@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { foodArt, picture } from './art';
 import { byId, id, instant, kurus, lat, listOf, lng, nothing, paging, text } from './common';
 import { queryPoint } from './geo';
+import { weeklyHours } from './hours';
 import { limits } from './limits';
 import { signedIn, type RouteTable } from './route';
 
@@ -76,19 +77,30 @@ export const restaurant = picture.extend({
   distanceM: z.int().nullable(),
   etaMinutes: z.object({ from: z.int(), to: z.int() }).nullable(),
   favourite: z.boolean(),
+  /** Its food's average, which is published in batches. Absent until the first. */
+  ratingAvg: z.number().optional(),
   /** Illustrations from its menu, to set around `art` on the cover. */
   coverArt: z.array(foodArt),
 });
 export type Restaurant = z.infer<typeof restaurant>;
 
-/** `matchedDishes` names a few dishes that the search text matched. */
-export const listedRestaurant = restaurant.extend({ matchedDishes: z.array(z.string()) });
+const dishMatch = menuItem.omit({ section: true, description: true, available: true, optionGroups: true });
+export type DishMatch = z.infer<typeof dishMatch>;
+
+/** `matches` holds a few dishes that the search text matched, and `matchedDishes` their names. */
+export const listedRestaurant = restaurant.extend({
+  matchedDishes: z.array(z.string()),
+  matches: z.array(dishMatch).optional(),
+});
 export type ListedRestaurant = z.infer<typeof listedRestaurant>;
 
-export const restaurantPage = restaurant.extend({ menu: z.array(menuItem) });
+/** The most ordered dishes have a `popularRank`, from 1. */
+export const restaurantPage = restaurant.extend({
+  menu: z.array(menuItem.extend({ popularRank: z.int().optional() })),
+});
 export type RestaurantPage = z.infer<typeof restaurantPage>;
 
-export const restaurantSort = z.enum(['nearest', 'fastest', 'name']);
+export const restaurantSort = z.enum(['nearest', 'fastest', 'rating', 'name']);
 
 export const restaurantRoutes = {
   'GET /categories': { summary: 'The categories of restaurants', roles: signedIn, response: listOf(categoryDetails) },
@@ -112,6 +124,12 @@ export const restaurantRoutes = {
     params: byId,
     query: queryPoint.partial(),
     response: restaurantPage,
+  },
+  'GET /restaurants/:id/about': {
+    summary: "A restaurant's weekly hours, legal name and address. What the operator has not entered is empty.",
+    roles: signedIn,
+    params: byId,
+    response: z.object({ hours: weeklyHours, legalName: z.string(), address: z.string() }),
   },
   'GET /menu-photos/:id': {
     summary: 'The photo of a dish or a restaurant, as a `photoUrl` names it',

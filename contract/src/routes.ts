@@ -10,6 +10,7 @@ import { deskRoutes } from './desk';
 import { cityRoutes } from './desk-city';
 import { deskDriverRoutes } from './desk-drivers';
 import { deskRestaurantRoutes } from './desk-restaurants';
+import { doorPhotoRoutes } from './door-photos';
 import { drivingRoutes } from './driving';
 import { feedbackRoutes } from './feedback';
 import { geoRoutes } from './geo';
@@ -42,6 +43,7 @@ export const routes = {
   ...feedbackRoutes,
   ...drivingRoutes,
   ...orderRoutes,
+  ...doorPhotoRoutes,
   ...rideRoutes,
   ...attemptRoutes,
   ...deskRoutes,

@@ -3,10 +3,12 @@ import { deskMessages } from '../chat/views';
 import type { DispatchServices } from '../dispatch/services';
 import { findJob, lockJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
+import { loadOrder } from '../orders/queries';
 import { refundExists } from '../payments/refunds';
 import type { Host } from '../platform/host';
 import { createOnce, scopeKey } from '../platform/http/idempotency';
 import { wholeList } from '../platform/paging';
+import { readPicture } from '../platform/pictures';
 import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { caseView } from './cases';
@@ -35,6 +37,12 @@ export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
     await recordLook(s, request.caller.id, 'job.door', job);
     const { pickup, drop } = s.cipher.open(job.places);
     return { pickup: pickup.text, drop };
+  });
+  api.route('GET /desk/jobs/:id/door-photo', async (request) => {
+    const job = await admit(request);
+    const photoId = orNotFound((await loadOrder(s, job.id)).order.doorPhotoId);
+    await recordLook(s, request.caller.id, 'job.door_photo', job);
+    return readPicture(s, photoId);
   });
   api.route('GET /desk/jobs/:id/messages', async (request) => {
     const job = await admit(request);

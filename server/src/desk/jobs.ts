@@ -66,12 +66,21 @@ export async function jobQueue(
   return queuePage(places, items, page);
 }
 
-type Particulars = Pick<DeskJob, 'restaurantName' | 'items' | 'refundableLines' | 'meteredKurus'> & { money: JobMoney };
+type Particulars = Pick<DeskJob, 'restaurantName' | 'hasDoorPhoto' | 'items' | 'refundableLines' | 'meteredKurus'> & {
+  money: JobMoney;
+};
 
 async function particularsOf(s: Platform, job: Job): Promise<Particulars> {
   if (job.kind === 'ride') {
     const { ride, ...money } = await loadRide(s, job.id);
-    return { money, meteredKurus: ride.meteredKurus, restaurantName: null, items: [], refundableLines: [] };
+    return {
+      money,
+      meteredKurus: ride.meteredKurus,
+      restaurantName: null,
+      hasDoorPhoto: false,
+      items: [],
+      refundableLines: [],
+    };
   }
   const { order, restaurant, ...money } = await loadOrder(s, job.id);
   const items = order.items.filter((line) => !line.removed).map((line) => ({ name: line.nameSnapshot, qty: line.qty }));
@@ -79,6 +88,7 @@ async function particularsOf(s: Platform, job: Job): Promise<Particulars> {
     money,
     meteredKurus: null,
     restaurantName: restaurant.name,
+    hasDoorPhoto: order.doorPhotoId !== null,
     items,
     refundableLines: unrefundedLines(order.items, money.refunds),
   };

@@ -28,7 +28,7 @@ export async function record(
 export async function recordLook(
   s: Platform,
   agentId: string,
-  action: 'job.door' | 'job.chat',
+  action: 'job.door' | 'job.door_photo' | 'job.chat',
   job: Job,
 ): Promise<void> {
   const cause = await requireCauseToLook(s, job);

@@ -67,6 +67,23 @@ test.each([
   );
 });
 
+test('a low mark for the food goes to an agent beside the courier’s high one, and a ride takes none', async () => {
+  const server = await startServer();
+  const { id, customer, driver } = await finished.order(server);
+  const marks = { stars: 5, foodStars: 2 };
+  await customer.call('POST /ratings', { body: { jobId: id, ...marks } });
+  expect((await (await server.agent()).call('GET /desk/cases')).items).toMatchObject([
+    { category: 'low_rating', rating: marks },
+  ]);
+  expect((await customer.call('GET /me/export')).ratingsGiven).toMatchObject([marks]);
+
+  const ride = await rideUpTo(server, 'completed', { customer, driver });
+  expect((await refusal(customer.call('POST /ratings', { body: { jobId: ride.id, ...marks } }))).code).toBe(
+    'no_food_to_rate',
+  );
+  expect((await customer.call('GET /ratings/due')).items).toEqual([ride.params]);
+});
+
 test('feedback opens when the job completes and closes seven days later', async () => {
   const server = await startServer();
   const { id, params, customer, driver } = await rideUpTo(server, 'on_trip');

@@ -10,6 +10,7 @@ import { after, isoOrNull } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
+import { isMember } from '../restaurants/members';
 import { openCase } from '../support/cases';
 import { addBlock } from './blocks';
 import { driverOf } from './departed';
@@ -62,20 +63,27 @@ export async function ratingsBy(s: Platform, customerId: string, where?: SQL): P
   }));
 }
 
+/** A member's marks count for nothing: they could lift the average, or fill a batch around one real customer's. */
+async function restaurantRatedBy(s: Platform, customerId: string, { restaurantId }: Job): Promise<string | null> {
+  return restaurantId && !(await isMember(s, restaurantId, customerId)) ? restaurantId : null;
+}
+
 /** It leaves the job itself alone: a new version or an event would tell the driver that something was said. */
 export function rate(s: Platform, customerId: string, id: string, input: RatingInput): Promise<Rating> {
   return transact(s, async (tx) => {
-    const { jobId, stars, blockDriver } = input;
+    const { jobId, stars, foodStars, blockDriver } = input;
     const comment = tx.cipher.seal(withoutContactDetails(input.comment, 'call_centre'));
     const job = await lockJob(tx, jobId);
     const state = await stateOf(tx, customerId, job);
     if (state !== 'due') throw new Problem(state === 'given' ? 'already_rated' : 'feedback_closed');
+    if (foodStars && job.kind !== 'order') throw new Problem('no_food_to_rate');
 
-    const escalated = stars !== undefined && stars <= policy.feedback.escalatesAtStars;
+    const escalated = [stars, foodStars].some((mark) => mark !== undefined && mark <= policy.feedback.escalatesAtStars);
     const ticketId = escalated ? await openCase(tx, job, 'low_rating') : null;
     const { driverId } = await driverOf(tx, job);
     const about = { jobId, customerId, driverId, createdAt: tx.clock.now() };
-    await tx.db.insert(ratings).values({ ...about, id, stars, comment, blockDriver, escalated, ticketId });
+    const food = { foodStars, restaurantId: foodStars ? await restaurantRatedBy(tx, customerId, job) : null };
+    await tx.db.insert(ratings).values({ ...about, ...food, id, stars, comment, blockDriver, escalated, ticketId });
     if (blockDriver) await addBlock(tx, customerId, job);
     return onlyRow(await ratingsBy(tx, customerId, eq(ratings.id, id)));
   });

@@ -5,6 +5,7 @@ import { wholeList } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { publishAverages } from './averages';
 import { blockDriverOf, blocksBy, liftBlock } from './blocks';
+import { publishFoodAverages } from './food-averages';
 import { feedbackOn, jobsToRate, rate, ratingsBy } from './ratings';
 import { ratings } from './tables';
 
@@ -26,4 +27,5 @@ export function registerFeedback({ api, due }: Host, s: Platform): void {
   });
 
   due.every('feedback.publish-averages', DAY, () => publishAverages(s));
+  due.every('feedback.publish-food-averages', DAY, () => publishFoodAverages(s));
 }

@@ -1,4 +1,5 @@
 import type { Party } from '@moto/contract/jobs';
+import { HOUR } from '@moto/contract/policy';
 import { eq, inArray } from 'drizzle-orm';
 import { jobsOf } from '../jobs/jobs';
 import { jobIdsWhere } from '../jobs/personal-data';
@@ -6,6 +7,7 @@ import { jobs } from '../jobs/tables';
 import { allPages, pageOf } from '../platform/paging';
 import type { PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
+import { eraseDoorPhotos, eraseOldDoorPhotos, exportDoorPhotos } from './door-photos';
 import { loadOrders, type OrderRow } from './queries';
 import { orders } from './tables';
 import { customerView, restaurantView } from './views';
@@ -24,7 +26,7 @@ function allOrders<View extends { id: string }>(
 }
 
 export const ordersData: PersonalData = {
-  tables: [{ table: orders, exported: 'orders', erased: 'erase', aged: 'kept' }],
+  tables: [{ table: orders, exported: 'orders', erased: 'erase', aged: 'expire' }],
   async export(s, userId, { restaurant = null, branches = [] }) {
     const withOrders = async (owned: (typeof branches)[number]): Promise<typeof owned> => ({
       ...owned,
@@ -32,14 +34,17 @@ export const ordersData: PersonalData = {
     });
     return {
       orders: await allOrders(s, userId, 'customer', customerView),
+      doorPhotos: await exportDoorPhotos(s, userId),
       restaurant: restaurant && (await withOrders(restaurant)),
       branches: await Promise.all(branches.map(withOrders)),
     };
   },
   async erase(tx, { userId }) {
+    await eraseDoorPhotos(tx, eq(jobs.customerId, userId));
     await tx.db
       .update(orders)
       .set({ addressId: null, notes: null })
       .where(inArray(orders.id, jobIdsWhere(tx, eq(jobs.customerId, userId))));
   },
+  expire: { everyMs: HOUR, run: eraseOldDoorPhotos },
 };

@@ -1,6 +1,6 @@
 import type { Party } from '@moto/contract/jobs';
 import type { OrderView } from '@moto/contract/orders';
-import { MINUTE } from '@moto/contract/policy';
+import { DAY, MINUTE } from '@moto/contract/policy';
 import type { Role } from '@moto/contract/route';
 import { and } from 'drizzle-orm';
 import { isCourierInReach } from '../dispatch/couriers';
@@ -25,6 +25,7 @@ import { placeOrder } from './checkout';
 import { complain } from './complaints';
 import { arriveAtDoor, deliver, pickUp, reportUnreachable } from './courier';
 import { findCourier } from './dispatching';
+import { addDoorPhoto, ownDoorPhoto } from './door-photos';
 import {
   accept,
   acknowledge,
@@ -38,6 +39,7 @@ import {
 } from './kitchen';
 import { updateCourierWaits } from './learning';
 import { editDoor, movePin } from './pin';
+import { publishPopularDishes } from './popularity';
 import { findOrder, loadBoard, loadComing, loadOrder, loadOrders, ordersMatching, totalsToday } from './queries';
 import { cancelIfHopeless, findHopelessOrders, sendToKitchen } from './scheduled';
 import { openSlots } from './slots';
@@ -112,6 +114,11 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
     if (row.job.customerId !== caller.id) throw new Problem('not_found');
     return courierView(s, row);
   });
+  api.route('PUT /orders/:id/door-photo', async ({ caller, params, file }) => {
+    await addDoorPhoto(s, caller.id, params.id, file.bytes);
+    return {};
+  });
+  api.route('GET /orders/:id/door-photo', ({ caller, params }) => ownDoorPhoto(s, caller.id, params.id));
   api.route('GET /partner/board', async (request) => {
     const restaurant = await memberRestaurant(s, request, 'staff');
     const { id } = restaurant;
@@ -163,4 +170,5 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
   due.on(orderTasks.preparing, (id) => stepOrder(s, id, 'prepare', bySystem));
   due.on(orderTasks.findCourier, (id) => findCourier(s, id));
   due.every('orders.courier-waits', MINUTE, () => updateCourierWaits(s));
+  due.every('orders.publish-popular-dishes', DAY, () => publishPopularDishes(s));
 }

@@ -39,6 +39,7 @@ export const orderRules = {
   unreachable: { from: { driver: ['arriving'] } },
   deliver: { from: { driver: onTheRoad }, to: 'delivered', ends: 'completed' },
   drop_tip: { from: { system: ['delivered'] } },
+  door_photo: { from: { driver: ['delivered'] } },
   food_came: { from: { customer: ['delivered'] } },
   food_missing: { from: { customer: ['delivered'] } },
   cancel: {

@@ -11,6 +11,7 @@ import type { Platform } from '../platform/platform';
 import { restaurantSummary } from '../restaurants/views';
 import { customerMayCancel } from './cancellation';
 import { complaintDeadline } from './complaints';
+import { doorPhotoUntil } from './door-photos';
 import { courierAwayMs, etaAt } from './eta';
 import { answerBy } from './kitchen';
 import { openNotes } from './notes';
@@ -66,6 +67,7 @@ export function customerView(s: Platform, row: OrderRow): CustomerOrder {
     complainUntil: isoOrNull(complaintDeadline(job, order, now)),
     complaintId: order.complaintId,
     deliveryCheck: order.deliveryCheck ?? undefined,
+    doorPhotoUntil: doorPhotoUntil(row, now)?.toISOString(),
     canCancel: customerMayCancel(job, order),
     pinOrigin: pinMoves ? pinOrigin(places) : null,
   };
@@ -98,6 +100,7 @@ export function courierView(s: Platform, row: OrderRow): DriverOrder {
     itemCount: order.items.reduce((count, line) => count + (line.removed ? 0 : line.qty), 0),
     dropArea: job.endedAt ? null : job.dropArea,
     door: places ? { ...places.drop, ...order.wishes } : null,
+    wantsDoorPhoto: (order.wishes.leaveAtDoor && !job.endedAt) || undefined,
     pinMovedM: places?.dropAtPickup ? Math.round(metresBetween(places.dropAtPickup, places.drop)) : 0,
     doorEdited: places?.editedSincePickup ?? false,
     // The banknote covers the tip too, so before pickup it would hint at one.

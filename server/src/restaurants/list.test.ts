@@ -2,6 +2,7 @@ import { everyDay } from '@moto/contract/hours';
 import type { RequestOf } from '@moto/contract/routes';
 import { expect, test } from 'vitest';
 import { near, spot, startServer, type Customer } from '../testing/server';
+import { updateRestaurant } from './restaurants';
 
 type Filter = Partial<RequestOf<'GET /restaurants'>['query']>;
 
@@ -10,6 +11,20 @@ const list = (customer: Customer, filter: Filter = {}) =>
 const names = async (customer: Customer, filter?: Filter) =>
   (await list(customer, filter)).items.map(({ name }) => name);
 const dishes = (...dishNames: string[]) => dishNames.map((name) => ({ section: '', name, priceKurus: 9000 }));
+
+test('the best rated come first, then the nearest of equals, and those with no average last', async () => {
+  const server = await startServer();
+  const averages = { New: null, Near: 4.6, Far: 4.6, Best: 4.7 };
+  for (const [index, [name, ratingAvg]] of Object.entries(averages).entries()) {
+    const { restaurant } = await server.partner({ name, ...near(index * 900) });
+    await updateRestaurant(server.s, restaurant.id, { ratingAvg });
+  }
+  const customer = await server.customer();
+  const query = { ...near(0), sort: 'rating', limit: 2 } as const;
+  const first = await customer.call('GET /restaurants', { query });
+  const second = await customer.call('GET /restaurants', { query: { ...query, cursor: first.nextCursor! } });
+  expect([...first.items, ...second.items].map(({ name }) => name)).toEqual(['Best', 'Near', 'Far', 'New']);
+});
 
 test('the list holds open restaurants that reach the point, in the order asked for', async () => {
   const server = await startServer();

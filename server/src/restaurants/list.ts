@@ -10,9 +10,9 @@ import { cursorId, pageOf } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { isFavouriteOf } from './favourites';
 import { listed, openAt, opensAfter } from './opening';
-import { correctTypos, search, searchWordsOf } from './search';
+import { correctTypos, search, searchWordsOf, type MatchedDish } from './search';
 import { restaurants } from './tables';
-import { restaurantView, type Destination } from './views';
+import { photoUrlOf, restaurantView, type Destination } from './views';
 
 type Asked = ParsedRequestOf<'GET /restaurants'>['query'];
 type Query = Asked & Destination;
@@ -26,6 +26,8 @@ function metresTo(to: Point): SQL {
 
 function sortKey(query: Query, now: Date): SQL {
   if (query.sort === 'name') return sql`${restaurants.foldedName}`;
+  // Averages differ by a tenth or more, so the distance only settles ties. Those with none come last.
+  if (query.sort === 'rating') return sql`${metresTo(query)} / 1e6 - coalesce(${restaurants.ratingAvg}, 0)`;
   if (query.sort === 'nearest') return nearestTo(position, query);
   const secondsPerKm = secondsPerStraightKm(now) * query.slowdown;
   const { preparationMinutes, overUsualMinutes, courierWaitMinutes } = restaurants;
@@ -46,14 +48,15 @@ async function firstRestaurants(
   const firstIds = sql`select id from ${restaurants} where ${wanted}
     order by ${key} fetch first ${sql.raw(String(query.limit + 1))} rows with ties`;
   const rows = await s.db
-    .select({ row: restaurants, favourite: isFavouriteOf(userId), matchedDishes: sql<string[]>`${dishes}` })
+    .select({ row: restaurants, favourite: isFavouriteOf(userId), matched: sql<MatchedDish[]>`${dishes}` })
     .from(restaurants)
     .where(sql`${restaurants.id} = any(array(${firstIds}))`)
     .orderBy(key, restaurants.id)
     .limit(query.limit + 1);
-  return rows.map(({ row, favourite, matchedDishes }) => ({
+  return rows.map(({ row, favourite, matched }) => ({
     ...restaurantView(row, favourite, now, query),
-    matchedDishes,
+    matchedDishes: matched.map(({ name }) => name),
+    matches: matched.length > 0 ? matched.map((dish) => ({ ...dish, photoUrl: photoUrlOf(dish) })) : undefined,
   }));
 }
 

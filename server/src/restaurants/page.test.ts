@@ -1,6 +1,8 @@
+import { DAY } from '@moto/contract/policy';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { startServer } from '../testing/server';
+import { orderUpTo } from '../testing/journeys';
+import { near, startServer, type Customer } from '../testing/server';
 
 test('an unchanged page is not sent again, and any change to it is', async () => {
   const server = await startServer();
@@ -24,6 +26,29 @@ test('an unchanged page is not sent again, and any change to it is', async () =>
   await change({ available: false });
   expect((await read()).menu).toHaveLength(2);
   expect(await read()).toBe('unchanged');
+});
+
+test('the most ordered dishes are published daily, count each customer once, and outlast a quiet month', async () => {
+  const server = await startServer();
+  const [regular, partner, driver] = [
+    await server.customer(),
+    await server.partner(),
+    await server.driver({ at: near(900) }),
+  ];
+  const order = (dishes: number[], customer?: Customer) => {
+    const items = dishes.map((index) => ({ menuItemId: partner.menu[index]!.id, qty: 2 }));
+    return orderUpTo(server, 'delivered', { customer, partner, driver, checkout: { items } });
+  };
+  async function ranksAfter(ms: number) {
+    await server.advance(ms);
+    const { menu } = await regular.call('GET /restaurants/:id', { params: partner.restaurant });
+    return menu.map(({ popularRank }) => popularRank ?? 0);
+  }
+  for (const dishes of [[1], [1], [1, 2]]) await order(dishes, regular);
+  for (let others = 0; others < 3; others++) await order([0, 2]);
+  expect(await ranksAfter(0)).toEqual([0, 0, 0]);
+  expect(await ranksAfter(DAY)).toEqual([2, 0, 1]);
+  expect(await ranksAfter(31 * DAY)).toEqual([2, 0, 1]);
 });
 
 test('what is transparent in a photo becomes white', async () => {

@@ -1,5 +1,7 @@
 import type { Point } from '@moto/contract/common';
+import { HOUR } from '@moto/contract/policy';
 import { restaurantPage, type MenuItem, type RestaurantPage } from '@moto/contract/restaurants';
+import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { slowdownAt } from '../geo/road-speeds';
 import { encodeJson, type EncodedJson } from '../platform/http/encoded-json';
@@ -8,14 +10,16 @@ import { Problem } from '../platform/problem';
 import { isFavourite } from './favourites';
 import { menuRows } from './menu';
 import { restaurantById } from './restaurants';
-import type { RestaurantRow } from './tables';
+import { popularDishes, type RestaurantRow } from './tables';
 import { isSoldOut, menuItemView, restaurantView } from './views';
 
 const CACHE_BYTES = 64_000_000;
+/** The most ordered dishes change without a new menu version. */
+const KEPT_MS = HOUR;
 
 interface CachedMenu {
   version: number;
-  /** When the first sold-out dish comes back. */
+  /** At the latest, when the first sold-out dish comes back. */
   validUntil: number;
   json: EncodedJson<MenuItem[]>;
 }
@@ -27,9 +31,14 @@ async function buildMenu(s: Platform, restaurantId: string): Promise<CachedMenu>
   // The version is read first, so the dishes are at least as new as it says.
   const { menuVersion: version } = await restaurantById(s, restaurantId);
   const rows = (await menuRows(s, restaurantId)).filter((row) => row.available);
+  const [popular] = await s.db.select().from(popularDishes).where(eq(popularDishes.restaurantId, restaurantId));
+  const ranks = new Map(popular?.menuItemIds.map((id, index) => [id, index + 1]));
   const now = s.clock.now();
-  const validUntil = Math.min(...rows.filter((row) => isSoldOut(row, now)).map((row) => Number(row.soldOutUntil)));
-  const items = rows.map((row) => menuItemView(row, now));
+  const validUntil = Math.min(
+    +now + KEPT_MS,
+    ...rows.filter((row) => isSoldOut(row, now)).map((row) => Number(row.soldOutUntil)),
+  );
+  const items = rows.map((row) => ({ ...menuItemView(row, now), popularRank: ranks.get(row.id) }));
   return { version, validUntil, json: await encodeJson(restaurantPage.shape.menu, items) };
 }
 

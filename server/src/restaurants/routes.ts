@@ -1,6 +1,7 @@
 import type { LineRules } from '../accounts/phones/parse';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
+import { Problem } from '../platform/problem';
 import { allCategories } from './categories';
 import { markFavourite, unmarkFavourite } from './favourites';
 import { listRestaurants } from './list';
@@ -8,8 +9,10 @@ import { membershipsOf } from './members';
 import { createPageReader } from './page';
 import { registerPartner } from './partner/routes';
 import { readMenuPhoto } from './photos';
+import { restaurantById } from './restaurants';
 import { registerTeams } from './team/routes';
 import type { TeamServices } from './team/team';
+import { legalDetailsOf } from './views';
 
 export function registerRestaurants(host: Host, s: TeamServices & LineRules): void {
   const { api } = host;
@@ -20,6 +23,11 @@ export function registerRestaurants(host: Host, s: TeamServices & LineRules): vo
   api.route('GET /restaurants/:id', ({ caller, params, query: { lat, lng } }) => {
     const to = lat === undefined || lng === undefined ? undefined : { lat, lng };
     return readPage(params.id, caller.id, to);
+  });
+  api.route('GET /restaurants/:id/about', async ({ params }) => {
+    const restaurant = await restaurantById(s, params.id);
+    if (!restaurant.published) throw new Problem('not_found');
+    return { hours: restaurant.hours, ...legalDetailsOf(s, restaurant) };
   });
   api.route('GET /menu-photos/:id', async ({ params, reply }) => {
     const photo = await readMenuPhoto(s, params.id);

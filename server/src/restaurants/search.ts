@@ -3,7 +3,7 @@ import { oneTypoFrom } from '../geo/search/words';
 import type { Platform } from '../platform/platform';
 import { searchTerm, type SearchTerm } from './search-terms';
 import { searchable } from './searchable';
-import { categories, menuItems, restaurants, searchTrigrams, searchWords } from './tables';
+import { categories, menuItems, restaurants, searchTrigrams, searchWords, type DishRow } from './tables';
 
 const MATCHED_DISHES = 3;
 const SEARCH_WORDS = 8;
@@ -53,12 +53,15 @@ async function shortlistFor(s: Platform, terms: SearchTerm[]): Promise<string[] 
   return rows.length > SHORTLIST ? undefined : rows.map(({ id }) => id);
 }
 
+export type MatchedDish = Pick<DishRow, 'id' | 'name' | 'priceKurus' | 'art' | 'photoId' | 'allergens'>;
+
 /** Conditions and columns for a query over `restaurants`. */
 export interface Search {
   shortlist: string[] | undefined;
   finds: SQL;
   /** Every word is in the restaurant's name. */
   findsByName: SQL;
+  /** A JSON array of `MatchedDish`. */
   dishes: SQL;
 }
 
@@ -88,7 +91,8 @@ export async function search(s: Platform, words: string[], now: Date): Promise<S
     shortlist: await shortlistFor(s, terms),
     finds: sql`(${findsByName} or ${inNamedCategory(terms)} or exists (select ${matchingDishes}))`,
     findsByName,
-    dishes: sql`to_jsonb(array(select dish.name ${matchingDishes}
+    dishes: sql`to_jsonb(array(select jsonb_build_object('id', dish.id, 'name', dish.name,
+      'priceKurus', dish.price_kurus, 'art', dish.art, 'photoId', dish.photo_id, 'allergens', dish.allergens) ${matchingDishes}
       order by ${byOwnName} desc, dish.position limit ${MATCHED_DISHES}))`,
   };
 }

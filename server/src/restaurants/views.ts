@@ -16,7 +16,7 @@ import type { DishRow, RestaurantRow } from './tables';
 /** Where the food would go, and how many times longer than the map says a ride takes at this hour. */
 export type Destination = Point & { slowdown: number };
 
-function photoUrlOf({ photoId }: { photoId: string | null }): string | null {
+export function photoUrlOf({ photoId }: { photoId: string | null }): string | null {
   return photoId && `/menu-photos/${photoId}`;
 }
 
@@ -51,6 +51,7 @@ export function restaurantView(
     distanceM: to ? Math.round(metresBetween(row, to)) : null,
     etaMinutes: to ? etaMinutes(row, to, now) : null,
     favourite,
+    ratingAvg: row.ratingAvg ?? undefined,
   };
 }
 

@@ -26,7 +26,7 @@ async function startTown({ keepData = false, speed = SPEED } = {}) {
 
 type Town = Awaited<ReturnType<typeof startTown>>;
 
-async function orderAWrap({ server }: Town) {
+async function orderAWrap({ server }: Town, leaveAtDoor = false) {
   const customer = await server.customer();
   const { items } = await customer.call('GET /restaurants', { query: spot });
   const params = { id: items.find(({ name }) => name === cast.partners[0]!.restaurant.name)!.id };
@@ -35,7 +35,13 @@ async function orderAWrap({ server }: Town) {
   const basket = { items: [{ menuItemId: dish.id, qty: 1 }], totalKurus: 13_500 };
   const socket = await customer.connect();
   const { id } = await customer.call('POST /orders', {
-    body: { restaurantId: params.id, address: door, paymentMethodId: customer.cashId, ...basket },
+    body: {
+      restaurantId: params.id,
+      address: door,
+      paymentMethodId: leaveAtDoor ? customer.cardId : customer.cashId,
+      wishes: { leaveAtDoor },
+      ...basket,
+    },
   });
   return { id, customer, socket, view: () => customer.call('GET /orders/:id', { params: { id } }) };
 }
@@ -45,6 +51,17 @@ async function requestARide({ server }: Town) {
   const ride = await customer.call('POST /rides', { body: { ...rideEnds, paymentMethodId: customer.cardId } });
   return { ...ride, customer, view: () => customer.call('GET /rides/:id', { params: { id: ride.id } }) };
 }
+
+test('a sample restaurant has an average and most ordered dishes, and its courier photographs what is left at the door', async () => {
+  const town = await startTown();
+  await town.wake();
+  const { customer, view } = await orderAWrap(town, true);
+  const [best] = (await customer.call('GET /restaurants', { query: { ...spot, sort: 'rating' } })).items;
+  const { ratingAvg, menu } = await customer.call('GET /restaurants/:id', { params: best! });
+  expect(ratingAvg).toBeGreaterThan(4);
+  expect(menu[0]!.popularRank).toBe(1);
+  await expect.poll(view, patiently).toHaveProperty('doorPhotoUntil');
+});
 
 test('simulated people carry a cash order through every step, ride up to the door, and answer messages', async () => {
   const town = await startTown();

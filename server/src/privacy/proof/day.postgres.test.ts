@@ -30,7 +30,7 @@ test(
     expect([...watch.shared]).toEqual(
       expect.arrayContaining([
         ...['name', 'plate', 'portrait', 'position'].map((field) => `courier's ${field} reached customer`),
-        ...['name', 'caseText', 'casePhoto', 'door'].map((field) => `customer's ${field} reached agent`),
+        ...['name', 'caseText', 'casePhoto', 'door', 'doorPhoto'].map((field) => `customer's ${field} reached agent`),
         "courier's document reached agent",
         ...['door', 'chatOnJob', 'chatAfterJob'].map((field) => `customer's ${field} reached courier`),
         "customer's chatToKitchen reached partner",

@@ -19,6 +19,7 @@ const heldBefore = {
     'name',
     'label',
     'door',
+    'doorPhoto',
     'pickup',
     'destination',
     'kitchenNote',

@@ -104,6 +104,42 @@ test('the comparison notices feedback that only raises the version of its job', 
   expect(touched.find((line, at) => line !== silence[at])).toContain('"version"');
 });
 
+/** All that the restaurant's owner can fetch or hear after a delivery, that day and the next. */
+async function kitchensRecord(feedback?: Feedback) {
+  const server = await startServer();
+  const job = await orderUpTo(server, 'delivered');
+  const { partner } = job;
+  const socket = await partner.connect();
+  await feedback?.(server, job);
+  const lines: string[] = [];
+  for (const wait of [0, DAY]) {
+    await server.advance(wait);
+    for (const route of routeTable(server.app.http).filter((each) => each.startsWith('GET'))) {
+      const { sample, slots } = requestsTo(route);
+      const needed = slots.filter(({ required }) => required);
+      for (const id of needed.length > 0 ? [job.id, partner.restaurant.id] : ['']) {
+        const response = await partner.send(
+          route,
+          needed.reduce((request, { fill }) => fill(request, id), sample(asCsv)),
+        );
+        lines.push(`${route} ${response.status} ${(await response.text()).replaceAll(`;${job.code};`, ';CODE;')}`);
+      }
+    }
+  }
+  await socket.heard('pong');
+  await server.close();
+  return withoutChance([...lines, ...socket.frames.map((frame) => JSON.stringify(frame))]);
+}
+
+test('one star for the food changes nothing that its restaurant can fetch or hear', async () => {
+  const silence = await kitchensRecord();
+  const lowMark: Feedback = (_server, { id, customer }) =>
+    customer.call('POST /ratings', { body: { jobId: id, foodStars: 1, comment: 'Börek bayattı' } });
+  expect(await kitchensRecord(lowMark)).toEqual(silence);
+  const touch: Feedback = ({ s }) => s.db.update(jobs).set({ versions: sql`versions || '{"restaurant": 99}'` });
+  expect(await kitchensRecord(touch)).not.toEqual(silence);
+});
+
 test('an acceptance refused by a block looks like one that came too late', async () => {
   async function refusedAcceptance(cause: 'block' | 'expiry') {
     const server = await startServer();

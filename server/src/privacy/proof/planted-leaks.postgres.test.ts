@@ -29,15 +29,20 @@ test('an extra field is caught, even encoded', async () => {
   expect(await town.watch.findings()).toEqual(["customer's phone reached courier by POST /orders/:id/pickup"]);
 });
 
-test('a door that outlives its job is caught', async () => {
+test('a door or its photo that outlives its job is caught', async () => {
   const town = await townWith(({ http }, town) =>
     http.addHook('onSend', async (request, _reply, payload: string) => {
+      if (request.method === 'PUT' && request.routeOptions.url === '/orders/:id/door-photo')
+        return JSON.stringify((await town()!.cast.customer.call('GET /me/export')).doorPhotos);
       if (!['/orders/:id/pickup', '/orders/:id/deliver'].includes(request.routeOptions.url!)) return payload;
       return JSON.stringify({ ...JSON.parse(payload), flat: town()!.cast.customer.address.flat });
     }),
   );
   await playDay(town);
-  expect(await town.watch.findings()).toEqual(["customer's door reached courier by POST /orders/:id/deliver"]);
+  expect(await town.watch.findings()).toEqual([
+    "customer's door reached courier by POST /orders/:id/deliver",
+    "customer's doorPhoto reached courier by PUT /orders/:id/door-photo",
+  ]);
 });
 
 test('messages that outlive their job, or get past a block, are caught', async () => {

@@ -62,6 +62,7 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
 
   const { id: orderId } = await placeOrder(customer, partner, {
     addressId: customer.address.id,
+    wishes: { leaveAtDoor: true },
     note: withContact(mark.word('kitchenNote')),
     items: [{ menuItemId: partner.menu[0]!.id, qty: 2, note: withContact(mark.word('kitchenNote')) }],
   });
@@ -120,13 +121,15 @@ export async function playDay({ server, cast, watch }: Town, at: (moment: Moment
   const comment = withContact(mark.word('caseText'));
   await steps(
     () => courier.call('POST /orders/:id/deliver', order),
+    async () => courier.call('PUT /orders/:id/door-photo', { ...order, file: await mark.photo('doorPhoto') }),
     () => rider.call('POST /rides/:id/complete', ride),
     () => rider.call('POST /jobs/:id/cash-collected', ride),
     () => reportAndRefund(order.params),
     () => server.advance(MINUTE),
     everyoneMoves,
     () => write(customer, orderId, mark.word('chatAfterJob')),
-    () => customer.call('POST /ratings', { body: { jobId: orderId, stars: 1, comment, blockDriver: true } }),
+    () =>
+      customer.call('POST /ratings', { body: { jobId: orderId, stars: 1, foodStars: 1, comment, blockDriver: true } }),
     () => write(courier, orderId, courier.mark.word('chatWithheld')),
   );
   await at('after');

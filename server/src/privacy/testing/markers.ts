@@ -17,6 +17,7 @@ export type Field =
   | 'caseText'
   | 'legal'
   | 'casePhoto'
+  | 'doorPhoto'
   | 'chatOnJob'
   | 'chatAfterJob'
   | 'chatToKitchen'

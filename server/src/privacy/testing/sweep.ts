@@ -14,6 +14,7 @@ const publicRoutes: Route[] = [
   'GET /restaurants/:id',
   'GET /restaurants/:id/delivery',
   'GET /restaurants/:id/seller',
+  'GET /restaurants/:id/about',
   'PUT /favourites/:id',
   'GET /menu-photos/:id',
 ];

@@ -80,10 +80,11 @@ export const whoMayKnow: Record<Field, Rule> = {
   destination: theirDriver('ride', underWay),
   kitchenNote: any(owner, inTheirKitchen),
   legal: any(owner, agents, ({ channel }) =>
-    ['GET /restaurants/:id/seller', 'GET /orders/:id/precontract'].includes(channel),
+    ['GET /restaurants/:id/seller', 'GET /restaurants/:id/about', 'GET /orders/:id/precontract'].includes(channel),
   ),
   caseText: any(owner, agents),
   casePhoto: any(owner, agentsOnRequest('GET /desk/cases/:id/photo')),
+  doorPhoto: any(owner, agentsOnRequest('GET /desk/jobs/:id/door-photo')),
   chatOnJob: any(
     owner,
     chatAgents,
