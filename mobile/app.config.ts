@@ -53,7 +53,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: `${LABEL} uses the camera to photograph your documents or dishes.`,
+        cameraPermission: `${LABEL} uses the camera to photograph your documents, dishes or deliveries.`,
         photosPermission: `${LABEL} uploads only the pictures that you choose.`,
         microphonePermission: false,
       },

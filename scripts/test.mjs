@@ -3,7 +3,7 @@ import { buildServer, buildWeb, install } from './lib/prepare.mjs';
 import { provide } from './lib/programs.mjs';
 import { run } from './lib/run.mjs';
 
-const browser = { needs: ['chromium'], built: true };
+const browser = { needs: ['chromium', 'poppler-utils'], built: true };
 
 const AT_ONCE = 2;
 

@@ -18,8 +18,8 @@ async function writeCompressed(file) {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
-/** Few visits need Sentry. */
-const leftToTheServer = /^sentry-|\.map$/;
+/** Few visits need Sentry, or make a PDF. */
+const leftToTheServer = /^(sentry|pdfmake|Roboto)-|\.map$/;
 
 /** Workbox needs a revision only for a file whose name holds no hash. */
 function shellFiles() {

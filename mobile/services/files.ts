@@ -19,6 +19,15 @@ export async function saveFile(name: string, bytes: Uint8Array<ArrayBuffer>): Pr
   await shareAsync(file.uri);
 }
 
+/** Gives a picked file an address that outlasts a restart. On a phone it has one already. */
+export const lastingFile = (file: PickedFile): Promise<PickedFile> => Promise.resolve(file);
+
+/** The system may have emptied the cache first. */
+export function deleteFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 const pickerFolders = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 
 /** Exports and the pickers' copies, identity documents among them. The app's own assets lie in the same cache. */

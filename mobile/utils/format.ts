@@ -24,6 +24,7 @@ const inCityTime = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFo
 const numbers = [withDecimals(0), withDecimals(1), withDecimals(2)] as const;
 const times = inCityTime({ hour: '2-digit', minute: '2-digit' });
 const dates = inCityTime({ day: 'numeric', month: 'short', year: 'numeric' });
+const weekdayNames = inCityTime({ weekday: 'long' });
 
 export function formatNumber(value: number, decimals: 0 | 1 | 2 = 0): string {
   return numbers[decimals]().format(value);
@@ -73,6 +74,16 @@ export function formatDay(moment: Moment): string {
     [formatDate(serverNow() + DAY)]: t('common.tomorrow'),
   };
   return near[date] ?? date;
+}
+
+/** Monday. */
+export function formatWeekday(moment: Moment): string {
+  return weekdayNames().format(new Date(moment));
+}
+
+/** 3 Jan 2027 19:42, for paper, on which "Today" would not stay true. */
+export function formatMoment(moment: Moment): string {
+  return `${formatDate(moment)} ${formatTime(moment)}`;
 }
 
 /** Today 19:42, 3 Jan 2027 19:42. */

@@ -10,6 +10,7 @@ const isInstalled = {
   chromium: () => Boolean(process.env.CHROMIUM) || onPath('chromium'),
   hledger: () => onPath('hledger'),
   'libreoffice-calc': () => onPath('soffice'),
+  'poppler-utils': () => onPath('pdftotext'),
   postgresql: () =>
     onPath('initdb') ||
     (existsSync(postgres) &&

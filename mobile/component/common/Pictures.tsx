@@ -6,7 +6,7 @@ import { authorisedImage } from '@/services/api';
 import { Art, type ArtName } from './Art';
 import { colors, type Color } from './theme';
 
-interface ServerImageProps extends Pick<ImageProps, 'contentFit' | 'cachePolicy' | 'style'> {
+interface ServerImageProps extends Pick<ImageProps, 'contentFit' | 'cachePolicy' | 'style' | 'onError'> {
   path: string;
   label?: string;
 }

@@ -7,6 +7,7 @@ import { useOnline } from '@/services/network';
 import { unsentWork } from '@/services/signOut';
 import { useObservable } from '@/utils/observable';
 import { stopBackgroundPositions } from './background';
+import { sendDoorPhotos, unsentPhotos } from './doorPhotos';
 import { JobOffer } from './JobOffer';
 import { outbox, sendSteps } from './outbox';
 import { PositionSharing } from './PositionSharing';
@@ -53,11 +54,15 @@ function useSignOutWarning(): void {
   const { t } = useTranslation();
   const steps = useObservable(outbox);
   const saved = useObservable(savedJobs);
+  const photos = useObservable(unsentPhotos);
   useEffect(() => {
     const codeOf = (id: string): string => (saved[id] ? `#${saved[id].code}: ` : '');
-    unsentWork.set(steps.map(({ route, jobId }) => codeOf(jobId) + t(stepLabels[route])));
+    unsentWork.set([
+      ...steps.map(({ route, jobId }) => codeOf(jobId) + t(stepLabels[route])),
+      ...photos.map(({ code }) => `#${code}: ${t('driver.photo.name')}`),
+    ]);
     return () => unsentWork.set([]);
-  }, [steps, saved, t]);
+  }, [steps, saved, photos, t]);
 }
 
 /** What goes on for a driver whichever screen is in front: positions, waiting steps and offers. */
@@ -71,8 +76,9 @@ export default function OnDuty(): ReactNode {
   useSignOutWarning();
 
   useEffect(() => {
-    void sendSteps();
-    const timer = setInterval(() => void sendSteps(), policy.jobs.locationEveryMs);
+    const send = (): void => void Promise.all([sendSteps(), sendDoorPhotos()]);
+    send();
+    const timer = setInterval(send, policy.jobs.locationEveryMs);
     return () => clearInterval(timer);
   }, [connected]);
 

@@ -1,8 +1,11 @@
 import { policy } from '@moto/contract/policy';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/component/common';
+import type { PickedFile } from '@/services/files';
 import { formatDistance } from '@/utils/format';
+import { queueDoorPhoto } from './doorPhotos';
+import { DoorPhotoSheet } from './DoorPhotoSheet';
 import { takeStep } from './outbox';
 import { stepRoutes } from './queries';
 import { bagForThisDoor, hasOtherJobs, openActiveJob, otherBagsAboard, useStopsLeft } from './run';
@@ -13,6 +16,7 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
   const { t } = useTranslation();
   const confirm = useConfirm(stage);
   const stops = useStopsLeft();
+  const [photographing, setPhotographing] = useState(false);
   const { code } = job;
   const isRightBag = async (): Promise<boolean> => {
     const others = otherBagsAboard(stops, job);
@@ -54,11 +58,21 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
     });
   };
   const route = stage === 'cash' && job.needsTerminal ? stepRoutes.collectCard : stepOfStage[stage];
+  const finish = async (photo?: PickedFile): Promise<void> => {
+    await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus: job.cashToCollectKurus || undefined });
+    if (photo) await queueDoorPhoto(job, photo);
+  };
   const take = async (): Promise<void> => {
-    if ((await isRightBag()) && (await mayTakeItHere()))
-      await takeStep({ route, jobId: job.id, amountKurus: job.cashToCollectKurus });
+    if (!(await isRightBag()) || !(await mayTakeItHere())) return;
+    if (stage === 'atDoor' && job.kind === 'order' && job.wantsDoorPhoto) setPhotographing(true);
+    else await finish();
   };
   const label =
     stage === 'toRestaurant' && hasOtherJobs(stops, job) ? t('driver.run.have', { code }) : t(stepLabels[route]);
-  return <Button label={label} iconAfter="arrow-forward" onPress={take} className={className} />;
+  return (
+    <>
+      <Button label={label} iconAfter="arrow-forward" onPress={take} className={className} />
+      {photographing && <DoorPhotoSheet code={code} onFinish={finish} onClose={() => setPhotographing(false)} />}
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { policy, SECOND } from '@moto/contract/policy';
 import type { ResponseOf } from '@moto/contract/routes';
 import { jobRoutes, storeJob } from '@/component/jobs/queries';
 import { api } from '@/services/api';
+import type { PickedFile } from '@/services/files';
 import { defineMutation, useApiQuery, usePagedQuery, type ApiQuery, type PagesOf } from '@/services/queries';
 import { getCached, refresh, refreshIfBehind, setCached, type JobVersion } from '@/services/queryClient';
 import type { EventUpdates } from '@/services/socket';
@@ -110,6 +111,10 @@ export async function postStep(route: StepRoute, jobId: string, body: TapBody): 
   const run = home?.run && { ...home.run, jobs: home.run.jobs.map(updated) };
   if (home?.job) setCached('GET /driver/me', {}, { ...home, job: updated(home.job), run });
   return answer;
+}
+
+export async function putDoorPhoto(id: string, file: PickedFile): Promise<void> {
+  await api('PUT /orders/:id/door-photo', { params: { id }, file });
 }
 
 /** A refused step means that the job changed without the driver hearing of it. */

@@ -31,9 +31,21 @@ function storablePart(job: DriverJob): DriverJob {
       drop: null,
     };
   }
-  const { kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus, tipKurus } = job;
+  const { kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus, wantsDoorPhoto, tipKurus } = job;
   const noDoor = { door: null, pinMovedM: 0, doorEdited: false };
-  return { ...shared, ...noDoor, kind, status, restaurant, foodDueAt, readyAt, itemCount, payingWithKurus, tipKurus };
+  return {
+    ...shared,
+    ...noDoor,
+    kind,
+    status,
+    restaurant,
+    foodDueAt,
+    readyAt,
+    itemCount,
+    payingWithKurus,
+    wantsDoorPhoto,
+    tipKurus,
+  };
 }
 
 /** Saves these jobs. Of the others, only those that `keeps` names stay. */

@@ -22,6 +22,7 @@ import { PrivacyNote } from '@/component/privacy/PrivacyNote';
 import { goHome, type ScreenProps } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { DeliveryQuestion } from './DeliveryQuestion';
+import { FoodStars } from './FoodStars';
 import { useJobFeedback } from './queries';
 import { Question } from './Question';
 import { Stars } from './Stars';
@@ -82,6 +83,9 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
             <>
               <Question kind={kind} job={job} />
               <Stars value={draft.stars} onChange={(stars) => change({ stars })} />
+              {kind === 'order' && (
+                <FoodStars orderId={jobId} value={draft.foodStars} onChange={(foodStars) => change({ foodStars })} />
+              )}
               <Field
                 label={t('feedback.comment')}
                 multiline
@@ -99,7 +103,7 @@ export default function FeedbackScreen({ route }: ScreenProps<'Feedback'>): Reac
                 />
               </Card>
               <PrivacyNote
-                title={t('feedback.confidential')}
+                title={t(kind === 'order' ? 'feedback.food.confidential' : 'feedback.confidential')}
                 body={t('feedback.confidentialBody', { stars: policy.feedback.escalatesAtStars })}
               />
             </>

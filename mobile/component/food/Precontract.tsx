@@ -1,5 +1,6 @@
 import type { Seller } from '@moto/contract/legal';
 import type { CustomerOrder } from '@moto/contract/orders';
+import { t as translate } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, LinkButton, QueryView, Sheet, Text, ValueRow } from '@/component/common';
@@ -13,6 +14,10 @@ interface Sale {
   amounts: Parameters<typeof Totals>[0]['amounts'];
 }
 
+export function sellerDetails({ legalName, address, taxNumber }: Seller): string[] {
+  return [legalName, address, taxNumber && translate('legal.taxNumber', { number: taxNumber })].filter(Boolean);
+}
+
 function Information({
   seller,
   version,
@@ -20,17 +25,12 @@ function Information({
   amounts,
 }: Sale & { seller: Seller; version: number | undefined }): ReactNode {
   const { t } = useTranslation();
-  const details = [
-    seller.legalName,
-    seller.address,
-    seller.taxNumber && t('legal.taxNumber', { number: seller.taxNumber }),
-  ];
   return (
     <>
       <Card className="gap-1">
         <Text variant="label">{t('legal.seller')}</Text>
         <Text variant="strong">{seller.name}</Text>
-        <Text variant="small">{details.filter(Boolean).join('\n') || t('legal.noSellerDetails')}</Text>
+        <Text variant="small">{sellerDetails(seller).join('\n') || t('legal.noSellerDetails')}</Text>
       </Card>
       <Card className="gap-2">
         {lines.map(({ nameSnapshot, options, qty, unitPriceKurus }, index) => (

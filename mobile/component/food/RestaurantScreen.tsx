@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState, Header, HEADER_HEIGHT, Screen, Skeleton } from '@/component/common';
 import type { ScreenProps } from '@/services/navigation';
 import { useAppSelector } from '@/store/store';
+import { useMyAllergens } from './allergens/myAllergens';
 import { BasketButton } from './basket/BasketButton';
 import { Menu } from './menu/Menu';
 import { useCoverHeight } from './menu/useMenuScroll';
@@ -29,8 +30,10 @@ function MenuSkeleton(): ReactNode {
 
 export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
   const { t } = useTranslation();
-  const { id } = route.params;
+  const { id, dish } = route.params;
   const { data: restaurant, error, refetch } = useRestaurant(id);
+  // They are read while the menu is on its way, so that no hidden dish shows for a moment.
+  const allergens = useMyAllergens();
   // The tapped dish shows its count first. The bar follows, since it resizes the whole list.
   const inBasket = useDeferredValue(useAppSelector((state) => state.basket.restaurant?.id === id));
   if (!restaurant && error) {
@@ -42,7 +45,11 @@ export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): 
   }
   return (
     <Screen header={null} scroll={false} footer={inBasket && <BasketButton withGoal />}>
-      {restaurant ? <Menu key={id} restaurant={restaurant} /> : <MenuSkeleton />}
+      {restaurant ? (
+        <Menu key={`${id} ${dish ?? ''}`} restaurant={restaurant} soughtId={dish} allergens={allergens} />
+      ) : (
+        <MenuSkeleton />
+      )}
     </Screen>
   );
 }

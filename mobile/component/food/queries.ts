@@ -57,6 +57,10 @@ export function useRestaurant(id: string): QueryOf<'GET /restaurants/:id'> {
   );
 }
 
+export function useAboutRestaurant(id: string): QueryOf<'GET /restaurants/:id/about'> {
+  return useApiQuery('GET /restaurants/:id/about', { params: { id } }, { staleTime: 0 });
+}
+
 export function useNoCourier(restaurantId: string): boolean {
   const outlook = useApiQuery(
     'GET /restaurants/:id/delivery',

@@ -4,7 +4,8 @@ import { orderNotice } from './notices';
 import { foodUpdates } from './queries';
 
 export type FoodScreens = {
-  Restaurant: { id: string };
+  /** `dish` is the one to open on. */
+  Restaurant: { id: string; dish?: string };
   Checkout: undefined;
   OrderTracking: { id: string };
   CourierView: { id: string };

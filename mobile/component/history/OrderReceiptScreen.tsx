@@ -6,33 +6,32 @@ import { addressDetails, addressTitle } from '@/component/addresses/wording';
 import { Divider, ListRow, QueryView, Screen, Text } from '@/component/common';
 import { ReorderButton } from '@/component/food/ReorderButton';
 import { Totals } from '@/component/food/Totals';
-import { lineDetails } from '@/component/food/wording';
 import { useOwnOrder } from '@/component/jobs/queries';
 import type { ScreenProps } from '@/services/navigation';
-import { formatMoney, formatTime } from '@/utils/format';
+import { formatMoney, formatSlot, formatTime } from '@/utils/format';
+import { dishLine } from './lines';
 import { Receipt } from './Receipt';
 
 function Line({ line }: { line: OrderLine }): ReactNode {
-  const { t } = useTranslation();
-  const details = line.removed ? t('history.removed') : lineDetails(line);
-  const struck = line.removed ? 'line-through' : 'no-underline';
+  const { qty, name, details, amount, struck } = dishLine(line);
+  const decoration = struck ? 'line-through' : 'no-underline';
   return (
     <View className="flex-row flex-wrap justify-end gap-x-2">
       <Text variant="strong" color="body">
-        {line.qty} ×
+        {qty}
       </Text>
       <View className="grow basis-[45%]">
-        <Text variant="strong" className={struck}>
-          {line.nameSnapshot}
+        <Text variant="strong" className={decoration}>
+          {name}
         </Text>
         {details ? <Text variant="small">{details}</Text> : null}
       </View>
-      <Text className={struck}>{formatMoney(line.unitPriceKurus * line.qty)}</Text>
+      <Text className={decoration}>{amount}</Text>
     </View>
   );
 }
 
-function Delivery({ order: { address, wishes, note, steps } }: { order: CustomerOrder }): ReactNode {
+function Delivery({ order: { address, wishes, note, steps, deliverAt } }: { order: CustomerOrder }): ReactNode {
   const { t } = useTranslation();
   const asked = [
     ...(['dontRing', 'leaveAtDoor', 'noCutlery'] as const).map((wish) => wishes[wish] && t(`food.wishes.${wish}`)),
@@ -42,6 +41,9 @@ function Delivery({ order: { address, wishes, note, steps } }: { order: Customer
   return (
     <>
       <ListRow icon="location" iconTone="soft" title={addressTitle(address)} subtitle={addressDetails(address)} />
+      {deliverAt && (
+        <ListRow icon="calendar" iconTone="soft" label={t('history.orderedFor')} title={formatSlot(deliverAt)} />
+      )}
       {asked.length > 0 && <Text variant="small">{asked.join(' · ')}</Text>}
       <Divider />
       <View className="flex-row flex-wrap gap-y-2">
@@ -69,7 +71,6 @@ export default function OrderReceiptScreen({ route }: ScreenProps<'OrderReceipt'
         {(order) => (
           <Receipt
             job={order}
-            endReason={order.endReason && t(`food.endReasons.${order.endReason}`)}
             items={
               <>
                 {order.items.map((line, index) => (

@@ -5,6 +5,7 @@ import { Banner, Card, Footnote, LinkButton } from '@/component/common';
 import { BlockButton } from '@/component/feedback/BlockButton';
 import { DeliveryQuestion } from '@/component/feedback/DeliveryQuestion';
 import { RateButton } from '@/component/feedback/RateButton';
+import { DoorPhoto } from '@/component/food/DoorPhoto';
 import { OrderPrecontract, PrecontractLink } from '@/component/food/Precontract';
 import { DriverCard } from '@/component/jobs/DriverCard';
 import type { OwnJob } from '@/component/jobs/ownJobs';
@@ -15,11 +16,11 @@ import { goTo } from '@/services/navigation';
 import { useServiceName } from '@/services/service';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { JobSummary } from './JobSummary';
+import { endReasonOf } from './lines';
+import { SharePdfButton } from './pdf/SharePdfButton';
 
 interface Props {
   job: OwnJob;
-  /** Why it was not carried out, if it was not. */
-  endReason: string | null;
   /** The itemised amounts. A ride that never took place has none. */
   items: ReactNode;
   /** Where it went. */
@@ -27,9 +28,10 @@ interface Props {
 }
 
 /** What the receipts of orders and rides share. */
-export function Receipt({ job, endReason, items, places }: Props): ReactNode {
+export function Receipt({ job, items, places }: Props): ReactNode {
   const { t } = useTranslation();
   const serviceName = useServiceName();
+  const endReason = endReasonOf(job);
   return (
     <>
       <JobSummary job={job} />
@@ -39,6 +41,8 @@ export function Receipt({ job, endReason, items, places }: Props): ReactNode {
       {items && <Card className="gap-2.5">{items}</Card>}
       {job.kind === 'order' && <ComplaintButton order={job} />}
       <PaymentOutcome job={job} />
+      {job.endedAt && <SharePdfButton job={job} />}
+      {job.kind === 'order' && <DoorPhoto order={job} />}
       <Card className="gap-2.5">{places}</Card>
       {job.driver && <DriverCard driver={job.driver} label={t(`history.driver.${job.kind}`)} />}
       <ContactRow job={job} to="driver" tone="outline" />

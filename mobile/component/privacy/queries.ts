@@ -1,5 +1,5 @@
-import type { LegalKind, LegalVersions } from '@moto/contract/legal';
-import { download } from '@/services/api';
+import type { LegalKind, LegalVersions, Seller } from '@moto/contract/legal';
+import { api, download } from '@/services/api';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
 import { refresh } from '@/services/queryClient';
 
@@ -30,6 +30,11 @@ export const usePublishLegalText = defineMutation('POST /desk/legal/:kind', {
 
 export function useSeller(id: string): QueryOf<'GET /restaurants/:id/seller'> {
   return useApiQuery('GET /restaurants/:id/seller', { params: { id } }, { staleTime: 0 });
+}
+
+/** As it was when the order was placed. */
+export async function fetchSellerOf(orderId: string): Promise<Seller> {
+  return (await api('GET /orders/:id/precontract', { params: { id: orderId } })).seller;
 }
 
 export function useOrderPrecontract(id: string): QueryOf<'GET /orders/:id/precontract'> {

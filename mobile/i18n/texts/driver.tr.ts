@@ -117,6 +117,16 @@ export const tr: typeof en = {
     onTrip: 'Yolculuğu bitir',
     cash: 'Parayı aldım',
   },
+  photo: {
+    name: 'Kapı fotoğrafı',
+    title: '#{{code}} nereye bırakıldı?',
+    hint: 'Fotoğrafta poşet ve kapı görünsün, kimse görünmesin.',
+    notKept: 'Gönderilince telefonunuzdan silinir.',
+    take: 'Fotoğraf çek',
+    retake: 'Yeniden çek',
+    send: 'Gönder ve bitir',
+    skip: 'Fotoğrafsız bitir',
+  },
   door: {
     building: 'Bina',
     floor: 'Kat',

@@ -115,6 +115,16 @@ export const en = {
     onTrip: 'Finish the trip',
     cash: 'Cash collected',
   },
+  photo: {
+    name: 'Photo at the door',
+    title: 'Show where you left #{{code}}',
+    hint: 'Get the bag and the door in the picture. Keep people out of it.',
+    notKept: 'It leaves your phone once it is sent.',
+    take: 'Take a photo',
+    retake: 'Take it again',
+    send: 'Send and finish',
+    skip: 'Finish without a photo',
+  },
   door: {
     building: 'Building',
     floor: 'Floor',

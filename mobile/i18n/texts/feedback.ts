@@ -14,6 +14,11 @@ export const en = {
   blockHint: 'For rides and deliveries',
   confidential: 'Your driver never sees this',
   confidentialBody: 'If you give {{stars}} stars or fewer, our call centre looks into what happened.',
+  food: {
+    question: 'And the food?',
+    mark: 'Food: {{stars}} of 5',
+    confidential: 'Your courier and the restaurant never see this',
+  },
   skip: 'Skip',
   delivery: {
     marked: 'Marked as delivered',
@@ -44,6 +49,7 @@ export const en = {
     emptyBody: 'After a ride or a delivery, you can ask not to be matched with that driver again.',
   },
   problems: {
+    no_food_to_rate: 'A ride has no food to rate.',
     already_rated: 'You have already given feedback on this one.',
     feedback_closed: 'Feedback is open for seven days after a completed ride or delivery.',
   },
@@ -65,6 +71,11 @@ export const tr: typeof en = {
   blockHint: 'Yolculuklarda ve teslimatlarda',
   confidential: 'Sürücünüz bunu asla görmez',
   confidentialBody: '{{stars}} ya da daha az yıldız verirseniz çağrı merkezimiz konuyu inceler.',
+  food: {
+    question: 'Peki ya yemek?',
+    mark: 'Yemek: 5 üzerinden {{stars}}',
+    confidential: 'Kuryeniz ve restoran bunu asla görmez',
+  },
   skip: 'Atla',
   delivery: {
     marked: 'Teslim edildi olarak işaretlendi',
@@ -95,6 +106,7 @@ export const tr: typeof en = {
     emptyBody: 'Bir yolculuk ya da teslimattan sonra o sürücüyle bir daha eşleşmemeyi seçebilirsiniz.',
   },
   problems: {
+    no_food_to_rate: 'Yolculukta puanlanacak bir yemek yok.',
     already_rated: 'Bunu daha önce değerlendirdiniz.',
     feedback_closed: 'Değerlendirme, tamamlanan yolculuk ya da teslimattan sonra yedi gün açık kalır.',
   },

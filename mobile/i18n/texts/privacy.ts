@@ -15,7 +15,7 @@ export const en = {
       name: 'The restaurant',
       when: 'For each order you give it',
       sees: 'the order code, dishes and kitchen note',
-      never: 'your name, number or address',
+      never: 'your name, number, address or rating',
     },
     callCentre: {
       name: 'The call centre',
@@ -58,6 +58,7 @@ export const en = {
     rule: 'The call centre can open the address or the chat of your order or ride only while it runs, or has an open problem.',
     what: {
       door: 'An agent saw your address',
+      door_photo: 'An agent saw the photo of your door',
       chat: 'An agent read your chat',
     },
     why: {
@@ -114,7 +115,7 @@ export const tr: typeof en = {
       name: 'Restoran',
       when: 'Verdiğiniz her siparişte',
       sees: 'sipariş kodu, ürünler ve mutfak notu',
-      never: 'adınız, numaranız, adresiniz',
+      never: 'adınız, numaranız, adresiniz, verdiğiniz puan',
     },
     callCentre: {
       name: 'Çağrı merkezi',
@@ -157,6 +158,7 @@ export const tr: typeof en = {
     rule: 'Çağrı merkezi, sipariş ya da yolculuğunuzun adresini ve mesajlarını yalnızca iş sürerken ya da açık bir sorun varken görebilir.',
     what: {
       door: 'Bir temsilci adresinize baktı',
+      door_photo: 'Bir temsilci kapınızın fotoğrafına baktı',
       chat: 'Bir temsilci mesajlarınızı okudu',
     },
     why: {

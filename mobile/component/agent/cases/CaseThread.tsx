@@ -19,8 +19,12 @@ function RatingCard({ rating }: { rating: NonNullable<DeskCase['rating']> }): Re
   return (
     <Card className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <RatingStars stars={rating.stars ?? 0} size={22} />
-        <StatusChip tone="neutral" icon="eye-off-outline" label={t('agent.cases.hiddenFromDriver')} />
+        <RatingStars rating={rating} size={22} />
+        <StatusChip
+          tone="neutral"
+          icon="eye-off-outline"
+          label={t(rating.foodStars ? 'agent.cases.hiddenFromBoth' : 'agent.cases.hiddenFromDriver')}
+        />
       </View>
       {rating.comment ? <Text variant="strong">“{rating.comment}”</Text> : null}
       {rating.blockDriver && <Text variant="small">{t('agent.cases.blocked')}</Text>}

@@ -24,7 +24,7 @@ function CaseCard({ item, selected, onPress }: QueueCardProps<CaseSummary>): Rea
         <Text variant="strong" className="shrink grow">
           {t(`support.category.${category}`)}
         </Text>
-        {rating?.stars ? <RatingStars stars={rating.stars} /> : null}
+        {rating && <RatingStars rating={rating} />}
         <TicketStatusChip status={status} />
       </View>
       {preview ? (

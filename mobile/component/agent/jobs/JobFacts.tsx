@@ -11,6 +11,7 @@ import { tripName } from '@/component/support/wording';
 import { formatDateTime, formatMoney, formatSlot } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { Fact } from '../Fact';
+import { DoorPhotoButton } from './DoorPhotoButton';
 import { DoorSheet } from './DoorSheet';
 import { MessagesSheet } from './MessagesSheet';
 
@@ -93,6 +94,7 @@ export function JobFacts({ job }: { job: DeskJob }): ReactNode {
           label={t('chat.desk.show')}
           onPress={() => setShowsMessages(true)}
         />
+        {job.hasDoorPhoto && <DoorPhotoButton key={job.id} jobId={job.id} />}
       </View>
       {showsMessages && <MessagesSheet job={job} onClose={() => setShowsMessages(false)} />}
       {showsDoor && <DoorSheet id={job.id} onClose={() => setShowsDoor(false)} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow, LinkButton, Sheet } from '@/component/common';
 import type { RestaurantList, Sort } from './useRestaurantList';
 
-const sorts: Sort[] = ['nearest', 'fastest', 'name'];
+const sorts: Sort[] = ['nearest', 'fastest', 'rating', 'name'];
 
 export function SortButton({ filters, change }: Pick<RestaurantList, 'filters' | 'change'>): ReactNode {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { Button, Cover, ErrorLine, Icon, Sheet, StatusChip, Stepper, Text } from
 import type { ShownLine } from '@/store/basket';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
+import { AllergenWarning } from '../allergens/AllergenWarning';
 import { shownLine } from '../basket/lines';
 import { KitchenNote } from '../KitchenNote';
 import { chosenIn, isSatisfied } from './choices';
@@ -91,6 +92,7 @@ export function DishSheet({ item, editing, onDone, onClose }: Props): ReactNode 
         </View>
         {item.description ? <Text color="body">{item.description}</Text> : null}
       </View>
+      <AllergenWarning dish={item} />
       <Allergens item={item} />
       {item.optionGroups.map((group) => (
         <OptionChoices

@@ -10,6 +10,7 @@ import { PaymentOutcome } from '@/component/payments/PaymentOutcome';
 import { ComplaintButton } from '@/component/support/ComplaintButton';
 import { goHome, goTo } from '@/services/navigation';
 import { formatTime } from '@/utils/format';
+import { DoorPhoto } from '../DoorPhoto';
 import { ReorderButton } from '../ReorderButton';
 import { headline } from './progress';
 
@@ -42,6 +43,7 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
         title={inDoubt ? t('feedback.delivery.marked') : headline(order)}
         body={inDoubt ? restaurant.name : body}
       >
+        <DoorPhoto order={order} />
         <DeliveryQuestion orderId={id} />
         <PaymentOutcome job={order} />
         <ComplaintButton order={order} />

@@ -9,6 +9,7 @@ import { formatDuration } from '@/utils/format';
 import { useMarkReady, useUndoReady } from '../queries';
 import { FoodLeftQuestion } from './FoodLeftQuestion';
 import { MoreButton, OrderContents, OrderHeading, TICK_MS, type OrderProps } from './OrderParts';
+import { PrintButton } from './PrintButton';
 
 function Courier({ order, children }: Pick<OrderProps, 'order'> & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export function CookingOrder({ order, onMore }: OrderProps): ReactNode {
           onPress={() => ready.mutate({ params: { id: order.id } })}
           className="flex-1"
         />
+        <PrintButton order={order} />
         <MoreButton order={order} onMore={onMore} />
       </View>
     </Card>

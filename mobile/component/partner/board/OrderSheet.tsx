@@ -9,6 +9,7 @@ import { formatTime } from '@/utils/format';
 import { useDelayOrder } from '../queries';
 import { itemCount } from '../wording';
 import { Line } from './OrderParts';
+import { PrintButton } from './PrintButton';
 import { ReasonSheet } from './ReasonSheet';
 import { RemoveLineSheet } from './RemoveLineSheet';
 
@@ -81,6 +82,7 @@ export function OrderSheet({ order, onClose }: { order: RestaurantOrder; onClose
     <Sheet title={t('partner.order.title', { code: order.code })} onClose={onClose} footer={cancel}>
       {order.foodDueAt && !order.readyAt && <Delay order={order} due={order.foodDueAt} />}
       <Lines order={order} onRemove={setRemoving} />
+      <PrintButton labelled order={order} />
       <ContactRow job={order} to="customer" onOpenChat={onClose} />
       <CallButton job={order} to="driver" variant="pill" tone="secondary" label={t('partner.courier.call')} />
       {order.calls.length > 0 && <Footnote icon="lock-closed" text={t('partner.order.masked')} />}

@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorLine, Footnote, QueryView, SwitchRow } from '@/component/common';
 import { useDiscardGuard } from '@/component/common/forms';
+import { dayNames } from '@/component/restaurants/hours';
 import { goToDesk } from '@/services/navigation';
 import { EditorScreen } from '../EditorScreen';
 import { useOwnRestaurant, useUpdateRestaurant } from '../queries';
 import { DayHours } from './DayHours';
-import { dayNames, isRoundTheClock, readWeek, typedWeek, USUAL } from './hours';
+import { isRoundTheClock, readWeek, typedWeek, USUAL } from './hours';
 
 function Editor({ saved }: { saved: OpeningRange[] }): ReactNode {
   const { t } = useTranslation();

@@ -14,6 +14,7 @@ import {
   SwitchRow,
   Text,
 } from '@/component/common';
+import { Average } from '@/component/restaurants/Average';
 import { goTo } from '@/services/navigation';
 import { pickPhoto } from '@/services/photos';
 import { formatDistance } from '@/utils/format';
@@ -108,6 +109,14 @@ function Settings({ restaurant }: { restaurant: OwnRestaurant }): ReactNode {
           label={t('partner.settings.preparation')}
           value={preparationMinutes}
           onChange={(minutes) => change.mutate({ body: { preparationMinutes: minutes } })}
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon="star-outline"
+          title={t('partner.settings.average')}
+          subtitle={t('partner.settings.averageHint')}
+          trailing={<Average ratingAvg={restaurant.ratingAvg} />}
         />
       </Card>
       <CoverPhoto restaurant={restaurant} />

@@ -1,5 +1,6 @@
 import { MINUTES_A_DAY, roundTheClock, weekDays, type OpeningRange } from '@moto/contract/hours';
 import { t } from 'i18next';
+import { weekWords } from '@/component/restaurants/hours';
 import { readTime, writeTime } from '@/utils/clockTime';
 
 /** A day's ranges as they are typed. With none, the day is closed. */
@@ -7,8 +8,6 @@ export type TypedDay = { from: string; to: string }[];
 
 /** What a day starts with when it is switched on. */
 export const USUAL = { from: 10 * 60, to: 22 * 60 };
-
-export const dayNames = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
 
 export function typedWeek(hours: OpeningRange[]): TypedDay[] {
   return weekDays.map((day) =>
@@ -31,9 +30,8 @@ export function isRoundTheClock(hours: OpeningRange[]): boolean {
 export function hoursSummary(hours: OpeningRange[]): string {
   if (hours.length === 0) return t('partner.state.noHours');
   if (isRoundTheClock(hours)) return t('partner.hours.always');
-  const days = typedWeek(hours).map((ranges) => ranges.map(({ from, to }) => `${from}–${to}`).join(', '));
-  if (new Set(days).size === 1) return t('partner.hours.everyDay', { times: days[0] });
-  return dayNames
-    .map((name, day) => `${t(`partner.days.${name}`)} ${days[day] || t('partner.hours.closed')}`)
-    .join('\n');
+  const week = weekWords(hours);
+  const [times, ...others] = new Set(week.map((each) => each.times));
+  if (others.length === 0) return t('partner.hours.everyDay', { times });
+  return week.map((each) => `${each.day} ${each.times}`).join('\n');
 }

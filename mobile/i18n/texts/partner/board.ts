@@ -1,4 +1,5 @@
 export const en = {
+  ticket: { print: 'Print ticket #{{code}}', due: 'Ready by {{time}}', failed: 'The ticket could not be printed.' },
   board: {
     lanes: {
       new: 'New',
@@ -105,6 +106,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  ticket: { print: 'Fişi yazdır: #{{code}}', due: 'Hazır olma saati: {{time}}', failed: 'Fiş yazdırılamadı.' },
   board: {
     lanes: {
       new: 'Yeni',

@@ -5,6 +5,8 @@ export const en = {
     offHint: 'You stay closed until you switch this on.',
     preparation: 'Usual preparation time, in minutes',
     cover: 'Cover photo',
+    average: 'Your food’s rating',
+    averageHint: 'It changes at most daily, after five more customers have rated.',
   },
   hours: {
     title: 'Opening hours',
@@ -52,6 +54,8 @@ export const tr: typeof en = {
     offHint: 'Bunu açana kadar kapalı görünürsünüz.',
     preparation: 'Ortalama hazırlık süresi (dakika)',
     cover: 'Kapak fotoğrafı',
+    average: 'Yemek puanınız',
+    averageHint: 'Beş yeni müşteri puan verdikçe, günde en çok bir kez değişir.',
   },
   hours: {
     title: 'Çalışma saatleri',
