@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { placeOrder } from '../server/src/testing/journeys';
 import { near, spot } from '../server/src/testing/server';
+import { follow } from './screens/links';
 import { button, shown } from './support/ordering';
 import { expect, test } from './support/test';
 
@@ -91,6 +92,11 @@ for (const [device, viewport] of Object.entries(devices)) {
     await field(desk, 'Reason').fill('İşi bıraktı');
     await inDialog(desk, 'Close down').click();
     await expect(exactly(desk, 'Reopen')).toBeVisible();
+    await follow(desk, 'desk/restaurants');
+    await desk.getByLabel('Search by name').last().fill('firin');
+    await expect(shown(desk, 'Nothing matches that')).toBeVisible();
+    await desk.getByLabel('Search by name').last().fill('MANTI');
+    await expect(button(desk, /Sahil Mantı/)).toBeVisible();
     expect((await agent.call('GET /desk/restaurants')).items).toMatchObject([
       { status: 'closed', commissionPercent: 12.5, area: expect.stringContaining('Caddebostan') },
     ]);
