@@ -30,6 +30,10 @@ describe.skipIf(cannotCall)('who a call reaches', () => {
   const numberFor = async (user: TestUser, jobId: string) =>
     (await user.call('POST /calls', { body: { jobId } })).proxyNumber;
 
+  /** Asterisk reports a call's end a moment after it hangs up. */
+  const untilFree = (user: TestUser) =>
+    expect.poll(async () => (await user.call('GET /calls/duty')).caller).toBeUndefined();
+
   /** Returns the number that the callee was shown. */
   async function converse(from: { phone: string }, proxy: string, to: { phone: string }) {
     const { caller, callee } = await ring(bridge.carrier, from, proxy, to);
@@ -52,13 +56,16 @@ describe.skipIf(cannotCall)('who a call reaches', () => {
     expect(bridge.carrier.dialled.slice(before)).toEqual([agent.phone]);
     expect(callee.callerId).toBe(server.s.calls.centreNumber);
     expect(leaks(caller, callee)).toEqual([]);
+    await untilFree(agent);
   }
 
   test('both directions connect, and so does calling back the number shown', async () => {
-    const { customer, driver, proxy } = await pairOn(server);
+    const { params, customer, driver, proxy } = await pairOn(server);
     const shownToDriver = await converse(customer, proxy, driver);
     const shownToCustomer = await converse(driver, shownToDriver, customer);
     expect(await converse(customer, shownToCustomer, driver)).toBe(proxy);
+    // Once the clock moves, a ride with a silent driver would be first in the queue for the next one.
+    await customer.call('POST /rides/:id/cancel', { params });
   });
 
   test('minute 29 after the delivery connects, and minute 31 does not', async () => {
@@ -82,7 +89,7 @@ describe.skipIf(cannotCall)('who a call reaches', () => {
     const old = await numberFor(driver, id);
     await driver.call('POST /jobs/:id/hand-back', { params });
     await driver.call('POST /driver/online', { body: { online: false } });
-    const next = await server.driver({ at: near(800) });
+    const next = await server.driver({ at: near(2500) });
     await takeOffer(server, next);
     await converse(next, await numberFor(next, id), customer);
     await reachesOnlyTheCentre(() => bridge.carrier.dial(driver.phone, old));
@@ -136,7 +143,7 @@ describe.skipIf(cannotCall)('who a call reaches', () => {
     await hasty.hangUp();
     await takeCall(caller, await three!, 'accept-centre');
     await hangUp(await three!, caller);
-    await expect.poll(async () => (await third.call('GET /calls/duty')).caller).toBeUndefined();
+    await untilFree(third);
 
     [one, two, three] = rings();
     caller = bridge.carrier.dial('+905440003344', server.s.calls.centreNumber);

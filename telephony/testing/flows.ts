@@ -17,7 +17,7 @@ export function pairOn(server: TestServer) {
     const session = await ride.customer.call('POST /calls', { body: { jobId: ride.id } });
     return { ...ride, session, proxy: session.proxyNumber };
   });
-  setUps = pair;
+  setUps = pair.catch(() => undefined);
   return pair;
 }
 

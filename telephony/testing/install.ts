@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { existsSync, readFileSync, realpathSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
 import { packageFile } from '../../server/src/platform/package-files';
 
 const unpacked = packageFile('.cache/debian-asterisk');
@@ -18,7 +18,10 @@ const PACKAGES = {
 };
 
 const onPath = (program: string) =>
-  (process.env.PATH ?? '').split(delimiter).some((folder) => existsSync(join(folder, program)));
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .map((folder) => join(folder, program))
+    .find(existsSync);
 
 function provideAsterisk() {
   const failures: string[] = [];
@@ -68,6 +71,7 @@ export function installTelephony(): string | undefined {
 
 /** The Asterisk that `installTelephony` found or unpacked, and the lines that tell it where its own files are. */
 export function asteriskProgram() {
-  if (onPath('asterisk')) return { program: 'asterisk', directories: '' };
-  return { program: join(unpacked, 'asterisk'), directories: readFileSync(join(unpacked, 'directories.conf'), 'utf8') };
+  const program = realpathSync(onPath('asterisk') ?? join(unpacked, 'asterisk'));
+  const directories = join(dirname(program), 'directories.conf');
+  return { program, directories: existsSync(directories) ? readFileSync(directories, 'utf8') : '' };
 }
