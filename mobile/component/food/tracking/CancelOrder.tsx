@@ -1,7 +1,7 @@
 import type { CustomerOrder } from '@moto/contract/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { LinkButton, Sheet, Text } from '@/component/common';
 import { useCancelling } from '@/component/jobs/useCancelling';
 import { showError } from '@/services/toast';
@@ -16,7 +16,7 @@ export function CancelOrder({ order }: { order: CustomerOrder }): ReactNode {
     onError: (error) => error.code !== 'wrong_step' && showError(error),
   });
   if (tooLate) {
-    const call = <CallButton job={order} to="restaurant" variant="pill" label={t('calls.callTo.restaurant')} />;
+    const call = <ContactRow job={order} to="restaurant" onOpenChat={dismiss} label={t('calls.callTo.restaurant')} />;
     return (
       <Sheet title={t('jobs.tooLateToCancel')} onClose={dismiss} footer={call}>
         <Text color="body">{t('food.tracking.cancelTooLate')}</Text>

@@ -6,7 +6,7 @@ import { policy } from '@moto/contract/policy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PinPicker } from '@/component/addresses/PinPicker';
-import { CallButton } from '@/component/calls/CallButton';
+import { ContactRow } from '@/component/calls/ContactRow';
 import { ActionDisc, Button, Sheet, Text } from '@/component/common';
 import { AreaCircle } from '@/component/map';
 import { showError, showToast } from '@/services/toast';
@@ -28,7 +28,7 @@ function TooLate({ order, onEditDoor, onClose }: Props & { onClose: () => void }
   };
   const footer = (
     <>
-      <CallButton job={order} to="driver" variant="pill" label={t('calls.callTo.courier')} />
+      <ContactRow job={order} to="driver" onOpenChat={onClose} label={t('calls.callTo.courier')} />
       <Button variant="secondary" label={t('food.tracking.editDoor')} onPress={editDoor} />
     </>
   );
