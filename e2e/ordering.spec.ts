@@ -80,7 +80,7 @@ test('a lunch with options from a 500-dish menu, of which the kitchen removes a 
   });
 
   await button(page, 'View basket').click();
-  await button(page, /İskender.*Duble · Yoğurt/).click();
+  await button(page, /İskender.*Porsiyon: Duble · Ekstra: Yoğurt/).click();
   await page.getByRole('radio', { name: 'Tek' }).click();
   await button(page, 'Update ₺198.00').click();
   await page.getByRole('switch', { name: 'No cutlery' }).click();

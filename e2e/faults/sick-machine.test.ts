@@ -33,7 +33,7 @@ test('processes whose clocks are wrong take an order to its courier like any oth
     await expect.poll(() => offerTo(driver)).not.toBeNull();
     await through(moto, driver).call('POST /driver/offers/:id/accept', { params: (await offerTo(driver))! });
     expect(await driver.call('POST /orders/:id/pickup', { params })).toMatchObject({ status: 'picked_up' });
-    expect(moto.output()).toContain("this machine's clock differs from the database's");
+    await expect.poll(moto.output).toContain("this machine's clock differs from the database's");
   }
   expect(await partner.call('GET /partner/restaurant')).toMatchObject({ open: true, away: false });
 });

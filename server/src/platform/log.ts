@@ -1,7 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
-const UNWRITTEN_BYTES = 16_000_000;
+/** Lines wait to share a write, for this many bytes or milliseconds. Past `maxLength` they are dropped. */
+const buffering = { sync: false, minLength: 8192, periodicFlush: 250, maxLength: 16_000_000 };
 
 /** An error's message can quote what a user sent (a query's parameters, a URL), so only its kind and place are kept. */
 function describeError(error: unknown): object {
@@ -24,7 +25,7 @@ const leftOut = (): undefined => undefined;
 
 /** A log that cannot be written, as on a full disk, loses lines and does not stop the service. */
 function standardOutput(): DestinationStream {
-  const stream = destination({ sync: false, maxLength: UNWRITTEN_BYTES });
+  const stream = destination(buffering);
   // Pino flushes when the process exits, and would retry a failing write for ever.
   return stream.on('error', () => (stream.flushSync = () => undefined));
 }

@@ -4,7 +4,10 @@ import type { Bus } from '../bus';
 import type { Clock } from '../clock';
 
 /** Drizzle's query builder. Transactions are started with `transact`, never from this handle. */
-export type Database = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
+export type Database = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'> & {
+  /** A cheaper way to the same database, for short reads outside a transaction. */
+  forLookUps?: Database;
+};
 
 /** Commits what `work` did through `tx`, or rolls it back if `work` throws. */
 export type RunTransaction = <Result>(work: (tx: Database) => Promise<Result>) => Promise<Result>;

@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
 import { failedWith, isOutage, type Database, type RunTransaction, type Store } from './database';
 import { migrations } from './migrations';
+import { gatherWrites, sharingConnections } from './pipelining';
 import { openPostgresBus } from './postgres-bus';
 import { openPostgresClock } from './postgres-clock';
 
@@ -61,8 +62,8 @@ function transactionsOn(pool: pg.Pool): RunTransaction {
     handles.set(client, handle);
     let broken = false;
     try {
-      await client.query('begin');
-      const result = await work(handle);
+      gatherWrites(client);
+      const [, result] = await Promise.all([client.query('begin'), work(handle)]);
       await client.query('commit');
       return result;
     } catch (error) {
@@ -81,6 +82,7 @@ export async function openPostgres(connectionString: string, log: Logger, deadli
   const pool = new pg.Pool({
     connectionString,
     max: 16,
+    pipeline: true,
     connectionTimeoutMillis: CONNECT_WITHIN_MS,
     query_timeout: deadlineMs,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
@@ -92,7 +94,7 @@ export async function openPostgres(connectionString: string, log: Logger, deadli
   const clock = await openPostgresClock(pool, log);
   const bus = await openPostgresBus(pool, log);
   return {
-    db: handleOn(pool),
+    db: Object.assign(handleOn(pool), { forLookUps: handleOn(sharingConnections(pool)) }),
     transaction: transactionsOn(pool),
     bus,
     clock,
