@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { firstName } from './accounts';
 import { application, calendarDate, requirement, typedPlate } from './applications';
 import { byId, id, instant, listOf, note, text } from './common';
 import { asAgent, photo, queueSearch } from './desk-common';
@@ -42,6 +43,7 @@ export const documentReview = z.object({
   /** Corrections, read from the document itself. */
   expiresOn: calendarDate.optional(),
   plate: typedPlate.optional(),
+  firstName: firstName.optional(),
 });
 export type DocumentReview = z.infer<typeof documentReview>;
 

@@ -24,10 +24,12 @@ export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, n
   const title = t(`application.requirement.${type}`);
   const [photo, setPhoto] = useState<PhotoState>('loading');
   const plate = type === 'registration' ? file.plate : null;
+  const firstName = type === 'identity' ? file.firstName : null;
   const { control, handleSubmit } = useSchemaForm(reviewForm, {
     note,
     expiresOn: expiresOn ? printedDate(expiresOn) : undefined,
     plate: plate ?? undefined,
+    firstName: firstName ?? undefined,
   });
   const typedNote = useWatch({ control, name: 'note' }) ?? '';
   const review = useReviewDocument({
@@ -62,6 +64,9 @@ export function ReviewSheet({ file, document: { id, type, hasPhoto, expiresOn, n
           {expiresOn && (
             <FormField control={control} name="expiresOn" label={t('application.expiry')} inputMode="decimal" />
           )}
+          {firstName ? (
+            <FormField control={control} name="firstName" label={t('auth.firstName')} autoCapitalize="words" />
+          ) : null}
           {plate && (
             <FormField
               control={control}

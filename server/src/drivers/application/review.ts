@@ -3,7 +3,8 @@ import type { DecisionInput, DocumentReview, InterviewInput, PortraitVerdict } f
 import { policy } from '@moto/contract/policy';
 import { withoutContactDetails } from '@moto/contract/text-filter';
 import { and, eq, isNull } from 'drizzle-orm';
-import { grantRole } from '../../accounts/accounts';
+import { grantRole, storeName } from '../../accounts/accounts';
+import { publish } from '../../platform/events';
 import { deletePictures } from '../../platform/pictures';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
@@ -34,6 +35,11 @@ async function correctPlate(tx: Platform, file: DriverFile, plate: string): Prom
   await updateDriver(tx, file, { plate });
 }
 
+async function correctName(tx: Platform, { driver }: DriverFile, firstName: string): Promise<void> {
+  await storeName(tx, driver.userId, firstName);
+  publish(tx, driver.userId, 'account.changed', {});
+}
+
 export async function reviewDocument(
   tx: Platform,
   file: DriverFile,
@@ -49,6 +55,7 @@ export async function reviewDocument(
     const replaced = file.documents.filter((row) => row.type === document.type && row.seq < document.seq);
     await discardDocuments(tx, replaced);
     if (review.plate) await correctPlate(tx, file, parsePlate(review.plate));
+    if (review.firstName) await correctName(tx, file, review.firstName);
   }
   const note = review.verdict === 'rejected' ? tx.cipher.seal(withoutContactDetails(review.note)) : null;
   const decidedAt = document.decidedAt ?? (file.driver.status === 'approved' ? tx.clock.now() : null);

@@ -122,6 +122,11 @@ proof(
       firstName: 'Ayşe Nur',
     });
     expect([await rename(driver, 'Emre'), await rename(driver, 'Başka')]).toEqual(['ok', 'name_locked']);
+
+    const card = (await driver.call('GET /application')).documents.find(({ type }) => type === 'identity')!;
+    const correction = { params: { id: card.id }, body: { verdict: 'ok', firstName: 'Emrah' } } as const;
+    await (await server.agent()).call('POST /desk/documents/:id/review', correction);
+    expect((await driver.call('GET /me')).firstName).toBe('Emrah');
   },
   { 'a driver whose name is not locked': beforeRoute('PATCH /me', 'update users set sealed_name = null') },
 );

@@ -71,6 +71,8 @@ test('whoever deletes their account leaves no marker outside a driver’s seal, 
     await other.call('DELETE /payment-methods/:id', { params: { id: other.cardId } });
   // A ride's track stays for as long as an agent has the job.
   await cast.agent.call('POST /desk/jobs/:id/remedy', { params: { id: day.rideId }, body: { remedy: 'seen' } });
+  // The last manager could not leave.
+  await server.agent();
   const putBack = await checkpoint(server.s);
 
   for (const name of Object.keys(heldBefore) as (keyof typeof heldBefore)[]) {

@@ -35,6 +35,8 @@ test('no write that races a deletion fails the server or leaves a row behind', {
   const { cast } = town;
   const { s } = town.server;
   await playDay(town);
+  // The last manager could not leave.
+  await town.server.agent();
   const writes = await acceptedWrites(town);
   const putBack = await checkpoint(s);
   expect([...writes.keys()]).toEqual(expect.arrayContaining(['PATCH /me', 'POST /desk/cases/:id/reply']));
