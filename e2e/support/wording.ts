@@ -1,11 +1,15 @@
+import { createRequire } from 'node:module';
 import { createInstance } from 'i18next';
-import { resources } from '../../mobile/i18n/resources';
+import type * as texts from '../../mobile/i18n/resources';
+
+// Playwright compiles the app's files as CommonJS.
+const { resources } = createRequire(import.meta.url)('../../mobile/i18n/resources') as typeof texts;
 
 export const languages = ['en', 'tr'] as const;
 
 /** The app's own `t`, for a test that runs in both languages. */
 export function textsIn(lng: (typeof languages)[number]) {
-  const texts = createInstance();
-  void texts.init({ resources, lng, interpolation: { escapeValue: false } });
-  return texts.t as (key: string, values?: object) => string;
+  const instance = createInstance();
+  void instance.init({ resources, lng, interpolation: { escapeValue: false } });
+  return instance.t as (key: string, values?: object) => string;
 }
