@@ -136,7 +136,8 @@ test(`${night.jobs} jobs over three processes come through ${night.kills} kills,
   ]);
   expect(totalsBy(refunded), 'refunds lost or doubled').toEqual(Object.fromEntries(crowd.refunded));
   const creditSpent = sum((await db.select().from(payments)).map(({ creditKurus }) => creditKurus));
-  for (const tried of [refunded.length, creditSpent, crowd.handIns.size]) expect(tried).toBeGreaterThan(0);
+  const tried = { refunds: refunded.length, credit: creditSpent, handIns: crowd.handIns.size };
+  for (const [what, count] of Object.entries(tried)) expect(count, what).toBeGreaterThan(0);
   await expectBooksToBalance(backstage.s, {
     transfers: [...crowd.handIns.values()],
     providerKurus: sum(provider.holds.map((hold) => hold.capturedKurus - hold.refundedKurus)),

@@ -11,6 +11,9 @@ import type { Courier, Customer, Partner } from '../../server/src/testing/server
 const PACE_MS = 200;
 const [pickup, drop] = [at(400, 250), at(200, 1500)];
 
+/** Cash cannot be refunded until its driver has confirmed it. */
+const isOpen = (job: any) => job.endedAt === null || job.paymentStatus === 'cash_due';
+
 /** People who, like the app, retry until they get an answer, each time on whichever process they reach. */
 export class Crowd {
   /** The jobs that the service said it had made, by the idempotency key that asked for each. */
@@ -72,7 +75,7 @@ export class Crowd {
       this.acknowledged.set(idempotencyKey, ids);
       const params = { id };
       if (this.random() < 0.1) await this.tap(customer, `POST /${kind}/:id/cancel`, { params });
-      while ((await this.insist(customer, `GET /${kind}/:id`, { params })).endedAt === null) await sleep(PACE_MS);
+      while (isOpen(await this.insist(customer, `GET /${kind}/:id`, { params }))) await sleep(PACE_MS);
       if (this.random() < 0.5) await this.refund(id, kind === 'orders' ? 'restaurant' : 'operator');
       this.finished++;
     }
