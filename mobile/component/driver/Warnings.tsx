@@ -8,14 +8,18 @@ import { Banner, Button } from '@/component/common';
 import { formatTime } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
 import { isBatteryRestricted } from './background';
-import { outbox } from './outbox';
+import { outbox, type Step } from './outbox';
 import { useUnheard } from './positions';
 import { useDriverHome } from './queries';
 
+const isStalled = (steps: Step[]): boolean => steps.some(({ stalled }) => stalled);
+
+/** It gives way to `WaitingSteps`, which tells a driver in a dead zone to carry on. */
 export function PositionWarning(): ReactNode {
   const { t } = useTranslation();
   const lastFixAt = useDriverHome().data?.lastFixAt;
-  if (!useUnheard(lastFixAt)) return null;
+  const steps = useObservable(outbox);
+  if (!useUnheard(lastFixAt) || isStalled(steps)) return null;
   const last = lastFixAt && t('driver.position.lastHeard', { time: formatTime(lastFixAt) });
   return (
     <Banner
@@ -30,7 +34,7 @@ export function PositionWarning(): ReactNode {
 export function WaitingSteps(): ReactNode {
   const { t } = useTranslation();
   const steps = useObservable(outbox);
-  if (!steps.some(({ stalled }) => stalled)) return null;
+  if (!isStalled(steps)) return null;
   return (
     <Banner
       tone="neutral"

@@ -162,6 +162,20 @@ test('going online, accepting and handing back show no error when only their ans
   expect(showToast).not.toHaveBeenCalled();
 });
 
+test('a trip that is finished with no signal says that no cash was shown, so that none falls due later', async () => {
+  const onTrip: DriverRide = { ...ride, status: 'on_trip', drop: { ...KADIKOY, text: 'İskele' } };
+  const finish = 'POST /rides/:id/complete';
+  await renderApp({
+    as: 'driver',
+    answers: { 'GET /driver/me': { ...home, job: onTrip }, 'GET /rides/:id': onTrip, [finish]: 'network' },
+  });
+  await tap('Finish the trip');
+  expect(await screen.findByText('1 step is waiting for a signal')).toBeOnTheScreen();
+  server.answers[finish] = { ...onTrip, version: 5, status: 'completed', endedAt: inMinutes(0) };
+  await act(sendSteps);
+  expect(server.requestsTo(finish).at(-1)?.body).toMatchObject({ amountKurus: 0 });
+});
+
 test('a job that was not paid says so when its link is opened', async () => {
   const unpaid: DriverRide = { ...ride, status: 'completed', endedAt: inMinutes(0), unpaid: true };
   const answers = { 'GET /driver/me': home, 'GET /rides/:id': unpaid };
