@@ -138,7 +138,7 @@ export const driverOrder = driverJobBase.extend(orderProgress).extend({
   pinMovedM: z.int(),
   /** The customer has corrected the door's details since pickup. */
   doorEdited: z.boolean(),
-  /** The note to bring change for, from pickup until the cash is answered for. */
+  /** The note to bring change for, until the cash is answered for. With a tip, it may change at pickup. */
   payingWithKurus: z.int().nullable(),
   /** Present from pickup, when it also joins the earnings and what there is to collect. */
   tipKurus: z.int().optional(),

@@ -21,6 +21,7 @@ export const policy = {
     farAddressM: 500,
     complainWithinMs: DAY,
   },
+  later: { slotMs: 15 * MINUTE, aheadMs: 2 * DAY },
   rides: {
     refareAbovePercent: 120,
     reviewAboveTimes: 2,

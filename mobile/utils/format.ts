@@ -1,5 +1,4 @@
 import { DAY, HOUR, MINUTE, policy, SECOND } from '@moto/contract/policy';
-import { slotRules } from '@moto/contract/slots';
 import { t } from 'i18next';
 import { currentLanguage, type Language } from '@/i18n/language';
 import { serverNow } from '@/services/clock';
@@ -93,7 +92,7 @@ export function formatDateTime(moment: Moment): string {
 
 /** Tomorrow 19:30–19:45. */
 export function formatSlot(deliverAt: string): string {
-  return `${formatDateTime(deliverAt)}–${formatTime(Date.parse(deliverAt) + slotRules.slotMs)}`;
+  return `${formatDateTime(deliverAt)}–${formatTime(Date.parse(deliverAt) + policy.later.slotMs)}`;
 }
 
 /** Just now, 4 min ago, 3 h ago, then the date. */

@@ -1,4 +1,5 @@
-import { sumsToPayWith, wishesThatApply } from './checkout/cash';
+import { sumsToPayWith } from '@moto/contract/banknotes';
+import { wishesThatApply } from './checkout/cash';
 
 test('the sums offered for cash are round and above the total', () => {
   expect(sumsToPayWith(13_500)).toEqual([15_000, 20_000]);

@@ -2,7 +2,7 @@ import { policy } from '@moto/contract/policy';
 import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import { countLapsedOffer } from '../drivers/presence';
-import { lockJob } from '../jobs/jobs';
+import { lockJob, placedAt } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { rowsBy } from '../platform/database/look-up';
@@ -43,7 +43,7 @@ export async function startSearch(tx: DispatchServices, job: Job, formerDriverId
     .insert(searches)
     .values({
       jobId: job.id,
-      startedAt: formerDriverId ? job.createdAt : now,
+      startedAt: formerDriverId ? placedAt(job) : now,
       endsAt: after(now, Math.max(kind.searchMs, leastMs)),
       roundEndsAt: after(now, policy.matching.roundMs),
       declined: formerDriverId ? [formerDriverId] : [],

@@ -57,8 +57,8 @@ function priceAsShown(menu: MenuItem[], { items, totalKurus, tipKurus = 0 }: Che
 }
 
 function wishesFor(kind: PaymentKind, wishes: Wishes, toPayKurus: number): Wishes {
-  if (kind === 'card') return { ...wishes, payingWithKurus: null };
-  if (wishes.leaveAtDoor) throw new Problem('leave_at_door_needs_card');
+  if (kind !== 'card' && wishes.leaveAtDoor) throw new Problem('leave_at_door_needs_card');
+  if (kind !== 'cash') return { ...wishes, payingWithKurus: null };
   if ((wishes.payingWithKurus ?? toPayKurus) < toPayKurus) throw new Problem('banknote_too_small');
   return wishes;
 }

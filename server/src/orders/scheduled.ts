@@ -2,7 +2,6 @@ import { deliversTo } from '@moto/contract/delivery-area';
 import { metresBetween } from '@moto/contract/geometry';
 import type { OrderEndReason } from '@moto/contract/orders';
 import { policy, SECOND } from '@moto/contract/policy';
-import { slotRules } from '@moto/contract/slots';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { sanctionsOf } from '../accounts/sanctions';
 import { bySystem } from '../jobs/changes';
@@ -75,7 +74,7 @@ function foreseenObstacle(waiting: Waiting): OrderEndReason | undefined {
 async function obstacleNow(s: Platform, waiting: Waiting): Promise<OrderEndReason | undefined> {
   const { job, restaurant } = waiting;
   const now = s.clock.now();
-  const slotIsOver = now >= after(orNotFound(job.deliverAt), slotRules.slotMs);
+  const slotIsOver = now >= after(orNotFound(job.deliverAt), policy.later.slotMs);
   if (slotIsOver || (await pauseState(s)).pause) return 'service_stopped';
   if ((await sanctionsOf(s, orNotFound(job.customerId))).some(({ kind }) => kind === 'ordering')) return 'agent';
   const moved = metresBetween(restaurant, job.pickupArea) > 0;

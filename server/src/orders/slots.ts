@@ -1,6 +1,5 @@
 import type { Point } from '@moto/contract/common';
 import { HOUR, MINUTE, policy } from '@moto/contract/policy';
-import { slotRules } from '@moto/contract/slots';
 import { slowdownAt } from '../geo/road-speeds';
 import { after } from '../platform/clock';
 import type { Platform } from '../platform/platform';
@@ -9,7 +8,7 @@ import { isOpen, opensAt } from '../restaurants/opening';
 import type { RestaurantRow } from '../restaurants/tables';
 import { etaMinutes } from '../restaurants/views';
 
-const { slotMs, aheadMs } = slotRules;
+const { slotMs, aheadMs } = policy.later;
 /** A slot that is offered must still be open when the customer has finished checking out. */
 const CHECKOUT_MS = 5 * MINUTE;
 /** The wait for couriers now says nothing about a time further ahead than this. */

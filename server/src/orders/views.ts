@@ -1,3 +1,4 @@
+import { sumsToPayWith } from '@moto/contract/banknotes';
 import { metresBetween } from '@moto/contract/geometry';
 import type { Party } from '@moto/contract/jobs';
 import type { CustomerOrder, DriverOrder, OrderStatus, OrderView, RestaurantOrder } from '@moto/contract/orders';
@@ -88,6 +89,14 @@ export function restaurantView(s: Platform, row: OrderRow): RestaurantOrder {
   };
 }
 
+/** A note that covers a tip would hint at it. Until pickup, the courier gets one of those that Checkout offers with none. */
+function banknoteShown({ job, order }: OrderRow, cashKurus: number): number | null {
+  const noteKurus = cashKurus > 0 ? order.wishes.payingWithKurus : null;
+  if (noteKurus === null || job.startedAt || job.tipKurus === 0) return noteKurus;
+  const offered = sumsToPayWith(cashKurus);
+  return offered.find((sum) => sum >= noteKurus - job.tipKurus) ?? offered.at(-1) ?? null;
+}
+
 /** The door appears at pickup, so that accepting and handing back reveals none, and goes when the job ends. */
 export function courierView(s: Platform, row: OrderRow): DriverOrder {
   const { job, order } = row;
@@ -103,8 +112,7 @@ export function courierView(s: Platform, row: OrderRow): DriverOrder {
     wantsDoorPhoto: (order.wishes.leaveAtDoor && !job.endedAt) || undefined,
     pinMovedM: places?.dropAtPickup ? Math.round(metresBetween(places.dropAtPickup, places.drop)) : 0,
     doorEdited: places?.editedSincePickup ?? false,
-    // The banknote covers the tip too, so before pickup it would hint at one.
-    payingWithKurus: job.startedAt && base.cashToCollectKurus > 0 ? order.wishes.payingWithKurus : null,
+    payingWithKurus: banknoteShown(row, base.cashToCollectKurus),
     tipKurus: earnedTipKurus(job, row.payments) || undefined,
   };
 }

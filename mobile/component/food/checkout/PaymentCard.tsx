@@ -1,3 +1,4 @@
+import { sumsToPayWith } from '@moto/contract/banknotes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { wishesChanged } from '@/store/basket';
 import { useAppDispatch } from '@/store/store';
 import { formatNumber } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
-import { sumsToPayWith } from './cash';
 import { TipChoice } from './TipChoice';
 import type { Checkout } from './useCheckout';
 

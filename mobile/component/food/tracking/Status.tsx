@@ -7,7 +7,7 @@ import { Text } from '@/component/common';
 import { isOnDetour } from '@/component/jobs/EarlierStop';
 import { ALMOST_THERE_S, useDriverProgress, type FollowedDriver } from '@/component/map';
 import { serverNow, useNow } from '@/services/clock';
-import { formatDuration, formatTime } from '@/utils/format';
+import { formatDuration, formatSlot, formatTime } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { headline, isFindingCourier } from './progress';
 
@@ -38,7 +38,7 @@ export function Status({ order, courier }: Props): ReactNode {
   const [small, large] =
     order.status === 'placed'
       ? [t('food.tracking.answerBy', { time: formatTime(order.answerBy) }), headline(order)]
-      : [headline(order), eta];
+      : [headline(order), order.status === 'scheduled' && order.deliverAt ? formatSlot(order.deliverAt) : eta];
   return (
     <View className="grow basis-1/2">
       <Text variant="small" aria-live="polite">
