@@ -37,11 +37,12 @@ function NumbersForm({ typed, onSent }: { typed: Sent | undefined; onSent: (sent
   });
   return (
     <>
-      <FormField control={control} name="phone" label={t('account.number.current')} inputMode="tel" />
+      <FormField control={control} name="phone" label={t('account.number.current')} icon="call" inputMode="tel" />
       <FormField
         control={control}
         name="newPhone"
         label={t('account.number.new')}
+        icon="call"
         inputMode="tel"
         onSubmitEditing={() => void submit()}
       />

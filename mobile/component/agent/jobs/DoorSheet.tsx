@@ -24,7 +24,7 @@ export function DoorSheet({ id, onClose }: { id: string; onClose: () => void }):
           </>
         )}
       </QueryView>
-      <Footnote icon="eye-outline" text={t('agent.lookRecorded')} />
+      {!door.error && <Footnote icon="eye-outline" text={t('agent.lookRecorded')} />}
     </Sheet>
   );
 }

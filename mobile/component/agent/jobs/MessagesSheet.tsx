@@ -35,7 +35,7 @@ export function MessagesSheet({ job, onClose }: { job: DeskJob; onClose: () => v
       <QueryView query={messages} skeleton={<Skeleton rows={2} height={52} />}>
         {({ items }) => (items.length > 0 ? items.map(bubble) : <EmptyState art="chat" title={t('chat.desk.none')} />)}
       </QueryView>
-      <Footnote icon="eye-outline" text={t('agent.lookRecorded')} />
+      {!messages.error && <Footnote icon="eye-outline" text={t('agent.lookRecorded')} />}
     </Sheet>
   );
 }
