@@ -140,7 +140,6 @@ const givenAtCreation = [
   'paysCash',
 ] as const;
 const unlessGiven = { restaurantId: null, tipKurus: 0, needsTerminal: false, deliverAt: null, kitchenAt: null };
-const optionalAtCreation = Object.keys(unlessGiven) as (keyof typeof unlessGiven)[];
 type NewJob = Pick<Job, (typeof givenAtCreation)[number]> &
   Partial<Pick<Job, keyof typeof unlessGiven>> & { customerId: string };
 
@@ -148,7 +147,13 @@ type NewJob = Pick<Job, (typeof givenAtCreation)[number]> &
 const insertJob = prepared((db, $: Slots<NewJob & Pick<Job, 'code' | 'createdAt'>>) =>
   db
     .insert(jobs)
-    .values({ ...pick($, ...givenAtCreation, ...optionalAtCreation, 'code', 'createdAt'), version: 1 })
+    .values({
+      ...pick($, ...givenAtCreation, 'restaurantId', 'tipKurus', 'needsTerminal', 'code', 'createdAt'),
+      // Drizzle's own encoder for a time fails on a null slot.
+      deliverAt: sql`${$.deliverAt}`,
+      kitchenAt: sql`${$.kitchenAt}`,
+      version: 1,
+    })
     .onConflictDoNothing({ target: [jobs.restaurantId, jobs.code], where: sql`ended_at is null` })
     .returning(),
 );
