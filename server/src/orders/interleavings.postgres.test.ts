@@ -10,14 +10,17 @@ import { alertsOn } from '../testing/alerts';
 import { expectBooksToBalance } from '../testing/books';
 import { faultyGateway } from '../testing/gateway';
 import { checkoutBody, orderUpTo } from '../testing/journeys';
-import { near, startServer, type Courier } from '../testing/server';
+import { near, spot, startServer, type Courier } from '../testing/server';
+import { giveTerminal, terminalIdOf } from '../testing/terminals';
 
 const ORDERS = Number(process.env.MODEL_ORDERS ?? 200);
 const AT_ONCE = 20;
 const ROUNDS = 9;
+const MIDNIGHT = Date.parse('2027-03-03T00:00:00+03:00');
 
 /** The rules' own account of an order, written apart from the server's table. */
 const mayFollow: Record<string, string[]> = {
+  scheduled: ['placed', 'cancelled'],
   placed: ['accepted', 'rejected', 'cancelled'],
   accepted: ['preparing', 'picked_up', 'cancelled'],
   preparing: ['picked_up', 'cancelled'],
@@ -53,7 +56,10 @@ const evening = fc.record({
   orders: exactly(
     AT_ONCE,
     fc.record({
-      cash: fc.boolean(),
+      pays: weighted([3, 'card'], [2, 'cash'], [1, 'terminal']),
+      tipKurus: weighted([2, 0], [1, 1750]),
+      /** The first slot that the kitchen gets after midnight, the next one, or none. */
+      slot: weighted([2, 0], [1, 1], [6, Infinity]),
       creditKurus: weighted([8, 0], [1, 2500], [1, 25_000]),
       quantities: fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 3 }),
     }),
@@ -80,13 +86,15 @@ async function courierTurn(courier: Courier, moves: string[]) {
   await courier.moveTo(near(400));
   const { offer, job } = await courier.call('GET /driver/me');
   const next = job?.endedAt
-    ? 'POST /jobs/:id/cash-collected'
+    ? (`POST /jobs/:id/${job.needsTerminal ? 'card' : 'cash'}-collected` as const)
     : job?.status.match(/picked_up|arriving/)
       ? 'POST /orders/:id/deliver'
       : 'POST /orders/:id/pickup';
   const routes: Record<string, Route> = offer
     ? { next: 'POST /driver/offers/:id/accept', refuse: 'POST /driver/offers/:id/decline' }
-    : { next, refuse: 'POST /jobs/:id/hand-back', 'skip ahead': 'POST /orders/:id/deliver' };
+    : job?.endedAt
+      ? { next, refuse: 'POST /jobs/:id/not-paid', 'skip ahead': 'POST /jobs/:id/cash-collected' }
+      : { next, refuse: 'POST /jobs/:id/hand-back', 'skip ahead': 'POST /orders/:id/deliver' };
   const id = (offer ?? job)?.id;
   return Promise.all(
     moves.filter((move) => id && routes[move]).map((move) => courier.send(routes[move], { params: { id } })),
@@ -100,7 +108,10 @@ test.each(plans)(
   'evening %#: whatever races, totals add up, holds end once, the books balance, and no order is left adrift',
   async (plan) => {
     const { gateway, faults, books } = await faultyGateway();
-    const server = await startServer({ gateway });
+    let now = MIDNIGHT - 40 * MINUTE;
+    const options = { gateway, clock: { now: () => new Date(now) } };
+    let server = await startServer(options);
+    const advance = (ms: number) => ((now += ms), server.advance());
     const kitchen = await server.partner();
     const manager = await server.agent();
     const refund = (id: string, body: object) =>
@@ -123,6 +134,11 @@ test.each(plans)(
       .slice(1)
       .map((_, at) => server.driver({ at: near(400), plate: `34 MTO ${101 + at}` }));
     const couriers = [driver, ...(await Promise.all(others))];
+    await manager.call('POST /desk/tariff', { body: { cardAtDoor: true } });
+    const withTerminals = couriers.filter((_, at) => at % 2 === 0);
+    await Promise.all(withTerminals.map((courier) => giveTerminal(server, manager, courier)));
+    const offered = await manager.call('GET /restaurants/:id/slots', { params: kitchen.restaurant, query: spot });
+    const slots = offered.items.filter(({ kitchenAt }) => Date.parse(kitchenAt) >= MIDNIGHT);
 
     const transfers: [string, number][] = [];
     async function handIn(amountKurus: number) {
@@ -137,12 +153,14 @@ test.each(plans)(
     }
 
     const checkouts = await Promise.all(
-      plan.orders.map(async ({ cash, quantities }, at) => {
+      plan.orders.map(async ({ pays, tipKurus, slot, quantities }, at) => {
         const customer = customers[at];
         const items = quantities.map((qty, line) => ({ menuItemId: kitchen.menu[line].id, qty }));
         const body = checkoutBody(customer, kitchen, {
           items,
-          paymentMethodId: cash ? customer.cashId : customer.cardId,
+          tipKurus,
+          deliverAt: slots[slot]?.deliverAt,
+          paymentMethodId: { cash: customer.cashId, card: customer.cardId }[pays] ?? (await terminalIdOf(customer)),
         });
         const order: any = { customer, body, place };
         async function place() {
@@ -157,6 +175,16 @@ test.each(plans)(
         }
         return order;
       }),
+    );
+
+    // The orders for later are sold under the old tariff, by a process that is gone when their time comes.
+    await Promise.all(checkouts.filter(({ body }) => body.deliverAt).map(({ place }) => place()));
+    await server.close();
+    now = Date.parse(slots[0].kitchenAt) - SECOND;
+    server = await startServer({ ...options, keepData: true });
+    for (const person of [kitchen, manager, ...customers, ...couriers]) Object.assign(person, { url: server.url });
+    await Promise.all(
+      couriers.map((courier) => courier.call('POST /driver/online', { body: { online: true, ...near(400) } })),
     );
 
     faults.authorize.push(...plan.firstFaults);
@@ -188,7 +216,7 @@ test.each(plans)(
       );
       const turns = couriers.map((courier, at) => courierTurn(courier, round.couriers[at]));
       const [, ...raced] = await Promise.all([
-        server.advance(round.waitMs),
+        advance(round.waitMs),
         ...moves,
         ...turns,
         changeTariff(round),
@@ -197,9 +225,9 @@ test.each(plans)(
       answers.push(...raced.flat());
     }
     // Everyone goes home. The deadlines, and then the gateway's recovery, must finish the rest.
-    for (let step = 0; step < 6; step++) await server.advance(16 * MINUTE);
+    for (let step = 0; step < 6; step++) await advance(16 * MINUTE);
     for (const queued of Object.values(faults)) queued.length = 0;
-    await server.advance(16 * MINUTE);
+    await advance(16 * MINUTE);
 
     expect(answers.filter(({ status }) => status === 500)).toEqual([]);
     await expectBooksToBalance(server.s, { transfers });
@@ -208,7 +236,7 @@ test.each(plans)(
     const holds = await books();
     expect(all.map(({ id }) => id).sort()).toEqual(checkouts.flatMap(({ id }) => id ?? []).sort());
     for (const job of all) {
-      const { customer, soldFeeKurus } = checkouts.find(({ id }) => id === job.id)!;
+      const { customer, soldFeeKurus, body } = checkouts.find(({ id }) => id === job.id)!;
       const order: any = await customer.call('GET /orders/:id', { params: { id: job.id } });
       reached.add(order.status).add(`fee ${order.deliveryFeeKurus}`);
       if (order.creditKurus > 0) reached.add(`credit ${order.status}`);
@@ -221,12 +249,24 @@ test.each(plans)(
       const alerted = (await alertsOn(server, job.id)).length > 0;
       expect(mayFollow[order.status].length === 0 || alerted, `adrift in ${order.status}`).toBe(true);
 
+      if (body.deliverAt) {
+        reached.add(`later ${statuses[1]}`).add(`later ${order.status}`);
+        const { kitchenAt } = slots.find(({ deliverAt }) => deliverAt === body.deliverAt)!;
+        const sent = timeline.filter(({ action }) => action === 'place');
+        expect(sent.filter(({ at }) => at < new Date(kitchenAt))).toEqual([]);
+        expect(sent.length === 1 || ['customer', 'other', 'restaurant_closed'].includes(order.endReason)).toBe(true);
+        expect([0, 1500]).toContain(order.deliveryFeeKurus);
+        expect(job.earningsKurus).toBe(1500);
+      }
+      if (job.needsTerminal && job.driverId) expect(withTerminals.map(({ id }) => id)).toContain(job.driverId);
+      if (order.paymentStatus === 'paid') reached.add(`${order.tipKurus ? 'tipped' : 'paid'} ${order.payment.kind}`);
+
       const kept = order.items.filter((line: any) => !line.removed);
       expect(order.subtotalKurus).toBe(
         kept.reduce((sum: number, line: any) => sum + line.unitPriceKurus * line.qty, 0),
       );
       expect(order.deliveryFeeKurus).toBe(soldFeeKurus);
-      expect(order.totalKurus).toBe(order.subtotalKurus + order.deliveryFeeKurus);
+      expect(order.totalKurus).toBe(order.subtotalKurus + order.deliveryFeeKurus + body.tipKurus);
 
       const payable = order.totalKurus - order.creditKurus;
       const paid = order.status === 'delivered' && order.paymentStatus !== 'failed' && payable > 0;
@@ -249,5 +289,6 @@ test.each(plans)(
 
 test('the evenings reached every ending, and every way that money moves', () => {
   const money = ['fee 2490', 'refund card', 'refund cash', 'credit delivered', 'hand-in'];
-  expect([...reached]).toEqual(expect.arrayContaining(['delivered', 'rejected', 'cancelled', ...money]));
+  const choices = ['later delivered', 'later cancelled', 'tipped card', 'tipped cash', 'paid terminal'];
+  expect([...reached]).toEqual(expect.arrayContaining(['delivered', 'rejected', 'cancelled', ...money, ...choices]));
 });

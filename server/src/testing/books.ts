@@ -44,10 +44,11 @@ async function owedByTheRules({ db }: Platform) {
     const food = (order?.subtotalKurus ?? 0) - sum(refunded.map(({ restaurantKurus }) => restaurantKurus));
     const commission =
       order && !paid.some(({ failed }) => failed) ? Math.round((food * order.commissionPercent) / 100) : 0;
-    const lostFare = !order && paid[0]!.state === 'unpaid' ? Math.min(cash, job.earningsKurus) : 0;
+    const lost = paid[0]!.state === 'unpaid' ? Math.min(cash, order ? job.tipKurus : job.earningsKurus) : 0;
     return [
       [restaurant, food - commission],
-      [driver, job.earningsKurus - lostFare - (paid[0]!.state === 'collected' ? cash : 0)],
+      [driver, job.earningsKurus + job.tipKurus - lost],
+      [paid[0]!.kind === 'terminal' ? 'terminals' : driver, paid[0]!.state === 'collected' ? -cash : 0],
       [customer, sum(refunded.map((each) => (each.paidBack ? 0 : each.amountKurus - each.toCardKurus))) - credit],
     ];
   });
@@ -78,9 +79,12 @@ export async function expectBooksToBalance(s: Platform, { transfers = [], provid
     "the provider's account",
   ).toBe(providerKurus ?? sum(holds.map((hold) => (hold.capturedKurus ?? 0) - sum(Object.values(hold.refunds)))));
   const owned = accounts.filter(({ kind }) => ['restaurant', 'driver', 'credit'].includes(kind));
-  expect(totalsBy(owned.map((each) => [`${each.kind} ${each.ownerId}`, -each.balanceKurus]))).toEqual(
-    totalsBy([...(await owedByTheRules(s)), ...transfers]),
-  );
+  const isTill = (id: string) => accounts.some((each) => each.id === id && each.kind === 'till');
+  const fromTerminals = postings.filter(({ accountId, line }) => line === 'terminal_payment' && isTill(accountId));
+  expect({
+    ...totalsBy(owned.map((each) => [`${each.kind} ${each.ownerId}`, -each.balanceKurus])),
+    ...totalsBy(fromTerminals.map((each) => ['terminals', -each.amountKurus])),
+  }).toEqual(totalsBy([...(await owedByTheRules(s)), ...transfers]));
   expect(
     owned.filter(({ kind, balanceKurus }) => kind === 'credit' && balanceKurus > 0),
     'overdrawn credit',

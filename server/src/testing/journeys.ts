@@ -28,7 +28,7 @@ export function checkoutBody(customer: Customer, partner: Partner, changes: Part
     paymentMethodId: customer.cardId,
     ...where,
     items,
-    totalKurus,
+    totalKurus: totalKurus + (changes.tipKurus ?? 0),
     ...changes,
   };
 }

@@ -16,7 +16,7 @@ export const en = {
     coming: {
       title: 'Orders for later',
       notice: 'Order #{{code}} is coming later',
-      bar: '{{total}} for later · next: {{when}}',
+      bar: 'For later: {{total}} · {{when}}',
       rings: 'Rings here: {{when}}',
       hint: 'Each comes as a new order when it is time to cook. If you are closed or paused then, it is cancelled.',
     },
@@ -123,7 +123,7 @@ export const tr: typeof en = {
     coming: {
       title: 'Planlı siparişler',
       notice: 'Yeni planlı sipariş #{{code}}',
-      bar: '{{total}} planlı sipariş · ilki: {{when}}',
+      bar: 'Planlı sipariş: {{total}} · {{when}}',
       rings: 'Size düşeceği saat: {{when}}',
       hint: 'Her biri, hazırlama vakti gelince yeni sipariş olarak düşer. O sırada kapalı ya da moladaysanız iptal edilir.',
     },

@@ -8,18 +8,9 @@ import { jobs } from '../../jobs/tables';
 import { offerTo, orderUpTo, rideUpTo } from '../../testing/journeys';
 import { near, startServer, type TestServer } from '../../testing/server';
 import { refusal } from '../../testing/user';
+import { withoutChance } from '../testing/chance';
 import { asCsv, requestsTo } from '../testing/requests';
 import { routeTable } from '../testing/route-table';
-import { UUID } from '../testing/watch';
-
-const RANDOM = new RegExp(`${UUID.source}|"(code|reference|proxyNumber)":"[^"a-z]*"`, 'g');
-
-/** What is drawn at random is numbered as it first appears, so two runs differ only if their sameness does. */
-function withoutChance(lines: string[]) {
-  const seen = new Map<string, number>();
-  const numbered = (value: string) => `<${seen.get(value) ?? seen.set(value, seen.size).get(value)}>`;
-  return lines.map((line) => line.replace(RANDOM, numbered));
-}
 
 type Feedback = (server: TestServer, job: Awaited<ReturnType<typeof rideUpTo | typeof orderUpTo>>) => Promise<unknown>;
 
