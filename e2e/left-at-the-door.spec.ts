@@ -18,9 +18,7 @@ for (const language of languages) {
     const checkout = { note, wishes: { leaveAtDoor: true }, tipKurus: 1000, totalKurus: 26_500 };
     const { id, code, customer, driver } = await orderUpTo(server, 'assigned', { partner, checkout });
 
-    const board = await open(partner, { language });
-    await button(board, t('partner.board.ready')).or(board.getByRole('tab')).first().waitFor();
-    await board.setViewportSize({ width: 1200, height: 800 });
+    const board = await open(partner, { language, viewport: { width: 1200, height: 800 } });
     const printed = board.evaluate(
       () =>
         new Promise<{ text: string; size: string }>((resolve) => {
@@ -54,10 +52,12 @@ for (const language of languages) {
 
     const page = await open(customer, { language, path: `orders/${id}` });
     await shown(page, `#${code}`).first().waitFor();
-    // The app is closed before the signal returns.
-    await phone.goto('about:blank');
+    // The signal is good enough for the steps and too weak for the photo, and then the app restarts.
+    await phone.route('**/door-photo', (route) => route.abort());
     await phone.context().setOffline(false);
-    await phone.goto('');
+    await expect(button(page, t('feedback.rate.order'))).toBeVisible();
+    await phone.reload();
+    await phone.unrouteAll();
     await expect(page.getByRole('img', { name: t('food.doorPhoto.name') })).toHaveJSProperty('naturalWidth', 800);
     await expect.poll(keepsPhoto).toBe(false);
     await phone.close();

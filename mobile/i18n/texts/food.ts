@@ -81,6 +81,7 @@ export const en = {
     hideThem: 'Hide',
   },
   doorPhoto: {
+    left: 'Left at your door',
     name: 'Your courier’s photo',
     until: 'Here until {{date}}. The call centre sees it only if there is a problem.',
     retry: 'Load the photo again',
@@ -202,6 +203,7 @@ export const tr: typeof en = {
     hideThem: 'Gizle',
   },
   doorPhoto: {
+    left: 'Kapınıza bırakıldı',
     name: 'Kuryenizin çektiği fotoğraf',
     until: '{{date}} tarihine kadar burada. Çağrı merkezi yalnızca bir sorun olursa görür.',
     retry: 'Fotoğrafı yeniden yükle',

@@ -2,6 +2,7 @@ import { policy } from '@moto/contract/policy';
 import type { MyData } from '@moto/contract/privacy';
 import { and, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { hasBlocked } from '../feedback/blocks';
 import type { JobServices } from '../jobs/services';
 import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
@@ -22,7 +23,10 @@ export function doorPhotoUntil({ job, order }: OrderRow, now: Date): Date | unde
   return now < until ? until : undefined;
 }
 
-/** It follows the delivery, so that a weak signal holds up no step. A second photo changes nothing. */
+/**
+ * It follows the delivery, so that a weak signal holds up no step. A second photo is dropped, and so is one for a
+ * customer who has left or has blocked the courier. The answer is the same, so the courier learns of neither.
+ */
 export async function addDoorPhoto(s: JobServices, driverId: string, id: string, upload: Uint8Array): Promise<void> {
   const { job, order } = await loadOrder(s, id);
   const tooLate = job.endedAt !== null && s.clock.now() > after(job.endedAt, sendWithinMs);
@@ -31,8 +35,9 @@ export async function addDoorPhoto(s: JobServices, driverId: string, id: string,
   await transact(s, async (tx) => {
     // Deleting the account erases its photos, so the two must not overlap.
     if (job.customerId) await tx.db.select().from(users).where(eq(users.id, job.customerId)).for('key share');
+    const wanted = job.customerId !== null && !(await hasBlocked(tx, job.customerId, driverId));
     await stepOrder(tx, id, 'door_photo', { userId: driverId }, async (locked) =>
-      locked.order.doorPhotoId || !locked.job.customerId
+      locked.order.doorPhotoId || !locked.job.customerId || !wanted
         ? 'unchanged'
         : { order: { doorPhotoId: await storePicture(tx, webp) } },
     );

@@ -35,7 +35,7 @@ export const MostOrdered = memo(function MostOrdered({ menu, onOpen, onAdd }: Pr
               <Text variant="small" color="ink" numberOfLines={2}>
                 {item.name}
               </Text>
-              <AllergenWarning dish={item} />
+              <AllergenWarning bare dish={item} />
             </Touchable>
             <AddButton item={item} onAdd={onAdd} className="right-0 top-0" />
           </View>

@@ -40,7 +40,9 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
     <Screen left="close" title={`#${order.code}`} footer={footer}>
       <SuccessView
         art={delivered && !inDoubt ? 'party' : 'fork-and-knife-with-plate'}
-        title={inDoubt ? t('feedback.delivery.marked') : headline(order)}
+        title={
+          inDoubt ? t('feedback.delivery.marked') : order.doorPhotoUntil ? t('food.doorPhoto.left') : headline(order)
+        }
         body={inDoubt ? restaurant.name : body}
       >
         <DoorPhoto order={order} />

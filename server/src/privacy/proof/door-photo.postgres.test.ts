@@ -91,6 +91,12 @@ test('none outlives its customer’s account, though it arrives during the delet
   expect([await send(), await stored()]).toEqual(['ok', 0]);
 });
 
+test('a blocked courier’s photo looks sent, and is not kept', async () => {
+  const { customer, params, send, stored } = await leftAtTheDoor(await startServer());
+  await customer.call('PUT /blocks/:id', { params });
+  expect([await send(), await stored()]).toEqual(['ok', 0]);
+});
+
 test('it is refused unasked, before delivery, and when it is no picture', async () => {
   const server = await startServer();
   const unasked = await orderUpTo(server, 'delivered');
