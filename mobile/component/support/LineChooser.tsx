@@ -32,8 +32,8 @@ export function LineChooser({ lines, ticked, onChange, detailsOf }: Props): Reac
       <View key={index}>
         <ChoiceRow
           kind="checkbox"
-          label={qty > 1 ? `${qty}× ${name}` : name}
-          detail={formatMoney(unitPriceKurus * (count || 1))}
+          label={qty > 1 ? `${count || qty}× ${name}` : name}
+          detail={formatMoney(unitPriceKurus * (count || qty))}
           checked={count > 0}
           onPress={() => setCount(count > 0 ? 0 : 1)}
         />
