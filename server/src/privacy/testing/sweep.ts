@@ -14,6 +14,7 @@ const publicRoutes: Route[] = [
   'GET /restaurants/:id',
   'GET /restaurants/:id/delivery',
   'GET /restaurants/:id/seller',
+  'GET /restaurants/:id/slots',
   'GET /restaurants/:id/about',
   'PUT /favourites/:id',
   'GET /menu-photos/:id',
@@ -100,10 +101,11 @@ export async function sweep(
   }
 
   async function sweepRoute(route: Route) {
-    const { roles }: RouteSpec = routes[route];
+    const { roles, managersOnly }: RouteSpec = routes[route];
     const { sample, slots } = requestsTo(route);
     const requestOf = (caller: Caller) => sample(routeSamples(cast, caller)[route]);
-    const admitted = (caller: Caller) => roles === 'public' || roles.some((role) => role === roleOf.get(caller));
+    const hasRole = (caller: Caller) => roles === 'public' || roles.some((role) => role === roleOf.get(caller));
+    const admitted = (caller: Caller) => hasRole(caller) && (!managersOnly || caller === cast.agent);
     const callers = [...outsiders, ...parties];
 
     const turnedAway = outsiders
@@ -120,12 +122,18 @@ export async function sweep(
     const open = publicRoutes.includes(route) || (roles.length === 1 && roles[0] === 'agent');
     for (const { name, fill } of slots) {
       const fitting = name === 'restaurantId' ? [cast.partner.restaurant.id] : ids;
-      const meant = [];
+      const meant: (string | undefined)[] = [];
       for (const party of parties.filter(admitted)) {
         const known = open ? ids : fitting.filter((id) => watch.hasReached(party, id));
         meant.push(...(await askAsParty(party, route, (id) => fill(requestOf(party), id), known)));
       }
-      if (open) continue;
+      if (open) {
+        // The agent who is not a manager reads whatever meant something to a party.
+        const readable = route.startsWith('GET') ? ids.filter((id) => meant.includes(tableOf.get(id))) : [];
+        if (outsiders.includes(cast.otherAgent))
+          for (const id of readable) await ask(cast.otherAgent, route, fill(requestOf(cast.otherAgent), id));
+        continue;
+      }
       // Strangers try the kinds of id that worked for a party; every kind, where none did.
       const kinds = new Set(meant.length > 0 ? [...meant, 'users'] : tableOf.values());
       const tried = fitting.filter((id) => kinds.has(tableOf.get(id)));
