@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { firstName, typedPhone } from './accounts';
 import { door } from './addresses';
-import { byId, id, instant, listOf, nothing, text } from './common';
+import { byId, id, instant, listOf, nothing } from './common';
 import { asAgent, photo, queueSearch, search } from './desk-common';
 import { deskDriver } from './desk-drivers';
 import { deskAgent, recordEntry } from './desk-record';

@@ -13,7 +13,7 @@ import { Cipher, OLD_KEY_LEASE_MS } from '../../platform/cipher';
 import { openPostgres } from '../../platform/database/postgres';
 import { createKey } from '../../platform/key';
 import { beginRotation, rotateKey, withKeyLabel } from '../../platform/rotation/rotate';
-import { door, orderUpTo, placeOrder, rideUpTo } from '../../testing/journeys';
+import { orderUpTo, placeOrder, rideUpTo } from '../../testing/journeys';
 import { startServer, type TestServer } from '../../testing/server';
 import { sharedStore } from '../../testing/store';
 import { TestUser } from '../../testing/user';
