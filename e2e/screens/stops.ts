@@ -63,7 +63,7 @@ async function aBusyDay(server: TestServer) {
     body: { category: 'lost_item', jobId: pastRide.id, text: question },
   });
 
-  await agent.call('POST /desk/tariff', { body: { commissionPercent: 12.5 } });
+  await agent.call('POST /desk/tariff', { body: { commissionPercent: 12.5, cardAtDoor: true } });
   const items = partner.menu.map(({ id }) => ({ menuItemId: id, qty: 2 }));
   const faultyOrder = await orderUpTo(server, 'delivered', {
     customer,
@@ -91,12 +91,28 @@ async function aBusyDay(server: TestServer) {
   const riding = setInterval(() => void ride.driver.moveTo(near(1000)).catch(() => undefined), 20 * SECOND);
   server.app.http.server.once('close', () => clearInterval(riding));
   await placeOrder(await server.customer(), partner);
+  const slots = await customer.call('GET /restaurants/:id/slots', { params: partner.restaurant, query: near(0) });
+  const forLater = await placeOrder(customer, partner, { deliverAt: slots.items.at(-1)!.deliverAt, tipKurus: 2000 });
   const refund = { remedy: 'refund', lines, borneBy: 'restaurant' } as const;
   await agent.call('POST /desk/jobs/:id/remedy', { params: faultyOrder.params, body: refund });
   const [account] = (await agent.call('GET /desk/ledger/accounts', { query: { kind: 'driver' } })).items;
   const money = { faultyOrder, complaint: { id: complaint.id }, account: { id: account!.id } };
   const application = await applicationUpTo(server, 'submitted', { agent });
-  return { customer, partner, driver, agent, address, pastRide, ticket, pastOrder, order, ride, application, money };
+  return {
+    customer,
+    partner,
+    driver,
+    agent,
+    address,
+    pastRide,
+    ticket,
+    pastOrder,
+    order,
+    forLater,
+    ride,
+    application,
+    money,
+  };
 }
 
 /** Fills the server with one of everything, under long names, and lists where each role goes to see it. */
@@ -121,7 +137,7 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
     partner: {
       user: partner,
       stops: [
-        { screen: 'PartnerHome', shows: dish, opens: [/^More for #/, /^Switch restaurant/] },
+        { screen: 'PartnerHome', shows: dish, opens: [/^More for #/, /^For later: /, /^Switch restaurant/] },
         { screen: 'PartnerMenu', shows: dish, opens: ['Copy the menu from…'] },
         { screen: 'PartnerDish', params: { id: partner.menu[0]!.id }, shows: 'Price', opens: ['Delete dish'] },
         { screen: 'PartnerNewDish', shows: 'Price' },
@@ -141,7 +157,12 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
         { screen: 'FoodTab', shows: restaurantName },
         { screen: 'DeliverHere', shows: 'Moda Caddesi', opens: ['Search for an address'] },
         { screen: 'Restaurant', params: { id: partner.restaurant.id }, shows: dish, act: addDish },
-        { screen: 'Checkout', shows: dish, opens: [/1 × ₺/, 'Change address', /^Payment: /, 'Empty the basket'] },
+        {
+          screen: 'Checkout',
+          shows: dish,
+          opens: [/1 × ₺/, 'Change address', 'Delivery time', /^Payment: /, 'Other tip', 'Empty the basket'],
+        },
+        { screen: 'OrderTracking', params: { id: day.forLater.id }, shows: 'Goes to the kitchen' },
         {
           screen: 'OrderTracking',
           params: order.params,

@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import type * as texts from '../../mobile/i18n/resources';
 
 // Playwright compiles the app's files as CommonJS.
-const { resources } = createRequire(import.meta.url)('../../mobile/i18n/resources') as typeof texts;
+export const { resources } = createRequire(import.meta.url)('../../mobile/i18n/resources') as typeof texts;
 
 export const languages = ['en', 'tr'] as const;
 

@@ -1,4 +1,5 @@
 import { metresBetween } from '@moto/contract/geometry';
+import type { CustomerOrder } from '@moto/contract/orders';
 import { eq, gt, inArray } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
 import { users } from '../../accounts/tables';
@@ -6,6 +7,7 @@ import { drivers } from '../../drivers/tables';
 import { restaurants } from '../../restaurants/tables';
 import { door, rideEnds } from '../../testing/journeys';
 import { near, spot, startServer } from '../../testing/server';
+import { terminalIdOf } from '../../testing/terminals';
 import { cast } from '../cast';
 import { seedTown } from '../seed';
 import { startBots, watchForPeople, type Presence } from '.';
@@ -61,6 +63,24 @@ test('a sample restaurant has an average and most ordered dishes, and its courie
   expect(ratingAvg).toBeGreaterThan(4);
   expect(menu[0]!.popularRank).toBe(1);
   await expect.poll(view, patiently).toHaveProperty('doorPhotoUntil');
+});
+
+test('simulated people bring a tipped order for later, and take a card at the door', async () => {
+  const { server, wake } = await startTown();
+  const { customer, view } = await orderAWrap({ server, wake });
+  const { id, restaurantId, items, totalKurus } = (await view()) as CustomerOrder;
+  await customer.call('POST /orders/:id/cancel', { params: { id } });
+  const [slot] = (await customer.call('GET /restaurants/:id/slots', { params: { id: restaurantId }, query: spot }))
+    .items;
+  const paying = { paymentMethodId: await terminalIdOf(customer), tipKurus: 1000, totalKurus: totalKurus + 1000 };
+  const params = await customer.call('POST /orders', {
+    body: { restaurantId, items, address: door, deliverAt: slot.deliverAt, ...paying },
+  });
+  await server.advance(Date.parse(slot.kitchenAt) - Date.now());
+  await wake();
+  await expect
+    .poll(() => customer.call('GET /orders/:id', { params }), patiently)
+    .toMatchObject({ paymentStatus: 'paid', payment: { kind: 'terminal' }, tipKurus: 1000 });
 });
 
 test('simulated people carry a cash order through every step, ride up to the door, and answer messages', async () => {
