@@ -39,7 +39,8 @@ for (const language of languages) {
     });
 
     const page = await open(customer, { language });
-    await page.getByRole('radio', { name: later.shelf }).click();
+    await expect(shown(page, words.food.list.empty)).toBeVisible();
+    await button(page, later.shelf).click();
     await page.getByTestId('restaurant').click();
     await page.getByTestId('dish').first().getByRole('button').last().click();
     await button(page, words.food.basket.view).click();
@@ -103,5 +104,7 @@ for (const language of languages) {
       .poll(() => customer.call('GET /orders/:id', { params }))
       .toMatchObject({ paymentStatus: 'paid', payment: { kind: language === 'en' ? 'terminal' : 'cash' } });
     await expectBooksToBalance(server.s);
+    await phone.goto('driver/statement');
+    await expect(phone.getByText(words.books.earned, { exact: true }).locator('..')).toContainText(lira('27.50'));
   });
 }

@@ -23,6 +23,7 @@ export const placed: RestaurantOrder = {
 
 export const boardOf = (...orders: RestaurantOrder[]) => ({
   orders,
+  coming: [],
   noCourier: false,
   today: { delivered: 0, salesKurus: 0, lost: 0 },
 });

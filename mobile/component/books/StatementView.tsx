@@ -16,7 +16,7 @@ type Kind = LedgerAccountView['kind'];
 function Totals({ statement, kind }: { statement: Statement; kind: Kind }): ReactNode {
   const { t } = useTranslation();
   const { openingKurus, lines, closingKurus } = statement;
-  const earned = sumOfLines(lines, 'courier_pay', 'fares', 'fare_share', 'unpaid');
+  const earned = sumOfLines(lines, 'courier_pay', 'tips', 'fares', 'fare_share', 'unpaid');
   // A debt brought forward is cash that was collected earlier and is still with the driver.
   const inHand = Math.max(0, Math.max(0, -openingKurus) - sumOfLines(lines, 'cash', 'hand_in'));
   return (

@@ -5,7 +5,7 @@ import { AddressWarning } from '@/component/addresses/AddressWarning';
 import { DeliverToChip } from '@/component/addresses/DeliverToChip';
 import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
-import { EmptyState, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
+import { EmptyState, LinkButton, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
 import { ListSheet } from '@/component/home/ListSheet';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { PauseBanner } from '@/component/home/PauseBanner';
@@ -91,6 +91,7 @@ export default function FoodTab(): ReactNode {
   const cramped = useCramped();
   const placed = useObservable(ordersPlaced);
   const shelfTitle = list.filters.shelf === 'later' ? 'food.later.shelfTitle' : 'food.list.open';
+  const noneOpen = !list.narrowed && list.restaurants.data?.length === 0;
   const header = (
     <View className="-mb-2 gap-2">
       <Notices />
@@ -98,7 +99,13 @@ export default function FoodTab(): ReactNode {
       {!list.narrowed && <OrderAgain />}
       <SectionTitle
         title={t(list.filters.text.trim() ? 'food.list.results' : shelfTitle)}
-        trailing={<SortButton {...list} />}
+        trailing={
+          noneOpen ? (
+            <LinkButton label={t('food.later.shelf')} onPress={() => list.change({ shelf: 'later' })} />
+          ) : (
+            <SortButton {...list} />
+          )
+        }
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { ReorderButton } from '@/component/food/ReorderButton';
 import { linesSummary } from '@/component/food/wording';
 import { amountOf, type OwnJob } from '@/component/jobs/ownJobs';
 import { openJob } from '@/component/jobs/queries';
-import { formatMoney } from '@/utils/format';
+import { formatMoney, formatSlot } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { useLargeText } from '@/utils/useLargeText';
 import { JobSummary } from './JobSummary';
@@ -30,6 +30,13 @@ export function JobCard({ job }: { job: OwnJob }): ReactNode {
           </Text>
           {(!job.endedAt || wasFulfilled(job.status)) && <Text variant="strong">{formatMoney(amountOf(job))}</Text>}
         </View>
+        {job.kind === 'order' && job.deliverAt && !job.endedAt ? (
+          <StatusChip
+            icon="calendar-outline"
+            label={t('food.later.for', { slot: formatSlot(job.deliverAt) })}
+            className="self-start"
+          />
+        ) : null}
         {job.refundedKurus > 0 && (
           <StatusChip
             tone="success"

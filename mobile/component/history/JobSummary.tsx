@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { addressTitle } from '@/component/addresses/wording';
 import { DishPicture, StatusChip, Text } from '@/component/common';
 import type { OwnJob } from '@/component/jobs/ownJobs';
-import { formatDateTime, formatSlot } from '@/utils/format';
+import { formatDateTime } from '@/utils/format';
 import { wasFulfilled } from '@/utils/fulfilled';
 import { useNarrow } from '@/utils/useNarrow';
 
@@ -28,9 +28,6 @@ export function JobSummary({ job }: { job: OwnJob }): ReactNode {
             label={isOrder ? t(`food.statuses.${job.status}`) : t(`history.rideStatuses.${job.status}`)}
           />
         </View>
-        {isOrder && job.deliverAt ? (
-          <Text variant="captionStrong">{t('food.later.for', { slot: formatSlot(job.deliverAt) })}</Text>
-        ) : null}
       </View>
     </View>
   );

@@ -32,7 +32,7 @@ const en = {
   wishes: {
     dontRing: 'Don’t ring the bell',
     leaveAtDoor: 'Leave at the door',
-    leaveAtDoorByCard: 'Leave at the door (card only)',
+    leaveAtDoorByCard: 'Leave at the door (saved card only)',
     noCutlery: 'No cutlery',
     payingWith: 'Need change? I’ll pay with',
   },
@@ -179,7 +179,7 @@ const tr: typeof en = {
   wishes: {
     dontRing: 'Zili çalma',
     leaveAtDoor: 'Kapıya bırak',
-    leaveAtDoorByCard: 'Kapıya bırak (yalnızca kartla)',
+    leaveAtDoorByCard: 'Kapıya bırak (kayıtlı kartla)',
     noCutlery: 'Çatal bıçak gönderme',
     payingWith: 'Para üstü için: kaç lirayla ödeyeceksiniz?',
   },

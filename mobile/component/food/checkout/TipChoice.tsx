@@ -71,7 +71,9 @@ export function TipChoice({ totals: { tipKurus, subtotalKurus } }: Pick<Checkout
           );
         })}
       </View>
-      <Chip outlined label={t('food.tip.other')} name={t('food.tip.otherNamed')} onPress={() => setTyping(true)} />
+      {[0, ...USUAL_TIPS_KURUS].includes(tipKurus) && (
+        <Chip outlined label={t('food.tip.other')} name={t('food.tip.otherNamed')} onPress={() => setTyping(true)} />
+      )}
       {typing && <OtherTip mostKurus={subtotalKurus} onChoose={choose} onClose={() => setTyping(false)} />}
     </View>
   );

@@ -29,10 +29,10 @@ export const ListFilters = memo(function ListFilters({ filters, change }: Props)
       <ChipRow>
         <Chip label={t('food.list.all')} {...choosing('all')} />
         <Chip art="heart" label={t('food.list.favourites')} {...choosing('favourites')} />
-        <Chip art="stopwatch" label={t('food.later.shelf')} {...choosing('later')} />
         {useCategories().data?.items.map(({ id, art }) => (
           <Chip key={id} art={art} label={categoryName(id)} {...choosing(id)} />
         ))}
+        <Chip art="stopwatch" label={t('food.later.shelf')} {...choosing('later')} />
       </ChipRow>
     </>
   );

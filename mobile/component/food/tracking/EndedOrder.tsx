@@ -24,7 +24,9 @@ export function EndedOrder({ order }: { order: CustomerOrder }): ReactNode {
     ? t('food.tracking.deliveredAt', { name: restaurant.name, time: formatTime(endedAt ?? order.createdAt) })
     : t(`food.endReasons.${endReason ?? 'other'}`);
   // Unless the kitchen said no, the same dishes may still be wanted: with one more, or at another address.
-  const worthRepeating = endReason === 'customer' || endReason === 'no_courier' || endReason === 'agent';
+  const worthRepeating = ['customer', 'no_courier', 'agent', 'restaurant_closed', 'service_stopped'].includes(
+    endReason ?? '',
+  );
   const footer = (
     <>
       {delivered && <RateButton jobId={id} kind="order" />}

@@ -12,7 +12,8 @@ export function ReasonSheet({ order, onClose }: { order: RestaurantOrder; onClos
   const dishes = new Map(
     order.items.filter((line) => !line.removed).map((line) => [line.menuItemId, line.nameSnapshot]),
   );
-  const [ranOut, setRanOut] = useState(dishes.size === 1 ? [...dishes.keys()] : []);
+  // A dish that is missing for a later order may still be on sale today.
+  const [ranOut, setRanOut] = useState(dishes.size === 1 && order.status !== 'scheduled' ? [...dishes.keys()] : []);
   const markSoldOut = useMarkSoldOut();
   const step = order.status === 'placed' ? 'reject' : 'cancel';
   const end = { reject: useRejectOrder(), cancel: useCancelAcceptedOrder() }[step];

@@ -17,7 +17,7 @@ interface Props {
 export function RemoveLineSheet({ order, line, index, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(1);
-  const [alsoOnMenu, setAlsoOnMenu] = useState(true);
+  const [alsoOnMenu, setAlsoOnMenu] = useState(order.status !== 'scheduled');
   const markSoldOut = useMarkSoldOut();
   const remove = useRemoveLine({ onSuccess: onClose });
   const most = Math.min(line.qty, itemCount(order) - 1);
