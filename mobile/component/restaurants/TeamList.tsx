@@ -12,6 +12,9 @@ interface Props {
   onChangeRole?: (memberId: string, role: MemberRole) => void;
 }
 
+/** Someone who was given no name has their role as the title already. */
+const subtitleOf = (title: string, role: string, date: string): string => (title === role ? date : `${role}\n${date}`);
+
 function Member({
   member,
   onRemove,
@@ -32,20 +35,25 @@ function Member({
     if (await confirm({ ...question, confirmLabel: removeLabel, danger: true })) onRemove(id);
   }
 
-  const buttons = (
-    <View className="shrink flex-row flex-wrap gap-x-4">
-      {onChangeRole && <LinkButton label={makeLabel} name={`${makeLabel}: ${name}`} onPress={askToChangeRole} />}
-      <LinkButton color="danger" label={removeLabel} name={`${removeLabel}: ${name}`} onPress={askToRemove} />
-    </View>
+  const remove = (
+    <LinkButton color="danger" label={removeLabel} name={`${removeLabel}: ${name}`} onPress={askToRemove} />
   );
   return (
-    <ListRow
-      icon={role === 'owner' ? 'key-outline' : 'person-outline'}
-      iconTone="soft"
-      title={name}
-      subtitle={`${t(`members.roles.${role}`)} · ${t('members.joined', { date: formatDate(joinedAt) })}`}
-      trailing={!isMe && buttons}
-    />
+    <View>
+      <ListRow
+        icon={role === 'owner' ? 'key-outline' : 'person-outline'}
+        iconTone="soft"
+        title={name}
+        subtitle={subtitleOf(name, t(`members.roles.${role}`), t('members.joined', { date: formatDate(joinedAt) }))}
+        trailing={!isMe && !onChangeRole && remove}
+      />
+      {!isMe && onChangeRole && (
+        <View className="flex-row flex-wrap justify-end gap-x-4">
+          <LinkButton label={makeLabel} name={`${makeLabel}: ${name}`} onPress={askToChangeRole} />
+          {remove}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -66,7 +74,11 @@ export function TeamList({ team: { members, invitations }, onWithdraw, ...action
             key={id}
             icon="mail-outline"
             title={name || roleName}
-            subtitle={`${roleName} · ${t('members.invitedUntil', { date: formatDate(expiresAt) })}`}
+            subtitle={subtitleOf(
+              name || roleName,
+              roleName,
+              t('members.invitedUntil', { date: formatDate(expiresAt) }),
+            )}
             trailing={
               <LinkButton
                 color="danger"

@@ -12,8 +12,8 @@ export const en = {
     staff: 'Staff work the Orders board, mark dishes sold out and pause orders.',
   },
   private: 'Members see nothing of each other’s own accounts',
-  joined: 'joined: {{date}}',
-  invitedUntil: 'invited until {{date}}',
+  joined: 'Joined: {{date}}',
+  invitedUntil: 'Invited until {{date}}',
   make: {
     owner: 'Make owner',
     staff: 'Make staff',
@@ -109,8 +109,8 @@ export const tr: typeof en = {
     staff: 'Çalışanlar sipariş panosunu kullanır, tükenen ürünleri işaretler ve mola verir.',
   },
   private: 'Ekiptekiler birbirinin kişisel hesabını göremez',
-  joined: 'katılım: {{date}}',
-  invitedUntil: 'davet bitişi: {{date}}',
+  joined: 'Katılım: {{date}}',
+  invitedUntil: 'Davet bitişi: {{date}}',
   make: {
     owner: 'Sahip yap',
     staff: 'Çalışan yap',

@@ -27,25 +27,30 @@ function CourierPill({ state, text }: { state: keyof typeof looks; text: string 
 export function CourierMap({ cells, className }: { cells: CourierCell[]; className: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className={`overflow-hidden rounded-card ${className}`}>
-      <MapView camera={{ fit: cells.map(({ lat, lng }) => ({ lat, lng })) }}>
-        {cells.map((cell) => (
-          <Marker
-            key={`${cell.lat} ${cell.lng} ${cell.free} ${cell.busy}`}
-            at={cell}
-            name={t('agent.city.cell', { free: cell.free, busy: cell.busy })}
-          >
-            <View className="flex-row">
-              {states.map(
-                (state) => cell[state] > 0 && <CourierPill key={state} state={state} text={String(cell[state])} />,
-              )}
-            </View>
-          </Marker>
-        ))}
-      </MapView>
-      <View pointerEvents="none" className="absolute left-2 top-2 flex-row gap-1">
+    <View className="gap-2">
+      <View className={`overflow-hidden rounded-card ${className}`}>
+        <MapView camera={{ fit: cells.map(({ lat, lng }) => ({ lat, lng })) }}>
+          {cells.map((cell) => (
+            <Marker
+              key={`${cell.lat} ${cell.lng} ${cell.free} ${cell.busy}`}
+              at={cell}
+              name={t('agent.city.cell', { free: cell.free, busy: cell.busy })}
+            >
+              <View className="flex-row">
+                {states.map(
+                  (state) => cell[state] > 0 && <CourierPill key={state} state={state} text={String(cell[state])} />,
+                )}
+              </View>
+            </Marker>
+          ))}
+        </MapView>
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-x-4">
         {states.map((state) => (
-          <CourierPill key={state} state={state} text={t(`agent.city.legend.${state}`)} />
+          <View key={state} className="flex-row items-center gap-1.5">
+            <View className={`h-3 w-3 rounded-full ${looks[state][0]}`} />
+            <Text variant="small">{t(`agent.city.legend.${state}`)}</Text>
+          </View>
         ))}
       </View>
     </View>
