@@ -142,6 +142,10 @@ export async function sweep(
     }
   }
 
-  for (const route of table) await sweepRoute(route);
+  for (const [at, route] of table.entries()) {
+    // What was read is judged by the state that it was read in, before a write changes that.
+    if (!route.startsWith('GET') && table[at - 1]?.startsWith('GET')) await watch.judge();
+    await sweepRoute(route);
+  }
   await watch.judge();
 }
