@@ -59,7 +59,7 @@ export function StepButton({ job, stage, className }: JobAtStage & { className?:
   };
   const route = stage === 'cash' && job.needsTerminal ? stepRoutes.collectCard : stepOfStage[stage];
   const finish = async (photo?: PickedFile): Promise<void> => {
-    await takeStep({ route: stepOfStage[stage], jobId: job.id, amountKurus: job.cashToCollectKurus });
+    await takeStep({ route, jobId: job.id, amountKurus: job.cashToCollectKurus });
     if (photo) await queueDoorPhoto(job, photo);
   };
   const take = async (): Promise<void> => {
