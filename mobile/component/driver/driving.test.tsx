@@ -79,11 +79,15 @@ const insurance: DriverDocument = {
   note: '',
 };
 
+const otherDocuments = (['licence', 'registration', 'identity', 'criminal_record'] as const).map(
+  (type, index): DriverDocument => ({ ...insurance, id: uuid(6 + index), type, expiresOn: null }),
+);
+
 const holding = (...documents: DriverDocument[]): Application => ({
   status: 'approved',
   plate: '34 MTO 218',
   portraitVersion: null,
-  documents,
+  documents: [...otherDocuments, ...documents],
   missing: [],
   interview: null,
   testPassed: true,
