@@ -161,7 +161,7 @@ export async function placeOrder(
       tipKurus: request.tipKurus ?? 0,
       ...collectionOf(method),
     });
-    const inserted = await insertOrder(tx, {
+    const inserting = insertOrder(tx, {
       id,
       restaurantId: restaurant.id,
       addressId: request.addressId,
@@ -175,10 +175,12 @@ export async function placeOrder(
       wishes,
       roadS: Math.round(estimatedRideS(restaurant, drop, now)),
     });
+    const scheduling = slot
+      ? schedule(tx, orderTasks.toKitchen, id, slot.kitchenAt)
+      : schedule(tx, orderTasks.unanswered, id, answerBy(job));
+    const [inserted] = await Promise.all([inserting, scheduling]);
     const { unfinishedOrders, ...order } = onlyRow(inserted);
     enforceOrderLimit(unfinishedOrders);
-    if (slot) await schedule(tx, orderTasks.toKitchen, id, slot.kitchenAt);
-    else await schedule(tx, orderTasks.unanswered, id, answerBy(job));
     const row = {
       job: { ...job, outOfCalls: [] },
       order,

@@ -60,7 +60,7 @@ const closeAttempt = prepared((db, $: Slots<Pick<Payment, 'reference' | 'state' 
     .update(payments)
     .set({ state: sql`${$.state}`, holdId: sql`${$.holdId}`, challenge: null, busyUntil: null })
     .where(and(eq(payments.reference, $.reference), eq(payments.state, 'attempted')))
-    .returning(),
+    .returning({ reference: payments.reference }),
 );
 
 type Attempt = Payment & { isNew: boolean };
@@ -153,9 +153,12 @@ export async function withPayment<Services extends PaymentServices, Result>(
   const attempt = await claimAttempt(s, charge);
   try {
     const holdId = attempt.amountKurus > 0 ? await placeHold(s, attempt, charge) : null;
+    const held: Payment = { ...attempt, state: 'held', holdId, challenge: null, busyUntil: null };
     return await transact(s, async (tx) => {
-      const [held] = await closeAttempt(tx, { reference: attempt.reference, state: 'held', holdId });
-      return createPaidJob(tx, orNotFound(held, 'payment_expired'));
+      // The two share a round trip. If the sweep has closed the attempt, the job is rolled back.
+      const [closed, result] = await Promise.all([closeAttempt(tx, held), createPaidJob(tx, held)]);
+      if (closed.length === 0) throw new Problem('payment_expired');
+      return result;
     });
   } catch (error) {
     await endClaim(s, attempt);

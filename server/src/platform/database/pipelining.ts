@@ -2,24 +2,33 @@
 import DataLoader from 'dataloader';
 import type pg from 'pg';
 
-type Statement = [config: pg.QueryConfig, values: unknown[]];
+type Statement = [config: pg.QueryConfig | string, values?: unknown[]];
 
-/** What is sent on the connection before the process next waits for something leaves in one write. */
-export function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+/** All that Drizzle calls of a pool or a connection. */
+export interface Queryable {
+  query(...statement: Statement): Promise<pg.QueryResult>;
 }
 
-/** A pool on which statements that are asked for together share one connection. None of them may wait for a lock. */
-export function sharingConnections(pool: pg.Pool): pg.Pool {
+/** Statements that are sent before the process next waits for something leave in one write. */
+export function sharingWrites(client: pg.PoolClient): Queryable {
+  const { stream } = client.connection;
+  return {
+    query(...statement) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      return client.query(...statement);
+    },
+  };
+}
+
+/** Statements that are asked for together share one connection, so none of them may wait for a lock. */
+export function sharingConnections(pool: pg.Pool): Queryable {
   async function send(statements: readonly Statement[]): Promise<Promise<pg.QueryResult>[]> {
     const client = await pool.connect();
-    gatherWrites(client);
-    const answers = statements.map((statement) => client.query(...statement));
+    const answers = statements.map((statement) => sharingWrites(client).query(...statement));
     void Promise.allSettled(answers).then((all) => client.release(all.some(({ status }) => status === 'rejected')));
     return answers;
   }
   const loader = new DataLoader(send, { cache: false });
-  // Drizzle calls nothing else of a pool.
-  return { query: (...statement: Statement) => loader.load(statement) } as unknown as pg.Pool;
+  return { query: async (...statement) => loader.load(statement) };
 }

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
 import { failedWith, isOutage, type Database, type RunTransaction, type Store } from './database';
 import { migrations } from './migrations';
-import { gatherWrites, sharingConnections } from './pipelining';
+import { sharingConnections, sharingWrites, type Queryable } from './pipelining';
 import { openPostgresBus } from './postgres-bus';
 import { openPostgresClock } from './postgres-clock';
 
@@ -48,7 +48,7 @@ async function migrateOnce(connectionString: string): Promise<void> {
   }
 }
 
-const handleOn = (client: pg.Pool | pg.PoolClient): Database => drizzle({ client, casing: 'snake_case' });
+const handleOn = (client: Queryable): Database => drizzle({ client: client as pg.Pool, casing: 'snake_case' });
 
 /**
  * Drizzle's own `transaction` never gives back a connection whose `begin` fails, and reuses one that has gone silent.
@@ -58,12 +58,12 @@ function transactionsOn(pool: pg.Pool): RunTransaction {
   const handles = new WeakMap<pg.PoolClient, Database>();
   return async (work) => {
     const client = await pool.connect();
-    const handle = handles.get(client) ?? handleOn(client);
+    const connection = sharingWrites(client);
+    const handle = handles.get(client) ?? handleOn(connection);
     handles.set(client, handle);
     let broken = false;
     try {
-      gatherWrites(client);
-      const [, result] = await Promise.all([client.query('begin'), work(handle)]);
+      const [, result] = await Promise.all([connection.query('begin'), work(handle)]);
       await client.query('commit');
       return result;
     } catch (error) {
