@@ -176,6 +176,9 @@ export type Checkout = z.infer<typeof checkout>;
 
 /** `noCourier`: no driver is at work within reach of the restaurant. */
 const courierOutlook = z.object({ noCourier: z.boolean() });
+/** `etaMinutes` is from the order to the given point, by road. It is left out when there is no route. */
+const deliveryOutlook = courierOutlook.extend({ etaMinutes: z.object({ from: z.int(), to: z.int() }).optional() });
+export type DeliveryOutlook = z.infer<typeof deliveryOutlook>;
 
 const step = { params: byId, response: orderView } as const;
 const kitchenStep = { ...step, roles: ['partner'] } as const;
@@ -229,10 +232,11 @@ export const orderRoutes = {
     }),
   },
   'GET /restaurants/:id/delivery': {
-    summary: 'Whether an order from this restaurant could find a courier now',
+    summary: 'Whether an order from this restaurant could find a courier now, and how long it would take',
     roles: signedIn,
     params: byId,
-    response: courierOutlook,
+    query: queryPoint.partial(),
+    response: deliveryOutlook,
   },
   'GET /restaurants/:id/slots': {
     summary: 'The times in the next two days for which this restaurant takes orders to a point',

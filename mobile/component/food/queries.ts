@@ -61,13 +61,13 @@ export function useAboutRestaurant(id: string): QueryOf<'GET /restaurants/:id/ab
   return useApiQuery('GET /restaurants/:id/about', { params: { id } }, { staleTime: 0 });
 }
 
-export function useNoCourier(restaurantId: string): boolean {
-  const outlook = useApiQuery(
+export function useDeliveryOutlook(restaurantId: string | undefined): QueryOf<'GET /restaurants/:id/delivery'> {
+  const { spot } = useDeliveryAddress();
+  return useApiQuery(
     'GET /restaurants/:id/delivery',
-    { params: { id: restaurantId } },
+    restaurantId ? { params: { id: restaurantId }, query: spot ?? {} } : null,
     { refetchInterval: policy.jobs.refetchMs },
   );
-  return outlook.data?.noCourier ?? false;
 }
 
 export function useSlots(id: string, { lat, lng }: Point): QueryOf<'GET /restaurants/:id/slots'> {

@@ -176,7 +176,7 @@ export const tr: typeof en = {
     have: '#{{code}} bende',
     onlyThisBag: 'Yalnızca #{{code}} yazan paketi verin',
     checkBag: 'Pakette #{{code}} yazıyor mu?',
-    checkBagBody: 'Yanınızda başka paket de var: {{others}}. O sizde kalacak.',
+    checkBagBody: 'Gerisi sizde kalacak: {{others}}.',
     rightBag: 'Evet, #{{code}} yazıyor',
     lookAgain: 'Bir bakayım',
     otherDoor: 'Burası #{{code}} siparişinin kapısı olabilir',

@@ -174,7 +174,7 @@ export const en = {
     have: 'I have #{{code}}',
     onlyThisBag: 'Hand over only the bag marked #{{code}}',
     checkBag: 'Does the bag say #{{code}}?',
-    checkBagBody: 'You are also carrying {{others}}. That stays with you.',
+    checkBagBody: 'Keep the rest with you: {{others}}.',
     rightBag: 'Yes, it is #{{code}}',
     lookAgain: 'Let me check',
     otherDoor: 'This looks like the door of #{{code}}',

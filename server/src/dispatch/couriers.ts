@@ -70,7 +70,9 @@ export async function driverIdsAllowedOn(s: TariffServices, job: Job): Promise<s
 
 /** Whether any driver is at work within reach of a place, however busy. It takes no account of who is asking. */
 export async function isCourierInReach(s: Platform, place: Point, which?: SQL): Promise<boolean> {
-  const inReach = and(onDuty(s.clock.now()), roughlyWithin(driverPosition, place, policy.matching.radiusM), which);
+  const now = s.clock.now();
+  const atWork = and(onDuty(now), isNull(barOnDriver(now)));
+  const inReach = and(atWork, roughlyWithin(driverPosition, place, policy.matching.radiusM), which);
   return (await s.db.select({ id: drivers.userId }).from(drivers).where(inReach).limit(1)).length > 0;
 }
 

@@ -24,11 +24,12 @@ export function courierAwayMs({ job, driver, restaurant, visits }: OrderRow, now
 
 /** The food leaves when it and a courier are both there. */
 function pickupAt(row: OrderRow, now: Date): number {
-  const { job, restaurant } = row;
+  const { job, order, restaurant } = row;
   const usualMs = (restaurant.preparationMinutes + restaurant.overUsualMinutes) * MINUTE;
   const foodAt = job.pickupDueAt?.getTime() ?? +placedAt(job) + usualMs;
-  // However long the food has waited, a courier who is not yet found must still come.
-  const unassignedAt = Math.max(foodAt + restaurant.courierWaitMinutes * MINUTE, +now + policy.orders.visitMs);
+  // However long the food has waited, a courier who is not yet found must still come. After a round, none is close.
+  const toComeMs = order.courierLate ? policy.orders.searchLeadMs : policy.orders.visitMs;
+  const unassignedAt = Math.max(foodAt + restaurant.courierWaitMinutes * MINUTE, +now + toComeMs);
   return job.startedAt?.getTime() ?? plannedPickupAt(row) ?? unassignedAt;
 }
 

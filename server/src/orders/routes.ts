@@ -37,6 +37,7 @@ import {
   soldOutItemIds,
   undoReady,
 } from './kitchen';
+import { deliveryOutlook } from './outlook';
 import { updateCourierWaits } from './learning';
 import { editDoor, movePin } from './pin';
 import { publishPopularDishes } from './popularity';
@@ -133,10 +134,10 @@ export function registerOrders({ api, due, health }: Host, s: BookingServices): 
       noCourier: !(await isCourierInReach(s, restaurant)),
     };
   });
-  api.route('GET /restaurants/:id/delivery', async ({ params }) => {
+  api.route('GET /restaurants/:id/delivery', async ({ params, query }) => {
     const restaurant = await restaurantById(s, params.id);
     if (!restaurant.published) throw new Problem('not_found');
-    return { noCourier: !(await isCourierInReach(s, restaurant)) };
+    return deliveryOutlook(s, restaurant, query);
   });
   api.route('GET /restaurants/:id/slots', async ({ params, query }) => {
     const restaurant = await restaurantById(s, params.id);

@@ -1,6 +1,7 @@
 import { MINUTE, policy, SECOND } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
 import { slowdownAt } from '../geo/road-speeds';
+import { createStandInGeo } from '../geo/stand-in';
 import { roadSpeeds } from '../geo/tables';
 import { door, orderUpTo, runOfThree } from '../testing/journeys';
 import { near, spot, startServer, type Customer, type Partner } from '../testing/server';
@@ -47,11 +48,25 @@ test('with no courier in reach Checkout and the board say so, and food that wait
   expect(await warned()).toEqual([true, true]);
   await server.advance(20 * MINUTE);
   expect(await promised(customer, partner)).toEqual({ from: 20, to: 35 });
+  // 20 minutes have gone, a courier needs 10 to be found and come, and the ride takes 4.
+  expect(await minutesToDoor({ customer, params })).toBe(34);
   await partner.call('POST /orders/:id/cancel', { params });
   await server.advance(MINUTE);
   await driver.moveTo(near(5000));
   expect(await warned()).toEqual([false, false]);
   expect(await promised(customer, partner)).toEqual({ from: 10, to: 25 });
+});
+
+test('Checkout counts the ride by road, where the list goes by the straight line', async () => {
+  const map = createStandInGeo();
+  const route: typeof map.route = async (...trip) => ({ ...(await map.route(...trip))!, durationS: 25 * 60 });
+  const server = await startServer({ geo: { ...map, route } });
+  const [customer, partner] = [await server.customer(), await server.partner()];
+  const atCheckout = await customer.call('GET /restaurants/:id/delivery', { params: partner.restaurant, query: spot });
+  expect([await promised(customer, partner), atCheckout.etaMinutes]).toEqual([
+    { from: 10, to: 25 },
+    { from: 30, to: 45 },
+  ]);
 });
 
 test('tracking counts the stops before one’s own', async () => {

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
 import { DishSheet } from '../menu/DishSheet';
-import { useNoCourier } from '../queries';
+import { useDeliveryOutlook } from '../queries';
 import { etaRange, lineDetails } from '../wording';
 
 function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefined }): ReactNode {
@@ -56,19 +56,13 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
   );
 }
 
-function NoCourierWarning({ restaurantId }: { restaurantId: string }): ReactNode {
-  const { t } = useTranslation();
-  const noCourier = useNoCourier(restaurantId);
-  return (
-    noCourier && <Banner icon="alert-circle" title={t('jobs.noCourier.title')} body={t('jobs.noCourier.customer')} />
-  );
-}
-
 /** The basket's dishes. Tapping one opens its options again. */
 export function BasketLines({ today }: { today: RestaurantPage | undefined }): ReactNode {
+  const { t } = useTranslation();
   const { restaurant, lines, deliverAt } = useAppSelector((state) => state.basket);
   const forNow = today?.open && !deliverAt;
-  const eta = forNow && etaRange(today);
+  const outlook = useDeliveryOutlook(forNow ? today.id : undefined).data;
+  const eta = forNow && !outlook?.noCourier && etaRange({ etaMinutes: outlook?.etaMinutes ?? today.etaMinutes });
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -77,7 +71,9 @@ export function BasketLines({ today }: { today: RestaurantPage | undefined }): R
         </Text>
         {eta && <StatusChip icon="time-outline" label={eta} />}
       </View>
-      {forNow && <NoCourierWarning restaurantId={today.id} />}
+      {outlook?.noCourier && (
+        <Banner icon="alert-circle" title={t('jobs.noCourier.title')} body={t('jobs.noCourier.customer')} />
+      )}
       {lines.map((line) => (
         <Line key={lineKey(line)} line={line} today={today} />
       ))}

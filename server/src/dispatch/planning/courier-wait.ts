@@ -1,11 +1,13 @@
 import type { Point } from '@moto/contract/common';
 import { metresBetween } from '@moto/contract/geometry';
-import { MINUTE } from '@moto/contract/policy';
+import { MINUTE, policy } from '@moto/contract/policy';
 
 /** An order tells of the wait until this long after its pickup. */
 export const RECENT_MS = 20 * MINUTE;
 const NEARBY_M = 2000;
 const OWN_ORDER_WEIGHT = 3;
+/** No search lasts longer, so food that has waited beyond this is stuck for another reason. */
+const LONGEST_WAIT_MS = policy.orders.searchGivesUpMs;
 /** Food waits when couriers are scarce, and that is also when it shares a run and has stops before its own. */
 const WITH_EARLIER_STOPS = 1.3;
 
@@ -24,7 +26,7 @@ export function courierWaitMinutes(pickup: Point, recent: readonly RecentOrder[]
     const awayM = metresBetween(pickup, order.pickup);
     if (awayM > NEARBY_M) continue;
     const weight = awayM === 0 ? OWN_ORDER_WEIGHT : 1;
-    waitedMs += weight * Math.max(0, (order.pickedUpAt ?? now) - order.readyAt);
+    waitedMs += weight * Math.min(LONGEST_WAIT_MS, Math.max(0, (order.pickedUpAt ?? now) - order.readyAt));
     weights += weight;
   }
   return Math.round((WITH_EARLIER_STOPS * waitedMs) / weights / MINUTE);
