@@ -2,12 +2,13 @@ import type { Point } from '@moto/contract/common';
 import type { JobKind } from '@moto/contract/jobs';
 import { MINUTE } from '@moto/contract/policy';
 import { deliveredAt, timetable, type Pace, type Start, type Stop, type Visit } from './timetable';
+import type { Tolerance } from './tolerance';
 
 export const runRules = {
   mostOrders: 3,
   /** Sharing a run may make an order this much later than it would be alone. */
   mostDelayMs: 8 * MINUTE,
-  /** A ride can be the next job of a courier who is this close to handing over their last delivery. */
+  /** Any job can be the next one of a courier who is this close to handing over their last delivery. */
   endingWithinMs: 5 * MINUTE,
 };
 
@@ -63,10 +64,9 @@ function firstPlacing({ visits, start }: Run, job: PlannedJob, now: number, pace
   return isAtFirstStop ? 1 : 0;
 }
 
-export interface FitLimits {
+interface FitLimits extends Tolerance {
   /** The soonest that any courier could pick the job up without sharing. */
   aloneAt: number;
-  mostWasteMs: number;
 }
 
 /** The least wasteful way for a run to take a job, or undefined when every way is too wasteful or makes an order late. */
@@ -92,6 +92,10 @@ export function bestFit(run: Run, job: PlannedJob, limits: FitLimits, now: numbe
 
   for (let pickupIndex = first; pickupIndex <= run.visits.length; pickupIndex++) {
     const previous = run.visits[pickupIndex - 1];
+    // A job that queues behind a long run takes a place that one going the same way could have had.
+    const followsLongRun =
+      pickupIndex === run.visits.length && (previous?.doneAt ?? now) - now > runRules.endingWithinMs;
+    if (followsLongRun && !limits.queuesBehind) continue;
     const soonestAt = previous
       ? previous.doneAt + pace.rideMs(previous.stop.at, job.pickup)
       : pickedUpAt(run.here, job, pace);

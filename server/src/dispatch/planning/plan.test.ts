@@ -1,3 +1,4 @@
+import type { Point } from '@moto/contract/common';
 import { metresBetween, shifted } from '@moto/contract/geometry';
 import { MINUTE } from '@moto/contract/policy';
 import { expect, test } from 'vitest';
@@ -40,6 +41,30 @@ test('the longest waiting chooses first, and a job that nobody can take holds up
 test('a cash job passes over a driver who owes too much', () => {
   const couriers = [{ ...courier('owing'), takesCash: false }, courier('far', at(3000))];
   expect(pairs([job('cash', { paysCash: true }), job('card')], couriers)).toEqual(['cash to far', 'card to owing']);
+});
+
+function carrying(id: string, position: Point, door: Point): Courier {
+  const latestAt = pace.rideMs(position, door) + MINUTE;
+  return { ...courier(id, position), stops: [{ kind: 'drop', jobId: `${id}'s`, at: door, latestAt }] };
+}
+
+test('a new order is the next job of a courier who is about to finish, and after a round, of a lone one who is not', () => {
+  const dueSoon = { readyAt: 10 * MINUTE };
+  const [ending, busy] = [carrying('ending', at(1500), at(200)), carrying('busy', at(2500), at(200))];
+  expect(pairs([job('new', dueSoon)], [ending])).toEqual(['new to ending']);
+  expect(pairs([job('new', dueSoon)], [busy])).toEqual([]);
+  const leaving = carrying('leaving', at(1000), at(3000));
+  expect(pairs([job('old', { waitingSince: -3 * MINUTE })], [leaving])).toEqual(['old to leaving']);
+});
+
+test('an order that is about to be given up takes the nearest of the runs that suit it best', () => {
+  const couriers = [
+    carrying('leaving', at(500), at(4500)),
+    carrying('near', at(1000), at(4000)),
+    carrying('far', at(1200), at(4000)),
+  ];
+  expect(pairs([job('old', { waitingSince: -5 * MINUTE })], couriers)).toEqual([]);
+  expect(pairs([job('old', { waitingSince: -26 * MINUTE })], couriers)).toEqual(['old to near']);
 });
 
 test('however a run is built, it holds three orders at most, and none rides over 8 minutes longer than alone', () => {

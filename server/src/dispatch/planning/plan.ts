@@ -3,6 +3,7 @@ import { metresBetween } from '@moto/contract/geometry';
 import { MINUTE, policy } from '@moto/contract/policy';
 import { bestFit, pickedUpAloneAt, type Fit, type PlannedJob, type Run } from './fit';
 import { timetable, type Pace, type Start, type Stop } from './timetable';
+import { anyRun, toleranceAfter, type Tolerance } from './tolerance';
 
 export interface WaitingJob extends PlannedJob {
   waitingSince: number;
@@ -42,21 +43,8 @@ export interface PlannedOffer extends Fit {
 
 type Candidate = Run & Pick<Courier, 'id' | 'takesCash' | 'hasTerminal'>;
 
-const WASTE_AT_FIRST_MS = 7 * MINUTE;
-const WASTE_PER_WAITED_MS = 0.6;
-const LAST_RESORT_AFTER_MS = 25 * MINUTE;
-/** With so few couriers in reach, a better run is unlikely to come by, and the last resort comes sooner. */
-const FEW_COURIERS = 4;
-const LAST_RESORT_AMONG_FEW_AFTER_MS = 8 * MINUTE;
-
-/** A new order joins only a run that goes its way. It gets less choosy as it waits, and takes any before it is given up. */
-function allowedWasteMs(job: WaitingJob, couriersInReach: number, now: number): number {
-  const waitedMs = now - job.waitingSince;
-  const lastResortAfterMs = couriersInReach <= FEW_COURIERS ? LAST_RESORT_AMONG_FEW_AFTER_MS : LAST_RESORT_AFTER_MS;
-  return job.kind === 'ride' || waitedMs >= lastResortAfterMs
-    ? Infinity
-    : WASTE_AT_FIRST_MS + WASTE_PER_WAITED_MS * waitedMs;
-}
+/** An order that would take any run still fits only those that waste at most this much more than the best. */
+const NEARLY_BEST_MS = 2 * MINUTE;
 
 function candidateOf(
   { id, takesCash, hasTerminal, position, start, stops }: Courier,
@@ -67,32 +55,35 @@ function candidateOf(
   return { id, takesCash, hasTerminal, here, start, visits: timetable(start, stops, pace) };
 }
 
-/** The offer to the first of the candidates whose run the job fits with. */
-function firstFit(
+/** An offer for each of the candidates whose run the job fits with, in their order. */
+function* fits(
   job: PlannedJob,
   candidates: Candidate[],
-  mostWasteMs: number,
-  now: number,
-  pace: Pace,
-): PlannedOffer | undefined {
-  const aloneAt = Math.min(...candidates.map((run) => pickedUpAloneAt(run, job, pace)));
+  tolerance: Tolerance,
+  { now, pace }: Pick<City, 'now' | 'pace'>,
+): Generator<PlannedOffer, undefined> {
+  const limits = { ...tolerance, aloneAt: Math.min(...candidates.map((run) => pickedUpAloneAt(run, job, pace))) };
   for (const run of candidates) {
-    const fit = bestFit(run, job, { aloneAt, mostWasteMs }, now, pace);
-    if (fit) return { ...fit, jobId: job.id, courierId: run.id };
+    const fit = bestFit(run, job, limits, now, pace);
+    if (fit) yield { ...fit, jobId: job.id, courierId: run.id };
   }
-  return undefined;
 }
 
 /** While any courier in reach is idle, food goes straight. Only otherwise does it join a run. */
-function firstAvailable(job: WaitingJob, inOrder: Candidate[], { now, pace }: City): PlannedOffer | undefined {
+function firstAvailable(job: WaitingJob, inOrder: Candidate[], city: City): PlannedOffer | undefined {
   const idle = inOrder.find(({ visits }) => visits.length === 0);
-  if (idle) return firstFit(job, [idle], Infinity, now, pace);
-  return firstFit(job, inOrder, allowedWasteMs(job, inOrder.length, now), now, pace);
+  if (idle) return fits(job, [idle], anyRun, city).next().value;
+  if (job.kind === 'ride') return fits(job, inOrder, anyRun, city).next().value;
+  const tolerance = toleranceAfter(city.now - job.waitingSince, inOrder.length);
+  if (tolerance !== anyRun) return fits(job, inOrder, tolerance, city).next().value;
+  const offers = [...fits(job, inOrder, anyRun, city)];
+  const leastMs = Math.min(...offers.map(({ wasteMs }) => wasteMs));
+  return offers.find(({ wasteMs }) => wasteMs <= leastMs + NEARLY_BEST_MS);
 }
 
 /** The offer to a courier who was chosen by hand. It may waste time, but may not make an order late. */
 export function planOfferTo(courier: Courier, job: PlannedJob, now: number, pace: Pace): PlannedOffer | undefined {
-  return firstFit(job, [candidateOf(courier, now, pace)], Infinity, now, pace);
+  return fits(job, [candidateOf(courier, now, pace)], anyRun, { now, pace }).next().value;
 }
 
 function offerFor(job: WaitingJob, unasked: Iterable<Candidate>, city: City): PlannedOffer | undefined {
