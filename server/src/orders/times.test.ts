@@ -46,6 +46,7 @@ test('with no courier in reach Checkout and the board say so, and food that wait
     (await partner.call('GET /partner/board')).noCourier,
   ];
   expect(await warned()).toEqual([true, true]);
+  await server.advance();
   await server.advance(20 * MINUTE);
   expect(await promised(customer, partner)).toEqual({ from: 20, to: 35 });
   // 20 minutes have gone, a courier needs 10 to be found and come, and the ride takes 4.
