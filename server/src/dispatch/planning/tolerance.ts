@@ -4,7 +4,6 @@ const WASTE_AT_FIRST_MS = 12 * MINUTE;
 const WASTE_PER_WAITED_MS = 0.6;
 /** The fewer couriers are in reach, the less likely a better run is to come by. This shrinks with their number squared. */
 const WASTE_FOR_LONE_COURIER_MS = 60 * MINUTE;
-const FEW_COURIERS = 2;
 const LAST_RESORT_AFTER_MS = policy.orders.searchGivesUpMs - 4 * MINUTE;
 
 /** What a waiting job will put up with to join a run. */
@@ -23,6 +22,6 @@ export function toleranceAfter(waitedMs: number, couriersInReach: number): Toler
   const forScarcityMs = pastFirstRound ? WASTE_FOR_LONE_COURIER_MS / couriersInReach ** 2 : 0;
   return {
     mostWasteMs: WASTE_AT_FIRST_MS + WASTE_PER_WAITED_MS * waitedMs + forScarcityMs,
-    queuesBehind: pastFirstRound && couriersInReach <= FEW_COURIERS,
+    queuesBehind: pastFirstRound,
   };
 }
