@@ -53,7 +53,7 @@ test('through a shift of dead zones and restarts, each job finishes once, for th
     if (cash) legs.push({ by: legs.at(-1)!.by.slice(-1), step: 'Cash collected' });
 
     let [cutMinutesLeft, cashShown] = [0, 0];
-    for (const [index, { by, step }] of legs.entries()) {
+    for (const { by, step } of legs) {
       if (street.hasSignal() && chance(0.6)) {
         await street.cutSignal();
         happened.cuts++;
