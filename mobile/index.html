@@ -6,7 +6,6 @@
     <meta name="theme-color" content="#F7CA21" />
     <title>%APP_NAME%</title>
     <link rel="icon" href="./assets/art/scooter-yellow.webp" />
-    <link rel="preload" href="./assets/dist/Ionicons.woff2" as="font" crossorigin />
     <script type="module" src="./index.ts"></script>
   </head>
   <body>

@@ -97,6 +97,8 @@ export type ListedRestaurant = z.infer<typeof listedRestaurant>;
 /** The most ordered dishes have a `popularRank`, from 1. */
 export const restaurantPage = restaurant.extend({
   menu: z.array(menuItem.extend({ popularRank: z.int().optional() })),
+  /** It changes whenever `menu` does. */
+  menuTag: z.string().optional(),
 });
 export type RestaurantPage = z.infer<typeof restaurantPage>;
 
@@ -119,10 +121,10 @@ export const restaurantRoutes = {
     response: listOf(listedRestaurant),
   },
   'GET /restaurants/:id': {
-    summary: 'A restaurant, open or not, with its menu in order',
+    summary: 'A restaurant, open or not, with its menu in order. The menu comes empty if `knownMenu` is its `menuTag`.',
     roles: signedIn,
     params: byId,
-    query: queryPoint.partial(),
+    query: queryPoint.partial().extend({ knownMenu: z.string().max(64).optional() }),
     response: restaurantPage,
   },
   'GET /restaurants/:id/about': {

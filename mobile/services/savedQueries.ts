@@ -9,6 +9,9 @@ const KEPT_MS = 14 * DAY;
 /** Raise it when a view below changes shape. */
 const VERSION = '0.4';
 
+/** The key of the restaurants that Home showed last. */
+export const LAST_RESTAURANTS = 'last restaurants';
+
 interface Query {
   queryKey: readonly unknown[];
   state: { data: unknown };
@@ -16,10 +19,11 @@ interface Query {
 
 const isCustomerView = ({ state }: Query): boolean => (state.data as { audience?: string }).audience === 'customer';
 
-/** All that may be written to the device: the prices and categories, the user's own addresses, and their history as a customer. */
-const allowed: Partial<Record<Route, (query: Query) => boolean>> = {
+/** All that may be written to the device: what is public, the user's own addresses, and their history as a customer. */
+const allowed: Partial<Record<Route | typeof LAST_RESTAURANTS, (query: Query) => boolean>> = {
   'GET /tariff': () => true,
   'GET /categories': () => true,
+  [LAST_RESTAURANTS]: () => true,
   'GET /addresses': () => true,
   'GET /orders': ({ queryKey }) => (queryKey[1] as { query?: { as?: string } }).query?.as === 'customer',
   'GET /orders/:id': isCustomerView,

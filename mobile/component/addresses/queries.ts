@@ -2,10 +2,11 @@ import type { Point } from '@moto/contract/common';
 import type { DeliveryArea } from '@moto/contract/delivery-area';
 import type { CustomerOrder } from '@moto/contract/orders';
 import { HOUR, MINUTE } from '@moto/contract/policy';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { isOwn } from '@/component/jobs/ownJobs';
 import { defineMutation, useApiQuery, type QueryOf } from '@/services/queries';
 import { refresh } from '@/services/queryClient';
+import { restaurantPageQuery } from '@/services/restaurantPage';
 
 export function useSavedAddresses(options?: { enabled?: boolean; retryOnMount?: boolean }): QueryOf<'GET /addresses'> {
   return useApiQuery('GET /addresses', {}, options);
@@ -31,7 +32,7 @@ export function usePlaceAt(point: Point | null): QueryOf<'GET /geo/reverse'> {
 }
 
 export function useDeliveryArea(restaurantId: string | undefined): DeliveryArea | undefined {
-  return useApiQuery('GET /restaurants/:id', restaurantId ? { params: { id: restaurantId } } : null).data;
+  return useQuery({ ...restaurantPageQuery(restaurantId ?? '', null), enabled: Boolean(restaurantId) }).data;
 }
 
 export function useDeliveryAreasAround(point: Point | null): DeliveryArea[] {

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { Art, colors, Text, type ArtName } from '@/component/common';
+import { Circle, Ellipse, Path, Svg } from '@/component/common/Svg';
 import { useServiceName } from '@/services/service';
 
 /** The scene is drawn on this grid, and scaled to the room there is. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { Glyph, type GlyphProps } from './Glyph';
+import { Circle, Path, Svg } from './Svg';
 import { colors, type Color } from './theme';
 
 /** Any Ionicons name, or our own `scooter`. */

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
-import Svg, { Circle } from 'react-native-svg';
 import { useSecondsLeft } from '@/services/clock';
 import { formatCountdown } from '@/utils/format';
 import { Icon, type IconName } from './Icon';
 import { withoutAnimation } from './paperTheme';
+import { Circle, Svg } from './Svg';
 import { Text } from './Text';
 import { colors, TIGHT_TEXT_SCALE, type Color } from './theme';
 

@@ -24,13 +24,15 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and stays through every state. */
   header?: ReactElement;
   skeleton?: ReactNode;
+  /** Older items, to show in place of the skeleton. */
+  meanwhile?: Item[];
   /** How many items fill a screen, where that is few. The rest are drawn after them. */
   screenful?: number;
 }
 
 /** Scrolls and pads itself, so put it in a `<Screen scroll={false}>`. Pull to refresh; more loads near the end. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  const { query, renderItem, empty, header, skeleton, screenful = 10 } = props;
+  const { query, renderItem, empty, header, skeleton, meanwhile, screenful = 10 } = props;
   const { t } = useTranslation();
   const [pulled, setPulled] = useState(false);
   const refresh = (): void => {
@@ -39,7 +41,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   };
   return (
     <FlatList
-      data={query.data}
+      data={query.data ?? meanwhile}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       initialNumToRender={screenful}

@@ -5,7 +5,7 @@ import { AddressWarning } from '@/component/addresses/AddressWarning';
 import { DeliverToChip } from '@/component/addresses/DeliverToChip';
 import { DeliveryPicker } from '@/component/addresses/DeliveryPicker';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
-import { EmptyState, LinkButton, PagedList, SectionTitle, Skeleton, type EmptyProps } from '@/component/common';
+import { EmptyState, PagedList, Skeleton, type EmptyProps } from '@/component/common';
 import { ListSheet } from '@/component/home/ListSheet';
 import { LocationBanner } from '@/component/home/LocationBanner';
 import { PauseBanner } from '@/component/home/PauseBanner';
@@ -17,10 +17,10 @@ import { useCramped } from '@/utils/useCramped';
 import { BasketButton } from './basket/BasketButton';
 import { ordersPlaced } from './checkout/finishCheckout';
 import { ListFilters } from './list/ListFilters';
+import { ListTitle } from './list/ListTitle';
 import { NearbyMap } from './list/NearbyMap';
 import { OrderAgain } from './list/OrderAgain';
 import { RestaurantCard } from './list/RestaurantCard';
-import { SortButton } from './list/SortButton';
 import { UnderWay } from './list/UnderWay';
 import { useRestaurantList, type RestaurantList } from './list/useRestaurantList';
 
@@ -84,29 +84,17 @@ function Nowhere(): ReactNode {
 }
 
 export default function FoodTab(): ReactNode {
-  const { t } = useTranslation();
   const list = useRestaurantList();
   const empty = useEmptyList(list);
   const greeting = useGreeting();
   const cramped = useCramped();
   const placed = useObservable(ordersPlaced);
-  const shelfTitle = list.filters.shelf === 'later' ? 'food.later.shelfTitle' : 'food.list.open';
-  const noneOpen = !list.narrowed && list.restaurants.data?.length === 0;
   const header = (
     <View className="-mb-2 gap-2">
       <Notices />
       <ListFilters filters={list.filters} change={list.change} />
       {!list.narrowed && <OrderAgain />}
-      <SectionTitle
-        title={t(list.filters.text.trim() ? 'food.list.results' : shelfTitle)}
-        trailing={
-          noneOpen ? (
-            <LinkButton label={t('food.later.shelf')} onPress={() => list.change({ shelf: 'later' })} />
-          ) : (
-            <SortButton {...list} />
-          )
-        }
-      />
+      <ListTitle {...list} />
     </View>
   );
   return (
@@ -124,11 +112,12 @@ export default function FoodTab(): ReactNode {
           // Starts at its top again, where the new order shows.
           key={placed}
           query={list.restaurants}
+          meanwhile={list.fromLastVisit}
           screenful={3}
           header={header}
           empty={empty}
           skeleton={<Skeleton rows={2} height={164} />}
-          renderItem={(restaurant) => <RestaurantCard restaurant={restaurant} />}
+          renderItem={(restaurant) => <RestaurantCard restaurant={restaurant} onPressIn={list.prefetchPage} />}
         />
       )}
       <View pointerEvents="box-none" className="absolute inset-x-5 bottom-3">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState, Header, HEADER_HEIGHT, Screen, Skeleton } from '@/component/common';
-import type { ScreenProps } from '@/services/navigation';
+import type { AppScreens, ScreenProps } from '@/services/navigation';
 import { useAppSelector } from '@/store/store';
 import { useMyAllergens } from './allergens/myAllergens';
 import { BasketButton } from './basket/BasketButton';
@@ -28,9 +28,8 @@ function MenuSkeleton(): ReactNode {
   );
 }
 
-export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
+function RestaurantPage({ id, dish }: AppScreens['Restaurant']): ReactNode {
   const { t } = useTranslation();
-  const { id, dish } = route.params;
   const { data: restaurant, error, refetch } = useRestaurant(id);
   // They are read while the menu is on its way, so that no hidden dish shows for a moment.
   const allergens = useMyAllergens();
@@ -50,6 +49,17 @@ export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): 
       ) : (
         <MenuSkeleton />
       )}
+    </Screen>
+  );
+}
+
+/** The skeleton answers the tap, and the page follows it. A menu that is here already would hold that frame up. */
+export default function RestaurantScreen({ route }: ScreenProps<'Restaurant'>): ReactNode {
+  const opened = useDeferredValue(true, false);
+  if (opened) return <RestaurantPage {...route.params} />;
+  return (
+    <Screen header={null} scroll={false}>
+      <MenuSkeleton />
     </Screen>
   );
 }

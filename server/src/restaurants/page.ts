@@ -24,7 +24,12 @@ interface CachedMenu {
   json: EncodedJson<MenuItem[]>;
 }
 
-type ReadPage = (id: string, userId: string, to: Point | undefined) => Promise<EncodedJson<RestaurantPage>>;
+type ReadPage = (
+  id: string,
+  userId: string,
+  to: Point | undefined,
+  knownMenu?: string,
+) => Promise<EncodedJson<RestaurantPage>>;
 
 /** Customers see sold-out dishes, and not those that are off sale. */
 async function buildMenu(s: Platform, restaurantId: string): Promise<CachedMenu> {
@@ -74,14 +79,16 @@ export function createPageReader(s: Platform): ReadPage {
     return menu.json;
   }
 
-  return async (id, userId, to) => {
+  return async (id, userId, to, knownMenu) => {
     const now = s.clock.now();
     const [row, favourite] = await Promise.all([restaurantById(s, id), isFavourite(s, userId, id)]);
     if (!row.published) throw new Problem('not_found');
     const destination = to && { ...to, slowdown: await slowdownAt(s, now) };
+    const menu = await menuOf(row, now);
     return encodeJson(restaurantPage, {
       ...restaurantView(row, favourite, now, destination),
-      menu: await menuOf(row, now),
+      menu: menu.digest === knownMenu ? [] : menu,
+      menuTag: menu.digest,
     });
   };
 }

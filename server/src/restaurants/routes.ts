@@ -20,9 +20,9 @@ export function registerRestaurants(host: Host, s: TeamServices & LineRules): vo
 
   api.route('GET /categories', async () => wholeList(await allCategories(s)));
   api.route('GET /restaurants', ({ caller, query }) => listRestaurants(s, caller.id, query));
-  api.route('GET /restaurants/:id', ({ caller, params, query: { lat, lng } }) => {
+  api.route('GET /restaurants/:id', ({ caller, params, query: { lat, lng, knownMenu } }) => {
     const to = lat === undefined || lng === undefined ? undefined : { lat, lng };
-    return readPage(params.id, caller.id, to);
+    return readPage(params.id, caller.id, to, knownMenu);
   });
   api.route('GET /restaurants/:id/about', async ({ params }) => {
     const restaurant = await restaurantById(s, params.id);

@@ -30,11 +30,13 @@ function DeliveryTerms(): ReactNode {
   );
 }
 
-export const RestaurantCard = memo(function RestaurantCard({
-  restaurant,
-}: {
+interface Props {
   restaurant: ListedRestaurant;
-}): ReactNode {
+  /** The finger is down, and a tap may follow. */
+  onPressIn: (id: string) => void;
+}
+
+export const RestaurantCard = memo(function RestaurantCard({ restaurant, onPressIn }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, name, category, coverArt, distanceM, matches, open, opensAt, ratingAvg } = restaurant;
   const categoryName = useCategoryName()(category);
@@ -43,7 +45,12 @@ export const RestaurantCard = memo(function RestaurantCard({
   return (
     <View testID="restaurant">
       <Card bare>
-        <Touchable role="button" onPress={() => goTo('Restaurant', { id })} className="active:opacity-70">
+        <Touchable
+          role="button"
+          onPressIn={() => onPressIn(id)}
+          onPress={() => goTo('Restaurant', { id })}
+          className="active:opacity-70"
+        >
           <Cover picture={restaurant} around={coverArt} height={112} align="end">
             {when && (
               <StatusChip

@@ -1,10 +1,13 @@
+import { deliversTo } from '@moto/contract/delivery-area';
 import type { ListedRestaurant, restaurantSort } from '@moto/contract/restaurants';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
 import type { PagedQuery } from '@/services/queries';
+import { useMe } from '@/store/store';
 import { useDebounced } from '@/utils/useDebounced';
 import { useRestaurants } from '../queries';
+import { lastRestaurants, saveLastRestaurants, usePrefetchRestaurant } from './queries';
 
 export type Sort = z.infer<typeof restaurantSort>;
 
@@ -25,6 +28,10 @@ export interface RestaurantList {
   /** There is neither an address nor a fix to look around. */
   nowhere: boolean;
   restaurants: PagedQuery<ListedRestaurant>;
+  /** Until the first answer, the last visit's restaurants. Once the place is known, only those that deliver there. */
+  fromLastVisit: ListedRestaurant[];
+  /** Sends for a restaurant's page before it is opened. */
+  prefetchPage: (id: string) => void;
 }
 
 export function useRestaurantList(): RestaurantList {
@@ -36,11 +43,23 @@ export function useRestaurantList(): RestaurantList {
   const onShelf =
     shelf === 'favourites' || shelf === 'later' ? { [shelf]: 'true' } : shelf !== 'all' && { category: shelf };
   const restaurants = useRestaurants(spot && { ...spot, sort, ...(q && { q }), ...onShelf });
+  const narrowed = q !== '' || shelf !== 'all';
+  const asAtStart = !narrowed && sort === defaultFilters.sort;
+
+  // Only a customer's app starts on this list, and a courier's would tell where they have been.
+  const saving = useMe().role === 'customer' && asAtStart && !restaurants.isPlaceholderData && restaurants.data;
+  useEffect(() => {
+    if (saving) saveLastRestaurants(saving);
+  }, [saving]);
+  const awaited = asAtStart && !restaurants.data && !restaurants.isFetched;
+
   return {
     filters,
     change,
-    narrowed: q !== '' || shelf !== 'all',
+    narrowed,
     nowhere: !spot && !loading,
     restaurants,
+    fromLastVisit: awaited ? lastRestaurants().filter((each) => !spot || deliversTo(each, spot)) : [],
+    prefetchPage: usePrefetchRestaurant(spot),
   };
 }

@@ -1,0 +1,1 @@
+export { Circle, Ellipse, Path, Svg } from 'react-native-svg';
