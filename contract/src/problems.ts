@@ -12,7 +12,7 @@ import { feedbackProblems } from './feedback';
 import { geoProblems } from './geo';
 import { jobProblems } from './jobs';
 import { ledgerProblems } from './ledger';
-import { orderProblems } from './orders';
+import { orderProblems } from './order-routes';
 import { partnerProblems } from './partner';
 import { paymentProblems } from './payments';
 import { privacyProblems } from './privacy';

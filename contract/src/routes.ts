@@ -16,7 +16,7 @@ import { feedbackRoutes } from './feedback';
 import { geoRoutes } from './geo';
 import { ledgerRoutes } from './ledger';
 import { legalRoutes } from './legal';
-import { orderRoutes } from './orders';
+import { orderRoutes } from './order-routes';
 import { partnerRoutes } from './partner';
 import { paymentRoutes } from './payments';
 import { privacyRoutes } from './privacy';

@@ -1,6 +1,8 @@
+import { checkoutTexts } from './food-checkout';
 import { orderTexts } from './food-orders';
 
 export const en = {
+  ...checkoutTexts.en,
   ...orderTexts.en,
   browse: 'Browse restaurants',
   help: 'Help',
@@ -125,6 +127,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  ...checkoutTexts.tr,
   ...orderTexts.tr,
   browse: 'Restoranlara göz at',
   help: 'Yardım',

@@ -1,5 +1,5 @@
 import type { Point } from '@moto/contract/common';
-import type { DeliveryOutlook } from '@moto/contract/orders';
+import type { DeliveryOutlook } from '@moto/contract/order-routes';
 import { policy, SECOND } from '@moto/contract/policy';
 import { isCourierInReach } from '../dispatch/couriers';
 import type { GeoServices } from '../geo/geo';
