@@ -11,7 +11,11 @@ import { routeTable } from '../testing/route-table';
 /** All that can be fetched or heard of an order for later: by its courier until pickup, and by its kitchen ever. */
 async function records(pays: 'cash' | 'terminal', tipKurus: number) {
   const server = await startServer();
-  const [agent, customer, partner] = [await server.agent(), await server.customer(), await server.partner()];
+  const [agent, customer, partner] = [
+    await server.agent(),
+    await server.customer({ firstName: 'Nurbanu' }),
+    await server.partner(),
+  ];
   const driver = await server.driver();
   // Each test driver gets a face of their own.
   await server.s.db.update(drivers).set({ portraitId: null });
@@ -74,5 +78,5 @@ test('a tip changes nothing for the courier until pickup, and neither it nor the
   expect(tipped.atPickup).toMatchObject({ tipKurus: 5000, cashToCollectKurus: 30_500, payingWithKurus: 35_000 });
   expect(byCard.atPickup).toMatchObject({ cashToCollectKurus: 30_500, payingWithKurus: null });
   // The list of coming orders names no door and no customer.
-  expect(plain.kitchen.join()).not.toMatch(/Yeşil kapı|Defne/);
+  expect(plain.kitchen.join()).not.toMatch(/Yeşil kapı|Nurbanu/);
 });
