@@ -1,12 +1,13 @@
 import { changeLanguage, use as withPlugin, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { appName } from '@/environment/settings';
+import type { DeskTexts } from './deskTexts';
 import { currentLanguage, preferredLanguage } from './language';
 import { resources, type Texts } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Texts };
+    resources: { translation: Texts & DeskTexts };
   }
 }
 

@@ -1,12 +1,6 @@
-import * as city from './agent/city';
-import * as drivers from './agent/drivers';
 import * as jobs from './agent/jobs';
-import * as restaurants from './agent/restaurants';
-import * as standing from './agent/standing';
-import * as team from './agent/team';
 
 export const en = {
-  ...team.en,
   title: 'Call centre',
   section: {
     AgentHome: 'Home',
@@ -92,9 +86,6 @@ export const en = {
     draft: 'No case is opened until you write. A call alone leaves none.',
   },
   jobs: jobs.en,
-  city: city.en,
-  standing: standing.en,
-  drivers: drivers.en,
   find: {
     intro: 'Type the number that the caller gives you: their own, or a restaurant’s line. Each search is recorded.',
     phone: 'Caller’s number',
@@ -109,7 +100,6 @@ export const en = {
     handBackEffect:
       'Do this only once you are sure that the caller is its owner. The present account is signed out, and the number opens the earlier one.',
   },
-  restaurants: restaurants.en,
   problems: {
     reason_needed: 'Write the reason first.',
     plate_taken: 'Another working driver has this plate. Find them by it under Drivers.',
@@ -125,7 +115,6 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  ...team.tr,
   title: 'Çağrı merkezi',
   section: {
     AgentHome: 'Ana sayfa',
@@ -211,9 +200,6 @@ export const tr: typeof en = {
     draft: 'Siz yazana kadar kayıt açılmaz. Yalnızca aramak kayıt açmaz.',
   },
   jobs: jobs.tr,
-  city: city.tr,
-  standing: standing.tr,
-  drivers: drivers.tr,
   find: {
     intro: 'Arayanın söylediği numarayı yazın: kendi numarası ya da bir restoranın hattı. Her sorgu kaydedilir.',
     phone: 'Arayanın numarası',
@@ -228,7 +214,6 @@ export const tr: typeof en = {
     handBackEffect:
       'Bunu yalnızca arayanın hesabın sahibi olduğundan eminseniz yapın. Şimdiki hesabın oturumu kapanır ve numara önceki hesabı açar.',
   },
-  restaurants: restaurants.tr,
   problems: {
     reason_needed: 'Önce gerekçeyi yazın.',
     plate_taken: 'Bu plaka çalışan başka bir sürücüde kayıtlı. Onaylı listesinde plakayla arayın.',

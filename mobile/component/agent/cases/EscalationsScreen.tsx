@@ -24,9 +24,9 @@ function CaseCard({ item, selected, onPress }: QueueCardProps<CaseSummary>): Rea
         <Text variant="strong" className="shrink grow">
           {t(`support.category.${category}`)}
         </Text>
-        {rating && <RatingStars rating={rating} />}
         <TicketStatusChip status={status} />
       </View>
+      {rating && <RatingStars rating={rating} />}
       {preview ? (
         <Text variant="small" color="ink" numberOfLines={1}>
           {preview}
