@@ -156,7 +156,13 @@ export async function prepareTours(server: TestServer): Promise<Tours> {
       stops: [
         { screen: 'FoodTab', shows: restaurantName },
         { screen: 'DeliverHere', shows: 'Moda Caddesi', opens: ['Search for an address'] },
-        { screen: 'Restaurant', params: { id: partner.restaurant.id }, shows: dish, act: addDish },
+        {
+          screen: 'Restaurant',
+          params: { id: partner.restaurant.id },
+          shows: dish,
+          act: addDish,
+          opens: ['Address and hours', 'My allergens'],
+        },
         {
           screen: 'Checkout',
           shows: dish,
