@@ -79,7 +79,9 @@ async function runLane() {
     }
     if (suite.built) await built;
     const startedAt = Date.now();
-    const { ok, output } = await run([suite.command, ...extra].join(' '), { quiet: suites.length > 1 });
+    const { ok, output } = await run([suite.command, ...extra.map((word) => JSON.stringify(word))].join(' '), {
+      quiet: suites.length > 1,
+    });
     const result = {
       name,
       outcome: ok ? 'passed' : 'failed',
