@@ -1,8 +1,9 @@
 import type { Point } from '@moto/contract/common';
 import type { CustomerOrder } from '@moto/contract/orders';
 import { MINUTE, policy, SECOND } from '@moto/contract/policy';
-import type { Restaurant } from '@moto/contract/restaurants';
-import type { RequestOf, ResponseOf } from '@moto/contract/routes';
+import type { Restaurant, RestaurantPage } from '@moto/contract/restaurants';
+import type { RequestOf } from '@moto/contract/routes';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refreshAddresses } from '@/component/addresses/queries';
 import { useDeliveryAddress } from '@/component/addresses/useDeliveryAddress';
@@ -21,6 +22,7 @@ import {
   type QueryOf,
 } from '@/services/queries';
 import { dropCached, refresh, refreshIfBehind } from '@/services/queryClient';
+import { fetchRestaurantPage, restaurantPageQuery } from '@/services/restaurantPage';
 import { watchRestaurant, type EventUpdates } from '@/services/socket';
 
 export type OrderRequest = RequestOf<'POST /orders'>['body'];
@@ -47,14 +49,11 @@ function msUntilRefetch(restaurant: Restaurant | undefined): number {
 export function useRestaurant(id: string): QueryOf<'GET /restaurants/:id'> {
   const { spot } = useDeliveryAddress();
   useEffect(() => watchRestaurant(id), [id]);
-  return useApiQuery(
-    'GET /restaurants/:id',
-    { params: { id }, query: spot ?? {} },
-    {
-      placeholderData: (previous) => (previous?.id === id ? previous : undefined),
-      refetchInterval: ({ state }) => (state.error ? MINUTE : msUntilRefetch(state.data)),
-    },
-  );
+  return useQuery({
+    ...restaurantPageQuery(id, spot),
+    placeholderData: (previous) => (previous?.id === id ? previous : undefined),
+    refetchInterval: ({ state }) => (state.error ? MINUTE : msUntilRefetch(state.data)),
+  });
 }
 
 export function useAboutRestaurant(id: string): QueryOf<'GET /restaurants/:id/about'> {
@@ -78,10 +77,7 @@ export function useSlots(id: string, { lat, lng }: Point): QueryOf<'GET /restaur
   );
 }
 
-export function fetchRestaurant(id: string): Promise<ResponseOf<'GET /restaurants/:id'>> {
-  return api('GET /restaurants/:id', { params: { id }, query: {} });
-}
-
+export const fetchRestaurant = (id: string): Promise<RestaurantPage> => fetchRestaurantPage(id, null);
 export const dropCachedMenus = (): void => dropCached('GET /restaurants/:id');
 
 async function refreshRestaurant({ params }: { params: { id: string } }): Promise<void> {

@@ -28,6 +28,20 @@ test('an unchanged page is not sent again, and any change to it is', async () =>
   expect(await read()).toBe('unchanged');
 });
 
+test('a menu that the caller has is left out of the page, until it changes', async () => {
+  const server = await startServer();
+  const [customer, partner] = [await server.customer(), await server.partner()];
+  const params = partner.restaurant;
+  const { menuTag } = await customer.call('GET /restaurants/:id', { params });
+  const read = () => customer.call('GET /restaurants/:id', { params, query: { ...near(500), knownMenu: menuTag } });
+
+  expect(await read()).toMatchObject({ menu: [], menuTag, distanceM: expect.any(Number) });
+  await partner.call('PATCH /partner/menu/items/:id', { params: partner.menu[0]!, body: { soldOutToday: true } });
+  const changed = await read();
+  expect(changed.menuTag).not.toBe(menuTag);
+  expect(changed.menu.map(({ available }) => available)).toEqual([false, true, true]);
+});
+
 test('the most ordered dishes are published daily, count each customer once, and outlast a quiet month', async () => {
   const server = await startServer();
   const [regular, partner, driver] = [
