@@ -185,7 +185,7 @@ test('a dish goes from the list to Feedback, under one key until the server give
   expect(screen.queryByText('Delivered. Enjoy!')).toBeNull();
   screen.getByText('Please pay your courier ₺140.00 in cash');
   advance('cash_collected', { ...delivered, version: 4 });
-  await waitFor(() => expect(screen.queryByText(/Please pay/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Please pay/)).not.toBeOnTheScreen());
 });
 
 test('an order opened after its delivery stays put, and leads to its receipt', async () => {
@@ -241,7 +241,7 @@ test('with no data the last number is dialled again, until the courier changes; 
   }
 
   advance('assign', { ...order, version: 2, calls: order.calls.map((option) => ({ ...option, since: inAnHour })) });
-  await waitFor(() => expect(screen.queryByText('0850 000 00 12')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('0850 000 00 12')).not.toBeOnTheScreen());
   await tap('Call courier');
   await screen.findByText('We couldn’t start the call');
 
@@ -274,7 +274,7 @@ test('a refused message stays until it is discarded, and a chat that is no longe
 
   server.answers['GET /jobs/:id/messages'] = 'not_found';
   server.emit('chat.changed', { jobId: job.id });
-  await waitFor(() => expect(screen.queryByText('I’m downstairs')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('I’m downstairs')).not.toBeOnTheScreen());
 });
 
 test('a receipt offers no call to a courier whom the customer has blocked', async () => {
@@ -284,7 +284,7 @@ test('a receipt offers no call to a courier whom the customer has blocked', asyn
   await screen.findByRole('button', { name: 'Call courier' });
   server.answers['GET /blocks'] = listOf(block);
   await act(() => refresh('GET /blocks'));
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Call courier' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Call courier' })).not.toBeOnTheScreen());
 });
 
 test('a cancelled order goes back into the basket with its note, and a second address is not called Home', async () => {
