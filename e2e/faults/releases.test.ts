@@ -8,11 +8,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { followJobWithBooks } from '../../server/src/books/job-postings';
 import { jobs } from '../../server/src/jobs/tables';
 import { ledgerEntries } from '../../server/src/ledger/tables';
+import { Cipher } from '../../server/src/platform/cipher';
 import { openPostgres } from '../../server/src/platform/database/postgres';
 import { createLog } from '../../server/src/platform/log';
 import { transact } from '../../server/src/platform/platform';
 import { dump as dumpOf } from '../../server/src/privacy/testing/database';
-import { destination, takeOffer } from '../../server/src/testing/journeys';
+import { destination, door, takeOffer } from '../../server/src/testing/journeys';
 import { postgresBin } from '../../server/src/testing/postgres-cluster';
 import { spot, startServer, type TestServer } from '../../server/src/testing/server';
 import { createDatabase } from '../../server/src/testing/store';
@@ -56,6 +57,18 @@ test.each(releases)('the names and kitchen notes in $name are encrypted at the f
   expect((await dumpOf(server.s)).match(/\b(Defne|Emre|Nehir|Glutensiz|Susamsiz)\b/g)).toBeNull();
   const [order] = (await (await server.signIn(phones.customer)).call('GET /orders')).items;
   expect(order).toMatchObject({ note: 'Glutensiz', items: [{ note: 'Susamsiz' }] });
+});
+
+test('a request that is repeated across the upgrade creates nothing twice', async () => {
+  const { dump } = releases.at(-1);
+  const [id, , userId] = /^COPY public\.addresses .*\n(.*)/m.exec(dump)![1].split('\t');
+  const key = new Cipher('the key of the tests').hash('idempotency', `${userId} POST /addresses one`);
+  const server = await startOn(
+    `${dump}insert into public.idempotency_keys values ('${key}', 'hashed the old way', '${id}', now());`,
+  );
+  const customer = await server.signIn(phones.customer);
+  const request = { body: { label: 'Ev', ...door }, idempotencyKey: 'one' };
+  expect(await customer.call('POST /addresses', request)).toMatchObject({ id });
 });
 
 /** These fields are not stored: each release works them out by its own rules. */

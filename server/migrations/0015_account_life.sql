@@ -51,4 +51,6 @@ ALTER TABLE "sealed_jobs" ADD CONSTRAINT "sealed_jobs_job_id_jobs_id_fk" FOREIGN
 ALTER TABLE "sealed_jobs" ADD CONSTRAINT "sealed_jobs_seal_id_driver_seals_id_fk" FOREIGN KEY ("seal_id") REFERENCES "public"."driver_seals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sealed_jobs_seal_id_index" ON "sealed_jobs" USING btree ("seal_id");--> statement-breakpoint
 CREATE INDEX "users_with_plain_name" ON "users" USING btree ("id") WHERE first_name is not null;--> statement-breakpoint
-CREATE INDEX "orders_with_plain_notes" ON "orders" USING btree ("id") WHERE (note <> '' or items @? '$[*] ? (@.note != "")');
+CREATE INDEX "orders_with_plain_notes" ON "orders" USING btree ("id") WHERE (note <> '' or items @? '$[*] ? (@.note != "")');--> statement-breakpoint
+-- Requests are hashed differently now, so a retry across the upgrade would not match its first try.
+UPDATE "idempotency_keys" SET "request_hash" = '';

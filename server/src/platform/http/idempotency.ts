@@ -59,7 +59,8 @@ export async function createOnce<View>(
     createdAt: s.clock.now(),
   };
   const { requestHash, resultId } = onlyRow(await claimKey(s, claim));
-  if (requestHash !== claim.requestHash) throw new Problem('idempotency_key_reused');
+  // A key that was stored before 0.4.0 has no hash, and stands for whatever repeats it.
+  if (requestHash && requestHash !== claim.requestHash) throw new Problem('idempotency_key_reused');
   const earlier = resultId === claim.resultId ? undefined : await creation.replay(resultId);
   try {
     return earlier ?? (await creation.create(resultId));
