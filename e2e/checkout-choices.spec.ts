@@ -7,7 +7,7 @@ import { placeOrder } from '../server/src/testing/journeys';
 import { near } from '../server/src/testing/server';
 import { amount, button, customerAtHome, shown, trackedOrder } from './support/ordering';
 import { expect, test } from './support/test';
-import { languages, resources } from './support/wording';
+import { deskTexts, languages, resources } from './support/wording';
 
 for (const language of languages) {
   const words = resources[language].translation;
@@ -33,7 +33,7 @@ for (const language of languages) {
       await inDialog(desk, words.tariff.change).click();
       await expect(shown(desk, words.tariff.saved)).toBeVisible();
       await desk.goto(`desk/applications?id=${(await findFile(server.s, driver.id))!.application.id}`);
-      const carries = desk.getByRole('switch', { name: words.agent.drivers.terminal });
+      const carries = desk.getByRole('switch', { name: deskTexts[language].agent.drivers.terminal });
       await carries.click();
       await expect(carries).toBeChecked();
     });

@@ -12,7 +12,7 @@ test('Acceptance 5: one star puts a ticket in the agent’s Escalations', async 
   await page.getByLabel('Comment (optional)').fill('He ran a red light');
   await page.getByRole('button', { name: 'Submit' }).click();
 
-  await desk.getByRole('button', { name: new RegExp(`Low rating 1 of 5 stars.*Ride #${code}`) }).click();
+  await desk.getByRole('button', { name: new RegExp(`Low rating.* 1 of 5 stars.*Ride #${code}`) }).click();
   await expect(desk.getByText('“He ran a red light”')).toBeVisible();
   await expect(desk.getByRole('button', { name: 'Suspend driver' })).toBeVisible();
 });

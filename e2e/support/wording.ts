@@ -1,9 +1,12 @@
 import { createRequire } from 'node:module';
 import { createInstance } from 'i18next';
+import type * as desk from '../../mobile/i18n/deskTexts';
 import type * as texts from '../../mobile/i18n/resources';
 
 // Playwright compiles the app's files as CommonJS.
-export const { resources } = createRequire(import.meta.url)('../../mobile/i18n/resources') as typeof texts;
+const load = createRequire(import.meta.url);
+export const { resources } = load('../../mobile/i18n/resources') as typeof texts;
+export const { deskTexts } = load('../../mobile/i18n/deskTexts') as typeof desk;
 
 export const languages = ['en', 'tr'] as const;
 

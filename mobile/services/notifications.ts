@@ -1,10 +1,9 @@
-import { SECOND } from '@moto/contract/policy';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import { appName } from '@/environment/settings';
+import { channelId } from './scheduledNotices';
 import { showToast, type Notice } from './toast';
 
-const channelId = 'updates';
 const openers = new Map<string, () => void>();
 
 Notifications.addNotificationResponseReceivedListener(({ notification }) => {
@@ -28,20 +27,6 @@ async function notify({ title, body, open }: Notice): Promise<void> {
     trigger: { channelId },
   });
   if (open) openers.set(id, open);
-}
-
-/** The system shows it even if the app has been stopped by then. Scheduling the same `name` again postpones it. */
-export async function scheduleNotice(name: string, { title, body }: Notice, afterMs: number): Promise<void> {
-  if (!(await Notifications.getPermissionsAsync()).granted) return;
-  await Notifications.scheduleNotificationAsync({
-    identifier: name,
-    content: { title, body, sound: true },
-    trigger: { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: afterMs / SECOND, channelId },
-  });
-}
-
-export function cancelNotice(name: string): Promise<void> {
-  return Notifications.cancelScheduledNotificationAsync(name);
 }
 
 /** What the tray still says of an account's orders, and the taps that would open them. */

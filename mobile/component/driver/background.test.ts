@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { http } from '@/services/api';
-import { cancelNotice, scheduleNotice } from '@/services/notifications';
+import { cancelNotice, scheduleNotice } from '@/services/scheduledNotices';
 import { queryClient } from '@/services/queryClient';
 import { endSession, startSession } from '@/services/session';
 import { showError } from '@/services/toast';
@@ -20,10 +20,10 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock('@/services/notifications', () => ({
+jest.mock('@/services/notifications', () => ({ forgetNotifications: jest.fn() }));
+jest.mock('@/services/scheduledNotices', () => ({
   scheduleNotice: jest.fn(async () => {}),
   cancelNotice: jest.fn(),
-  forgetNotifications: jest.fn(),
 }));
 jest.mock('@/services/toast', () => ({ showError: jest.fn() }));
 

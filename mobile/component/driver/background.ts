@@ -5,7 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { ageOf } from '@/services/clock';
 import { isUsable } from '@/services/location';
-import { cancelNotice, scheduleNotice } from '@/services/notifications';
+import { cancelNotice, scheduleNotice } from '@/services/scheduledNotices';
 import { restoreSession } from '@/services/session';
 import type { Notice } from '@/services/toast';
 import { store } from '@/store/store';

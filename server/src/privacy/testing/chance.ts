@@ -1,6 +1,6 @@
 import { UUID } from './watch';
 
-const RANDOM = new RegExp(`${UUID.source}|"(code|reference|proxyNumber)":"[^"a-z]*"`, 'g');
+const RANDOM = new RegExp(`${UUID.source}|"(code|reference|proxyNumber)":"[^"a-z]*"|"menuTag":"[^"]*"`, 'g');
 
 /** What is drawn at random is numbered as it first appears, so two runs differ only if their sameness does. */
 export function withoutChance(lines: string[]) {
