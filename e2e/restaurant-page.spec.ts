@@ -58,6 +58,9 @@ for (const language of languages) {
     await page.getByRole('button', { name: t('food.avoid.showThem'), exact: true }).click();
     await expect(dishes.filter({ hasText: 'Su Böreği' })).toContainText(t('food.avoid.contains', { names: 'Gluten' }));
     await expect(dishes.filter({ hasText: 'Günün Çorbası' })).toContainText(t('food.avoid.undeclared'));
+    await dishes.filter({ hasText: 'Su Böreği' }).getByRole('button').last().click();
+    await button(page, t('food.basket.view')).click();
+    await expect(page.getByTestId('basket-line')).toContainText(t('food.avoid.contains', { names: 'Gluten' }));
     expect(sent.join()).not.toMatch(/gluten/i);
   });
 }

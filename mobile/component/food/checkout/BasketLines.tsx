@@ -8,6 +8,7 @@ import { lineChanged, lineKey, type ShownLine } from '@/store/basket';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { formatMoney } from '@/utils/format';
 import { useCramped } from '@/utils/useCramped';
+import { AllergenWarning } from '../allergens/AllergenWarning';
 import { DishSheet } from '../menu/DishSheet';
 import { useDeliveryOutlook } from '../queries';
 import { etaRange, lineDetails } from '../wording';
@@ -39,6 +40,7 @@ function Line({ line, today }: { line: ShownLine; today: RestaurantPage | undefi
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
           {details ? <Text variant="small">{details}</Text> : null}
+          {item && <AllergenWarning bare dish={item} />}
           <Text variant="smallStrong">
             {qty} × {formatMoney(unitPriceKurus)}
           </Text>
