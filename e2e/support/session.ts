@@ -5,6 +5,7 @@ import type { TestUser } from '../../server/src/testing/user';
 export async function keepSignedIn(page: Page, user: TestUser) {
   const session = JSON.stringify({ token: user.token, user: await user.call('GET /me') });
   await page.addInitScript((value) => {
+    const { sessionStorage } = globalThis as any;
     if (sessionStorage.getItem('test.signed-in')) return;
     sessionStorage.setItem('test.signed-in', 'yes');
     sessionStorage.setItem('session', value);
