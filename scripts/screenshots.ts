@@ -136,7 +136,7 @@ async function delivery(): Promise<void> {
   const params = { id: page.url().slice(page.url().lastIndexOf('/') + 1) };
 
   await partner.call('POST /orders/:id/accept', { params });
-  driving.push(await shoot(courier, 'Decline', 3000));
+  driving.push(await shoot(courier, 'Decline', MAP_MS));
   await tap(courier, 'Accept');
   driving.push(await shoot(courier, 'I have the order', MAP_MS));
 
