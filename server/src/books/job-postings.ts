@@ -65,16 +65,21 @@ function customerParts(job: Job, payments: Payment[], refunds: Refund[]): Part[]
       'captureKurus',
     );
   const [card, cash, credit] = [takenIn('captured'), takenIn('collected'), creditUsed(job, payments)];
-  const [refunded, toCard] = [totalOf(refunds, 'amountKurus'), totalOf(refunds, 'toCardKurus')];
+  // What was overpaid at the door is refunded, so it counts as sold too and leaves the operator's income alone.
+  const sold = Math.max(job.amountKurus, cash + credit);
+  // A refund that was promised before its capture failed gives nothing back, since nothing was taken.
+  const failures = payments.filter(({ failed }) => failed);
+  const lapsed = totalOf(failures, 'refundKurus');
+  const [refunded, toCard] = [totalOf(refunds, 'amountKurus') - lapsed, totalOf(refunds, 'toCardKurus') - lapsed];
   const backOnCard = totalOf(payments, 'refundedKurus');
   const paidBack = refunds.reduce((sum, each) => sum + (each.paidBack ? each.amountKurus - each.toCardKurus : 0), 0);
   return [
-    ['operator', `${job.kind}_sales`, -job.amountKurus],
+    ['operator', `${job.kind}_sales`, -sold],
     ['provider', 'card_payment', card],
     // A terminal pays into the operator's bank, so its driver holds nothing.
     payments[0]?.kind === 'terminal' ? ['till', 'terminal_payment', cash] : ['driver', 'cash', cash],
     ['credit', 'credit_spent', credit],
-    ['operator', payments.some(({ failed }) => failed) ? 'unpaid' : 'pending', job.amountKurus - card - cash - credit],
+    ['operator', failures.length > 0 ? 'unpaid' : 'pending', sold - card - cash - credit],
 
     ['operator', 'refund', refunded],
     ['provider', 'card_refund', -backOnCard],

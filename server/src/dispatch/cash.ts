@@ -18,7 +18,8 @@ async function recordAmountShown(
   if (amountKurus === undefined || job.driverId !== userId || !job.completed) return;
   const dueKurus = cashToCollect(job, await paymentsOfJob(tx, job.id));
   if (dueKurus === 0 || dueKurus === amountKurus) return;
-  const lowered = (await tx.jobKinds[job.kind].acceptLessCash?.(tx, job, dueKurus - amountKurus)) ?? job;
+  const shortKurus = dueKurus - amountKurus;
+  const lowered = shortKurus > 0 ? await tx.jobKinds[job.kind].acceptLessCash(tx, job, shortKurus) : job;
   if (lowered.amountKurus < job.amountKurus || !paid) return;
   await changeJob(tx, job, {
     action: 'cash_differs',

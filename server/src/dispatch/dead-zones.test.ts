@@ -181,21 +181,36 @@ test('the five minutes start at the door or on the tap, and not 280 m away', asy
   expect(await underground.driver.call('POST /orders/:id/unreachable', underground)).toMatchObject({ withAgent: true });
 });
 
-test('cash that was taken for a line the courier never heard was removed comes to an agent', async () => {
+test.each([
+  ['is owed by the courier, and becomes the customer’s credit once', 0, 8550],
+  ['buys no credit when the sum is more than any phone showed', 1, 0],
+])('cash taken for a line that the courier never heard was removed %s', async (_, inventedKurus, creditKurus) => {
   const server = await startServer();
   const [agent, partner] = [await server.agent(), await server.partner()];
   const items = partner.menu.slice(0, 2).map(({ id }) => ({ menuItemId: id, qty: 1 }));
-  const { params, driver } = await orderUpTo(server, 'assigned', { partner, cash: true, checkout: { items } });
-  const amountKurus = (await driver.call('GET /driver/me')).job!.cashToCollectKurus;
+  const { params, customer, driver } = await orderUpTo(server, 'assigned', {
+    partner,
+    cash: true,
+    checkout: { items },
+  });
+  const shownKurus = (await driver.call('GET /driver/me')).job!.cashToCollectKurus;
+  const [dueKurus, amountKurus] = [shownKurus - 8550, shownKurus + inventedKurus];
   await partner.call('POST /orders/:id/remove-line', { params, body: { index: 1 } });
   await driver.call('POST /orders/:id/pickup', { params });
   await driver.call('POST /orders/:id/deliver', { params, body: { fix: spot } });
   await driver.call('POST /jobs/:id/cash-collected', { params, body: { amountKurus } });
+  await driver.call('POST /jobs/:id/cash-collected', { params, body: { amountKurus } });
   expect(await agent.call('GET /desk/jobs/:id', { params })).toMatchObject({
     attention: 'cash_differs',
     cashTakenKurus: amountKurus,
-    amountKurus: amountKurus - 8550,
+    amountKurus: dueKurus,
+    refundedKurus: creditKurus,
+    refundableKurus: dueKurus,
   });
+  expect(await customer.call('GET /me/credit')).toEqual({ creditKurus });
+  expect((await driver.call('GET /driver/statement')).balanceKurus).toBe(1500 - dueKurus - creditKurus);
+  expect((await agent.call('GET /desk/ledger/summary')).days).toMatchObject([{ incomeKurus: 0 }]);
+  await expectBooksToBalance(server.s);
 });
 
 test('food marked as delivered far from the door is asked after, and the courier learns nothing of the answer', async () => {

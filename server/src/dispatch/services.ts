@@ -22,7 +22,7 @@ export interface Dispatchable {
   /** The driver has fallen silent near the pickup, or has been heard again. */
   silenceAtPickupChanged?(tx: JobServices, job: Job, silent: boolean): Promise<Job>;
   /** The driver was shown this much less cash than is due. The kind lowers the job's amount if it can explain that. */
-  acceptLessCash?(tx: JobServices, job: Job, shortKurus: number): Promise<Job>;
+  acceptLessCash(tx: JobServices, job: Job, shortKurus: number): Promise<Job>;
   giveUp(tx: JobServices, job: Job): Promise<Job>;
   /** Nothing, if the job is of another kind or is not this driver's. */
   driverView(s: Platform, jobId: string, driverId: string): Promise<DriverJob | undefined>;

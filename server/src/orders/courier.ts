@@ -11,6 +11,7 @@ import type { JobServices } from '../jobs/services';
 import { timeOfStep, type Taker } from '../jobs/steps';
 import type { Job } from '../jobs/tables';
 import { requireWaitIsOver } from '../jobs/waiting';
+import { cashToCollect, paymentsOfJob } from '../payments/views';
 import { transact } from '../platform/platform';
 import { Problem } from '../platform/problem';
 import { learnFromDelivery, learnFromKitchen } from './learning';
@@ -42,17 +43,28 @@ export function arriveAtDoor(s: JobServices, id: string, taker: Taker): Promise<
 }
 
 export function deliver(s: JobServices, id: string, tap: Tap): Promise<Job> {
-  return stepOrder(s, id, 'deliver', tap, async ({ tx, job, order }) => {
-    if (await alertIfFinishedFarAway(tx, job, tap, 'drop')) return { order: { deliveryCheck: 'asked' } };
-    await learnFromDelivery(tx, job, order, timeOfStep(tx, job, tap));
-    return {};
+  return transact(s, async (tx) => {
+    const delivered = await stepOrder(tx, id, 'deliver', tap, async ({ job, order }) => {
+      if (await alertIfFinishedFarAway(tx, job, tap, 'drop')) return { order: { deliveryCheck: 'asked' } };
+      await learnFromDelivery(tx, job, order, timeOfStep(tx, job, tap));
+      return {};
+    });
+    if (tap.amountKurus !== 0 || !delivered.paysCash) return delivered;
+    // Credit paid for all but the tip, so a courier who never heard of it has left with nothing to collect.
+    const dueKurus = cashToCollect(delivered, await paymentsOfJob(tx, id));
+    return dueKurus > 0 ? dropUnseenTip(tx, delivered, dueKurus) : delivered;
   });
 }
 
-/** A courier with no signal since the pickup never heard of the tip, and asked for the total without it. */
+/**
+ * A courier with no signal since the pickup never heard of the tip, and asked for the total without it. If they missed
+ * a removed line too, only part of the tip is lacking.
+ */
 export function dropUnseenTip(s: JobServices, { id }: Job, shortKurus: number): Promise<Job> {
   return stepOrder(s, id, 'drop_tip', bySystem, ({ job }) =>
-    shortKurus === job.tipKurus ? { job: { amountKurus: job.amountKurus - shortKurus, tipKurus: 0 } } : 'unchanged',
+    shortKurus <= job.tipKurus
+      ? { job: { amountKurus: job.amountKurus - shortKurus, tipKurus: job.tipKurus - shortKurus } }
+      : 'unchanged',
   );
 }
 

@@ -85,3 +85,29 @@ test('a courier with no signal since the pickup asks for the total without it, a
   expect(await alertsOn(server, id)).toEqual([]);
   await expectBooksToBalance(server.s);
 });
+
+test('a courier who missed both the tip and a removed line owes only what they took', async () => {
+  const server = await startServer();
+  const order = await orderUpTo(server, 'assigned', { cash: true, checkout: { tipKurus: 15_000 } });
+  const { params, customer, partner, driver } = order;
+  await partner.call('POST /orders/:id/remove-line', { params, body: { index: 0, keepQty: 1 } });
+  for (const route of ['POST /orders/:id/pickup', 'POST /orders/:id/deliver', 'POST /jobs/:id/cash-collected'] as const)
+    await driver.call(route, { params, body: { fix: spot, amountKurus: 25_500 } });
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ tipKurus: 12_000, totalKurus: 25_500 });
+  expect(await linesOf(driver)).toEqual({ courier_pay: 1500, tips: 12_000, cash: -25_500 });
+  await expectBooksToBalance(server.s);
+});
+
+test('when credit leaves only the tip to pay, a courier who never heard of it is left with no cash to confirm', async () => {
+  const server = await startServer();
+  const { customer, driver, ...first } = await orderUpTo(server, 'delivered', { cash: true });
+  await driver.call('POST /jobs/:id/cash-collected', { params: first.params });
+  await (await server.agent()).call('POST /desk/jobs/:id/remedy', { params: first.params, body: { remedy: 'refund' } });
+  const { params } = await orderUpTo(server, 'assigned', { customer, driver, cash: true, checkout });
+  expect((await driver.call('GET /driver/me')).job).toMatchObject({ cashToCollectKurus: 0 });
+  for (const route of ['POST /orders/:id/pickup', 'POST /orders/:id/deliver'] as const)
+    await driver.call(route, { params, body: { fix: spot, amountKurus: 0 } });
+  expect(await customer.call('GET /orders/:id', { params })).toMatchObject({ tipKurus: 0, paymentStatus: 'paid' });
+  expect((await driver.call('GET /driver/me')).job).toBeNull();
+  await expectBooksToBalance(server.s);
+});

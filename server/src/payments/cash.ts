@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Tariff } from '@moto/contract/tariff';
 import { and, eq, inArray } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { changeJob, type Author } from '../jobs/changes';
+import { bySystem, changeJob, type Author } from '../jobs/changes';
 import { lockJob } from '../jobs/jobs';
 import type { JobServices } from '../jobs/services';
 import { wrongStep } from '../jobs/steps';
@@ -11,6 +12,7 @@ import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';
 import { closeCases, openCase } from '../support/cases';
 import { payableKurus } from './amounts';
+import { refundJob } from './refunds';
 import { payments, type Payment, type Refund } from './tables';
 import { paidAfterAllUntil, paymentsOfJob, refundsOfJob } from './views';
 
@@ -46,6 +48,15 @@ async function hasPaymentIn(s: Platform, customerId: string, states: Payment['st
   return found !== undefined;
 }
 
+/**
+ * A courier who never heard that a line was removed takes the earlier total. No phone can have shown more than the job
+ * was sold for, so a larger sum is left to an agent and buys nobody credit.
+ */
+function overpaidKurus(job: Job, cash: Payment): number {
+  const takenKurus = job.cashTakenKurus ?? 0;
+  return takenKurus > cash.amountKurus ? 0 : Math.max(0, takenKurus - payableKurus(job, [cash]));
+}
+
 /** Records how a completed job was paid, if it was. Saying the same again changes nothing. The caller holds its lock. */
 export async function recordCash(tx: JobServices, job: Job, author: Author, collection: Collection): Promise<Job> {
   const all = await paymentsOfJob(tx, job.id);
@@ -58,8 +69,10 @@ export async function recordCash(tx: JobServices, job: Job, author: Author, coll
       : isPossible(job, collection) && (cash.state === 'due' || paidAfterAllUntil(all, tx.clock.now()) !== null);
   if (!allowed) throw wrongStep(job);
 
+  const excessKurus = overpaidKurus(job, cash);
+  const captureKurus = payableKurus(job, all) + excessKurus;
   const outcome: Partial<Payment> = paid
-    ? { state: 'collected', kind: collection, failed: false, captureKurus: payableKurus(job, all), unpaidAt: null }
+    ? { state: 'collected', kind: collection, failed: false, captureKurus, unpaidAt: null }
     : { state: 'unpaid', failed: true, captureKurus: 0, unpaidAt: tx.clock.now() };
   await tx.db.update(payments).set(outcome).where(eq(payments.reference, cash.reference));
   if (!paid) {
@@ -70,7 +83,10 @@ export async function recordCash(tx: JobServices, job: Job, author: Author, coll
     const owesForAnother = job.customerId !== null && (await hasPaymentIn(tx, job.customerId, ['unpaid']));
     if (!owesForAnother) await setCashBar(tx, job.customerId, false);
   }
-  return changeJob(tx, job, { action: actions[collection], author });
+  const recorded = await changeJob(tx, job, { action: actions[collection], author });
+  if (!paid || excessKurus === 0 || cash.state === 'collected') return recorded;
+  const excess = { id: randomUUID(), amountKurus: excessKurus, lines: [], restaurantLimitKurus: 0 };
+  return refundJob(tx, recorded, bySystem, excess);
 }
 
 /** The driver's word on the cash of their job. */

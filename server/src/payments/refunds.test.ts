@@ -118,6 +118,19 @@ test('a refund that the provider keeps refusing goes to an agent, and is made wh
   await expectBooksToBalance(server.s);
 });
 
+test('a refund on a card that then cannot be charged is no second loss in the books', async () => {
+  const { gateway, faults } = await faultyGateway();
+  const server = await startServer({ gateway });
+  const agent = await server.agent();
+  faults.capture.push(...Array(20).fill('before'));
+  const { params } = await orderUpTo(server, 'delivered');
+  await agent.call('POST /desk/jobs/:id/remedy', { params, body: { remedy: 'refund', amountKurus: 700 } });
+  for (let tries = 0; tries < 10; tries++) await server.advance(10 * MINUTE);
+  expect(await agent.call('GET /desk/jobs/:id', { params })).toMatchObject({ paymentStatus: 'failed' });
+  expect((await agent.call('GET /desk/ledger/summary')).days).toMatchObject([{ incomeKurus: -25_500 }]);
+  await expectBooksToBalance(server.s);
+});
+
 test('a refund that hangs, and then goes through after all, is not made twice', async () => {
   const { server, agent, gateway, calls, remedy, receipt } = await delivered();
   const refund = vi.spyOn(gateway, 'refund').mockRejectedValueOnce(new TimeoutError());

@@ -2,7 +2,7 @@ import { policy } from '@moto/contract/policy';
 import { assignedTo, unassigned } from '../dispatch/assignment';
 import type { Dispatchable } from '../dispatch/services';
 import { bySystem } from '../jobs/changes';
-import { keepEstimate } from './fare-review';
+import { keepFareShown } from './fare-review';
 import { findRide } from './queries';
 import { stepRide } from './steps';
 import { driverView } from './views';
@@ -12,7 +12,7 @@ export const rideDispatch: Dispatchable = {
   offerDetails: () => Promise.resolve({ restaurant: null }),
   assign: (s, job, userId) => stepRide(s, job.id, 'assign', { by: 'driver', userId }, () => assignedTo(s, userId)),
   unassign: (s, job, author) => stepRide(s, job.id, 'unassign', author, () => unassigned),
-  acceptLessCash: keepEstimate,
+  acceptLessCash: keepFareShown,
   giveUp: (s, job) => stepRide(s, job.id, 'give_up', bySystem),
   async driverView(s, id, driverId) {
     const row = await findRide(s, id);

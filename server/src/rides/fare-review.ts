@@ -49,12 +49,17 @@ export async function waiveUndecidedFares(s: JobServices): Promise<void> {
   for (const { id } of undecided) await waiveFare(s, id, bySystem);
 }
 
-/** The fare rose, but the driver never heard of that and asked for the estimate. No other shortfall is accepted. */
-export function keepEstimate(s: JobServices, { id }: Job, shortKurus: number): Promise<Job> {
+/**
+ * The fare rose, but the driver never heard of that. They asked for the estimate, or for the fare as it stood before an
+ * agent approved more. No other shortfall is accepted.
+ */
+export function keepFareShown(s: JobServices, { id }: Job, shortKurus: number): Promise<Job> {
   return stepRide(s, id, 'keep_estimate', bySystem, async (tx, job) => {
     const { ride } = await loadRide(tx, id);
-    if (job.amountKurus - shortKurus !== ride.estimateKurus) return 'unchanged';
+    const shownKurus = job.amountKurus - shortKurus;
+    const earlierFares = [ride.estimateKurus, ride.estimateKurus * policy.rides.reviewAboveTimes];
+    if (!earlierFares.includes(shownKurus)) return 'unchanged';
     await closeReview(tx, job);
-    return { amountKurus: ride.estimateKurus, earningsKurus: driverShareKurus(ride.estimateKurus, ratesOf(ride)) };
+    return { amountKurus: shownKurus, earningsKurus: driverShareKurus(shownKurus, ratesOf(ride)) };
   });
 }

@@ -98,3 +98,14 @@ test('a driver cannot lower a fare by naming a sum that was never shown', async 
   expect((await receipt()).fareKurus).toBe(fareKurus);
   expect(await alertsOn(server, id)).toEqual(['cash_differs']);
 });
+
+test('a driver who never heard that an extra was approved owes only the cash that they were shown', async () => {
+  const longWay = fixesAlong(spot, near(4800, 4200), destination);
+  const { server, params, fareKurus, driver, receipt } = await ridden(longWay, { cash: true });
+  await driver.call('POST /rides/:id/complete', { params });
+  await (await server.agent()).call('POST /desk/jobs/:id/remedy', { params, body: { remedy: 'approve_fare' } });
+  expect((await receipt()).fareKurus).toBeGreaterThan(2 * fareKurus);
+  await driver.call('POST /jobs/:id/cash-collected', { params, body: { amountKurus: 2 * fareKurus } });
+  expect(await receipt()).toMatchObject({ fareKurus: 2 * fareKurus, paymentStatus: 'paid' });
+  await expectBooksToBalance(server.s);
+});

@@ -41,6 +41,8 @@ async function owedByTheRules({ db }: Platform) {
     }
     const credit = Math.min(setAside, job.amountKurus);
     const cash = job.amountKurus - credit;
+    const couldBeShown = job.cashTakenKurus !== null && job.cashTakenKurus <= paid[0]!.amountKurus;
+    const taken = couldBeShown ? Math.max(cash, job.cashTakenKurus!) : cash;
     const food = (order?.subtotalKurus ?? 0) - sum(refunded.map(({ restaurantKurus }) => restaurantKurus));
     const commission =
       order && !paid.some(({ failed }) => failed) ? Math.round((food * order.commissionPercent) / 100) : 0;
@@ -48,7 +50,7 @@ async function owedByTheRules({ db }: Platform) {
     return [
       [restaurant, food - commission],
       [driver, job.earningsKurus + job.tipKurus - lost],
-      [paid[0]!.kind === 'terminal' ? 'terminals' : driver, paid[0]!.state === 'collected' ? -cash : 0],
+      [paid[0]!.kind === 'terminal' ? 'terminals' : driver, paid[0]!.state === 'collected' ? -taken : 0],
       [customer, sum(refunded.map((each) => (each.paidBack ? 0 : each.amountKurus - each.toCardKurus))) - credit],
     ];
   });
