@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { jobs } from '../jobs/tables';
 import { payments } from '../payments/tables';
 import { expectBooksToBalance } from '../testing/books';
-import { offerTo, placeOrder, takeOffer } from '../testing/journeys';
+import { offerTo, orderUpTo, placeOrder, takeOffer } from '../testing/journeys';
 import { near, spot, startServer } from '../testing/server';
 import { refusal } from '../testing/user';
 
@@ -185,6 +185,27 @@ test.each<[string, 'at once' | 'at its time', string, (scene: Scene) => Promise<
   expect(await seen()).toMatchObject({ status: 'cancelled', endReason, payment: { releasedAt: expect.any(String) } });
   expect((await socket.heard('order.status'))[0]).toMatchObject({ action: 'cancel' });
 });
+
+test.each(['an agent', 'an unpaid order'])(
+  'a bar on cash by %s cancels a cash order, and no card order',
+  async (cause) => {
+    const server = await startServer();
+    const { params, customer, partner, driver } = await orderUpTo(server, 'picked_up', { cash: true });
+    const [cash] = (await customer.call('GET /payment-methods')).items;
+    const deliverAt = inCity('14:00');
+    const inCash = await placeOrder(customer, partner, { deliverAt, paymentMethodId: cash!.id });
+    const byCard = await placeOrder(customer, partner, { deliverAt });
+    await driver.call('POST /orders/:id/deliver', { params, body: { fix: spot } });
+    if (cause === 'an unpaid order') await driver.call('POST /jobs/:id/not-paid', { params });
+    else {
+      const body = { change: 'bar_cash', reason: 'Sahte sipariş' } as const;
+      await (await server.agent()).call('POST /desk/jobs/:id/standing', { params, body });
+    }
+    await server.advance(Date.parse(inCash.kitchenAt!) - +server.s.clock.now());
+    expect(await customer.call('GET /orders/:id', { params: inCash })).toMatchObject({ endReason: 'agent' });
+    expect(await customer.call('GET /orders/:id', { params: byCard })).toMatchObject({ status: 'placed' });
+  },
+);
 
 test('a tap that is undone, and a dish that is back by then, cancel nothing', async () => {
   const scene = await orderFor(inCity('19:30', 3));

@@ -3,6 +3,7 @@ import { metresBetween } from '@moto/contract/geometry';
 import type { OrderEndReason } from '@moto/contract/orders';
 import { policy, SECOND } from '@moto/contract/policy';
 import { and, eq, type SQL } from 'drizzle-orm';
+import { userById } from '../accounts/accounts';
 import { sanctionsOf } from '../accounts/sanctions';
 import { bySystem } from '../jobs/changes';
 import { isScheduled, lockJob, placedAt } from '../jobs/jobs';
@@ -71,12 +72,19 @@ function foreseenObstacle(waiting: Waiting): OrderEndReason | undefined {
   return kitchenObstacle({ ...waiting, restaurant, dishes }, placedAt(waiting.job));
 }
 
+/** Whether a checkout would now refuse this customer, paying as they chose to. */
+async function isCustomerBarred(s: Platform, { customerId, paysCash }: Job): Promise<boolean> {
+  const { id, cashBarred } = await userById(s, orNotFound(customerId));
+  const kinds = (await sanctionsOf(s, id)).map(({ kind }) => kind);
+  return kinds.includes('ordering') || (paysCash && (cashBarred || kinds.includes('cash')));
+}
+
 async function obstacleNow(s: Platform, waiting: Waiting): Promise<OrderEndReason | undefined> {
   const { job, restaurant } = waiting;
   const now = s.clock.now();
   const slotIsOver = now >= after(orNotFound(job.deliverAt), policy.later.slotMs);
   if (slotIsOver || (await pauseState(s)).pause) return 'service_stopped';
-  if ((await sanctionsOf(s, orNotFound(job.customerId))).some(({ kind }) => kind === 'ordering')) return 'agent';
+  if (await isCustomerBarred(s, job)) return 'agent';
   const moved = metresBetween(restaurant, job.pickupArea) > 0;
   if (moved && !deliversTo(restaurant, s.cipher.open(job.places).drop)) return 'other';
   return kitchenObstacle(waiting, now);

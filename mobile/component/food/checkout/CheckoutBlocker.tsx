@@ -19,6 +19,7 @@ const mendedByAnotherMethod: ApiError['code'][] = [
   'cash_not_allowed',
   'too_many_cash_orders',
   'no_terminal_nearby',
+  'terminal_not_accepted',
 ];
 const mendedByAnotherTime: ApiError['code'][] = ['slot_passed', 'slot_outside_hours', 'slot_too_far'];
 
