@@ -7,3 +7,8 @@ export function fold(value: string): string {
     .replace(/ı/g, 'i')
     .toLowerCase();
 }
+
+/** For names and plates, whose spaces people type in any way. */
+export function foldWithoutSpaces(value: string): string {
+  return fold(value).replaceAll(' ', '');
+}

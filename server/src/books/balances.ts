@@ -1,5 +1,5 @@
 import type { List } from '@moto/contract/common';
-import { fold } from '@moto/contract/folding';
+import { foldWithoutSpaces } from '@moto/contract/folding';
 import type { LedgerAccountView, StatementFile } from '@moto/contract/ledger';
 import type { ParsedRequestOf, ResponseOf } from '@moto/contract/routes';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
@@ -74,11 +74,10 @@ export async function listAccounts(
 ): Promise<List<LedgerAccountView>> {
   const offset = Number(wanted.cursor ?? 0);
   const end = offset + wanted.limit;
-  const searchable = (text: string): string => fold(text).replaceAll(' ', '');
   // A city has a few thousand accounts, and only our own folding reads Turkish names as people type them.
   const matching = wanted.q
     ? (await largestFirst(s, wanted.kind)).filter(({ name, detail }) =>
-        searchable([name, detail].join('\n')).includes(searchable(wanted.q)),
+        foldWithoutSpaces([name, detail].join('\n')).includes(foldWithoutSpaces(wanted.q)),
       )
     : await largestFirst(s, wanted.kind, end + 1);
   return { items: matching.slice(offset, end), nextCursor: matching.length > end ? String(end) : null };

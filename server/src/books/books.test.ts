@@ -78,6 +78,8 @@ test('statements, the board, Driver home and History count days from 05:00, with
   expect(await found({ from: '2027-03-03' })).toEqual([running.code, codes[2]]);
   expect(await found({ status: 'placed' })).toEqual([running.code]);
   expect(await found({ q: `#${codes[0]!.toLowerCase()}`, ...tuesday })).toContain(codes[0]);
+  const arabicDigits = codes[0]!.replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)));
+  expect(await found({ q: arabicDigits })).toContain(codes[0]);
   expect(await found({ q: 'AAAA' })).toEqual([]);
   await expectBooksToBalance(server.s);
 });

@@ -1,5 +1,6 @@
 import type { DeskCase } from '@moto/contract/desk';
 import { eq, sql } from 'drizzle-orm';
+import { readCode } from '../jobs/codes';
 import { jobs } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
@@ -10,7 +11,6 @@ import { tickets, type TicketRow } from '../support/tables';
 import { closeTicket, messageExists, replyAsAgent } from '../support/tickets';
 import { attachableTrips, attachJob } from './attaching';
 import { admitToCase, caseQueue, casesFor, caseView } from './cases';
-import { readCode } from './codes';
 import { recordChange, recordOpening, type AgentRequest } from './record';
 import { allowCash, changeStanding } from './standing';
 

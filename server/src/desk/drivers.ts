@@ -1,6 +1,6 @@
 import type { List } from '@moto/contract/common';
 import type { DeskApplication, DeskDriver, DriverFilter } from '@moto/contract/desk-drivers';
-import { fold } from '@moto/contract/folding';
+import { foldWithoutSpaces } from '@moto/contract/folding';
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { sanctionsOf } from '../accounts/sanctions';
 import { users } from '../accounts/tables';
@@ -45,9 +45,8 @@ export function driversFor(agentId: string, filter: DriverFilter): SQL | undefin
 
 /** Narrows a list of drivers by name or plate. Names are sealed, so a city's few thousand are searched here. */
 export async function searchDrivers(s: Platform, among: SQL | undefined, typed = ''): Promise<SQL | undefined> {
-  const searchable = (text: string | null): string => fold(text ?? '').replaceAll(' ', '');
   if (!typed) return among;
-  const wanted = searchable(typed);
+  const wanted = foldWithoutSpaces(typed);
   const rows = await s.db
     .select({ id: drivers.userId, plate: drivers.plate, name: users.sealedName })
     .from(drivers)
@@ -56,7 +55,7 @@ export async function searchDrivers(s: Platform, among: SQL | undefined, typed =
   const ids = rows
     .filter(
       ({ plate, name }) =>
-        wanted && [plate, s.cipher.openOrNull(name)].some((text) => searchable(text).includes(wanted)),
+        wanted && [plate, s.cipher.openOrNull(name)].some((text) => foldWithoutSpaces(text ?? '').includes(wanted)),
     )
     .map(({ id }) => id);
   return sql`${drivers.userId} = any(${sql.param(ids)})`;

@@ -1,7 +1,8 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { onAnySide } from '../jobs/jobs';
+import { findJob, onAnySide } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
-import { Problem } from '../platform/problem';
+import type { Platform } from '../platform/platform';
+import { orNotFound, Problem } from '../platform/problem';
 import { tickets } from '../support/tables';
 
 // No agent handles an application, job or case that they are part of: their queues leave it out, and asking is refused.
@@ -12,6 +13,13 @@ export function requireOutsider(agentId: string, ...involved: (string | null | u
 
 export function partiesOf(job: Job | null): (string | null)[] {
   return job ? [job.customerId, job.driverId] : [];
+}
+
+/** A job that this agent may handle. */
+export async function admitToJob(s: Platform, agentId: string, id: string): Promise<Job> {
+  const job = orNotFound(await findJob(s, id));
+  requireOutsider(agentId, ...partiesOf(job));
+  return job;
 }
 
 /** Also true of the empty side of an outer join. */

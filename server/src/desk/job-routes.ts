@@ -13,18 +13,14 @@ import { transact } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { caseView } from './cases';
 import { ticketWith } from './contacts';
-import { partiesOf, requireOutsider } from './impartiality';
+import { admitToJob } from './impartiality';
 import { jobQueue, jobView } from './jobs';
 import { record, recordChange, recordLook, recordOpening, type AgentRequest } from './record';
 import { remedies } from './remedies';
 import { changeStanding } from './standing';
 
 export function registerStuckJobs({ api }: Host, s: DispatchServices): void {
-  async function admit({ caller, params }: AgentRequest): Promise<Job> {
-    const job = orNotFound(await findJob(s, params.id));
-    requireOutsider(caller.id, ...partiesOf(job));
-    return job;
-  }
+  const admit = ({ caller, params }: AgentRequest): Promise<Job> => admitToJob(s, caller.id, params.id);
 
   api.route('GET /desk/jobs', ({ caller, query }) => jobQueue(s, caller.id, query));
   api.route('GET /desk/jobs/:id', async (request) => {

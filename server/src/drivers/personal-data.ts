@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@moto/contract/policy';
 import { and, isNotNull, lte } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import type { PersonalData } from '../platform/personal-data';
-import { deletePictures, readPicture } from '../platform/pictures';
+import { asDataUrl, deletePictures, readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
 import { discardDocuments, purgeCriminalRecordScans } from './application/documents';
 import { applicationView, findFile, type DriverFile } from './application/file';
@@ -38,7 +38,7 @@ export const driversData: PersonalData = {
     const portraits = portraitIdsOf(file).map((pictureId) => ({ id: 'portrait', pictureId }));
     for (const { id, pictureId } of [...portraits, ...file.documents]) {
       const webp = pictureId && (await readPicture(s, pictureId));
-      if (webp) photos.push({ of: id, dataUrl: `data:image/webp;base64,${webp.toString('base64')}` });
+      if (webp) photos.push({ of: id, dataUrl: asDataUrl(webp) });
     }
     return {
       driving: { application: applicationView(s, file), photos, ratingAvg: file.driver.ratingAvg, pastJobs: [] },

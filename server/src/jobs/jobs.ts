@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { Point } from '@moto/contract/common';
 import type { ServerEventData } from '@moto/contract/events';
 import { snappedToGrid } from '@moto/contract/geometry';
@@ -14,18 +13,10 @@ import { cursorId, type Page } from '../platform/paging';
 import type { Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';
 import { contactUserOf, isMember, restaurantIdsOf } from '../restaurants/members';
+import { newCode } from './codes';
 import { jobs, type Job } from './tables';
 
-/** No letter or digit that is easily misread or misheard for another, and no vowel, so a code spells nothing. */
-const CODE_LETTERS = 'BCDFGHJKLMNPRSTVYZ';
-const CODE_DIGITS = '23456789';
-
 const partyKey = { customer: 'customerId', driver: 'driverId', restaurant: 'restaurantId' } as const;
-
-function newCode(): string {
-  const pick = (from: string): string => from.charAt(randomInt(from.length));
-  return [CODE_LETTERS, CODE_DIGITS, CODE_LETTERS, CODE_DIGITS].map(pick).join('');
-}
 
 /** When the work on a job began. For an order for later, that is when the kitchen gets it. */
 export function placedAt(job: Job): Date {

@@ -6,7 +6,7 @@ import { hasBlocked } from '../feedback/blocks';
 import type { JobServices } from '../jobs/services';
 import { jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
-import { cleanPicture, deletePictures, readPicture, storePicture } from '../platform/pictures';
+import { asDataUrl, cleanPicture, deletePictures, readPicture, storePicture } from '../platform/pictures';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { isUndisputed } from '../support/disputes';
@@ -57,7 +57,7 @@ export async function exportDoorPhotos(s: Platform, customerId: string): Promise
       .filter((row) => doorPhotoUntil(row, s.clock.now()))
       .map(async ({ order }) => {
         const webp = await readPicture(s, orNotFound(order.doorPhotoId));
-        return { orderId: order.id, dataUrl: `data:image/webp;base64,${webp.toString('base64')}` };
+        return { orderId: order.id, dataUrl: asDataUrl(webp) };
       }),
   );
 }

@@ -2,6 +2,7 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import { and, count, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { jobRows, type JobRow } from '../dispatch/job-rows';
 import { jobColumns } from '../drivers/on-job';
+import { readCode } from '../jobs/codes';
 import { isScheduled, isUnderWay, placedAt } from '../jobs/jobs';
 import { jobs } from '../jobs/tables';
 import { onlyRow } from '../platform/database/database';
@@ -44,7 +45,7 @@ export function ordersMatching(
   const today = businessDate(now);
   const includesToday = (from ?? today) <= today && today <= (to ?? today);
   return and(
-    q ? sql`starts_with(${jobs.code}, ${q.toUpperCase().replace(/[\s#]/g, '')})` : undefined,
+    q ? sql`starts_with(${jobs.code}, ${readCode(q)})` : undefined,
     status && eq(jobs.status, status),
     endedThen && includesToday ? sql`(${endedThen} or ${isNull(jobs.endedAt)})` : endedThen,
   );

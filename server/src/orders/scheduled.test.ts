@@ -191,9 +191,8 @@ test.each(['an agent', 'an unpaid order'])(
   async (cause) => {
     const server = await startServer();
     const { params, customer, partner, driver } = await orderUpTo(server, 'picked_up', { cash: true });
-    const [cash] = (await customer.call('GET /payment-methods')).items;
     const deliverAt = inCity('14:00');
-    const inCash = await placeOrder(customer, partner, { deliverAt, paymentMethodId: cash!.id });
+    const inCash = await placeOrder(customer, partner, { deliverAt, paymentMethodId: customer.cashId });
     const byCard = await placeOrder(customer, partner, { deliverAt });
     await driver.call('POST /orders/:id/deliver', { params, body: { fix: spot } });
     if (cause === 'an unpaid order') await driver.call('POST /jobs/:id/not-paid', { params });

@@ -101,7 +101,6 @@ test('a courier who missed both the tip and a removed line owes only what they t
 test('when credit leaves only the tip to pay, a courier who never heard of it is left with no cash to confirm', async () => {
   const server = await startServer();
   const { customer, driver, ...first } = await orderUpTo(server, 'delivered', { cash: true });
-  await driver.call('POST /jobs/:id/cash-collected', { params: first.params });
   await (await server.agent()).call('POST /desk/jobs/:id/remedy', { params: first.params, body: { remedy: 'refund' } });
   const { params } = await orderUpTo(server, 'assigned', { customer, driver, cash: true, checkout });
   expect((await driver.call('GET /driver/me')).job).toMatchObject({ cashToCollectKurus: 0 });

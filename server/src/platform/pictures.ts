@@ -53,3 +53,7 @@ export async function readPicture(s: Platform, id: string): Promise<Buffer> {
 export async function deletePictures(s: Platform, ids: string[]): Promise<void> {
   await s.db.delete(pictures).where(inArray(pictures.id, ids));
 }
+
+export function asDataUrl(webp: Buffer): string {
+  return `data:image/webp;base64,${webp.toString('base64')}`;
+}

@@ -1,12 +1,10 @@
 import { DAY } from '@moto/contract/policy';
 import type { SignInServices } from '../accounts/services';
-import { partiesOf, requireOutsider } from '../desk/impartiality';
+import { admitToJob } from '../desk/impartiality';
 import type { AgentRequest } from '../desk/record';
-import { findJob } from '../jobs/jobs';
 import type { Job } from '../jobs/tables';
 import type { Host } from '../platform/host';
 import { wholeList } from '../platform/paging';
-import { orNotFound } from '../platform/problem';
 import { departureOf, suspendDeparted } from './departed-drivers';
 import { deletionEffects, ERASE_IDLE, eraseAccount, eraseIfIdle, scheduleIdleErasures } from './erase';
 import { exportData } from './export';
@@ -29,11 +27,7 @@ export function registerPrivacy(host: Host, s: PrivacyServices & SignInServices)
     return {};
   });
 
-  async function admit({ caller, params }: AgentRequest): Promise<Job> {
-    const job = orNotFound(await findJob(s, params.id));
-    requireOutsider(caller.id, ...partiesOf(job));
-    return job;
-  }
+  const admit = ({ caller, params }: AgentRequest): Promise<Job> => admitToJob(s, caller.id, params.id);
   api.route('GET /desk/jobs/:id/seal', async (request) => departureOf(s, await admit(request)));
   api.route('POST /desk/jobs/:id/suspend-departed', async (request) => {
     const job = await admit(request);

@@ -8,7 +8,7 @@ import { alerts, jobs } from '../jobs/tables';
 import { after } from '../platform/clock';
 import { onlyRow } from '../platform/database/database';
 import { KEPT_AFTER_LEAVING_MS } from '../platform/personal-data';
-import { readPicture } from '../platform/pictures';
+import { asDataUrl, readPicture } from '../platform/pictures';
 import type { Platform } from '../platform/platform';
 import { driverSeals, sealedJobs } from './tables';
 
@@ -59,8 +59,7 @@ export async function openSeals(s: Platform, agentId: string, jobId: string, rea
     .where(eq(sealedJobs.jobId, jobId));
   return rows.map(({ seal: { identity, identityDocument, leftAt } }) => ({
     ...s.cipher.open(identity),
-    identityDocumentUrl:
-      identityDocument && `data:image/webp;base64,${s.cipher.openBytes(identityDocument).toString('base64')}`,
+    identityDocumentUrl: identityDocument && asDataUrl(s.cipher.openBytes(identityDocument)),
     keptUntil: after(leftAt, KEPT_AFTER_LEAVING_MS).toISOString(),
   }));
 }

@@ -4,13 +4,13 @@ import type { ParsedRequestOf } from '@moto/contract/routes';
 import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { searches } from '../../dispatch/tables';
 import { openAlertsOf } from '../../jobs/alerts';
+import { readCode } from '../../jobs/codes';
 import { isScheduled, isUnderWay } from '../../jobs/jobs';
 import { jobs } from '../../jobs/tables';
 import { olderThanCursor } from '../../platform/older-than';
 import { cursorId, pageOf, type Page } from '../../platform/paging';
 import type { Platform } from '../../platform/platform';
 import { restaurants } from '../../restaurants/tables';
-import { readCode } from '../codes';
 import { jobOfOthers } from '../impartiality';
 import { summaryOf } from '../jobs';
 

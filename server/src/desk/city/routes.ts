@@ -1,11 +1,9 @@
 import type { OfferServices } from '../../dispatch/offering';
-import { findJob } from '../../jobs/jobs';
 import type { Host } from '../../platform/host';
 import { wholeList } from '../../platform/paging';
 import { transact } from '../../platform/platform';
-import { orNotFound } from '../../platform/problem';
 import { pauseService, pauseState, resumeService } from '../../tariff/pause';
-import { partiesOf, requireOutsider } from '../impartiality';
+import { admitToJob } from '../impartiality';
 import { record } from '../record';
 import { couriersNow } from './couriers';
 import { cityJobs, countJobs } from './jobs';
@@ -24,8 +22,7 @@ export function registerCity({ api }: Host, s: OfferServices): void {
   api.route('GET /desk/city/jobs', ({ caller, query }) => cityJobs(s, caller.id, query));
 
   api.route('GET /desk/jobs/:id/couriers', async ({ caller, params }) => {
-    const job = orNotFound(await findJob(s, params.id));
-    requireOutsider(caller.id, ...partiesOf(job));
+    const job = await admitToJob(s, caller.id, params.id);
     return wholeList(await candidatesFor(s, job));
   });
   api.route('POST /desk/jobs/:id/offer', async ({ caller, params, body }) => {
