@@ -20,13 +20,13 @@ import {
 } from '@/component/common';
 import type { DrawerEntry } from '@/component/feature';
 import { chooseLanguage, currentLanguage, languageNames } from '@/i18n/language';
-import { goHome, goTo, goToDesk, isShowing, type ScreenName } from '@/services/navigation';
+import { goHome, goTo, goToWorkspace, isShowing, type ScreenName } from '@/services/navigation';
 import { useDemo } from '@/services/service';
 import { signOut } from '@/services/signOut';
 import { useMe } from '@/store/store';
 import { useDebounced } from '@/utils/useDebounced';
 import { useLargeText } from '@/utils/useLargeText';
-import { desks, everyonesFeatures } from './features';
+import { workspaces, everyonesFeatures } from './features';
 
 const CLOSING_MS = 400;
 const languages = (['tr', 'en'] as const).map((key) => ({ key, label: languageNames[key] }));
@@ -82,7 +82,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
   const { firstName, role } = useMe();
   const largeText = useLargeText();
   const demo = useDemo();
-  const desk = desks[role]?.feature;
+  const workspace = workspaces[role]?.feature;
 
   const closing = (go: () => void) => (): void => {
     close();
@@ -110,11 +110,11 @@ function Menu({ close }: { close: () => void }): ReactNode {
         />
       </View>
       <Divider className="mb-2" />
-      {rows(desk?.drawer ?? [], goToDesk)}
-      {desk && <Divider className="my-2" />}
+      {rows(workspace?.drawer ?? [], goToWorkspace)}
+      {workspace && <Divider className="my-2" />}
       <Row
-        icon={desk ? 'fast-food-outline' : 'home'}
-        label={t(desk ? 'home.order' : 'home.title')}
+        icon={workspace ? 'fast-food-outline' : 'home'}
+        label={t(workspace ? 'home.order' : 'home.title')}
         active={isShowing('FoodTab') || isShowing('RideTab')}
         onPress={closing(goHome)}
       />
@@ -125,7 +125,7 @@ function Menu({ close }: { close: () => void }): ReactNode {
       {demo && (
         <Row icon="locate-outline" label={t('addresses.setPosition')} onPress={closing(() => goTo('DemoPosition'))} />
       )}
-      <View className="grow py-3">{!desk && <DriveWithUs onPress={closing(() => goTo('Application'))} />}</View>
+      <View className="grow py-3">{!workspace && <DriveWithUs onPress={closing(() => goTo('Application'))} />}</View>
       <View className="flex-row items-center gap-3.5 px-1.5">
         {!largeText && <IconDisc icon="language" />}
         <Segmented tabs={languages} value={currentLanguage()} onChange={chooseLanguage} className="flex-1" />

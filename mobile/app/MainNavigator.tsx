@@ -10,7 +10,7 @@ import { useServiceName } from '@/services/service';
 import { useAppSelector } from '@/store/store';
 import { CustomerNavigator } from './CustomerNavigator';
 import { DrawerContent } from './DrawerContent';
-import { desks, everyonesScreens, featuresOf } from './features';
+import { workspaces, everyonesScreens, featuresOf } from './features';
 import { linkingFor } from './linking';
 import { LiveUpdates } from './LiveUpdates';
 import { preloadScreens } from './preload';
@@ -21,11 +21,11 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 
 function MainStack(): ReactNode {
   const role = useAppSelector((state) => state.session.user?.role);
-  const desk = role && desks[role];
+  const workspace = role && workspaces[role];
   return (
     <ScreenStack
       screens={{
-        ...(desk && { Desk: { component: desk.Navigator } }),
+        ...(workspace && { Workspace: { component: workspace.Navigator } }),
         Home: { component: CustomerNavigator },
         ...everyonesScreens,
       }}

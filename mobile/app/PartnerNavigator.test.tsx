@@ -1,6 +1,6 @@
 import type { RestaurantOrder } from '@moto/contract/orders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { boardOf, placed, restaurant } from '@/testing/kitchen';
 import { server } from '@/testing/network';
 import { speaker } from '@/testing/phone';
@@ -60,7 +60,7 @@ test.each([
   await tap('Keep editing');
   expect(screen.getByLabelText(field)).toHaveDisplayValue('Ezogelin');
 
-  act(() => goToDesk('PartnerHome'));
+  act(() => goToWorkspace('PartnerHome'));
   await tap('Discard');
   await screen.findByRole('button', { name: 'Accept' });
 });

@@ -66,16 +66,16 @@ export const everyonesFeatures: Feature[] = [
   application,
 ];
 
-/** A working role's screens live in its own navigator, which is the main stack's `Desk`. */
-export const desks: Partial<Record<Role, { feature: Feature; Navigator: ComponentType }>> = {
+/** A working role's screens live in its own navigator, which is the main stack's `Workspace`. */
+export const workspaces: Partial<Record<Role, { feature: Feature; Navigator: ComponentType }>> = {
   driver: { feature: driver, Navigator: lazyPart(() => import('./DriverNavigator')) },
   partner: { feature: partner, Navigator: lazyPart(() => import('./PartnerNavigator')) },
   agent: { feature: agent, Navigator: lazyPart(() => import('./AgentNavigator')) },
 };
 
 export function featuresOf(role: Role): Feature[] {
-  const desk = desks[role];
-  return desk ? [...everyonesFeatures, desk.feature] : everyonesFeatures;
+  const workspace = workspaces[role];
+  return workspace ? [...everyonesFeatures, workspace.feature] : everyonesFeatures;
 }
 
 export const everyonesScreens = Object.fromEntries(everyonesFeatures.flatMap(({ screens }) => Object.entries(screens)));

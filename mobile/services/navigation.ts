@@ -30,19 +30,19 @@ export function goHome(tab?: 'FoodTab' | 'RideTab'): void {
 }
 
 /** The key of the working role's navigator, while it is mounted and in front. */
-function deskInFront(): string | undefined {
+function workspaceInFront(): string | undefined {
   const front = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state?.routes.at(-1) : undefined;
-  return front?.name === 'Desk' ? front.state?.key : undefined;
+  return front?.name === 'Workspace' ? front.state?.key : undefined;
 }
 
 /** Back to the working role's navigator from anywhere, and optionally to one of its screens. */
-export function goToDesk(...[screen, params]: Destination | []): void {
-  navigate('Desk', undefined, true);
+export function goToWorkspace(...[screen, params]: Destination | []): void {
+  navigate('Workspace', undefined, true);
   if (!screen) return;
   // React Navigation asks a form's discard question only in the navigator that an action is addressed to.
-  const target = deskInFront();
+  const target = workspaceInFront();
   if (target) navigationRef.dispatch({ ...CommonActions.navigate(screen, params, { pop: true }), target });
-  else navigate('Desk', { screen, params, initial: false, pop: true }, true);
+  else navigate('Workspace', { screen, params, initial: false, pop: true }, true);
 }
 
 export function goBack(): void {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { OnDutySwitch } from '@/component/calls/OnDutySwitch';
 import { Art, Banner, Card, CountBadge, ErrorLine, PINNED_TEXT_SCALE, Text } from '@/component/common';
 import { useGreeting } from '@/component/home/useGreeting';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { useMe } from '@/store/store';
 import { useNarrow } from '@/utils/useNarrow';
 import { PauseNotice } from './city/PauseControls';
@@ -22,7 +22,7 @@ function Queues(): ReactNode {
       {queues.map(({ screen, art, count }) => {
         const waiting = counts.data?.[count] ?? 0;
         return (
-          <Card key={screen} tone={waiting > 0 ? 'live' : 'quiet'} onPress={() => goToDesk(screen)}>
+          <Card key={screen} tone={waiting > 0 ? 'live' : 'quiet'} onPress={() => goToWorkspace(screen)}>
             <View className="flex-row items-center gap-3">
               {!narrow && <Art name={art} size={48} />}
               <View className="flex-1">
@@ -54,7 +54,7 @@ export default function AgentHomeScreen(): ReactNode {
       {manager && <LegalNotice />}
       <View className="flex-row flex-wrap gap-3">
         {toolsFor(manager).map(({ screen, art }) => (
-          <Card key={screen} onPress={() => goToDesk(screen)} className="grow basis-2/5 items-center gap-1.5">
+          <Card key={screen} onPress={() => goToWorkspace(screen)} className="grow basis-2/5 items-center gap-1.5">
             <Art name={art} size={56} />
             <Text variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="text-center">
               {t(`agent.section.${screen}`)}

@@ -13,7 +13,7 @@ import {
   Touchable,
   type IconName,
 } from '@/component/common';
-import { goToDesk, openDrawer } from '@/services/navigation';
+import { goToWorkspace, openDrawer } from '@/services/navigation';
 import { useServiceName } from '@/services/service';
 import { useMe } from '@/store/store';
 import { useDeskCounts } from './queries';
@@ -33,7 +33,7 @@ function SideRow({ screen, icon, count }: RowProps): ReactNode {
     <Touchable
       role="link"
       aria-current={active ? 'page' : undefined}
-      onPress={() => goToDesk(screen)}
+      onPress={() => goToWorkspace(screen)}
       className={`min-h-12 flex-row items-center gap-3 rounded-full pl-4 pr-3 active:opacity-60 ${active ? 'bg-brand' : 'bg-transparent'}`}
     >
       <Icon name={icon} color={color} />

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { screen, type Feature } from '@/component/feature';
-import { goToDesk, isWatching } from '@/services/navigation';
+import { goToWorkspace, isWatching } from '@/services/navigation';
 import { agentUpdates } from './queries';
 
 /** With an id, a queue shows that item: beside the list on a desktop, in its place on a phone. */
@@ -57,7 +57,7 @@ export const agent: Feature<AgentScreens> = {
         : {
             title: t('agent.jobs.alert', { code }),
             body: t(`agent.attention.${attention}`),
-            open: () => goToDesk('StuckJobs', { id }),
+            open: () => goToWorkspace('StuckJobs', { id }),
           },
   },
 };

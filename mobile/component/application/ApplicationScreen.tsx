@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, QueryView, Screen, Skeleton } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { useMe } from '@/store/store';
 import { Checklist } from './Checklist';
 import { missingLine } from './documents';
@@ -29,7 +29,7 @@ export default function ApplicationScreen(): ReactNode {
     </>
   );
   const approved = role === 'driver';
-  const driving = approved && <Button label={t('application.startDriving')} onPress={goToDesk} />;
+  const driving = approved && <Button label={t('application.startDriving')} onPress={goToWorkspace} />;
 
   return (
     <Screen title={t(approved ? 'application.myDocuments' : 'application.title')} footer={submitting || driving}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sideKey } from '@/component/chat/wording';
 import { Button, PINNED_TEXT_SCALE, Text } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { useCentreCaller } from './queries';
 
 /** Who is on an agent's line. It stays above every screen until the call ends. */
@@ -28,7 +28,7 @@ export default function CallerBar(): ReactNode {
           <Button
             small
             label={t(`calls.caller.open.${job.kind}`)}
-            onPress={() => goToDesk('StuckJobs', { id: job.id })}
+            onPress={() => goToWorkspace('StuckJobs', { id: job.id })}
           />
         )}
       </View>

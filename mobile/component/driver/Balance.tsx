@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStatement } from '@/component/books/queries';
 import { balanceWords } from '@/component/books/wording';
 import { Banner, ListRow } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { useTariff } from '@/services/service';
 import { formatMoney } from '@/utils/format';
 
@@ -17,7 +17,7 @@ export function BalanceRow(): ReactNode {
       subtitle={
         balanceKurus ? `${balanceWords(balanceKurus, 'holder')}: ${formatMoney(Math.abs(balanceKurus))}` : undefined
       }
-      onPress={() => goToDesk('DriverStatement')}
+      onPress={() => goToWorkspace('DriverStatement')}
     />
   );
 }

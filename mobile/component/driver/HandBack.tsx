@@ -3,7 +3,7 @@ import { policy } from '@moto/contract/policy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { takeStep } from './outbox';
 import { stepRoutes } from './queries';
 
@@ -19,7 +19,7 @@ export function HandBack({ job }: { job: DriverJob }): ReactNode {
       danger: true,
     });
     if (!sure) return;
-    goToDesk('DriverHome');
+    goToWorkspace('DriverHome');
     await takeStep({ route: stepRoutes.handBack, jobId: job.id });
   };
   return (

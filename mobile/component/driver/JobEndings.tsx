@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/component/calls/ContactRow';
 import { CallSupportButton } from '@/component/calls/CallSupportButton';
 import { Button, EmptyState, Screen, StatusChip, SuccessView } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { formatMoney } from '@/utils/format';
 import { TodaysEarnings } from './AmountCard';
 import { PaidAfterAll } from './PaidAfterAll';
@@ -12,7 +12,7 @@ import { jobsOf, useDriverHome } from './queries';
 import { openActiveJob, useStopsLeft } from './run';
 import { WaitingSteps } from './Warnings';
 
-const goToDriverHome = (): void => goToDesk('DriverHome');
+const goToDriverHome = (): void => goToWorkspace('DriverHome');
 
 function Ending({ job, children }: { job?: DriverJob; children: ReactNode }): ReactNode {
   const { t } = useTranslation();

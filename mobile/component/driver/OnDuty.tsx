@@ -29,7 +29,7 @@ function useOpenJob(loaded: boolean): void {
   useEffect(() => {
     if (!loaded) return;
     const front = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
-    const linked = !previous.current && !['Desk', 'DriverHome'].includes(front ?? 'Desk');
+    const linked = !previous.current && !['Workspace', 'DriverHome'].includes(front ?? 'Workspace');
     const lastId = previous.current?.id;
     previous.current = { id };
     if (!kind || !id || linked) return;

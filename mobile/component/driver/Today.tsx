@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, StatTile } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { formatNumber } from '@/utils/format';
 import { useObservable } from '@/utils/observable';
 import { TodaysEarnings } from './AmountCard';
@@ -18,7 +18,7 @@ export function OpenJob({ job }: { job: DriverJob }): ReactNode {
   const stage = currentStage(job, useObservable(outbox));
   if (!stage) return null;
   return (
-    <Card tone="live" onPress={() => goToDesk('ActiveJob', { kind: job.kind, id: job.id })}>
+    <Card tone="live" onPress={() => goToWorkspace('ActiveJob', { kind: job.kind, id: job.id })}>
       <ListRow
         icon="scooter"
         iconTone="brand"
@@ -47,7 +47,7 @@ export function Today({ home: { today, ratingAvg, barredBy } }: { home: DriverHo
       </View>
       <Card bare className="gap-1.5 px-3.5 py-1.5">
         <BalanceRow />
-        <ListRow icon="receipt-outline" title={t('driver.past.title')} onPress={() => goToDesk('PastJobs')} />
+        <ListRow icon="receipt-outline" title={t('driver.past.title')} onPress={() => goToWorkspace('PastJobs')} />
       </Card>
     </>
   );

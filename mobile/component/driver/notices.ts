@@ -2,7 +2,7 @@ import type { ServerEventData } from '@moto/contract/events';
 import type { JobKind } from '@moto/contract/jobs';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
-import { goToDesk, isWatching } from '@/services/navigation';
+import { goToWorkspace, isWatching } from '@/services/navigation';
 import type { NoticeRules } from '@/services/push';
 import type { Notice } from '@/services/toast';
 import { formatMoney } from '@/utils/format';
@@ -27,7 +27,7 @@ function jobNotice(kind: JobKind, change: ServerEventData<'order.status' | 'ride
   if (action === 'unassign' && handedBack.delete(id)) return null;
   // The screen itself then says so.
   if (isWatching('ActiveJob', id) && (action === 'cancel' || action === 'unassign')) return null;
-  return { title: t(`driver.notice.${action}`, { code }), open: () => goToDesk('ActiveJob', { kind, id }) };
+  return { title: t(`driver.notice.${action}`, { code }), open: () => goToWorkspace('ActiveJob', { kind, id }) };
 }
 
 export const driverNotices: NoticeRules = {
@@ -41,7 +41,7 @@ export const driverNotices: NoticeRules = {
       ? {
           title: t('driver.missedOffers.title'),
           body: t('driver.missedOffers.body'),
-          open: () => goToDesk('DriverHome'),
+          open: () => goToWorkspace('DriverHome'),
         }
       : null,
   'order.status': (change) => jobNotice('order', change),

@@ -2,7 +2,7 @@ import type { DriverJob, RunStop } from '@moto/contract/driving';
 import { metresBetween } from '@moto/contract/geometry';
 import { policy } from '@moto/contract/policy';
 import { currentFix } from '@/services/location';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
 import { outbox } from './outbox';
 import { useDriverHome } from './queries';
@@ -12,7 +12,7 @@ import { currentStage, distanceBeyond, isBeforeStart, type JobAtStage } from './
 export type StopLeft = JobAtStage & Pick<RunStop, 'kind'>;
 
 export const openActiveJob = ({ kind, id }: Pick<DriverJob, 'kind' | 'id'>): void =>
-  goToDesk('ActiveJob', { kind, id });
+  goToWorkspace('ActiveJob', { kind, id });
 
 /** The driver's stops in order, less those that they have tapped their way past, with or without a signal. */
 export function useStopsLeft(): StopLeft[] {

@@ -45,9 +45,9 @@ export function useLateBooking(
   onBooked: BookingOptions<unknown>['onBooked'],
 ): void {
   const jobId = useOutcome(kind, attempt)?.jobId;
-  const found = useEffectEvent(onBooked);
+  const reportBooked = useEffectEvent(onBooked);
   useEffect(() => {
-    if (jobId) found(jobId, true);
+    if (jobId) reportBooked(jobId, true);
   }, [jobId]);
 }
 

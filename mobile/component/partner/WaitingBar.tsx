@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, PINNED_TEXT_SCALE, Text, Touchable } from '@/component/common';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { useWaitingCount } from './queries';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Says why the bell rings wherever the new orders are out of sight, and leads to them. */
-export function WaitingBar({ onPress = () => goToDesk('PartnerHome'), className = '' }: Props): ReactNode {
+export function WaitingBar({ onPress = () => goToWorkspace('PartnerHome'), className = '' }: Props): ReactNode {
   const { t } = useTranslation();
   const count = useWaitingCount();
   if (count === 0) return null;

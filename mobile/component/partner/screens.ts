@@ -2,7 +2,7 @@ import type { ServerEventData } from '@moto/contract/events';
 import { t } from 'i18next';
 import { lazyPart, screen, type Feature } from '@/component/feature';
 import { chooseBranch } from '@/services/branchChoice';
-import { goToDesk, isShowing, isWatching } from '@/services/navigation';
+import { goToWorkspace, isShowing, isWatching } from '@/services/navigation';
 import type { Notice } from '@/services/toast';
 import { getBranch, partnerUpdates, useWaitingCount } from './queries';
 
@@ -25,12 +25,12 @@ function orderNotice({ audience, action, status, code, restaurantId }: ServerEve
   const title = t(status === 'scheduled' ? 'partner.board.coming.notice' : 'partner.board.newOrder', { code });
   const branch = getBranch(restaurantId);
   if (!branch || branch === getBranch())
-    return isWatching('PartnerHome') ? null : { title, open: () => goToDesk('PartnerHome') };
+    return isWatching('PartnerHome') ? null : { title, open: () => goToWorkspace('PartnerHome') };
   // A form that is open would be saved to the other branch, so only the board switches on a tap.
   return {
     title,
     body: branch.name,
-    open: () => (isShowing('PartnerHome') ? chooseBranch(branch.id) : goToDesk('PartnerHome')),
+    open: () => (isShowing('PartnerHome') ? chooseBranch(branch.id) : goToWorkspace('PartnerHome')),
   };
 }
 

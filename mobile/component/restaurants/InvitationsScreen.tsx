@@ -55,7 +55,7 @@ export default function InvitationsScreen({ navigation }: ScreenProps<'Invitatio
   const { role } = useMe();
   // The board exists only once the account's new role has arrived. It then becomes the first screen.
   useEffect(() => {
-    if (joined && role === 'partner') navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Desk' }] }));
+    if (joined && role === 'partner') navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Workspace' }] }));
   }, [joined, role, navigation]);
   return (
     <Screen title={t('members.invitations.title')}>

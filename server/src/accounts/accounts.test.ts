@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { createLog } from '../platform/log';
 import { startServer, type TestServer } from '../testing/server';
 import { refusal } from '../testing/user';
-import { handBackAccount } from './accounts';
+import { restoreAccount } from './accounts';
 import { createSmsSender } from './sms';
 
 const phone = '+905320000001';
@@ -149,7 +149,7 @@ test('after nine idle months a number starts an empty account, and the old one c
   const newcomer = await server.signIn(phone);
   expect(await newcomer.call('GET /me')).toMatchObject({ firstName: null });
 
-  await handBackAccount(server.s, phone);
+  await restoreAccount(server.s, phone);
   expect((await refusal(newcomer.call('GET /me'))).status).toBe(401);
   expect(await (await server.signIn(phone)).call('GET /me')).toMatchObject({ id: former.id, firstName: 'Defne' });
 });

@@ -25,7 +25,7 @@ export async function lockUser(tx: Platform, id: string): Promise<User> {
   return orNotFound(user, 'not_signed_in');
 }
 
-/** The account gives up its number, and an agent can hand it back. */
+/** The account gives up its number, and an agent can restore it. */
 export async function retire(tx: Platform, userId: string): Promise<void> {
   await refuseIfLastManager(tx, userId);
   await tx.db.update(users).set({ hasSignedIn: false }).where(eq(users.id, userId));
@@ -58,7 +58,7 @@ export async function accountFor(s: AccountServices, number: string): Promise<Us
 }
 
 /** Gives a number back to the account it had before it sat idle. Returns that account's id. */
-export async function handBackAccount(s: Platform, number: string): Promise<string> {
+export async function restoreAccount(s: Platform, number: string): Promise<string> {
   return transact(s, async (tx) => {
     await lockNumber(tx, number);
     const formerId = orNotFound(await ownerOfNumber(tx, number, 'retired'));

@@ -1,7 +1,7 @@
 import { policy } from '@moto/contract/policy';
 import { and, eq, gt } from 'drizzle-orm';
 import { after } from '../platform/clock';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import { publish } from '../platform/events';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../platform/problem';

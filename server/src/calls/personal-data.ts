@@ -3,12 +3,12 @@ import { eq, inArray, lt, or } from 'drizzle-orm';
 import { after } from '../platform/clock';
 import type { AccountRef, PersonalData } from '../platform/personal-data';
 import type { Platform } from '../platform/platform';
-import { releaseAllRested } from './pool';
+import { deleteAllLapsedLeases } from './pool';
 import { callRules } from './rules';
 import { endSessions } from './sessions';
 import {
   agentShifts,
-  callHolds,
+  callLeases,
   callPins,
   callRecords,
   callSessions,
@@ -17,9 +17,9 @@ import {
   wrongPins,
 } from './tables';
 
-/** Their sessions end at once, and the numbers still rest, so that a redial reaches nobody new. */
+/** Their sessions end at once, and the numbers still have their cooldown, so that a redial reaches nobody new. */
 export async function endCallSessionsOf(tx: Platform, userId: string): Promise<void> {
-  const theirs = tx.db.select({ id: callHolds.sessionId }).from(callHolds).where(eq(callHolds.userId, userId));
+  const theirs = tx.db.select({ id: callLeases.sessionId }).from(callLeases).where(eq(callLeases.userId, userId));
   await endSessions(tx, inArray(callSessions.id, theirs));
 }
 
@@ -30,7 +30,7 @@ async function forgetCallsOf(tx: Platform, { userId }: AccountRef): Promise<void
 
 async function purgeCalls(s: Platform): Promise<void> {
   const ago = (ms: number): Date => after(s.clock.now(), -ms);
-  await releaseAllRested(s);
+  await deleteAllLapsedLeases(s);
   await s.db.delete(callRecords).where(lt(callRecords.startedAt, ago(callRules.recordsKeptMs)));
   await s.db.delete(callSessions).where(lt(callSessions.endsAt, ago(callRules.recordsKeptMs)));
   await s.db.delete(callPins).where(lt(callPins.expiresAt, ago(0)));
@@ -40,13 +40,13 @@ async function purgeCalls(s: Platform): Promise<void> {
 }
 
 const routing = { never: 'It only routes calls, and no screen shows it.' };
-const resting = { never: 'Its session ends, and the number rests so that a redial reaches nobody new.' };
+const coolingDown = { never: 'Its session ends, and the number has its cooldown so that a redial reaches nobody new.' };
 
 export const callsData: PersonalData = {
   tables: [
-    { table: callSessions, exported: routing, erased: resting, aged: 'expire' },
-    { table: callHolds, exported: routing, erased: resting, aged: 'expire' },
-    { table: callPins, exported: routing, erased: resting, aged: 'expire' },
+    { table: callSessions, exported: routing, erased: coolingDown, aged: 'expire' },
+    { table: callLeases, exported: routing, erased: coolingDown, aged: 'expire' },
+    { table: callPins, exported: routing, erased: coolingDown, aged: 'expire' },
     { table: callTallies, exported: routing, erased: { never: 'Its counts last an hour.' }, aged: 'expire' },
     { table: callRecords, exported: { never: 'No screen shows past calls.' }, erased: 'erase', aged: 'expire' },
     { table: agentShifts, exported: routing, erased: 'cascade', aged: 'kept' },

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { after } from '../platform/clock';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { callRules } from './rules';
 import { isLive } from './sessions';
-import { callHolds, callPins, callSessions, wrongPins, type Seat } from './tables';
+import { callLeases, callPins, callSessions, wrongPins, type Seat } from './tables';
 
 const hashOf = (s: Platform, proxyNumber: string, pin: string): string => s.cipher.hash('pin', `${proxyNumber} ${pin}`);
 
@@ -32,10 +32,10 @@ export function issuePin(s: Platform, userId: string, sessionId: string, key: st
   return transact(s, async (tx) => {
     const now = tx.clock.now();
     const [row] = await tx.db
-      .select({ side: callHolds.side, proxyNumber: callHolds.proxyNumber, live: isLive(now) })
-      .from(callHolds)
-      .innerJoin(callSessions, eq(callSessions.id, callHolds.sessionId))
-      .where(and(eq(callHolds.sessionId, sessionId), eq(callHolds.userId, userId)));
+      .select({ side: callLeases.side, proxyNumber: callLeases.proxyNumber, live: isLive(now) })
+      .from(callLeases)
+      .innerJoin(callSessions, eq(callSessions.id, callLeases.sessionId))
+      .where(and(eq(callLeases.sessionId, sessionId), eq(callLeases.userId, userId)));
     const { side, proxyNumber, live } = orNotFound(row);
     if (!live) throw new Problem('call_not_allowed');
 

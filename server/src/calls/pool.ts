@@ -5,13 +5,13 @@ import { hashesOf } from '../accounts/phones/directory';
 import { after } from '../platform/clock';
 import { onlyRow, type Database } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import type { Platform } from '../platform/platform';
 import { orNotFound, Problem } from '../platform/problem';
 import { callRules } from './rules';
 import type { CallServices } from './services';
-import { endSessions, liveSessions, type HeldSession } from './sessions';
-import { callHolds, callSessions, type Hold, type Session } from './tables';
+import { endSessions, liveSessions, type LeasedSession } from './sessions';
+import { callLeases, callSessions, type Lease, type Session } from './tables';
 
 export interface End {
   side: CallSide;
@@ -20,7 +20,7 @@ export interface End {
   restaurantId?: string | null;
 }
 
-type Phone = Omit<Hold, 'proxyNumber' | 'sessionId'>;
+type Phone = Omit<Lease, 'proxyNumber' | 'sessionId'>;
 type Topic = Pick<Session, 'endsAt'> & ({ jobId: string } | { ticketId: string; agentId: string });
 
 /** Each end's phones. Two ends that share one cannot be told apart, so they cannot be joined. */
@@ -42,40 +42,40 @@ async function phonesOf(s: Platform, ends: readonly End[]): Promise<Phone[]> {
 }
 
 function cooldownElapsed(db: Database, endedBy: Date | Placeholder): SQL {
-  const ended = and(eq(callSessions.id, callHolds.sessionId), lte(callSessions.endsAt, endedBy));
+  const ended = and(eq(callSessions.id, callLeases.sessionId), lte(callSessions.endsAt, endedBy));
   return exists(db.select({ id: callSessions.id }).from(callSessions).where(ended));
 }
 
-const cooldownCutoff = (s: Platform): Date => after(s.clock.now(), -callRules.restMs);
-const ofPhones = (hashes: Placeholder): SQL => sql`${callHolds.phoneHash} = any(${hashes})`;
+const cooldownCutoff = (s: Platform): Date => after(s.clock.now(), -callRules.cooldownMs);
+const ofPhones = (hashes: Placeholder): SQL => sql`${callLeases.phoneHash} = any(${hashes})`;
 
-const releaseRested = prepared((db, $: Slots<{ hashes: string[]; endedBy: Date }>) =>
-  db.delete(callHolds).where(and(ofPhones($.hashes), cooldownElapsed(db, $.endedBy))),
+const deleteLapsedLeases = prepared((db, $: Slots<{ hashes: string[]; endedBy: Date }>) =>
+  db.delete(callLeases).where(and(ofPhones($.hashes), cooldownElapsed(db, $.endedBy))),
 );
-const numbersHeld = prepared((db, $: Slots<{ hashes: string[] }>) =>
-  db.select({ number: callHolds.proxyNumber }).from(callHolds).where(ofPhones($.hashes)),
+const leasedNumbers = prepared((db, $: Slots<{ hashes: string[] }>) =>
+  db.select({ number: callLeases.proxyNumber }).from(callLeases).where(ofPhones($.hashes)),
 );
 
 /** Takes the phones' hashes out of the table once they have no more use. */
-export async function releaseAllRested(s: Platform): Promise<void> {
-  await s.db.delete(callHolds).where(cooldownElapsed(s.db, cooldownCutoff(s)));
+export async function deleteAllLapsedLeases(s: Platform): Promise<void> {
+  await s.db.delete(callLeases).where(cooldownElapsed(s.db, cooldownCutoff(s)));
 }
 
 /** At random, so that the number says nothing about who is behind it. */
 async function freeNumber(tx: CallServices, hashes: string[]): Promise<string> {
-  await releaseRested(tx, { hashes, endedBy: cooldownCutoff(tx) });
-  const taken = new Set((await numbersHeld(tx, { hashes })).map(({ number }) => number));
+  await deleteLapsedLeases(tx, { hashes, endedBy: cooldownCutoff(tx) });
+  const taken = new Set((await leasedNumbers(tx, { hashes })).map(({ number }) => number));
   const free = tx.calls.pool.filter((number) => !taken.has(number));
   return orNotFound(free[randomInt(free.length || 1)], 'no_free_number');
 }
 
-function stillServes(s: CallServices, { holds, proxyNumber }: HeldSession, phones: Phone[]): boolean {
+function stillServes(s: CallServices, { leases, proxyNumber }: LeasedSession, phones: Phone[]): boolean {
   const key = (list: Phone[]): string =>
     String(list.map((each) => each.ownerId + s.cipher.unmask(each.phoneHash)).sort());
-  return key(holds) === key(phones) && s.calls.pool.includes(proxyNumber);
+  return key(leases) === key(phones) && s.calls.pool.includes(proxyNumber);
 }
 
-/** The live session of two ends, made on a number that none of their phones holds if there is none. */
+/** The live session of two ends, made on a number that none of their phones leases if there is none. */
 export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End]): Promise<Session> {
   const phones = await phonesOf(tx, ends);
   const hashes = phones.map(({ phoneHash }) => tx.cipher.unmask(phoneHash));
@@ -83,8 +83,8 @@ export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End
 
   const sides: Session['sides'] = [ends[0].side, ends[1].side];
   // Each member of a restaurant has a session of their own, so that one's call does not end another's number.
-  const joinsThem = ({ holds }: HeldSession): boolean =>
-    ends.every((end) => holds.some(({ side, userId }) => side === end.side && userId === end.userId));
+  const joinsThem = ({ leases }: LeasedSession): boolean =>
+    ends.every((end) => leases.some(({ side, userId }) => side === end.side && userId === end.userId));
   const existing =
     'jobId' in topic
       ? (await liveSessions.ofJob(tx, topic.jobId)).find(joinsThem)
@@ -102,6 +102,6 @@ export async function sessionFor(tx: CallServices, topic: Topic, ends: [End, End
       .values({ ...topic, sides, proxyNumber })
       .returning(),
   );
-  await tx.db.insert(callHolds).values(phones.map((phone) => ({ ...phone, proxyNumber, sessionId: session.id })));
+  await tx.db.insert(callLeases).values(phones.map((phone) => ({ ...phone, proxyNumber, sessionId: session.id })));
   return session;
 }

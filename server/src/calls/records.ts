@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { findJob } from '../jobs/jobs';
 import { prepared, type Slots } from '../platform/database/prepared';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import { publish } from '../platform/events';
 import { transact } from '../platform/platform';
 import type { CallServices } from './services';

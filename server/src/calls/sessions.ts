@@ -10,28 +10,28 @@ import { prepared, type Slots } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import type { MemberRow } from '../restaurants/tables';
 import { callableUntil } from './options';
-import { callHolds, callSessions, type Hold, type Session } from './tables';
+import { callLeases, callSessions, type Lease, type Session } from './tables';
 
-export interface HeldSession extends Session {
-  holds: Hold[];
+export interface LeasedSession extends Session {
+  leases: Lease[];
 }
 
 export function isLive(now: Date | Placeholder): SQL {
   return sql`(${isNull(callSessions.endsAt)} or ${gt(callSessions.endsAt, now)})`;
 }
 
-function liveSessionsBy(column: 'id' | 'jobId' | 'ticketId'): (s: Platform, key: string) => Promise<HeldSession[]> {
+function liveSessionsBy(column: 'id' | 'jobId' | 'ticketId'): (s: Platform, key: string) => Promise<LeasedSession[]> {
   const rowsOf = prepared((db, $: Slots<{ key: string; now: Date }>) =>
     db
-      .select({ session: callSessions, hold: callHolds })
+      .select({ session: callSessions, lease: callLeases })
       .from(callSessions)
-      .innerJoin(callHolds, eq(callHolds.sessionId, callSessions.id))
+      .innerJoin(callLeases, eq(callLeases.sessionId, callSessions.id))
       .where(and(eq(callSessions[column], $.key), isLive($.now))),
   );
   return async (s, key) => {
-    const byId = new Map<string, HeldSession>();
-    for (const { session, hold } of await rowsOf(s, { key, now: s.clock.now() })) {
-      byId.set(session.id, { ...session, holds: [...(byId.get(session.id)?.holds ?? []), hold] });
+    const byId = new Map<string, LeasedSession>();
+    for (const { session, lease } of await rowsOf(s, { key, now: s.clock.now() })) {
+      byId.set(session.id, { ...session, leases: [...(byId.get(session.id)?.leases ?? []), lease] });
     }
     return [...byId.values()];
   };
@@ -44,10 +44,10 @@ export const liveSessions = {
 };
 
 /** False once a number has changed hands. Ringing the new one would show a proxy number that it cannot call back. */
-export async function stillHasItsPhones(s: Platform, { holds }: HeldSession): Promise<boolean> {
-  const owners = holds.map(({ ownerId }) => ownerId);
+export async function stillHasItsPhones(s: Platform, { leases }: LeasedSession): Promise<boolean> {
+  const owners = leases.map(({ ownerId }) => ownerId);
   const current = await hashesOf(s, owners);
-  return holds.every(({ ownerId, phoneHash }) => s.cipher.masksOf(phoneHash).includes(current.get(ownerId) ?? ''));
+  return leases.every(({ ownerId, phoneHash }) => s.cipher.masksOf(phoneHash).includes(current.get(ownerId) ?? ''));
 }
 
 export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now()): Promise<void> {
@@ -60,14 +60,14 @@ export async function endSessions(s: Platform, which: SQL, endsAt = s.clock.now(
 /** Someone who leaves a restaurant can no longer reach its customers and couriers, nor be reached by them. */
 export function endCallsOfMember(tx: Platform, { restaurantId, userId }: MemberRow): Promise<void> {
   const theirs = tx.db
-    .select({ id: callHolds.sessionId })
-    .from(callHolds)
+    .select({ id: callLeases.sessionId })
+    .from(callLeases)
     .innerJoin(jobs, eq(jobs.id, callSessions.jobId))
     .where(
       and(
-        eq(callHolds.sessionId, callSessions.id),
-        eq(callHolds.userId, userId),
-        eq(callHolds.side, 'restaurant'),
+        eq(callLeases.sessionId, callSessions.id),
+        eq(callLeases.userId, userId),
+        eq(callLeases.side, 'restaurant'),
         eq(jobs.restaurantId, restaurantId),
       ),
     );

@@ -31,10 +31,10 @@ export const callSessions = pgTable(
 export type Session = typeof callSessions.$inferSelect;
 
 /**
- * A phone's claim on a proxy number, kept until its session has rested. The primary key is the promise of this
+ * A phone's claim on a proxy number, kept until its session's cooldown ends. The primary key is the promise of this
  * feature: a caller and a dialled number lead to one session at most.
  */
-export const callHolds = pgTable(
+export const callLeases = pgTable(
   'call_holds',
   {
     phoneHash: text().notNull(),
@@ -51,9 +51,9 @@ export const callHolds = pgTable(
   },
   (table) => [primaryKey({ columns: [table.phoneHash, table.proxyNumber] }), index().on(table.sessionId)],
 );
-export type Hold = typeof callHolds.$inferSelect;
+export type Lease = typeof callLeases.$inferSelect;
 /** One side of a session. */
-export type Seat = Pick<Hold, 'sessionId' | 'side'>;
+export type Seat = Pick<Lease, 'sessionId' | 'side'>;
 
 export const callPins = pgTable(
   'call_pins',

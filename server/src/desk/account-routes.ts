@@ -1,5 +1,5 @@
 import type { FoundAccount } from '@moto/contract/desk';
-import { handBackAccount } from '../accounts/accounts';
+import { restoreAccount } from '../accounts/accounts';
 import { ownerOfNumber } from '../accounts/phones/directory';
 import { parseLine, type LineRules } from '../accounts/phones/parse';
 import type { AccountServices } from '../accounts/services';
@@ -44,7 +44,7 @@ export function registerAccountTools({ api }: Host, s: AccountServices & LineRul
   }
 
   api.route('POST /desk/accounts/find', (request) => onNumber(request, 'find'));
-  api.route('POST /desk/accounts/hand-back', (request) => onNumber(request, 'hand_back', handBackAccount));
+  api.route('POST /desk/accounts/hand-back', (request) => onNumber(request, 'hand_back', restoreAccount));
   api.route('POST /desk/accounts/standing', async ({ caller, body }) => {
     const { number } = parseLine(body.phone, s);
     const userId = orNotFound(await ownerOfNumber(s, number, 'account'));

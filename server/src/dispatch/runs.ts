@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { jobs, type Job } from '../jobs/tables';
 import { lookUp } from '../platform/database/look-up';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import type { Platform } from '../platform/platform';
 import { runRules } from './planning/fit';
 import type { Stop } from './planning/timetable';

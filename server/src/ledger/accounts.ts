@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import type { Platform } from '../platform/platform';
 import { ledgerAccounts, type LedgerAccount } from './tables';
 

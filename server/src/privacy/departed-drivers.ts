@@ -7,7 +7,7 @@ import { suspend } from '../desk/suspension';
 import type { DispatchServices } from '../dispatch/services';
 import { driverOf } from '../feedback/departed';
 import type { Job } from '../jobs/tables';
-import { advisoryLock } from '../platform/database/turns';
+import { advisoryLock } from '../platform/database/advisory-lock';
 import { publish } from '../platform/events';
 import { transact, type Platform } from '../platform/platform';
 import { orNotFound } from '../platform/problem';

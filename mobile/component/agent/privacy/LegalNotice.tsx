@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, LinkButton } from '@/component/common';
 import { useLegalVersions } from '@/component/privacy/queries';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 
 export function LegalNotice(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function LegalNotice(): ReactNode {
       icon="document-text-outline"
       title={t('legal.unfilled')}
       body={unfilled.map((kind) => t(`legal.kinds.${kind}`)).join(', ')}
-      trailing={<LinkButton label={t('legal.fill')} onPress={() => goToDesk('LegalTexts')} />}
+      trailing={<LinkButton label={t('legal.fill')} onPress={() => goToWorkspace('LegalTexts')} />}
     />
   );
 }

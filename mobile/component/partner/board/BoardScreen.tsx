@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, QueryView, Skeleton } from '@/component/common';
 import { useCramped } from '@/utils/useCramped';
-import { EmptyMenuBanner } from '../DeskBanners';
-import { DeskFrame } from '../DeskFrame';
+import { EmptyMenuBanner } from '../PartnerBanners';
+import { PartnerFrame } from '../PartnerFrame';
 import { useBoard } from '../queries';
 import { BoardLanes } from './BoardLanes';
 import { ComingOrders } from './ComingOrders';
@@ -17,7 +17,7 @@ export default function BoardScreen(): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const opened = board.data?.orders.find(({ id, endedAt }) => id === openId && !endedAt);
   return (
-    <DeskFrame tab="PartnerHome">
+    <PartnerFrame tab="PartnerHome">
       <View className="flex-1 px-4">
         {board.data?.orders.length === 0 && <EmptyMenuBanner />}
         {board.data?.noCourier && board.data.orders.some(({ status }) => status === 'placed') && (
@@ -34,6 +34,6 @@ export default function BoardScreen(): ReactNode {
         </QueryView>
       </View>
       {opened && <OrderSheet order={opened} onClose={() => setOpenId(undefined)} />}
-    </DeskFrame>
+    </PartnerFrame>
   );
 }

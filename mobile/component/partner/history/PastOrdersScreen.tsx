@@ -7,7 +7,7 @@ import { Card, Chip, ChipRow, ListRow, PagedList, SearchField } from '@/componen
 import { goTo } from '@/services/navigation';
 import { useDebounced } from '@/utils/useDebounced';
 import { DayTotals } from '../board/DayTotals';
-import { DeskFrame } from '../DeskFrame';
+import { PartnerFrame } from '../PartnerFrame';
 import { useBoard, useIsOwner } from '../queries';
 import { PastOrder } from './PastOrder';
 import { useRestaurantOrders } from './queries';
@@ -58,7 +58,7 @@ export default function PastOrdersScreen(): ReactNode {
     </View>
   );
   return (
-    <DeskFrame tab="PartnerHistory">
+    <PartnerFrame tab="PartnerHistory">
       <PagedList
         query={orders}
         header={header}
@@ -75,6 +75,6 @@ export default function PastOrdersScreen(): ReactNode {
             : { art: 'receipt', title: t('partner.history.empty'), body: t('partner.history.emptyBody') }
         }
       />
-    </DeskFrame>
+    </PartnerFrame>
   );
 }

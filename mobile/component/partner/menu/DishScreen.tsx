@@ -19,7 +19,7 @@ import {
 } from '@/component/common';
 import { FormField } from '@/component/common/forms';
 import { ContactWarning } from '@/component/privacy/ContactWarning';
-import { goToDesk, type ScreenProps } from '@/services/navigation';
+import { goToWorkspace, type ScreenProps } from '@/services/navigation';
 import { EditorScreen } from '../EditorScreen';
 import { useOwnMenu } from '../queries';
 import { publicText, type DishForm } from './dishForm';
@@ -141,7 +141,7 @@ export default function DishScreen({ route }: ScreenProps<'PartnerDish' | 'Partn
           <EmptyState
             art="search"
             title={t('problems.not_found')}
-            action={{ label: t('partner.tabs.PartnerMenu'), onPress: () => goToDesk('PartnerMenu') }}
+            action={{ label: t('partner.tabs.PartnerMenu'), onPress: () => goToWorkspace('PartnerMenu') }}
           />
         )}
       </QueryView>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '@/component/common';
 import { MenuImport } from '@/component/restaurants/importing/MenuImport';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { showError } from '@/services/toast';
 import { EditorScreen } from '../EditorScreen';
 import { downloadMenu, sendMenuFile } from '../queries';
@@ -14,7 +14,7 @@ export default function ImportScreen(): ReactNode {
       Frame={EditorScreen}
       title={t('partner.importing.title')}
       send={sendMenuFile}
-      onImported={() => goToDesk('PartnerMenu')}
+      onImported={() => goToWorkspace('PartnerMenu')}
       template={
         <LinkButton label={t('partner.importing.template')} onPress={() => downloadMenu('xlsx').catch(showError)} />
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, EmptyState, QueryView, Skeleton } from '@/component/common';
 import { goTo } from '@/services/navigation';
-import { DeskFrame } from '../DeskFrame';
+import { PartnerFrame } from '../PartnerFrame';
 import { useIsOwner, useOtherOwnedBranches, useOwnMenu } from '../queries';
 import { CopyMenuSheet } from './CopyMenuSheet';
 import { MenuList } from './MenuList';
@@ -54,10 +54,10 @@ export default function MenuScreen(): ReactNode {
     </View>
   );
   return (
-    <DeskFrame tab="PartnerMenu">
+    <PartnerFrame tab="PartnerMenu">
       <QueryView query={menu} skeleton={skeleton}>
         {(data) => (data.items.length > 0 ? <MenuList menu={data} /> : <EmptyMenu />)}
       </QueryView>
-    </DeskFrame>
+    </PartnerFrame>
   );
 }

@@ -6,7 +6,7 @@ import { confirm } from '@/component/common';
 import { useDiscardGuard, useSchemaForm } from '@/component/common/forms';
 import { problemCode } from '@/services/errors';
 import type { PickedFile } from '@/services/files';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { fetchOwnMenu, refreshMenu, saveDishFields, saveDishPhoto, useAddDish, useDeleteDish } from '../queries';
 import { blankDish, dishForm, fieldsOf, fieldsThatDiffer, typedDish, type DishFields, type DishForm } from './dishForm';
 import { mergeEdits } from './mergeEdits';
@@ -46,7 +46,7 @@ export function useDishEditor(dish: OwnDish | undefined): DishEditor {
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photo !== undefined);
   const leave = (): void => {
     allowLeaving();
-    goToDesk('PartnerMenu');
+    goToWorkspace('PartnerMenu');
   };
   const add = useAddDish({ inlineError: true });
   const deletion = useDeleteDish({ onSuccess: leave });

@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { useObservable } from '@/utils/observable';
 import { useBoard, useBranch, useMemberships, useOwnRestaurant, useWaitingCount } from '../queries';
@@ -36,7 +36,7 @@ function useRemovalNotice(): void {
     last.current = branch;
     if (!before || !memberships || memberships.some(({ id }) => id === before.id)) return;
     showToast({ title: t('members.removedFrom', { name: before.name }) });
-    goToDesk('PartnerHome');
+    goToWorkspace('PartnerHome');
   }, [branch, memberships]);
 }
 

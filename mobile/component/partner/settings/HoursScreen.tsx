@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorLine, Footnote, QueryView, SwitchRow } from '@/component/common';
 import { useDiscardGuard } from '@/component/common/forms';
 import { dayNames } from '@/component/restaurants/hours';
-import { goToDesk } from '@/services/navigation';
+import { goToWorkspace } from '@/services/navigation';
 import { EditorScreen } from '../EditorScreen';
 import { useOwnRestaurant, useUpdateRestaurant } from '../queries';
 import { DayHours } from './DayHours';
@@ -20,7 +20,7 @@ function Editor({ saved }: { saved: OpeningRange[] }): ReactNode {
     inlineError: true,
     onSuccess: () => {
       allowLeaving();
-      goToDesk('PartnerSettings');
+      goToWorkspace('PartnerSettings');
     },
   });
   const footer = (

@@ -18,7 +18,7 @@ import { Average } from '@/component/restaurants/Average';
 import { goTo } from '@/services/navigation';
 import { pickPhoto } from '@/services/photos';
 import { formatDistance } from '@/utils/format';
-import { DeskFrame } from '../DeskFrame';
+import { PartnerFrame } from '../PartnerFrame';
 import { PreparationChips } from '../PreparationChips';
 import { useIsOwner, useOwnRestaurant, useRemoveCoverPhoto, useSaveCoverPhoto, useUpdateRestaurant } from '../queries';
 import { hoursSummary } from './hours';
@@ -132,7 +132,7 @@ export default function SettingsScreen(): ReactNode {
   const restaurant = useOwnRestaurant();
   const isOwner = useIsOwner();
   return (
-    <DeskFrame tab="PartnerSettings">
+    <PartnerFrame tab="PartnerSettings">
       <ScrollView contentContainerClassName="grow gap-3 px-4 pb-5 pt-1">
         <QueryView query={restaurant}>
           {(data) => (
@@ -147,6 +147,6 @@ export default function SettingsScreen(): ReactNode {
           )}
         </QueryView>
       </ScrollView>
-    </DeskFrame>
+    </PartnerFrame>
   );
 }

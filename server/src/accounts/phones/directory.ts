@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database/database';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import type { Platform } from '../../platform/platform';
 import { hasHash } from '../../platform/stored-hash';
 import { phoneNumbers } from './tables';

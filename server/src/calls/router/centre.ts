@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { ownerOfNumber, phoneHash } from '../../accounts/phones/directory';
 import { after } from '../../platform/clock';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import { transact } from '../../platform/platform';
 import { requestCallBack } from '../../support/call-backs';
 import { agentsInTurn, sendToBack } from '../duty';
@@ -50,11 +50,11 @@ function mayRing(s: CallServices, { callerId, agentsRung, startedAt }: Place, ag
 /** The agents who are on no other call, and whom no caller further up the queue is waiting for. */
 async function freeAmong(tx: CallServices, agents: string[], place: Place): Promise<string[]> {
   const others = (await queuedCalls(tx)).filter(({ id }) => id !== place.id);
-  const holds = (other: QueuedCall, agentId: string): boolean =>
+  const claims = (other: QueuedCall, agentId: string): boolean =>
     other.stage === 'waiting'
       ? other.startedAt < place.startedAt && mayRing(tx, other, agentId)
       : other.calleeId === agentId;
-  return agents.filter((agentId) => mayRing(tx, place, agentId) && !others.some((other) => holds(other, agentId)));
+  return agents.filter((agentId) => mayRing(tx, place, agentId) && !others.some((other) => claims(other, agentId)));
 }
 
 async function giveUp(tx: CallServices, { id, callerId }: Place): Promise<CentreDecision> {

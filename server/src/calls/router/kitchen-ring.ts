@@ -3,7 +3,7 @@ import type { Phone } from '../../accounts/phones/parse';
 import { placedBy } from '../../jobs/jobs';
 import { jobs } from '../../jobs/tables';
 import { after } from '../../platform/clock';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import { transact, type Platform } from '../../platform/platform';
 import { contactUserOf } from '../../restaurants/members';
 import { callRules } from '../rules';

@@ -5,7 +5,7 @@ import { openCase } from '../../support/cases';
 import { rideUpTo } from '../../testing/journeys';
 import { refusal, type TestUser } from '../../testing/user';
 import { standInCalls } from '../settings';
-import { callHolds, callRecords, callSessions } from '../tables';
+import { callLeases, callRecords, callSessions } from '../tables';
 import { sessionOf, whoRings } from '../testing/calling';
 import { field, secret, setDuty, startWithRouter } from '../testing/router';
 
@@ -70,7 +70,7 @@ test('a missed call is a notice until it is returned or dismissed; records go af
   const records = await server.s.db.select().from(callRecords);
   expect(records).toHaveLength(5);
   expect(records).toContainEqual(expect.objectContaining({ fromSide: 'customer', outcome: 'connected', seconds: 42 }));
-  expect(await server.s.db.$count(callHolds)).toBe(0);
+  expect(await server.s.db.$count(callLeases)).toBe(0);
   await server.advance(DAY + HOUR);
   expect([await server.s.db.$count(callRecords), await server.s.db.$count(callSessions)]).toEqual([0, 0]);
 });

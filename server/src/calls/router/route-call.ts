@@ -2,7 +2,7 @@ import type { CallSide } from '@moto/contract/calls';
 import { and, eq, sql } from 'drizzle-orm';
 import { phoneHash } from '../../accounts/phones/directory';
 import { pick, prepared, type Slots } from '../../platform/database/prepared';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import { transact, type Platform } from '../../platform/platform';
 import { hasCallsLeft } from '../allowance';
 import { redeemPin } from '../pins';
@@ -10,7 +10,7 @@ import { isFromBlockedDriver } from '../records';
 import { callRules } from '../rules';
 import type { CallServices } from '../services';
 import { liveSessions, stillHasItsPhones } from '../sessions';
-import { callHolds, callRecords, type Seat } from '../tables';
+import { callLeases, callRecords, type Seat } from '../tables';
 import { callIdFor, diallableNumber, mayDial, type Dial } from './dialling';
 
 export interface IncomingCall {
@@ -27,11 +27,11 @@ export type RingNobody = Pick<Dial, 'callId'>;
 /** The last three play their message and then the menu, which takes a PIN or leads to the call centre. */
 export type Decision = Dial | RingNobody | 'centre' | 'not-ours' | 'no-session' | 'wrong-pin' | 'limit';
 
-const holdOf = prepared((db, $: Slots<{ hashes: string[]; proxyNumber: string }>) =>
+const leaseOf = prepared((db, $: Slots<{ hashes: string[]; proxyNumber: string }>) =>
   db
     .select()
-    .from(callHolds)
-    .where(and(sql`${callHolds.phoneHash} = any(${$.hashes})`, eq(callHolds.proxyNumber, $.proxyNumber))),
+    .from(callLeases)
+    .where(and(sql`${callLeases.phoneHash} = any(${$.hashes})`, eq(callLeases.proxyNumber, $.proxyNumber))),
 );
 
 interface NewRecord {
@@ -60,8 +60,8 @@ async function seatOfCall(s: Platform, callId: string): Promise<Seat | undefined
 
 async function connect(s: CallServices, callId: string, { sessionId, side }: Seat): Promise<Decision> {
   const [session] = await liveSessions.withId(s, sessionId);
-  const caller = session?.holds.find((hold) => hold.side === side);
-  const callee = session?.holds.find((hold) => hold.side !== side && hold.rings);
+  const caller = session?.leases.find((lease) => lease.side === side);
+  const callee = session?.leases.find((lease) => lease.side !== side && lease.rings);
   if (!session || !caller || !callee) return 'no-session';
   const phone = await diallableNumber(s, callee.ownerId);
   // Checked after the number is read, so that a change in between cannot slip through.
@@ -98,6 +98,6 @@ export async function routeCall(s: CallServices, { from, dialled, pin, key }: In
   if (dialled === s.calls.centreNumber) return 'centre';
   if (!dialled || !s.calls.pool.includes(dialled)) return 'not-ours';
   if (pin) return connectByPin(s, callIdFor(s, key, dialled, pin), dialled, pin);
-  const [seat] = from ? await holdOf(s, { hashes: s.cipher.masksOf(phoneHash(s, from)), proxyNumber: dialled }) : [];
+  const [seat] = from ? await leaseOf(s, { hashes: s.cipher.masksOf(phoneHash(s, from)), proxyNumber: dialled }) : [];
   return seat ? connect(s, callIdFor(s, key, dialled, seat.ownerId), seat) : 'no-session';
 }

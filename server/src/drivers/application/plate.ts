@@ -1,7 +1,7 @@
 import { plainDigits } from '@moto/contract/digits';
 import { and, eq, ne } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import type { Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
 import { drivers } from '../tables';

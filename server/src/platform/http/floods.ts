@@ -16,7 +16,8 @@ const REMEMBERED = 50_000;
 
 /**
  * Counts a request before its token is looked up, so that a refused one costs the database nothing. A token that was
- * accepted last time counts against its user, and anything else against its address. This memory admits nobody.
+ * accepted last time counts against its user, and anything else against its address.
+ * This cache is never used to authenticate.
  */
 export async function limitFloods(http: FastifyInstance): Promise<void> {
   const owners = new LRUCache<string, string>({ max: REMEMBERED });

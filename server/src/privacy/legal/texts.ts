@@ -2,7 +2,7 @@ import type { LegalKind, LegalText, LegalVersions, NewLegalText, SignInVersions 
 import type { MyData } from '@moto/contract/privacy';
 import { and, eq, lte, max } from 'drizzle-orm';
 import { record } from '../../desk/record';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import { transact, type Platform } from '../../platform/platform';
 import { orNotFound, Problem } from '../../platform/problem';
 import { legalShowings, legalTexts } from '../tables';

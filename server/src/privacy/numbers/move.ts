@@ -13,7 +13,7 @@ import { recordChange } from '../../desk/record';
 import { findFile } from '../../drivers/application/file';
 import { jobs } from '../../jobs/tables';
 import { after } from '../../platform/clock';
-import { advisoryLock } from '../../platform/database/turns';
+import { advisoryLock } from '../../platform/database/advisory-lock';
 import { schedule } from '../../platform/due-work';
 import { publish } from '../../platform/events';
 import type { Caller } from '../../platform/http/caller';
@@ -23,15 +23,15 @@ import { eraseAccount } from '../erase';
 import type { PrivacyServices } from '../features';
 import { afterNumberChange, clearNumberMove, isOnJob } from './change';
 
-// Someone who has lost their number signs in with the new one, which proves that they hold it and makes a stand-in
-// account. A day after an agent's request, their real account takes the stand-in's number.
+// Someone who has lost their number signs in with the new one, which proves that they hold it and makes a placeholder
+// account. A day after an agent's request, their real account takes the placeholder's number.
 
 export const MOVE_NUMBER = 'privacy.move-number';
 const WAIT_MS = DAY;
 const RETRY_MS = 10 * MINUTE;
 
 /** An account with a role or a history is somebody's real one, so a mistyped number cannot hand it another's. */
-async function isStandIn(tx: Platform, userId: string): Promise<boolean> {
+async function isPlaceholder(tx: Platform, userId: string): Promise<boolean> {
   const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
   const hasApplied = ((await findFile(tx, userId))?.driver.status ?? 'draft') !== 'draft';
   if (user?.role !== 'customer' || !user.hasSignedIn || hasApplied) return false;
@@ -47,16 +47,21 @@ async function wasSeenToday(s: Platform, userId: string): Promise<boolean> {
 export function requestMove(s: Platform, agent: Caller, lostNumber: string, newNumber: string): Promise<boolean> {
   return transact(s, async (tx) => {
     const userId = orNotFound(await ownerOfNumber(tx, lostNumber, 'account'));
-    const standInId = await ownerOfNumber(tx, newNumber, 'account');
-    requireOutsider(agent.id, userId, standInId);
+    const placeholderId = await ownerOfNumber(tx, newNumber, 'account');
+    requireOutsider(agent.id, userId, placeholderId);
     const user = await userById(tx, userId);
     if (user.role === 'agent' && !agent.manager) throw new Problem('forbidden');
-    if (user.numberMovesFromId === standInId) return false;
-    if (!standInId || standInId === userId || !(await isStandIn(tx, standInId)) || !(await wasSeenToday(tx, standInId)))
+    if (user.numberMovesFromId === placeholderId) return false;
+    if (
+      !placeholderId ||
+      placeholderId === userId ||
+      !(await isPlaceholder(tx, placeholderId)) ||
+      !(await wasSeenToday(tx, placeholderId))
+    )
       throw new Problem('new_number_not_ready');
 
     const numberMovesAt = after(tx.clock.now(), WAIT_MS);
-    await tx.db.update(users).set({ numberMovesAt, numberMovesFromId: standInId }).where(eq(users.id, userId));
+    await tx.db.update(users).set({ numberMovesAt, numberMovesFromId: placeholderId }).where(eq(users.id, userId));
     await schedule(tx, MOVE_NUMBER, userId, numberMovesAt);
     await recordChange(tx, agent.id, 'account.move', userId);
     publish(tx, userId, 'account.changed', {});
@@ -89,15 +94,15 @@ export function completeMove(s: PrivacyServices, userId: string): Promise<void> 
     if (!user?.numberMovesFromId || !user.numberMovesAt || user.numberMovesAt > now) return;
     if (await isOnJob(tx, userId)) return schedule(tx, MOVE_NUMBER, userId, after(now, RETRY_MS));
 
-    const standInId = user.numberMovesFromId;
-    const newHash = (await hashesOf(tx, [standInId])).get(standInId);
+    const placeholderId = user.numberMovesFromId;
+    const newHash = (await hashesOf(tx, [placeholderId])).get(placeholderId);
     if (newHash) await advisoryLock(tx, tx.cipher.unmask(newHash));
-    // The stand-in has gone, or has gained a history that erasing it would destroy.
-    if (!newHash || !(await isStandIn(tx, standInId))) return clearNumberMove(tx, userId);
+    // The placeholder has gone, or has gained a history that erasing it would destroy.
+    if (!newHash || !(await isPlaceholder(tx, placeholderId))) return clearNumberMove(tx, userId);
 
-    await retire(tx, standInId);
-    await takeOverNumber(tx, userId, standInId);
-    await eraseAccount(tx, standInId);
+    await retire(tx, placeholderId);
+    await takeOverNumber(tx, userId, placeholderId);
+    await eraseAccount(tx, placeholderId);
     await endSessions(tx, userId);
     await tx.db.update(users).set({ lastSeenAt: now }).where(eq(users.id, userId));
     await afterNumberChange(tx, userId, newHash);

@@ -7,13 +7,13 @@ import { PauseBanner } from '@/component/home/PauseBanner';
 import { usePause } from '@/component/home/queries';
 import { InvitationBanner } from '@/component/restaurants/InvitationBanner';
 import { useInvitations } from '@/component/restaurants/queries';
-import { goTo, goToDesk } from '@/services/navigation';
+import { goTo, goToWorkspace } from '@/services/navigation';
 import { useObservable } from '@/utils/observable';
 import { useBoard, useIsOwner, useOwnMenu, useOwnRestaurant, useResumeOrders, useUpdateRestaurant } from './queries';
 import { soundBlocked, trySound } from './ringing/state';
 
 /** Each reason why the kitchen might miss an order or a message. They scroll, so that large text leaves the orders room. */
-export function DeskBanners(): ReactNode {
+export function PartnerBanners(): ReactNode {
   const { t } = useTranslation();
   const silent = useObservable(soundBlocked);
   const stale = useBoard().isRefetchError;
@@ -96,7 +96,7 @@ export function EmptyMenuBanner(): ReactNode {
     <Banner
       icon="book"
       title={t('partner.board.noMenu')}
-      trailing={<LinkButton label={t('partner.board.addDishes')} onPress={() => goToDesk('PartnerMenu')} />}
+      trailing={<LinkButton label={t('partner.board.addDishes')} onPress={() => goToWorkspace('PartnerMenu')} />}
       className="mb-2"
     />
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Screen, Segmented } from '@/component/common';
-import { goToDesk, openDrawer } from '@/services/navigation';
+import { goToWorkspace, openDrawer } from '@/services/navigation';
 import { useWide } from '@/utils/useWide';
-import { DeskBanners } from './DeskBanners';
+import { PartnerBanners } from './PartnerBanners';
 import { Nameplate } from './Nameplate';
 import { PauseButton } from './PauseButton';
 import { trySound } from './ringing/state';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** What the restaurant's four pages share: its name and state, the tabs, the pause, and whatever needs attention. */
-export function DeskFrame({ tab, children }: Props): ReactNode {
+export function PartnerFrame({ tab, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   const onBoard = tab === 'PartnerHome';
@@ -27,7 +27,7 @@ export function DeskFrame({ tab, children }: Props): ReactNode {
     <Segmented
       tabs={tabs.map((key) => ({ key, label: t(`partner.tabs.${key}`) }))}
       value={tab}
-      onChange={(key) => goToDesk(key)}
+      onChange={(key) => goToWorkspace(key)}
     />
   );
   const header = (
@@ -44,7 +44,7 @@ export function DeskFrame({ tab, children }: Props): ReactNode {
         </View>
       </View>
       {!wide && pages}
-      <DeskBanners />
+      <PartnerBanners />
       {!onBoard && <WaitingBar className="w-full max-w-[728px] self-center" />}
     </View>
   );
