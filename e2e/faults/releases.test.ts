@@ -76,25 +76,23 @@ const workedOut = ['etaAt', 'remedies', 'contacts', 'calls'];
 const storedFacts = (views: object) =>
   JSON.parse(JSON.stringify(views), (key, value) => (workedOut.includes(key) ? undefined : value));
 
-/** Takes a job's remaining steps, as its own people. A driver with no job finishes the one that has waited longest. */
+/** Takes a job's remaining steps, as its own people. */
 async function finish(server: TestServer, job: StoredJob, stored: { status: string; driver: unknown }) {
-  let { id, kind } = job;
+  const params = { id: job.id };
   const driver = await server.signIn(job.phones.driver);
   const moveTo = (body: typeof spot) => driver.call('POST /driver/location', { body });
   if (stored.status === 'placed') {
-    await (await server.signIn(job.phones.restaurant)).call('POST /orders/:id/accept', { params: { id } });
+    await (await server.signIn(job.phones.restaurant)).call('POST /orders/:id/accept', { params });
   }
   if (!stored.driver) {
     await driver.call('POST /driver/online', { body: { online: true, ...spot } });
     await server.advance(2 * SECOND);
     await takeOffer(server, Object.assign(driver, { moveTo }));
-    ({ id, kind } = (await driver.call('GET /driver/me')).job!);
     await driver.call('POST /driver/online', { body: { online: false } });
   }
-  const params = { id };
   // A step that the driver took before the upgrade answers as a repeat.
   await moveTo(spot);
-  if (kind === 'order') {
+  if (job.kind === 'order') {
     await driver.call('POST /orders/:id/pickup', { params });
     await driver.call('POST /orders/:id/deliver', { params });
   } else {
@@ -112,6 +110,8 @@ test.each(releases.filter(({ everyState }) => everyState))(
   'every job in $name reads as it did to each side, and those that were running finish and are paid',
   async ({ dump, everyState: { jobs, views, tookMs } }) => {
     const server = await startOn(dump);
+    // This courier is online with an order aboard, and would be offered another for their run.
+    await (await server.signIn(phones.driver)).call('POST /driver/online', { body: { online: false } });
     await server.advance(tookMs);
     // 0.3.0 counted a ride that was not paid as earned.
     for (const view of Object.values<any>(views)) if (view.kind === 'ride' && view.unpaid) view.earningsKurus = 0;
@@ -123,13 +123,9 @@ test.each(releases.filter(({ everyState }) => everyState))(
       return view && (!view.endedAt || view.paymentStatus === 'cash_due');
     });
     expect(unsettled.length).toBeGreaterThan(10);
-    // A courier who stayed online could be offered another's order, for their run.
-    for (const job of unsettled) {
-      await (await server.signIn(job.phones.driver)).call('POST /driver/online', { body: { online: false } });
-    }
-    for (const job of unsettled) await finish(server, job, views[`${job.name}: agent`]);
     for (const job of unsettled) {
       const stored = views[`${job.name}: agent`];
+      await finish(server, job, stored);
       expect(await agent.call('GET /desk/jobs/:id', { params: { id: job.id } }), job.name).toMatchObject({
         status: job.kind === 'order' ? 'delivered' : 'completed',
         paymentStatus: 'paid',
