@@ -15,7 +15,8 @@ export function blocksAround(centre: Point): GeoJSON.FeatureCollection {
     return lngLat(shifted(centre, x * Math.sin(TILT) + y * Math.cos(TILT), x * Math.cos(TILT) - y * Math.sin(TILT)));
   };
   const steps = Array.from({ length: 2 * BLOCKS_EACH_WAY + 1 }, (_, index) => index - BLOCKS_EACH_WAY);
-  const bends = steps.filter((step) => step % 2 === 0);
+  // Streets bend only at the avenues, since every map that opens copies each corner to its worker.
+  const bends = steps.filter((step) => step % AVENUE_EVERY === 0);
   return {
     type: 'FeatureCollection',
     features: steps.map((step) => ({
