@@ -36,6 +36,21 @@ const paper = {
   },
 };
 
+/**
+ * react-native-web inserts three rules for old Firefox and Edge, which Chromium refuses by throwing. A throw while the
+ * script loads makes it parse the whole script again.
+ */
+const oldBrowserRules = {
+  name: 'old-browser-rules',
+  transform: {
+    filter: { id: /react-native-web\/dist\/exports\/StyleSheet\/(dom|compiler)\/index\.js/ },
+    handler: (code) =>
+      code
+        .replace(/['"]button::-moz-focus-inner[^'"]*['"],/, '')
+        .replace(/selector \+ ['"](::-moz|:-ms-input)-placeholder['"] \+ \w+,/g, ''),
+  },
+};
+
 /** A missing export fails the build, and this file of Expo's imports types as if they were values. */
 const expoTypeImports = {
   name: 'expo-type-imports',
@@ -49,7 +64,7 @@ const expoTypeImports = {
 export default defineConfig({
   root,
   base: `${experiments.baseUrl}/`,
-  plugins: [worklets, paper, expoTypeImports],
+  plugins: [worklets, paper, oldBrowserRules, expoTypeImports],
   // The warnings are all about how Expo's packages are written.
   logLevel: 'error',
   define: {

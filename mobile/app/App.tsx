@@ -11,7 +11,8 @@ import { Providers } from './Providers';
 import { Root } from './Root';
 
 void SplashScreen.preventAutoHideAsync();
-watchNetwork();
+// It sends a request, and one made while the script still loads has Chromium parse the whole script again.
+queueMicrotask(watchNetwork);
 watchForNewBuild();
 
 export function App(): ReactNode {
