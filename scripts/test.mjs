@@ -1,11 +1,13 @@
 // node scripts/test.mjs [SUITE [ARGUMENTS…]]: everything, or one suite with arguments for its runner.
+import { availableParallelism } from 'node:os';
 import { buildServer, buildWeb, install } from './lib/prepare.mjs';
 import { provide } from './lib/programs.mjs';
 import { run } from './lib/run.mjs';
 
 const browser = { needs: ['chromium', 'poppler-utils'], built: true };
 
-const AT_ONCE = 2;
+/** A suite keeps two cores busy, and the browser's tests time out on a machine that is overloaded. */
+const AT_ONCE = availableParallelism() < 4 ? 1 : 2;
 
 /** Longest first, so that the last two end at about the same time. */
 const all = {

@@ -13,7 +13,10 @@ import { KADIKOY, phone } from './phone';
 
 export const uuid = (n: number) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 export const listOf = <Item,>(...items: Item[]) => ({ items, nextCursor: null });
-export const userAs = (role: Role): Me => ({ id: uuid(1), role, manager: role === 'agent', firstName: 'Defne' });
+
+// Each test has its own account, so that a delayed save of the last test's cache is dropped.
+let account = 900_000;
+export const userAs = (role: Role): Me => ({ id: uuid(account), role, manager: role === 'agent', firstName: 'Defne' });
 
 interface Options {
   /** Null starts signed out. */
@@ -59,6 +62,7 @@ export async function fill(label: string, text: string) {
 
 afterEach(async () => {
   await endSession();
+  account++;
   await AsyncStorage.clear();
   queryClient.clear();
   phone.setOnline(true);

@@ -31,7 +31,7 @@ function standardOutput(): DestinationStream {
 }
 
 /** Logs hold user ids, and never numbers, tokens, coordinates, search text or bodies. */
-export function createLog(level: string, stream: DestinationStream = standardOutput()): Logger {
+export function createLog(level: string, stream = standardOutput()): Logger {
   return pino(
     { level, base: null, serializers: { err: describeError, req: leftOut, res: leftOut, path: leftOut } },
     stream,

@@ -48,6 +48,7 @@ async function migrateOnce(connectionString: string): Promise<void> {
   }
 }
 
+// eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- Drizzle calls only `query`.
 const handleOn = (client: Queryable): Database => drizzle({ client: client as pg.Pool, casing: 'snake_case' });
 
 /**
