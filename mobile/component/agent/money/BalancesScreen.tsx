@@ -18,8 +18,10 @@ const overview = [
   ['toDrivers', 'driver', 'owedKurus'],
   ['fromDrivers', 'driver', 'heldKurus'],
   ['credit', 'credit', 'owedKurus'],
-  ['provider', 'provider', 'heldKurus'],
 ] as const;
+
+/** Each of these is kept in several rows, and a refund or a payout can take one below zero. Only the net means anything. */
+const serviceAccounts = ['provider', 'till'] as const;
 
 function Overview(): ReactNode {
   const { t } = useTranslation();
@@ -32,10 +34,13 @@ function Overview(): ReactNode {
       {overview.map(([name, kind, side]) => (
         <ValueRow key={name} label={t(`books.overview.${name}`)} value={formatMoney(sumOf(kind, side))} />
       ))}
-      <ValueRow
-        label={t('books.overview.till')}
-        value={formatMoney(sumOf('till', 'heldKurus') - sumOf('till', 'owedKurus'))}
-      />
+      {serviceAccounts.map((kind) => (
+        <ValueRow
+          key={kind}
+          label={t(`books.overview.${kind}`)}
+          value={formatMoney(sumOf(kind, 'heldKurus') - sumOf(kind, 'owedKurus'))}
+        />
+      ))}
     </Card>
   );
 }
