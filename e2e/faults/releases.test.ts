@@ -72,7 +72,7 @@ test('a request that is repeated across the upgrade creates nothing twice', asyn
 });
 
 /** These fields are not stored: each release works them out by its own rules. */
-const workedOut = ['etaAt', 'remedies', 'contacts', 'calls'];
+const workedOut = ['etaAt', 'remedies', 'contacts', 'calls', 'offer'];
 const storedFacts = (views: object) =>
   JSON.parse(JSON.stringify(views), (key, value) => (workedOut.includes(key) ? undefined : value));
 
