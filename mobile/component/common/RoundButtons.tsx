@@ -44,7 +44,7 @@ export function ActionDisc({ icon, label, name, onPress, disabled }: Props & { n
       className={`min-w-14 shrink items-center gap-1.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <IconDisc icon={icon} tone="brand" size={48} />
-      <Text variant="smallStrong" className="text-center">
+      <Text variant="captionStrong" color="ink" className="text-center">
         {label}
       </Text>
     </Touchable>

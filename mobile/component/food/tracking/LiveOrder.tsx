@@ -79,7 +79,7 @@ export function LiveOrder({ order }: { order: CustomerOrder }): ReactNode {
       {!cramped && <EarlierStop driver={driver} />}
       <Steps order={order} />
       {!cramped && courierCard}
-      <View className={`-mx-3 flex-row items-start justify-evenly gap-x-1 gap-y-3 ${narrow ? 'flex-wrap' : ''}`}>
+      <View className={`-mx-2 flex-row items-start justify-evenly gap-x-2 gap-y-3 ${narrow ? 'flex-wrap' : ''}`}>
         {!order.unreachable && <CallButton job={order} to="driver" label={t('calls.callTo.courier')} />}
         <CallButton job={order} to="restaurant" label={t('calls.callTo.restaurant')} />
         <ChatButton job={order} />
