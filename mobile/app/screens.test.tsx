@@ -8,7 +8,7 @@ import { endSession, startSession } from '@/services/session';
 import { tap } from '@/testing/renderApp';
 import { startTourServer, type Stop } from '@/testing/tourServer';
 import { App } from './App';
-import { desks, everyonesScreens } from './features';
+import { workspaces, everyonesScreens } from './features';
 import { linkingFor } from './linking';
 
 const MINUTE = 60_000;
@@ -72,7 +72,7 @@ test(
       screen.unmount();
       await endSession();
     }
-    const registered = [everyonesScreens, ...Object.values(desks).map(({ feature }) => feature.screens)];
+    const registered = [everyonesScreens, ...Object.values(workspaces).map(({ feature }) => feature.screens)];
     expect(registered.flatMap(Object.keys).filter((name) => !visited.has(name))).toEqual([]);
   },
   15 * MINUTE,
