@@ -5,8 +5,8 @@ import type { Camera } from './types';
 const WORLD_PX = 512;
 const DEFAULT_ZOOM = 15;
 const CLOSEST_FIT_ZOOM = 16;
-/** Room for the markers at the edges of a fit. A label is wider than its marker, and hangs under it. */
-const MARGINS = { side: 72, top: 32, bottom: 68 };
+/** Room for the markers at the edges of a fit. A label is wider than its marker, and stands over or under it. */
+const MARGINS = { side: 72, top: 60, bottom: 68 };
 /** In a map too small for the margins, the points still get this much. */
 const LEAST_PX = 24;
 
