@@ -19,9 +19,9 @@ function onScreen(fit: Point[], room: { width: number; height: number }) {
   }));
 }
 
-test('a fit fills the room, but for the label under and beside a marker at its edge', () => {
+test('a fit fills the room, but for the label around a marker at its edge', () => {
   const room = { width: 390, height: 190 };
-  expect(onScreen([door, shifted(door, -900, 0)], room).map(({ y }) => y)).toEqual([32, 190 - 68]);
+  expect(onScreen([door, shifted(door, -900, 0)], room).map(({ y }) => y)).toEqual([60, 190 - 68]);
   expect(onScreen([door, shifted(door, 0, 2000)], room).map(({ x }) => x)).toEqual([72, 390 - 72]);
 });
 
