@@ -2,13 +2,18 @@ import type { DriverHome } from '@moto/contract/driving';
 import type { DriverOrder } from '@moto/contract/orders';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { pickPhoto } from '@/services/photos';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
 import { renderApp, tap, uuid } from '@/testing/renderApp';
 import { sendDoorPhotos } from './doorPhotos';
+import { refreshHome } from './queries';
 
 jest.mock('@/services/photos');
+
+// An ending stays in front only while the driver is looking at the app.
+AppState.currentState = 'active';
 
 const now = new Date().toISOString();
 
@@ -51,7 +56,9 @@ test('on a run the bag’s code is checked, and a cancellation is read before th
   server.answers['GET /orders/:id'] = cancelled;
   server.answers['GET /driver/me'] = { ...home, job: jobs[1], run: undefined };
   act(() => server.emit('order.status', { ...cancelled, action: 'cancel' }));
-  expect(await screen.findByRole('button', { name: 'Next stop: #B3X9' })).toBeOnTheScreen();
+  const next = await screen.findByRole('button', { name: 'Next stop: #B3X9' });
+  await act(refreshHome);
+  expect(next).toBeOnTheScreen();
 });
 
 test('a door photo holds up no stop of the run, and leaves the phone once it is sent or retaken', async () => {
