@@ -3,6 +3,7 @@ import type { DriverOrder } from '@moto/contract/orders';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
+import { isShowing } from '@/services/navigation';
 import { pickPhoto } from '@/services/photos';
 import { server } from '@/testing/network';
 import { KADIKOY } from '@/testing/phone';
@@ -59,6 +60,7 @@ test('on a run the bag’s code is checked, and a cancellation is read before th
   const next = await screen.findByRole('button', { name: 'Next stop: #B3X9' });
   await act(refreshHome);
   expect(next).toBeOnTheScreen();
+  expect(isShowing('ActiveJob', cancelled.id)).toBe(true);
 });
 
 test('a door photo holds up no stop of the run, and leaves the phone once it is sent or retaken', async () => {
